@@ -1,0 +1,80 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier');
+
+const TESTS = ['**/__tests__/**', 'e2e/**'];
+const APP_LAYERS = ['components', 'hooks', 'state', 'services', 'db', 'styles', 'locales', 'utils'].map((name) => `src/${name}`);
+const OURS = ['app', ...APP_LAYERS, 'server', 'feeds', 'cli', 'bench', 'e2e'];
+
+// What each folder may import besides itself and `src/domain`.
+const MAY_IMPORT = {
+    'src/domain': [],
+    'src/utils': [],
+    'src/styles': [],
+    'src/locales': [],
+    'src/db': [],
+    'src/services': [],
+    'src/state': ['src/services', 'src/db', 'src/utils'],
+    'src/hooks': ['src/state', 'src/services', 'src/db', 'src/styles', 'src/locales', 'src/utils'],
+    'src/components': ['src/hooks', 'src/state', 'src/styles', 'src/locales', 'src/utils'],
+    app: APP_LAYERS,
+    server: [],
+    feeds: [],
+    cli: ['server', 'feeds'],
+};
+
+const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+    target: folder,
+    from: OURS.filter((other) => other !== folder && !allowed.includes(other)),
+}));
+
+const refuse = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
+
+module.exports = defineConfig([
+    { ignores: ['dist', '.expo', '.cache', '.data', 'android', 'ios', 'test-results', 'playwright-report'] },
+    expo,
+    prettier,
+    {
+        settings: { 'import/internal-regex': '^@/' },
+        rules: {
+            eqeqeq: ['error', 'always', { null: 'ignore' }],
+            'no-console': ['error', { allow: ['warn', 'error'] }],
+            'no-debugger': 'error',
+            'prefer-const': 'error',
+            'import/order': [
+                'error',
+                {
+                    groups: ['builtin', 'external', 'internal', 'parent', 'sibling', 'index'],
+                    alphabetize: { order: 'asc', caseInsensitive: true },
+                    'newlines-between': 'never',
+                },
+            ],
+            // The compiler checks these, and they parse every dependency to do it again.
+            'import/namespace': 'off',
+            'import/default': 'off',
+            'import/export': 'off',
+            'import/no-named-as-default': 'off',
+            'import/no-named-as-default-member': 'off',
+        },
+    },
+    {
+        files: ['**/*.ts', '**/*.tsx'],
+        ignores: TESTS,
+        rules: {
+            '@typescript-eslint/no-explicit-any': 'error',
+            '@typescript-eslint/explicit-module-boundary-types': 'error',
+            'import/no-restricted-paths': ['error', { zones }],
+        },
+    },
+    {
+        files: ['app/**', 'src/**'],
+        ignores: [...TESTS, 'src/domain/**'],
+        rules: refuse(['zod', '@/domain/schemas', 'node:*'], 'The app ships neither zod nor Node modules.'),
+    },
+    {
+        files: ['src/domain/**'],
+        ignores: TESTS,
+        rules: refuse(['react', 'react-*', 'expo*', 'node:*'], 'The domain is free of React, Node and I/O.'),
+    },
+    { files: ['cli/**', 'bench/**', 'scripts/**'], rules: { 'no-console': 'off' } },
+]);

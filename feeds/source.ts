@@ -1,0 +1,48 @@
+import type { GameUpdate, RosterEntry } from '@/domain';
+
+/** What an importer makes of one file. */
+export interface FileContents {
+    /** Sent in order. One game may have several updates, since each carries one version. */
+    games: GameUpdate[];
+    roster: RosterEntry[];
+    /** What was unknown or had to be repaired, for the operator. */
+    remarks: string[];
+}
+
+export interface SourceFile {
+    path: string;
+    /** Unzipped and decoded, with no byte-order mark. */
+    text: string;
+}
+
+/** One total of the engine's that differs from the official one. */
+export interface Difference {
+    gameId: string;
+    subject: string;
+    engine: string | number | null | undefined;
+    official: string | number | null | undefined;
+}
+
+export interface Verdict {
+    games: number;
+    /** How many totals were compared. */
+    checks: number;
+    differences: Difference[];
+}
+
+/** Gathers files, since a game's plays and its official totals may come in different ones. */
+export interface Verifier {
+    add(file: SourceFile): void;
+    finish(): Verdict;
+}
+
+export interface Source {
+    name: string;
+    /** Whether the file is of this source's kind, even if it is damaged. */
+    claims(file: SourceFile): boolean;
+    /** Throws an `UnreadableFile` that names the cause. */
+    read(file: SourceFile): FileContents;
+    createVerifier(): Verifier;
+}
+
+export class UnreadableFile extends Error {}

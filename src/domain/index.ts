@@ -1,0 +1,8 @@
+// Schemas are exported as types only: the app must not bundle zod. Import them from `@/domain/schemas`.
+export type * from './schemas';
+export * from './clubs';
+export * from './games';
+export * from './japanTime';
+export * from './liveMessages';
+export * from './ruleSets';
+export * from './vocabulary';

@@ -1,0 +1,18 @@
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
+// Japan has kept no summer time since 1951.
+const JAPAN_OFFSET_MS = 9 * HOUR_MS;
+
+/** The date in Japan at an instant, as YYYY-MM-DD. */
+export function japanDate(instant: string | number): string {
+    return new Date(new Date(instant).getTime() + JAPAN_OFFSET_MS).toISOString().slice(0, 10);
+}
+
+/** The instant at which a date begins in Japan, in epoch milliseconds. */
+export function japanMidnight(date: string): number {
+    return Date.parse(date) - JAPAN_OFFSET_MS;
+}
+
+export function addDays(date: string, days: number): string {
+    return japanDate(japanMidnight(date) + days * DAY_MS);
+}

@@ -1,0 +1,163 @@
+import { z } from 'zod';
+import { GENRES, PHASES, POSITIONS, STATUSES } from '../vocabulary';
+import {
+    baseSchema,
+    battingSchema,
+    bySide,
+    countSchema,
+    dateSchema,
+    idSchema,
+    inningSchema,
+    instantSchema,
+    linkSchema,
+    pitchingSchema,
+    playerSchema,
+    scoreSchema,
+    slotSchema,
+    teamSchema,
+    wordingSchema,
+} from './basics.schema';
+import { eventSchema } from './event.schema';
+
+export const FEED_LIMITS = { gamesPerBatch: 200, eventsPerGame: 5000, playersPerGame: 200, rosterEntriesPerBatch: 5000 } as const;
+
+const seasonSchema = z.int().min(1870).max(2200);
+const playersSchema = z.array(playerSchema).max(FEED_LIMITS.playersPerGame);
+const eventsSchema = z.array(eventSchema).max(FEED_LIMITS.eventsPerGame);
+
+export const rulesSchema = z
+    .strictObject({
+        innings: inningSchema,
+        maxInnings: inningSchema.nullable().describe('A game still level after this many is a tie'),
+        designatedHitter: z.boolean().describe('Whether a team may use one'),
+        tieBreak: z.strictObject({ fromInning: inningSchema, bases: z.array(baseSchema).max(3) }).nullable(),
+        mercy: z.array(z.strictObject({ runs: z.int().min(1), afterInning: inningSchema })).max(5),
+    })
+    .meta({ id: 'RuleSet' });
+
+export const creditSchema = z
+    .strictObject({ text: wordingSchema, url: linkSchema.optional() })
+    .meta({ id: 'Credit', description: 'Shown wherever the data is in use.' });
+
+export const headerSchema = z
+    .strictObject({
+        genre: z.enum(GENRES),
+        isFarm: z.boolean(),
+        phase: z.enum(PHASES),
+        season: seasonSchema,
+        date: dateSchema.describe("Japan's date, used only with no start time and no timed first pitch"),
+        startTime: instantSchema.nullable().describe('Null with no fixed start'),
+        gameNumber: z.int().min(1).max(9).optional().describe("In a doubleheader, or in one park's day"),
+        away: teamSchema,
+        home: teamSchema,
+        rules: rulesSchema,
+        park: wordingSchema.optional(),
+        tournament: wordingSchema.optional(),
+        round: wordingSchema.optional(),
+        credit: creditSchema.optional(),
+        isDemo: z.boolean().optional(),
+        isReplay: z.boolean().optional().describe('A replay counts toward nothing'),
+    })
+    .refine((header) => header.away.id !== header.home.id, { path: ['home', 'id'], message: 'must differ from the visitor' })
+    .meta({ id: 'Header' });
+
+export const umpireSchema = z
+    .strictObject({ post: z.enum(['home', 'first', 'second', 'third', 'left', 'right']), name: wordingSchema })
+    .meta({ id: 'Umpire' });
+
+export const detailsSchema = z
+    .strictObject({
+        probableStarters: bySide(idSchema.nullable()).optional(),
+        umpires: z.array(umpireSchema).max(8).optional(),
+        attendance: z.int().min(0).max(999_999).optional(),
+        durationMin: countSchema.optional(),
+        hasLiveStream: z.boolean().optional(),
+    })
+    .meta({ id: 'Details' });
+
+const reportSchema = z
+    .strictObject({
+        status: z.enum(STATUSES),
+        score: bySide(scoreSchema).optional(),
+        called: z.boolean().optional().describe('Ended early'),
+        note: wordingSchema.optional(),
+        endedAt: instantSchema.optional(),
+    })
+    .meta({ id: 'Report', description: 'The official state and score. A final or a no-game here overrules the log.' });
+
+const playerLineFields = { playerId: idSchema, batting: battingSchema.optional(), pitching: pitchingSchema.optional() };
+
+const boxSchema = z
+    .strictObject({
+        players: playersSchema,
+        lines: z
+            .array(
+                z.strictObject({
+                    ...playerLineFields,
+                    slot: slotSchema.optional(),
+                    position: z.enum(POSITIONS).optional(),
+                    isStarter: z.boolean().optional(),
+                    runningTotals: pitchingSchema
+                        .optional()
+                        .describe('His w, l and sv after this game; their rise gives the decisions'),
+                })
+            )
+            .max(FEED_LIMITS.playersPerGame)
+            .describe('Pitchers in the order that they pitched'),
+    })
+    .meta({ id: 'Box', description: "Official lines. They take over from the engine's at the final." });
+
+export const gameRecordSchema = z.strictObject({
+    id: idSchema,
+    header: headerSchema.optional(),
+    details: detailsSchema.optional(),
+    players: playersSchema.optional().describe('Everyone whom the log or the details name'),
+    report: reportSchema.optional(),
+    box: boxSchema.optional(),
+    before: z
+        .array(z.strictObject(playerLineFields))
+        .max(FEED_LIMITS.playersPerGame)
+        .optional()
+        .describe('Season lines before this game, where the source knows them'),
+    events: eventsSchema.optional().describe('The whole log'),
+});
+
+export const gameUpdateSchema = gameRecordSchema
+    .extend({
+        version: z
+            .int()
+            .min(0)
+            .optional()
+            .describe("The source's version of the parts sent. Older than a stored part's, it is ignored"),
+        put: eventsSchema.optional().describe('Events to add, or to replace by id'),
+        withdraw: z.array(idSchema).max(FEED_LIMITS.eventsPerGame).optional().describe('Ids of events to take back'),
+    })
+    .meta({ id: 'GameUpdate', description: 'Any parts of one game. Each part sent replaces the stored one.' });
+
+export const gameBatchSchema = z.strictObject({ games: z.array(gameUpdateSchema).min(1).max(FEED_LIMITS.gamesPerBatch) });
+
+export const batchReceiptSchema = z.object({
+    games: z.array(z.object({ id: idSchema, outcome: z.enum(['created', 'updated', 'unchanged', 'stale']), revision: z.int() })),
+});
+
+const rosterEntrySchema = playerSchema
+    .omit({ teamId: true, isJapanese: true })
+    .partial()
+    .extend({ id: idSchema, season: seasonSchema.optional().describe('Left out, it holds for every season') })
+    .meta({ id: 'RosterEntry', description: "Fills in what a game's own record of a player lacks." });
+
+export const rosterBatchSchema = z.strictObject({
+    players: z.array(rosterEntrySchema).min(1).max(FEED_LIMITS.rosterEntriesPerBatch),
+});
+
+export type RuleSet = z.infer<typeof rulesSchema>;
+export type Credit = z.infer<typeof creditSchema>;
+export type Header = z.infer<typeof headerSchema>;
+export type Details = z.infer<typeof detailsSchema>;
+export type Report = z.infer<typeof reportSchema>;
+export type Box = z.infer<typeof boxSchema>;
+/** Everything that the feeds have said of one game. */
+export type GameRecord = z.infer<typeof gameRecordSchema>;
+export type GameUpdate = z.infer<typeof gameUpdateSchema>;
+export type BatchReceipt = z.infer<typeof batchReceiptSchema>;
+export type RosterEntry = z.infer<typeof rosterEntrySchema>;

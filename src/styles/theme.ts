@@ -1,0 +1,184 @@
+import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+
+const navy = {
+    100: '#d9e2ec',
+    200: '#bcccdc',
+    300: '#9fb3c8',
+    600: '#486581',
+    700: '#334e68',
+    800: '#243b53',
+    900: '#0B1F3A',
+};
+const grey = {
+    50: '#f9fafb',
+    100: '#f3f4f6',
+    200: '#e5e7eb',
+    300: '#d1d5db',
+    400: '#9ca3af',
+    500: '#6b7280',
+    600: '#4b5563',
+    700: '#374151',
+    800: '#1f2937',
+    900: '#111827',
+};
+const WHITE = '#ffffff';
+const AMBER = '#F5A623';
+
+export const space = { xs: 4, sm: 6, md: 8, tight: 10, lg: 12, xl: 16, xxl: 24 } as const;
+export const radius = { tag: 4, smallPill: 6, row: 8, scoreboard: 10, card: 12, sheet: 16, pill: 20 } as const;
+export const MIN_TARGET = 44;
+export const TABLET_SHORT_SIDE = 600;
+
+/** A fill with the text and border that go on it. */
+export interface Tint {
+    fill: string;
+    text: string;
+    border: string;
+}
+
+const tint = (fill: string, text: string, border = fill): Tint => ({ fill, text, border });
+
+const lightPalette = {
+    appBar: tint(navy[700], WHITE),
+    scoreboard: { fill: navy[600], text: WHITE, dim: '#e6ecf2', pill: navy[700], unlit: 'rgba(255,255,255,0.3)' },
+    accent: '#1d4ed8',
+    live: '#b91c1c',
+    emphasis: AMBER,
+    occupiedBase: AMBER,
+    shadow: 'rgba(11,31,58,0.08)',
+    lamps: { ball: '#4ade80', strike: '#facc15', out: '#f87171', unlit: grey[300] },
+    battingSide: { R: '#b91c1c', L: '#1d4ed8', S: '#15803d' },
+    pitch: {
+        ball: tint('#15803d', WHITE, WHITE),
+        strike: tint('#facc15', grey[900], WHITE),
+        foul: tint(WHITE, grey[900], '#ca8a04'),
+        out: tint('#C62828', WHITE, WHITE),
+        reached: tint('#1d4ed8', WHITE, WHITE),
+    },
+    chart: {
+        ground: '#f5f5f0',
+        zone: 'rgba(255,255,255,0.7)',
+        grid: '#a0a0a0',
+        frame: '#808080',
+        figure: '#d3d6da',
+        helmet: '#003451',
+    },
+    field: { grass: '#d1f5de', infield: '#b8f3cd', dirt: '#dccba4', line: WHITE, plateRim: '#4db6ac' },
+    neutral: tint(grey[100], grey[700], grey[200]),
+    hit: tint('#dbeafe', '#1d4ed8', '#bfdbfe'),
+    info: tint('#eff6ff', '#1d4ed8', '#bfdbfe'),
+    success: tint('#dcfce7', '#166534', '#86efac'),
+    warning: tint('#fef3c7', '#92400e', '#fcd34d'),
+    danger: tint('#fee2e2', '#b91c1c', '#fca5a5'),
+};
+
+export type Palette = typeof lightPalette;
+
+const darkPalette: Palette = {
+    ...lightPalette,
+    appBar: tint(navy[800], WHITE),
+    accent: '#93c5fd',
+    live: '#fca5a5',
+    shadow: 'rgba(0,0,0,0.3)',
+    lamps: { ...lightPalette.lamps, unlit: grey[600] },
+    battingSide: { R: '#f87171', L: '#60a5fa', S: '#4ade80' },
+    pitch: { ...lightPalette.pitch, foul: tint(grey[800], grey[50], '#facc15') },
+    chart: {
+        ground: grey[900],
+        zone: 'rgba(255,255,255,0.05)',
+        grid: grey[500],
+        frame: grey[400],
+        figure: grey[700],
+        helmet: navy[600],
+    },
+    field: { grass: '#1a3d2e', infield: '#1f5138', dirt: '#5a4a33', line: grey[400], plateRim: '#4db6ac' },
+    neutral: tint(grey[700], grey[200], grey[600]),
+    hit: tint('#1e3a8a', '#dbeafe', '#1d4ed8'),
+    info: tint('#172554', '#bfdbfe', '#1e40af'),
+    success: tint('#14532d', '#bbf7d0', '#166534'),
+    warning: tint('#451a03', '#fde68a', '#92400e'),
+    danger: tint('#7f1d1d', '#fecaca', '#991b1b'),
+};
+
+export type AppTheme = MD3Theme & { palette: Palette };
+
+const flat = (surface: string): MD3Theme['colors']['elevation'] => ({
+    level0: 'transparent',
+    level1: surface,
+    level2: surface,
+    level3: surface,
+    level4: surface,
+    level5: surface,
+});
+
+export const lightTheme: AppTheme = {
+    ...MD3LightTheme,
+    palette: lightPalette,
+    colors: {
+        ...MD3LightTheme.colors,
+        primary: navy[700],
+        onPrimary: WHITE,
+        primaryContainer: navy[100],
+        onPrimaryContainer: navy[800],
+        secondary: grey[600],
+        onSecondary: WHITE,
+        secondaryContainer: navy[100],
+        onSecondaryContainer: navy[800],
+        tertiary: '#16a34a',
+        tertiaryContainer: '#dcfce7',
+        onTertiaryContainer: '#166534',
+        background: grey[50],
+        onBackground: grey[900],
+        surface: WHITE,
+        onSurface: grey[900],
+        surfaceVariant: grey[100],
+        onSurfaceVariant: grey[600],
+        outline: grey[400],
+        outlineVariant: grey[200],
+        error: '#C62828',
+        errorContainer: '#fee2e2',
+        onErrorContainer: '#991b1b',
+        inverseSurface: navy[800],
+        inverseOnSurface: WHITE,
+        inversePrimary: navy[200],
+        backdrop: 'rgba(11,31,58,0.45)',
+        elevation: flat(WHITE),
+    },
+};
+
+export const darkTheme: AppTheme = {
+    ...MD3DarkTheme,
+    palette: darkPalette,
+    colors: {
+        ...MD3DarkTheme.colors,
+        primary: navy[300],
+        onPrimary: grey[900],
+        primaryContainer: navy[700],
+        onPrimaryContainer: navy[100],
+        secondary: grey[400],
+        onSecondary: grey[900],
+        secondaryContainer: navy[700],
+        onSecondaryContainer: navy[100],
+        tertiary: '#4ade80',
+        tertiaryContainer: '#166534',
+        onTertiaryContainer: '#dcfce7',
+        background: grey[900],
+        onBackground: grey[50],
+        surface: grey[800],
+        onSurface: grey[50],
+        surfaceVariant: grey[700],
+        onSurfaceVariant: grey[300],
+        outline: grey[500],
+        outlineVariant: grey[700],
+        error: '#f87171',
+        errorContainer: '#991b1b',
+        onErrorContainer: '#fee2e2',
+        inverseSurface: navy[100],
+        inverseOnSurface: navy[900],
+        inversePrimary: navy[700],
+        backdrop: 'rgba(0,0,0,0.6)',
+        elevation: flat(grey[800]),
+    },
+};
+
+export const useAppTheme = (): AppTheme => useTheme<AppTheme>();
