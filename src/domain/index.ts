@@ -1,6 +1,7 @@
 // Schemas are exported as types only: the app must not bundle zod. Import them from `@/domain/schemas`.
 export type * from './schemas';
 export * from './clubs';
+export * from './figures';
 export * from './games';
 export * from './japanTime';
 export * from './liveMessages';

@@ -1,0 +1,64 @@
+import type { CountName, Counts } from './vocabulary';
+
+/** Stands for a figure that is unknown, or that has no denominator. */
+export const NO_FIGURE = '–';
+
+const OUTS_PER_INNING = 3;
+const OUTS_PER_GAME = 27;
+
+/** Rates stay fractions until they are written, since floating point would round a half such as 1.005 down. */
+type Fraction = [numerator: number, denominator: number];
+
+function decimal([numerator, denominator]: Fraction, places: number): string {
+    if (!(denominator > 0 && numerator >= 0)) return NO_FIGURE;
+    const rounded = (2n * BigInt(numerator * 10 ** places) + BigInt(denominator)) / (2n * BigInt(denominator));
+    const digits = String(rounded).padStart(places + 1, '0');
+    return places === 0 ? digits : `${digits.slice(0, -places)}.${digits.slice(-places)}`;
+}
+
+/** `.300` or `1.000`: batting averages, winning percentages and their kin. */
+export const formatAverage = (part: number, whole: number): string => decimal([part, whole], 3).replace(/^0/, '');
+
+export const formatPercent = (part: number, whole: number): string => decimal([100 * part, whole], 0).replace(/\d$/, '$&%');
+
+/** The mean of whole numbers, as a whole number. */
+export const formatMean = (values: number[]): string => decimal([values.reduce((sum, value) => sum + value, 0), values.length], 0);
+
+export const splitInnings = (outs: number): { whole: number; thirds: number } => ({
+    whole: Math.floor(outs / OUTS_PER_INNING),
+    thirds: outs % OUTS_PER_INNING,
+});
+
+// An unknown count becomes NaN, which spreads through a sum and is written as a dash.
+const onBase = ({ h = NaN, bb = NaN, hbp = NaN, ab = NaN, sf = NaN }: Counts): Fraction => [h + bb + hbp, ab + bb + hbp + sf];
+const slugging = ({ h = NaN, doubles = NaN, triples = NaN, hr = NaN, ab = NaN }: Counts): Fraction => [
+    h + doubles + 2 * triples + 3 * hr,
+    ab,
+];
+const plus = ([a, b]: Fraction, [c, d]: Fraction): Fraction => [a * d + c * b, b * d];
+const known = (value: number, text: string): string => (Number.isNaN(value) ? NO_FIGURE : text);
+
+const DERIVED = {
+    avg: ({ h = NaN, ab = NaN }) => formatAverage(h, ab),
+    obp: (counts) => formatAverage(...onBase(counts)),
+    slg: (counts) => formatAverage(...slugging(counts)),
+    ops: (counts) => formatAverage(...plus(onBase(counts), slugging(counts))),
+    stealRate: ({ sb = NaN, cs = NaN }) => formatPercent(sb, sb + cs),
+    ip: ({ outs = NaN }) => {
+        const { whole, thirds } = splitInnings(outs);
+        return known(outs, `${whole}.${thirds}`);
+    },
+    era: ({ er = NaN, outs = NaN }) => decimal([OUTS_PER_GAME * er, outs], 2),
+    whip: ({ bb = NaN, h = NaN, outs = NaN }) => decimal([OUTS_PER_INNING * (bb + h), outs], 2),
+    strikeRate: ({ strikes = NaN, pitches = NaN }) => formatPercent(strikes, pitches),
+    record: ({ w = NaN, l = NaN }) => known(w + l, `${w}–${l}`),
+} satisfies Record<string, (counts: Counts) => string>;
+
+export type FigureName = CountName | keyof typeof DERIVED;
+
+const isDerived = (name: FigureName): name is keyof typeof DERIVED => name in DERIVED;
+
+/** Any count or rate of a stat line, as a fan reads it: `figureOf('era', { er: 5, outs: 2 })` is `67.50`. */
+export function figureOf(name: FigureName, counts: Counts = {}): string {
+    return isDerived(name) ? DERIVED[name](counts) : String(counts[name] ?? NO_FIGURE);
+}
