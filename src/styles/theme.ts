@@ -45,7 +45,9 @@ const lightPalette = {
     live: '#b91c1c',
     emphasis: AMBER,
     occupiedBase: AMBER,
-    shadow: 'rgba(11,31,58,0.08)',
+    shadow: 'rgba(11,31,58,0.12)',
+    badgeRim: 'rgba(255,255,255,0)',
+    marks: { win: WHITE, loss: grey[900], rim: grey[700] },
     lamps: { ball: '#4ade80', strike: '#facc15', out: '#f87171', unlit: grey[300] },
     battingSide: { R: '#b91c1c', L: '#1d4ed8', S: '#15803d' },
     pitch: {
@@ -73,6 +75,7 @@ const lightPalette = {
 };
 
 export type Palette = typeof lightPalette;
+export type Tone = 'neutral' | 'hit' | 'info' | 'success' | 'warning' | 'danger';
 
 const darkPalette: Palette = {
     ...lightPalette,
@@ -80,6 +83,8 @@ const darkPalette: Palette = {
     accent: '#93c5fd',
     live: '#fca5a5',
     shadow: 'rgba(0,0,0,0.3)',
+    badgeRim: 'rgba(255,255,255,0.3)',
+    marks: { win: WHITE, loss: '#000000', rim: grey[300] },
     lamps: { ...lightPalette.lamps, unlit: grey[600] },
     battingSide: { R: '#f87171', L: '#60a5fa', S: '#4ade80' },
     pitch: { ...lightPalette.pitch, foul: tint(grey[800], grey[50], '#facc15') },

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { useAppTheme } from '@/styles';
+
+const WEIGHTS = { regular: '400', medium: '500', semibold: '600', bold: '700' } as const;
+
+export interface LabelProps extends TextProps {
+    size?: number;
+    weight?: keyof typeof WEIGHTS;
+    muted?: boolean;
+    /** A colour of the theme. */
+    color?: string;
+    align?: TextStyle['textAlign'];
+}
+
+/** The app's text. A label inside another does not inherit: give it its own size. */
+export default function Label({ size = 14, weight = 'regular', muted, color, align, style, ...text }: LabelProps): ReactElement {
+    const { colors } = useAppTheme();
+    const look: TextStyle = {
+        fontSize: size,
+        fontWeight: WEIGHTS[weight],
+        color: color ?? (muted ? colors.onSurfaceVariant : colors.onSurface),
+        textAlign: align,
+    };
+    return <Text maxFontSizeMultiplier={2} style={[styles.text, look, style]} {...text} />;
+}
+
+const styles = StyleSheet.create({
+    text: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,114 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { battingSide, HALVES, isUnderWay, SIDES, teamIdOf, type Game, type Half, type Team } from '@/domain';
+import { MIN_TARGET, radius, useAppTheme } from '@/styles';
+import Label from './Label';
+import { lineScoreCells } from './lineScoreCells';
+import Tappable from './Tappable';
+
+const TOTALS = ['runs', 'hits', 'errors'] as const;
+const ROW_HEIGHT = 22;
+const COLUMN_WIDTH = 18;
+
+interface LineScoreProps {
+    game: Game;
+    /** Any list that holds the game's two teams. */
+    teams: readonly Team[];
+    /** Makes each half that was played a button. */
+    onPressHalf?: (inning: number, half: Half) => void;
+}
+
+/** The innings scroll when they don't fit, and the teams and totals stay in view. */
+export default function LineScore({ game, teams, onPressHalf }: LineScoreProps): ReactElement {
+    const { t } = useTranslation();
+    const { warning } = useAppTheme().palette;
+    const scale = Math.min(useWindowDimensions().fontScale, 2);
+    const scroller = useRef<ScrollView>(null);
+    const cells = { away: lineScoreCells(game, 'away'), home: lineScoreCells(game, 'home') };
+    const head = [styles.cell, { height: ROW_HEIGHT * scale }];
+    const cell = [styles.cell, { height: Math.max(ROW_HEIGHT * scale, onPressHalf ? MIN_TARGET : 0) }];
+    const showExtraInnings = (): void => {
+        if (cells.away.length > game.scheduledInnings) scroller.current?.scrollToEnd({ animated: false });
+    };
+
+    const renderHalf = (inning: number, half: Half): ReactElement => {
+        const runs = cells[battingSide(half)][inning - 1];
+        const isNow = isUnderWay(game) && game.inning === inning && game.half === half;
+        const look = [cell, isNow && { backgroundColor: warning.fill }];
+        const figure = (
+            <Label size={13} weight={isNow ? 'bold' : 'regular'}>
+                {runs}
+            </Label>
+        );
+        if (!onPressHalf || !runs || runs === 'X') {
+            return (
+                <View key={half} style={look}>
+                    {figure}
+                </View>
+            );
+        }
+        const label = t('common.lineScore.cell', { half: t(`common.inning.${half}`, { inning }), runs });
+        return (
+            <Tappable key={half} aria-label={label} onPress={() => onPressHalf(inning, half)} style={look}>
+                {figure}
+            </Tappable>
+        );
+    };
+
+    const renderHeading = (text: string | number): ReactElement => (
+        <View style={head}>
+            <Label size={11} weight="semibold" muted>
+                {text}
+            </Label>
+        </View>
+    );
+
+    return (
+        <View role="group" aria-label={t('common.lineScore.title')} style={styles.table}>
+            <View style={{ minWidth: 28 * scale }}>
+                <View style={head} />
+                {SIDES.map((side) => (
+                    <View key={side} style={cell}>
+                        <Label size={12} weight="bold" muted>
+                            {teams.find(({ id }) => id === teamIdOf(game, side))?.letter}
+                        </Label>
+                    </View>
+                ))}
+            </View>
+            <ScrollView
+                ref={scroller}
+                horizontal
+                tabIndex={0}
+                onContentSizeChange={showExtraInnings}
+                contentContainerStyle={styles.innings}
+            >
+                {cells.away.map((_, index) => (
+                    <View key={index} style={[styles.inning, { minWidth: COLUMN_WIDTH * scale }]}>
+                        {renderHeading(index + 1)}
+                        {HALVES.map((half) => renderHalf(index + 1, half))}
+                    </View>
+                ))}
+            </ScrollView>
+            {TOTALS.map((total) => (
+                <View key={total} style={{ minWidth: 23 * scale }}>
+                    {renderHeading(t(`common.lineScore.${total}`))}
+                    {SIDES.map((side) => (
+                        <View key={side} style={cell}>
+                            <Label size={13} weight={total === 'runs' ? 'bold' : 'regular'}>
+                                {game.lineScore[side][total] ?? '–'}
+                            </Label>
+                        </View>
+                    ))}
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    table: { flexDirection: 'row' },
+    innings: { flexGrow: 1 },
+    inning: { flex: 1 },
+    cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tag },
+});

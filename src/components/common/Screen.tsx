@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppTheme } from '@/styles';
+
+interface ScreenProps {
+    children: ReactNode;
+}
+
+/** A screen's ground, clear of a notch at either side. Its bar minds the top, and whatever scrolls minds the bottom. */
+export default function Screen({ children }: ScreenProps): ReactElement {
+    const { colors } = useAppTheme();
+    const { left, right } = useSafeAreaInsets();
+    return (
+        <View role="main" style={[styles.screen, { backgroundColor: colors.background, paddingLeft: left, paddingRight: right }]}>
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { router, type Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import IconButton from './IconButton';
+import Label from './Label';
+
+interface TopBarProps {
+    title: string;
+    right?: ReactNode;
+    /** Where the arrow leads on a screen that was opened from a link. */
+    parent?: Href;
+}
+
+/** The flat bar of every screen but the list. It keeps clear of the status bar. */
+export default function TopBar({ title, right, parent = '/' }: TopBarProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const { top } = useSafeAreaInsets();
+    const handleBack = (): void => (router.canGoBack() ? router.back() : router.replace(parent));
+    return (
+        <View
+            style={{
+                paddingTop: top,
+                backgroundColor: colors.surface,
+                borderBottomColor: colors.outlineVariant,
+                borderBottomWidth: 1,
+            }}
+        >
+            <View style={styles.bar}>
+                <View style={styles.side}>
+                    <IconButton icon="back" label={t('common.back')} color={colors.onSurface} onPress={handleBack} />
+                </View>
+                <Label
+                    role="heading"
+                    size={17}
+                    weight="semibold"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.4}
+                    style={styles.title}
+                >
+                    {title}
+                </Label>
+                <View style={[styles.side, styles.right]}>{right}</View>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', alignItems: 'center', minHeight: 48, paddingHorizontal: space.xs },
+    side: { flexGrow: 1, flexBasis: MIN_TARGET, flexDirection: 'row', alignItems: 'center' },
+    right: { justifyContent: 'flex-end', gap: space.xs, paddingRight: space.md },
+    title: { flexShrink: 1 },
+});

@@ -1,0 +1,4 @@
+export * from './useDates';
+export * from './useIsTablet';
+export * from './useNames';
+export * from './useReducedMotion';

@@ -1,0 +1,29 @@
+import dayjs from 'dayjs';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export interface Dates {
+    /** A YYYY-MM-DD date with its weekday, and its year unless that is this one. */
+    day: (date: string) => string;
+    shortDay: (date: string) => string;
+    /** An instant on the device's clock, or "TBD" for none. */
+    time: (instant: string | number | null) => string;
+    /** The same, with the day in front unless that is the device's today. */
+    moment: (instant: string | number) => string;
+}
+
+export function useDates(): Dates {
+    const { t, i18n } = useTranslation();
+    return useMemo(() => {
+        const format = (value: string | number, pattern: string): string => dayjs(value).locale(i18n.language).format(pattern);
+        const shortDay = (value: string | number): string => format(value, t('common.formats.shortDay'));
+        const time: Dates['time'] = (instant) =>
+            instant === null ? t('common.timeUnknown') : format(instant, t('common.formats.time'));
+        return {
+            day: (date) => format(date, t(dayjs().isSame(date, 'year') ? 'common.formats.day' : 'common.formats.dayWithYear')),
+            shortDay,
+            time,
+            moment: (instant) => (dayjs().isSame(instant, 'day') ? time(instant) : `${shortDay(instant)} ${time(instant)}`),
+        };
+    }, [t, i18n.language]);
+}

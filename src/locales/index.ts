@@ -1,0 +1,32 @@
+import 'dayjs/locale/ja';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import * as en from './en';
+import * as ja from './ja';
+
+declare module 'i18next' {
+    interface CustomTypeOptions {
+        resources: { translation: typeof en };
+    }
+}
+
+const TEXTS = { en, ja } satisfies Record<string, typeof en>;
+const ORDINAL_ENDINGS = ['th', 'st', 'nd', 'rd'];
+
+// Hermes has no Intl.PluralRules, which i18next's own ordinals need.
+function ordinal(number: number): string {
+    const isTeen = Math.floor(number / 10) % 10 === 1;
+    return `${number}${(!isTeen && ORDINAL_ENDINGS[number % 10]) || 'th'}`;
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+    lng: getLocales().find(({ languageCode }) => languageCode && languageCode in TEXTS)?.languageCode ?? 'en',
+    resources: { en: { translation: { ...TEXTS.en } }, ja: { translation: { ...TEXTS.ja } } },
+    initAsync: false,
+    // React draws every string as text.
+    interpolation: { escapeValue: false },
+});
+i18n.services.formatter?.add('ordinal', ordinal);
