@@ -57,6 +57,10 @@ export const headerSchema = z
         credit: creditSchema.optional(),
         isDemo: z.boolean().optional(),
         isReplay: z.boolean().optional().describe('A replay counts toward nothing'),
+        replayOf: z
+            .strictObject({ id: idSchema, date: dateSchema, startTime: instantSchema.nullable() })
+            .optional()
+            .describe("A replay's original, as its `Game` gives it. The replay shows the figures of that day"),
     })
     .refine((header) => header.away.id !== header.home.id, { path: ['home', 'id'], message: 'must differ from the visitor' })
     .meta({ id: 'Header' });
@@ -99,7 +103,7 @@ const boxSchema = z
                     isStarter: z.boolean().optional(),
                     runningTotals: pitchingSchema
                         .optional()
-                        .describe('His w, l and sv after this game; their rise gives the decisions'),
+                        .describe('His w, l and sv for this team after this game (in a postseason, in this series)'),
                 })
             )
             .max(FEED_LIMITS.playersPerGame)

@@ -20,6 +20,7 @@ export const statLineSchema = z
         key: z.string().describe(KEYS.join(' ')),
         values: z.partialRecord(z.enum([...BATTING_COUNTS, ...PITCHING_COUNTS]), z.int()).describe('An unknown count is left out'),
         partial: z.object({ games: z.int() }).optional().describe('Set where history is incomplete: how many games it rests on'),
+        official: pitchingSchema.optional().describe("In `/history`: the source's totals after this game, which overrule the sum"),
         date: dateSchema.optional().describe('In `last5`'),
         opponent: teamSchema.optional().describe('In `last5` and in splits by opponent'),
     })
