@@ -9,11 +9,16 @@ const OUTS_PER_GAME = 27;
 /** Rates stay fractions until they are written, since floating point would round a half such as 1.005 down. */
 type Fraction = [numerator: number, denominator: number];
 
-function decimal([numerator, denominator]: Fraction, places: number): string {
-    if (!(denominator > 0 && numerator >= 0)) return NO_FIGURE;
-    const rounded = (2n * BigInt(numerator * 10 ** places) + BigInt(denominator)) / (2n * BigInt(denominator));
-    const digits = String(rounded).padStart(places + 1, '0');
-    return places === 0 ? digits : `${digits.slice(0, -places)}.${digits.slice(-places)}`;
+const known = (value: number, text: string): string => (Number.isNaN(value) ? NO_FIGURE : text);
+
+/** Rounded half up, in units of the last decimal place; NaN with no denominator. */
+function inUnits([numerator, denominator]: Fraction, places: number): number {
+    return denominator > 0 ? Math.floor((2 * numerator * 10 ** places + denominator) / (2 * denominator)) : NaN;
+}
+
+function decimal(fraction: Fraction, places: number): string {
+    const units = inUnits(fraction, places);
+    return known(units, (units / 10 ** places).toFixed(places));
 }
 
 /** `.300` or `1.000`: batting averages, winning percentages and their kin. */
@@ -35,14 +40,13 @@ const slugging = ({ h = NaN, doubles = NaN, triples = NaN, hr = NaN, ab = NaN }:
     h + doubles + 2 * triples + 3 * hr,
     ab,
 ];
-const plus = ([a, b]: Fraction, [c, d]: Fraction): Fraction => [a * d + c * b, b * d];
-const known = (value: number, text: string): string => (Number.isNaN(value) ? NO_FIGURE : text);
 
 const DERIVED = {
     avg: ({ h = NaN, ab = NaN }) => formatAverage(h, ab),
     obp: (counts) => formatAverage(...onBase(counts)),
     slg: (counts) => formatAverage(...slugging(counts)),
-    ops: (counts) => formatAverage(...plus(onBase(counts), slugging(counts))),
+    // The sum of the two rounded figures, as MLB publishes it, so that the three add up on screen.
+    ops: (counts) => formatAverage(inUnits(onBase(counts), 3) + inUnits(slugging(counts), 3), 1000),
     stealRate: ({ sb = NaN, cs = NaN }) => formatPercent(sb, sb + cs),
     ip: ({ outs = NaN }) => {
         const { whole, thirds } = splitInnings(outs);

@@ -21,6 +21,7 @@ describe('figureOf', () => {
         ['obp', SLUGGER, '.386'],
         ['slg', SLUGGER, '.530'],
         ['ops', SLUGGER, '.916'],
+        ['ops', { ...SLUGGER, h: 1, doubles: 0, triples: 0, hr: 0, ab: 3, bb: 0, hbp: 0, sf: 0 }, '.666'],
         ['stealRate', SLUGGER, '88%'],
         ['avg', { h: 0, ab: 4 }, '.000'],
         ['avg', { h: 2, ab: 2 }, '1.000'],
