@@ -1,0 +1,13 @@
+import { Migrator, type Migration } from 'kysely';
+import type { Db } from '../tables';
+import * as games from './001_games';
+
+const MIGRATIONS: Record<string, Migration> = {
+    '001_games': games,
+};
+
+/** Applies what is missing, all or nothing. Servers that start together take turns. */
+export async function migrate(db: Db): Promise<void> {
+    const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
+    if (error) throw error;
+}

@@ -1,0 +1,83 @@
+import type { Kysely } from 'kysely';
+import type { GameStatus } from '@/domain';
+
+// One set of queries runs on SQLite and PostgreSQL: dates and JSON are text, times are epoch ms, booleans are 0 or 1.
+
+export interface SettingsTable {
+    name: string;
+    value: string;
+}
+
+/** One row. Each batch raises it first, so batches commit one at a time and in the order of their numbers. */
+export interface FeedHeadTable {
+    sequence: number;
+}
+
+/** Where each game stands now. Its record is the fold of its `game_changes`. */
+export interface GamesTable {
+    id: string;
+    revision: number;
+    /** The batch that made the latest revision, and when it arrived. */
+    sequence: number;
+    arrived_at: number;
+    /** `PartVersions` as JSON. */
+    versions: string;
+    /** This and the rest are null until the game has a header. */
+    first_listed_revision: number | null;
+    date: string | null;
+    season: number | null;
+    away_id: string | null;
+    home_id: string | null;
+    status: GameStatus | null;
+    /** `Listing` as JSON. */
+    listing: string | null;
+}
+
+/** Append-only: a row for each revision. */
+export interface GameChangesTable {
+    game_id: string;
+    revision: number;
+    sequence: number;
+    arrived_at: number;
+    /** The `Decisions` worked out from other games as of this revision, as JSON. */
+    derived_decisions: string | null;
+    /** A `GameUpdate` as JSON; null where only the roster or the derived decisions moved. */
+    change: string | null;
+}
+
+/** Every day whose list has ever held a game. Rows stay, so that the day's revision never falls. */
+export interface GameDaysTable {
+    date: string;
+    game_id: string;
+    /** 1 if it was there only for being under way the night before. */
+    is_overnight: number;
+}
+
+/** Everyone whom a game has ever named, to find the games that a roster entry touches. */
+export interface GamePlayersTable {
+    player_id: string;
+    game_id: string;
+}
+
+/** Append-only, so that a game's revision always reads the roster of its own moment. */
+export interface RosterTable {
+    player_id: string;
+    /** 0 stands for every season. */
+    season: number;
+    sequence: number;
+    /** A `RosterEntry` as JSON. */
+    entry: string;
+}
+
+export interface Tables {
+    settings: SettingsTable;
+    feed_head: FeedHeadTable;
+    games: GamesTable;
+    game_changes: GameChangesTable;
+    game_days: GameDaysTable;
+    game_players: GamePlayersTable;
+    roster: RosterTable;
+}
+
+/** The database or a transaction on it. Inside a transaction use only its own handle: on SQLite the outer one waits for ever. */
+export type Db = Kysely<Tables>;

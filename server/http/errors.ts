@@ -1,0 +1,17 @@
+/** A refusal. Thrown from a route, it is sent as `{ error: { code, message } }`. */
+export class ApiError extends Error {
+    constructor(
+        readonly status: number,
+        readonly code: string,
+        message: string
+    ) {
+        super(message);
+    }
+
+    toJSON(): { error: { code: string; message: string } } {
+        return { error: { code: this.code, message: this.message } };
+    }
+}
+
+export const notFound = (what: string): ApiError => new ApiError(404, 'not_found', `There is no ${what}.`);
+export const invalid = (field: string, problem: string): ApiError => new ApiError(400, 'invalid_request', `${field}: ${problem}`);

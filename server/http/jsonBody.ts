@@ -1,0 +1,47 @@
+import { hash } from 'node:crypto';
+import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from 'node:http';
+import { gzipSync } from 'node:zlib';
+
+const GZIP_FROM_BYTES = 1024;
+const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+
+/** A reply that is serialised once and compressed at most once, however many receive it. */
+export class JsonBody {
+    readonly plain: Buffer;
+    readonly etag: string;
+    private gzipped?: Buffer;
+
+    constructor(value: unknown) {
+        this.plain = Buffer.from(JSON.stringify(value));
+        this.etag = `"${hash('sha1', this.plain, 'base64url')}"`;
+    }
+
+    /** Answers 200, or 304 to a client that has it already. */
+    send(request: IncomingMessage, response: ServerResponse, otherHeaders?: OutgoingHttpHeaders): void {
+        // Weak, since the plain and the compressed reply share it.
+        const headers: OutgoingHttpHeaders = {
+            ...otherHeaders,
+            etag: `W/${this.etag}`,
+            'cache-control': 'no-cache',
+            vary: 'Accept-Encoding',
+        };
+        // Express's own check gives up on `Cache-Control: no-cache`, which `fetch` adds to every conditional request.
+        if (request.headers['if-none-match']?.includes(this.etag)) {
+            response.writeHead(304, headers).end();
+            return;
+        }
+        let bytes = this.plain;
+        if (bytes.length >= GZIP_FROM_BYTES && ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '')) {
+            bytes = this.gzipped ??= gzipSync(bytes);
+            headers['content-encoding'] = 'gzip';
+        }
+        headers['content-type'] = 'application/json; charset=utf-8';
+        headers['content-length'] = bytes.length;
+        response.writeHead(200, headers).end(bytes);
+    }
+}
+
+/** Sends JSON with an ETag and gzip. To send the same thing many times, keep a `JsonBody`. */
+export function sendJson(request: IncomingMessage, response: ServerResponse, value: unknown): void {
+    new JsonBody(value).send(request, response);
+}
