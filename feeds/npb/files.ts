@@ -1,0 +1,27 @@
+import { UnreadableFile, type FileContents, type SourceFile } from '../source';
+import { BOX_COLUMNS, readBoxLines } from './boxLines';
+import { isDirectory, readDirectory, readRoster, ROSTER_COLUMNS } from './rosters';
+import { readSchedule, SCHEDULE_COLUMNS } from './schedule';
+import { headingWords } from './table';
+
+type Reader = (text: string) => FileContents;
+
+const TABLES: { columns: readonly string[]; read: Reader }[] = [
+    { columns: SCHEDULE_COLUMNS, read: readSchedule },
+    { columns: BOX_COLUMNS, read: readBoxLines },
+    { columns: ROSTER_COLUMNS, read: readRoster },
+];
+
+/** A table is known by most of its columns, not by its name, so one that lacks a column is told so. */
+export function readerFor({ text }: SourceFile): Reader | undefined {
+    if (isDirectory(text)) return readDirectory;
+    const words = headingWords(text);
+    return TABLES.find(({ columns }) => columns.filter((column) => words.has(column.toLowerCase())).length > columns.length * 0.6)
+        ?.read;
+}
+
+export function readFile(file: SourceFile): FileContents {
+    const read = readerFor(file);
+    if (!read) throw new UnreadableFile('it is not a schedule, box lines, a roster or pitch-by-pitch rows');
+    return read(file.text);
+}

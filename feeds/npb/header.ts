@@ -1,0 +1,91 @@
+import {
+    japanDate,
+    japanMidnight,
+    RULE_SETS,
+    type Credit,
+    type Header,
+    type Phase,
+    type RuleSet,
+    type Team,
+    type Wording,
+} from '@/domain';
+import { parkNamed } from './parks';
+
+interface Competition {
+    phase: Phase;
+    tournament?: Wording;
+    isFarm?: boolean;
+    /** Its games are numbered: Game 1, Game 2. */
+    isSeries?: boolean;
+}
+
+const series = (en: string, ja: string): Competition => ({ phase: 'postseason', tournament: { en, ja }, isSeries: true });
+
+/** By the source's kind of game. */
+const COMPETITIONS: Record<number, Competition | undefined> = {
+    1: { phase: 'regular' },
+    2: { phase: 'regular' },
+    26: { phase: 'interleague' },
+    3: series('Japan Series', '日本シリーズ'),
+    35: series('CL Climax Series, First Stage', 'セ・CSファーストステージ'),
+    36: series('CL Climax Series, Final Stage', 'セ・CSファイナルステージ'),
+    37: series('PL Climax Series, First Stage', 'パ・CSファーストステージ'),
+    38: series('PL Climax Series, Final Stage', 'パ・CSファイナルステージ'),
+    4: { phase: 'allstar', tournament: { en: 'All-Star Series', ja: 'オールスターゲーム' }, isSeries: true },
+    5: { phase: 'exhibition', tournament: { en: 'Preseason', ja: 'オープン戦' } },
+    11: { phase: 'postseason', tournament: { en: 'Farm Championship', ja: 'ファーム日本選手権' }, isFarm: true },
+    13: { phase: 'allstar', tournament: { en: 'Fresh All-Star Game', ja: 'フレッシュオールスター' }, isFarm: true },
+};
+
+// The source asks that its users see this sentence and its address.
+const CREDIT: Credit = {
+    text: {
+        en: 'This uses data sourced from the Nippon Baseball Data Repository',
+        ja: 'Nippon Baseball Data Repository のデータを使用しています',
+    },
+    url: 'https://github.com/armstjc/Nippon-Baseball-Data-Repository',
+};
+
+/** What a schedule's row and a pitch-by-pitch row both say of a game. */
+export interface Fixture {
+    kind: number;
+    round: number | undefined;
+    /** In epoch milliseconds. */
+    start: number;
+    away: Team;
+    home: Team;
+    park: string;
+}
+
+export const isKnownKind = (kind: number): boolean => kind in COMPETITIONS;
+
+export function headerOf({ kind, round, start, away, home, park }: Fixture): Header {
+    // A game of an unknown kind must not count toward a season.
+    const { phase, tournament, isSeries, isFarm } = COMPETITIONS[kind] ?? { phase: 'exhibition' };
+    const date = japanDate(start);
+    return {
+        genre: 'pro',
+        isFarm: isFarm ?? [away, home].every(({ league }) => league.startsWith('farm')),
+        phase,
+        season: Number(date.slice(0, 4)),
+        date,
+        // Midnight stands in for a start that is not yet fixed.
+        startTime: start === japanMidnight(date) ? null : new Date(start).toISOString(),
+        away,
+        home,
+        rules: rulesOf(phase),
+        park: parkNamed(park),
+        tournament,
+        round: isSeries && round ? { en: `Game ${round}`, ja: `第${round}戦` } : undefined,
+        credit: CREDIT,
+    };
+}
+
+// The limit on extra innings has changed with the year and the series, and a file says when its game ends.
+// So only the regular season, which has never gone past the 12th in these files' years, has a limit.
+function rulesOf(phase: Phase): RuleSet {
+    return phase === 'regular' || phase === 'interleague' ? RULE_SETS.npb : { ...RULE_SETS.npb, maxInnings: null };
+}
+
+/** A time as the version of what was known then. Version 0 is kept for what anything else overrules. */
+export const versionAt = (instant: number | undefined): number => Math.max(1, Math.floor((instant ?? 0) / 1000));

@@ -1,0 +1,62 @@
+import type { GameUpdate, Report } from '@/domain';
+import type { FileContents } from '../source';
+import { headerOf, isKnownKind, versionAt } from './header';
+import { npbId } from './people';
+import { readRows, type Row } from './table';
+import { teamOf } from './teams';
+
+// prettier-ignore
+export const SCHEDULE_COLUMNS = [
+    'game_id', 'game_kind_id', 'game_date', 'round', 'game_state', 'stadium_name_short', 'last_updated',
+    'home_team_id', 'home_team_short_name', 'home_score', 'away_team_id', 'away_team_short_name', 'away_score',
+] as const;
+type ScheduleRow = Row<(typeof SCHEDULE_COLUMNS)[number]>;
+
+/** By `game_state`. */
+const REPORTS: Record<number, Report | undefined> = {
+    0: { status: 'scheduled' },
+    // Under way when the file was made. Its score is not kept up, so it waits for a later file.
+    1: { status: 'scheduled' },
+    2: { status: 'final' },
+    3: { status: 'cancelled', note: { en: 'No game', ja: 'ノーゲーム' } },
+    4: { status: 'postponed' },
+    5: { status: 'final', called: true },
+};
+const MOST_RUNS = 999;
+
+export function readSchedule(text: string): FileContents {
+    const remarks: string[] = [];
+    const games = readRows(text, SCHEDULE_COLUMNS).flatMap((row) => gameOf(row, remarks) ?? []);
+    return { games, roster: [], remarks };
+}
+
+function gameOf(row: ScheduleRow, remarks: string[]): GameUpdate | undefined {
+    const id = npbId(row.requiredNumber('game_id'));
+    const [away, home] = [row.number('away_team_id'), row.number('home_team_id')];
+    if (!away || !home || away === home) {
+        remarks.push(`${id}: left out until its teams are decided`);
+        return undefined;
+    }
+
+    const kind = row.requiredNumber('game_kind_id');
+    if (!isKnownKind(kind)) remarks.push(`${id}: game_kind_id ${kind} is unknown, so it counts as an exhibition`);
+    const header = headerOf({
+        kind,
+        round: row.number('round'),
+        start: row.instant('game_date') ?? row.refuse('game_date', 'the start'),
+        away: teamOf(away, row.text('away_team_short_name')),
+        home: teamOf(home, row.text('home_team_short_name')),
+        park: row.text('stadium_name_short'),
+    });
+
+    const state = row.number('game_state') ?? 0;
+    if (!REPORTS[state]) remarks.push(`${id}: game_state ${state} is unknown, so it is listed with no result`);
+    const report = REPORTS[state] ?? { status: 'scheduled' };
+    const score = report.status === 'final' ? scoreIn(row) : undefined;
+    return { id, version: versionAt(row.instant('last_updated')), header, report: { ...report, score } };
+}
+
+function scoreIn(row: ScheduleRow): Report['score'] {
+    const [away, home] = [row.number('away_score', MOST_RUNS), row.number('home_score', MOST_RUNS)];
+    return away === undefined || home === undefined ? undefined : { away, home };
+}

@@ -1,0 +1,96 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import { UnreadableFile } from '../source';
+
+// Japan's time where none is given. Spreadsheets save dates with slashes and drop leading zeros.
+const INSTANT = /^(\d{4})[-/](\d\d?)[-/](\d\d?)(?:[ T](\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)?)? ?(Z|[+-]\d\d:\d\d)?$/;
+const WHOLE_NUMBER = /^(\d{1,15})(?:\.0+)?$/;
+
+/** One line of a CSV file. A value that is not what its column holds is refused, by line and column. */
+export class Row<Column extends string> {
+    constructor(
+        private readonly cells: string[],
+        private readonly places: ReadonlyMap<string, number>,
+        readonly line: number
+    ) {}
+
+    /** On one line, with plain single spaces. Empty where the cell is. */
+    text(column: Column): string {
+        return tidy(this.cells[this.places.get(column) ?? -1] ?? '');
+    }
+
+    number(column: Column, most = Number.MAX_SAFE_INTEGER): number | undefined {
+        const text = this.text(column);
+        if (!text) return undefined;
+        const value = Number(WHOLE_NUMBER.exec(text)?.[1]);
+        if (Number.isNaN(value)) this.refuse(column, 'a whole number');
+        return value <= most ? value : this.refuse(column, `at most ${most}`);
+    }
+
+    requiredNumber(column: Column): number {
+        return this.number(column) ?? this.refuse(column, 'a whole number');
+    }
+
+    /** In epoch milliseconds. */
+    instant(column: Column): number | undefined {
+        const text = this.text(column);
+        if (!text) return undefined;
+        const [, year, ...rest] = INSTANT.exec(text) ?? [];
+        const [month, day, hour, minute, second] = rest.slice(0, 5).map((part) => (part ?? '0').padStart(2, '0'));
+        const instant = Date.parse(`${year}-${month}-${day}T${hour}:${minute}:${second}${rest[5] ?? '+09:00'}`);
+        return instant >= 0 && Number(year) <= 2200 ? instant : this.refuse(column, 'a time such as 2024-11-03 18:00:00+09:00');
+    }
+
+    refuse(column: Column, expected: string): never {
+        const text = this.text(column).slice(0, 40);
+        throw new UnreadableFile(`line ${this.line}: ${column} is ${text ? `"${text}"` : 'empty'}, but must be ${expected}`);
+    }
+}
+
+export function tidy(text: string): string {
+    return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+/** The words at the top of a file, among which are its column names. It never fails, so a damaged file is still known. */
+export function headingWords(text: string): Set<string> {
+    const [heading = ''] = /[^\s,].*/.exec(text.slice(0, 5000)) ?? [];
+    return new Set(heading.toLowerCase().split(/\W+/));
+}
+
+export function readRows<Column extends string>(text: string, columns: readonly Column[]): Row<Column>[] {
+    const [heading, ...records] = parseRecords(text);
+    const names = heading?.cells.map((name) => name.trim().toLowerCase()) ?? [];
+    const places = new Map(columns.map((column) => [column, names.indexOf(column.toLowerCase())]));
+    const missing = columns.filter((column) => places.get(column) === -1);
+    if (missing.length > 0) {
+        const problem = names.length === 1 ? 'is not separated by commas, so it lacks' : 'lacks';
+        throw new UnreadableFile(`the first line ${problem} the column${missing.length > 1 ? 's' : ''} ${missing.join(', ')}`);
+    }
+    return records.map(({ cells, line }) => {
+        if (cells.length < names.length || cells.slice(names.length).some(Boolean)) {
+            throw new UnreadableFile(`line ${line} has ${cells.length} values, but there are ${names.length} columns`);
+        }
+        return new Row(cells, places, line);
+    });
+}
+
+function parseRecords(text: string): { cells: string[]; line: number }[] {
+    try {
+        return parse(text, { relax_column_count: true, record_delimiter: ['\r\n', '\n', '\r'] })
+            .map((cells, index) => ({ cells, line: index + 1 }))
+            .filter(({ cells }) => cells.some((cell) => cell.trim()));
+    } catch (error) {
+        if (error instanceof CsvError) throw new UnreadableFile(`it is not valid CSV: ${tidy(error.message).slice(0, 200)}`);
+        throw error;
+    }
+}
+
+export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+    const groups = new Map<Key, Item[]>();
+    for (const item of items) {
+        const key = keyOf(item);
+        const group = groups.get(key);
+        if (group) group.push(item);
+        else groups.set(key, [item]);
+    }
+    return groups;
+}
