@@ -20,3 +20,6 @@ export interface RevisionPatch {
 export type LiveMessage = Revisioned | RevisionPatch;
 
 export const HEARTBEAT_MS = 25_000;
+
+/** A document's ETag follows from where it stands, so a client that patched its copy can still ask conditionally. */
+export const entityTagOf = ({ epoch, revision }: Revisioned): string => `W/"${epoch}-${revision}"`;
