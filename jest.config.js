@@ -1,5 +1,29 @@
 const shared = { moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' }, modulePathIgnorePatterns: ['<rootDir>/dist'] };
 
+// These ship as ES modules or as source.
+const UNTRANSPILED = [
+    '(jest-)?react-native',
+    '@react-native',
+    '@?expo',
+    'standard-navigation',
+    '@gluestack-ui',
+    '@reduxjs',
+    'immer',
+    'react-redux',
+];
+
+const phone = (platform, testMatch) => ({
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    setupFiles: ['<rootDir>/jest.setup.js'],
+    moduleNameMapper: { ...shared.moduleNameMapper, '^axios$': '<rootDir>/node_modules/axios/dist/browser/axios.cjs' },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+});
+
+const SCREEN_TESTS = '<rootDir>/src/**/__tests__/*.test.tsx';
+
 module.exports = {
     testTimeout: 30_000,
     projects: [
@@ -7,7 +31,9 @@ module.exports = {
             ...shared,
             displayName: 'node',
             testEnvironment: 'node',
-            testMatch: ['<rootDir>/{src/domain,server,feeds,cli}/**/__tests__/**/*.test.ts'],
+            testMatch: ['<rootDir>/{src/domain,src/components,src/utils,server,feeds,cli}/**/__tests__/**/*.test.ts'],
         },
+        phone('ios', [SCREEN_TESTS, '<rootDir>/src/{db,hooks,locales,services,state,styles}/**/__tests__/*.test.ts']),
+        phone('android', [SCREEN_TESTS]),
     ],
 };

@@ -1,4 +1,13 @@
 export * from './useDates';
+export * from './useDay';
+export * from './useDelay';
+export * from './useGame';
+export * from './useIsOnline';
 export * from './useIsTablet';
+export type { LiveDocument } from './useLiveDocument';
 export * from './useNames';
 export * from './useReducedMotion';
+export * from './useSavedCopy';
+export * from './useStartedStore';
+export * from './useToast';
+export * from './useToday';

@@ -8,8 +8,8 @@ export interface Dates {
     shortDay: (date: string) => string;
     /** An instant on the device's clock, or "TBD" for none. */
     time: (instant: string | number | null) => string;
-    /** The same, with the day in front unless that is the device's today. */
-    moment: (instant: string | number) => string;
+    /** An instant's day on the device, or null where that is the device's today. */
+    otherDay: (instant: string | number) => string | null;
 }
 
 export function useDates(): Dates {
@@ -23,7 +23,7 @@ export function useDates(): Dates {
             day: (date) => format(date, t(dayjs().isSame(date, 'year') ? 'common.formats.day' : 'common.formats.dayWithYear')),
             shortDay,
             time,
-            moment: (instant) => (dayjs().isSame(instant, 'day') ? time(instant) : `${shortDay(instant)} ${time(instant)}`),
+            otherDay: (instant) => (dayjs().isSame(instant, 'day') ? null : shortDay(instant)),
         };
     }, [t, i18n.language]);
 }

@@ -1,0 +1,2 @@
+export * from './savedCopies';
+export * from './settings';

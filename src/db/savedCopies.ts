@@ -1,0 +1,97 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Delay } from '@/domain';
+import { readJson, writeJson } from './storage';
+
+const PREFIX = 'cache:';
+const INDEX_KEY = 'cache-index';
+/** Raise it when a document changes shape: copies of another format then fail their checksum. */
+const FORMAT = 1;
+const MOST_COPIES = 60;
+// Browsers give a site 5 million bytes at two a character, and Android reads no row over 2 MB.
+const MOST_CHARACTERS = 1_800_000;
+const SETTLE_MS = 300;
+const WRITE_EVERY_MS = 20_000;
+
+/** What the backend said of a path, kept for the next start and for when it can't be reached. */
+export interface SavedCopy<Data> {
+    data: Data;
+    delay: Delay;
+    updatedAt: number;
+}
+
+type IndexEntry = [key: string, characters: number];
+
+const unwritten = new Map<string, SavedCopy<unknown>>();
+const writtenAt = new Map<string, number>();
+let due: { at: number; timer: ReturnType<typeof setTimeout> } | undefined;
+let writing = Promise.resolve();
+
+/** Whether a copy shows nothing that a fan watching with this delay is yet to see. */
+export function spoilsNothing(copy: Omit<SavedCopy<unknown>, 'data'>, delay: Delay): boolean {
+    return copy.delay >= delay || Date.now() - copy.updatedAt >= (delay - copy.delay) * 1000;
+}
+
+function checksum(text: string): string {
+    let sum = FORMAT;
+    for (let index = 0; index < text.length; index++) sum = (Math.imul(sum, 31) + text.charCodeAt(index)) | 0;
+    return (sum >>> 0).toString(16).padStart(8, '0');
+}
+
+async function readStored(key: string): Promise<SavedCopy<unknown> | undefined> {
+    const stored = await AsyncStorage.getItem(key);
+    if (stored === null) return undefined;
+    const json = stored.slice(8);
+    if (stored.startsWith(checksum(json))) return JSON.parse(json) as SavedCopy<unknown>;
+    await AsyncStorage.removeItem(key);
+    return undefined;
+}
+
+/** Undefined where there is none, or where it would spoil the game. A damaged copy is dropped. */
+export async function readCopy<Data>(path: string, delay: Delay): Promise<SavedCopy<Data> | undefined> {
+    const copy = unwritten.get(PREFIX + path) ?? (await readStored(PREFIX + path).catch(() => undefined));
+    return copy && spoilsNothing(copy, delay) ? (copy as SavedCopy<Data>) : undefined;
+}
+
+/** A path that is new is written in a moment, and one that keeps changing only now and then. */
+export function saveCopy(path: string, copy: SavedCopy<unknown>): void {
+    unwritten.set(PREFIX + path, copy);
+    const at = Math.max(Date.now() + SETTLE_MS, (writtenAt.get(PREFIX + path) ?? 0) + WRITE_EVERY_MS);
+    if (due && due.at <= at) return;
+    clearTimeout(due?.timer);
+    due = { at, timer: setTimeout(flushCopies, at - Date.now()) };
+}
+
+export function flushCopies(): Promise<void> {
+    clearTimeout(due?.timer);
+    due = undefined;
+    // With the disk full the app works on, and has less to show offline.
+    writing = writing.then(writeUnwritten).catch(() => unwritten.clear());
+    return writing;
+}
+
+async function writeUnwritten(): Promise<void> {
+    for (const [key, copy] of [...unwritten]) {
+        const json = JSON.stringify(copy);
+        if (json.length <= MOST_CHARACTERS) {
+            await makeRoom([key, json.length]);
+            await AsyncStorage.setItem(key, checksum(json) + json);
+            writtenAt.set(key, Date.now());
+        }
+        if (unwritten.get(key) === copy) unwritten.delete(key);
+    }
+}
+
+/** Puts an entry first in the index, and removes the oldest copies and any that the index has lost. */
+async function makeRoom(newest: IndexEntry): Promise<void> {
+    const stored = await readJson(INDEX_KEY);
+    const older = Array.isArray(stored)
+        ? (stored as IndexEntry[]).filter((entry) => Array.isArray(entry) && entry[0] !== newest[0])
+        : [];
+    let characters = 0;
+    const kept = new Map([newest, ...older].slice(0, MOST_COPIES).filter(([, size]) => (characters += size) <= MOST_CHARACTERS));
+
+    const dropped = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX) && !kept.has(key));
+    dropped.forEach((key) => writtenAt.delete(key));
+    if (dropped.length > 0) await AsyncStorage.multiRemove(dropped);
+    await writeJson(INDEX_KEY, [...kept]);
+}

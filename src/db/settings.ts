@@ -1,0 +1,36 @@
+import { DELAYS, findClub, type Delay } from '@/domain';
+import { readJson, writeJson } from './storage';
+
+const KEY = 'settings';
+const VERSION = 1;
+
+export interface Settings {
+    favoriteTeamId: string | null;
+    pinFavorite: boolean;
+    delay: Delay;
+}
+
+export const DEFAULT_SETTINGS: Settings = { favoriteTeamId: null, pinFavorite: true, delay: 0 };
+
+const IS_VALID: Record<keyof Settings, (value: unknown) => boolean> = {
+    favoriteTeamId: (value) => typeof value === 'string' && findClub(value) !== undefined,
+    pinFavorite: (value) => typeof value === 'boolean',
+    delay: (value) => DELAYS.some((delay) => delay === value),
+};
+
+const readStored = async (): Promise<Record<string, unknown>> => {
+    const stored = await readJson(KEY);
+    return typeof stored === 'object' ? { ...stored } : {};
+};
+
+/** Read field by field, so that one bad or missing field costs no other. */
+export async function readSettings(): Promise<Settings> {
+    const stored = await readStored();
+    const valid = Object.entries(IS_VALID).flatMap(([field, isValid]) => (isValid(stored[field]) ? [[field, stored[field]]] : []));
+    return { ...DEFAULT_SETTINGS, ...Object.fromEntries(valid) };
+}
+
+/** Keeps the fields that only another version of the app knows. Resolves to whether the settings were stored. */
+export async function writeSettings(settings: Settings): Promise<boolean> {
+    return writeJson(KEY, { ...(await readStored()), ...settings, version: VERSION });
+}

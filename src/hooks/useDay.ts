@@ -1,0 +1,9 @@
+import { useMemo } from 'react';
+import type { DayDocument } from '@/domain';
+import { dayResource } from '@/state';
+import { useLiveDocument, type LiveDocument } from './useLiveDocument';
+
+export function useDay(date: string, isCovered?: boolean): LiveDocument<DayDocument> {
+    const resource = useMemo(() => dayResource(date), [date]);
+    return useLiveDocument(resource, isCovered);
+}

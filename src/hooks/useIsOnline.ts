@@ -1,0 +1,3 @@
+import { useAppSelector } from '@/state';
+
+export const useIsOnline = (): boolean => useAppSelector((state) => state.device.isOnline);

@@ -1,0 +1,35 @@
+import { useCallback, useEffect, useMemo } from 'react';
+import type { Revisioned } from '@/domain';
+import type { Snapshot } from '@/services';
+import { refreshDocument, useAppDispatch, useAppSelector, watchDocument, type Resource, type WatchedDocument } from '@/state';
+import { useDelay } from './useDelay';
+
+export interface LiveDocument<Document> extends Snapshot<Document> {
+    refresh: () => Promise<void>;
+}
+
+const NOTHING_YET: Snapshot<never> = { updatedAt: null, isStale: false, error: null };
+
+/** Follows a document at the fan's delay. While `isCovered`, it is kept up to date but causes no redraw. */
+export function useLiveDocument<Document extends Revisioned>(
+    resource: Resource<Document>,
+    isCovered = false
+): LiveDocument<Document> {
+    const dispatch = useAppDispatch();
+    const delay = useDelay();
+    useEffect(() => dispatch(watchDocument(resource, delay)), [dispatch, resource, delay]);
+
+    const watched = useAppSelector(
+        ({ scores }) => {
+            const found = scores[resource.path] as WatchedDocument<Document> | undefined;
+            // One read at a shorter delay would spoil the game.
+            return found && found.delay >= delay ? found : undefined;
+        },
+        (shown, next) => shown === next || (isCovered && shown?.document !== undefined && shown.path === next?.path)
+    );
+    const refresh = useCallback(() => dispatch(refreshDocument(resource.path)), [dispatch, resource]);
+    return useMemo(() => {
+        const { document, updatedAt, isStale, error } = watched ?? NOTHING_YET;
+        return { document, updatedAt, isStale, error, refresh };
+    }, [watched, refresh]);
+}

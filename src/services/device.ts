@@ -1,0 +1,23 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { BACKEND_URL } from './backendAddress';
+
+// Left alone, NetInfo probes a Google address. It needs no probe at all: our own calls tell whether the backend answers.
+NetInfo.configure({ reachabilityUrl: `${BACKEND_URL}/health`, useNativeReachability: false, reachabilityShouldRun: () => false });
+
+export interface DeviceState {
+    isOnline: boolean;
+    isInForeground: boolean;
+}
+
+/** Reports the network and the app's place as they stand and as they change, until the returned function is called. */
+export function observeDevice(report: (change: Partial<DeviceState>) => void): () => void {
+    const reportPlace = (state: string): void => report({ isInForeground: state !== 'background' });
+    reportPlace(AppState.currentState);
+    const appState = AppState.addEventListener('change', reportPlace);
+    const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => report({ isOnline: isConnected !== false }));
+    return () => {
+        appState.remove();
+        stopNetInfo();
+    };
+}

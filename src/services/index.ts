@@ -1,0 +1,5 @@
+export type { ApiProblem } from './apiProblem';
+export * from './device';
+export * from './http';
+export * from './live/documentWatcher';
+export * from './live/transport';

@@ -1,0 +1,24 @@
+import { createAsyncThunk, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { DEFAULT_SETTINGS, readSettings } from '@/db';
+import type { Delay } from '@/domain';
+
+export const restorePreferences = createAsyncThunk('preferences/restore', readSettings);
+
+export const preferencesSlice = createSlice({
+    name: 'preferences',
+    initialState: DEFAULT_SETTINGS,
+    reducers: {
+        favoriteChosen(state, { payload }: PayloadAction<string | null>) {
+            state.favoriteTeamId = payload;
+        },
+        pinChosen(state, { payload }: PayloadAction<boolean>) {
+            state.pinFavorite = payload;
+        },
+        delayChosen(state, { payload }: PayloadAction<Delay>) {
+            state.delay = payload;
+        },
+    },
+    extraReducers: (builder) => builder.addCase(restorePreferences.fulfilled, (_, { payload }) => payload),
+});
+
+export const { favoriteChosen, pinChosen, delayChosen } = preferencesSlice.actions;

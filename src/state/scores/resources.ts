@@ -1,0 +1,18 @@
+import { isUpcoming, type DayDocument, type GameDocument } from '@/domain';
+import type { Pace } from '@/services';
+
+/** A document that the backend keeps live. */
+export interface Resource<Document> {
+    path: string;
+    paceOf: (document: Document) => Pace;
+}
+
+export const dayResource = (date: string): Resource<DayDocument> => ({ path: `/games?date=${date}`, paceOf: () => 'open' });
+
+export const gameResource = (id: string): Resource<GameDocument> => ({
+    path: `/games/${encodeURIComponent(id)}`,
+    paceOf({ game }) {
+        if (game.status === 'live') return 'live';
+        return isUpcoming(game) || game.status === 'suspended' ? 'open' : 'settled';
+    },
+});
