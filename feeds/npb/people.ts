@@ -22,7 +22,7 @@ export const POSITION_BY_LETTER: Record<string, Position | undefined> = {
 /** The files have no Latin names but machine-made ones, which are often wrong, so the Japanese name serves both languages. */
 export function namesOf(
     fullName: string,
-    surname = fullName.split(' ')[0]
+    surname = fullName.replace(/ .*/, '')
 ): Pick<Player, 'name' | 'shortName' | 'nameJa' | 'shortNameJa'> {
     const name = fullName.slice(0, 100);
     const shortName = surname.slice(0, 100);

@@ -75,7 +75,7 @@ function parseDirectory(text: string): z.infer<typeof directorySchema> {
         return directorySchema.parse(JSON.parse(text));
     } catch (error) {
         if (!(error instanceof z.ZodError)) throw new UnreadableFile('the player directory is not valid JSON');
-        const [{ path, message }] = error.issues;
+        const { path = [], message } = error.issues[0] ?? {};
         throw new UnreadableFile(`entry ${Number(path[0]) + 1} of the player directory: ${path.slice(1).join('.')}: ${message}`);
     }
 }

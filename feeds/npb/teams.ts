@@ -28,5 +28,5 @@ export function teamOf(number: number, sourceName: string): Team {
     const name = sourceName.normalize('NFKC').trim().slice(0, 100) || id;
     const parent = CLUBS.find(({ shortNameJa }) => shortNameJa === name);
     if (parent) return { ...parent, id, league: WESTERN_FARMS.includes(parent.id) ? 'farm_west' : 'farm_east', clubId: parent.id };
-    return { id, league: 'farm_east', name, shortName: name, letter: [...name][0], colorHex: NEUTRAL_COLOR };
+    return { id, league: 'farm_east', name, shortName: name, letter: [...name].slice(0, 1).join(''), colorHex: NEUTRAL_COLOR };
 }
