@@ -1,1 +1,3 @@
 export { default as common } from './common';
+export { default as pitches } from './pitches';
+export { default as plays } from './plays';

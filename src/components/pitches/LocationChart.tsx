@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G } from 'react-native-svg';
+import { Label } from '@/components/common';
+import { NO_FIGURE, type Hand } from '@/domain';
+import { radius, space, useAppTheme } from '@/styles';
+import ChartBackdrop from './ChartBackdrop';
+import { CANVAS, placeMarkers, regionOf } from './chartGeometry';
+import MarkerFace from './MarkerFace';
+import type { MarkedPitch } from './pitchSteps';
+
+/** Wide enough for a thumb on the narrowest phone. */
+const REACH = 32;
+const HALO = 20;
+
+interface LocationChartProps {
+    pitches: MarkedPitch[];
+    /** With his side unknown, no batter is drawn. */
+    batSide: Hand | null;
+    helmetColor?: string;
+    selected?: MarkedPitch;
+    onSelect: (pitchId: string) => void;
+}
+
+export default function LocationChart({ pitches, batSide, helmetColor, selected, onSelect }: LocationChartProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors, palette } = useAppTheme();
+    const places = placeMarkers(pitches);
+    const plotted = pitches.flatMap((pitch) => {
+        const place = places.get(pitch.id);
+        return place ? { pitch, ...place } : [];
+    });
+    const selectedLast = [...plotted].sort((a, b) => Number(a.pitch === selected) - Number(b.pitch === selected));
+    const halo = selected && places.get(selected.id);
+    const summary = [
+        t('pitches.chart.title'),
+        batSide && t(`pitches.chart.batter.${batSide}`),
+        ...pitches.map((pitch) => t('pitches.chart.pitch', { seq: pitch.seq, place: t(`pitches.chart.${regionOf(pitch)}`) })),
+    ];
+
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={summary.filter(Boolean).join(' ')}
+            style={[styles.chart, { backgroundColor: palette.chart.ground }]}
+        >
+            <View style={styles.reading}>
+                {selected && (
+                    <>
+                        <Label size={15} weight="bold">
+                            {selected.speedKmh === null ? NO_FIGURE : t('pitches.speed', { speed: selected.speedKmh })}
+                        </Label>
+                        <Label size={12} weight="semibold" muted>
+                            {t(`pitches.type.${selected.pitchType ?? 'other'}`)}
+                        </Label>
+                    </>
+                )}
+            </View>
+            <View style={styles.drawing}>
+                <Label
+                    size={11}
+                    muted
+                    allowFontScaling={false}
+                    style={[styles.viewpoint, batSide === 'L' ? styles.right : styles.left]}
+                >
+                    {t('pitches.chart.viewpoint')}
+                </Label>
+                <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`} style={StyleSheet.absoluteFill}>
+                    <ChartBackdrop batSide={batSide} helmetColor={helmetColor} />
+                    {plotted.map(({ pitch, x, y }) => (
+                        <Circle
+                            key={pitch.id}
+                            cx={x}
+                            cy={y}
+                            r={REACH}
+                            fill={palette.chart.ground}
+                            fillOpacity={0}
+                            onPress={() => onSelect(pitch.id)}
+                        />
+                    ))}
+                    {halo && (
+                        <Circle
+                            cx={halo.x}
+                            cy={halo.y}
+                            r={HALO}
+                            fill={palette.chart.zone}
+                            stroke={colors.onSurface}
+                            strokeWidth={1.5}
+                        />
+                    )}
+                    {selectedLast.map(({ pitch, x, y }) => (
+                        <G
+                            key={pitch.id}
+                            testID="pitch-marker"
+                            transform={`translate(${x} ${y})`}
+                            onPress={() => onSelect(pitch.id)}
+                        >
+                            <MarkerFace shape={pitch.shape} tone={pitch.tone} seq={pitch.seq} />
+                        </G>
+                    ))}
+                </Svg>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    chart: { flexGrow: 1, justifyContent: 'space-between', borderRadius: radius.row, overflow: 'hidden' },
+    reading: {
+        minHeight: 26,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: space.sm,
+        paddingHorizontal: space.md,
+        paddingTop: space.sm,
+    },
+    drawing: { width: '100%', aspectRatio: CANVAS.width / CANVAS.height },
+    viewpoint: { position: 'absolute', top: 0 },
+    left: { left: space.md },
+    right: { right: space.md },
+});

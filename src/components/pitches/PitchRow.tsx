@@ -1,0 +1,80 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Label, Tappable } from '@/components/common';
+import { NO_FIGURE } from '@/domain';
+import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
+import PitchMarker from './PitchMarker';
+import type { MarkedPitch } from './pitchSteps';
+
+interface PitchRowProps extends MarkedPitch {
+    /** What became of a ball in play, once that is known. */
+    outcome?: string;
+    isSelected: boolean;
+    onSelect: (pitchId: string) => void;
+}
+
+function PitchRow({ outcome, isSelected, onSelect, ...pitch }: PitchRowProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const { seq, number, balls, strikes } = pitch;
+    const result = outcome || t(`pitches.result.${pitch.result}`);
+    const type = t(`pitches.type.${pitch.pitchType ?? 'other'}`);
+    const speed = pitch.speedKmh === null ? NO_FIGURE : t('pitches.speed', { speed: pitch.speedKmh });
+    return (
+        <Tappable
+            testID="pitch-row"
+            aria-label={t('pitches.spoken', { seq, number, balls, strikes, result, type, speed })}
+            {...pressedState(isSelected)}
+            onPress={() => onSelect(pitch.id)}
+            style={[styles.row, isSelected && { backgroundColor: colors.primaryContainer }]}
+        >
+            <View style={styles.marker}>
+                <PitchMarker shape={pitch.shape} tone={pitch.tone} seq={seq} />
+                <Label size={11} muted style={styles.number}>
+                    {t('pitches.runningNumber', { number })}
+                </Label>
+            </View>
+            <View style={styles.words}>
+                <View style={styles.line}>
+                    <Label size={13} weight="semibold" style={styles.result}>
+                        {result}
+                    </Label>
+                    <Label size={12} muted>{`${balls}-${strikes}`}</Label>
+                </View>
+                <View style={styles.details}>
+                    <Label size={12} muted style={styles.detail}>
+                        {type}
+                    </Label>
+                    <Label size={12} weight="semibold" style={styles.detail}>
+                        {speed}
+                    </Label>
+                </View>
+            </View>
+        </Tappable>
+    );
+}
+
+// The web has no selected button, only a pressed one.
+const pressedState = (isOn: boolean): object => (Platform.OS === 'web' ? { 'aria-pressed': isOn } : { 'aria-selected': isOn });
+
+const styles = StyleSheet.create({
+    row: {
+        minHeight: MIN_TARGET,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 3,
+        paddingLeft: 2,
+        paddingRight: space.xs,
+        borderRadius: radius.row,
+    },
+    marker: { minWidth: 30, alignItems: 'center' },
+    number: { lineHeight: 12 },
+    words: { flex: 1 },
+    line: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
+    result: { flex: 1, lineHeight: 16 },
+    details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+    detail: { lineHeight: 14 },
+});
+
+export default memo(PitchRow);

@@ -1,0 +1,1 @@
+export { default as PitchSequence } from './PitchSequence';
