@@ -1,9 +1,13 @@
 // Schemas are exported as types only: the app must not bundle zod. Import them from `@/domain/schemas`.
 export type * from './schemas';
 export * from './clubs';
+export * from './counts';
+export * from './engine';
 export * from './figures';
 export * from './games';
 export * from './japanTime';
 export * from './liveMessages';
+export * from './records';
+export { battingCountsOf, isComplete, isHit } from './results';
 export * from './ruleSets';
 export * from './vocabulary';

@@ -126,6 +126,7 @@ const scoredGameSchema = z.object({
     pitching: z
         .array(z.object({ playerId: idSchema, side: z.enum(SIDES), values: pitchingSchema }))
         .describe('In the order that they pitched'),
+    leftOnBase: bySide(z.int()).nullable().describe('In the halves that have ended'),
     fielders: z.partialRecord(z.enum(FIELD_POSITIONS), idSchema).describe('The side in the field'),
     dueUp: z.array(idSchema).describe('The batter, the man on deck and the one after him'),
     umpires: z.array(umpireSchema),

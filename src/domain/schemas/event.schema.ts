@@ -181,7 +181,10 @@ const checkpointSchema = z
         homeScore: scoreSchema.optional(),
         slot: slotSchema.optional().describe('The place in the order that is at bat'),
     })
-    .meta({ id: 'CheckpointEvent', description: 'Brings the game in line with a known state after a gap. It credits nobody.' });
+    .meta({
+        id: 'CheckpointEvent',
+        description: 'Brings the game in line with a known state after a gap. Missed outs and runs go to the pitcher.',
+    });
 
 export const eventSchema = z
     .discriminatedUnion('kind', [

@@ -6,6 +6,7 @@ import {
     bySide,
     countSchema,
     dateSchema,
+    decisionsSchema,
     idSchema,
     inningSchema,
     instantSchema,
@@ -86,6 +87,7 @@ const reportSchema = z
         called: z.boolean().optional().describe('Ended early'),
         note: wordingSchema.optional(),
         endedAt: instantSchema.optional(),
+        decisions: decisionsSchema.optional().describe('Used where the log has none'),
     })
     .meta({ id: 'Report', description: 'The official state and score. A final or a no-game here overrules the log.' });
 

@@ -1,0 +1,85 @@
+import { isCalledOff, isUpcoming } from '../games';
+import type { LineupEntry, ScoredGame } from '../schemas/document.schema';
+import type { Box } from '../schemas/feed.schema';
+import { SIDES, type Counts, type Position, type Side, type StatRole } from '../vocabulary';
+import type { GameState, Stint } from './state';
+import type { Verdict } from './verdict';
+
+export type OfficialLine = Box['lines'][number] & { side: Side };
+type PlayerLines = ScoredGame[StatRole];
+
+/** The official lines that are in force: at the final, or at any time in a game with no plays. */
+export function officialLines(state: GameState, verdict: Verdict, box: Box | undefined): OfficialLine[] {
+    if (isCalledOff(verdict) || isUpcoming(verdict) || (verdict.status !== 'final' && state.plays > 0)) return [];
+    return (box?.lines ?? []).flatMap((line) => {
+        const side = SIDES.find((each) => state.header[each].id === state.players.get(line.playerId)?.teamId);
+        return side ? [{ ...line, side }] : [];
+    });
+}
+
+function withDecisions(playerId: string, line: Counts, { status, decisions }: Verdict): Counts {
+    if (status !== 'final') return line;
+    const { w: _w, l: _l, sv: _sv, hld: _hld, ...values } = line;
+    if (!decisions) return values;
+    const { win, loss, save, holds } = decisions;
+    return {
+        ...values,
+        w: Number(win === playerId),
+        l: Number(loss === playerId),
+        sv: Number(save === playerId),
+        ...(holds && { hld: Number(holds.includes(playerId)) }),
+    };
+}
+
+export function playerLines(state: GameState, verdict: Verdict, official: OfficialLine[], role: StatRole): PlayerLines {
+    const hasOwnLines = !isCalledOff(verdict) && (state.plays > 0 || (state.hasStarted && verdict.status !== 'final'));
+    return SIDES.flatMap((side) => {
+        const lines = new Map(hasOwnLines ? state.teams[side][role] : []);
+        for (const line of official) {
+            if (line.side === side && line[role]) lines.set(line.playerId, { g: 1, ...lines.get(line.playerId), ...line[role] });
+        }
+        return [...lines].map(([playerId, values]) => ({
+            playerId,
+            side,
+            values: role === 'pitching' ? withDecisions(playerId, values, verdict) : values,
+        }));
+    });
+}
+
+function stintOf({ playerId, slot, position, pitching, isStarter }: OfficialLine): Stint {
+    const known: Position | undefined = position ?? (pitching && 'P');
+    return { playerId, slot: slot ?? null, positions: known ? [known] : [], isStarter: isStarter ?? false, leftAt: null };
+}
+
+export function lineupOf(state: GameState, official: OfficialLine[]): LineupEntry[] {
+    return SIDES.flatMap((side) => {
+        const team = state.teams[side];
+        const isLogged = (playerId: string): boolean => team.stints.some((stint) => stint.playerId === playerId);
+        const stints = [...team.stints, ...official.filter((line) => line.side === side && !isLogged(line.playerId)).map(stintOf)];
+        const common = { gameId: state.gameId, side };
+
+        const appeared = stints
+            .sort((a, b) => (a.slot ?? 10) - (b.slot ?? 10))
+            .map(({ playerId, slot, positions, isStarter, leftAt }): LineupEntry => {
+                const isBattery = positions.includes('P') || positions.includes('C');
+                const [position, standing] = [positions.at(-1) ?? '', leftAt === null ? 'playing' : 'replaced'] as const;
+                return { ...common, playerId, order: slot, position, positions, isBattery, isStarter, state: standing };
+            });
+        const unused = team.bench
+            .filter((playerId) => !stints.some((stint) => stint.playerId === playerId))
+            .map((playerId): LineupEntry => {
+                const position = state.players.get(playerId)?.position ?? '';
+                return {
+                    ...common,
+                    playerId,
+                    order: null,
+                    position,
+                    positions: [],
+                    isBattery: false,
+                    isStarter: false,
+                    state: 'bench',
+                };
+            });
+        return [...appeared, ...unused];
+    });
+}

@@ -1,0 +1,89 @@
+import { battingSide, otherSide } from '../games';
+import type { Runners } from '../schemas/basics.schema';
+import type { EventOf } from '../schemas/event.schema';
+import { BASE_NAMES, SIDES, type Half, type Side } from '../vocabulary';
+import { demand, demandPlayer } from './checks';
+import { changeSides, settleInning } from './innings';
+import { credit, pitchingLine } from './lines';
+import { defense, hasLineups, offense, placeOf, runnersOn, scoreNow, type Bases, type GameState, type Runner } from './state';
+import { beginPlay } from './status';
+import { closeTurn } from './turns';
+
+type Checkpoint = EventOf<'checkpoint'>;
+
+const halfNumber = ({ inning, half }: { inning: number; half: Half }): number => inning * 2 + Number(half === 'bottom');
+
+/** Missed runs go to the side's latest inning and to the pitcher facing it; runs counted in error come off the latest innings. */
+function correctRuns(state: GameState, side: Side, runs: number): void {
+    const team = state.teams[side];
+    let missed = runs - team.runs;
+    if (missed === 0) return;
+    team.runs = runs;
+    const line = pitchingLine(state.teams[otherSide(side)]);
+    credit(line, 'r', missed > 0 ? missed : null);
+    credit(line, 'er', null);
+    for (let index = team.innings.length - 1; index >= 0 && missed !== 0; index--) {
+        const scored = team.innings[index];
+        if (scored == null) continue;
+        const change = Math.max(missed, -scored);
+        team.innings[index] = scored + change;
+        missed -= change;
+    }
+}
+
+function correctOuts(state: GameState, outs: number): void {
+    const line = pitchingLine(defense(state));
+    credit(line, 'outs', Math.max(outs - state.outs, -(line.outs ?? 0)));
+    state.outs = outs;
+}
+
+function seatRunners(state: GameState, runners: Runners): Bases {
+    const seat = (playerId: string | null): Runner | null => {
+        if (playerId === null) return null;
+        const known = runnersOn(state.bases).find((runner) => runner.playerId === playerId);
+        return known ?? { playerId, creditTo: playerId, chargedTo: defense(state).pitcherId, isPlaced: false };
+    };
+    return { 1: seat(runners.first), 2: seat(runners.second), 3: seat(runners.third) };
+}
+
+function moveToHalf(state: GameState, target: { inning: number; half: Half }): void {
+    const steps = halfNumber(target) - halfNumber(state);
+    if (steps === 0) return;
+    if (steps > 0) correctOuts(state, 3);
+    changeSides(state);
+    Object.assign(state, target);
+    // Going back takes away a third out that the source did not mean.
+    if (steps < 0) state.outs = 3;
+}
+
+export function applyCheckpoint(state: GameState, event: Checkpoint): void {
+    const target = { inning: event.inning ?? state.inning, half: event.half ?? state.half };
+    const runnerIds = BASE_NAMES.flatMap((base) => event.runners?.[base] ?? []);
+    demand(hasLineups(state), 'both lineups must come first');
+    for (const playerId of runnerIds) demandPlayer(state, battingSide(target.half), playerId);
+    demand(new Set(runnerIds).size === runnerIds.length, 'a runner is on two bases');
+
+    const before = { ...scoreNow(state), outs: state.outs, half: halfNumber(state) };
+    const place = placeOf(state, event.id);
+    for (const side of SIDES)
+        if (state.teams[side].innings.length > 0) correctRuns(state, side, event[`${side}Score`] ?? before[side]);
+    moveToHalf(state, target);
+    beginPlay(state, event);
+    for (const side of SIDES) correctRuns(state, side, event[`${side}Score`] ?? before[side]);
+    correctOuts(state, event.outs ?? Math.min(state.outs, 2));
+    if (event.runners) state.bases = seatRunners(state, event.runners);
+
+    const team = offense(state);
+    if (event.slot && event.slot !== team.slot) closeTurn(state);
+    team.slot = event.slot ?? team.slot;
+    state.balls = event.balls ?? state.balls;
+    state.strikes = event.strikes ?? state.strikes;
+    if (state.turn && (event.balls ?? event.strikes) !== undefined) state.turn.isDecided = false;
+
+    const score = scoreNow(state);
+    const scoreMoved = SIDES.some((side) => score[side] !== before[side]);
+    if (scoreMoved || state.outs !== before.outs || halfNumber(state) !== before.half) {
+        state.log.push({ ...place, kind: 'gap', ...(scoreMoved && { score }) });
+    }
+    settleInning(state, event.at);
+}

@@ -1,0 +1,68 @@
+import type { EventOf } from '../schemas/event.schema';
+import type { PlateAppearance } from '../schemas/play.schema';
+import type { PitchResult } from '../vocabulary';
+import { demand, demandPlayable } from './checks';
+import { credit, pitchingLine } from './lines';
+import { defense, placeOf, type GameState, type Turn } from './state';
+import { beginPlay } from './status';
+import { awaitsResult, batSideAgainst, currentTurn, situationNow } from './turns';
+
+const STRIKE_KINDS: Partial<Record<PitchResult, PlateAppearance['strikeThree']>> = {
+    called_strike: 'called',
+    swinging_strike: 'swinging',
+    foul: 'bunt',
+};
+
+function facePitcher(state: GameState, event: EventOf<'pitch' | 'call'>): Turn {
+    demandPlayable(state);
+    demand(!awaitsResult(state), 'the plate appearance is decided, and its result must come first');
+    beginPlay(state, event);
+    const turn = currentTurn(state);
+    turn.record.before = situationNow(state);
+    return turn;
+}
+
+export function applyPitch(state: GameState, event: EventOf<'pitch'>): void {
+    const { result } = event;
+    const turn = facePitcher(state, event);
+    const { record } = turn;
+    record.pitchHand = event.pitchHand ?? record.pitchHand;
+    record.batSide = event.batSide ?? record.batSide ?? batSideAgainst(state, record.batterId, record.pitchHand);
+    if (state.pitches.length === 0) state.firstPitchAt = event.at ?? null;
+
+    const isBall = result === 'ball' || result === 'hbp';
+    const isHarmlessFoul = result === 'foul' && state.strikes === 2 && !event.bunt;
+    if (isBall) state.balls += 1;
+    else if (result !== 'in_play' && !isHarmlessFoul) state.strikes += 1;
+    if (state.strikes === 3) turn.strikeThree = STRIKE_KINDS[result];
+    turn.isDecided = result === 'in_play' || result === 'hbp';
+    turn.pitchCount += 1;
+
+    const line = pitchingLine(defense(state));
+    credit(line, 'pitches');
+    if (!isBall) credit(line, 'strikes');
+
+    state.pitches.push({
+        id: event.id,
+        paId: record.id,
+        seq: turn.pitchCount,
+        pitcherId: record.pitcherId,
+        number: line.pitches ?? 0,
+        speedKmh: event.speedKmh == null ? null : Math.round(event.speedKmh),
+        pitchType: event.pitchType ?? null,
+        zoneX: event.zoneX ?? null,
+        zoneY: event.zoneY ?? null,
+        result,
+        balls: state.balls,
+        strikes: state.strikes,
+    });
+}
+
+export function applyCall(state: GameState, event: EventOf<'call'>): void {
+    const { call, reason } = event;
+    const turn = facePitcher(state, event);
+    if (call === 'ball') state.balls += 1;
+    else state.strikes += 1;
+    if (state.strikes === 3) turn.strikeThree = 'no_pitch';
+    state.log.push({ ...placeOf(state, event.id), kind: 'call', call, reason, balls: state.balls, strikes: state.strikes });
+}

@@ -1,0 +1,51 @@
+import { battingSide } from '../games';
+import type { EventOf } from '../schemas/event.schema';
+import { BASE_NAMES, type Base } from '../vocabulary';
+import { demand, demandPlayable, demandPlayer } from './checks';
+import { runsToWalkOff, settleInning } from './innings';
+import { credit, pitchingLine } from './lines';
+import { carryOut, checkAdvances, outsIn, planAdvances, runsIn, stopAtWinningRun, type Advance } from './runners';
+import { batterOf, defense, offense, placeOf, runnersOn, type GameState } from './state';
+import { beginPlay } from './status';
+import { awaitsResult, currentTurn } from './turns';
+
+function planPlay(state: GameState, { play, moves }: EventOf<'running'>): Advance[] {
+    demand(!moves?.some(({ from }) => from === 0), 'the batter moves only on a result');
+    const everyoneMovesUp = play === 'balk' && !moves;
+    return planAdvances(state, moves ?? [], (base) => (everyoneMovesUp ? ((base + 1) as Base | 4) : base)).map((advance) => ({
+        ...advance,
+        steals: advance.steals ?? Number(play === 'steal' && advance.to !== 'out' && advance.to > advance.from),
+        caught: advance.caught ?? (play === 'caught_stealing' && advance.to === 'out'),
+    }));
+}
+
+export function applyRunning(state: GameState, event: EventOf<'running'>): void {
+    const { play, base } = event;
+    demandPlayable(state);
+    const advances = planPlay(state, event);
+    checkAdvances(state, advances);
+    const endsHalf = state.outs + outsIn(advances) === 3 || runsIn(advances) >= runsToWalkOff(state);
+    demand(!(endsHalf && awaitsResult(state)), "the plate appearance is decided, so this belongs in its result's moves");
+
+    beginPlay(state, event);
+    currentTurn(state);
+    if (play === 'balk') credit(pitchingLine(defense(state)), 'bk');
+    state.log.push({ ...carryOut(state, event, stopAtWinningRun(state, advances)), kind: 'running', play, ...(base && { base }) });
+    settleInning(state, event.at);
+}
+
+export function applyPlacedRunner(state: GameState, event: EventOf<'placed_runner'>): void {
+    const { playerId, base } = event;
+    const { tieBreak } = state.header.rules;
+    const team = offense(state);
+    demandPlayable(state);
+    demandPlayer(state, battingSide(state.half), playerId);
+    demand(tieBreak && state.inning >= tieBreak.fromInning, `the rules place no runner in inning ${state.inning}`);
+    demand(!state.bases[base], `${BASE_NAMES[base - 1]} is taken`);
+    demand(playerId !== batterOf(team), `${playerId} is at bat`);
+    demand(!runnersOn(state.bases).some((runner) => runner.playerId === playerId), `${playerId} is on base already`);
+
+    beginPlay(state, event);
+    state.bases[base] = { playerId, creditTo: playerId, chargedTo: defense(state).pitcherId, isPlaced: true };
+    state.log.push({ ...placeOf(state, event.id), kind: 'placed_runner', playerId, base });
+}

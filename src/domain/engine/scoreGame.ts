@@ -1,0 +1,36 @@
+import { inOrderOfPlay, type HeadedRecord } from '../records';
+import type { ScoredGame } from '../schemas/document.schema';
+import { lineupOf, officialLines, playerLines } from './boxScore';
+import { playersOf } from './players';
+import { Scorer } from './scorer';
+import { batterOf, defense, offense } from './state';
+import { isInPlay, summarise } from './summary';
+import { verdictOf } from './verdict';
+
+/** Folds a game's record into everything that a fan sees. Throws `ImpossiblePlay`. */
+export function scoreGame(record: HeadedRecord): ScoredGame {
+    const { header } = record;
+    const players = playersOf(record);
+    const scorer = new Scorer(header, players, record.id);
+    for (const event of inOrderOfPlay(record.events ?? [])) scorer.apply(event);
+
+    const { state } = scorer;
+    const verdict = verdictOf(state, record.report);
+    const official = officialLines(state, verdict, record.box);
+    const isPlaying = isInPlay(state, verdict);
+    return {
+        game: summarise(state, verdict, official, record.details),
+        teams: [header.away, header.home],
+        players,
+        lineup: lineupOf(state, official),
+        plateAppearances: state.plateAppearances,
+        pitches: state.pitches,
+        log: state.log,
+        batting: playerLines(state, verdict, official, 'batting'),
+        pitching: playerLines(state, verdict, official, 'pitching'),
+        leftOnBase: state.plays > 0 ? { away: state.teams.away.leftOnBase, home: state.teams.home.leftOnBase } : null,
+        fielders: isPlaying ? defense(state).fielders : {},
+        dueUp: isPlaying ? [0, 1, 2].map((ahead) => batterOf(offense(state), ahead)) : [],
+        umpires: record.details?.umpires ?? [],
+    };
+}

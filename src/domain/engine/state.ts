@@ -1,0 +1,154 @@
+import { battingSide, otherSide } from '../games';
+import type { Decisions, Player, Runners, Wording } from '../schemas/basics.schema';
+import type { Header } from '../schemas/feed.schema';
+import type { LogEntry, Pitch, PlateAppearance } from '../schemas/play.schema';
+import type { Base, BySide, Counts, FieldPosition, GameStatus, Half, Position } from '../vocabulary';
+
+export interface Runner {
+    playerId: string;
+    /** Whose run and steals they are: another's, for a temporary runner. */
+    creditTo: string;
+    /** The pitcher who answers for him. */
+    chargedTo: string;
+    isPlaced: boolean;
+}
+
+export type Bases = Record<Base, Runner | null>;
+
+/** One player's time in one role. A two-way starter has two, and either can end alone. */
+export interface Stint {
+    playerId: string;
+    slot: number | null;
+    positions: Position[];
+    isStarter: boolean;
+    /** The game's `plays` when he left, or null while he is in. */
+    leftAt: number | null;
+}
+
+export interface TeamState {
+    /** The nine who bat now. Empty until the lineup comes. */
+    order: Stint[];
+    stints: Stint[];
+    bench: string[];
+    pitcherId: string;
+    /** Where the pitcher last batted; null while a designated hitter bats for him. */
+    pitcherSlot: number | null;
+    fielders: Partial<Record<FieldPosition, string>>;
+    /** The place in the order that is at bat, or due up next. */
+    slot: number;
+    innings: (number | null)[];
+    runs: number;
+    hits: number;
+    errors: number;
+    leftOnBase: number;
+    batting: Map<string, Counts>;
+    pitching: Map<string, Counts>;
+}
+
+/** The plate appearance that is going on. */
+export interface Turn {
+    record: PlateAppearance;
+    pitchCount: number;
+    /** Its latest pitch was hit or hit him, so only a result can follow. */
+    isDecided: boolean;
+    strikeThree?: PlateAppearance['strikeThree'];
+    walkOwnerId?: string;
+    strikeoutOwnerId?: string;
+}
+
+export interface GameState {
+    gameId: string;
+    header: Header;
+    players: ReadonlyMap<string, Player>;
+    status: GameStatus;
+    hasStarted: boolean;
+    /** How many pitches, calls and plays there have been. */
+    plays: number;
+    inning: number;
+    half: Half;
+    outs: number;
+    balls: number;
+    strikes: number;
+    bases: Bases;
+    teams: BySide<TeamState>;
+    turn: Turn | null;
+    /** The latest half in which there was play. */
+    lastHalf: { inning: number; half: Half; isOver: boolean } | null;
+    endedByRules: boolean;
+    firstPitchAt: string | null;
+    endedAt: string | null;
+    resumedAt: string[];
+    stoppage: Wording | null;
+    decisions: Decisions | null;
+    plateAppearances: PlateAppearance[];
+    pitches: Pitch[];
+    log: LogEntry[];
+}
+
+export const emptyBases = (): Bases => ({ 1: null, 2: null, 3: null });
+
+const newTeam = (): TeamState => ({
+    order: [],
+    stints: [],
+    bench: [],
+    pitcherId: '',
+    pitcherSlot: null,
+    fielders: {},
+    slot: 1,
+    innings: [],
+    runs: 0,
+    hits: 0,
+    errors: 0,
+    leftOnBase: 0,
+    batting: new Map(),
+    pitching: new Map(),
+});
+
+export const newGameState = (gameId: string, header: Header, players: Player[]): GameState => ({
+    gameId,
+    header,
+    players: new Map(players.map((player) => [player.id, player])),
+    status: 'scheduled',
+    hasStarted: false,
+    plays: 0,
+    inning: 1,
+    half: 'top',
+    outs: 0,
+    balls: 0,
+    strikes: 0,
+    bases: emptyBases(),
+    teams: { away: newTeam(), home: newTeam() },
+    turn: null,
+    lastHalf: null,
+    endedByRules: false,
+    firstPitchAt: null,
+    endedAt: null,
+    resumedAt: [],
+    stoppage: null,
+    decisions: null,
+    plateAppearances: [],
+    pitches: [],
+    log: [],
+});
+
+export const offense = (state: GameState): TeamState => state.teams[battingSide(state.half)];
+export const defense = (state: GameState): TeamState => state.teams[otherSide(battingSide(state.half))];
+export const hasLineups = ({ teams }: GameState): boolean => teams.away.order.length > 0 && teams.home.order.length > 0;
+export const scoreNow = ({ teams }: GameState): BySide<number> => ({ away: teams.away.runs, home: teams.home.runs });
+export const runnersOn = (bases: Bases): Runner[] => Object.values(bases).filter((runner) => runner !== null);
+
+/** Who bats `ahead` places after the one at bat. */
+export const batterOf = (team: TeamState, ahead = 0): string => team.order[(team.slot - 1 + ahead) % 9]?.playerId ?? '';
+
+export const namedRunners = (bases: Bases): Runners => ({
+    first: bases[1]?.playerId ?? null,
+    second: bases[2]?.playerId ?? null,
+    third: bases[3]?.playerId ?? null,
+});
+
+/** Where in the game a log entry falls. */
+export function placeOf(state: GameState, id: string): Pick<LogEntry, 'id' | 'inning' | 'half' | 'paId' | 'afterPitch'> {
+    const { inning, half } = (state.status === 'final' && state.lastHalf) || state;
+    const inTurn = state.turn && { paId: state.turn.record.id, afterPitch: state.turn.pitchCount };
+    return { id, inning: state.hasStarted ? inning : 0, half, ...inTurn };
+}

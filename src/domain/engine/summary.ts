@@ -1,0 +1,163 @@
+import { sumCounts } from '../counts';
+import { battingSide, isCalledOff, isUnderWay } from '../games';
+import { japanDate } from '../japanTime';
+import type { Wording } from '../schemas/basics.schema';
+import type { Game, LineScoreRow } from '../schemas/document.schema';
+import type { Details } from '../schemas/feed.schema';
+import type { PlayEntry } from '../schemas/play.schema';
+import type { BySide, Position, Side } from '../vocabulary';
+import type { OfficialLine } from './boxScore';
+import { defense, emptyBases, hasLineups, namedRunners, offense, type GameState } from './state';
+import { opponentsNow } from './turns';
+import type { Verdict } from './verdict';
+
+const forBoth = <T>(of: (side: Side) => T): BySide<T> => ({ away: of('away'), home: of('home') });
+const inEnglish = (wording: Wording): string => wording.en ?? wording.ja ?? '';
+
+export const isInPlay = (state: GameState, verdict: Verdict): boolean =>
+    isUnderWay(verdict) && state.hasStarted && hasLineups(state);
+
+function matchupOf(state: GameState): Game['matchup'] {
+    const { batterId, pitcherId, batSide } = state.turn?.record ?? opponentsNow(state);
+    const batter = offense(state).batting.get(batterId);
+    return {
+        batterId,
+        pitcherId,
+        slot: offense(state).slot,
+        batSide,
+        pitchCount: defense(state).pitching.get(pitcherId)?.pitches ?? 0,
+        batterAtBats: batter?.ab ?? 0,
+        batterHits: batter?.h ?? 0,
+    };
+}
+
+type Situation = Pick<Game, 'inning' | 'half' | 'isBetweenHalves' | 'outs' | 'balls' | 'strikes' | 'runners' | 'matchup'>;
+
+function situationOf(state: GameState, verdict: Verdict): Situation {
+    if (!isInPlay(state, verdict)) {
+        const last = verdict.status === 'final' ? state.lastHalf : null;
+        const atRest = {
+            isBetweenHalves: false,
+            outs: 0,
+            balls: 0,
+            strikes: 0,
+            runners: namedRunners(emptyBases()),
+            matchup: null,
+        };
+        return { inning: last?.inning ?? null, half: last?.half ?? null, ...atRest };
+    }
+    return {
+        inning: state.inning,
+        half: state.half,
+        isBetweenHalves: state.lastHalf?.isOver ?? true,
+        outs: state.outs,
+        balls: Math.min(state.balls, 3),
+        strikes: Math.min(state.strikes, 2),
+        runners: namedRunners(state.bases),
+        matchup: matchupOf(state),
+    };
+}
+
+function lineScoreRow(state: GameState, verdict: Verdict, official: OfficialLine[], side: Side, innings: number): LineScoreRow {
+    const team = state.teams[side];
+    const logged = innings > 0 ? team : null;
+    const ours = official.filter((line) => line.side === side);
+    return {
+        innings: Array.from({ length: innings }, (_, index) => team.innings[index] ?? null),
+        runs: verdict.score?.[side] ?? null,
+        hits: sumCounts(ours.flatMap((line) => line.batting ?? [])).h ?? logged?.hits ?? null,
+        // A pitcher with no batting line may have made an error that the box does not show.
+        errors: sumCounts(ours.map((line) => line.batting ?? {})).e ?? logged?.errors ?? null,
+    };
+}
+
+function homeRunsOf(state: GameState, official: OfficialLine[]): Game['homeRuns'] {
+    if (state.plays === 0) {
+        return official.flatMap(({ playerId, side, batting }) =>
+            Array.from({ length: Math.min(batting?.hr ?? 0, 9) }, () => ({
+                playerId,
+                side,
+                inning: null,
+                runs: null,
+                pitcherId: null,
+            }))
+        );
+    }
+    return state.plateAppearances
+        .filter(({ result }) => result === 'home_run')
+        .map(({ batterId, pitcherId, half, inning, rbi }) => ({
+            playerId: batterId,
+            side: battingSide(half),
+            inning,
+            runs: rbi,
+            pitcherId,
+        }));
+}
+
+function lastScoringPlay({ log }: GameState): PlayEntry | null {
+    const entry = log.findLast((each) => 'score' in each);
+    return entry?.kind === 'result' || entry?.kind === 'running' ? entry : null;
+}
+
+function startingNine(state: GameState, side: Side): { playerId: string; position: Position }[] {
+    return state.teams[side].order.flatMap(({ playerId, positions }) =>
+        positions.slice(-1).map((position) => ({ playerId, position }))
+    );
+}
+
+function coverageOf(state: GameState, verdict: Verdict, official: OfficialLine[]): Game['coverage'] {
+    if (state.plays > 0 || isInPlay(state, verdict)) return 'pitches';
+    return official.length > 0 ? 'box' : 'score';
+}
+
+/** The `Game` record: all that a card in the list shows. */
+export function summarise(state: GameState, verdict: Verdict, official: OfficialLine[], details: Details = {}): Game {
+    const { header, teams } = state;
+    const { score, ...standing } = verdict;
+    const start = header.startTime ?? state.firstPitchAt;
+    const date = start ? japanDate(start) : header.date;
+    const situation = situationOf(state, verdict);
+    const isVoid = isCalledOff(verdict);
+    const awaitsFirstPitch = state.plays === 0 && !isVoid && verdict.status !== 'final';
+    const listedStarter = (side: Side): string | null =>
+        teams[side].pitching.keys().next().value ?? details.probableStarters?.[side] ?? null;
+
+    return {
+        id: state.gameId,
+        genre: header.genre,
+        isFarm: header.isFarm,
+        phase: header.phase,
+        season: header.season,
+        date,
+        resumeDates: [...new Set(state.resumedAt.map(japanDate))].filter((day) => day > date),
+        startTime: header.startTime && new Date(header.startTime).toISOString(),
+        gameNumber: header.gameNumber ?? null,
+        homeTeamId: header.home.id,
+        awayTeamId: header.away.id,
+        homeScore: score?.home ?? null,
+        awayScore: score?.away ?? null,
+        ...standing,
+        coverage: coverageOf(state, verdict, official),
+        scheduledInnings: header.rules.innings,
+        ...situation,
+        lineScore: forBoth((side) => lineScoreRow(state, verdict, official, side, situation.inning ?? 0)),
+        stoppageNote: verdict.stoppage && inEnglish(verdict.stoppage),
+        lastScoringPlay: isVoid ? null : lastScoringPlay(state),
+        homeRuns: isVoid ? [] : homeRunsOf(state, official),
+        probableStarters: forBoth(listedStarter),
+        startingNine:
+            awaitsFirstPitch && teams.away.order.length + teams.home.order.length > 0
+                ? forBoth((side) => startingNine(state, side))
+                : null,
+        park: header.park ?? null,
+        tournament: header.tournament ?? null,
+        round: header.round ?? null,
+        attendance: details.attendance ?? null,
+        durationMin: details.durationMin ?? null,
+        umpires: details.umpires?.map(({ name }) => inEnglish(name)) ?? [],
+        hasLiveStream: details.hasLiveStream ?? false,
+        credit: header.credit ?? null,
+        isDemo: header.isDemo ?? false,
+        isReplay: header.isReplay ?? false,
+    };
+}

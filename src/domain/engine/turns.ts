@@ -1,0 +1,76 @@
+import type { PlateAppearance } from '../schemas/play.schema';
+import type { Hand } from '../vocabulary';
+import { batterOf, defense, emptyBases, namedRunners, offense, type GameState, type Turn } from './state';
+
+/** A switch hitter takes the side opposite the pitcher's hand. */
+export function batSideAgainst(state: GameState, batterId: string, pitchHand: Hand | null): Hand | null {
+    const bats = state.players.get(batterId)?.bats ?? null;
+    if (bats !== 'S') return bats;
+    return pitchHand && (pitchHand === 'R' ? 'L' : 'R');
+}
+
+type Opponents = Pick<PlateAppearance, 'batterId' | 'pitcherId' | 'batSide' | 'pitchHand'>;
+
+export function opponentsNow(state: GameState): Opponents {
+    const batterId = batterOf(offense(state));
+    const { pitcherId } = defense(state);
+    const pitchHand = state.players.get(pitcherId)?.throws ?? null;
+    return { batterId, pitcherId, batSide: batSideAgainst(state, batterId, pitchHand), pitchHand };
+}
+
+/** Names the plate appearance's batter and pitcher, at its start and after a substitution in mid-count. */
+export function nameOpponents(state: GameState, record: PlateAppearance): void {
+    const team = offense(state);
+    const opponents = opponentsNow(state);
+    if (opponents.batterId !== record.batterId || opponents.pitcherId !== record.pitcherId) Object.assign(record, opponents);
+    // One who comes up again in the same inning is no longer pinch-hitting.
+    const isFirstTimeUp = team.batting.get(record.batterId)?.pa === 0;
+    if (isFirstTimeUp && team.order[team.slot - 1]?.positions.at(-1) === 'PH') record.isPinch = true;
+    else delete record.isPinch;
+}
+
+export const situationNow = (state: GameState): PlateAppearance['before'] => ({
+    outs: state.outs,
+    runners: namedRunners(state.bases),
+});
+
+/** The plate appearance that is going on, begun if there is none. */
+export function currentTurn(state: GameState): Turn {
+    if (state.turn) return state.turn;
+    const seq = state.plateAppearances.length + 1;
+    const record: PlateAppearance = {
+        id: `pa${seq}`,
+        gameId: state.gameId,
+        seq,
+        inning: state.inning,
+        half: state.half,
+        slot: offense(state).slot,
+        ...opponentsNow(state),
+        result: null,
+        rbi: 0,
+        before: situationNow(state),
+        after: null,
+    };
+    nameOpponents(state, record);
+    state.plateAppearances.push(record);
+    state.turn = { record, pitchCount: 0, isDecided: false };
+    return state.turn;
+}
+
+/** Ends the plate appearance. One with no result was cut short, and its batter starts afresh. */
+export function closeTurn(state: GameState): void {
+    state.balls = 0;
+    state.strikes = 0;
+    if (!state.turn) return;
+    const { outs, bases, teams } = state;
+    state.turn.record.result ??= 'cut_short';
+    state.turn.record.after = {
+        outs,
+        runners: namedRunners(outs < 3 ? bases : emptyBases()),
+        awayScore: teams.away.runs,
+        homeScore: teams.home.runs,
+    };
+    state.turn = null;
+}
+
+export const awaitsResult = (state: GameState): boolean => state.balls === 4 || state.strikes === 3 || !!state.turn?.isDecided;

@@ -1,0 +1,63 @@
+import isEqual from 'fast-deep-equal';
+import type { Player } from './schemas/basics.schema';
+import type { EventBody, GameEvent } from './schemas/event.schema';
+import type { GameRecord, GameUpdate, Header, RosterEntry } from './schemas/feed.schema';
+
+/** A record that can be scored and listed. */
+export type HeadedRecord = GameRecord & { header: Header };
+
+/** The parts of a record that an update replaces whole. The log can also change event by event. */
+export const WHOLE_PARTS = ['header', 'details', 'players', 'report', 'box', 'before'] as const;
+
+export const hasHeader = (record: GameRecord): record is HeadedRecord => record.header !== undefined;
+
+export const inOrderOfPlay = (events: GameEvent[]): GameEvent[] =>
+    [...events].sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
+
+/** Ids and places for a log that is only ever added to. */
+export const numberEvents = (bodies: EventBody[]): GameEvent[] =>
+    bodies.map((body, index) => ({ id: `e${index + 1}`, order: index + 1, ...body }));
+
+export function mergeUpdate(record: GameRecord, update: GameUpdate): GameRecord {
+    const merged = { ...record };
+    for (const part of WHOLE_PARTS) if (update[part]) Object.assign(merged, { [part]: update[part] });
+    if (update.events ?? update.put ?? update.withdraw) {
+        const sent = [...(update.events ?? record.events ?? []), ...(update.put ?? [])];
+        const byId = new Map(sent.map((event) => [event.id, event]));
+        for (const id of update.withdraw ?? []) byId.delete(id);
+        merged.events = inOrderOfPlay([...byId.values()]);
+    }
+    return merged;
+}
+
+/** The least update that turns one record into the other, or null if they are the same. */
+export function changeBetween(before: GameRecord, after: GameRecord): GameUpdate | null {
+    const change: GameUpdate = { id: after.id };
+    for (const part of WHOLE_PARTS) if (!isEqual(before[part], after[part])) Object.assign(change, { [part]: after[part] });
+
+    const gone = new Map(before.events?.map((event) => [event.id, event]));
+    const put = (after.events ?? []).filter((event) => !isEqual(gone.get(event.id), event));
+    for (const { id } of after.events ?? []) gone.delete(id);
+    if (put.length > 0) change.put = put;
+    if (gone.size > 0) change.withdraw = [...gone.keys()];
+    return Object.keys(change).length > 1 ? change : null;
+}
+
+/** `player`, with whatever it leaves unknown taken from `other`. */
+export function fillPlayer(player: Player, other: Partial<Player>): Player {
+    const known = Object.entries(player).filter(([field, value]) => value !== null || other[field as keyof Player] == null);
+    return { ...other, ...Object.fromEntries(known) } as Player;
+}
+
+/** Fills in players from the roster: the game's own record comes first, then its season's entry, then the one for all seasons. */
+export function withRoster<Record extends GameRecord>(record: Record, roster: RosterEntry[]): Record {
+    const fill = (player: Player): Player =>
+        [record.header?.season, undefined]
+            .flatMap((season) => roster.filter((entry) => entry.id === player.id && entry.season === season))
+            .reduce((filled: Player, { season: _season, ...entry }) => fillPlayer(filled, entry), player);
+    return {
+        ...record,
+        ...(record.players && { players: record.players.map(fill) }),
+        ...(record.box && { box: { ...record.box, players: record.box.players.map(fill) } }),
+    };
+}
