@@ -1,3 +1,4 @@
+import type { Decisions } from './schemas/basics.schema';
 import type { CountName, Counts } from './vocabulary';
 
 function combine(a: Counts, b: Counts, sign: 1 | -1): Counts {
@@ -17,3 +18,13 @@ export const subtractCounts = (a: Counts, b: Counts): Counts => combine(a, b, -1
 export const sumCounts = (lines: Counts[]): Counts => (lines.length > 0 ? lines.reduce(addCounts) : {});
 
 export const zeroCounts = (names: readonly CountName[]): Counts => Object.fromEntries(names.map((name) => [name, 0]));
+
+/** What the decisions add to a pitcher's line. A game that was won has a winner and a loser, so one not named is unknown. */
+export function decisionCountsOf({ win, loss, save, holds }: Decisions, playerId: string, isTie: boolean): Counts {
+    return {
+        ...((isTie || win) && { w: Number(win === playerId) }),
+        ...((isTie || loss) && { l: Number(loss === playerId) }),
+        sv: Number(save === playerId),
+        ...(holds && { hld: Number(holds.includes(playerId)) }),
+    };
+}

@@ -1,3 +1,4 @@
+import { decisionCountsOf } from '../counts';
 import { isCalledOff, isUpcoming } from '../games';
 import type { LineupEntry, ScoredGame } from '../schemas/document.schema';
 import type { Box } from '../schemas/feed.schema';
@@ -17,18 +18,11 @@ export function officialLines(state: GameState, verdict: Verdict, box: Box | und
     });
 }
 
-function withDecisions(playerId: string, line: Counts, { status, decisions }: Verdict): Counts {
+function withDecisions(playerId: string, line: Counts, { status, score, decisions }: Verdict): Counts {
     if (status !== 'final') return line;
     const { w: _w, l: _l, sv: _sv, hld: _hld, ...values } = line;
     if (!decisions) return values;
-    const { win, loss, save, holds } = decisions;
-    return {
-        ...values,
-        w: Number(win === playerId),
-        l: Number(loss === playerId),
-        sv: Number(save === playerId),
-        ...(holds && { hld: Number(holds.includes(playerId)) }),
-    };
+    return { ...values, ...decisionCountsOf(decisions, playerId, score?.away === score?.home) };
 }
 
 export function playerLines(state: GameState, verdict: Verdict, official: OfficialLine[], role: StatRole): PlayerLines {
