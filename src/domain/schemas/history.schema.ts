@@ -13,13 +13,18 @@ const KEYS = [
     '`zone`: `batting:<row>:<column>`, 0 to 2 from the top left as seen from the mound.',
 ];
 
+const partialSchema = z
+    .object({ games: z.int() })
+    .optional()
+    .describe('Set where history is incomplete: how many games it rests on');
+
 export const statLineSchema = z
     .object({
         playerId: idSchema,
         scope: z.enum(STAT_SCOPES),
         key: z.string().describe(KEYS.join(' ')),
         values: z.partialRecord(z.enum([...BATTING_COUNTS, ...PITCHING_COUNTS]), z.int()).describe('An unknown count is left out'),
-        partial: z.object({ games: z.int() }).optional().describe('Set where history is incomplete: how many games it rests on'),
+        partial: partialSchema,
         official: pitchingSchema.optional().describe("In `/history`: the source's totals after this game, which overrule the sum"),
         date: dateSchema.optional().describe('In `last5`'),
         opponent: teamSchema.optional().describe('In `last5` and in splits by opponent'),
@@ -43,7 +48,7 @@ export const dayHistorySchema = z
         season: z.int().nullable().describe('The season of the standings; null with no regular-season result stored'),
         standings: z.array(standingSchema).describe("The 12 clubs by league and place, that day's finals included"),
         starters: z
-            .array(z.object({ gameId: idSchema, playerId: idSchema, values: pitchingSchema }))
+            .array(z.object({ gameId: idSchema, playerId: idSchema, values: pitchingSchema, partial: partialSchema }))
             .describe("Probable starters' seasons"),
     })
     .meta({ id: 'DayHistory' });

@@ -1,0 +1,80 @@
+import { sumCounts } from '../counts';
+import { teamIdOf } from '../games';
+import type { Team } from '../schemas/basics.schema';
+import type { ScoredGame } from '../schemas/document.schema';
+import type { GameRecord } from '../schemas/feed.schema';
+import type { Counts, Phase, StatRole } from '../vocabulary';
+import type { CastMember } from './cast';
+import { competitionOf } from './competitions';
+import { contributionsOf, roleKey, STAT_ROLES, type Contribution } from './contributions';
+import { groupBy } from './groupBy';
+import type { Spell } from './runningTotals';
+
+/** A team's final of which only the score is known. */
+export interface Gap {
+    teamId: string;
+    phase: Phase;
+    sequence: number;
+}
+
+/** A game, the players asked about, and what is stored of their earlier games. */
+export interface Past {
+    record: GameRecord;
+    scored: ScoredGame;
+    cast: CastMember[];
+    spells: Spell[];
+    gaps: Gap[];
+    opponents: Team[];
+    /** Nothing is stored of a season that the scope covers. */
+    lacksSeason: boolean;
+}
+
+/** One player's past in one role. */
+export interface Career {
+    member: CastMember;
+    role: StatRole;
+    spells: Spell[];
+    today: Contribution | undefined;
+    /** His season line before the game, where the feed gives it. */
+    stated: Counts | undefined;
+    /** That line speaks of more than is stored. */
+    isShort: boolean;
+    /** Games of his teams in which he may have played. */
+    gaps: Gap[];
+}
+
+function exceeds(stated: Counts, spells: Spell[]): boolean {
+    const stored = sumCounts([{ g: 0, pa: 0, outs: 0 }, ...spells.map(({ counts }) => counts)]);
+    return (['g', 'pa', 'outs'] as const).some((name) => (stated[name] ?? 0) > (stored[name] ?? Infinity));
+}
+
+/** The roles that each player has today or has had before, looking at one phase only if it is given. */
+export function careersOf(past: Past, onlyPhase?: Phase): Career[] {
+    const { game } = past.scored;
+    const keyOf = ({ playerId, role }: Contribution): string => roleKey(playerId, role);
+    const spellsByRole = groupBy(past.spells, keyOf);
+    const todayByRole = groupBy(contributionsOf(past.scored), keyOf);
+    const competition = competitionOf(game);
+    const isInScope = ({ phase }: { phase: Phase }): boolean => !onlyPhase || phase === onlyPhase;
+
+    return past.cast.flatMap((member) =>
+        STAT_ROLES.flatMap((role) => {
+            const key = roleKey(member.playerId, role);
+            const spells = spellsByRole.get(key) ?? [];
+            const stated = past.record.before?.find(({ playerId }) => playerId === member.playerId)?.[role];
+            if (!member.roles.has(role) && spells.length === 0 && !Object.values(stated ?? {}).some(Boolean)) return [];
+
+            const thisSeason = spells.filter((spell) => spell.competition === competition);
+            const teamIds = new Set([teamIdOf(game, member.side), ...spells.map(({ teamId }) => teamId)]);
+            return {
+                member,
+                role,
+                spells: spells.filter(isInScope),
+                today: todayByRole.get(key)?.[0],
+                stated,
+                isShort: stated !== undefined && exceeds(stated, thisSeason),
+                gaps: past.gaps.filter((gap) => teamIds.has(gap.teamId) && isInScope(gap)),
+            };
+        })
+    );
+}

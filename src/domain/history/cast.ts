@@ -1,0 +1,43 @@
+import { sideOfTeam } from '../games';
+import type { ScoredGame } from '../schemas/document.schema';
+import { SIDES, type Side, type StatRole } from '../vocabulary';
+import { STAT_ROLES } from './contributions';
+
+/** Someone whom a game names, and the roles that he is expected to have in it. */
+export interface CastMember {
+    playerId: string;
+    side: Side;
+    roles: Set<StatRole>;
+}
+
+/** Everyone in the lineups, on the benches, in the box score or named as a probable starter. */
+export function castOf(scored: ScoredGame): CastMember[] {
+    const cast = new Map<string, CastMember>();
+    const enter = (playerId: string, side: Side, role: StatRole): void => {
+        const member = cast.get(playerId) ?? { playerId, side, roles: new Set() };
+        cast.set(playerId, member);
+        member.roles.add(role);
+    };
+
+    for (const { playerId, side, order, position } of scored.lineup) {
+        if (position === 'P') enter(playerId, side, 'pitching');
+        if (position !== 'P' || order !== null) enter(playerId, side, 'batting');
+    }
+    for (const role of STAT_ROLES) for (const { playerId, side } of scored[role]) enter(playerId, side, role);
+    for (const side of SIDES) {
+        const starterId = scored.game.probableStarters[side];
+        if (starterId) enter(starterId, side, 'pitching');
+    }
+    for (const { id, teamId, position } of scored.players) {
+        const side = sideOfTeam(scored.game, teamId);
+        if (side && !cast.has(id)) enter(id, side, position === 'P' ? 'pitching' : 'batting');
+    }
+    return [...cast.values()];
+}
+
+/** Changes when a game's own progress calls for its history to be read again. A pitch does not. */
+export function historyKeyOf(scored: ScoredGame): string {
+    const { status, coverage, decisions } = scored.game;
+    const roles = castOf(scored).reduce((count, member) => count + member.roles.size, 0);
+    return [status, coverage, roles, decisions?.win, decisions?.loss, decisions?.save].join(':');
+}

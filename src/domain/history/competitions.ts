@@ -1,0 +1,40 @@
+import { japanMidnight } from '../japanTime';
+import type { Game } from '../schemas/document.schema';
+
+const MINUTE_MS = 60_000;
+const HEAD_TO_HEAD_SEASONS = 3;
+
+type Setting = Pick<Game, 'season' | 'genre' | 'isFarm' | 'phase'>;
+
+/** Games add up only within one of these: a season, a level and a phase, where interleague play is regular season. */
+export function competitionOf({ season, genre, isFarm, phase }: Setting): string {
+    return `${genre}:${isFarm ? 'farm' : 'top'}:${phase === 'interleague' ? 'regular' : phase}:${season}`;
+}
+
+/** For this season and the two before it: the regular season, and the game's own phase. */
+export function headToHeadCompetitions(game: Setting): string[][] {
+    return Array.from({ length: HEAD_TO_HEAD_SEASONS }, (_, yearsAgo) => {
+        const then = { ...game, season: game.season - yearsAgo };
+        return [...new Set([competitionOf({ ...then, phase: 'regular' }), competitionOf(then)])];
+    });
+}
+
+/** Orders a team's games: by date, then game number, then start, with an unfixed start last. */
+export function sequenceOf({ date, gameNumber, startTime }: Pick<Game, 'date' | 'gameNumber' | 'startTime'>): number {
+    const minute = startTime ? Math.floor((Date.parse(startTime) - japanMidnight(date)) / MINUTE_MS) : Infinity;
+    const day = Number(date.replaceAll('-', ''));
+    return (day * 10 + (gameNumber ?? 1)) * 10_000 + Math.min(Math.max(minute, 0), 9999);
+}
+
+/** Whether later games' figures include this one. */
+export const countsForHistory = (game: Game): boolean => game.status === 'final' && !game.isReplay;
+
+/** A club's games that a calendar shows. */
+export const isOfficial = (game: Game): boolean => !game.isFarm && !game.isReplay && game.phase !== 'exhibition';
+
+export function sequencesOfDay(date: string): { first: number; last: number } {
+    return {
+        first: sequenceOf({ date, gameNumber: 0, startTime: null }),
+        last: sequenceOf({ date, gameNumber: 9, startTime: null }),
+    };
+}

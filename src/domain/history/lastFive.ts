@@ -1,0 +1,45 @@
+import { decisionCountsOf } from '../counts';
+import type { Team } from '../schemas/basics.schema';
+import type { Game } from '../schemas/document.schema';
+import type { StatLine } from '../schemas/history.schema';
+import type { Counts, StatRole } from '../vocabulary';
+import { careersOf, type Past } from './careers';
+import { roleKey } from './contributions';
+import { groupBy } from './groupBy';
+
+export const RECENT_GAMES = 5;
+
+/** A player's line in one of his latest games. */
+export interface Outing {
+    playerId: string;
+    role: StatRole;
+    sequence: number;
+    counts: Counts;
+    game: Game;
+    opponent: Team | undefined;
+}
+
+/** Decisions that come from running totals are known to the game alone, since they can change with any other game. */
+function withDecisions({ playerId, role, counts, game }: Outing): Counts {
+    if (role === 'batting' || !game.decisions) return counts;
+    return { ...counts, ...decisionCountsOf(game.decisions, playerId, game.awayScore === game.homeScore) };
+}
+
+/** Each player's latest games, newest first. They are partial where a missing game could be among them. */
+export function lastFiveLines(past: Past, outings: Outing[]): StatLine[] {
+    const byRole = groupBy(outings, ({ playerId, role }) => roleKey(playerId, role));
+    return careersOf(past).flatMap(({ member: { playerId }, role, gaps, isShort }) => {
+        const latest = (byRole.get(roleKey(playerId, role)) ?? []).sort((a, b) => b.sequence - a.sequence);
+        const since = latest[RECENT_GAMES - 1]?.sequence ?? 0;
+        const isPartial = isShort || gaps.some(({ sequence }) => sequence > since);
+        return latest.map((outing) => ({
+            playerId,
+            scope: 'last5' as const,
+            key: `${role}:${outing.game.id}`,
+            values: withDecisions(outing),
+            date: outing.game.date,
+            opponent: outing.opponent,
+            ...(isPartial && { partial: { games: latest.length } }),
+        }));
+    });
+}

@@ -1,0 +1,68 @@
+import { otherSide, teamIdOf } from '../games';
+import type { StatLine } from '../schemas/history.schema';
+import { careersOf, type Career, type Past } from './careers';
+import type { Contribution } from './contributions';
+import { addressOf, FAMILIES, gamesCovered, noCountsOf, type Family, type SummedScope } from './families';
+import { recordOf, runningTotalsOf } from './runningTotals';
+
+function hasAllPlays(family: Family, { role, counts, turns, games, gamesWithPlays }: Contribution): boolean {
+    const faced = (role === 'batting' ? counts.pa : counts.bf) ?? turns.length;
+    return gamesWithPlays === games && turns.length === faced && !(family.misses && turns.some(family.misses));
+}
+
+function isPartial(family: Family, { spells, today, gaps, isShort }: Career, past: Past): boolean {
+    if (past.lacksSeason || isShort || gaps.length > 0) return true;
+    return family.basis === 'plays' && ![...spells, ...(today ? [today] : [])].every((each) => hasAllPlays(family, each));
+}
+
+function familyLines(scope: SummedScope, family: Family, career: Career, past: Past): StatLine[] {
+    const { game } = past.scored;
+    const { playerId, side } = career.member;
+    const sums = family.sumByGroup(career.spells);
+    const games = career.spells.reduce((sum, spell) => sum + gamesCovered(family, spell), 0);
+    const partial = isPartial(family, career, past) ? { games } : undefined;
+    const opponents = family.isFiledUnderGroup ? past.cast.filter((other) => other.side !== side) : [];
+
+    // A line that this game may open has to exist already, to carry the mark.
+    if (partial || scope === 'season') {
+        const opposingBatterIds = opponents.filter(({ roles }) => roles.has('batting')).map((other) => other.playerId);
+        const occasion = { phase: game.phase, opponentId: teamIdOf(game, otherSide(side)), opposingBatterIds };
+        for (const group of family.groupsOpenIn(occasion)) if (!sums.has(group)) sums.set(group, noCountsOf(family));
+    }
+    const opponentIds = new Set(opponents.map((other) => other.playerId));
+    return [...sums]
+        .filter(([group]) => !family.isFiledUnderGroup || opponentIds.has(group))
+        .map(([group, values]) => ({
+            ...addressOf(family, playerId, group),
+            scope,
+            values,
+            ...(partial && { partial }),
+            ...(family.namesOpponent && { opponent: [...past.scored.teams, ...past.opponents].find(({ id }) => id === group) }),
+        }));
+}
+
+/** The line of a whole competition: the feed's where it gives one, and with the official wins, losses and saves. */
+function wholeLine(summed: StatLine, { role, spells, today, stated }: Career, { record }: Past): StatLine {
+    const { playerId, scope, key } = summed;
+    const line = stated ? { playerId, scope, key, values: stated } : summed;
+    if (role === 'batting') return line;
+
+    const totals = runningTotalsOf(record.box?.lines.find((boxLine) => boxLine.playerId === playerId)?.runningTotals);
+    return {
+        ...line,
+        values: stated ?? { ...summed.values, ...recordOf(spells) },
+        ...(today && totals && { official: recordOf(spells, { game: today, totals }) }),
+    };
+}
+
+/** A scope's lines as they stood before a game. */
+export function linesBefore(scope: SummedScope, past: Past): StatLine[] {
+    const { phase } = past.scored.game;
+    const isWhole = scope === 'season' || (scope === 'special' && phase !== 'interleague');
+    return careersOf(past, scope === 'special' ? phase : undefined).flatMap((career) =>
+        FAMILIES[scope]
+            .filter(({ role }) => role === career.role)
+            .flatMap((family) => familyLines(scope, family, career, past))
+            .map((line) => (isWhole ? wholeLine(line, career, past) : line))
+    );
+}

@@ -1,0 +1,109 @@
+import { sumCounts } from '../counts';
+import { otherSide } from '../games';
+import type { Decisions } from '../schemas/basics.schema';
+import { SIDES, type BySide, type Counts, type Phase, type Side } from '../vocabulary';
+import type { Contribution } from './contributions';
+import { groupBy } from './groupBy';
+
+/** A pitcher's wins, losses and saves after a game, as a box score prints them. */
+export type RunningTotals = Record<'w' | 'l' | 'sv', number>;
+
+/** Contributions of earlier games, summed. Either all of those games give running totals, or none does. */
+export interface Spell extends Contribution {
+    competition: string;
+    firstSequence: number;
+    lastSequence: number;
+    /** The highest among its games. */
+    totals: RunningTotals | null;
+}
+
+export interface FinishedGame {
+    id: string;
+    phase: Phase;
+    teamIds: BySide<string>;
+    /** Null for a tie, or with no score known. */
+    winner: Side | null;
+    /** In the order that they pitched; null for a game that gives no running totals. */
+    pitchers: BySide<({ playerId: string } & RunningTotals)[]> | null;
+}
+
+const NONE: RunningTotals = { w: 0, l: 0, sv: 0 };
+
+export function runningTotalsOf(counts: Partial<Record<keyof RunningTotals, number | null>> | undefined): RunningTotals | null {
+    const { w, l, sv } = counts ?? {};
+    return w == null || l == null || sv == null ? null : { w, l, sv };
+}
+
+/** Running totals start again with a new team, and in a postseason with each series. */
+const runOf = ({ teamId, opponentId, phase }: Pick<Contribution, 'teamId' | 'opponentId' | 'phase'>): string =>
+    phase === 'postseason' ? `${teamId} ${opponentId}` : teamId;
+
+function recordOfRun(spells: Spell[]): Counts {
+    const stated = spells.filter(({ totals }) => totals);
+    const lastStated = Math.max(...stated.map(({ lastSequence }) => lastSequence));
+    const later = spells.filter(({ lastSequence }) => lastSequence > lastStated);
+    if (later.some(({ firstSequence }) => firstSequence < lastStated)) return {};
+    const highest = (name: keyof RunningTotals): number => Math.max(0, ...stated.map(({ totals }) => totals?.[name] ?? 0));
+    return sumCounts([{ w: highest('w'), l: highest('l'), sv: highest('sv') }, ...later.map(({ counts }) => counts)]);
+}
+
+/** A pitcher's wins, losses and saves over his spells, and then after a game that states its totals. */
+export function recordOf(spells: Spell[], after?: { game: Contribution; totals: RunningTotals }): Counts {
+    const records = new Map([...groupBy(spells, runOf)].map(([run, alike]) => [run, recordOfRun(alike)]));
+    if (after) records.set(runOf(after.game), after.totals);
+    return runningTotalsOf(sumCounts([NONE, ...records.values()])) ?? {};
+}
+
+interface Rise extends RunningTotals {
+    playerId: string;
+    /** No stored game without totals lies between this and what it is measured from. */
+    isUnbroken: boolean;
+}
+
+/**
+ * One pitcher must have the win, and one the loss, and his total must have risen. So a lone rise is proof even across missing
+ * games. Among several, only a lone unbroken one is, and only while nothing hints at games that were never stored.
+ */
+function holderOf(rises: Rise[], name: 'w' | 'l', looksComplete: boolean): string | null {
+    const risen = rises.filter((rise) => rise[name] > 0);
+    const proven = risen.length > 1 ? risen.filter(({ isUnbroken }) => isUnbroken && looksComplete) : risen;
+    return proven.length === 1 ? (proven[0]?.playerId ?? null) : null;
+}
+
+function decide(winners: Rise[], losers: Rise[]): Decisions | null {
+    const surely = (rises: Rise[], name: keyof RunningTotals): number =>
+        rises.reduce((sum, rise) => sum + (rise.isUnbroken ? Math.max(0, rise[name]) : 0), 0);
+    const finisher = winners.length > 1 ? winners.at(-1) : undefined;
+    const others = [...winners.filter((rise) => rise !== finisher), ...losers];
+    const looksComplete =
+        Math.max(surely(winners, 'w'), surely(losers, 'l'), surely(winners, 'sv')) <= 1 &&
+        surely(winners, 'l') + surely(losers, 'w') + surely(others, 'sv') === 0;
+
+    const win = holderOf(winners, 'w', looksComplete);
+    const loss = holderOf(losers, 'l', looksComplete);
+    const hasSaved = looksComplete && finisher?.isUnbroken && finisher.sv === 1 && finisher.playerId !== win;
+    const save = hasSaved ? finisher.playerId : null;
+    return (win ?? loss ?? save) ? { win, loss, save, holds: null } : null;
+}
+
+/** The pitchers of record in a competition's finals, which come in order of play. What the totals do not prove stays null. */
+export function decisionsFromTotals(games: FinishedGame[]): Map<string, Decisions | null> {
+    const latest = new Map<string, { totals: RunningTotals; index: number }>();
+    const lastBreaks = new Map<string, number>();
+    const decisions = new Map<string, Decisions | null>();
+
+    for (const [index, { id, phase, teamIds, winner, pitchers }] of games.entries()) {
+        const [away = [], home = []] = SIDES.map((side) => {
+            const run = runOf({ phase, teamId: teamIds[side], opponentId: teamIds[otherSide(side)] });
+            if (!pitchers) lastBreaks.set(run, index);
+            return pitchers?.[side].map(({ playerId, ...totals }): Rise => {
+                const { totals: from, index: since } = latest.get(`${playerId} ${run}`) ?? { totals: NONE, index: -1 };
+                latest.set(`${playerId} ${run}`, { totals, index });
+                const isUnbroken = (lastBreaks.get(run) ?? -1) <= since;
+                return { playerId, w: totals.w - from.w, l: totals.l - from.l, sv: totals.sv - from.sv, isUnbroken };
+            });
+        });
+        decisions.set(id, winner && (winner === 'away' ? decide(away, home) : decide(home, away)));
+    }
+    return decisions;
+}

@@ -1,0 +1,58 @@
+import { addCounts } from '../counts';
+import type { ScoredGame } from '../schemas/document.schema';
+import type { StatLine } from '../schemas/history.schema';
+import type { StatScope } from '../vocabulary';
+import { contributionsOf, roleKey, STAT_ROLES, type Contribution } from './contributions';
+import { addressOf, FAMILIES, gamesCovered, type Family, type SummedScope } from './families';
+
+const lineKey = ({ playerId, key }: Pick<StatLine, 'playerId' | 'key'>): string => `${playerId} ${key}`;
+
+function gameLines(scored: ScoredGame): StatLine[] {
+    return STAT_ROLES.flatMap((key) =>
+        scored[key].map(({ playerId, values }) => ({ playerId, scope: 'game' as const, key, values }))
+    );
+}
+
+/** Counts this game among those that a partial line rests on, and lets official totals overrule the sum. */
+function settle(line: StatLine, families: Family[], today: Map<string, Contribution>, isFinal: boolean): StatLine {
+    if (!line.partial && !line.official) return line;
+    const { official, ...settled } = line;
+    if (line.partial) {
+        const family = families.find(({ prefix }) => line.key.startsWith(prefix));
+        const contribution = family && today.get(roleKey(family.isFiledUnderGroup ? line.key : line.playerId, family.role));
+        settled.partial = { games: line.partial.games + (contribution ? gamesCovered(family, contribution) : 0) };
+    }
+    // With no game to rest on, a zero would only mean that nothing is known.
+    return { ...settled, values: settled.partial?.games === 0 ? {} : { ...line.values, ...(isFinal && official) } };
+}
+
+function withThisGame(scope: SummedScope, before: StatLine[], scored: ScoredGame): StatLine[] {
+    const lines = new Map(before.map((line) => [lineKey(line), line]));
+    const today = contributionsOf(scored);
+    for (const family of FAMILIES[scope]) {
+        for (const contribution of today.filter(({ role }) => role === family.role)) {
+            for (const [group, counts] of family.sumByGroup([contribution])) {
+                const address = addressOf(family, contribution.playerId, group);
+                const earlier = lines.get(lineKey(address));
+                const line: StatLine = {
+                    ...address,
+                    scope,
+                    ...earlier,
+                    values: earlier ? addCounts(earlier.values, counts) : counts,
+                };
+                // History has a season line for everyone it knew of, so this player's past has not been read yet.
+                if (!earlier && scope === 'season') line.partial = { games: 0 };
+                if (family.namesOpponent) line.opponent = scored.teams.find(({ id }) => id === group);
+                lines.set(lineKey(address), line);
+            }
+        }
+    }
+    const byRole = new Map(today.map((contribution) => [roleKey(contribution.playerId, contribution.role), contribution]));
+    return [...lines.values()].map((line) => settle(line, FAMILIES[scope], byRole, scored.game.status === 'final'));
+}
+
+/** A scope's lines as of a game: those from before it, with the game so far added. */
+export function statLinesOf(scope: StatScope, before: StatLine[], scored: ScoredGame): StatLine[] {
+    if (scope === 'game') return gameLines(scored);
+    return scope === 'last5' ? before : withThisGame(scope, before, scored);
+}
