@@ -2,10 +2,8 @@ import type { KeyObject } from 'node:crypto';
 import type { ParsedUrlQuery } from 'node:querystring';
 import type { Router } from 'express';
 import type { Logger } from 'pino';
-import type { Decisions, Delay, Game, GameEvent, GameRecord, Header, Player, Revisioned, ScoredGame, Team } from '@/domain';
+import type { Decisions, Delay, Game, GameEvent, HeadedRecord, Player, Revisioned, ScoredGame, Team } from '@/domain';
 import type { Db } from './db';
-
-type HeadedRecord = GameRecord & { header: Header };
 
 /** Gives the time in epoch milliseconds. */
 export type Clock = () => number;

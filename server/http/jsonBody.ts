@@ -8,20 +8,20 @@ const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 /** A reply that is serialised once and compressed at most once, however many receive it. */
 export class JsonBody {
     readonly plain: Buffer;
-    readonly etag: string;
+    private readonly etag: string;
     private gzipped?: Buffer;
 
-    constructor(value: unknown) {
+    /** The tag is weak, since the plain and the compressed reply share it. By default it comes from the content. */
+    constructor(value: unknown, etag?: string) {
         this.plain = Buffer.from(JSON.stringify(value));
-        this.etag = `"${hash('sha1', this.plain, 'base64url')}"`;
+        this.etag = etag ?? `W/"${hash('sha1', this.plain, 'base64url')}"`;
     }
 
     /** Answers 200, or 304 to a client that has it already. */
     send(request: IncomingMessage, response: ServerResponse, otherHeaders?: OutgoingHttpHeaders): void {
-        // Weak, since the plain and the compressed reply share it.
         const headers: OutgoingHttpHeaders = {
             ...otherHeaders,
-            etag: `W/${this.etag}`,
+            etag: this.etag,
             'cache-control': 'no-cache',
             vary: 'Accept-Encoding',
         };

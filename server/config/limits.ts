@@ -1,0 +1,17 @@
+const KB = 1024;
+const MB = 1024 * KB;
+
+/** What one server takes. `FEED_LIMITS` in the schemas bounds a batch's contents. */
+export const LIMITS = {
+    /** After inflating, so it bounds gzip expansion too. */
+    feedBodyBytes: 32 * MB,
+    wrongKeysPerMinute: 600,
+    sockets: 15_000,
+    watchedDocuments: 2000,
+    /** Clients have nothing to say on a socket. */
+    socketMessageBytes: 1 * KB,
+    /** Waiting for one socket, beyond what the operating system has taken. */
+    socketBacklogBytes: 256 * KB,
+};
+
+export type Limits = typeof LIMITS;

@@ -1,0 +1,10 @@
+import { destination, pino, stdTimeFunctions, type DestinationStream, type Logger } from 'pino';
+
+const STANDARD_ERROR = 2;
+
+/** JSON lines. Of an error only these fields are kept: a database driver's others can hold a row's values or a password. */
+export function createLogger(level: string, stream: DestinationStream = destination({ dest: STANDARD_ERROR, sync: true })): Logger {
+    const err = ({ name, code, stack }: NodeJS.ErrnoException): object => ({ name, code, stack });
+    const formatters = { level: (label: string) => ({ level: label }) };
+    return pino({ level, base: undefined, timestamp: stdTimeFunctions.isoTime, formatters, serializers: { err } }, stream);
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+const wholeNumber = (max: number): z.ZodType<number, string> =>
+    z
+        .string()
+        .refine((text) => /^\d+$/.test(text) && Number(text) <= max, `must be a whole number from 0 to ${max}`)
+        .transform(Number);
+
+const environmentSchema = z.object({
+    PORT: wholeNumber(65_535).default(4000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: z.string().default('.data'),
+    DATABASE_URL: z
+        .string()
+        .regex(/^postgres(ql)?:\/\//, 'must begin with postgres://')
+        .optional(),
+    FEED_KEY: z
+        .string()
+        .regex(/^[!-~]+$/, 'must be printable ASCII with no spaces')
+        .optional(),
+    TRUST_PROXY: wholeNumber(9).default(0),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent').default('info'),
+});
+
+export interface Settings {
+    port: number;
+    host: string;
+    dataDir: string;
+    databaseUrl?: string;
+    feedKey?: string;
+    /** How many proxies stand between a fan and this server. */
+    trustProxy: number;
+    logLevel: string;
+}
+
+/** An empty setting counts as unset. A wrong one is named, but not shown: it may be a secret. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+    const result = environmentSchema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+    if (!result.success) throw new Error(result.error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join(' '));
+    const { data } = result;
+    return {
+        port: data.PORT,
+        host: data.HOST,
+        dataDir: data.DATA_DIR,
+        databaseUrl: data.DATABASE_URL,
+        feedKey: data.FEED_KEY,
+        trustProxy: data.TRUST_PROXY,
+        logLevel: data.LOG_LEVEL,
+    };
+}

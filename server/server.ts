@@ -1,0 +1,95 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createApp, type App, type AppOptions } from './app';
+import { ensureFeedKey } from './config/feedKey';
+import { LIMITS, type Limits } from './config/limits';
+import { createLogger } from './config/logger';
+import type { Settings } from './config/settings';
+import type { Clock } from './context';
+import { openStorage, postgresUrlOf } from './db/openStorage';
+import type { Interceptor } from './routes/documents.routes';
+
+// Longer than a proxy's usual 60 s, so that it never writes to a connection that has just been closed.
+const KEEP_ALIVE_MS = 65_000;
+const STOP_GRACE_MS = 5000;
+// Every phone comes back at once after a restart.
+const CONNECTION_BACKLOG = 4096;
+
+/** With no options, it keeps everything in memory and listens on a free loopback port. */
+export interface ServerOptions extends Partial<Settings>, Partial<Omit<AppOptions, 'storage' | 'limits'>> {
+    limits?: Partial<Limits>;
+    /** Sees each HTTP request first. For tests. */
+    intercept?: Interceptor;
+}
+
+export interface RunningServer {
+    url: string;
+    feedKey: string;
+    /** Lets the writes under way finish, then closes every connection and the database. */
+    close(): Promise<void>;
+}
+
+/** The system's clock can be set back, and delayed revisions would fall with it. */
+function steadyClock(): Clock {
+    let latest = 0;
+    return () => (latest = Math.max(latest, Date.now()));
+}
+
+async function listen(server: Server, port: number, host: string): Promise<string> {
+    try {
+        await once(server.listen({ port, host, backlog: CONNECTION_BACKLOG }), 'listening');
+    } catch (cause) {
+        if ((cause as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw cause;
+        throw new Error(`Port ${port} is in use. Stop what is using it, or set PORT to another.`, { cause });
+    }
+    const reachable = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host;
+    return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${(server.address() as AddressInfo).port}`;
+}
+
+function serve(app: App, intercept?: Interceptor): { server: Server; stop(): Promise<void> } {
+    let writesUnderWay = 0;
+    const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
+        const handle = (): void => {
+            if (request.method === 'POST' && !response.closed) {
+                writesUnderWay++;
+                response.once('close', () => writesUnderWay--);
+            }
+            app.handleRequest(request, response);
+        };
+        if (intercept) intercept(request, response, handle);
+        else handle();
+    });
+    server.on('upgrade', (request, connection, head) => void app.hub.upgrade(request, connection, head));
+
+    async function stop(): Promise<void> {
+        server.close();
+        const deadline = performance.now() + STOP_GRACE_MS;
+        while (writesUnderWay > 0 && performance.now() < deadline) await sleep(10);
+        server.closeAllConnections();
+        await app.close();
+    }
+    return { server, stop };
+}
+
+export async function startServer(options: ServerOptions = {}): Promise<RunningServer> {
+    const { port = 0, host = '127.0.0.1', clock = steadyClock(), logger = createLogger(options.logLevel ?? 'warn') } = options;
+    if (postgresUrlOf(options) && !options.feedKey)
+        throw new Error('Set FEED_KEY: servers that share PostgreSQL must share a key.');
+
+    const storage = openStorage(options, logger);
+    let stop: (() => Promise<void>) | undefined;
+    let closing: Promise<void> | undefined;
+    const close = (): Promise<void> => (closing ??= Promise.resolve(stop?.()).finally(() => storage.close()));
+    try {
+        const feedKey = options.feedKey ?? ensureFeedKey(options.dataDir);
+        const app = await createApp({ ...options, storage, clock, logger, feedKey, limits: { ...LIMITS, ...options.limits } });
+        const serving = serve(app, options.intercept);
+        stop = serving.stop;
+        return { url: await listen(serving.server, port, host), feedKey, close };
+    } catch (error) {
+        await close();
+        throw error;
+    }
+}

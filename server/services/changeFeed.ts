@@ -1,0 +1,67 @@
+import type { Logger } from 'pino';
+import type { DocumentSource } from '../context';
+import type { Db } from '../db';
+
+export type Topic = DocumentSource['topic'];
+
+const RETRY_MS = 500;
+
+/** Finds what has changed since it last looked, whichever server wrote it, and tells its listeners. */
+export class ChangeFeed {
+    /** The latest batch seen that changed a game. */
+    sequence = 0;
+    private readonly listeners: ((topics: ReadonlySet<Topic>) => void)[] = [];
+    private running: Promise<void> = Promise.resolve();
+    private waiting: Promise<void> | null = null;
+    private retry?: NodeJS.Timeout;
+    private isStopped = false;
+
+    constructor(
+        private readonly db: Db,
+        private readonly logger: Logger
+    ) {}
+
+    async start(): Promise<void> {
+        this.sequence = (await this.db.selectFrom('feed_head').select('sequence').executeTakeFirstOrThrow()).sequence;
+    }
+
+    subscribe(listener: (topics: ReadonlySet<Topic>) => void): void {
+        this.listeners.push(listener);
+    }
+
+    /** Resolves after a look that began after this call. It never rejects: a failed look is made again. */
+    catchUp(): Promise<void> {
+        this.waiting ??= this.running = this.running.then(async () => {
+            this.waiting = null;
+            clearTimeout(this.retry);
+            if (this.isStopped) return;
+            await this.look().catch((error: unknown) => {
+                this.logger.warn({ err: error }, 'could not look for changes');
+                this.retry = setTimeout(() => void this.catchUp(), RETRY_MS).unref();
+            });
+        });
+        return this.waiting;
+    }
+
+    async stop(): Promise<void> {
+        this.isStopped = true;
+        await this.running;
+    }
+
+    private async look(): Promise<void> {
+        const rows = await this.db
+            .selectFrom('games')
+            .leftJoin('game_days', 'game_days.game_id', 'games.id')
+            .select(['games.id', 'games.sequence', 'game_days.date'])
+            .where('games.sequence', '>', this.sequence)
+            .execute();
+        if (rows.length === 0) return;
+        const topics = new Set<Topic>(['any']);
+        for (const { id, sequence, date } of rows) {
+            topics.add(`game:${id}`);
+            if (date) topics.add(`day:${date}`);
+            this.sequence = Math.max(this.sequence, sequence);
+        }
+        for (const listener of this.listeners) listener(topics);
+    }
+}

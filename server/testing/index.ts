@@ -1,0 +1,2 @@
+export * from './follower';
+export * from './testServer';

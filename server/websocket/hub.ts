@@ -1,0 +1,115 @@
+import { STATUS_CODES, type IncomingMessage } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { WebSocketServer, type WebSocket } from 'ws';
+import { HEARTBEAT_MS } from '@/domain';
+import type { Limits } from '../config/limits';
+import type { DocumentSource, ServerContext } from '../context';
+import { ApiError, notFound } from '../http';
+import { toApiError } from '../middleware/errors.middleware';
+import type { Topic } from '../services/changeFeed';
+import type { DocumentCache, Edition } from '../services/documentCache';
+import { Channel } from './channel';
+
+// The clock is looked at, not slept on, since it may be set from outside.
+const TICK_MS = 100;
+const GOING_AWAY = 1001;
+
+interface HubParts {
+    context: ServerContext;
+    cache: DocumentCache;
+    limits: Limits;
+    findDocument(url: string): DocumentSource | null;
+}
+
+function refuse(connection: Duplex, error: ApiError): void {
+    const body = JSON.stringify(error);
+    const head = [
+        `HTTP/1.1 ${error.status} ${STATUS_CODES[error.status]}`,
+        'Connection: close',
+        'Content-Type: application/json; charset=utf-8',
+        `Content-Length: ${Buffer.byteLength(body)}`,
+    ];
+    connection.end(`${head.join('\r\n')}\r\n\r\n${body}`, () => connection.destroy());
+}
+
+const ignore = (): void => {};
+
+/** Turns a request for a document's URL into a socket, and keeps a channel for each document that is watched. */
+export class Hub {
+    private readonly channels = new Map<string, Channel>();
+    private readonly unanswered = new WeakSet<WebSocket>();
+    private readonly server: WebSocketServer;
+    private readonly timers: NodeJS.Timeout[];
+
+    constructor(private readonly parts: HubParts) {
+        this.server = new WebSocketServer({ noServer: true, maxPayload: parts.limits.socketMessageBytes });
+        this.server.on('wsClientError', (error, connection) =>
+            refuse(connection, new ApiError(400, 'invalid_request', error.message))
+        );
+        this.timers = [setInterval(() => this.releaseDue(), TICK_MS), setInterval(() => this.heartbeat(), HEARTBEAT_MS)];
+    }
+
+    async upgrade(request: IncomingMessage, connection: Duplex, head: Buffer): Promise<void> {
+        connection.on('error', ignore);
+        try {
+            const source = this.parts.findDocument(request.url ?? '');
+            if (!source) throw notFound('live document at this address');
+            const edition = await this.parts.cache.current(source);
+            this.checkRoom(source);
+            this.server.handleUpgrade(request, connection, head, (socket) => this.admit(socket, source, edition));
+        } catch (error) {
+            refuse(connection, toApiError(error, this.parts.context.logger));
+        }
+    }
+
+    update(topics: ReadonlySet<Topic>): void {
+        for (const channel of this.channels.values()) if (topics.has(channel.source.topic)) void channel.update();
+    }
+
+    close(): void {
+        this.timers.forEach(clearInterval);
+        this.server.close();
+        for (const socket of this.server.clients) {
+            socket.close(GOING_AWAY);
+            // No waiting for an answer: a phone in a tunnel would hold up the stop.
+            socket.terminate();
+        }
+    }
+
+    private checkRoom({ key }: DocumentSource): void {
+        const { sockets, watchedDocuments } = this.parts.limits;
+        if (this.server.clients.size >= sockets || (this.channels.size >= watchedDocuments && !this.channels.has(key))) {
+            throw new ApiError(503, 'too_many_sockets', 'This server has no room for another socket. Poll, and try again later.');
+        }
+    }
+
+    private admit(socket: WebSocket, source: DocumentSource, edition: Edition): void {
+        const { context, cache, limits } = this.parts;
+        const { epoch, logger } = context;
+        const watched = this.channels.get(source.key);
+        const channel = watched ?? new Channel(source, edition, { epoch, logger, cache, backlogBytes: limits.socketBacklogBytes });
+        this.channels.set(source.key, channel);
+        socket.on('error', ignore);
+        socket.on('pong', () => this.unanswered.delete(socket));
+        socket.on('close', () => {
+            channel.sockets.delete(socket);
+            if (channel.sockets.size === 0) this.channels.delete(source.key);
+        });
+        channel.join(socket);
+        // The edition may have been overtaken while it was read.
+        if (!watched) void channel.update();
+    }
+
+    private releaseDue(): void {
+        const now = this.parts.context.clock();
+        for (const channel of this.channels.values()) if (channel.dueAt <= now) void channel.update();
+    }
+
+    private heartbeat(): void {
+        for (const socket of this.server.clients) {
+            if (this.unanswered.has(socket)) socket.terminate();
+            else this.unanswered.add(socket);
+        }
+        for (const channel of this.channels.values()) void channel.heartbeat();
+    }
+}
