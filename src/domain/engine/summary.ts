@@ -62,8 +62,15 @@ function lineScoreRow(state: GameState, verdict: Verdict, official: OfficialLine
     const team = state.teams[side];
     const logged = innings > 0 ? team : null;
     const ours = official.filter((line) => line.side === side);
+    // A half that was called off before it ended has no zero: the side never had its full turn.
+    const { lastHalf } = state;
+    const isCutShort = verdict.status === 'final' && lastHalf && !lastHalf.isOver && battingSide(lastHalf.half) === side;
+    const runsIn = (index: number): number | null => {
+        const runs = team.innings[index] ?? null;
+        return runs === 0 && isCutShort && index === lastHalf.inning - 1 ? null : runs;
+    };
     return {
-        innings: Array.from({ length: innings }, (_, index) => team.innings[index] ?? null),
+        innings: Array.from({ length: innings }, (_, index) => runsIn(index)),
         runs: verdict.score?.[side] ?? null,
         hits: sumCounts(ours.flatMap((line) => line.batting ?? [])).h ?? logged?.hits ?? null,
         // A pitcher with no batting line may have made an error that the box does not show.

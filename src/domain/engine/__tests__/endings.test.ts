@@ -53,6 +53,11 @@ describe('the end of a game', () => {
         expect(game.lineScore.away.innings).toHaveLength(7);
     });
 
+    it('gives no zero to a half that the rain cuts short', () => {
+        const book = scorebook().homeRuns(1).halves(10).add({ kind: 'pitch', result: 'ball' });
+        expect(book.status('final').scored().game.lineScore.away.innings).toEqual([1, 0, 0, 0, 0, null]);
+    });
+
     it.each([
         ['highSchoolRegional', 10, 5],
         ['highSchoolRegional', 7, 7],
