@@ -36,7 +36,8 @@ function parseReply(text: string): { error?: { message?: string } } | undefined 
     }
 }
 
-export function createFeedClient({ url, key }: { url: string; key: string }): FeedClient {
+/** A key given as a function is asked for at each write, so that a server with a new one can be fed too. */
+export function createFeedClient({ url, key }: { url: string; key: string | (() => string) }): FeedClient {
     const root = url.replace(/\/+$/, '');
 
     async function exchange(path: string, request: RequestInit): Promise<{ status: number; ok: boolean; text: string }> {
@@ -56,10 +57,10 @@ export function createFeedClient({ url, key }: { url: string; key: string }): Fe
         throw new FeedRefusal(status, reply?.error?.message ?? `${root + path} answered ${status}, but not as the feed API does`);
     }
 
-    const post = <Reply>(path: string, body: unknown): Promise<Reply> =>
+    const post = async <Reply>(path: string, body: unknown): Promise<Reply> =>
         call(path, {
             method: 'POST',
-            headers: { authorization: `Bearer ${key}`, 'content-type': 'application/json' },
+            headers: { authorization: `Bearer ${typeof key === 'string' ? key : key()}`, 'content-type': 'application/json' },
             body: JSON.stringify(body),
         });
 
