@@ -1,0 +1,76 @@
+import { readdir, realpath, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { mlbSource } from '../feeds/mlb';
+import { readSourceFile } from '../feeds/readSourceFile';
+import { UnreadableFile } from '../feeds/source';
+import type { Source, SourceFile } from '../feeds/source';
+
+const SOURCES: Source[] = [mlbSource];
+const DATA_FILE = /\.(json|csv)(\.gz)?$/i;
+const JSON_FILE = /\.json(\.gz)?$/i;
+
+export interface FoundFile {
+    path: string;
+    /** Named on the command line, not merely found in a folder. */
+    isNamed: boolean;
+    /** Changes whenever the file is written or replaced. */
+    stamp: string;
+}
+
+export interface OpenedFile {
+    source: Source;
+    file: SourceFile;
+}
+
+/** Files in folders at any depth, by name, without the hidden ones. One that cannot be reached is listed, and fails when opened. */
+export async function findFiles(paths: string[]): Promise<FoundFile[]> {
+    const found = new Map<string, FoundFile>();
+    const folders = new Set<string>();
+
+    async function visit(path: string, isNamed: boolean): Promise<void> {
+        try {
+            const stats = await stat(path);
+            if (!stats.isDirectory()) {
+                found.set(path, { path, isNamed, stamp: [stats.ino, stats.size, stats.mtimeMs, stats.ctimeMs].join() });
+                return;
+            }
+            // A link can lead back to a folder above it.
+            const folder = await realpath(path);
+            if (folders.has(folder)) return;
+            folders.add(folder);
+            const names = (await readdir(path)).filter((name) => !name.startsWith('.')).sort();
+            for (const name of names) await visit(join(path, name), false);
+        } catch {
+            found.set(path, { path, isNamed: true, stamp: 'out of reach' });
+        }
+    }
+
+    for (const path of paths) await visit(path, true);
+    return [...found.values()];
+}
+
+/** A feed cut off before it says what it is must not pass for another kind of file. */
+function refuseIfDamaged({ path, text }: SourceFile): void {
+    if (DATA_FILE.test(path) && text.trim() === '') throw new UnreadableFile('it is empty');
+    try {
+        if (JSON_FILE.test(path)) JSON.parse(text);
+    } catch (error) {
+        throw new UnreadableFile(`it is not valid JSON: ${(error as Error).message}`);
+    }
+}
+
+/** Null for another kind of file that merely lies in a folder. Throws an `UnreadableFile`. */
+export async function openFile({ path, isNamed }: Omit<FoundFile, 'stamp'>): Promise<OpenedFile | null> {
+    const file = await readSourceFile(path).catch((error: unknown) => {
+        if (isNamed || DATA_FILE.test(path)) throw error;
+    });
+    if (!file) return null;
+    const source = SOURCES.find((candidate) => candidate.claims(file));
+    if (source) return { source, file };
+    refuseIfDamaged(file);
+    if (isNamed) throw new UnreadableFile(`it is no kind of ${SOURCES.map(({ name }) => name).join(' or ')} file that can be read`);
+    return null;
+}
+
+export const describeSkipped = (path: string): string => `${path}: skipped, as it holds no games or players`;
+export const describeFailure = (path: string, error: unknown): string => `${path}: cannot be read: ${(error as Error).message}`;

@@ -1,0 +1,104 @@
+import { Command, InvalidArgumentError } from 'commander';
+import { createFeedClient } from '../feeds/feedClient';
+import type { FeedClient } from '../feeds/feedClient';
+import { readFeedKey } from '../server/config/feedKey';
+import { readSettings } from '../server/config/settings';
+import { importFiles } from './importFiles';
+import { replayGame } from './replayGame';
+import type { ReplayOptions } from './replayGame';
+import { printable, terminal } from './terminal';
+import { verifyFiles } from './verifyFiles';
+import { watchFiles } from './watchFiles';
+
+const MAX_PACE_MS = 3_600_000;
+const SETTINGS_HELP = `
+Settings, from the environment:
+  PORT, HOST     where the server listens (4000, 127.0.0.1)
+  DATA_DIR       the SQLite files and the feed key (.data)
+  DATABASE_URL   PostgreSQL, in place of SQLite
+  FEED_KEY       the key for writing (else the one made in DATA_DIR)
+  API_URL        the server that import and replay write to (else HOST and PORT)`;
+
+const stopping = new AbortController();
+const stop = stopping.signal;
+// Once only, so that a second signal ends a stop that hangs.
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stopping.abort());
+// A reader such as `head` may close the pipe; the work goes on.
+process.stdout.on('error', () => {});
+
+function apiUrl(): string {
+    const API_URL = process.env.API_URL;
+    if (API_URL && !(/^https?:\/\//.test(API_URL) && URL.canParse(API_URL))) {
+        throw new Error('API_URL must be an address such as http://127.0.0.1:4000');
+    }
+    if (API_URL) return API_URL.replace(/\/+$/, '');
+    const { host, port } = readSettings(process.env);
+    const reachable = ['0.0.0.0', '::'].includes(host) ? '127.0.0.1' : host;
+    return `http://${reachable.includes(':') ? `[${reachable}]` : reachable}:${port}`;
+}
+
+const connect = (): FeedClient => createFeedClient({ url: apiUrl(), key: () => readFeedKey(readSettings(process.env)) });
+
+function parsePace(text: string): number {
+    if (/^\d+$/.test(text) && Number(text) <= MAX_PACE_MS) return Number(text);
+    throw new InvalidArgumentError(`Give a whole number of milliseconds, up to ${MAX_PACE_MS}.`);
+}
+
+const program = new Command('live-baseball-score')
+    .description('Runs the Live Baseball Score backend, and feeds it games.')
+    .configureOutput({ outputError: (message, write) => write(message.split('\n').map(printable).join('\n')) })
+    .showHelpAfterError('(Add --help to see how it is used.)')
+    .addHelpText('after', SETTINGS_HELP);
+
+program
+    .command('serve')
+    .description('serve the API and the web app on one port')
+    .option('--demo', 'play a made-up league, in a database of its own')
+    .action(async ({ demo = false }: { demo?: boolean }) => {
+        // Loaded on demand, so that the other commands start quickly.
+        const { serve } = await import('./serve');
+        await serve(readSettings(process.env), demo, stop);
+    });
+
+program
+    .command('import')
+    .description('send MLB and NPB files to a running server')
+    .argument('<paths...>', 'files or folders, plain or .gz, in any order')
+    .option('--watch', 'keep sending files as they appear or change')
+    .action(async (paths: string[], { watch }: { watch?: boolean }) => {
+        if (watch) await watchFiles(connect(), paths, stop);
+        else if (!(await importFiles(connect(), paths, stop))) process.exitCode = 1;
+    });
+
+program
+    .command('replay')
+    .description('play a game from a file as live, today, under the id <id>-replay')
+    .argument('<file>', 'a file with pitches')
+    .option('--game <id>', 'which game, in a file of several (default: the last with plays)')
+    .option('--every <ms>', 'the time between pitches (default: the real pace, else 20 s)', parsePace)
+    .action((file: string, options: ReplayOptions) => replayGame(connect(), apiUrl(), file, options, stop));
+
+program
+    .command('verify')
+    .description("compare the engine's totals with the files' official ones, with no server")
+    .argument('<paths...>', 'files or folders')
+    .action(async (paths: string[]) => {
+        if (!(await verifyFiles(paths, stop))) process.exitCode = 1;
+    });
+
+program
+    .command('backup')
+    .description('copy the SQLite database to a new file, also while it is being served')
+    .argument('<file>', 'the file to write')
+    .action(async (file: string) => {
+        const { backUp } = await import('../server');
+        const { dataDir, databaseUrl } = readSettings(process.env);
+        if (databaseUrl) throw new Error('DATABASE_URL is set, so the games are in PostgreSQL: back them up with pg_dump.');
+        await backUp(dataDir, file);
+        terminal.say(`Backed up to ${file}`);
+    });
+
+program.parseAsync().catch((error: Error) => {
+    terminal.warn(error.name === 'AbortError' ? 'Stopped before the end.' : error.message);
+    process.exitCode = 1;
+});

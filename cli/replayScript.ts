@@ -1,0 +1,80 @@
+import { hasHeader, japanDate, mergeUpdate, scoreGame } from '@/domain';
+import type { GameEvent, GameRecord, GameUpdate, HeadedRecord } from '@/domain';
+
+const UNTIMED_PACE_MS = 20_000;
+// Nobody wants to sit through the rain delay again.
+const LONGEST_WAIT_MS = 5 * 60_000;
+
+/** A pitch with all that follows from it, or the lineups before the first. */
+export interface ReplayStep {
+    waitMs: number;
+    updateAt(now: number): GameUpdate;
+}
+
+const hasPlays = (record: GameRecord): boolean => record.events?.some(({ kind }) => kind === 'pitch' || kind === 'result') ?? false;
+
+/** The game with that id or number, or else the file's last with plays, with all its updates merged. */
+export function chooseGame(updates: GameUpdate[], wanted?: string): HeadedRecord {
+    const records = new Map<string, GameRecord>();
+    for (const update of updates) records.set(update.id, mergeUpdate(records.get(update.id) ?? { id: update.id }, update));
+    const played = [...records.values()].filter(hasHeader).filter(hasPlays);
+    const chosen = wanted === undefined ? played.at(-1) : played.find(({ id }) => id === wanted || id.endsWith(`-${wanted}`));
+    if (chosen) return chosen;
+    if (played.length === 0) throw new Error('The file holds no game with plays to replay.');
+    throw new Error(`The file holds no plays of ${wanted}. It has: ${played.map(({ id }) => id).join(', ')}`);
+}
+
+function groupByPitch(events: GameEvent[]): GameEvent[][] {
+    const groups: GameEvent[][] = [[]];
+    for (const event of events.filter(({ kind }) => kind !== 'decisions')) {
+        if (event.kind === 'pitch') groups.push([]);
+        groups.at(-1)?.push(event);
+    }
+    groups.at(-1)?.push(...events.filter(({ kind }) => kind === 'decisions'));
+    return groups;
+}
+
+function realWait(previous: GameEvent | undefined, pitch: GameEvent | undefined): number {
+    if (previous?.kind !== 'pitch') return 0;
+    if (!previous.at || !pitch?.at) return UNTIMED_PACE_MS;
+    return Math.min(LONGEST_WAIT_MS, Math.max(0, Date.parse(pitch.at) - Date.parse(previous.at)));
+}
+
+function restamp(event: GameEvent, at: string): GameEvent {
+    return event.kind === 'status' ? { ...event, at, resumesAt: undefined } : { ...event, at };
+}
+
+/** Sends every part, so that nothing is left of an earlier replay, but nothing that tells how the game ends. */
+function openingOf(record: HeadedRecord, at: string): Omit<GameUpdate, 'id'> {
+    const { id, date, startTime } = scoreGame(record).game;
+    return {
+        header: { ...record.header, date: japanDate(at), startTime: at, isReplay: true, replayOf: { id, date, startTime } },
+        details: { ...record.details, attendance: undefined, durationMin: undefined },
+        players: record.players ?? [],
+        before: record.before,
+        report: { status: 'scheduled' },
+        box: { players: [], lines: [] },
+    };
+}
+
+function endingOf({ details, report, box }: HeadedRecord, at: string): Omit<GameUpdate, 'id'> {
+    return { details, box, report: report && { ...report, endedAt: report.status === 'final' ? at : undefined } };
+}
+
+export const replayIdOf = (record: GameRecord): string => `${record.id}-replay`;
+
+export function replaySteps(record: HeadedRecord, everyMs?: number): ReplayStep[] {
+    const groups = groupByPitch(record.events ?? []);
+    return groups.map((group, index) => ({
+        waitMs: index === 0 ? 0 : (everyMs ?? realWait(groups[index - 1]?.[0], group[0])),
+        updateAt(now) {
+            const at = new Date(now).toISOString();
+            const events = group.map((event) => restamp(event, at));
+            return {
+                id: replayIdOf(record),
+                ...(index === 0 ? { ...openingOf(record, at), events } : { put: events }),
+                ...(index === groups.length - 1 && endingOf(record, at)),
+            };
+        },
+    }));
+}
