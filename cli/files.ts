@@ -1,11 +1,12 @@
 import { readdir, realpath, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { mlbSource } from '../feeds/mlb';
+import { npbSource } from '../feeds/npb';
 import { readSourceFile } from '../feeds/readSourceFile';
 import { UnreadableFile } from '../feeds/source';
 import type { Source, SourceFile } from '../feeds/source';
 
-const SOURCES: Source[] = [mlbSource];
+const SOURCES: Source[] = [mlbSource, npbSource];
 const DATA_FILE = /\.(json|csv)(\.gz)?$/i;
 const JSON_FILE = /\.json(\.gz)?$/i;
 

@@ -1,5 +1,7 @@
 import { UnreadableFile, type FileContents, type SourceFile } from '../source';
 import { BOX_COLUMNS, readBoxLines } from './boxLines';
+import { readPlayByPlay } from './plays/playByPlay';
+import { PLAY_COLUMNS } from './plays/rows';
 import { isDirectory, readDirectory, readRoster, ROSTER_COLUMNS } from './rosters';
 import { readSchedule, SCHEDULE_COLUMNS } from './schedule';
 import { headingWords } from './table';
@@ -9,6 +11,7 @@ type Reader = (text: string) => FileContents;
 const TABLES: { columns: readonly string[]; read: Reader }[] = [
     { columns: SCHEDULE_COLUMNS, read: readSchedule },
     { columns: BOX_COLUMNS, read: readBoxLines },
+    { columns: PLAY_COLUMNS, read: readPlayByPlay },
     { columns: ROSTER_COLUMNS, read: readRoster },
 ];
 

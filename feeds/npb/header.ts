@@ -59,21 +59,24 @@ export interface Fixture {
 
 export const isKnownKind = (kind: number): boolean => kind in COMPETITIONS;
 
-export function headerOf({ kind, round, start, away, home, park }: Fixture): Header {
+export function headerOf(fixture: Fixture): Header {
+    const { kind, round, start, away, home, park } = fixture;
     // A game of an unknown kind must not count toward a season.
-    const { phase, tournament, isSeries, isFarm } = COMPETITIONS[kind] ?? { phase: 'exhibition' };
+    const competition = COMPETITIONS[kind] ?? { phase: 'exhibition' };
+    const { phase, tournament, isSeries, isFarm } = competition;
     const date = japanDate(start);
+    const season = Number(date.slice(0, 4));
     return {
         genre: 'pro',
         isFarm: isFarm ?? [away, home].every(({ league }) => league.startsWith('farm')),
         phase,
-        season: Number(date.slice(0, 4)),
+        season,
         date,
         // Midnight stands in for a start that is not yet fixed.
         startTime: start === japanMidnight(date) ? null : new Date(start).toISOString(),
         away,
         home,
-        rules: rulesOf(phase),
+        rules: rulesOf(fixture, competition, season),
         park: parkNamed(park),
         tournament,
         round: isSeries && round ? { en: `Game ${round}`, ja: `第${round}戦` } : undefined,
@@ -81,10 +84,16 @@ export function headerOf({ kind, round, start, away, home, park }: Fixture): Hea
     };
 }
 
-// The limit on extra innings has changed with the year and the series, and a file says when its game ends.
-// So only the regular season, which has never gone past the 12th in these files' years, has a limit.
-function rulesOf(phase: Phase): RuleSet {
-    return phase === 'regular' || phase === 'interleague' ? RULE_SETS.npb : { ...RULE_SETS.npb, maxInnings: null };
+/** The pandemic shortened two seasons' games, but not the Japan Series, which has no limit after its seventh game. */
+const SHORT_SEASONS: Record<number, number | undefined> = { 2020: 10, 2021: 9 };
+const JAPAN_SERIES = 3;
+
+function rulesOf({ kind, round = 1 }: Fixture, { phase, isFarm }: Competition, season: number): RuleSet {
+    // These go as far as the teams agree, and may try a tie-break.
+    if (isFarm || phase === 'exhibition') return RULE_SETS.npbFarm;
+    if (phase === 'allstar') return RULE_SETS.npbAllStar;
+    if (kind === JAPAN_SERIES) return round > 7 ? { ...RULE_SETS.npb, maxInnings: null } : RULE_SETS.npb;
+    return { ...RULE_SETS.npb, maxInnings: SHORT_SEASONS[season] ?? RULE_SETS.npb.maxInnings };
 }
 
 /** A time as the version of what was known then. Version 0 is kept for what anything else overrules. */

@@ -17,7 +17,7 @@ const REPORTS: Record<number, Report | undefined> = {
     0: { status: 'scheduled' },
     // Under way when the file was made. Its score is not kept up, so it waits for a later file.
     1: { status: 'scheduled' },
-    2: { status: 'final' },
+    2: { status: 'final', called: false },
     3: { status: 'cancelled', note: { en: 'No game', ja: 'ノーゲーム' } },
     4: { status: 'postponed' },
     5: { status: 'final', called: true },

@@ -11,6 +11,6 @@ export { statLinesOf } from './history/statLines';
 export * from './japanTime';
 export * from './liveMessages';
 export * from './records';
-export { battingCountsOf, isComplete, isHit } from './results';
+export { battingCountsOf, isComplete, isHit, RESULT_RULES } from './results';
 export * from './ruleSets';
 export * from './vocabulary';

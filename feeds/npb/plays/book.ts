@@ -1,0 +1,79 @@
+import { battingSide, ImpossiblePlay, otherSide, Scorer, type EventBody, type GameState, type Header, type Side } from '@/domain';
+import type { Cast } from './cast';
+import type { Line, LineOf } from './commentary';
+
+/** One game's log as it is written, line by line. The engine checks each event, so the log always folds. */
+export class Book {
+    readonly events: EventBody[] = [];
+    readonly remarks: string[] = [];
+    private readonly scorer: Scorer;
+    private cursor = 0;
+
+    constructor(
+        header: Header,
+        readonly cast: Cast,
+        readonly lines: Line[]
+    ) {
+        this.scorer = new Scorer(header, cast.players);
+    }
+
+    get state(): Readonly<GameState> {
+        return this.scorer.state;
+    }
+
+    get batting(): Side {
+        return battingSide(this.state.half);
+    }
+
+    get fielding(): Side {
+        return otherSide(this.batting);
+    }
+
+    /** The lines that have not been read yet. */
+    get ahead(): Line[] {
+        return this.lines.slice(this.cursor);
+    }
+
+    next(): Line | undefined {
+        return this.lines[this.cursor++];
+    }
+
+    peek(): Line | undefined {
+        return this.lines[this.cursor];
+    }
+
+    /** The next pitch, if it is in the same half. Its row numbers those whom the lines before it only name. */
+    pitchAfter(line: Line): LineOf<'pitch'> | undefined {
+        const pitch = this.ahead.find((later) => later.kind === 'pitch');
+        return pitch && isSameHalf(pitch.at, line.at) ? pitch : undefined;
+    }
+
+    /** Returns the engine's reason if it refuses. */
+    refusalOf(event: EventBody): string | undefined {
+        try {
+            this.scorer.apply({ ...event, id: `e${this.events.length + 1}`, order: this.events.length + 1 });
+        } catch (error) {
+            if (error instanceof ImpossiblePlay) return error.message;
+            throw error;
+        }
+        this.events.push(event);
+        return undefined;
+    }
+
+    write(line: Line, event: EventBody): boolean {
+        const refusal = this.refusalOf(event);
+        if (refusal) this.remark(line, `left out, since ${refusal}`);
+        return !refusal;
+    }
+
+    /** Writes what the rows skipped or contradict, and says so. */
+    mend(line: Line, problem: string, event: EventBody): void {
+        if (this.write(line, event)) this.remark(line, problem);
+    }
+
+    remark({ row, text }: Line, problem: string): void {
+        this.remarks.push(`line ${row.line} (${text.slice(0, 40)}): ${problem}`);
+    }
+}
+
+export const isSameHalf = (a: Line['at'], b: Line['at']): boolean => a?.inning === b?.inning && a?.half === b?.half;

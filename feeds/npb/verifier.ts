@@ -1,0 +1,64 @@
+import {
+    hasHeader,
+    mergeUpdate,
+    scoreGame,
+    SIDES,
+    type CountName,
+    type Counts,
+    type GameRecord,
+    type HeadedRecord,
+    type StatRole,
+} from '@/domain';
+import type { Difference, Verifier } from '../source';
+import { readFile } from './files';
+
+// No row marks an earned run or a caught stealing that the box lines could confirm. A count that the plays leave unknown is skipped.
+const COMPARED: Record<StatRole, CountName[]> = {
+    batting: ['pa', 'ab', 'r', 'h', 'doubles', 'triples', 'hr', 'rbi', 'bb', 'so', 'hbp', 'sh', 'sf', 'sb', 'e'],
+    pitching: ['outs', 'bf', 'pitches', 'h', 'hr', 'bb', 'so', 'hbp', 'r'],
+};
+
+/** Compares what the plays alone give with the schedules' scores and the box lines, from whichever files hold them. */
+export function createVerifier(): Verifier {
+    const records = new Map<string, GameRecord>();
+    return {
+        add(file) {
+            for (const update of readFile(file).games) {
+                const record = records.get(update.id) ?? { id: update.id };
+                if (update.version !== 0 || !record.header) records.set(update.id, mergeUpdate(record, update));
+            }
+        },
+        finish() {
+            const played = [...records.values()].filter(hasHeader).filter(({ events }) => events);
+            const compared = played.map(compare).filter((totals) => totals.length > 0);
+            const totals = compared.flat();
+            return {
+                games: compared.length,
+                checks: totals.length,
+                differences: totals.filter(({ engine, official }) => engine !== official),
+            };
+        },
+    };
+}
+
+function compare({ report, box, ...plays }: HeadedRecord): Difference[] {
+    if (report?.status === 'cancelled') return [];
+    const scored = scoreGame(plays);
+    const gameId = plays.id;
+    const scores = SIDES.flatMap((side) =>
+        report?.score ? { gameId, subject: `${side} score`, engine: scored.game[`${side}Score`], official: report.score[side] } : []
+    );
+    const lines = (box?.lines ?? []).flatMap((line) =>
+        (['batting', 'pitching'] as const).flatMap((role) => {
+            const name = box?.players.find(({ id }) => id === line.playerId)?.name;
+            const own: Counts | undefined = scored[role].find(({ playerId }) => playerId === line.playerId)?.values;
+            return COMPARED[role].flatMap((count) => {
+                // The box gives a line of zeros to a man who never came up.
+                const [engine, official] = [own ? own[count] : 0, (line[role] as Counts | undefined)?.[count]];
+                const subject = `${name} (${line.playerId}) ${role} ${count}`;
+                return engine === undefined || official === undefined ? [] : { gameId, subject, engine, official };
+            });
+        })
+    );
+    return [...scores, ...lines];
+}
