@@ -1,6 +1,6 @@
-import type { Runners } from './schemas/basics.schema';
-import type { Game } from './schemas/document.schema';
-import type { Half, Side } from './vocabulary';
+import type { Player, Runners, Team } from './schemas/basics.schema';
+import type { Game, ScoredGame } from './schemas/document.schema';
+import type { Half, Hand, Side } from './vocabulary';
 
 export type GameOutcome = 'win' | 'loss' | 'tie';
 export type RunnerSituation = 'none' | 'first' | 'scoring';
@@ -9,6 +9,15 @@ export const otherSide = (side: Side): Side => (side === 'away' ? 'home' : 'away
 export const battingSide = (half: Half): Side => (half === 'top' ? 'away' : 'home');
 export const teamIdOf = (game: Game, side: Side): string => (side === 'away' ? game.awayTeamId : game.homeTeamId);
 export const scoreOf = (game: Game, side: Side): number | null => (side === 'away' ? game.awayScore : game.homeScore);
+
+export const teamOn = ({ teams }: ScoredGame, side: Side): Team => teams[side === 'away' ? 0 : 1] as Team;
+export const playerIn = ({ players }: ScoredGame, playerId: string | undefined): Player | undefined =>
+    players.find(({ id }) => id === playerId);
+
+/** A switch hitter takes the side opposite the pitcher's hand. */
+export function batSideFacing(bats: Player['bats'], pitchHand: Hand | null): Hand | null {
+    return bats === 'S' ? pitchHand && (pitchHand === 'R' ? 'L' : 'R') : bats;
+}
 
 export const isUpcoming = ({ status }: Pick<Game, 'status'>): boolean => status === 'scheduled' || status === 'lineup_set';
 export const isUnderWay = ({ status }: Pick<Game, 'status'>): boolean => status === 'live' || status === 'suspended';

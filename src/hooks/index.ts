@@ -1,3 +1,4 @@
+export * from './useBackToClose';
 export * from './useDates';
 export * from './useDay';
 export * from './useDelay';
@@ -9,6 +10,7 @@ export * from './usePlayText';
 export * from './useReducedMotion';
 export * from './useSavedCopy';
 export * from './useStartedStore';
+export * from './useStatLines';
 export * from './useToast';
 export * from './useToday';
 export type { LiveDocument } from './useLiveDocument';

@@ -6,4 +6,5 @@ export * from './scores/historyApi';
 export * from './scores/resources';
 export type { WatchedDocument } from './scores/scoresSlice';
 export * from './scores/watching';
+export * from './stats/statsApi';
 export * from './store';

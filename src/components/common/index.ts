@@ -12,6 +12,7 @@ export { default as Panel } from './Panel';
 export { default as Placeholder } from './Placeholder';
 export { default as Screen } from './Screen';
 export { default as StaleNotice } from './StaleNotice';
+export { default as Sheet } from './Sheet';
 export { default as StatusTag } from './StatusTag';
 export { default as SwipeTabs } from './SwipeTabs';
 export { default as Tag } from './Tag';

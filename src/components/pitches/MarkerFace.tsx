@@ -5,10 +5,10 @@ import { useAppTheme } from '@/styles';
 import type { MarkerShape, PitchLook } from './pitchLook';
 
 // Text in a drawing does not inherit the system font on the web.
-const SVG_FONT = Platform.select({ web: 'system-ui, Roboto, sans-serif' });
+export const SVG_FONT = Platform.select({ web: 'system-ui, Roboto, sans-serif' });
 
 /** Each is centred on the origin, with room for two digits. */
-const OUTLINES: Record<MarkerShape, string> = {
+export const OUTLINES: Record<MarkerShape, string> = {
     circle: 'M-12 0a12 12 0 1 0 24 0 12 12 0 1 0-24 0Z',
     square: 'M-10.5-10.5h21v21h-21Z',
     up: 'M0-17 15 9.5h-30Z',

@@ -1,12 +1,10 @@
+import { batSideFacing } from '../games';
 import type { PlateAppearance } from '../schemas/play.schema';
 import type { Hand } from '../vocabulary';
 import { batterOf, defense, emptyBases, namedRunners, offense, type GameState, type Turn } from './state';
 
-/** A switch hitter takes the side opposite the pitcher's hand. */
 export function batSideAgainst(state: GameState, batterId: string, pitchHand: Hand | null): Hand | null {
-    const bats = state.players.get(batterId)?.bats ?? null;
-    if (bats !== 'S') return bats;
-    return pitchHand && (pitchHand === 'R' ? 'L' : 'R');
+    return batSideFacing(state.players.get(batterId)?.bats ?? null, pitchHand);
 }
 
 type Opponents = Pick<PlateAppearance, 'batterId' | 'pitcherId' | 'batSide' | 'pitchHand'>;

@@ -1,4 +1,4 @@
-import { isUnderWay, otherSide, runnerSituation, teamIdOf, type RunnerSituation } from '../games';
+import { batSideFacing, isUnderWay, otherSide, runnerSituation, teamIdOf, type RunnerSituation } from '../games';
 import { isComplete } from '../results';
 import type { Player } from '../schemas/basics.schema';
 import type { ScoredGame } from '../schemas/document.schema';
@@ -56,7 +56,7 @@ function chargedHands(appearance: PlateAppearance, players: Player[]): { batSide
     const pitchHand = chargedPitcherId ? (playerOf(chargedPitcherId)?.throws ?? null) : appearance.pitchHand;
     if (!chargedBatterId) return { batSide: appearance.batSide, pitchHand };
     const bats = playerOf(chargedBatterId)?.bats ?? null;
-    return { batSide: bats === 'S' ? pitchHand && (pitchHand === 'R' ? 'L' : 'R') : bats, pitchHand };
+    return { batSide: batSideFacing(bats, pitchHand), pitchHand };
 }
 
 /** Each player's share of a game so far. Before its start, and once it is called off, nobody has one. */

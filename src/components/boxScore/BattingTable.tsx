@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { turnsOf } from '@/components/players';
+import { cellsOf, Footnote, StatTable, type StatRow } from '@/components/statLines';
+import { figureOf, isUpcoming, playerIn, sumCounts, teamOn, type Counts, type ScoredGame, type Side } from '@/domain';
+import { useNames, useStatLines } from '@/hooks';
+import BatterHeading from './BatterHeading';
+import { batterLinesOf, knownColumns, type BatterLine } from './boxLines';
+import SeasonRateNote from './SeasonRateNote';
+import TurnCells from './TurnCells';
+
+const MAIN = ['ab', 'r', 'h', 'rbi'] as const;
+const MINOR = ['hr', 'bb', 'so', 'hbp', 'sh', 'sf', 'sb', 'e'] as const;
+const BEFORE_THE_GAME = ['avg', 'hr', 'rbi', 'ops', 'g', 'ab', 'h', 'sb'] as const;
+
+/** One side's batters. Before the game it shows their seasons, and from the first pitch their day. */
+export default function BattingTable({ scored, side }: { scored: ScoredGame; side: Side }): ReactElement {
+    const { t } = useTranslation();
+    const label = t('boxScore.battingOf', { team: useNames().team(teamOn(scored, side)) });
+    const season = useStatLines(scored, 'season');
+    const lines = batterLinesOf(scored, side);
+    const seasonOf = (playerId: string): Counts | undefined => season.lineOf(playerId, 'batting')?.values;
+    const headed = ({ playerId, values: _values, ...place }: BatterLine): Pick<StatRow, 'key' | 'heading'> => ({
+        key: playerId,
+        heading: <BatterHeading player={playerIn(scored, playerId)} {...place} />,
+    });
+    const table = { label, role: 'batting', minHeadingWidth: 136 } as const;
+    const note = { season, role: 'batting', lines } as const;
+
+    if (lines.length === 0) return <Footnote>{t('boxScore.noLines')}</Footnote>;
+    if (isUpcoming(scored.game)) {
+        const rows = lines.map((line) => ({ ...headed(line), cells: cellsOf(BEFORE_THE_GAME, seasonOf(line.playerId)) }));
+        return (
+            <>
+                <StatTable {...table} columns={BEFORE_THE_GAME} keyColumn="avg" rows={rows} />
+                <SeasonRateNote {...note} text={t('boxScore.seasonSoFar')} />
+            </>
+        );
+    }
+
+    const allValues = lines.flatMap(({ values }) => values ?? []);
+    const minor = knownColumns(MINOR, allValues);
+    const cellsFor = (values: Counts | undefined, average: string): string[] => [
+        ...cellsOf(MAIN, values),
+        average,
+        ...cellsOf(minor, values),
+    ];
+    const rows = lines.map((line): StatRow => {
+        const turns = turnsOf(scored, line.playerId).filter(({ result }) => result !== 'cut_short');
+        return {
+            ...headed(line),
+            cells: cellsFor(line.values, figureOf('avg', seasonOf(line.playerId))),
+            detail: turns.length > 0 && <TurnCells playerId={line.playerId} turns={turns} />,
+        };
+    });
+    const total: StatRow = { key: 'total', heading: t('figures.total'), cells: cellsFor(sumCounts(allValues), ''), look: 'total' };
+    const withoutPlays = lines.some(({ order }) => order !== null) ? 'noPlays' : 'noOrder';
+    return (
+        <>
+            <StatTable {...table} columns={[...MAIN, 'avg', ...minor]} keyColumn="h" rows={[...rows, total]} />
+            <Footnote>{t(`boxScore.${scored.game.coverage === 'pitches' ? 'cellKey' : withoutPlays}`)}</Footnote>
+            <SeasonRateNote {...note} text={t('boxScore.seasonRate.batting')} />
+        </>
+    );
+}

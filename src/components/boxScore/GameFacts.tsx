@@ -1,0 +1,85 @@
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PlayerName } from '@/components/players';
+import { Fact, Section } from '@/components/statLines';
+import { playerIn, teamOn, type ScoredGame, type Side, type StatRole } from '@/domain';
+import { useDates, useNames, useStatLines } from '@/hooks';
+import { batteryOf, numberHomeRuns, type HomeRun } from './boxLines';
+import TeamLine from './TeamLine';
+
+const HOME_RUN_KINDS = ['1', '2', '3', '4'] as const;
+
+export default function GameFacts({ scored }: { scored: ScoredGame }): ReactElement {
+    const { t, i18n } = useTranslation();
+    const names = useNames();
+    const dates = useDates();
+    const season = useStatLines(scored, 'season');
+    const { game, umpires, leftOnBase } = scored;
+    const { attendance, durationMin } = game;
+    const listed = (parts: (string | false | null | undefined)[]): string =>
+        parts.filter(Boolean).join(t('boxScore.listSeparator'));
+
+    const homeRuns = numberHomeRuns(game.homeRuns, (playerId) => {
+        const line = season.lineOf(playerId, 'batting');
+        return line?.partial ? undefined : line?.values.hr;
+    });
+    const renderHomeRun = ({ playerId, side, inning, runs, pitcherId, seasonNumber }: HomeRun, index: number): ReactElement => {
+        const kind = runs && HOME_RUN_KINDS[runs - 1];
+        const detail = listed([
+            inning !== null && t('players.inning', { inning }),
+            kind ? t(`boxScore.homeRun.runs.${kind}`) : null,
+            pitcherId && t('boxScore.homeRun.off', { name: names.player(playerIn(scored, pitcherId)) }),
+        ]);
+        return (
+            <TeamLine key={index} team={teamOn(scored, side)}>
+                <PlayerName player={playerIn(scored, playerId)} size={13} />
+                {seasonNumber !== null && ` ${t('boxScore.homeRun.number', { number: seasonNumber })}`}
+                {detail && t('boxScore.homeRun.detail', { detail })}
+            </TeamLine>
+        );
+    };
+
+    const renderNames = (playerIds: string[], role: StatRole): ReactNode =>
+        playerIds.map((playerId, index) => (
+            <Fragment key={playerId}>
+                {index > 0 && t('boxScore.listSeparator')}
+                <PlayerName player={playerIn(scored, playerId)} role={role} size={13} />
+            </Fragment>
+        ));
+    const renderBattery = (side: Side): ReactNode => {
+        const { pitcherIds, catcherIds } = batteryOf(scored, side);
+        return (
+            <TeamLine key={side} team={teamOn(scored, side)}>
+                {renderNames(pitcherIds, 'pitching')}
+                {catcherIds.length > 0 && ' – '}
+                {renderNames(catcherIds, 'batting')}
+            </TeamLine>
+        );
+    };
+
+    return (
+        <Section title={t('boxScore.facts.title')} testID="game-facts">
+            <Fact name={t('boxScore.facts.homeRuns')}>{homeRuns.length > 0 && homeRuns.map(renderHomeRun)}</Fact>
+            <Fact name={t('boxScore.facts.batteries')}>{scored.pitching.length > 0 && names.sides.map(renderBattery)}</Fact>
+            <Fact name={t('boxScore.facts.leftOnBase')}>
+                {leftOnBase && listed(names.sides.map((side) => `${names.team(teamOn(scored, side))} ${leftOnBase[side]}`))}
+            </Fact>
+            <Fact name={t('boxScore.facts.tournament')}>{listed([names.wording(game.tournament), names.wording(game.round)])}</Fact>
+            <Fact name={t('boxScore.facts.park')}>{names.wording(game.park)}</Fact>
+            <Fact name={t('boxScore.facts.start')}>
+                {[game.startTime ? dates.otherDay(game.startTime) : dates.shortDay(game.date), dates.time(game.startTime)]
+                    .join(' ')
+                    .trim()}
+            </Fact>
+            <Fact name={t('boxScore.facts.umpires')}>
+                {listed(umpires.map(({ post, name }) => `${t(`boxScore.post.${post}`)}\u00a0${names.wording(name)}`))}
+            </Fact>
+            <Fact name={t('boxScore.facts.attendance')}>
+                {attendance !== null && t('boxScore.attendance', { people: attendance.toLocaleString(i18n.language) })}
+            </Fact>
+            <Fact name={t('boxScore.facts.duration')}>
+                {durationMin !== null && t('boxScore.duration', { hours: Math.floor(durationMin / 60), minutes: durationMin % 60 })}
+            </Fact>
+        </Section>
+    );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PlayerName } from '@/components/players';
+import { cellsOf, DecisionTag, Footnote, Section, StatTable, type StatRow } from '@/components/statLines';
+import { figureOf, playerIn, sumCounts, teamOn, type Counts, type ScoredGame, type Side } from '@/domain';
+import { useNames, useStatLines } from '@/hooks';
+import { knownColumns } from './boxLines';
+import SeasonRateNote from './SeasonRateNote';
+
+const MAIN = ['ip', 'h', 'r', 'er', 'bb', 'so'] as const;
+const MINOR = ['pitches', 'strikes', 'bf', 'hr', 'hbp', 'bk'] as const;
+
+export default function PitchingTable({ scored, side }: { scored: ScoredGame; side: Side }): ReactElement | null {
+    const { t } = useTranslation();
+    const team = teamOn(scored, side);
+    const title = t('boxScore.pitchingOf', { team: useNames().team(team) });
+    const season = useStatLines(scored, 'season');
+    const lines = scored.pitching.filter((line) => line.side === side);
+    if (lines.length === 0) return null;
+
+    const allValues = lines.map(({ values }) => values);
+    const minor = knownColumns(MINOR, allValues);
+    const cellsFor = (values: Counts, era: string): string[] => [...cellsOf(MAIN, values), era, ...cellsOf(minor, values)];
+    const rows = lines.map(({ playerId, values }): StatRow => ({
+        key: playerId,
+        heading: (
+            <>
+                <PlayerName player={playerIn(scored, playerId)} role="pitching" standalone numberOfLines={2} />
+                <DecisionTag counts={values} />
+            </>
+        ),
+        cells: cellsFor(values, figureOf('era', season.lineOf(playerId, 'pitching')?.values)),
+    }));
+    if (lines.length > 1)
+        rows.push({ key: 'total', heading: t('figures.total'), cells: cellsFor(sumCounts(allValues), ''), look: 'total' });
+
+    return (
+        <Section title={title} testID={`pitching-${side}`}>
+            <StatTable
+                label={title}
+                role="pitching"
+                columns={[...MAIN, 'era', ...minor]}
+                keyColumn="ip"
+                rows={rows}
+                minHeadingWidth={104}
+            />
+            {allValues.some(({ er }) => er === undefined) && <Footnote>{t('boxScore.noEarnedRuns')}</Footnote>}
+            <SeasonRateNote text={t('boxScore.seasonRate.pitching')} season={season} role="pitching" lines={lines} />
+        </Section>
+    );
+}

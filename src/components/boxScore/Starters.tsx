@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TeamBadge } from '@/components/common';
+import { PlayerName } from '@/components/players';
+import { cellsOf, Section, StatTable, type StatRow } from '@/components/statLines';
+import { playerIn, teamOn, type ScoredGame } from '@/domain';
+import { useNames, useStatLines } from '@/hooks';
+import SeasonRateNote from './SeasonRateNote';
+
+const COLUMNS = ['g', 'record', 'era', 'ip', 'so', 'bb', 'whip'] as const;
+
+/** The two starting pitchers' seasons, before the game. */
+export default function Starters({ scored }: { scored: ScoredGame }): ReactElement | null {
+    const { t } = useTranslation();
+    const season = useStatLines(scored, 'season');
+    const starters = useNames().sides.flatMap((side) => {
+        const playerId = scored.game.probableStarters[side];
+        return playerId ? { side, playerId } : [];
+    });
+    if (starters.length === 0) return null;
+
+    const title = t(scored.game.status === 'lineup_set' ? 'boxScore.starters' : 'boxScore.probableStarters');
+    const rows = starters.map(({ side, playerId }): StatRow => ({
+        key: side,
+        heading: (
+            <>
+                <TeamBadge team={teamOn(scored, side)} size={24} />
+                <PlayerName player={playerIn(scored, playerId)} role="pitching" standalone numberOfLines={2} />
+            </>
+        ),
+        cells: cellsOf(COLUMNS, season.lineOf(playerId, 'pitching')?.values),
+    }));
+    return (
+        <Section title={title} testID="starters">
+            <StatTable label={title} role="pitching" columns={COLUMNS} keyColumn="era" rows={rows} minHeadingWidth={128} />
+            <SeasonRateNote text={t('boxScore.seasonSoFar')} season={season} role="pitching" lines={starters} />
+        </Section>
+    );
+}

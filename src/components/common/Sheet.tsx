@@ -1,0 +1,82 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Easing, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackToClose, useReducedMotion } from '@/hooks';
+import { radius, space, useAppTheme } from '@/styles';
+import IconButton from './IconButton';
+
+interface SheetProps {
+    /** Names the dialog to a screen reader. */
+    label: string;
+    header: ReactNode;
+    children: ReactNode;
+    onClose: () => void;
+    testID?: string;
+}
+
+const RISE = 48;
+const RISE_MS = 180;
+const BACKDROP_SHOWN = 56;
+
+/** A modal page over the screen, open for as long as it is mounted. Its height is fixed, so live figures never move it. */
+export default function Sheet({ label, header, children, onClose, testID }: SheetProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const insets = useSafeAreaInsets();
+    const isStill = useReducedMotion();
+    const [rise] = useState(() => new Animated.Value(RISE));
+    useBackToClose(onClose);
+    useEffect(() => {
+        const timing = { toValue: 0, duration: isStill ? 0 : RISE_MS, easing: Easing.out(Easing.cubic) };
+        const animation = Animated.timing(rise, { ...timing, useNativeDriver: Platform.OS !== 'web' });
+        animation.start();
+        return animation.stop;
+    }, [rise, isStill]);
+
+    const margins = { paddingTop: insets.top + BACKDROP_SHOWN, paddingLeft: insets.left, paddingRight: insets.right };
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            supportedOrientations={['portrait', 'landscape']}
+            aria-label={label}
+            onRequestClose={onClose}
+        >
+            <View style={[styles.frame, margins, { backgroundColor: colors.backdrop }]}>
+                <Animated.View
+                    testID={testID}
+                    accessibilityViewIsModal
+                    onAccessibilityEscape={onClose}
+                    style={[styles.sheet, { backgroundColor: colors.background, transform: [{ translateY: rise }] }]}
+                >
+                    <View style={[styles.head, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
+                        <View style={styles.title}>{header}</View>
+                        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+                    </View>
+                    <ScrollView tabIndex={0} contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + space.xl }]}>
+                        {children}
+                    </ScrollView>
+                </Animated.View>
+                <Pressable testID="sheet-backdrop" aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+            </View>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    frame: { flex: 1, alignItems: 'center' },
+    sheet: {
+        flex: 1,
+        zIndex: 1,
+        width: '100%',
+        maxWidth: 840,
+        overflow: 'hidden',
+        borderTopLeftRadius: radius.sheet,
+        borderTopRightRadius: radius.sheet,
+    },
+    head: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, paddingLeft: space.xl, paddingRight: space.xs },
+    title: { flex: 1, paddingVertical: space.lg },
+    body: { padding: space.tight, gap: space.md },
+});

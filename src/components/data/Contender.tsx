@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Eyebrow, Icon, Label, Tappable, TeamBadge } from '@/components/common';
+import { PlayerName } from '@/components/players';
+import { figureOf, otherSide, playerIn, teamOn, type ScoredGame, type StatRole } from '@/domain';
+import { useStatLines } from '@/hooks';
+import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
+import type { Matchup } from './matchups';
+
+interface ContenderProps {
+    scored: ScoredGame;
+    matchup: Matchup;
+    role: StatRole;
+    onChange: () => void;
+}
+
+/** One half of the matchup: who he is, his season in brief, and the way to someone else. */
+export default function Contender({ scored, matchup, role, onChange }: ContenderProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors, palette } = useAppTheme();
+    const { fontScale } = useWindowDimensions();
+    const player = playerIn(scored, matchup[role]);
+    const counts = useStatLines(scored, 'season').lineOf(player?.id, role)?.values;
+    const figures = {
+        avg: figureOf('avg', counts),
+        hr: figureOf('hr', counts),
+        era: figureOf('era', counts),
+        record: figureOf('record', counts),
+    };
+    return (
+        <View
+            testID={`contender-${role}`}
+            style={[styles.contender, { flexBasis: 120 * fontScale, borderColor: colors.outlineVariant }]}
+        >
+            <View style={styles.who}>
+                <TeamBadge team={teamOn(scored, role === 'batting' ? matchup.side : otherSide(matchup.side))} size={24} />
+                {player ? (
+                    <PlayerName player={player} role={role} size={16} standalone numberOfLines={2} />
+                ) : (
+                    <Label muted>{t('data.nobody')}</Label>
+                )}
+            </View>
+            <Label size={12} muted style={styles.season}>
+                {player && t(`data.brief.${role}`, figures)}
+            </Label>
+            <Tappable
+                aria-label={t(`data.pick.${role}`)}
+                onPress={onChange}
+                style={[styles.change, { borderColor: colors.outlineVariant }]}
+            >
+                <Eyebrow>{t(`data.role.${role}`)}</Eyebrow>
+                <Label size={13} weight="semibold" color={palette.accent} style={styles.changeText}>
+                    {t('data.change')}
+                </Label>
+                <Icon name="chevronDown" size={16} color={palette.accent} />
+            </Tappable>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    contender: { flexGrow: 1, flexShrink: 1, borderWidth: 1, borderRadius: radius.row, paddingTop: space.tight },
+    who: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.tight },
+    season: { flexGrow: 1, paddingHorizontal: space.tight, paddingTop: space.xs, paddingBottom: space.md },
+    change: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        minHeight: MIN_TARGET,
+        borderTopWidth: 1,
+        paddingLeft: space.tight,
+        paddingRight: space.sm,
+    },
+    changeText: { flex: 1, textAlign: 'right' },
+});

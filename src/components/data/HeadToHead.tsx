@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { OutcomeCell, turnsOf } from '@/components/players';
+import { FigureTiles, Footnote, HistoryNote, Section } from '@/components/statLines';
+import { isComplete, type ScoredGame } from '@/domain';
+import { useStatLines } from '@/hooks';
+import { space } from '@/styles';
+
+interface HeadToHeadProps {
+    scored: ScoredGame;
+    batterId: string;
+    pitcherId: string;
+}
+
+export default function HeadToHead({ scored, batterId, pitcherId }: HeadToHeadProps): ReactElement {
+    const { t } = useTranslation();
+    const { status, lineOf } = useStatLines(scored, 'vsPitcher3y');
+    const line = lineOf(batterId, pitcherId);
+    const hasMet = Boolean(line?.values.pa);
+    const today = turnsOf(scored, batterId).filter(
+        (turn) => (turn.chargedPitcherId ?? turn.pitcherId) === pitcherId && isComplete(turn.result)
+    );
+    return (
+        <Section title={t('data.headToHead.title')} aside={<Footnote>{t('data.headToHead.span')}</Footnote>} testID="head-to-head">
+            {(hasMet || status === 'loading') && (
+                <FigureTiles
+                    role="batting"
+                    counts={line?.values}
+                    lead={['avg', 'ab', 'h', 'hr']}
+                    rest={['pa', 'rbi', 'bb', 'so', 'ops']}
+                />
+            )}
+            {today.length > 0 && (
+                <View style={styles.today}>
+                    <Footnote>{t('players.today')}</Footnote>
+                    {today.map((turn) => (
+                        <OutcomeCell key={turn.id} plateAppearance={turn} showsInning />
+                    ))}
+                </View>
+            )}
+            <HistoryNote
+                status={status}
+                line={hasMet ? line : undefined}
+                whenEmpty={t(line?.partial?.games === 0 ? 'data.noPlays' : 'data.headToHead.never')}
+            />
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    today: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+});

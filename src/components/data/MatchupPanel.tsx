@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Label, Tappable } from '@/components/common';
+import { Section } from '@/components/statLines';
+import { STAT_ROLES, type CastMember, type ScoredGame, type StatRole } from '@/domain';
+import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import Contender from './Contender';
+import { withPick, type Matchup, type Picks } from './matchups';
+import PlayerPicker from './PlayerPicker';
+
+interface MatchupPanelProps {
+    scored: ScoredGame;
+    matchup: Matchup;
+    picks: Picks | null;
+    onChange: (picks: Picks | null) => void;
+}
+
+export default function MatchupPanel({ scored, matchup, picks, onChange }: MatchupPanelProps): ReactElement {
+    const { t } = useTranslation();
+    const { accent } = useAppTheme().palette;
+    const [picking, setPicking] = useState<StatRole>();
+    const handlePick = (role: StatRole, member: CastMember): void => {
+        onChange(withPick(picks, role, member));
+        setPicking(undefined);
+    };
+    const follow = picks && scored.game.matchup && (
+        <Tappable onPress={() => onChange(null)} style={styles.follow}>
+            <Label size={13} weight="semibold" color={accent}>
+                {t('data.follow')}
+            </Label>
+        </Tappable>
+    );
+    return (
+        <Section title={t(matchup.isNow ? 'data.matchup.now' : 'data.matchup.other')} aside={follow} testID="data-matchup">
+            <View style={styles.pair}>
+                {STAT_ROLES.map((role) => (
+                    <Contender key={role} scored={scored} matchup={matchup} role={role} onChange={() => setPicking(role)} />
+                ))}
+            </View>
+            {picking && (
+                <PlayerPicker
+                    scored={scored}
+                    role={picking}
+                    matchup={matchup}
+                    onPick={(member) => handlePick(picking, member)}
+                    onClose={() => setPicking(undefined)}
+                />
+            )}
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+    follow: { minHeight: MIN_TARGET, justifyContent: 'center', marginVertical: -15 },
+});

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Label, Sheet, Tappable } from '@/components/common';
+import { positionsOf } from '@/components/players';
+import { Columns, Section } from '@/components/statLines';
+import { playerIn, teamOn, type CastMember, type ScoredGame, type Side, type StatRole, otherSide } from '@/domain';
+import { useNames } from '@/hooks';
+import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { candidatesFor, type Matchup } from './matchups';
+
+interface PlayerPickerProps {
+    scored: ScoredGame;
+    role: StatRole;
+    matchup: Matchup;
+    onPick: (member: CastMember) => void;
+    onClose: () => void;
+}
+
+export default function PlayerPicker({ scored, role, matchup, onPick, onClose }: PlayerPickerProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors, palette } = useAppTheme();
+    const names = useNames();
+    const title = t(`data.pick.${role}`);
+    const firstSide = role === 'batting' ? matchup.side : otherSide(matchup.side);
+
+    const renderChoice = (member: CastMember): ReactElement => {
+        const { playerId } = member;
+        const player = playerIn(scored, playerId);
+        const hand = role === 'batting' ? player?.bats : player?.throws;
+        const isChosen = playerId === matchup[role];
+        const entries = scored.lineup.filter((entry) => entry.playerId === playerId);
+        const order = role === 'batting' && entries.find((entry) => entry.order !== null)?.order;
+        const place = entries.some(({ state }) => state === 'bench')
+            ? t('data.bench')
+            : positionsOf(scored, playerId)
+                  .map((position) => t(`players.position.${position}`))
+                  .join(t('boxScore.positionSeparator'));
+        return (
+            <Tappable
+                key={playerId}
+                role="radio"
+                aria-checked={isChosen}
+                onPress={() => onPick(member)}
+                style={[styles.choice, { borderColor: colors.outlineVariant }]}
+            >
+                <Label size={12} weight="bold" muted style={styles.order}>
+                    {order}
+                </Label>
+                <Label size={15} weight={isChosen ? 'bold' : 'regular'} style={styles.name}>
+                    {names.fullPlayer(player)}
+                    {hand && (
+                        <Label
+                            size={11}
+                            weight="bold"
+                            color={palette.battingSide[hand]}
+                        >{`\u00a0${t(`players.side.${hand}`)}`}</Label>
+                    )}
+                </Label>
+                {isChosen && <Icon name="check" size={20} color={palette.accent} />}
+                <Label size={12} muted>
+                    {place}
+                </Label>
+            </Tappable>
+        );
+    };
+
+    const renderTeam = (side: Side): ReactElement => {
+        const candidates = candidatesFor(scored, role, side);
+        const team = names.team(teamOn(scored, side));
+        return (
+            <Section title={team}>
+                {candidates.length === 0 ? (
+                    <Label muted>{t('data.nobody')}</Label>
+                ) : (
+                    <View role="radiogroup" aria-label={team}>
+                        {candidates.map(renderChoice)}
+                    </View>
+                )}
+            </Section>
+        );
+    };
+
+    const header = (
+        <Label role="heading" aria-level={1} size={18} weight="bold">
+            {title}
+        </Label>
+    );
+    return (
+        <Sheet testID="player-picker" label={title} header={header} onClose={onClose}>
+            <Columns left={renderTeam(firstSide)} right={renderTeam(otherSide(firstSide))} />
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    choice: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        minHeight: MIN_TARGET,
+        borderTopWidth: StyleSheet.hairlineWidth,
+    },
+    order: { minWidth: 10 },
+    name: { flex: 1 },
+});

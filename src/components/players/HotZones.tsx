@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Label } from '@/components/common';
+import { Footnote, HistoryNote, Section } from '@/components/statLines';
+import { figureOf, playerIn } from '@/domain';
+import { useStatLines } from '@/hooks';
+import { radius, space, useAppTheme } from '@/styles';
+import Legend from './Legend';
+import type { PlayerProps } from './roleProps';
+import { FEWEST_AT_BATS, heatOf } from './zoneHeat';
+
+const THIRDS = [0, 1, 2] as const;
+const GRID_WIDTH = 180;
+const TONES = { hot: 'danger', cold: 'hit', even: 'neutral' } as const;
+
+export default function HotZones({ scored, playerId }: PlayerProps): ReactElement {
+    const { t } = useTranslation();
+    const { palette } = useAppTheme();
+    const { fontScale } = useWindowDimensions();
+    const { status, linesOf, lineOf } = useStatLines(scored, 'zone');
+    const line = linesOf(playerId).find(({ values }) => values.ab);
+    const bats = playerIn(scored, playerId)?.bats;
+
+    const renderCell = (row: (typeof THIRDS)[number], column: (typeof THIRDS)[number]): ReactElement => {
+        const { h = 0, ab = 0 } = lineOf(playerId, `batting:${row}:${column}`)?.values ?? {};
+        const { fill, text } = palette[TONES[heatOf({ h, ab })]];
+        const avg = figureOf('avg', { h, ab });
+        const place = { row: t(`players.zone.row.${row}`), column: t(`players.zone.column.${column}`) };
+        return (
+            <View
+                key={column}
+                accessible
+                role="img"
+                aria-label={t('players.zone.spoken', { ...place, avg, h, ab })}
+                style={[styles.cell, { backgroundColor: fill }]}
+            >
+                <Label size={15} weight="bold" color={text}>
+                    {avg}
+                </Label>
+                <Label size={11} color={text}>
+                    {t('players.zone.sample', { h, ab })}
+                </Label>
+            </View>
+        );
+    };
+
+    const legend = (['hot', 'cold'] as const).map((heat) => ({
+        label: t(`players.zone.${heat}`),
+        fill: palette[TONES[heat]].fill,
+        stroke: palette[TONES[heat]].text,
+    }));
+    return (
+        <Section
+            title={t('players.zone.title')}
+            aside={line && <Footnote>{t('pitches.chart.viewpoint')}</Footnote>}
+            testID="hot-zones"
+        >
+            {line && (
+                <View style={styles.body}>
+                    <View style={[styles.zone, { width: GRID_WIDTH * fontScale }]}>
+                        <View style={[styles.grid, { borderColor: palette.chart.frame }]}>
+                            {THIRDS.map((row) => (
+                                <View key={row} style={styles.row}>
+                                    {THIRDS.map((column) => renderCell(row, column))}
+                                </View>
+                            ))}
+                        </View>
+                        {(bats === 'R' || bats === 'L') && (
+                            <View style={[styles.edges, bats === 'L' && styles.mirrored]}>
+                                <Footnote>{t('players.zone.outside')}</Footnote>
+                                <Footnote>{t('players.zone.inside')}</Footnote>
+                            </View>
+                        )}
+                    </View>
+                    <View style={[styles.key, { flexBasis: 100 * fontScale }]}>
+                        <Legend items={legend} />
+                        <Footnote>{t('players.zone.caption', { atBats: FEWEST_AT_BATS })}</Footnote>
+                    </View>
+                </View>
+            )}
+            <HistoryNote status={status} line={line} whenEmpty={t('players.zone.none')} />
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    body: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.lg },
+    zone: { maxWidth: '100%', gap: 2 },
+    grid: { gap: 2, padding: 2, borderWidth: 1.5, borderRadius: radius.smallPill },
+    row: { flexDirection: 'row', gap: 2 },
+    cell: { flex: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center', borderRadius: 2 },
+    edges: { flexDirection: 'row', justifyContent: 'space-between' },
+    mirrored: { flexDirection: 'row-reverse' },
+    key: { flexGrow: 1, flexShrink: 1, gap: space.md },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Label, TeamBadge } from '@/components/common';
+import type { Player, ScoredGame } from '@/domain';
+import { useNames } from '@/hooks';
+import { space, useAppTheme } from '@/styles';
+import { positionsOf } from './playerFacts';
+
+export default function PlayerHeading({ scored, player }: { scored: ScoredGame; player: Player }): ReactElement {
+    const { t } = useTranslation();
+    const { battingSide } = useAppTheme().palette;
+    const names = useNames();
+    const { bats, throws, number } = player;
+    const team = scored.teams.find(({ id }) => id === player.teamId);
+    const positions = positionsOf(scored, player.id).map((position) => t(`players.positionName.${position}`));
+    return (
+        <View style={styles.heading}>
+            {team && <TeamBadge team={team} size={40} />}
+            <View style={styles.text}>
+                <Label role="heading" aria-level={1} size={18} weight="bold">
+                    {names.fullPlayer(player)}
+                    {number !== null && <Label size={15} weight="semibold" muted>{`  #${number}`}</Label>}
+                </Label>
+                <View style={styles.facts}>
+                    <Label size={12} muted>
+                        {[team && names.team(team), ...positions].filter(Boolean).join(' · ')}
+                    </Label>
+                    {throws && (
+                        <Label size={12} weight="semibold" color={battingSide[throws]}>
+                            {t(`players.throws.${throws}`)}
+                        </Label>
+                    )}
+                    {bats && (
+                        <Label size={12} weight="semibold" color={battingSide[bats]}>
+                            {t(`players.bats.${bats}`)}
+                        </Label>
+                    )}
+                </View>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+    text: { flex: 1, gap: 2 },
+    facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+});

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Label, Tappable } from '@/components/common';
+import { PitchSequence } from '@/components/pitches';
+import { playerIn, type PlateAppearance, type ScoredGame } from '@/domain';
+import { useNames, usePlayText } from '@/hooks';
+import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import OutcomeCell from './OutcomeCell';
+
+interface TurnAtBatProps {
+    scored: ScoredGame;
+    plateAppearance: PlateAppearance;
+}
+
+/** One plate appearance in words. It opens to its pitches. */
+export default function TurnAtBat({ scored, plateAppearance }: TurnAtBatProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const { describeOutcome } = usePlayText(scored.players);
+    const [isOpen, setIsOpen] = useState(false);
+    const { id, inning, pitcherId, result } = plateAppearance;
+    const pitcher = useNames().player(playerIn(scored, pitcherId));
+    const count = scored.pitches.filter(({ paId }) => paId === id).length;
+    return (
+        <View style={[styles.turn, { borderColor: colors.outlineVariant }]}>
+            <Tappable testID="turn-at-bat" aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.summary}>
+                <Label size={12} weight="bold" muted style={styles.inning}>
+                    {t('players.inning', { inning })}
+                </Label>
+                <View style={styles.words}>
+                    <Label weight="semibold">{result ? describeOutcome(plateAppearance) : t('players.cell.at_bat.name')}</Label>
+                    <Label size={12} muted>
+                        {t('players.versus', { name: pitcher })} · {t('players.pitchCount', { count })}
+                    </Label>
+                </View>
+                {result && <OutcomeCell plateAppearance={plateAppearance} />}
+                <Icon name={isOpen ? 'chevronUp' : 'chevronDown'} size={18} />
+            </Tappable>
+            {isOpen && (
+                <View style={styles.pitches}>
+                    <PitchSequence scored={scored} plateAppearance={plateAppearance} />
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    turn: { borderTopWidth: StyleSheet.hairlineWidth },
+    summary: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: MIN_TARGET, paddingVertical: space.md },
+    inning: { minWidth: 28 },
+    words: { flex: 1 },
+    pitches: { paddingBottom: space.md },
+});

@@ -1,0 +1,6 @@
+export { useOpenPlayer } from './openPlayer';
+export { default as OutcomeCell } from './OutcomeCell';
+export { default as PitcherDay } from './PitcherDay';
+export { gameLineOf, positionsOf, turnsOf } from './playerFacts';
+export { default as PlayerName } from './PlayerName';
+export { default as PlayerSheetHost } from './PlayerSheetHost';

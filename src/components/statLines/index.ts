@@ -1,0 +1,13 @@
+export { default as AfterFirstFrame } from './AfterFirstFrame';
+export { cellsOf } from './cells';
+export { default as Columns } from './Columns';
+export { default as DecisionTag } from './DecisionTag';
+export { default as Fact } from './Fact';
+export { default as FigureTiles } from './FigureTiles';
+export { default as Footnote } from './Footnote';
+export { default as HistoryNote } from './HistoryNote';
+export { default as LastFive } from './LastFive';
+export { default as Section } from './Section';
+export { default as StatsPage } from './StatsPage';
+export { default as StatTable } from './StatTable';
+export type { StatRow } from './TableRow';

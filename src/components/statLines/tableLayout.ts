@@ -1,0 +1,44 @@
+const MIN_COLUMN = 34;
+const GUTTER = 10;
+const DIGIT = 8;
+const NARROW_HEADING_LETTER = 7.5;
+const WIDE_HEADING_LETTER = 11;
+/** However large the text, the names leave this much of the width to the figures. */
+const FIGURES_SHARE = 0.45;
+
+export interface TableLayout {
+    headingWidth: number;
+    columnWidths: number[];
+    /** The scroll offsets at which a column begins right beside the names. A table that fits has only 0. */
+    stops: number[];
+}
+
+interface TableContent {
+    headings: string[];
+    rows: string[][];
+    minHeadingWidth: number;
+}
+
+const sum = (widths: number[]): number => widths.reduce((total, width) => total + width, 0);
+const headingWidthOf = (text: string): number =>
+    sum([...text].map((letter) => (letter > '\u2e7f' ? WIDE_HEADING_LETTER : NARROW_HEADING_LETTER)));
+
+/** Sizes the columns to their text, and gives the names what is left by the columns that fit whole, so no figure is cut in two. */
+export function layOutTable({ headings, rows, minHeadingWidth }: TableContent, width: number, fontScale: number): TableLayout {
+    const columnWidths = headings.map((heading, column) => {
+        const text = Math.max(headingWidthOf(heading), ...rows.map((cells) => (cells[column]?.length ?? 0) * DIGIT));
+        return Math.ceil(Math.max(MIN_COLUMN, text * fontScale + GUTTER));
+    });
+    const edges = columnWidths.map((_, column) => sum(columnWidths.slice(0, column + 1)));
+    const room = Math.max(width - minHeadingWidth * fontScale, width * FIGURES_SHARE);
+    const shown = edges.findLast((edge) => edge <= room) ?? edges[0] ?? 0;
+    const hidden = sum(columnWidths) - shown;
+    const stops = [0, ...edges.slice(0, edges.findIndex((edge) => edge >= hidden) + 1)];
+    return { headingWidth: width - shown, columnWidths, stops: hidden > 0 ? stops : [0] };
+}
+
+/** Where "More" goes from an offset: on by the columns in view, and from the end back to the start. */
+export function nextStop({ stops, headingWidth }: TableLayout, width: number, offset: number): number {
+    const ahead = stops.filter((stop) => stop > offset + 1);
+    return ahead.findLast((stop) => stop <= offset + width - headingWidth + 1) ?? ahead[0] ?? 0;
+}

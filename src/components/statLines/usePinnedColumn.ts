@@ -1,0 +1,28 @@
+import { useMemo, useState } from 'react';
+import { Animated, Platform, type NativeScrollEvent, type NativeSyntheticEvent, type ViewStyle } from 'react-native';
+
+type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
+export type PinnedStyle = Animated.WithAnimatedValue<ViewStyle>;
+
+interface PinnedColumn {
+    pinned: PinnedStyle;
+    onScroll: (event: ScrollEvent) => void;
+    currentOffset: () => number;
+}
+
+const IS_WEB = Platform.OS === 'web';
+const STICKY = { position: 'sticky', left: 0 } as unknown as ViewStyle;
+
+/** Holds part of each row still while the row scrolls sideways. A row stays one view, so its parts align at any text size. */
+export function usePinnedColumn(): PinnedColumn {
+    const [offset] = useState(() => new Animated.Value(0));
+    return useMemo(() => {
+        const latest = { x: 0 };
+        const listener = ({ nativeEvent }: ScrollEvent): void => void Object.assign(latest, nativeEvent.contentOffset);
+        return {
+            pinned: IS_WEB ? STICKY : { transform: [{ translateX: offset }] },
+            onScroll: Animated.event([{ nativeEvent: { contentOffset: { x: offset } } }], { useNativeDriver: !IS_WEB, listener }),
+            currentOffset: () => latest.x,
+        };
+    }, [offset]);
+}
