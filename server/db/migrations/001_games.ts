@@ -1,6 +1,5 @@
-import { sql, type ColumnDefinitionBuilder, type Kysely } from 'kysely';
-
-const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull();
+import { sql, type Kysely } from 'kysely';
+import { required } from './columns';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
     const { schema } = db;

@@ -1,9 +1,11 @@
 import { Migrator, type Migration } from 'kysely';
 import type { Db } from '../tables';
 import * as games from './001_games';
+import * as history from './002_history';
 
 const MIGRATIONS: Record<string, Migration> = {
     '001_games': games,
+    '002_history': history,
 };
 
 /** Applies what is missing, all or nothing. Servers that start together take turns. */

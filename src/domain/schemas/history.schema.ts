@@ -49,7 +49,7 @@ export const dayHistorySchema = z
         standings: z.array(standingSchema).describe("The 12 clubs by league and place, that day's finals included"),
         starters: z
             .array(z.object({ gameId: idSchema, playerId: idSchema, values: pitchingSchema, partial: partialSchema }))
-            .describe("Probable starters' seasons"),
+            .describe("Probable starters' seasons, for games that have not begun"),
     })
     .meta({ id: 'DayHistory' });
 

@@ -1,0 +1,66 @@
+import type { Game, Phase, Side, StatRole } from '@/domain';
+
+/** The `valid_to` of a current row. */
+export const FOR_EVER = Number.MAX_SAFE_INTEGER;
+
+/** A row is never changed: a correction closes it and adds another, so that a reader with a delay still finds the old one. */
+interface Versioned {
+    game_id: string;
+    valid_from: number;
+    valid_to: number;
+    competition: string;
+    sequence: number;
+    phase: Phase;
+}
+
+/** The finals that count toward later figures. */
+export interface HistoryGamesTable extends Versioned {
+    season: number;
+    away_id: string;
+    home_id: string;
+    /** Null with no score known. */
+    winner: Side | 'tie' | null;
+    coverage: Game['coverage'];
+    /** `FinishedGame['pitchers']` as JSON. */
+    pitchers: string | null;
+    /** Of this row and its lines, to leave them alone when a change moves no figure. */
+    digest: string;
+}
+
+/** A player's contribution to one of those games. */
+export interface HistoryLinesTable extends Versioned {
+    player_id: string;
+    role: StatRole;
+    team_id: string;
+    opponent_id: string;
+    has_plays: number;
+    /** `Counts` as JSON. */
+    counts: string;
+    /** Packed, with commas between; null for none. */
+    turns: string | null;
+    /** For each of a pitcher's turns. */
+    batter_ids: string | null;
+    total_w: number | null;
+    total_l: number | null;
+    total_sv: number | null;
+}
+
+/** What was last handed to each game from the running totals, as JSON. */
+export interface HistoryDecisionsTable {
+    game_id: string;
+    competition: string;
+    decisions: string;
+}
+
+/** One row, which moves whenever a final does. */
+export interface HistoryHeadTable {
+    version: number;
+    changed_at: number;
+}
+
+export interface HistoryTables {
+    history_games: HistoryGamesTable;
+    history_lines: HistoryLinesTable;
+    history_decisions: HistoryDecisionsTable;
+    history_head: HistoryHeadTable;
+}
