@@ -67,7 +67,7 @@ export async function createApp(options: AppOptions): Promise<App> {
         })
         .use(allowAnyOrigin)
         .use('/feed', admitFeeds(options.feedKey, limits))
-        .use(feedRoutes(new FeedService({ context, storage, snapshots, changeFeed, features })));
+        .use(feedRoutes(new FeedService({ context, storage, snapshots, changeFeed, features }), limits));
     for (const { router } of features) if (router) api.use(router);
     if (options.webDir) api.use(webAppRoutes(options.webDir));
     api.use((_request, _response, next) => next(notFound('such address'))).use(answerErrors(logger));

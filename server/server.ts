@@ -66,7 +66,10 @@ function serve(app: App, intercept?: Interceptor): { server: Server; stop(): Pro
     async function stop(): Promise<void> {
         server.close();
         const deadline = performance.now() + STOP_GRACE_MS;
-        while (writesUnderWay > 0 && performance.now() < deadline) await sleep(10);
+        while (writesUnderWay > 0 && performance.now() < deadline) {
+            await sleep(10);
+            server.closeIdleConnections();
+        }
         server.closeAllConnections();
         await app.close();
     }

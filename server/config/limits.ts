@@ -5,6 +5,8 @@ const MB = 1024 * KB;
 export const LIMITS = {
     /** After inflating, so it bounds gzip expansion too. */
     feedBodyBytes: 32 * MB,
+    /** JSON values in one game's update, or in one roster batch. */
+    valuesPerUpdate: 200_000,
     wrongKeysPerMinute: 600,
     sockets: 15_000,
     watchedDocuments: 2000,

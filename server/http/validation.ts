@@ -14,9 +14,12 @@ export const delaySchema = z
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** Checks a body, a query or a path's parameters, and refuses with a 400 that names the first field at fault. */
-export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown, within: PropertyKey[] = []): z.output<Schema> {
     const result = schema.safeParse(input);
     if (result.success) return result.data;
     const [issue] = result.error.issues;
-    throw invalid(z.core.toDotPath(issue?.path ?? []) || 'body', issue?.message.slice(0, LONGEST_PROBLEM) ?? 'is not valid');
+    throw invalid(
+        z.core.toDotPath([...within, ...(issue?.path ?? [])]) || 'body',
+        issue?.message.slice(0, LONGEST_PROBLEM) ?? 'is not valid'
+    );
 }

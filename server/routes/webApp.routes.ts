@@ -22,5 +22,5 @@ export function webAppRoutes(webDir: string): Router {
             request.url = '/index.html';
             next();
         })
-        .use(files);
+        .get('/*file', files);
 }

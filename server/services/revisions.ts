@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
+import isEqual from 'fast-deep-equal';
 import { ImpossiblePlay, type Decisions, type Game, type GameRecord, type GameUpdate } from '@/domain';
 import type { GameChange, Listing } from '../context';
 import { insertRows, rowChunks, selectIn, type Db, type Tables } from '../db';
@@ -71,7 +71,7 @@ export async function revise(batch: Batch, drafts: Draft[]): Promise<Revision[]>
     const revisions: Revision[] = [];
     for (const [index, snapshot] of (await completeSnapshots(batch.db, next)).entries()) {
         const draft = drafts[index];
-        if (!draft || (!draft.change && isDeepStrictEqual(snapshot.record, draft.stored.record))) continue;
+        if (!draft || (!draft.change && isEqual(snapshot.record, draft.stored.record))) continue;
         // Fans are answered from the cache between the games of a long batch.
         if (index > 0) await nextTurn();
         revisions.push({ draft, snapshot, listed: describeChange(draft, snapshot) });
@@ -104,7 +104,7 @@ const dayRows = (game: Game | null | undefined): Tables['game_days'][] =>
 
 function newDayRows({ listed }: Revision): Tables['game_days'][] {
     const rows = dayRows(listed?.scored.game);
-    return isDeepStrictEqual(rows, dayRows(listed?.previousGame)) ? [] : rows;
+    return isEqual(rows, dayRows(listed?.previousGame)) ? [] : rows;
 }
 
 function newPlayerRows({ draft, snapshot }: Revision): Tables['game_players'][] {

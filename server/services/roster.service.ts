@@ -1,4 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
+import isEqual from 'fast-deep-equal';
 import type { GameRecord, RosterEntry } from '@/domain';
 import { insertRows, selectIn, type Db, type Tables } from '../db';
 
@@ -46,7 +46,7 @@ export async function storeRoster(db: Db, entries: RosterEntry[], sequence: numb
             ...Object.fromEntries(Object.entries(entry).filter(([, value]) => value !== null)),
             id: entry.id,
         };
-        if (!isDeepStrictEqual(merged, known)) changed.set(key, merged);
+        if (!isEqual(merged, known)) changed.set(key, merged);
     }
     const rows = [...changed.values()].map((entry) => ({
         player_id: entry.id,

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { PatchOperation } from '@/domain';
 
 type JsonObject = Record<string, unknown>;
@@ -5,14 +6,6 @@ type JsonObject = Record<string, unknown>;
 const isObject = (value: unknown): value is JsonObject => typeof value === 'object' && value !== null && !Array.isArray(value);
 const childPath = (path: string, key: string): string => `${path}/${key.replaceAll('~', '~0').replaceAll('/', '~1')}`;
 const identityOf = (item: unknown): unknown => (isObject(item) ? (item.id ?? item.playerId) : undefined);
-
-function isEqual(a: unknown, b: unknown): boolean {
-    if (a === b) return true;
-    if (Array.isArray(a)) return Array.isArray(b) && a.length === b.length && a.every((item, index) => isEqual(item, b[index]));
-    if (!isObject(a) || !isObject(b)) return false;
-    const keys = Object.keys(a);
-    return keys.length === Object.keys(b).length && keys.every((key) => Object.hasOwn(b, key) && isEqual(a[key], b[key]));
-}
 
 /** Lines items up by their ids in one pass, so that an early insertion does not shift all that follows. */
 function diffArrays(before: unknown[], after: unknown[], path: string): PatchOperation[] {
