@@ -28,6 +28,8 @@ export interface Verdict {
     /** How many totals were compared. */
     checks: number;
     differences: Difference[];
+    /** What could not be compared, and why. */
+    remarks?: string[];
 }
 
 /** Gathers files, since a game's plays and its official totals may come in different ones. */

@@ -36,9 +36,18 @@ export function createVerifier(): Verifier {
                 games: compared.length,
                 checks: totals.length,
                 differences: totals.filter(({ engine, official }) => engine !== official),
+                remarks: remarksOn(played.length, compared.length),
             };
         },
     };
+}
+
+function remarksOn(played: number, compared: number): string[] {
+    if (played === 0) return ['there is nothing to compare, since these files hold no pitch-by-pitch rows'];
+    if (compared === played) return [];
+    return [
+        `${played - compared} of ${played} pitch-by-pitch games have no official score or box lines in these files to compare with`,
+    ];
 }
 
 function compare({ report, box, ...plays }: HeadedRecord): Difference[] {

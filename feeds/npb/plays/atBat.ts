@@ -1,12 +1,10 @@
 import { offense, RESULT_RULES, type EventBody, type EventOf, type PitchResult, type PlayResult, type RunnerMove } from '@/domain';
 import { isSameHalf, type Book } from './book';
 import type { LineOf } from './commentary';
-import { errorsIn, pathOf, rbiOf, resultsOf, runningPlayIn, thirdStrikeOf } from './outcomes';
+import { errorsIn, pathOf, rbiOf, resultsOf, runningPlayIn, runsIn, thirdStrikeOf } from './outcomes';
 import { battedBallOf, callOf, pitchOf } from './pitches';
 import { readingsOf, type Play } from './plays';
 import { alignCount, alignScore, alignSituation, occupiedBases } from './repairs';
-
-const runsIn = (moves: RunnerMove[]): number => moves.filter(({ to }) => to === 4).length;
 
 /** A pitch after which the plate appearance goes on. */
 export function writePitch(book: Book, line: LineOf<'pitch'>): void {
@@ -32,6 +30,9 @@ export function writePitch(book: Book, line: LineOf<'pitch'>): void {
 
 /** With words and a code that are both unknown, a pitch that is followed by a new out was still an out. */
 export function endingsOf(book: Book, line: LineOf<'pitch'>): PlayResult[] {
+    // The same batter sees another pitch, as after a dropped foul fly or a call that was overturned.
+    const next = book.ahead.find(({ kind }) => kind === 'pitch' || kind === 'batter' || kind === 'half');
+    if (next?.kind === 'pitch' && next.number === line.number + 1 && !line.told) return [];
     const results = resultsOf(line);
     const isOut = !line.count && (line.told?.outs ?? 0) > book.state.outs && !callOf(line);
     return results.length === 0 && isOut ? ['other_out'] : results;
@@ -67,16 +68,20 @@ function resultOf(book: Book, { line, words }: Play, said: PlayResult, moves: Ru
     const isHit = line.kind === 'pitch' && said !== 'strikeout' && !RESULT_RULES[said].isAward;
     const ball = isHit ? battedBallOf(line, pathOf(said, line.words)) : undefined;
     const named = errorsIn(words);
-    const errors = named.length === 0 && (said === 'error' || /失策/.test(words)) ? [ball?.position ?? null] : named;
+    const unnamed =
+        said === 'error' || /失策/.test(words) ? [ball?.position ?? null] : /打撃妨害/.test(words) ? (['C'] as const) : [];
+    const errors = named.length > 0 ? named : [...unnamed];
     const result = asItTurnedOut(book, said, moves, errors.length > 0);
-    return { kind: 'result', result, moves, rbi: rbiOf(result, runsIn(moves), words), ball, ...(errors.length > 0 && { errors }) };
+    return { kind: 'result', result, moves, rbi: rbiOf(result, moves, words), ball, ...(errors.length > 0 && { errors }) };
 }
 
 /** The commentary calls any grounder that is not a hit a ゴロ, whoever is out. */
 function asItTurnedOut(book: Book, said: PlayResult, moves: RunnerMove[], hasError: boolean): PlayResult {
     const out = moves.filter(({ to }) => to === 'out');
     if (out.length === 3) return said === 'strikeout' ? said : 'triple_play';
-    if (!['ground_out', 'double_play', 'fly_out', 'line_out'].includes(said)) return said;
+    const isCaught = ['fly_out', 'line_out', 'foul_out'].includes(said);
+    if (!isCaught && said !== 'ground_out' && said !== 'double_play') return said;
+    if (isCaught && runsIn(moves) > 0 && !hasError) return 'sacrifice_fly';
     if (said === 'double_play' && out.length === 2) return said;
     if (out.some(({ from }) => from === 0)) return said === 'double_play' ? 'ground_out' : said;
     const [first] = out;

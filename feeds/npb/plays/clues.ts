@@ -36,7 +36,7 @@ export function peopleIn(lines: Line[]): BySide<Person[]> {
 
         const { row } = line;
         // A batter who is walked without a pitch has no pitch row.
-        if (line.kind === 'pitch' || (line.kind === 'action' && line.isDeclaredWalk)) {
+        if (line.kind === 'pitch' || (line.kind === 'action' && line.award)) {
             sheets[batting].see(batterNumber(row), batter, plainText(row, 'PlayInfo_PlayerName'));
             sheets[fielding].see(row.number('pitcher'), pitchers[fielding], '', handIn(row, 'pitcher_hand'));
         }

@@ -1,4 +1,4 @@
-import type { Base, BySide, EventOf, Half, Position, Side } from '@/domain';
+import type { Base, BySide, EventOf, Half, PlayResult, Position, Side } from '@/domain';
 import { POSITION_BY_LETTER } from '../people';
 import { plainText, type PlayRow } from './rows';
 
@@ -21,9 +21,9 @@ type Said =
     | { kind: 'half'; score?: BySide<number>; slot?: number }
     | { kind: 'batter'; name: string; slot?: number; outs?: number; bases?: Base[] }
     | { kind: 'changes'; changes: Change[] }
-    | { kind: 'pitch'; words: string; count?: { balls: number; strikes: number }; told?: Told }
+    | { kind: 'pitch'; number: number; words: string; count?: { balls: number; strikes: number }; told?: Told }
     | { kind: 'throw'; base: Base }
-    | { kind: 'action'; words: string; told?: Told; isDeclaredWalk: boolean }
+    | { kind: 'action'; words: string; told?: Told; award?: PlayResult }
     | { kind: 'note'; topic: EventOf<'note'>['topic']; en?: string }
     | { kind: 'status'; status: 'live' | 'suspended' | 'final' | 'cancelled' };
 
@@ -61,6 +61,11 @@ const NOTES: [RegExp, EventOf<'note'>['topic'], string?][] = [
     [/達成|通算\d/, 'milestone'],
     [/^-.*-$|タイブレ[ーイ]ク|警告試合|DH解除$/, 'other'],
 ];
+/** A plate appearance can end on a line that is not a pitch. */
+const AWARDS: [RegExp, PlayResult][] = [
+    [/敬遠|故意四球/, 'intentional_walk'],
+    [/打撃妨害/, 'interference'],
+];
 const STATUSES: [RegExp, LineOf<'status'>['status']][] = [
     [/ノーゲーム|試合中止|中止$/, 'cancelled'],
     [/試合終了|コールド|ゲームセット/, 'final'],
@@ -88,12 +93,13 @@ function understand(text: string, row: PlayRow): Said {
 }
 
 function pitchIn(text: string): Said | undefined {
-    const [, all] = /^\d+球目:(.*)/.exec(text) ?? [];
+    const [, ordinal, all] = /^(\d+)球目:(.*)/.exec(text) ?? [];
     if (all === undefined) return undefined;
     const { words, told } = splitState(all);
+    const pitch = { kind: 'pitch', number: Number(ordinal), words, told } as const;
     const [, call, balls, strikes] = /^(.*) ([0-3])-([0-2])$/.exec(words) ?? [];
-    if (call === undefined) return { kind: 'pitch', words, told };
-    return { kind: 'pitch', words: call, count: { balls: Number(balls), strikes: Number(strikes) }, told };
+    if (call === undefined) return pitch;
+    return { ...pitch, words: call, count: { balls: Number(balls), strikes: Number(strikes) } };
 }
 
 function batterIn(text: string): Said | undefined {
@@ -161,9 +167,8 @@ function restIn(text: string): Said {
     const [, status] = STATUSES.find(([pattern]) => pattern.test(text)) ?? [];
     if (status) return { kind: 'status', status };
     const [, topic, en] = NOTES.find(([pattern]) => pattern.test(text)) ?? [];
-    return topic && !told
-        ? { kind: 'note', topic, en }
-        : { kind: 'action', words, told, isDeclaredWalk: /敬遠|故意四球/.test(words) };
+    if (topic && !told) return { kind: 'note', topic, en };
+    return { kind: 'action', words, told, award: AWARDS.find(([pattern]) => pattern.test(words))?.[1] };
 }
 
 function splitState(text: string): { words: string; told?: Told } {

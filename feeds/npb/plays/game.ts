@@ -41,11 +41,11 @@ function writeLine(book: Book, line: Line): void {
 
 function writePlay(book: Book, line: LineOf<'pitch' | 'action'>): void {
     if (line.kind === 'pitch') alignOpponents(book, line);
-    const results = line.kind === 'pitch' ? endingsOf(book, line) : line.isDeclaredWalk ? (['intentional_walk'] as const) : [];
+    const results = line.kind === 'pitch' ? endingsOf(book, line) : line.award ? [line.award] : [];
     if (line.kind === 'pitch' && results.length === 0) return writePitch(book, line);
 
     const { play, notes } = readPlay(book, line);
-    if (results.length > 0) writeEnding(book, play, [...results]);
+    if (results.length > 0) writeEnding(book, play, results);
     else writeRunning(book, play);
     for (const note of notes) writeNote(book, note);
 }
@@ -74,7 +74,8 @@ const wordsOf = ({ text }: Line): string => text.replace(/^-+|-+$/g, '').trim() 
 function writeNote(book: Book, line: LineOf<'note'>): void {
     // The app words a visit to the mound itself, in either language.
     const text = line.topic === 'mound_visit' ? undefined : { en: line.en, ja: wordsOf(line) };
-    book.write(line, { kind: 'note', topic: line.topic, text });
+    const overturned = /覆らず|変わらず/.test(line.text) ? false : /覆/.test(line.text) || undefined;
+    book.write(line, { kind: 'note', topic: line.topic, text, overturned });
 }
 
 function writeStatus(book: Book, line: LineOf<'status'>): void {

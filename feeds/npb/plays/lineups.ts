@@ -22,8 +22,7 @@ export function turnsOf(lines: Line[], side: Side, firstSlot = 1): Turn[] {
         for (const change of line.kind === 'changes' ? line.changes : []) {
             if (change.role === 'pinch_hitter') turns.push({ slot, name: change.leaving });
         }
-        if ((line.kind === 'pitch' && resultsOf(line).length > 0) || (line.kind === 'action' && line.isDeclaredWalk))
-            slot = (slot % 9) + 1;
+        if ((line.kind === 'pitch' && resultsOf(line).length > 0) || (line.kind === 'action' && line.award)) slot = (slot % 9) + 1;
     }
     return turns;
 }

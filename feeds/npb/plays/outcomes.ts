@@ -1,4 +1,12 @@
-import { FIELD_POSITIONS, type BattedBall, type FieldPosition, type PlayResult, type RunningPlay } from '@/domain';
+import {
+    FIELD_POSITIONS,
+    RESULT_RULES,
+    type RunnerMove,
+    type BattedBall,
+    type FieldPosition,
+    type PlayResult,
+    type RunningPlay,
+} from '@/domain';
 import { POSITION_BY_LETTER } from '../people';
 import type { LineOf } from './commentary';
 
@@ -16,7 +24,7 @@ const RESULTS_BY_WORDS: [RegExp, PlayResult][] = [
     [/トリプルプレー|三重殺/, 'triple_play'],
     [/犠牲フライ|犠飛/, 'sacrifice_fly'],
     [
-        /犠打|犠牲バント|(送りバント|スクイズ|スリーバント)を?(決め|成功)|(?<!セーフティー?)バント.*(出塁|フィルダースチョイス|野選)/,
+        /犠打|犠牲バント|(送りバント|スクイズ|スリーバント)を?(決め|成功)|(?<!セーフティー?)バント.*により出塁|バント.*(フィルダースチョイス|野選)/,
         'sacrifice_bunt',
     ],
     [/フィルダースチョイス|野選/, 'fielders_choice'],
@@ -85,11 +93,13 @@ export function runningPlayIn(words: string): RunningPlay | undefined {
 }
 
 /** The files give no runs batted in, so a play has them only where its words leave no doubt. */
-export function rbiOf(result: PlayResult, runs: number, words: string): number | undefined {
+export function rbiOf(result: PlayResult, moves: RunnerMove[], words: string): number | undefined {
+    const runs = runsIn(moves);
     if (result === 'home_run') return runs;
     if (runs === 0 || ['strikeout', 'double_play', 'triple_play'].includes(result)) return 0;
-    if (['walk', 'intentional_walk', 'hit_by_pitch', 'interference'].includes(result))
-        return /押し出し/.test(words) ? 1 : undefined;
+    if (RESULT_RULES[result].isAward) return Number(moves.length === 4);
     if (result !== 'error' && !runningPlayIn(words)) return runs;
     return runs === 1 && /タイムリー|犠牲フライ|犠飛/.test(words) ? 1 : undefined;
 }
+
+export const runsIn = (moves: RunnerMove[]): number => moves.filter(({ to }) => to === 4).length;

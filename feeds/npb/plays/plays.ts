@@ -20,7 +20,7 @@ export function readPlay(book: Book, line: LineOf<'pitch' | 'action'>): { play: 
     const notes: LineOf<'note'>[] = [];
     for (let next = book.peek(); !play.told && next && isSameHalf(next.at, line.at); next = book.peek()) {
         if (next.kind === 'note') notes.push(next);
-        else if (next.kind === 'action' && !next.isDeclaredWalk)
+        else if (next.kind === 'action' && !next.award)
             Object.assign(play, { words: `${play.words} ${next.words}`, told: next.told });
         else break;
         book.next();
