@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
-import { Modal } from 'react-native';
+import { Dimensions, Modal } from 'react-native';
 import { BoxScoreTab } from '@/components/boxScore';
 import { DataTab } from '@/components/data';
 import { PlayerSheetHost } from '@/components/players';
@@ -13,6 +13,7 @@ import { renderInApp } from './renderInApp';
 
 jest.mock('@/services/http');
 jest.useFakeTimers();
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 const FUJII = 'npb-5-b1';
 const KITANO = 'npb-1-p1';

@@ -53,12 +53,15 @@ export default function BattingTable({ scored, side }: { scored: ScoredGame; sid
             detail: turns.length > 0 && <TurnCells playerId={line.playerId} turns={turns} />,
         };
     });
-    const total: StatRow = { key: 'total', heading: t('figures.total'), cells: cellsFor(sumCounts(allValues), ''), look: 'total' };
+    const batters = sumCounts(allValues);
+    const teamErrors = scored.game.lineScore[side].errors ?? batters.e;
+    const total: StatRow = { key: 'total', heading: t('figures.total'), cells: cellsFor({ ...batters, e: teamErrors }, ''), look: 'total' };
     const withoutPlays = lines.some(({ order }) => order !== null) ? 'noPlays' : 'noOrder';
     return (
         <>
             <StatTable {...table} columns={[...MAIN, 'avg', ...minor]} keyColumn="h" rows={[...rows, total]} />
             <Footnote>{t(`boxScore.${scored.game.coverage === 'pitches' ? 'cellKey' : withoutPlays}`)}</Footnote>
+            {minor.includes('e') && teamErrors !== batters.e && <Footnote>{t('boxScore.otherErrors')}</Footnote>}
             <SeasonRateNote {...note} text={t('boxScore.seasonRate.batting')} />
         </>
     );

@@ -2,7 +2,7 @@ import type { Counts, FigureName, Game, Position, ScoredGame, Side } from '@/dom
 
 export interface BatterLine {
     playerId: string;
-    /** Null where the source gives no order, and for a pitcher who has only an error to his name. */
+    /** Null where the source gives no order. */
     order: number | null;
     isSubstitute: boolean;
     positions: Position[];
