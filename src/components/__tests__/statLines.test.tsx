@@ -20,7 +20,12 @@ const KITANO = 'npb-1-p1';
 const batting = (values: StatLine['values']) => ({ ...zeroCounts(BATTING_COUNTS), ...values });
 const HISTORY: StatLine[] = [
     { playerId: FUJII, scope: 'season', key: 'batting', values: batting({ g: 30, pa: 99, ab: 99, h: 29, hr: 11, sb: 3, cs: 1 }) },
-    { playerId: KITANO, scope: 'season', key: 'pitching', values: { ...zeroCounts(PITCHING_COUNTS), g: 5, outs: 80, er: 5, w: 3, l: 1 } },
+    {
+        playerId: KITANO,
+        scope: 'season',
+        key: 'pitching',
+        values: { ...zeroCounts(PITCHING_COUNTS), g: 5, outs: 80, er: 5, w: 3, l: 1 },
+    },
     { playerId: FUJII, scope: 'vsPitcher3y', key: KITANO, values: batting({ pa: 16, ab: 16, h: 4 }), partial: { games: 7 } },
     { playerId: FUJII, scope: 'split', key: 'batting:hand:L', values: batting({ pa: 20, ab: 20, h: 3 }) },
 ];
@@ -32,7 +37,9 @@ const settle = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 function serve(history: StatLine[] | 'nothing') {
     jest.mocked(callBackend).mockImplementation(async ({ url }) =>
-        history === 'nothing' ? { error: { kind: 'unreachable' } } : { data: history.filter(({ scope }) => url?.endsWith(`=${scope}`)) }
+        history === 'nothing'
+            ? { error: { kind: 'unreachable' } }
+            : { data: history.filter(({ scope }) => url?.endsWith(`=${scope}`)) }
     );
 }
 
@@ -144,8 +151,18 @@ describe('the Data tab', () => {
     });
 
     it('lists ceremonies and stoppages, and has a panel for a special series', async () => {
-        const book = newGame({ phase: 'interleague' }).add({ kind: 'note', topic: 'ceremony', text: { en: 'First pitch by the mayor' } });
-        await show(DataTab, book.play('single').status('suspended', { note: { en: 'Rain' } }).scored());
+        const book = newGame({ phase: 'interleague' }).add({
+            kind: 'note',
+            topic: 'ceremony',
+            text: { en: 'First pitch by the mayor' },
+        });
+        await show(
+            DataTab,
+            book
+                .play('single')
+                .status('suspended', { note: { en: 'Rain' } })
+                .scored()
+        );
         expect(panel('game-notes').getByText(/First pitch by the mayor/)).toBeTruthy();
         expect(panel('game-notes').getByText(/Rain/)).toBeTruthy();
         expect(panel('special-series').getByLabelText('Hits allowed 1')).toBeTruthy();

@@ -55,7 +55,12 @@ export default function BattingTable({ scored, side }: { scored: ScoredGame; sid
     });
     const batters = sumCounts(allValues);
     const teamErrors = scored.game.lineScore[side].errors ?? batters.e;
-    const total: StatRow = { key: 'total', heading: t('figures.total'), cells: cellsFor({ ...batters, e: teamErrors }, ''), look: 'total' };
+    const total: StatRow = {
+        key: 'total',
+        heading: t('figures.total'),
+        cells: cellsFor({ ...batters, e: teamErrors }, ''),
+        look: 'total',
+    };
     const withoutPlays = lines.some(({ order }) => order !== null) ? 'noPlays' : 'noOrder';
     return (
         <>

@@ -4,10 +4,17 @@ import { scorebook } from '../testing';
 describe('an outing', () => {
     it('keeps his own pitches when he leaves in mid-count', () => {
         const book = scorebook().pitches('BB').substitute('home', 'pitcher', 'p2').play('walk');
-        const thrownBy = (who: string) => outingOf(book.scored(), book.player('home', who)).map(({ pitch, hand }) => [pitch.seq, hand]);
+        const thrownBy = (who: string) =>
+            outingOf(book.scored(), book.player('home', who)).map(({ pitch, hand }) => [pitch.seq, hand]);
 
-        expect(thrownBy('p1')).toEqual([[1, 'R'], [2, 'R']]);
-        expect(thrownBy('p2')).toEqual([[3, 'L'], [4, 'L']]);
+        expect(thrownBy('p1')).toEqual([
+            [1, 'R'],
+            [2, 'R'],
+        ]);
+        expect(thrownBy('p2')).toEqual([
+            [3, 'L'],
+            [4, 'L'],
+        ]);
     });
 
     it('lists types by how often they were thrown, with unknown ones last and untimed ones out of the speeds', () => {

@@ -24,9 +24,16 @@ describe('batting lines', () => {
             { playerId: book.player('away', 's1'), batting: { pa: 1, ab: 1, h: 0 } },
             { playerId: book.player('away', 'b4'), batting: { pa: 4, ab: 4, h: 2 } },
         ];
-        const scored = scoreGame({ ...book.record(), report: { status: 'final', score: { away: 1, home: 0 } }, box: { players: book.players, lines } });
+        const scored = scoreGame({
+            ...book.record(),
+            report: { status: 'final', score: { away: 1, home: 0 } },
+            box: { players: book.players, lines },
+        });
 
-        expect(batterLinesOf(scored, 'away').map(({ playerId, order }) => [roleOf(playerId), order])).toEqual([['b4', null], ['s1', null]]);
+        expect(batterLinesOf(scored, 'away').map(({ playerId, order }) => [roleOf(playerId), order])).toEqual([
+            ['b4', null],
+            ['s1', null],
+        ]);
     });
 
     it('drops a column only when the source knows it for nobody', () => {
@@ -47,9 +54,15 @@ describe('home runs', () => {
 describe('a battery', () => {
     it('lists catchers as they caught, whatever their place in the order', () => {
         const book = scorebook().outs(1).substitute('home', 'pitcher', 'p2');
-        book.substitute('home', 'fielder', 's1', { slot: 1, position: 'C' }).substitute('home', 'fielder', 's2', { slot: 8, position: 'CF' });
+        book.substitute('home', 'fielder', 's1', { slot: 1, position: 'C' }).substitute('home', 'fielder', 's2', {
+            slot: 8,
+            position: 'CF',
+        });
         const { pitcherIds, catcherIds } = batteryOf(book.scored(), 'home');
 
-        expect([pitcherIds.map(roleOf), catcherIds.map(roleOf)]).toEqual([['p1', 'p2'], ['b8', 's1']]);
+        expect([pitcherIds.map(roleOf), catcherIds.map(roleOf)]).toEqual([
+            ['p1', 'p2'],
+            ['b8', 's1'],
+        ]);
     });
 });

@@ -10,8 +10,16 @@ describe('the matchup', () => {
         const matchup = matchupFor(scored, null);
 
         expect(matchup).toEqual({ side: 'away', batting: away('b2'), pitching: home('p1'), isNow: true });
-        expect(splitsInForce(scored, matchup, 'batting')).toEqual(['batting:opponent:npb-1', 'batting:hand:R', 'batting:runners:scoring']);
-        expect(splitsInForce(scored, matchup, 'pitching')).toEqual(['pitching:opponent:npb-5', 'pitching:hand:L', 'pitching:runners:scoring']);
+        expect(splitsInForce(scored, matchup, 'batting')).toEqual([
+            'batting:opponent:npb-1',
+            'batting:hand:R',
+            'batting:runners:scoring',
+        ]);
+        expect(splitsInForce(scored, matchup, 'pitching')).toEqual([
+            'pitching:opponent:npb-5',
+            'pitching:hand:L',
+            'pitching:runners:scoring',
+        ]);
     });
 
     it('marks no runners for a pair who are not facing each other', () => {

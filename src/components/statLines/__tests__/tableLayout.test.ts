@@ -14,7 +14,11 @@ describe('a table', () => {
     });
 
     it('shows every column whole after some taps on More, and then returns to the start, at any width and text size', () => {
-        const cases = [fc.integer({ min: 1, max: 14 }), fc.integer({ min: 284, max: 800 }), fc.constantFrom(0.85, 1, 1.3, 2)] as const;
+        const cases = [
+            fc.integer({ min: 1, max: 14 }),
+            fc.integer({ min: 284, max: 800 }),
+            fc.constantFrom(0.85, 1, 1.3, 2),
+        ] as const;
         const property = fc.property(...cases, (columns, width, fontScale) => {
             const layout = layOutTable(table(columns), width, fontScale);
             const { headingWidth, columnWidths } = layout;
