@@ -3,41 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { PlayerName } from '@/components/players';
 import { Fact, Section } from '@/components/statLines';
 import { playerIn, teamOn, type ScoredGame, type Side, type StatRole } from '@/domain';
-import { useDates, useNames, useStatLines } from '@/hooks';
-import { batteryOf, numberHomeRuns, type HomeRun } from './boxLines';
+import { useDates, useNames } from '@/hooks';
+import { batteryOf } from './boxLines';
+import HomeRuns from './HomeRuns';
 import TeamLine from './TeamLine';
-
-const HOME_RUN_KINDS = ['1', '2', '3', '4'] as const;
 
 export default function GameFacts({ scored }: { scored: ScoredGame }): ReactElement {
     const { t, i18n } = useTranslation();
     const names = useNames();
     const dates = useDates();
-    const season = useStatLines(scored, 'season');
     const { game, umpires, leftOnBase } = scored;
     const { attendance, durationMin } = game;
     const listed = (parts: (string | false | null | undefined)[]): string =>
         parts.filter(Boolean).join(t('boxScore.listSeparator'));
-
-    const homeRuns = numberHomeRuns(game.homeRuns, (playerId) => {
-        const line = season.lineOf(playerId, 'batting');
-        return line?.partial ? undefined : line?.values.hr;
-    });
-    const renderHomeRun = ({ playerId, side, inning, runs, pitcherId, seasonNumber }: HomeRun, index: number): ReactElement => {
-        const kind = runs && HOME_RUN_KINDS[runs - 1];
-        const detail = listed([
-            inning !== null && t('players.inning', { inning }),
-            kind ? t(`boxScore.homeRun.runs.${kind}`) : null,
-            pitcherId && t('boxScore.homeRun.off', { name: names.player(playerIn(scored, pitcherId)) }),
-        ]);
-        return (
-            <TeamLine key={index} team={teamOn(scored, side)}>
-                <PlayerName player={playerIn(scored, playerId)} size={13} />
-                {seasonNumber !== null && ` ${t('boxScore.homeRun.number', { number: seasonNumber })}`}
-                {detail && t('boxScore.homeRun.detail', { detail })}
-            </TeamLine>
-        );
-    };
 
     const renderNames = (playerIds: string[], role: StatRole): ReactNode =>
         playerIds.map((playerId, index) => (
@@ -59,7 +37,7 @@ export default function GameFacts({ scored }: { scored: ScoredGame }): ReactElem
 
     return (
         <Section title={t('boxScore.facts.title')} testID="game-facts">
-            <Fact name={t('boxScore.facts.homeRuns')}>{homeRuns.length > 0 && homeRuns.map(renderHomeRun)}</Fact>
+            <HomeRuns scored={scored} />
             <Fact name={t('boxScore.facts.batteries')}>{scored.pitching.length > 0 && names.sides.map(renderBattery)}</Fact>
             <Fact name={t('boxScore.facts.leftOnBase')}>
                 {leftOnBase && listed(names.sides.map((side) => `${names.team(teamOn(scored, side))} ${leftOnBase[side]}`))}

@@ -1,1 +1,3 @@
 export { default as BoxScoreTab } from './BoxScoreTab';
+export { default as HomeRuns } from './HomeRuns';
+export { default as Starters } from './Starters';

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { BASE_NAMES, type Runners } from '@/domain';
+import { useBasesText } from '@/hooks';
 import { useAppTheme } from '@/styles';
 
 const TOP_CORNERS = { first: '36 15', second: '23 2', third: '10 15' };
-const PHRASES = ['empty', 'one', 'two', 'loaded'] as const;
 
 interface BasesProps {
     runners: Runners;
@@ -16,16 +15,11 @@ interface BasesProps {
 }
 
 export default function Bases({ runners, size = 46, onScoreboard }: BasesProps): ReactElement {
-    const { t } = useTranslation();
+    const spoken = useBasesText(runners);
     const { colors, palette } = useAppTheme();
-    const occupied = BASE_NAMES.filter((base) => runners[base]).map((base) => t(`common.bases.${base}`));
     const outline = onScoreboard ? palette.scoreboard.dim : colors.outline;
     return (
-        <View
-            accessible
-            role="img"
-            aria-label={t(`common.bases.${PHRASES[occupied.length] ?? 'loaded'}`, { replace: { ...occupied } })}
-        >
+        <View accessible role="img" aria-label={spoken}>
             <Svg width={size} height={(size * 35) / 46} viewBox="0 0 46 35">
                 {BASE_NAMES.map((base) => (
                     <Path

@@ -1,4 +1,4 @@
-import { isUpcoming, type DayDocument, type GameDocument } from '@/domain';
+import { isUpcoming, type DayDocument, type GameDocument, type HeadedRecord, type Revisioned } from '@/domain';
 import type { Pace } from '@/services';
 
 /** A document that the backend keeps live. */
@@ -15,4 +15,11 @@ export const gameResource = (id: string): Resource<GameDocument> => ({
         if (game.status === 'live') return 'live';
         return isUpcoming(game) || game.status === 'suspended' ? 'open' : 'settled';
     },
+});
+
+export type RecordDocument = Revisioned & { record: HeadedRecord };
+
+export const recordResource = (id: string): Resource<RecordDocument> => ({
+    path: `${gameResource(id).path}/record`,
+    paceOf: () => 'open',
 });

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PlayerName } from '@/components/players';
+import { Fact } from '@/components/statLines';
+import { playerIn, teamOn, type ScoredGame } from '@/domain';
+import { useNames, useStatLines } from '@/hooks';
+import { numberHomeRuns, type HomeRun } from './boxLines';
+import TeamLine from './TeamLine';
+
+const HOME_RUN_KINDS = ['1', '2', '3', '4'] as const;
+
+export default function HomeRuns({ scored }: { scored: ScoredGame }): ReactElement {
+    const { t } = useTranslation();
+    const names = useNames();
+    const season = useStatLines(scored, 'season');
+    const homeRuns = numberHomeRuns(scored.game.homeRuns, (playerId) => {
+        const line = season.lineOf(playerId, 'batting');
+        return line?.partial ? undefined : line?.values.hr;
+    });
+    const renderHomeRun = ({ playerId, side, inning, runs, pitcherId, seasonNumber }: HomeRun, index: number): ReactElement => {
+        const kind = runs && HOME_RUN_KINDS[runs - 1];
+        const detail = [
+            inning !== null && t('players.inning', { inning }),
+            kind ? t(`boxScore.homeRun.runs.${kind}`) : null,
+            pitcherId && t('boxScore.homeRun.off', { name: names.player(playerIn(scored, pitcherId)) }),
+        ]
+            .filter(Boolean)
+            .join(t('boxScore.listSeparator'));
+        return (
+            <TeamLine key={index} team={teamOn(scored, side)}>
+                <PlayerName player={playerIn(scored, playerId)} size={13} />
+                {seasonNumber !== null && ` ${t('boxScore.homeRun.number', { number: seasonNumber })}`}
+                {detail && t('boxScore.homeRun.detail', { detail })}
+            </TeamLine>
+        );
+    };
+
+    return <Fact name={t('boxScore.facts.homeRuns')}>{homeRuns.length > 0 && homeRuns.map(renderHomeRun)}</Fact>;
+}
