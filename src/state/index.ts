@@ -1,10 +1,11 @@
 export type { ApiProblem } from '@/services';
 export * from './api';
-export * from './device/deviceSlice';
-export * from './preferences/preferencesSlice';
-export * from './scores/historyApi';
+// Named one by one: the web build's tree shaking loses a destructured export behind `export *`.
+export { deviceChanged } from './device/deviceSlice';
+export { delayChosen, favoriteChosen, pinChosen, restorePreferences } from './preferences/preferencesSlice';
+export { useDayHistoryQuery, useTeamSummaryQuery } from './scores/historyApi';
 export * from './scores/resources';
 export type { WatchedDocument } from './scores/scoresSlice';
 export * from './scores/watching';
-export * from './stats/statsApi';
+export { historyPath, linesBefore } from './stats/statsApi';
 export * from './store';
