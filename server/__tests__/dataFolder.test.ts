@@ -28,8 +28,8 @@ afterEach(async () => {
 describe('the data folder', () => {
     it('keeps the games, their past, the epoch and the feed key across a restart', async () => {
         const first = await start();
-        const book = scorebook();
-        for (const pitch of 'BCF') await first.feed(book.pitches(pitch).record());
+        // Pitches are added, corrected, withdrawn and added again.
+        for (const pitches of ['B', 'BC', 'BCF', 'S', 'SB', 'SBB', 'CBB']) await first.feed(scorebook().pitches(pitches).record());
         const paths = ['/games/test-1', '/games/test-1?delay=30', '/games', '/health'];
         const before = await Promise.all(paths.map(first.get));
         await first.close();

@@ -1,10 +1,13 @@
 import isEqual from 'fast-deep-equal';
 import type { GameRecord, RosterEntry } from '@/domain';
-import { insertRows, selectIn, type Db, type Tables } from '../db';
+import { insertRows, selectIn, type Db } from '../db';
 
 const EVERY_SEASON = 0;
 
-type RosterRow = Tables['roster'];
+interface Edition {
+    sequence: number;
+    entry: RosterEntry;
+}
 
 export const playerIdsOf = ({ players = [], box }: GameRecord): string[] => [
     ...new Set([...players, ...(box?.players ?? [])].map(({ id }) => id)),
@@ -12,21 +15,30 @@ export const playerIdsOf = ({ players = [], box }: GameRecord): string[] => [
 
 /** Every edition of the roster entries of some players. */
 export class RosterHistory {
-    private readonly rowsByPlayer = new Map<string, RosterRow[]>();
+    private readonly editionsByPlayer = new Map<string, Edition[]>();
 
     static async load(db: Db, playerIds: string[]): Promise<RosterHistory> {
         const history = new RosterHistory();
         const rows = await selectIn([...new Set(playerIds)], (ids) =>
-            db.selectFrom('roster').selectAll().where('player_id', 'in', ids).orderBy('season').orderBy('sequence').execute()
+            db.selectFrom('roster').selectAll().where('player_id', 'in', ids).orderBy('sequence').execute()
         );
-        for (const row of rows) history.rowsByPlayer.set(row.player_id, [...(history.rowsByPlayer.get(row.player_id) ?? []), row]);
+        for (const { player_id: id, sequence, entry } of rows) {
+            history.editionsByPlayer.set(id, [...(history.editionsByPlayer.get(id) ?? []), { sequence, entry: JSON.parse(entry) }]);
+        }
         return history;
     }
 
-    /** As they stood once that batch had landed, one for each season. */
-    entriesOf(playerId: string, sequence: number): RosterEntry[] {
-        const rows = this.rowsByPlayer.get(playerId)?.filter((row) => row.sequence <= sequence) ?? [];
-        return rows.filter((row, index) => rows[index + 1]?.season !== row.season).map(({ entry }) => JSON.parse(entry));
+    /** His entry for a season, or the one for every season, as it stood once that batch had landed. */
+    entryOf(playerId: string, season: number | undefined, sequence: number): RosterEntry | undefined {
+        const editions = this.editionsByPlayer.get(playerId);
+        return editions?.findLast((edition) => edition.entry.season === season && edition.sequence <= sequence)?.entry;
+    }
+
+    entriesFor(record: GameRecord, sequence: number): RosterEntry[] {
+        const ids = playerIdsOf(record);
+        return [record.header?.season, undefined].flatMap((season) =>
+            ids.flatMap((id) => this.entryOf(id, season, sequence) ?? [])
+        );
     }
 }
 
@@ -39,7 +51,7 @@ export async function storeRoster(db: Db, entries: RosterEntry[], sequence: numb
     const changed = new Map<string, RosterEntry>();
     for (const entry of entries) {
         const key = `${entry.id} ${entry.season}`;
-        const known = changed.get(key) ?? history.entriesOf(entry.id, sequence).find(({ season }) => season === entry.season);
+        const known = changed.get(key) ?? history.entryOf(entry.id, entry.season, sequence);
         // Null says that this source doesn't know, which must not wipe what another does.
         const merged = {
             ...known,

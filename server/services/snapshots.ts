@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { hasHeader, mergeUpdate, playersNamedBy, scoreGame, withRoster } from '@/domain';
-import type { Decisions, GameRecord, HeadedRecord, ScoredGame } from '@/domain';
+import type { Decisions, GameRecord, GameUpdate, HeadedRecord, ScoredGame } from '@/domain';
 import type { Listing } from '../context';
 import { selectIn, type Db, type Tables } from '../db';
 import { playerIdsOf, RosterHistory } from './roster.service';
@@ -42,29 +42,43 @@ export function listingOf({ game, teams, players }: ScoredGame): Listing {
 }
 
 export async function completeSnapshots(db: Db, games: Folded[]): Promise<Snapshot[]> {
-    const roster = await RosterHistory.load(
-        db,
-        games.flatMap(({ fed }) => playerIdsOf(fed))
-    );
+    const playerIds = games.flatMap(({ fed }) => (fed.header ? playerIdsOf(fed) : []));
+    const roster = await RosterHistory.load(db, playerIds);
     return games.map((game) => {
-        const entries = playerIdsOf(game.fed).flatMap((id) => roster.entriesOf(id, game.sequence));
-        const record = withDerivedDecisions(withRoster(game.fed, entries), game.derivedDecisions);
-        return { ...game, record: hasHeader(record) ? record : null };
+        const { fed, sequence, derivedDecisions } = game;
+        if (!hasHeader(fed)) return { ...game, record: null };
+        return { ...game, record: withDerivedDecisions(withRoster(fed, roster.entriesFor(fed, sequence)), derivedDecisions) };
     });
 }
 
 /** The feed's own decisions come first. A report of `scheduled` overrules nothing in the log. */
-function withDerivedDecisions(record: GameRecord, decisions: Decisions | null): GameRecord {
+function withDerivedDecisions(record: HeadedRecord, decisions: Decisions | null): HeadedRecord {
     return decisions ? { ...record, report: { status: 'scheduled', decisions, ...record.report } } : record;
 }
 
-function advance({ id, fed }: Folded, row: Tables['game_changes']): Folded {
+/** A run of changes that only add is merged as one, since each merge sorts the whole log. */
+function mergeChanges(record: GameRecord, changes: GameUpdate[]): GameRecord {
+    let merged = record;
+    let run: GameUpdate = { id: record.id };
+    for (const change of changes) {
+        run = { ...run, ...change, ...(run.put && change.put && { put: run.put.concat(change.put) }) };
+        if (!change.withdraw) continue;
+        merged = mergeUpdate(merged, run);
+        run = { id: record.id };
+    }
+    return mergeUpdate(merged, run);
+}
+
+function advance(from: Folded, rows: Tables['game_changes'][]): Folded {
+    const last = rows.at(-1);
+    if (!last) return from;
+    const changes = rows.flatMap(({ change }): GameUpdate[] => (change ? [JSON.parse(change)] : []));
     return {
-        id,
-        revision: row.revision,
-        sequence: row.sequence,
-        fed: row.change ? mergeUpdate(fed, JSON.parse(row.change)) : fed,
-        derivedDecisions: JSON.parse(row.derived_decisions ?? 'null'),
+        id: from.id,
+        revision: last.revision,
+        sequence: last.sequence,
+        fed: mergeChanges(from.fed, changes),
+        derivedDecisions: JSON.parse(last.derived_decisions ?? 'null'),
     };
 }
 
@@ -81,6 +95,8 @@ export class Snapshots {
     /** Only for what is committed: a revision that is rolled back will be made again with other content. */
     keep(snapshot: Snapshot): void {
         this.cache.set(keyOf(snapshot), snapshot);
+        // The one before stays for readers with a delay. Older ones would only crowd out other games.
+        this.cache.delete(keyOf({ id: snapshot.id, revision: snapshot.revision - 2 }));
     }
 
     /** By game id. */
@@ -106,9 +122,9 @@ export class Snapshots {
 }
 
 async function fold(db: Db, spans: { from: Folded; to: number }[]): Promise<Folded[]> {
-    const games = new Map(spans.map(({ from, to }) => [from.id, { folded: from, to }]));
+    const rowsByGame = new Map(spans.map(({ from }): [string, Tables['game_changes'][]] => [from.id, []]));
     const after = Math.min(...spans.map(({ from }) => from.revision));
-    const rows = await selectIn([...games.keys()], (ids) =>
+    const rows = await selectIn([...rowsByGame.keys()], (ids) =>
         db
             .selectFrom('game_changes')
             .selectAll()
@@ -118,9 +134,8 @@ async function fold(db: Db, spans: { from: Folded; to: number }[]): Promise<Fold
             .orderBy('revision')
             .execute()
     );
-    for (const row of rows) {
-        const game = games.get(row.game_id);
-        if (game && row.revision > game.folded.revision && row.revision <= game.to) game.folded = advance(game.folded, row);
-    }
-    return [...games.values()].map(({ folded }) => folded);
+    for (const row of rows) rowsByGame.get(row.game_id)?.push(row);
+    return spans.map(({ from, to }) =>
+        advance(from, rowsByGame.get(from.id)?.filter(({ revision }) => revision > from.revision && revision <= to) ?? [])
+    );
 }
