@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import type { Player, Position } from '@/domain';
+import { space } from '@/styles';
 
 interface BatterHeadingProps {
     player: Player | undefined;
@@ -14,6 +15,7 @@ interface BatterHeadingProps {
 
 function BatterHeading({ player, order, isSubstitute, positions }: BatterHeadingProps): ReactElement {
     const { t } = useTranslation();
+    const played = positions.map((position) => t(`players.position.${position}`)).join(t('boxScore.positionSeparator'));
     return (
         <>
             {order !== null && (
@@ -21,10 +23,14 @@ function BatterHeading({ player, order, isSubstitute, positions }: BatterHeading
                     {isSubstitute ? '' : order}
                 </Label>
             )}
-            <PlayerName player={player} standalone numberOfLines={2} />
-            <Label size={11} muted numberOfLines={1} style={styles.positions}>
-                {positions.map((position) => t(`players.position.${position}`)).join(t('boxScore.positionSeparator'))}
-            </Label>
+            <View style={styles.who}>
+                {played !== '' && (
+                    <Label size={11} weight="semibold" muted style={styles.positions}>
+                        {t('boxScore.positions', { played })}
+                    </Label>
+                )}
+                <PlayerName player={player} standalone />
+            </View>
         </>
     );
 }
@@ -34,6 +40,6 @@ export default memo(BatterHeading);
 const styles = StyleSheet.create({
     order: { minWidth: 10 },
     substitute: { minWidth: 20 },
-    // Gives way before the name does.
-    positions: { flex: 1, marginLeft: 2 },
+    who: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+    positions: { minWidth: 16 },
 });

@@ -1,13 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LineScore, Notice, Panel } from '@/components/common';
+import { Notice } from '@/components/common';
 import { AfterFirstFrame, Columns, StatsPage } from '@/components/statLines';
 import { isCalledOff, isUpcoming, type Game, type ScoredGame } from '@/domain';
-import { useNames } from '@/hooks';
+import { useIsTablet, useNames } from '@/hooks';
 import Batting from './Batting';
 import GameFacts from './GameFacts';
 import OnTheMound from './OnTheMound';
 import PitchingTable from './PitchingTable';
+import Score from './Score';
 import Starters from './Starters';
 
 function reasonForNoLines(game: Game): 'upcoming' | 'calledOff' | 'scoreOnly' | null {
@@ -18,26 +19,22 @@ function reasonForNoLines(game: Game): 'upcoming' | 'calledOff' | 'scoreOnly' | 
 
 function BoxScorePage({ scored }: { scored: ScoredGame }): ReactElement {
     const { t } = useTranslation();
-    const { game, teams } = scored;
+    const isTablet = useIsTablet();
+    const { game } = scored;
     const reason = reasonForNoLines(game);
     const [left, right] = useNames().sides.map((side) => <PitchingTable key={side} scored={scored} side={side} />);
+    const mound = game.matchup && <OnTheMound scored={scored} pitcherId={game.matchup.pitcherId} />;
+    const facts = <GameFacts scored={scored} />;
     return (
         <StatsPage testID="box-score">
-            {game.awayScore !== null && (
-                <Panel>
-                    <LineScore game={game} teams={teams} />
-                </Panel>
-            )}
+            {game.awayScore !== null && <Score scored={scored} />}
             {reason && <Notice tone="neutral">{t(`boxScore.${reason}`)}</Notice>}
             {reason === 'upcoming' && <Starters scored={scored} />}
             {(!reason || game.startingNine) && <Batting scored={scored} />}
             <AfterFirstFrame>
+                {!isTablet && mound}
                 {!reason && <Columns left={left} right={right} />}
-                {game.matchup ? (
-                    <Columns left={<OnTheMound scored={scored} />} right={<GameFacts scored={scored} />} />
-                ) : (
-                    <GameFacts scored={scored} />
-                )}
+                {isTablet && mound ? <Columns left={mound} right={facts} /> : facts}
             </AfterFirstFrame>
         </StatsPage>
     );

@@ -45,9 +45,7 @@ export default function GameFacts({ scored }: { scored: ScoredGame }): ReactElem
             <Fact name={t('boxScore.facts.tournament')}>{listed([names.wording(game.tournament), names.wording(game.round)])}</Fact>
             <Fact name={t('boxScore.facts.park')}>{names.wording(game.park)}</Fact>
             <Fact name={t('boxScore.facts.start')}>
-                {[game.startTime ? dates.otherDay(game.startTime) : dates.shortDay(game.date), dates.time(game.startTime)]
-                    .join(' ')
-                    .trim()}
+                {`${dates.day(game.startTime ?? game.date)} ${dates.time(game.startTime)}`}
             </Fact>
             <Fact name={t('boxScore.facts.umpires')}>
                 {listed(umpires.map(({ post, name }) => `${t(`boxScore.post.${post}`)}\u00a0${names.wording(name)}`))}

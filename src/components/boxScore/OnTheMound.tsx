@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { gameLineOf, PitcherDay, PlayerName } from '@/components/players';
+import { StyleSheet, View } from 'react-native';
+import { gameLineOf, PitcherDay, PlayerName, SeasonBrief } from '@/components/players';
 import { Section } from '@/components/statLines';
 import { outingOf, playerIn, type ScoredGame } from '@/domain';
+import { space } from '@/styles';
 
-export default function OnTheMound({ scored }: { scored: ScoredGame }): ReactElement | null {
+export default function OnTheMound({ scored, pitcherId }: { scored: ScoredGame; pitcherId: string }): ReactElement {
     const { t } = useTranslation();
-    const pitcherId = scored.game.matchup?.pitcherId;
-    const counts = pitcherId && gameLineOf(scored, pitcherId, 'pitching');
-    if (!pitcherId || !counts) return null;
+    const who = (
+        <View style={styles.who}>
+            <PlayerName player={playerIn(scored, pitcherId)} role="pitching" size={16} standalone />
+            <SeasonBrief scored={scored} playerId={pitcherId} role="pitching" />
+        </View>
+    );
     return (
-        <Section
-            title={t('boxScore.onTheMound')}
-            aside={<PlayerName player={playerIn(scored, pitcherId)} role="pitching" size={16} standalone />}
-            testID="on-the-mound"
-        >
-            <PitcherDay counts={counts} outing={outingOf(scored, pitcherId)} />
+        <Section title={t('boxScore.onTheMound')} aside={who} testID="on-the-mound">
+            <PitcherDay counts={gameLineOf(scored, pitcherId, 'pitching') ?? {}} outing={outingOf(scored, pitcherId)} />
         </Section>
     );
 }
+
+const styles = StyleSheet.create({
+    who: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+});

@@ -7,8 +7,10 @@ import { useNames, useStatLines } from '@/hooks';
 import { knownColumns } from './boxLines';
 import SeasonRateNote from './SeasonRateNote';
 
-const MAIN = ['ip', 'h', 'r', 'er', 'bb', 'so'] as const;
-const MINOR = ['pitches', 'strikes', 'bf', 'hr', 'hbp', 'bk'] as const;
+const MAIN = ['ip', 'h', 'r', 'er', 'so', 'bb'] as const;
+/** Written out under each name, so that the pitch count never scrolls away. */
+const WORKLOAD = ['pitches', 'strikes', 'bf'] as const;
+const MINOR = ['hr', 'hbp', 'bk'] as const;
 
 export default function PitchingTable({ scored, side }: { scored: ScoredGame; side: Side }): ReactElement | null {
     const { t } = useTranslation();
@@ -21,6 +23,10 @@ export default function PitchingTable({ scored, side }: { scored: ScoredGame; si
     const allValues = lines.map(({ values }) => values);
     const minor = knownColumns(MINOR, allValues);
     const cellsFor = (values: Counts, era: string): string[] => [...cellsOf(MAIN, values), era, ...cellsOf(minor, values)];
+    const workloadOf = (values: Counts): ReactElement | false => {
+        const parts = knownColumns(WORKLOAD, [values]).map((name) => t(`boxScore.workload.${name}`, { [name]: values[name] }));
+        return parts.length > 0 && <Footnote>{parts.join(' · ')}</Footnote>;
+    };
     const rows = lines.map(({ playerId, values }): StatRow => ({
         key: playerId,
         heading: (
@@ -30,9 +36,18 @@ export default function PitchingTable({ scored, side }: { scored: ScoredGame; si
             </>
         ),
         cells: cellsFor(values, figureOf('era', season.lineOf(playerId, 'pitching')?.values)),
+        detail: workloadOf(values),
     }));
-    if (lines.length > 1)
-        rows.push({ key: 'total', heading: t('figures.total'), cells: cellsFor(sumCounts(allValues), ''), look: 'total' });
+    const total = sumCounts(allValues);
+    if (lines.length > 1) {
+        rows.push({
+            key: 'total',
+            heading: t('figures.total'),
+            cells: cellsFor(total, ''),
+            detail: workloadOf(total),
+            look: 'total',
+        });
+    }
 
     return (
         <Section title={title} testID={`pitching-${side}`}>

@@ -26,5 +26,13 @@ function TurnCells({ playerId, turns }: TurnCellsProps): ReactElement {
 export default memo(TurnCells, (a, b) => a.playerId === b.playerId && shallowEqual(a.turns, b.turns));
 
 const styles = StyleSheet.create({
-    cells: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingLeft: 14, paddingVertical: 13, marginVertical: -13 },
+    cells: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        rowGap: space.xs,
+        columnGap: space.sm,
+        paddingLeft: 14,
+        paddingVertical: 13,
+        marginVertical: -13,
+    },
 });

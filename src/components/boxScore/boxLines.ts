@@ -1,4 +1,4 @@
-import type { Counts, FigureName, Game, Position, ScoredGame, Side } from '@/domain';
+import type { CountName, Counts, Game, Position, ScoredGame, Side } from '@/domain';
 
 export interface BatterLine {
     playerId: string;
@@ -38,8 +38,8 @@ export function batterLinesOf({ lineup, batting }: ScoredGame, side: Side): Batt
 }
 
 /** Leaves out those of the minor columns that the source knows for nobody. */
-export function knownColumns<Name extends FigureName>(columns: readonly Name[], lines: (Counts | undefined)[]): Name[] {
-    return columns.filter((name) => lines.some((counts) => counts && name in counts));
+export function knownColumns<Name extends CountName>(columns: readonly Name[], lines: Counts[]): Name[] {
+    return columns.filter((name) => lines.some((counts) => counts[name] !== undefined));
 }
 
 /** Counts back from each hitter's season total, which includes this game. With no sure total, there is no number. */

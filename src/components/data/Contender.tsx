@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Eyebrow, Icon, Label, Tappable, TeamBadge } from '@/components/common';
-import { PlayerName } from '@/components/players';
-import { figureOf, otherSide, playerIn, teamOn, type ScoredGame, type StatRole } from '@/domain';
-import { useStatLines } from '@/hooks';
+import { PlayerName, SeasonBrief } from '@/components/players';
+import { otherSide, playerIn, teamOn, type ScoredGame, type StatRole } from '@/domain';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 import type { Matchup } from './matchups';
 
@@ -21,13 +20,6 @@ export default function Contender({ scored, matchup, role, onChange }: Contender
     const { colors, palette } = useAppTheme();
     const { fontScale } = useWindowDimensions();
     const player = playerIn(scored, matchup[role]);
-    const counts = useStatLines(scored, 'season').lineOf(player?.id, role)?.values;
-    const figures = {
-        avg: figureOf('avg', counts),
-        hr: figureOf('hr', counts),
-        era: figureOf('era', counts),
-        record: figureOf('record', counts),
-    };
     return (
         <View
             testID={`contender-${role}`}
@@ -41,9 +33,7 @@ export default function Contender({ scored, matchup, role, onChange }: Contender
                     <Label muted>{t('data.nobody')}</Label>
                 )}
             </View>
-            <Label size={12} muted style={styles.season}>
-                {player && t(`data.brief.${role}`, figures)}
-            </Label>
+            <View style={styles.season}>{player && <SeasonBrief scored={scored} playerId={player.id} role={role} />}</View>
             <Tappable
                 aria-label={t(`data.pick.${role}`)}
                 onPress={onChange}

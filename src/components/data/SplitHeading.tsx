@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import { space, useAppTheme } from '@/styles';
 
 /** A split's name. One that applies to the matchup also says so in a word, beside its row's colour. */
-export default function SplitHeading({ name, isInForce }: { name: string; isInForce: boolean }): ReactElement {
-    const { t } = useTranslation();
+export default function SplitHeading({ name, mark }: { name: string; mark: string | undefined }): ReactElement {
     const { warning } = useAppTheme().palette;
     return (
         <View style={styles.heading}>
-            <Label size={13} weight={isInForce ? 'bold' : 'regular'} style={styles.name}>
+            <Label size={13} weight={mark ? 'bold' : 'regular'} style={styles.name}>
                 {name}
             </Label>
-            {isInForce && (
+            {mark && (
                 <Label size={11} weight="bold" color={warning.text}>
-                    {t('data.splits.now')}
+                    {mark}
                 </Label>
             )}
         </View>

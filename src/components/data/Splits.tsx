@@ -43,10 +43,11 @@ export default function Splits({ scored, matchup, role }: SplitsProps): ReactEle
     const { status, linesOf } = useStatLines(scored, 'split');
     const lines = linesOf(matchup[role]);
     const inForce = splitsInForce(scored, matchup, role);
+    const mark = t(matchup.isNow ? 'data.splits.mark.now' : 'data.splits.mark.other');
 
     const rowOf = (columns: readonly FigureName[], key: string, name: string, counts: Counts | undefined): StatRow => ({
         key,
-        heading: <SplitHeading name={name} isInForce={inForce.includes(key)} />,
+        heading: <SplitHeading name={name} mark={inForce.includes(key) ? mark : undefined} />,
         cells: cellsOf(columns, counts),
         look: inForce.includes(key) ? 'marked' : undefined,
     });

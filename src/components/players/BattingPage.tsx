@@ -20,6 +20,7 @@ function BattingPage({ scored, playerId }: PlayerProps): ReactElement {
                             <>
                                 <FigureTiles
                                     role="batting"
+                                    spellsOut
                                     counts={counts}
                                     lead={['ab', 'h', 'rbi', 'r']}
                                     rest={['hr', 'bb', 'hbp', 'so', 'sb', 'e']}

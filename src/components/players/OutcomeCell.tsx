@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import { isHit, type PlateAppearance } from '@/domain';
-import { inkOn, radius, useAppTheme, type Palette, type Tint } from '@/styles';
+import { inkOn, radius, useAppTheme, type Tone } from '@/styles';
 import { cellName, cellText } from './outcomeCells';
 
 interface OutcomeCellProps {
@@ -11,23 +11,23 @@ interface OutcomeCellProps {
     showsInning?: boolean;
 }
 
-function tintOf({ result }: PlateAppearance, palette: Palette): Tint {
-    if (result === null) return palette.warning;
-    if (result === 'home_run') return palette.pitch.reached;
-    return isHit(result) ? palette.hit : palette.neutral;
+function toneOf({ result }: PlateAppearance): Tone {
+    if (result === null) return 'warning';
+    return isHit(result) ? 'hit' : 'neutral';
 }
 
 /** A plate appearance's result. Hits are blue, a home run solid, and runs batted in an amber figure at the end. */
 export default function OutcomeCell({ plateAppearance, showsInning }: OutcomeCellProps): ReactElement {
     const { t } = useTranslation();
-    const { colors, palette } = useAppTheme();
+    const { palette } = useAppTheme();
     const { inning, rbi } = plateAppearance;
-    const { fill, text } = tintOf(plateAppearance, palette);
+    const tint = palette[toneOf(plateAppearance)];
+    const { fill, text } = plateAppearance.result === 'home_run' ? palette.pitch.reached : tint;
     const spoken = [showsInning && t('players.inning', { inning }), cellName(t, plateAppearance), rbi && t('players.rbi', { rbi })];
     return (
         <View accessible role="img" aria-label={spoken.filter(Boolean).join(', ')} style={[styles.cell, { backgroundColor: fill }]}>
             {showsInning && (
-                <Label size={11} color={text} style={[styles.part, styles.inning, { borderColor: colors.surface }]}>
+                <Label size={11} color={tint.text} style={[styles.part, { backgroundColor: tint.border }]}>
                     {inning}
                 </Label>
             )}
@@ -51,5 +51,4 @@ export default function OutcomeCell({ plateAppearance, showsInning }: OutcomeCel
 const styles = StyleSheet.create({
     cell: { flexDirection: 'row', borderRadius: radius.tag, overflow: 'hidden' },
     part: { paddingHorizontal: 4, paddingVertical: 2 },
-    inning: { borderRightWidth: 1 },
 });

@@ -20,6 +20,7 @@ export default function PitcherDay({ counts, outing }: PitcherDayProps): ReactEl
         <>
             <FigureTiles
                 role="pitching"
+                spellsOut
                 counts={counts}
                 lead={['pitches', 'ip', 'so', 'r']}
                 rest={['bf', 'h', 'hr', 'bb', 'hbp', 'er']}

@@ -4,3 +4,4 @@ export { default as PitcherDay } from './PitcherDay';
 export { gameLineOf, positionsOf, turnsOf } from './playerFacts';
 export { default as PlayerName } from './PlayerName';
 export { default as PlayerSheetHost } from './PlayerSheetHost';
+export { default as SeasonBrief } from './SeasonBrief';

@@ -12,6 +12,8 @@ interface FigureTilesProps {
     counts: Counts | undefined;
     /** The big figures. */
     lead: readonly FigureName[];
+    /** Captions the big figures with their names in full. */
+    spellsOut?: boolean;
     /** A quieter row under them. */
     rest?: readonly FigureName[];
 }
@@ -19,14 +21,14 @@ interface FigureTilesProps {
 const ROWS = { lead: { size: 24, minWidth: 64 }, rest: { size: 16, minWidth: 38 } };
 
 /** A stat line as figures over their captions. A tap explains one. */
-export default function FigureTiles({ role, counts, lead, rest }: FigureTilesProps): ReactElement {
+export default function FigureTiles({ role, counts, lead, spellsOut, rest }: FigureTilesProps): ReactElement {
     const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const fontScale = Math.min(useWindowDimensions().fontScale, 2);
     const terms = useTerms(role);
     const [explained, setExplained] = useState<FigureName>();
 
-    const renderTile = (name: FigureName, { size, minWidth }: typeof ROWS.lead): ReactElement => (
+    const renderTile = (name: FigureName, { size, minWidth }: typeof ROWS.lead, caption: string): ReactElement => (
         <Tappable
             key={name}
             aria-label={`${terms[name].name} ${figureOf(name, counts)}`}
@@ -39,17 +41,19 @@ export default function FigureTiles({ role, counts, lead, rest }: FigureTilesPro
                 {figureOf(name, counts)}
             </Label>
             <Label size={11} weight="semibold" muted align="center">
-                {terms[name].short}
+                {caption}
             </Label>
         </Tappable>
     );
 
     return (
         <View style={styles.rows}>
-            <View style={styles.row}>{lead.map((name) => renderTile(name, ROWS.lead))}</View>
+            <View style={styles.row}>
+                {lead.map((name) => renderTile(name, ROWS.lead, terms[name][spellsOut ? 'name' : 'short']))}
+            </View>
             {rest && (
                 <View style={[styles.row, styles.rest, { borderColor: colors.outlineVariant }]}>
-                    {rest.map((name) => renderTile(name, ROWS.rest))}
+                    {rest.map((name) => renderTile(name, ROWS.rest, terms[name].short))}
                 </View>
             )}
             {explained && <Explanation term={terms[explained]} />}
@@ -61,5 +65,5 @@ const styles = StyleSheet.create({
     rows: { gap: space.sm },
     row: { flexDirection: 'row', flexWrap: 'wrap' },
     rest: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: space.xs },
-    tile: { flexGrow: 1, minHeight: MIN_TARGET, alignItems: 'center', justifyContent: 'center' },
+    tile: { flexGrow: 1, minHeight: MIN_TARGET, alignItems: 'center', paddingTop: 2 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
-import { sumCounts, type ScoredGame, type StatLine, type StatRole } from '@/domain';
+import { figureOf, sumCounts, type ScoredGame, type StatLine, type StatRole } from '@/domain';
 import { useDates, useNames, useStatLines } from '@/hooks';
 import { cellsOf } from './cells';
 import DecisionTag from './DecisionTag';
@@ -20,8 +20,8 @@ interface LastFiveProps {
 }
 
 const COLUMNS = {
-    batting: ['ab', 'h', 'hr', 'rbi', 'avg', 'r', 'bb', 'so', 'sb'],
-    pitching: ['ip', 'pitches', 'h', 'r', 'er', 'so', 'bb', 'hr', 'era'],
+    batting: ['ab', 'h', 'hr', 'rbi', 'bb', 'so', 'r', 'sb'],
+    pitching: ['ip', 'pitches', 'h', 'r', 'er', 'so', 'bb', 'hr'],
 } as const;
 
 export default function LastFive({ scored, playerId, role, aside }: LastFiveProps): ReactElement {
@@ -58,7 +58,9 @@ export default function LastFive({ scored, playerId, role, aside }: LastFiveProp
             </Section>
         );
     }
-    const total = cellsOf(columns, sumCounts(lines.map(({ values }) => values)));
+    const sum = sumCounts(lines.map(({ values }) => values));
+    const rate = role === 'batting' ? 'avg' : 'era';
+    const heading = `${t(`figures.${role}.${rate}.short`)} ${figureOf(rate, sum)}`;
     return (
         <Section title={title} aside={aside} testID="last-five">
             <StatTable
@@ -66,7 +68,7 @@ export default function LastFive({ scored, playerId, role, aside }: LastFiveProp
                 role={role}
                 columns={columns}
                 keyColumn={role === 'batting' ? 'h' : 'ip'}
-                rows={[...lines.map(rowOf), { key: 'total', heading: t('figures.total'), cells: total, look: 'total' }]}
+                rows={[...lines.map(rowOf), { key: 'total', heading, cells: cellsOf(columns, sum), look: 'total' }]}
             />
             {lines.some(({ partial }) => partial) && <Footnote>{t('figures.lastFive.partial')}</Footnote>}
         </Section>

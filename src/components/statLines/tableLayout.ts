@@ -1,5 +1,7 @@
 const MIN_COLUMN = 34;
 const GUTTER = 10;
+/** How much wider each column of a table that fits may get. */
+const MOST_PADDING = 12;
 const DIGIT = 8;
 const NARROW_HEADING_LETTER = 7.5;
 const WIDE_HEADING_LETTER = 11;
@@ -25,12 +27,14 @@ const headingWidthOf = (text: string): number =>
 
 /** Sizes the columns to their text, and gives the names what is left by the columns that fit whole, so no figure is cut in two. */
 export function layOutTable({ headings, rows, minHeadingWidth }: TableContent, width: number, fontScale: number): TableLayout {
-    const columnWidths = headings.map((heading, column) => {
+    const needed = headings.map((heading, column) => {
         const text = Math.max(headingWidthOf(heading), ...rows.map((cells) => (cells[column]?.length ?? 0) * DIGIT));
         return Math.ceil(Math.max(MIN_COLUMN, text * fontScale + GUTTER));
     });
-    const edges = columnWidths.map((_, column) => sum(columnWidths.slice(0, column + 1)));
     const room = Math.max(width - minHeadingWidth * fontScale, width * FIGURES_SHARE);
+    const padding = Math.max(0, Math.min(MOST_PADDING, Math.floor((room - sum(needed)) / needed.length / 2)));
+    const columnWidths = needed.map((columnWidth) => columnWidth + padding);
+    const edges = columnWidths.map((_, column) => sum(columnWidths.slice(0, column + 1)));
     const shown = edges.findLast((edge) => edge <= room) ?? edges[0] ?? 0;
     const hidden = sum(columnWidths) - shown;
     const stops = [0, ...edges.slice(0, edges.findIndex((edge) => edge >= hidden) + 1)];

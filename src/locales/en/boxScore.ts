@@ -1,9 +1,13 @@
 export default {
     batting: 'Batting',
+    score: 'Score',
     team: 'Team',
     battingOf: '{{team}} batting',
     pitchingOf: '{{team}} pitching',
     onTheMound: 'On the mound',
+    positions: '{{played}}',
+    noInnings: 'The source gives no runs by inning for this game.',
+    workload: { pitches: 'Pitches {{pitches}}', strikes: 'Strikes {{strikes}}', bf: 'Batters {{bf}}' },
     positionSeparator: '-',
     listSeparator: ', ',
     cellKey: 'A result shows its inning first, and +1 for a run batted in. Tap one to read it in full.',

@@ -6,7 +6,6 @@ export default {
     change: 'Change',
     nobody: 'Not named yet',
     bench: 'Bench',
-    brief: { batting: '{{avg}} · {{hr}} HR', pitching: 'ERA {{era}} · {{record}}' },
     noPlayers: {
         upcoming: 'Matchups and splits appear once the starters are named.',
         other: 'No players are named for this game, so it has no matchups or splits.',
@@ -21,7 +20,7 @@ export default {
         batting: 'Batting splits',
         pitching: 'Pitching splits',
         opponents: 'By opponent',
-        now: 'Now',
+        mark: { now: 'Now', other: 'Applies' },
         hand: { R: 'vs right', L: 'vs left' },
         runners: { none: 'Bases empty', first: 'On first', scoring: 'Scoring position' },
         allOpponents: 'All {{teams}} opponents',

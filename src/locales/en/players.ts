@@ -55,6 +55,7 @@ export default {
         cut_short: cell('–', 'Cut short, with no result'),
         at_bat: cell('At bat', 'At bat'),
     },
+    brief: { batting: '{{avg}} · {{hr}} HR', pitching: 'ERA {{era}} · {{record}}', partial: '{{brief}} ({{games}} G on record)' },
     rbi: '{{rbi}} RBI',
     inning: '{{inning, ordinal}}',
     role: { label: 'Stat lines', batting: 'Batting', pitching: 'Pitching' },

@@ -2,10 +2,14 @@ import type en from '../en/boxScore';
 
 export default {
     batting: '打撃成績',
+    score: 'スコア',
     team: 'チーム',
     battingOf: '{{team}} 打撃成績',
     pitchingOf: '{{team}} 投手成績',
     onTheMound: '登板中',
+    positions: '({{played}})',
+    noInnings: 'この試合にはイニング別の得点のデータがありません。',
+    workload: { pitches: '{{pitches}}球', strikes: 'ストライク{{strikes}}', bf: '打者{{bf}}人' },
     positionSeparator: '',
     listSeparator: '、',
     cellKey: '打席結果の左の数字はイニング、+1は打点。タップで詳細を表示します。',
@@ -41,7 +45,7 @@ export default {
     homeRun: {
         number: '{{number}}号',
         runs: { '1': 'ソロ', '2': '2ラン', '3': '3ラン', '4': '満塁' },
-        off: '投手 {{name}}',
+        off: '{{name}}',
         detail: '（{{detail}}）',
     },
     post: { home: '球審', first: '一塁', second: '二塁', third: '三塁', left: '左翼', right: '右翼' },

@@ -8,7 +8,6 @@ export default {
     change: '変更',
     nobody: '未発表',
     bench: 'ベンチ',
-    brief: { batting: '{{avg}} · {{hr}}本', pitching: '防御率 {{era}} · {{record}}' },
     noPlayers: {
         upcoming: '対戦成績や状況別成績は、先発の発表後に表示されます。',
         other: 'この試合には選手のデータがないため、対戦成績や状況別成績はありません。',
@@ -23,7 +22,7 @@ export default {
         batting: '状況別打撃成績',
         pitching: '状況別投手成績',
         opponents: '対戦チーム別',
-        now: '現在',
+        mark: { now: '現在', other: '該当' },
         hand: { R: '対右', L: '対左' },
         runners: { none: '走者なし', first: '走者一塁', scoring: '得点圏' },
         allOpponents: '全{{teams}}チームを表示',

@@ -56,6 +56,7 @@ export default {
         cut_short: cell('–', '打席未完了'),
         at_bat: cell('打席中', '打席中'),
     },
+    brief: { batting: '{{avg}} · {{hr}}本', pitching: '防御率 {{era}} · {{record}}', partial: '{{brief}}（記録{{games}}試合）' },
     rbi: '{{rbi}}打点',
     inning: '{{inning}}回',
     role: { label: '成績の種類', batting: '打撃', pitching: '投球' },

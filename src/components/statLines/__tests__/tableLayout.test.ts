@@ -9,8 +9,8 @@ const table = (columns: number) => ({
 const sum = (widths: number[]) => widths.reduce((total, width) => total + width, 0);
 
 describe('a table', () => {
-    it('gives the names all the spare width, and does not scroll, when it fits', () => {
-        expect(layOutTable(table(3), 358, 1)).toEqual({ headingWidth: 256, columnWidths: [34, 34, 34], stops: [0] });
+    it('shares out the spare width, and does not scroll, when it fits', () => {
+        expect(layOutTable(table(3), 358, 1)).toEqual({ headingWidth: 220, columnWidths: [46, 46, 46], stops: [0] });
     });
 
     it('shows every column whole after some taps on More, and then returns to the start, at any width and text size', () => {
