@@ -11,6 +11,7 @@ import HistoryNote from './HistoryNote';
 import Section from './Section';
 import StatTable from './StatTable';
 import type { StatRow } from './TableRow';
+import { useTerms } from './terms';
 
 interface LastFiveProps {
     scored: ScoredGame;
@@ -26,6 +27,7 @@ const COLUMNS = {
 
 export default function LastFive({ scored, playerId, role, aside }: LastFiveProps): ReactElement {
     const { t } = useTranslation();
+    const terms = useTerms(role);
     const names = useNames();
     const { shortDay } = useDates();
     const { status, linesOf } = useStatLines(scored, 'last5');
@@ -60,7 +62,7 @@ export default function LastFive({ scored, playerId, role, aside }: LastFiveProp
     }
     const sum = sumCounts(lines.map(({ values }) => values));
     const rate = role === 'batting' ? 'avg' : 'era';
-    const heading = `${t(`figures.${role}.${rate}.short`)} ${figureOf(rate, sum)}`;
+    const heading = `${terms[rate].short} ${figureOf(rate, sum)}`;
     return (
         <Section title={title} aside={aside} testID="last-five">
             <StatTable
