@@ -2,7 +2,7 @@ import { Command, InvalidArgumentError } from 'commander';
 import { createFeedClient } from '../feeds/feedClient';
 import type { FeedClient } from '../feeds/feedClient';
 import { readFeedKey } from '../server/config/feedKey';
-import { readSettings } from '../server/config/settings';
+import { localUrl, readSettings } from '../server/config/settings';
 import { importFiles } from './importFiles';
 import { replayGame } from './replayGame';
 import type { ReplayOptions } from './replayGame';
@@ -33,8 +33,7 @@ function apiUrl(): string {
     }
     if (API_URL) return API_URL.replace(/\/+$/, '');
     const { host, port } = readSettings(process.env);
-    const reachable = ['0.0.0.0', '::'].includes(host) ? '127.0.0.1' : host;
-    return `http://${reachable.includes(':') ? `[${reachable}]` : reachable}:${port}`;
+    return localUrl(host, port);
 }
 
 const connect = (): FeedClient => createFeedClient({ url: apiUrl(), key: () => readFeedKey(readSettings(process.env)) });

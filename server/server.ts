@@ -1,12 +1,12 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
-import { isIPv6, type AddressInfo } from 'node:net';
+import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createApp, type App, type AppOptions } from './app';
 import { ensureFeedKey } from './config/feedKey';
 import { LIMITS, type Limits } from './config/limits';
 import { createLogger } from './config/logger';
-import type { Settings } from './config/settings';
+import { localUrl, type Settings } from './config/settings';
 import type { Clock } from './context';
 import { openStorage, postgresUrlOf } from './db/openStorage';
 import type { Interceptor } from './routes/documents.routes';
@@ -44,8 +44,7 @@ async function listen(server: Server, port: number, host: string): Promise<strin
         if ((cause as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw cause;
         throw new Error(`Port ${port} is in use. Stop what is using it, or set PORT to another.`, { cause });
     }
-    const reachable = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host;
-    return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${(server.address() as AddressInfo).port}`;
+    return localUrl(host, (server.address() as AddressInfo).port);
 }
 
 function serve(app: App, intercept?: Interceptor): { server: Server; stop(): Promise<void> } {

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { WebSocket } from 'ws';
 import type { DayDocument, GameDocument, GameEvent } from '@/domain';
 import { scorebook } from '@/domain/testing';
 import type { ServerOptions } from '../server';
@@ -75,6 +76,17 @@ describe('a socket', () => {
         const socket = await openSocket(`${server.url}/games`);
         socket.send('x'.repeat(2000));
         expect((await once(socket, 'close'))[0]).toBe(1009);
+    });
+
+    it('hears a heartbeat, and is dropped if it answers none', async () => {
+        await start({ limits: { heartbeatMs: 100 } });
+        const socket = new WebSocket(`${server.url}/games`, { autoPong: false });
+        const heard: unknown[] = [];
+        await once(
+            socket.on('message', (text) => heard.push(JSON.parse(String(text)))),
+            'close'
+        );
+        expect(heard).toEqual(Array(2).fill({ epoch: expect.any(String), revision: 0 }));
     });
 
     it('is told that the server is going away', async () => {

@@ -1,3 +1,5 @@
+import { HEARTBEAT_MS } from '@/domain';
+
 const KB = 1024;
 const MB = 1024 * KB;
 
@@ -14,6 +16,8 @@ export const LIMITS = {
     socketMessageBytes: 1 * KB,
     /** Waiting for one socket, beyond what the operating system has taken. */
     socketBacklogBytes: 256 * KB,
+    /** A socket that has not answered one heartbeat by the next is dropped. */
+    heartbeatMs: HEARTBEAT_MS,
 };
 
 export type Limits = typeof LIMITS;

@@ -48,3 +48,9 @@ export function readSettings(environment: Record<string, string | undefined>): S
         logLevel: data.LOG_LEVEL,
     };
 }
+
+/** Where this machine reaches a server that listens on that host and port. */
+export function localUrl(host: string, port: number): string {
+    const reachable = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host;
+    return `http://${reachable.includes(':') ? `[${reachable}]` : reachable}:${port}`;
+}

@@ -18,6 +18,7 @@ function connectionSettings(connectionString: string): ClientConfig {
         connectionString,
         types: numbers,
         keepAlive: true,
+        keepAliveInitialDelayMillis: 10_000,
         connectionTimeoutMillis: 5000,
         // A server that froze in the middle of a batch would otherwise hold up every other writer.
         idle_in_transaction_session_timeout: 60_000,

@@ -56,6 +56,12 @@ export function createOwnerOnly(file: string): void {
     }
 }
 
+/** A new file may be given a deleted one's inode, hence the birth time too. */
+function fingerprintOf(file: string): string {
+    const { ino, birthtimeNs } = statSync(file, { bigint: true });
+    return `${ino}:${birthtimeNs}`;
+}
+
 function connect(file: string): Sqlite.Database {
     if (file !== IN_MEMORY) createOwnerOnly(file);
     const database = new Sqlite(file);
@@ -71,7 +77,7 @@ export function openSqlite(file: string): Storage {
         const db = new Kysely<Tables>({ dialect: new DurableDialect(connect(file)) });
         return {
             db,
-            fingerprint: async () => (lock ? String(statSync(file, { bigint: true }).ino) : IN_MEMORY),
+            fingerprint: async () => (lock ? fingerprintOf(file) : IN_MEMORY),
             // There is no other server to tell or to hear.
             announce: async () => {},
             listen: async () => {},

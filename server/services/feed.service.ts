@@ -55,6 +55,8 @@ function checkWhole({ fed: { id, header, events = [] } }: Draft): void {
 
 /** Takes what feeds send. Each call is one transaction, and returns once it is on disk and this server's readers can see it. */
 export class FeedService {
+    private lastBatch: Promise<unknown> = Promise.resolve();
+
     constructor(private readonly parts: FeedParts) {}
 
     takeGames(updates: GameUpdate[]): Promise<BatchReceipt> {
@@ -121,10 +123,17 @@ export class FeedService {
     private async draftDecisions({ db }: Batch, derived: DerivedDecisions[]): Promise<Draft[]> {
         const byGame = new Map(derived.map(({ gameId, decisions }) => [gameId, decisions]));
         const drafts = await openDrafts(db, this.parts.snapshots, [...byGame.keys()]);
-        return drafts.map((draft) => ({ ...draft, derivedDecisions: byGame.get(draft.fed.id) ?? null }));
+        return drafts.filter(({ row }) => row).map((draft) => ({ ...draft, derivedDecisions: byGame.get(draft.fed.id) ?? null }));
     }
 
-    private async inBatch<Result>(work: (batch: OpenBatch) => Promise<Result>): Promise<Result> {
+    /** Batches queue here, so that those waiting for the write lock hold none of the connections that readers need. */
+    private inBatch<Result>(work: (batch: OpenBatch) => Promise<Result>): Promise<Result> {
+        const batch = this.lastBatch.then(() => this.commit(work));
+        this.lastBatch = batch.catch(() => {});
+        return batch;
+    }
+
+    private async commit<Result>(work: (batch: OpenBatch) => Promise<Result>): Promise<Result> {
         const { context, storage, snapshots, changeFeed } = this.parts;
         const worthKeeping: Snapshot[] = [];
         const result = await storage.db.transaction().execute(async (db) => {

@@ -63,6 +63,8 @@ function describeChange(draft: Draft, snapshot: Snapshot): GameChange | null {
     }
 }
 
+const readsAlike = (a: Snapshot, b: Snapshot): boolean => isEqual([a.record, a.derivedDecisions], [b.record, b.derivedDecisions]);
+
 /** Scores and stores a new revision of each draft that differs from what is stored, by its feed, its roster or its decisions. */
 export async function revise(batch: Batch, drafts: Draft[]): Promise<Revision[]> {
     const next = drafts.map(({ stored: { id, revision }, fed, derivedDecisions }) => {
@@ -71,7 +73,7 @@ export async function revise(batch: Batch, drafts: Draft[]): Promise<Revision[]>
     const revisions: Revision[] = [];
     for (const [index, snapshot] of (await completeSnapshots(batch.db, next)).entries()) {
         const draft = drafts[index];
-        if (!draft || (!draft.change && isEqual(snapshot.record, draft.stored.record))) continue;
+        if (!draft || (!draft.change && readsAlike(snapshot, draft.stored))) continue;
         // Fans are answered from the cache between the games of a long batch.
         if (index > 0) await nextTurn();
         revisions.push({ draft, snapshot, listed: describeChange(draft, snapshot) });

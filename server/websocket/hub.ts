@@ -1,7 +1,6 @@
 import { STATUS_CODES, type IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocketServer, type WebSocket } from 'ws';
-import { HEARTBEAT_MS } from '@/domain';
 import type { Limits } from '../config/limits';
 import type { DocumentSource, ServerContext } from '../context';
 import { ApiError, notFound } from '../http';
@@ -46,7 +45,10 @@ export class Hub {
         this.server.on('wsClientError', (error, connection) =>
             refuse(connection, new ApiError(400, 'invalid_request', error.message))
         );
-        this.timers = [setInterval(() => this.releaseDue(), TICK_MS), setInterval(() => this.heartbeat(), HEARTBEAT_MS)];
+        this.timers = [
+            setInterval(() => this.releaseDue(), TICK_MS),
+            setInterval(() => this.heartbeat(), parts.limits.heartbeatMs),
+        ];
     }
 
     async upgrade(request: IncomingMessage, connection: Duplex, head: Buffer): Promise<void> {
