@@ -81,10 +81,16 @@ export async function checkServer(client: FeedClient): Promise<string> {
     return epoch;
 }
 
+/** Any order gives the same result, but a roster that comes late has the server score all its players' games again. */
+function rostersFirst(files: FoundFile[]): FoundFile[] {
+    const isRoster = ({ path }: FoundFile): number => Number(/roster|directory\.json/i.test(path));
+    return [...files].sort((a, b) => isRoster(b) - isRoster(a));
+}
+
 /** Whether every file went in. */
 export async function importFiles(client: FeedClient, paths: string[], stop: AbortSignal): Promise<boolean> {
     await checkServer(client);
-    const files = await findFiles(paths);
+    const files = rostersFirst(await findFiles(paths));
     const progress = startProgress(files.length, 'files');
     const tally = { imported: 0, skipped: 0, failed: 0 };
     try {

@@ -1,8 +1,8 @@
-import type { Box, CountName, Counts, Player } from '@/domain';
+import { groupBy, type Box, type CountName, type Counts, type Player } from '@/domain';
 import { FEED_LIMITS } from '@/domain/schemas';
 import type { FileContents } from '../source';
 import { npbId, playerOf, POSITION_BY_LETTER, shirtNumber } from './people';
-import { groupBy, readRows, type Row } from './table';
+import { readRows, type Row } from './table';
 
 // prettier-ignore
 const BATTING = {

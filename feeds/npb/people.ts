@@ -20,7 +20,7 @@ export const POSITION_BY_LETTER: Record<string, Position | undefined> = {
 };
 
 /** The files have no Latin names but machine-made ones, which are often wrong, so the Japanese name serves both languages. */
-export function namesOf(
+function namesOf(
     fullName: string,
     surname = fullName.replace(/ .*/, '')
 ): Pick<Player, 'name' | 'shortName' | 'nameJa' | 'shortNameJa'> {

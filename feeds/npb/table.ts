@@ -37,7 +37,11 @@ export class Row<Column extends string> {
         const [, year, ...rest] = INSTANT.exec(text) ?? [];
         const [month, day, hour, minute, second] = rest.slice(0, 5).map((part) => (part ?? '0').padStart(2, '0'));
         const instant = Date.parse(`${year}-${month}-${day}T${hour}:${minute}:${second}${rest[5] ?? '+09:00'}`);
-        return instant >= 0 && Number(year) <= 2200 ? instant : this.refuse(column, 'a time such as 2024-11-03 18:00:00+09:00');
+        // Date.parse takes 30 February as a day in March.
+        const isRealDay = new Date(`${year}-${month}-${day}`).getUTCDate() === Number(day);
+        return isRealDay && instant >= 0 && Number(year) < 2200
+            ? instant
+            : this.refuse(column, 'a time such as 2024-11-03 18:00:00+09:00');
     }
 
     refuse(column: Column, expected: string): never {
@@ -46,7 +50,7 @@ export class Row<Column extends string> {
     }
 }
 
-export function tidy(text: string): string {
+function tidy(text: string): string {
     return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
@@ -82,15 +86,4 @@ function parseRecords(text: string): { cells: string[]; line: number }[] {
         if (error instanceof CsvError) throw new UnreadableFile(`it is not valid CSV: ${tidy(error.message).slice(0, 200)}`);
         throw error;
     }
-}
-
-export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-    const groups = new Map<Key, Item[]>();
-    for (const item of items) {
-        const key = keyOf(item);
-        const group = groups.get(key);
-        if (group) group.push(item);
-        else groups.set(key, [item]);
-    }
-    return groups;
 }

@@ -12,7 +12,7 @@ import {
 import type { Difference, Verifier } from '../source';
 import { readFile } from './files';
 
-// No row marks an earned run or a caught stealing that the box lines could confirm. A count that the plays leave unknown is skipped.
+// The plays mark no earned runs. Any other count that either side leaves unknown is skipped.
 const COMPARED: Record<StatRole, CountName[]> = {
     batting: ['pa', 'ab', 'r', 'h', 'doubles', 'triples', 'hr', 'rbi', 'bb', 'so', 'hbp', 'sh', 'sf', 'sb', 'e'],
     pitching: ['outs', 'bf', 'pitches', 'h', 'hr', 'bb', 'so', 'hbp', 'r'],
@@ -46,7 +46,7 @@ function remarksOn(played: number, compared: number): string[] {
     if (played === 0) return ['there is nothing to compare, since these files hold no pitch-by-pitch rows'];
     if (compared === played) return [];
     return [
-        `${played - compared} of ${played} pitch-by-pitch games have no official score or box lines in these files to compare with`,
+        `there is nothing to compare for ${played - compared} of ${played} pitch-by-pitch games: add their schedule and box lines`,
     ];
 }
 

@@ -7,6 +7,7 @@ export * from './figures';
 export * from './games';
 export { castOf, historyKeyOf, type CastMember } from './history/cast';
 export { STAT_ROLES } from './history/contributions';
+export { groupBy } from './history/groupBy';
 export { statLinesOf } from './history/statLines';
 export * from './japanTime';
 export * from './liveMessages';

@@ -72,8 +72,8 @@ function placeRunners(book: Book, line: LineOf<'batter'>): void {
 const wordsOf = ({ text }: Line): string => text.replace(/^-+|-+$/g, '').trim() || text;
 
 function writeNote(book: Book, line: LineOf<'note'>): void {
-    // The app words a visit to the mound itself, in either language.
-    const text = line.topic === 'mound_visit' ? undefined : { en: line.en, ja: wordsOf(line) };
+    // The app words these itself, in either language.
+    const text = line.topic === 'mound_visit' || line.text === '-治療中-' ? undefined : { en: line.en, ja: wordsOf(line) };
     const overturned = /覆らず|変わらず/.test(line.text) ? false : /覆/.test(line.text) || undefined;
     book.write(line, { kind: 'note', topic: line.topic, text, overturned });
 }

@@ -1,9 +1,9 @@
-import { numberEvents, SIDES, type BySide, type Details, type GameUpdate, type Header } from '@/domain';
+import { groupBy, numberEvents, SIDES, type BySide, type Details, type GameUpdate, type Header } from '@/domain';
 import { FEED_LIMITS } from '@/domain/schemas';
 import type { FileContents } from '../../source';
 import { headerOf, versionAt } from '../header';
 import { npbId } from '../people';
-import { groupBy, readRows } from '../table';
+import { readRows } from '../table';
 import { teamOf } from '../teams';
 import { Book } from './book';
 import { Cast } from './cast';

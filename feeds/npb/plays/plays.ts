@@ -87,7 +87,9 @@ export function* readingsOf(book: Book, play: Play, result?: PlayResult): Genera
     const anyRuns = [addedRuns, 0, 1, 2, 3, 4];
     // Bases go untold when they are empty, unchanged or no longer matter.
     const toldBases = told?.bases ? [told.bases] : [...(after?.bases ? [after.bases] : []), [], before, undefined];
-    const outOptions = toldOuts === undefined ? [usualOuts, 0] : [toldOuts - state.outs];
+    // Outs go untold when there is no new one.
+    const likelyOuts = told?.bases ? [0, usualOuts] : [usualOuts, 0];
+    const outOptions = toldOuts === undefined ? likelyOuts : [toldOuts - state.outs];
 
     const tiers = [
         { runs: [toldRuns], outs: outOptions, bases: toldBases, isAsTold: true },
