@@ -9,6 +9,7 @@ export * from './useIsOnline';
 export * from './useIsTablet';
 export * from './useNames';
 export * from './usePlayText';
+export * from './useOwnSwipes';
 export * from './useReducedMotion';
 export * from './useSavedCopy';
 export * from './useStartedStore';

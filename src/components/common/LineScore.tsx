@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { battingSide, HALVES, isUnderWay, SIDES, teamIdOf, type Game, type Half, type Team } from '@/domain';
+import { useOwnSwipes } from '@/hooks';
 import { MIN_TARGET, radius, useAppTheme } from '@/styles';
 import Label from './Label';
 import { lineScoreCells } from './lineScoreCells';
@@ -25,6 +26,7 @@ export default function LineScore({ game, teams, onPressHalf }: LineScoreProps):
     const { warning } = useAppTheme().palette;
     const scale = Math.min(useWindowDimensions().fontScale, 2);
     const scroller = useRef<ScrollView>(null);
+    useOwnSwipes(scroller);
     const cells = { away: lineScoreCells(game, 'away'), home: lineScoreCells(game, 'home') };
     const head = [styles.cell, { height: ROW_HEIGHT * scale }];
     const cell = [styles.cell, { height: Math.max(ROW_HEIGHT * scale, onPressHalf ? MIN_TARGET : 0) }];

@@ -64,6 +64,7 @@ export default function Splits({ scored, matchup, role }: SplitsProps): ReactEle
         .flatMap(({ opponent, ...line }) => (opponent && line.key.startsWith(role) && line.values.g ? { ...line, opponent } : []))
         .sort((a, b) => Number(b.opponent.id === today) - Number(a.opponent.id === today) || (b.values.g ?? 0) - (a.values.g ?? 0));
     const hasMetToday = opponents[0]?.opponent.id === today;
+    const restOnSameGames = situationLine && opponents[0] && opponents[0].partial?.games === situationLine.partial?.games;
     const shown = opponents.slice(0, showsAll ? undefined : OPPONENTS_AT_FIRST);
 
     return (
@@ -82,7 +83,9 @@ export default function Splits({ scored, matchup, role }: SplitsProps): ReactEle
                     minHeadingWidth={136}
                 />
             )}
-            <HistoryNote status={status} line={situationLine} whenEmpty={lacksPlays ? t('data.splits.noPlays') : undefined} />
+            {!restOnSameGames && (
+                <HistoryNote status={status} line={situationLine} whenEmpty={lacksPlays ? t('data.splits.noPlays') : undefined} />
+            )}
             {opponents.length > 0 && (
                 <>
                     <View style={styles.subheading}>
@@ -101,9 +104,7 @@ export default function Splits({ scored, matchup, role }: SplitsProps): ReactEle
                         minHeadingWidth={136}
                     />
                     {!hasMetToday && <Footnote>{t('data.splits.newOpponent')}</Footnote>}
-                    {opponents[0]?.partial?.games !== situationLine?.partial?.games && (
-                        <HistoryNote status={status} line={opponents[0]} />
-                    )}
+                    <HistoryNote status={status} line={opponents[0]} />
                 </>
             )}
             {opponents.length > OPPONENTS_AT_FIRST && (

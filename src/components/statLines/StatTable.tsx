@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { Icon, Label, Tappable } from '@/components/common';
 import type { StatRole } from '@/domain';
-import { useIsTablet, useReducedMotion } from '@/hooks';
+import { useIsTablet, useOwnSwipes, useReducedMotion } from '@/hooks';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import Explanation from './Explanation';
 import { layOutTable, nextStop } from './tableLayout';
 import TableRow, { type StatRow } from './TableRow';
 import { useTerms, type TermName } from './terms';
-import { usePinnedColumn } from './usePinnedColumn';
+import { usePinnedColumn, WEB_SNAP_POINT, webSnapping } from './usePinnedColumn';
 
 interface StatTableProps {
     /** Names the table to a screen reader. */
@@ -35,6 +35,7 @@ export default function StatTable({ label, role, columns, keyColumn, rows, minHe
     const [width, setWidth] = useState(firstGuess);
     const [explained, setExplained] = useState<TermName>();
     const scroller = useRef<ScrollView>(null);
+    useOwnSwipes(scroller);
     const { pinned, onScroll, currentOffset } = usePinnedColumn();
     const allTerms = useTerms(role);
     const terms = columns.map((name) => allTerms[name]);
@@ -57,7 +58,7 @@ export default function StatTable({ label, role, columns, keyColumn, rows, minHe
             scrollEventThrottle={1}
             onScroll={onScroll}
             onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
-            style={styles.scroller}
+            style={[styles.scroller, webSnapping(layout.headingWidth)]}
         >
             <View role="table" aria-label={label} style={{ width: width + scrollRange }}>
                 <View role="row" style={styles.head}>
@@ -75,7 +76,7 @@ export default function StatTable({ label, role, columns, keyColumn, rows, minHe
                         )}
                     </Animated.View>
                     {columns.map((name, column) => (
-                        <View key={name} role="columnheader" style={{ width: layout.columnWidths[column] }}>
+                        <View key={name} role="columnheader" style={[{ width: layout.columnWidths[column] }, WEB_SNAP_POINT]}>
                             <Tappable
                                 aria-expanded={name === explained}
                                 accessibilityHint={t('figures.explainHint')}

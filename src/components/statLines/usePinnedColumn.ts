@@ -11,7 +11,13 @@ interface PinnedColumn {
 }
 
 const IS_WEB = Platform.OS === 'web';
-const STICKY = { position: 'sticky', left: 0 } as unknown as ViewStyle;
+const onWeb = (css: Record<string, string | number>): ViewStyle => (IS_WEB ? css : {});
+const STICKY = onWeb({ position: 'sticky', left: 0 });
+
+// A browser ignores `snapToOffsets`.
+export const WEB_SNAP_POINT = onWeb({ scrollSnapAlign: 'start' });
+export const webSnapping = (pinnedWidth: number): ViewStyle =>
+    onWeb({ scrollSnapType: 'x mandatory', scrollPaddingLeft: pinnedWidth });
 
 /** Holds part of each row still while the row scrolls sideways. A row stays one view, so its parts align at any text size. */
 export function usePinnedColumn(): PinnedColumn {
