@@ -57,7 +57,7 @@ export default function PitchingTable({ scored, side }: { scored: ScoredGame; si
                 columns={[...MAIN, 'era', ...minor]}
                 keyColumn="ip"
                 rows={rows}
-                minHeadingWidth={104}
+                minHeadingWidth={100}
             />
             {allValues.some(({ er }) => er === undefined) && <Footnote>{t('boxScore.noEarnedRuns')}</Footnote>}
             <SeasonRateNote text={t('boxScore.seasonRate.pitching')} season={season} role="pitching" lines={lines} />

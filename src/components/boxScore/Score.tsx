@@ -28,7 +28,7 @@ export default function Score({ scored }: { scored: ScoredGame }): ReactElement 
         key: side,
         heading: (
             <>
-                <TeamBadge team={teamOn(scored, side)} size={24} />
+                <TeamBadge team={teamOn(scored, side)} />
                 <Label weight="semibold">{names.team(teamOn(scored, side))}</Label>
             </>
         ),

@@ -24,7 +24,7 @@ export default function Starters({ scored }: { scored: ScoredGame }): ReactEleme
         key: side,
         heading: (
             <>
-                <TeamBadge team={teamOn(scored, side)} size={24} />
+                <TeamBadge team={teamOn(scored, side)} />
                 <PlayerName player={playerIn(scored, playerId)} role="pitching" standalone numberOfLines={2} />
             </>
         ),

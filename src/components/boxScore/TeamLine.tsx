@@ -8,7 +8,7 @@ import { space } from '@/styles';
 export default function TeamLine({ team, children }: { team: Team; children: ReactNode }): ReactElement {
     return (
         <View style={styles.line}>
-            <TeamBadge team={team} size={24} />
+            <TeamBadge team={team} />
             <Label size={13} style={styles.text}>
                 {children}
             </Label>
@@ -18,5 +18,5 @@ export default function TeamLine({ team, children }: { team: Team; children: Rea
 
 const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-    text: { flex: 1, lineHeight: 24 },
+    text: { flex: 1, lineHeight: 24, paddingTop: 2 },
 });

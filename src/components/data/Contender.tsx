@@ -26,7 +26,7 @@ export default function Contender({ scored, matchup, role, onChange }: Contender
             style={[styles.contender, { flexBasis: 120 * fontScale, borderColor: colors.outlineVariant }]}
         >
             <View style={styles.who}>
-                <TeamBadge team={teamOn(scored, role === 'batting' ? matchup.side : otherSide(matchup.side))} size={24} />
+                <TeamBadge team={teamOn(scored, role === 'batting' ? matchup.side : otherSide(matchup.side))} />
                 {player ? (
                     <PlayerName player={player} role={role} size={16} standalone numberOfLines={2} />
                 ) : (

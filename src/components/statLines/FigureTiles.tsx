@@ -18,7 +18,7 @@ interface FigureTilesProps {
     rest?: readonly FigureName[];
 }
 
-const ROWS = { lead: { size: 24, minWidth: 64 }, rest: { size: 16, minWidth: 38 } };
+const ROWS = { lead: { size: 24, minWidth: 64 }, rest: { size: 16, minWidth: MIN_TARGET } };
 
 /** A stat line as figures over their captions. A tap explains one. */
 export default function FigureTiles({ role, counts, lead, spellsOut, rest }: FigureTilesProps): ReactElement {

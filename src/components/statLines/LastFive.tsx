@@ -39,7 +39,7 @@ export default function LastFive({ scored, playerId, role, aside }: LastFiveProp
         key,
         heading: (
             <>
-                {opponent && <TeamBadge team={opponent} size={24} />}
+                {opponent && <TeamBadge team={opponent} />}
                 <Label
                     size={13}
                     aria-label={[date && shortDay(date), opponent && names.team(opponent)].join(' ')}

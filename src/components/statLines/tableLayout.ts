@@ -1,5 +1,5 @@
 const MIN_COLUMN = 34;
-const GUTTER = 10;
+const GUTTER = 12;
 /** How much wider each column of a table that fits may get. */
 const MOST_PADDING = 12;
 const DIGIT = 8;
@@ -29,7 +29,7 @@ const headingWidthOf = (text: string): number =>
 export function layOutTable({ headings, rows, minHeadingWidth }: TableContent, width: number, fontScale: number): TableLayout {
     const needed = headings.map((heading, column) => {
         const text = Math.max(headingWidthOf(heading), ...rows.map((cells) => (cells[column]?.length ?? 0) * DIGIT));
-        return Math.ceil(Math.max(MIN_COLUMN, text * fontScale + GUTTER));
+        return Math.ceil(Math.max(MIN_COLUMN, (text + GUTTER) * fontScale));
     });
     const room = Math.max(width - minHeadingWidth * fontScale, width * FIGURES_SHARE);
     const padding = Math.max(0, Math.min(MOST_PADDING, Math.floor((room - sum(needed)) / needed.length / 2)));
