@@ -25,7 +25,7 @@ export default function BattingTable({ scored, side }: { scored: ScoredGame; sid
         heading: <BatterHeading player={playerIn(scored, playerId)} {...place} />,
     });
     const table = { label, role: 'batting', minHeadingWidth: 136 } as const;
-    const note = { season, role: 'batting', lines } as const;
+    const note = <SeasonRateNote game={scored.game} season={season} role="batting" lines={lines} />;
 
     if (lines.length === 0) return <Footnote>{t('boxScore.noLines')}</Footnote>;
     if (isUpcoming(scored.game)) {
@@ -33,7 +33,7 @@ export default function BattingTable({ scored, side }: { scored: ScoredGame; sid
         return (
             <>
                 <StatTable {...table} columns={BEFORE_THE_GAME} keyColumn="avg" rows={rows} />
-                <SeasonRateNote {...note} text={t('boxScore.seasonSoFar')} />
+                {note}
             </>
         );
     }
@@ -67,7 +67,7 @@ export default function BattingTable({ scored, side }: { scored: ScoredGame; sid
             <StatTable {...table} columns={[...MAIN, 'avg', ...minor]} keyColumn="h" rows={[...rows, total]} />
             <Footnote>{t(`boxScore.${scored.game.coverage === 'pitches' ? 'cellKey' : withoutPlays}`)}</Footnote>
             {minor.includes('e') && teamErrors !== batters.e && <Footnote>{t('boxScore.otherErrors')}</Footnote>}
-            <SeasonRateNote {...note} text={t('boxScore.seasonRate.batting')} />
+            {note}
         </>
     );
 }

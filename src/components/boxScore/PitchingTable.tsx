@@ -60,7 +60,7 @@ export default function PitchingTable({ scored, side }: { scored: ScoredGame; si
                 minHeadingWidth={100}
             />
             {allValues.some(({ er }) => er === undefined) && <Footnote>{t('boxScore.noEarnedRuns')}</Footnote>}
-            <SeasonRateNote text={t('boxScore.seasonRate.pitching')} season={season} role="pitching" lines={lines} />
+            <SeasonRateNote game={scored.game} season={season} role="pitching" lines={lines} />
         </Section>
     );
 }

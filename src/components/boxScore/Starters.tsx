@@ -33,7 +33,7 @@ export default function Starters({ scored }: { scored: ScoredGame }): ReactEleme
     return (
         <Section title={title} testID="starters">
             <StatTable label={title} role="pitching" columns={COLUMNS} keyColumn="era" rows={rows} minHeadingWidth={128} />
-            <SeasonRateNote text={t('boxScore.seasonSoFar')} season={season} role="pitching" lines={starters} />
+            <SeasonRateNote game={scored.game} season={season} role="pitching" lines={starters} />
         </Section>
     );
 }

@@ -66,12 +66,13 @@ export default function Sheet({ label, header, children, onClose, testID }: Shee
 }
 
 const styles = StyleSheet.create({
-    frame: { flex: 1, alignItems: 'center' },
+    frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
     sheet: {
         flex: 1,
         zIndex: 1,
         width: '100%',
         maxWidth: 840,
+        maxHeight: 900,
         overflow: 'hidden',
         borderTopLeftRadius: radius.sheet,
         borderTopRightRadius: radius.sheet,

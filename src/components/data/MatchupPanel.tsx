@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label, Tappable } from '@/components/common';
-import { Section } from '@/components/statLines';
+import { Footnote, Section } from '@/components/statLines';
 import { STAT_ROLES, type CastMember, type ScoredGame, type StatRole } from '@/domain';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import Contender from './Contender';
@@ -19,6 +19,7 @@ interface MatchupPanelProps {
 export default function MatchupPanel({ scored, matchup, picks, onChange }: MatchupPanelProps): ReactElement {
     const { t } = useTranslation();
     const { accent } = useAppTheme().palette;
+    const { phase } = scored.game;
     const [picking, setPicking] = useState<StatRole>();
     const handlePick = (role: StatRole, member: CastMember): void => {
         onChange(withPick(picks, role, member));
@@ -38,6 +39,9 @@ export default function MatchupPanel({ scored, matchup, picks, onChange }: Match
                     <Contender key={role} scored={scored} matchup={matchup} role={role} onChange={() => setPicking(role)} />
                 ))}
             </View>
+            {phase !== 'regular' && phase !== 'interleague' && (
+                <Footnote>{t('data.span', { span: t(`figures.span.${phase}`) })}</Footnote>
+            )}
             {picking && (
                 <PlayerPicker
                     scored={scored}

@@ -12,8 +12,9 @@ export default {
     listSeparator: ', ',
     cellKey: 'A result shows its inning first, and +1 for a run batted in. Tap one to read it in full.',
     seasonRate: {
-        batting: 'AVG is for the season, this game included.',
-        pitching: 'ERA is for the season, this game included.',
+        upcoming: 'Figures are for {{span}} so far.',
+        batting: 'AVG is for {{span}}, this game included.',
+        pitching: 'ERA is for {{span}}, this game included.',
     },
     partialRate: "Some rest only on the games on record; a player's sheet says how many.",
     otherErrors: "The total under E is the team's, with errors by pitchers and by fielders whom the source doesn't name.",
@@ -27,7 +28,6 @@ export default {
     starters: 'Starting pitchers',
     probableStarters: 'Probable starters',
     lineup: 'Starting lineup',
-    seasonSoFar: 'Figures are for the season so far.',
     facts: {
         title: 'Game information',
         homeRuns: 'Home runs',

@@ -76,6 +76,13 @@ export default {
         allstar: 'All-star games',
         exhibition: 'Exhibitions',
     },
+    span: {
+        regular: 'the season',
+        interleague: 'the season',
+        postseason: 'the postseason',
+        allstar: 'all-star games',
+        exhibition: 'exhibition games',
+    },
     lastFive: {
         batting: 'Last five games',
         pitching: 'Last five outings',

@@ -14,8 +14,9 @@ export default {
     listSeparator: '、',
     cellKey: '打席結果の左の数字はイニング、+1は打点。タップで詳細を表示します。',
     seasonRate: {
-        batting: '打率はこの試合を含む通算です。',
-        pitching: '防御率はこの試合を含む通算です。',
+        upcoming: '数字はここまでの{{span}}の成績です。',
+        batting: '打率はこの試合を含む{{span}}の通算です。',
+        pitching: '防御率はこの試合を含む{{span}}の通算です。',
     },
     partialRate: '記録のある試合だけの集計を含みます（試合数は選手詳細に表示）。',
     otherErrors: '失策の合計には、投手や選手名不明の失策を含みます。',
@@ -29,7 +30,6 @@ export default {
     starters: '先発投手',
     probableStarters: '予告先発',
     lineup: 'スタメン',
-    seasonSoFar: '数字はここまでの通算成績です。',
     facts: {
         title: '試合情報',
         homeRuns: '本塁打',

@@ -2,6 +2,7 @@ import type en from '../en/data';
 
 export default {
     matchup: { now: '現在の対戦', other: '対戦' },
+    span: '対戦成績以外は、{{span}}のみの成績です。',
     follow: '現在の対戦に戻す',
     role: { batting: '打者', pitching: '投手' },
     pick: { batting: '打者を選ぶ', pitching: '投手を選ぶ' },
@@ -30,7 +31,7 @@ export default {
         newOpponent: 'この試合の相手との対戦記録はありません。',
         noPlays: '左右別・走者別の集計に必要な一球速報のある試合の記録がありません。',
     },
-    pinch: { title: '代打成績', never: '今季、代打での打席の記録はありません。' },
+    pinch: { title: '代打成績', never: '代打での打席の記録はありません。' },
     steals: { title: '盗塁', noCaught: '盗塁死のデータがないため、成功率は出せません。' },
     special: { interleague: '交流戦成績', postseason: 'ポストシーズン成績', allstar: 'オールスター成績' },
     notes: { title: '試合メモ', none: '中断・始球式・記録達成の情報はありません。', before: '試合前' },

@@ -75,6 +75,7 @@ export default {
         allstar: 'オールスター成績',
         exhibition: 'オープン戦成績',
     },
+    span: { regular: '今季', interleague: '今季', postseason: 'ポストシーズン', allstar: 'オールスター', exhibition: 'オープン戦' },
     lastFive: {
         batting: '最近5試合',
         pitching: '最近5登板',
