@@ -1,7 +1,7 @@
 import { groupBy, type Box, type CountName, type Counts, type Player } from '@/domain';
 import { FEED_LIMITS } from '@/domain/schemas';
 import type { FileContents } from '../source';
-import { npbId, playerOf, POSITION_BY_LETTER, shirtNumber } from './people';
+import { npbId, playerOf, POSITION_BY_LETTER } from './people';
 import { readRows, type Row } from './table';
 
 // prettier-ignore
@@ -48,7 +48,7 @@ function boxOf(rows: BoxRow[]): Box {
 function playerIn(row: BoxRow): Player {
     const name = row.text('player_name_jap') || row.refuse('player_name_jap', 'a name');
     const player = playerOf(npbId(row.requiredNumber('player_id')), npbId(row.requiredNumber('team_id')), name);
-    return { ...player, number: shirtNumber(row.text('player_jersey_number')) };
+    return { ...player, number: row.digits('player_jersey_number') ?? null };
 }
 
 function lineIn(row: BoxRow): Box['lines'][number] {

@@ -4,7 +4,7 @@ import { readPlayByPlay } from './plays/playByPlay';
 import { PLAY_COLUMNS } from './plays/rows';
 import { isDirectory, readDirectory, readRoster, ROSTER_COLUMNS } from './rosters';
 import { readSchedule, SCHEDULE_COLUMNS } from './schedule';
-import { headingWords } from './table';
+import { topLines } from './table';
 
 type Reader = (text: string) => FileContents;
 
@@ -18,9 +18,10 @@ const TABLES: { columns: readonly string[]; read: Reader }[] = [
 /** A table is known by most of its columns, not by its name, so one that lacks a column is told so. */
 export function readerFor({ text }: SourceFile): Reader | undefined {
     if (isDirectory(text)) return readDirectory;
-    const words = headingWords(text);
-    return TABLES.find(({ columns }) => columns.filter((column) => words.has(column.toLowerCase())).length > columns.length * 0.6)
-        ?.read;
+    const isHeading = (words: Set<string>, columns: readonly string[]): boolean =>
+        columns.filter((column) => words.has(column.toLowerCase())).length > columns.length * 0.6;
+    const lines = topLines(text);
+    return TABLES.find(({ columns }) => lines.some((words) => isHeading(words, columns)))?.read;
 }
 
 export function readFile(file: SourceFile): FileContents {

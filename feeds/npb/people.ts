@@ -34,8 +34,3 @@ export function playerOf(id: string, teamId: string, fullName: string, surname?:
     const isJapanese = /[\p{sc=Han}\p{sc=Hiragana}]/u.test(fullName);
     return { id, teamId, ...namesOf(fullName, surname), number: null, bats: null, throws: null, isJapanese };
 }
-
-/** Text, since 0 and 00 are different shirts. */
-export function shirtNumber(text: string): string | null {
-    return /^(\d{1,4})(?:\.0+)?$/.exec(text)?.[1] ?? null;
-}

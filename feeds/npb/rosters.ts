@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Hand, Position, RosterEntry } from '@/domain';
 import { UnreadableFile, type FileContents } from '../source';
-import { npbId, shirtNumber } from './people';
+import { npbId } from './people';
 import { readRows } from './table';
 
 export const ROSTER_COLUMNS = [
@@ -27,7 +27,7 @@ const directorySchema = z.array(
         PitchingArm: code,
         StaffKind: code,
         PositionType: code,
-        BackNumber: z.coerce.string(),
+        BackNumber: z.coerce.string().max(4).nullable(),
         UpdatedAt: z.iso.datetime({ offset: true }),
     })
 );
@@ -44,7 +44,7 @@ export function readRoster(text: string): FileContents {
             return seasonEntry(
                 row.requiredNumber('person_id'),
                 season,
-                row.text('player_jersey_number'),
+                row.digits('player_jersey_number'),
                 row.number('position_type_id')
             );
         });
@@ -64,7 +64,12 @@ export function readDirectory(text: string): FileContents {
         if (!PLAYING_STAFF.includes(person.StaffKind ?? 0)) return [hands];
         return [
             hands,
-            seasonEntry(person.PersonInfoID, Number(person.UpdatedAt.slice(0, 4)), person.BackNumber, person.PositionType),
+            seasonEntry(
+                person.PersonInfoID,
+                Number(person.UpdatedAt.slice(0, 4)),
+                person.BackNumber || undefined,
+                person.PositionType
+            ),
         ];
     });
     return rosterOf(entries);
@@ -80,8 +85,13 @@ function parseDirectory(text: string): z.infer<typeof directorySchema> {
     }
 }
 
-function seasonEntry(person: number, season: number, shirt: string, positionType: number | null | undefined): RosterEntry {
-    return { id: npbId(person), season, number: shirtNumber(shirt) ?? undefined, position: USUAL_POSITIONS[positionType ?? 0] };
+function seasonEntry(
+    person: number,
+    season: number,
+    shirt: string | undefined,
+    positionType: number | null | undefined
+): RosterEntry {
+    return { id: npbId(person), season, number: shirt, position: USUAL_POSITIONS[positionType ?? 0] };
 }
 
 function rosterOf(entries: RosterEntry[]): FileContents {

@@ -2,7 +2,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { UnreadableFile } from '../source';
 
 // Japan's time where none is given. Spreadsheets save dates with slashes and drop leading zeros.
-const INSTANT = /^(\d{4})[-/](\d\d?)[-/](\d\d?)(?:[ T](\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)?)? ?(Z|[+-]\d\d:\d\d)?$/;
+const INSTANT = /^(\d{4})[-/](\d\d?)[-/](\d\d?)(?:[ T](\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)?)? ?(Z|[+-]\d\d:?\d\d)?$/;
 const WHOLE_NUMBER = /^(\d{1,15})(?:\.0+)?$/;
 
 /** One line of a CSV file. A value that is not what its column holds is refused, by line and column. */
@@ -30,6 +30,11 @@ export class Row<Column extends string> {
         return this.number(column) ?? this.refuse(column, 'a whole number');
     }
 
+    /** Digits kept as written, since 0 and 00 are different shirts. */
+    digits(column: Column): string | undefined {
+        return this.number(column, 999) === undefined ? undefined : this.text(column).replace(/\..*/, '').slice(-4);
+    }
+
     /** In epoch milliseconds. */
     instant(column: Column): number | undefined {
         const text = this.text(column);
@@ -54,10 +59,10 @@ function tidy(text: string): string {
     return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
-/** The words at the top of a file, among which are its column names. It never fails, so a damaged file is still known. */
-export function headingWords(text: string): Set<string> {
-    const [heading = ''] = /[^\s,].*/.exec(text.slice(0, 5000)) ?? [];
-    return new Set(heading.toLowerCase().split(/\W+/));
+/** The words of each line at the top of a file. It never fails, so a file that is damaged or has a title is still known. */
+export function topLines(text: string): Set<string>[] {
+    const lines = text.slice(0, 5000).match(/[^\s,].*/g) ?? [];
+    return lines.slice(0, 8).map((line) => new Set(line.toLowerCase().split(/\W+/)));
 }
 
 export function readRows<Column extends string>(text: string, columns: readonly Column[]): Row<Column>[] {
@@ -66,8 +71,9 @@ export function readRows<Column extends string>(text: string, columns: readonly 
     const places = new Map(columns.map((column) => [column, names.indexOf(column.toLowerCase())]));
     const missing = columns.filter((column) => places.get(column) === -1);
     if (missing.length > 0) {
-        const problem = names.length === 1 ? 'is not separated by commas, so it lacks' : 'lacks';
-        throw new UnreadableFile(`the first line ${problem} the column${missing.length > 1 ? 's' : ''} ${missing.join(', ')}`);
+        const problem =
+            missing.length === columns.length ? 'must name the columns' : `lacks the column${missing.length > 1 ? 's' : ''}`;
+        throw new UnreadableFile(`the first line ${problem} ${missing.join(', ')}`);
     }
     return records.map(({ cells, line }) => {
         if (cells.length < names.length || cells.slice(names.length).some(Boolean)) {
@@ -79,7 +85,11 @@ export function readRows<Column extends string>(text: string, columns: readonly 
 
 function parseRecords(text: string): { cells: string[]; line: number }[] {
     try {
-        return parse(text, { relax_column_count: true, record_delimiter: ['\r\n', '\n', '\r'] })
+        return parse(text, {
+            delimiter: /[,;\t]/.exec(text)?.[0],
+            relax_column_count: true,
+            record_delimiter: ['\r\n', '\n', '\r'],
+        })
             .map((cells, index) => ({ cells, line: index + 1 }))
             .filter(({ cells }) => cells.some((cell) => cell.trim()));
     } catch (error) {

@@ -248,6 +248,31 @@ describe('a game', () => {
         expect(remarks).toEqual([]);
     });
 
+    test('ends on a walk-off hit with nobody sent further than he is pushed', () => {
+        const ninth = [
+            '9回裏 巨0-0神',
+            '＜7番：南野＞無死走者なし',
+            '1球目:ヒット 一塁',
+            '＜8番：北野＞無死一塁',
+            '1球目:二塁打 二三塁',
+        ];
+        const { game, log } = follow([
+            ...quietHalves(17),
+            ...ninth,
+            '＜9番：朝野＞無死二三塁',
+            '1球目:サヨナラヒット！ 巨 1-0 神',
+            '試合終了',
+        ]);
+        expect(game).toMatchObject({ status: 'final', ending: 'walk_off', isCalled: false });
+        expect(log.at(-1)).toMatchObject({
+            result: 'single',
+            moves: [
+                { from: 3, to: 4 },
+                { from: 0, to: 1 },
+            ],
+        });
+    });
+
     test('with a tie-break starts the inning with the batters before on base', () => {
         const tenth = ['10回表 巨0-0神', '＜1番：赤井＞無死一二塁', '1球目:タイムリーヒット 巨0-1神 一二塁'];
         const { battingOf, remarks } = follow([...quietHalves(18), ...tenth], { cells: { game_type_id: 11 } });

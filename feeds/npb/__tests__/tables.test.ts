@@ -136,6 +136,7 @@ describe('files as people keep them', () => {
     test.each([
         ['CRLF', plain.replaceAll('\n', '\r\n')],
         ['empty rows', `\n${plain.replace('\n', '\n,,,\n\n')}\n\n`],
+        ['semicolons', plain.replaceAll(',', ';')],
         ['reordered columns', csv([...SCHEDULE_COLUMNS].reverse(), [scheduleRow()])],
         ['whole numbers with a point', schedule({ game_id: '77.0', game_state: '2.0', home_score: '2.0' })],
         ["a spreadsheet's date", schedule({ game_date: '2031/5/4 18:00' })],
@@ -150,7 +151,7 @@ describe('files as people keep them', () => {
 
     test.each([
         [csv(SCHEDULE_COLUMNS.slice(1), [scheduleRow()]), 'lacks the column game_id'],
-        [plain.replaceAll(',', ';'), 'is not separated by commas'],
+        [`Our season\n${plain}`, 'the first line must name the columns'],
         [schedule({ home_score: 'two' }), 'line 2: home_score is "two", but must be a whole number'],
         [schedule({ game_date: '05/04/2031' }), 'line 2: game_date is "05/04/2031"'],
         [schedule({ game_date: '2031-02-30 18:00:00+09:00' }), 'line 2: game_date'],

@@ -126,7 +126,8 @@ function writeLikeliest(
     for (const { moves, isAsTold } of readingsOf(book, play, result)) {
         // Runs that went untold are put right first, since this play may end the game.
         const runsBefore = (told?.score?.[book.batting] ?? NaN) - runsIn(moves);
-        if (isAsTold && told?.score && runsBefore >= 0) alignScore(book, line, { ...told.score, [book.batting]: runsBefore });
+        if (isAsTold && told?.score && runsBefore > offense(book.state).runs)
+            alignScore(book, line, { ...told.score, [book.batting]: runsBefore });
         if (!book.refusalOf(eventOf(moves))) return true;
     }
     return false;

@@ -31,10 +31,16 @@ export function readPlay(book: Book, line: LineOf<'pitch' | 'action'>): { play: 
 const RUNNER = /(?:([123一二三])塁(?:走者|ランナー|けん制:ランナー)|打者(?:走者)?)((?:(?![123一二三]塁(?:走者|ランナー))[^ 。])*)/g;
 const IS_OUT = /アウト(?!にならず)|走塁死|盗塁死|失敗|ダブルプレー|トリプルプレー|憤死|刺され/;
 const STEALS = /(盗塁|スチール|重盗|本盗).*(成功|決め)/;
-const IS_CAUGHT = /盗塁|スチール|重盗|本盗/;
+const TRIES_TO_STEAL = /盗塁|スチール|重盗|本盗/;
+const IS_PLAIN_STEAL = /^[^ ]*:[^ ]*盗塁成功$|ダブルスチール|重盗/;
+
+interface Mention {
+    from: From;
+    said: string;
+}
 
 /** What is said of each runner, by where he starts. His name counts first, since a line may call him by a base he has just reached. */
-function mentionsIn(book: Book, words: string): { from: From; said: string }[] {
+function mentionsIn(book: Book, words: string): Mention[] {
     const { state, cast } = book;
     const runners = occupiedBases(book).map((base) => ({ from: base as From, id: state.bases[base]?.playerId ?? '' }));
     const everyone = [...runners, { from: 0 as const, id: batterOf(offense(state)) }];
@@ -62,56 +68,48 @@ function situationAfter(book: Book, line: Line): Told | undefined {
     return next?.kind === 'batter' && isSameHalf(next.at, line.at) ? next : undefined;
 }
 
-/**
- * Ways in which the runners may have moved, the best supported first: by all that is told; then by the outs and bases
- * alone, as when an earlier run went untold; then by the result alone. `isAsTold` marks the first two.
- */
-export function* readingsOf(book: Book, play: Play, result?: PlayResult): Generator<{ moves: RunnerMove[]; isAsTold: boolean }> {
-    const { state } = book;
-    const { line, told, words } = play;
-    const before = occupiedBases(book);
-    const starts: From[] = [...before].reverse();
-    if (result) starts.push(0);
-    const mentions = mentionsIn(book, words).filter(({ from }) => starts.includes(from));
-    const putOut = [...new Set(mentions.filter(({ said }) => IS_OUT.test(said)).map(({ from }) => from))];
-    const batter = result ? batterIn(play, result) : ({ batterIs: 'out', batterBases: 1, outs: 0 } as const);
+interface Guess extends Pick<Puzzle, 'runs' | 'outs' | 'bases'> {
+    isAsTold: boolean;
+}
 
+const guesses = (runs: number[], outs: number[], bases: Puzzle['bases'][], isAsTold: boolean): Guess[] =>
+    runs.flatMap((run) => outs.flatMap((out) => bases.map((held) => ({ runs: run, outs: out, bases: held, isAsTold }))));
+
+/** What a play may have come to: by all that is told; then by the outs and bases, as when an earlier run went untold; then by neither. */
+function guessesAt(book: Book, { line, told }: Play, usualOuts: number): Guess[] {
     const after = situationAfter(book, line);
-    const usualOuts = Math.min(
-        3 - state.outs,
-        Math.max(batter.outs, putOut.length + Number(result !== undefined && batter.batterIs === 'out'))
-    );
     const toldOuts = told?.outs ?? after?.outs;
-    const addedRuns = (line.kind === 'pitch' && line.row.number('addedRuns')) || 0;
-    const toldRuns = told?.score ? told.score[book.batting] - offense(state).runs : told ? 0 : addedRuns;
-    const anyRuns = [addedRuns, 0, 1, 2, 3, 4];
-    // Bases go untold when they are empty, unchanged or no longer matter.
-    const toldBases = told?.bases ? [told.bases] : [...(after?.bases ? [after.bases] : []), [], before, undefined];
     // Outs go untold when there is no new one.
     const likelyOuts = told?.bases ? [0, usualOuts] : [usualOuts, 0];
-    const outOptions = toldOuts === undefined ? likelyOuts : [toldOuts - state.outs];
+    const outs = toldOuts === undefined ? likelyOuts : [toldOuts - book.state.outs];
 
-    const tiers = [
-        { runs: [toldRuns], outs: outOptions, bases: toldBases, isAsTold: true },
-        { runs: anyRuns, outs: outOptions, bases: toldBases.slice(0, 1), isAsTold: true },
-        { runs: anyRuns, outs: [usualOuts], bases: [undefined], isAsTold: false },
+    const addedRuns = (line.kind === 'pitch' && line.row.number('addedRuns')) || 0;
+    const untoldRuns = told ? 0 : addedRuns;
+    const runs = told?.score ? told.score[book.batting] - offense(book.state).runs : untoldRuns;
+    const anyRuns = [addedRuns, 0, 1, 2, 3, 4];
+
+    // Bases go untold when they are empty, unchanged or no longer matter.
+    const bases = told?.bases ? [told.bases] : [after?.bases ?? [], runs === 0 ? occupiedBases(book) : [], undefined];
+    return [
+        ...guesses([runs], outs, bases, true),
+        ...guesses(anyRuns, outs, bases.slice(0, 1), true),
+        ...guesses(anyRuns, [usualOuts], [undefined], false),
     ];
-    for (const tier of tiers) {
-        for (const runs of tier.runs) {
-            for (const outs of tier.outs) {
-                for (const bases of state.outs + outs === 3 ? [undefined] : tier.bases) {
-                    const moves = solve({
-                        ...batter,
-                        starts,
-                        outs,
-                        runs,
-                        bases,
-                        putOut: [...putOut, ...forcedAtHome(play, starts)],
-                    });
-                    if (moves) yield { moves: moves.map((move) => withSteals(move, mentions, words)), isAsTold: tier.isAsTold };
-                }
-            }
-        }
+}
+
+/** Ways in which the runners may have moved, the best supported first. With no result, the batter stays at bat. */
+export function* readingsOf(book: Book, play: Play, result?: PlayResult): Generator<{ moves: RunnerMove[]; isAsTold: boolean }> {
+    const starts: From[] = [...occupiedBases(book).reverse(), ...(result ? [0 as const] : [])];
+    const mentions = mentionsIn(book, play.words).filter(({ from }) => starts.includes(from));
+    const saidOut = mentions.filter(({ said }) => IS_OUT.test(said)).map(({ from }) => from);
+    const putOut = [...new Set([...saidOut, ...forcedAtHome(play, starts)])];
+    const batter = result ? batterIn(play, result) : ({ batterIs: 'out', batterBases: 1, outs: 0 } as const);
+
+    const outsLeft = 3 - book.state.outs;
+    const knownOuts = batter.batterIs === 'out' ? batter.outs + putOut.length : Math.max(batter.outs, putOut.length);
+    for (const { runs, outs, bases, isAsTold } of guessesAt(book, play, Math.min(knownOuts, outsLeft))) {
+        const moves = solve({ ...batter, starts, putOut, runs, outs, bases: outs === outsLeft ? undefined : bases });
+        if (moves) yield { moves: moves.map((move) => withSteals(move, mentions, play.words)), isAsTold };
     }
 }
 
@@ -120,19 +118,11 @@ function forcedAtHome({ words }: Play, starts: From[]): From[] {
     return starts.length === 4 && /(?<!-)\d-2-\dの/.test(words) ? [3] : [];
 }
 
-function withSteals(move: RunnerMove, mentions: { from: From; said: string }[], words: string): RunnerMove {
+function withSteals(move: RunnerMove, mentions: Mention[], words: string): RunnerMove {
     if (move.from === 0) return move;
     const said = mentions.flatMap((mention) => (mention.from === move.from ? mention.said : [])).join();
-    if (move.to === 'out') {
-        const isCaught =
-            IS_CAUGHT.test(said) ||
-            (said === '' && /(盗塁|スチール|重盗)[^ ]*(失敗|アウト)/.test(words)) ||
-            /^スタートしていた/.test(words);
-        return isCaught && !STEALS.test(said)
-            ? { ...move, caught: true }
-            : { ...move, ...(STEALS.test(said) && { steals: 1, caught: false }) };
-    }
+    if (STEALS.test(said)) return { ...move, steals: 1, caught: false };
+    if (move.to === 'out') return TRIES_TO_STEAL.test(said || words) ? { ...move, caught: true } : move;
     // A double steal may name one runner only.
-    const isPartner = said === '' && /^[^ ]*:[^ ]*盗塁成功$|ダブルスチール成功|重盗/.test(words);
-    return STEALS.test(said) || isPartner ? { ...move, steals: 1 } : STEALS.test(words) ? { ...move, steals: 0 } : move;
+    return STEALS.test(words) ? { ...move, steals: Number(!said && IS_PLAIN_STEAL.test(words)) } : move;
 }
