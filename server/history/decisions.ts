@@ -17,7 +17,7 @@ async function finishedGames(db: Db, competition: string): Promise<FinishedGame[
         id: row.game_id,
         phase: row.phase,
         teamIds: { away: row.away_id, home: row.home_id },
-        winner: row.winner === 'tie' ? null : row.winner,
+        winner: row.winner,
         pitchers: row.pitchers === null ? null : (JSON.parse(row.pitchers) as FinishedGame['pitchers']),
     }));
 }

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { DELAYS, outcomeFor, type Counts, type Game } from '@/domain';
+import { DELAYS, outcomeFor, type Game } from '@/domain';
 import {
     competitionOf,
     contributionsOf,
@@ -12,7 +12,7 @@ import {
 import type { ChangedBatch, DerivedDecisions, GameChange } from '../context';
 import { chunksOf, insertRows, selectIn, type Db } from '../db';
 import { deriveDecisions } from './decisions';
-import { packTurns } from './packedTurns';
+import { packLine } from './packedLines';
 import { FOR_EVER, type HistoryGamesTable, type HistoryLinesTable } from './tables';
 
 const LONGEST_DELAY_MS = Math.max(...DELAYS) * 1000;
@@ -41,36 +41,22 @@ function pitchersOf({ scored }: GameChange, totalsOf: (playerId: string) => Runn
     return pitchers.away.length > 0 && pitchers.home.length > 0 ? pitchers : null;
 }
 
-/** Decisions that come from running totals depend on other games, so a line that has totals keeps none of its own. */
-const withoutDecisions = ({ w, l, sv, ...counts }: Counts): Counts => counts;
-
 function entryOf(change: GameChange): Entry {
     const { record, scored } = change;
     const { game } = scored;
-    const place = { game_id: game.id, competition: competitionOf(game), sequence: sequenceOf(game), phase: game.phase };
+    const place = { game_id: game.id, competition: competitionOf(game), sequence: sequenceOf(game) };
     const boxTotals = new Map(record.box?.lines.filter((line) => line.pitching).map((line) => [line.playerId, line.runningTotals]));
     const totalsOf = (playerId: string): RunningTotals | null => runningTotalsOf(boxTotals.get(playerId));
 
-    const lines = contributionsOf(scored).map(({ playerId, role, teamId, opponentId, gamesWithPlays, counts, turns }) => {
-        const totals = role === 'pitching' ? totalsOf(playerId) : null;
-        return {
-            ...place,
-            player_id: playerId,
-            role,
-            team_id: teamId,
-            opponent_id: opponentId,
-            has_plays: gamesWithPlays,
-            counts: JSON.stringify(totals ? withoutDecisions(counts) : counts),
-            ...packTurns(turns),
-            total_w: totals?.w ?? null,
-            total_l: totals?.l ?? null,
-            total_sv: totals?.sv ?? null,
-        };
+    const lines = contributionsOf(scored).map((played) => {
+        const totals = played.role === 'pitching' ? totalsOf(played.playerId) : null;
+        return { ...place, player_id: played.playerId, role: played.role, ...packLine(game.id, place.sequence, played, totals) };
     });
     const pitchers = pitchersOf(change, totalsOf);
     const row = {
         ...place,
         season: game.season,
+        phase: game.phase,
         away_id: game.awayTeamId,
         home_id: game.homeTeamId,
         winner: winnerOf(game),

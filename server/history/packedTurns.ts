@@ -14,31 +14,16 @@ const FIELDS = {
 const RADIX = 32;
 const DIGITS = Object.entries(FIELDS) as [keyof typeof FIELDS, readonly unknown[]][];
 
-const pack = (turn: Turn): number => DIGITS.reduceRight((code, [field, values]) => code * RADIX + values.indexOf(turn[field]), 0);
+export const packTurn = (turn: Turn): number =>
+    DIGITS.reduceRight((code, [field, values]) => code * RADIX + values.indexOf(turn[field]), 0);
 
 const unpacked = new Map<number, Turn>();
 
-function unpack(code: number): Turn {
+export function unpackTurn(code: number): Turn {
     let turn = unpacked.get(code);
     if (!turn) {
         const fields = DIGITS.map(([field, values], place) => [field, values[Math.floor(code / RADIX ** place) % RADIX]]);
         unpacked.set(code, (turn = Object.fromEntries(fields) as Turn));
     }
     return turn;
-}
-
-export interface PackedTurns {
-    turns: string | null;
-    batter_ids: string | null;
-}
-
-/** Lists with commas between, so that SQL can join those of many games into one. */
-export function packTurns(turns: Turn[]): PackedTurns {
-    return { turns: turns.map(pack).join() || null, batter_ids: turns.flatMap(({ batterId }) => batterId ?? []).join() || null };
-}
-
-export function unpackTurns({ turns, batter_ids }: PackedTurns): Turn[] {
-    const plain = (JSON.parse(`[${turns ?? ''}]`) as number[]).map(unpack);
-    const batterIds = batter_ids?.split(',');
-    return batterIds ? plain.map((turn, index) => ({ ...turn, batterId: batterIds[index] })) : plain;
 }

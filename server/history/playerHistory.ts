@@ -1,23 +1,23 @@
 import { sql, type RawBuilder } from 'kysely';
-import { sumCounts, type Counts, type StatLine, type StatScope, type Team } from '@/domain';
+import { type StatLine, type StatScope, type Team } from '@/domain';
 import {
     castOf,
     competitionOf,
     FAMILIES,
     headToHeadCompetitions,
+    isSpecialPhase,
     lastFiveLines,
     linesBefore,
     RECENT_GAMES,
-    runningTotalsOf,
     sequenceOf,
     type CastMember,
+    type Family,
     type Gap,
     type Outing,
     type Past,
-    type Spell,
 } from '@/domain/history';
 import type { GameState, Listing } from '../context';
-import { unpackTurns } from './packedTurns';
+import { sumPacked, unpackLedger, type Ledger } from './packedLines';
 import type { View } from './view';
 
 /** The view, narrowed to some players' games before one game. */
@@ -36,50 +36,31 @@ async function listingsById(view: View, gameIds: string[]): Promise<Map<string, 
     return new Map(value.map((listing) => [listing.game.id, listing]));
 }
 
-const joined = (column: string, isWanted = true): RawBuilder<string | null> =>
+const joined = (column: string, isWanted: boolean): RawBuilder<string | null> =>
     isWanted ? sql`string_agg(${sql.ref(column)}, ',')` : sql`null`;
 
-/** The database joins each player's rows into a few long ones, which is several times quicker than handing over each. */
-async function spellsIn({ lines }: Earlier, scope: StatScope): Promise<(Spell & { someGameId: string })[]> {
-    const families = scope === 'game' || scope === 'last5' ? FAMILIES.season : FAMILIES[scope];
-    const roles = [...new Set(families.map(({ role }) => role))];
-    const needsTurns = families.some(({ basis }) => basis === 'plays');
-    const needsBatters = families.some(({ isFiledUnderGroup }) => isFiledUnderGroup);
-    const groups = ['competition', 'player_id', 'role', 'team_id', 'opponent_id', 'phase'] as const;
+/** The database joins each player's rows into one, which is several times quicker than handing over each. */
+async function ledgersIn({ lines }: Earlier, families: Family[], cast: CastMember[]): Promise<Ledger[]> {
+    const groups = ['competition', 'player_id', 'role'] as const;
     const rows = await lines
-        .where('role', 'in', roles)
+        .where('role', 'in', [...new Set(families.map(({ role }) => role))])
         .select(groups)
-        .select(({ fn }) => [
-            fn.countAll<number>().as('games'),
-            fn.sum<number>('has_plays').as('gamesWithPlays'),
-            fn.min('sequence').as('firstSequence'),
-            fn.max('sequence').as('lastSequence'),
-            fn.max('game_id').as('someGameId'),
-            fn.max('total_w').as('w'),
-            fn.max('total_l').as('l'),
-            fn.max('total_sv').as('sv'),
-            joined('counts').as('counts'),
-            joined('turns', needsTurns).as('turns'),
-            joined('batter_ids', needsBatters).as('batter_ids'),
+        .select([
+            joined('line', true).as('line'),
+            joined(
+                'turns',
+                families.some(({ basis }) => basis === 'plays')
+            ).as('turns'),
+            joined(
+                'batter_ids',
+                families.some(({ isFiledUnderGroup }) => isFiledUnderGroup)
+            ).as('batter_ids'),
         ])
-        .groupBy([...groups, sql`total_w is null`])
+        .groupBy(groups)
         .execute();
-    return rows.map((row) => ({
-        playerId: row.player_id,
-        role: row.role,
-        teamId: row.team_id,
-        opponentId: row.opponent_id,
-        phase: row.phase,
-        competition: row.competition,
-        games: row.games,
-        gamesWithPlays: row.gamesWithPlays,
-        firstSequence: row.firstSequence,
-        lastSequence: row.lastSequence,
-        someGameId: row.someGameId,
-        totals: runningTotalsOf(row),
-        counts: sumCounts(JSON.parse(`[${row.counts}]`) as Counts[]),
-        turns: unpackTurns(row),
-    }));
+    const batterIds = new Set(cast.map(({ playerId }) => playerId));
+    const isByOpponent = families.some(({ namesOpponent }) => namesOpponent);
+    return rows.map((row) => unpackLedger(row, { batterIds, isByOpponent }));
 }
 
 async function gapsIn({ finals }: Earlier): Promise<Gap[]> {
@@ -87,8 +68,10 @@ async function gapsIn({ finals }: Earlier): Promise<Gap[]> {
     return rows.flatMap(({ away_id, home_id, ...game }) => [away_id, home_id].map((teamId) => ({ teamId, ...game })));
 }
 
-async function opponentsOf(view: View, spells: { opponentId: string; someGameId: string }[]): Promise<Team[]> {
-    const gameIds = new Map(spells.map(({ opponentId, someGameId }) => [opponentId, someGameId]));
+/** The teams that the players have met, each from one of those games. */
+async function opponentsOf(view: View, ledgers: Ledger[]): Promise<Team[]> {
+    const gameIds = new Map<string, string>();
+    for (const { lines } of ledgers) for (const line of lines) gameIds.set(line[3], line[0]);
     return [...(await listingsById(view, [...gameIds.values()])).values()].flatMap(({ teams }) => teams);
 }
 
@@ -100,43 +83,43 @@ async function lacksAny(view: View, seasons: string[][]): Promise<boolean> {
     return false;
 }
 
-async function outingsIn(view: View, { lines }: Earlier): Promise<Outing[]> {
-    const ranked = lines
-        .select(['player_id', 'role', 'sequence', 'game_id', 'opponent_id', 'counts'])
-        .select(sql<number>`row_number() over (partition by player_id, role order by sequence desc, game_id desc)`.as('recency'));
-    const rows = await view.db
-        .selectFrom(ranked.as('ranked'))
-        .selectAll()
-        .where('recency', '<=', RECENT_GAMES)
-        .orderBy('recency')
-        .execute();
+async function outingsOf(view: View, ledgers: Ledger[]): Promise<Outing[]> {
+    const latest = ledgers.flatMap(({ playerId, role, lines }) =>
+        lines
+            .slice(-RECENT_GAMES)
+            .reverse()
+            .map((line) => ({ playerId, role, line }))
+    );
     const listings = await listingsById(
         view,
-        rows.map(({ game_id }) => game_id)
+        latest.map(({ line: [gameId] }) => gameId)
     );
-    return rows.flatMap(({ player_id: playerId, role, sequence, ...row }) => {
-        const listing = listings.get(row.game_id);
+    return latest.flatMap(({ playerId, role, line }) => {
+        const [gameId, sequence, , opponentId] = line;
+        const listing = listings.get(gameId);
         if (!listing) return [];
-        const opponent = listing.teams.find(({ id }) => id === row.opponent_id);
-        return { playerId, role, sequence, counts: JSON.parse(row.counts) as Counts, game: listing.game, opponent };
+        const opponent = listing.teams.find(({ id }) => id === opponentId);
+        return { playerId, role, sequence, counts: sumPacked(role, [line]), game: listing.game, opponent };
     });
 }
 
 /** A scope's lines as they stood before a game, for all its players or for some. */
 export async function historyOf(view: View, state: GameState, scope: StatScope, cast = castOf(state.scored)): Promise<StatLine[]> {
     if (scope === 'game' || cast.length === 0) return [];
+    if (scope === 'special' && !isSpecialPhase(state.scored.game.phase)) return [];
     const { record, scored } = state;
     const seasons = scope === 'vsPitcher3y' ? headToHeadCompetitions(scored.game) : [[competitionOf(scored.game)]];
     const earlier = earlierThan(view, state, seasons.flat(), cast);
-    const spells = await spellsIn(earlier, scope);
+    const ledgers = await ledgersIn(earlier, FAMILIES[scope === 'last5' ? 'season' : scope], cast);
+    const opponents = scope === 'split' ? await opponentsOf(view, ledgers) : [];
     const past: Past = {
         record,
         scored,
         cast,
-        spells,
+        spells: ledgers.flatMap(({ spells }) => spells),
         gaps: await gapsIn(earlier),
-        opponents: scope === 'split' ? await opponentsOf(view, spells) : [],
+        teams: new Map([...opponents, ...scored.teams].map((team) => [team.id, team])),
         lacksSeason: await lacksAny(view, seasons.slice(1)),
     };
-    return scope === 'last5' ? lastFiveLines(past, await outingsIn(view, earlier)) : linesBefore(scope, past);
+    return scope === 'last5' ? lastFiveLines(past, await outingsOf(view, ledgers)) : linesBefore(scope, past);
 }

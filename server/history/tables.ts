@@ -1,4 +1,5 @@
-import type { Game, Phase, Side, StatRole } from '@/domain';
+import type { Game, Phase, StatRole } from '@/domain';
+import type { FinishedGame } from '@/domain/history';
 
 /** The `valid_to` of a current row. */
 export const FOR_EVER = Number.MAX_SAFE_INTEGER;
@@ -10,16 +11,15 @@ interface Versioned {
     valid_to: number;
     competition: string;
     sequence: number;
-    phase: Phase;
 }
 
 /** The finals that count toward later figures. */
 export interface HistoryGamesTable extends Versioned {
     season: number;
+    phase: Phase;
     away_id: string;
     home_id: string;
-    /** Null with no score known. */
-    winner: Side | 'tie' | null;
+    winner: FinishedGame['winner'];
     coverage: Game['coverage'];
     /** `FinishedGame['pitchers']` as JSON. */
     pitchers: string | null;
@@ -31,18 +31,11 @@ export interface HistoryGamesTable extends Versioned {
 export interface HistoryLinesTable extends Versioned {
     player_id: string;
     role: StatRole;
-    team_id: string;
-    opponent_id: string;
-    has_plays: number;
-    /** `Counts` as JSON. */
-    counts: string;
-    /** Packed, with commas between; null for none. */
-    turns: string | null;
-    /** For each of a pitcher's turns. */
-    batter_ids: string | null;
-    total_w: number | null;
-    total_l: number | null;
-    total_sv: number | null;
+    /** `PackedLine` as JSON. */
+    line: string;
+    /** JSON lists: his packed turns, and for a pitcher the batter of each. */
+    turns: string;
+    batter_ids: string;
 }
 
 /** What was last handed to each game from the running totals, as JSON. */

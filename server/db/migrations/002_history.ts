@@ -1,4 +1,4 @@
-import { sql, type CreateTableBuilder, type Kysely } from 'kysely';
+import { sql, SqliteAdapter, type CreateTableBuilder, type Kysely } from 'kysely';
 import { required } from './columns';
 
 function versionedTable(db: Kysely<unknown>, name: string): CreateTableBuilder<string, string> {
@@ -8,8 +8,7 @@ function versionedTable(db: Kysely<unknown>, name: string): CreateTableBuilder<s
         .addColumn('valid_from', 'bigint', required)
         .addColumn('valid_to', 'bigint', required)
         .addColumn('competition', 'text', required)
-        .addColumn('sequence', 'bigint', required)
-        .addColumn('phase', 'text', required);
+        .addColumn('sequence', 'bigint', required);
 }
 
 const INDEXES: [table: string, purpose: string, columns: string[]][] = [
@@ -18,7 +17,6 @@ const INDEXES: [table: string, purpose: string, columns: string[]][] = [
     ['history_games', 'visitor', ['away_id', 'sequence']],
     ['history_games', 'host', ['home_id', 'sequence']],
     ['history_lines', 'game', ['game_id']],
-    ['history_lines', 'player', ['competition', 'player_id', 'role', 'sequence']],
     ['history_decisions', 'competition', ['competition']],
     ['games', 'visitor', ['away_id', 'date']],
     ['games', 'host', ['home_id', 'date']],
@@ -27,6 +25,7 @@ const INDEXES: [table: string, purpose: string, columns: string[]][] = [
 export async function up(db: Kysely<unknown>): Promise<void> {
     await versionedTable(db, 'history_games')
         .addColumn('season', 'integer', required)
+        .addColumn('phase', 'text', required)
         .addColumn('away_id', 'text', required)
         .addColumn('home_id', 'text', required)
         .addColumn('winner', 'text')
@@ -38,15 +37,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     await versionedTable(db, 'history_lines')
         .addColumn('player_id', 'text', required)
         .addColumn('role', 'text', required)
-        .addColumn('team_id', 'text', required)
-        .addColumn('opponent_id', 'text', required)
-        .addColumn('has_plays', 'integer', required)
-        .addColumn('total_w', 'integer')
-        .addColumn('total_l', 'integer')
-        .addColumn('total_sv', 'integer')
-        .addColumn('counts', 'text', required)
-        .addColumn('turns', 'text')
-        .addColumn('batter_ids', 'text')
+        .addColumn('line', 'text', required)
+        .addColumn('turns', 'text', required)
+        .addColumn('batter_ids', 'text', required)
         .execute();
 
     await db.schema
@@ -63,6 +56,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         .execute();
     await sql`insert into history_head (version, changed_at) values (0, 0)`.execute(db);
 
+    // Holding whole rows, it keeps each player's together and halves a read. PostgreSQL limits the size of an index entry.
+    const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter;
+    const covered = isSqlite ? ['valid_from', 'valid_to', 'game_id', 'line', 'turns'] : [];
+    await db.schema
+        .createIndex('history_lines_by_player')
+        .on('history_lines')
+        .columns(['competition', 'player_id', 'role', 'sequence', ...covered])
+        .execute();
     for (const [table, purpose, columns] of INDEXES) {
         await db.schema.createIndex(`${table}_by_${purpose}`).on(table).columns(columns).execute();
     }

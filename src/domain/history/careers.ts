@@ -24,7 +24,8 @@ export interface Past {
     cast: CastMember[];
     spells: Spell[];
     gaps: Gap[];
-    opponents: Team[];
+    /** By id: the game's own, and those that its players have met. */
+    teams: Map<string, Team>;
     /** Nothing is stored of a season that the scope covers. */
     lacksSeason: boolean;
 }

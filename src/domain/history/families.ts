@@ -1,6 +1,16 @@
 import { sumCounts, zeroCounts } from '../counts';
 import { battingCountsOf, RESULT_RULES } from '../results';
-import { BATTING_COUNTS, HANDS, PITCHING_COUNTS, type Counts, type Phase, type StatRole, type StatScope } from '../vocabulary';
+import {
+    BATTING_COUNTS,
+    HANDS,
+    PITCHING_COUNTS,
+    PLAY_RESULTS,
+    type CountName,
+    type Counts,
+    type Phase,
+    type StatRole,
+    type StatScope,
+} from '../vocabulary';
 import { STAT_ROLES, ZONE_CELLS, type Contribution, type Turn } from './contributions';
 import { groupBy } from './groupBy';
 
@@ -30,23 +40,49 @@ export interface Family {
     sumByGroup(contributions: Contribution[]): Map<string, Counts>;
 }
 
-const NO_GAMES: Record<StatRole, Counts> = { batting: zeroCounts(BATTING_COUNTS), pitching: zeroCounts(PITCHING_COUNTS) };
+export const NO_GAMES: Record<StatRole, Counts> = { batting: zeroCounts(BATTING_COUNTS), pitching: zeroCounts(PITCHING_COUNTS) };
 const NO_TURNS = battingCountsOf({ result: null, rbi: 0 });
 
 export const noCountsOf = ({ basis, role }: Family): Counts => (basis === 'lines' ? NO_GAMES[role] : NO_TURNS);
 
-function sumTurns(turns: Turn[]): Counts {
-    const sum: Counts = { ...NO_TURNS, pa: turns.length };
-    for (const [result, alike] of groupBy(turns, (turn) => turn.result)) {
-        for (const name of RESULT_RULES[result].counts) sum[name] = (sum[name] ?? 0) + alike.length;
-    }
-    if (turns.some(({ rbi }) => rbi === null)) delete sum.rbi;
-    else sum.rbi = turns.reduce((runs, { rbi }) => runs + (rbi ?? 0), 0);
+interface TurnTally {
+    /** How many of each of `PLAY_RESULTS`. */
+    results: number[];
+    rbi: number | null;
+}
+
+const RESULT_INDEXES = new Map(PLAY_RESULTS.map((result, index) => [result, index]));
+const COUNTS_BY_RESULT = PLAY_RESULTS.map((result): CountName[] => ['pa', ...RESULT_RULES[result].counts]);
+
+function countsOfTally({ results, rbi }: TurnTally): Counts {
+    const sum = { ...NO_TURNS };
+    results.forEach((times, index) => {
+        if (times > 0) for (const name of COUNTS_BY_RESULT[index] ?? []) sum[name] = (sum[name] ?? 0) + times;
+    });
+    if (rbi === null) delete sum.rbi;
+    else sum.rbi = rbi;
     return sum;
 }
 
-function sumEach<Item>(groups: Map<string, Item[]>, sum: (items: Item[]) => Counts): Map<string, Counts> {
-    return new Map([...groups].map(([group, items]) => [group, sum(items)]));
+/** Tallies results first and turns them into counts once, since a season's splits go over some 40,000 turns. */
+function sumTurns(contributions: Contribution[], groupOf: (turn: Turn) => string | null): Map<string, Counts> {
+    const tallies = new Map<string, TurnTally>();
+    for (const { turns } of contributions) {
+        for (const turn of turns) {
+            const group = groupOf(turn);
+            if (group === null) continue;
+            let tally = tallies.get(group);
+            if (!tally) tallies.set(group, (tally = { results: PLAY_RESULTS.map(() => 0), rbi: 0 }));
+            const index = RESULT_INDEXES.get(turn.result) ?? 0;
+            tally.results[index] = (tally.results[index] ?? 0) + 1;
+            tally.rbi = tally.rbi === null || turn.rbi === null ? null : tally.rbi + turn.rbi;
+        }
+    }
+    return mapValues(tallies, countsOfTally);
+}
+
+function mapValues<Value>(groups: Map<string, Value>, countsOf: (value: Value) => Counts): Map<string, Counts> {
+    return new Map([...groups].map(([group, value]) => [group, countsOf(value)]));
 }
 
 function ofLines(role: StatRole, suffix: string, groupOf: (game: Omit<Occasion, 'opposingBatterIds'>) => string | null): Family {
@@ -55,7 +91,7 @@ function ofLines(role: StatRole, suffix: string, groupOf: (game: Omit<Occasion, 
         prefix: role + suffix,
         basis: 'lines',
         groupsOpenIn: (occasion) => [groupOf(occasion)].filter((group) => group !== null),
-        sumByGroup: (all) => sumEach(groupBy(all, groupOf), (alike) => sumCounts(alike.map(({ counts }) => counts))),
+        sumByGroup: (all) => mapValues(groupBy(all, groupOf), (alike) => sumCounts(alike.map(({ counts }) => counts))),
     };
 }
 
@@ -65,11 +101,11 @@ function ofPlays(role: StatRole, suffix: string, groups: readonly string[], grou
         prefix: role + suffix,
         basis: 'plays',
         groupsOpenIn: () => groups,
-        sumByGroup: (all) => sumEach(groupBy(([] as Turn[]).concat(...all.map(({ turns }) => turns)), groupOf), sumTurns),
+        sumByGroup: (all) => sumTurns(all, groupOf),
     };
 }
 
-const isSpecialPhase = (phase: Phase): boolean => phase !== 'regular' && phase !== 'exhibition';
+export const isSpecialPhase = (phase: Phase): boolean => phase !== 'regular' && phase !== 'exhibition';
 
 export const FAMILIES: Record<SummedScope, Family[]> = {
     season: STAT_ROLES.map((role) => ofLines(role, '', () => '')),

@@ -25,11 +25,11 @@ function withDecisions({ playerId, role, counts, game }: Outing): Counts {
     return { ...counts, ...decisionCountsOf(game.decisions, playerId, game.awayScore === game.homeScore) };
 }
 
-/** Each player's latest games, newest first. They are partial where a missing game could be among them. */
+/** The lines of each player's outings, which come newest first. They are partial where a missing game could be among them. */
 export function lastFiveLines(past: Past, outings: Outing[]): StatLine[] {
     const byRole = groupBy(outings, ({ playerId, role }) => roleKey(playerId, role));
     return careersOf(past).flatMap(({ member: { playerId }, role, gaps, isShort }) => {
-        const latest = (byRole.get(roleKey(playerId, role)) ?? []).sort((a, b) => b.sequence - a.sequence);
+        const latest = byRole.get(roleKey(playerId, role)) ?? [];
         const since = latest[RECENT_GAMES - 1]?.sequence ?? 0;
         const isPartial = isShort || gaps.some(({ sequence }) => sequence > since);
         return latest.map((outing) => ({

@@ -30,15 +30,14 @@ function familyLines(scope: SummedScope, family: Family, career: Career, past: P
         for (const group of family.groupsOpenIn(occasion)) if (!sums.has(group)) sums.set(group, noCountsOf(family));
     }
     const opponentIds = new Set(opponents.map((other) => other.playerId));
-    return [...sums]
-        .filter(([group]) => !family.isFiledUnderGroup || opponentIds.has(group))
-        .map(([group, values]) => ({
-            ...addressOf(family, playerId, group),
-            scope,
-            values,
-            ...(partial && { partial }),
-            ...(family.namesOpponent && { opponent: [...past.scored.teams, ...past.opponents].find(({ id }) => id === group) }),
-        }));
+    const lines: StatLine[] = [];
+    for (const [group, values] of sums) {
+        if (family.isFiledUnderGroup && !opponentIds.has(group)) continue;
+        const address = addressOf(family, playerId, group);
+        const opponent = family.namesOpponent ? past.teams.get(group) : undefined;
+        lines.push({ playerId: address.playerId, scope, key: address.key, values, partial, opponent });
+    }
+    return lines;
 }
 
 /** The line of a whole competition: the feed's where it gives one, and with the official wins, losses and saves. */

@@ -13,7 +13,7 @@ export interface Spell extends Contribution {
     competition: string;
     firstSequence: number;
     lastSequence: number;
-    /** The highest among its games. */
+    /** After its last game. */
     totals: RunningTotals | null;
 }
 
@@ -21,17 +21,17 @@ export interface FinishedGame {
     id: string;
     phase: Phase;
     teamIds: BySide<string>;
-    /** Null for a tie, or with no score known. */
-    winner: Side | null;
+    /** Null with no score known. */
+    winner: Side | 'tie' | null;
     /** In the order that they pitched; null for a game that gives no running totals. */
     pitchers: BySide<({ playerId: string } & RunningTotals)[]> | null;
 }
 
 const NONE: RunningTotals = { w: 0, l: 0, sv: 0 };
 
-export function runningTotalsOf(counts: Partial<Record<keyof RunningTotals, number | null>> | undefined): RunningTotals | null {
+export function runningTotalsOf(counts: Counts | undefined): RunningTotals | null {
     const { w, l, sv } = counts ?? {};
-    return w == null || l == null || sv == null ? null : { w, l, sv };
+    return w === undefined || l === undefined || sv === undefined ? null : { w, l, sv };
 }
 
 /** Running totals start again with a new team, and in a postseason with each series. */
@@ -39,12 +39,11 @@ const runOf = ({ teamId, opponentId, phase }: Pick<Contribution, 'teamId' | 'opp
     phase === 'postseason' ? `${teamId} ${opponentId}` : teamId;
 
 function recordOfRun(spells: Spell[]): Counts {
-    const stated = spells.filter(({ totals }) => totals);
-    const lastStated = Math.max(...stated.map(({ lastSequence }) => lastSequence));
-    const later = spells.filter(({ lastSequence }) => lastSequence > lastStated);
-    if (later.some(({ firstSequence }) => firstSequence < lastStated)) return {};
-    const highest = (name: keyof RunningTotals): number => Math.max(0, ...stated.map(({ totals }) => totals?.[name] ?? 0));
-    return sumCounts([{ w: highest('w'), l: highest('l'), sv: highest('sv') }, ...later.map(({ counts }) => counts)]);
+    const [stated] = spells.filter(({ totals }) => totals).sort((a, b) => b.lastSequence - a.lastSequence);
+    const statedAt = stated?.lastSequence ?? 0;
+    const later = spells.filter(({ lastSequence }) => lastSequence > statedAt);
+    if (later.some(({ firstSequence }) => firstSequence < statedAt)) return {};
+    return sumCounts([stated?.totals ?? NONE, ...later.map(({ counts }) => counts)]);
 }
 
 /** A pitcher's wins, losses and saves over his spells, and then after a game that states its totals. */
@@ -56,7 +55,7 @@ export function recordOf(spells: Spell[], after?: { game: Contribution; totals: 
 
 interface Rise extends RunningTotals {
     playerId: string;
-    /** No stored game without totals lies between this and what it is measured from. */
+    /** No stored game that could have raised it unseen lies between this one and his last. */
     isUnbroken: boolean;
 }
 
@@ -95,7 +94,7 @@ export function decisionsFromTotals(games: FinishedGame[]): Map<string, Decision
     for (const [index, { id, phase, teamIds, winner, pitchers }] of games.entries()) {
         const [away = [], home = []] = SIDES.map((side) => {
             const run = runOf({ phase, teamId: teamIds[side], opponentId: teamIds[otherSide(side)] });
-            if (!pitchers) lastBreaks.set(run, index);
+            if (!pitchers && winner !== 'tie') lastBreaks.set(run, index);
             return pitchers?.[side].map(({ playerId, ...totals }): Rise => {
                 const { totals: from, index: since } = latest.get(`${playerId} ${run}`) ?? { totals: NONE, index: -1 };
                 latest.set(`${playerId} ${run}`, { totals, index });
@@ -103,7 +102,8 @@ export function decisionsFromTotals(games: FinishedGame[]): Map<string, Decision
                 return { playerId, w: totals.w - from.w, l: totals.l - from.l, sv: totals.sv - from.sv, isUnbroken };
             });
         });
-        decisions.set(id, winner && (winner === 'away' ? decide(away, home) : decide(home, away)));
+        if (winner === 'away') decisions.set(id, decide(away, home));
+        if (winner === 'home') decisions.set(id, decide(home, away));
     }
     return decisions;
 }
