@@ -4,6 +4,7 @@ import { Notice } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import { AfterFirstFrame, Columns, LastFive, StatsPage } from '@/components/statLines';
 import { castOf, isUpcoming, playerIn, type ScoredGame } from '@/domain';
+import { useStatLines } from '@/hooks';
 import BatterExtras from './BatterExtras';
 import GameNotes from './GameNotes';
 import HeadToHead from './HeadToHead';
@@ -15,6 +16,7 @@ import Splits from './Splits';
 function DataPage({ scored }: { scored: ScoredGame }): ReactElement {
     const { t } = useTranslation();
     const [picks, setPicks] = useState<Picks | null>(null);
+    const isLoading = useStatLines(scored, 'split').status === 'loading';
     const { game } = scored;
     if (castOf(scored).length === 0) {
         return (
@@ -33,14 +35,14 @@ function DataPage({ scored }: { scored: ScoredGame }): ReactElement {
         <>
             <MatchupPanel scored={scored} matchup={matchup} picks={picks} onChange={setPicks} />
             {batterId && pitcherId && <HeadToHead scored={scored} batterId={batterId} pitcherId={pitcherId} />}
-            <AfterFirstFrame>
-                {batterId && <Splits scored={scored} matchup={matchup} role="batting" />}
+            {batterId && <Splits scored={scored} matchup={matchup} role="batting" />}
+            <AfterFirstFrame isHeld={isLoading}>
                 {pitcherId && <Splits scored={scored} matchup={matchup} role="pitching" />}
             </AfterFirstFrame>
         </>
     );
     const right = (
-        <AfterFirstFrame>
+        <AfterFirstFrame isHeld={isLoading}>
             {game.phase !== 'regular' && game.phase !== 'exhibition' && (
                 <SpecialSeries scored={scored} matchup={matchup} phase={game.phase} />
             )}
