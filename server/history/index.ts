@@ -10,6 +10,9 @@ import { startersOf, tableOf } from './standings';
 import { calendarOf, summaryOf } from './teamHistory';
 import { createViews } from './view';
 
+// The usual level takes an eighth of the time of a season's splits.
+const QUICK_GZIP_LEVEL = 2;
+
 const scopeQuerySchema = z.object({ scope: z.enum(STAT_SCOPES).default('game'), delay: delaySchema });
 const dateQuerySchema = z.object({ date: dateSchema.optional(), delay: delaySchema });
 const monthQuerySchema = z.object({
@@ -31,7 +34,9 @@ export function historyFeature(context: ServerContext): Feature {
             const view = await viewAt(delay);
             const body = await view.remember([part, id, state.revision, scope], async () => {
                 const before = await historyOf(view, state, scope);
-                return new JsonBody(part === 'history' ? before : statLinesOf(scope, before, state.scored));
+                const reply = new JsonBody(part === 'history' ? before : statLinesOf(scope, before, state.scored));
+                reply.gzipLevel = QUICK_GZIP_LEVEL;
+                return reply;
             });
             body.send(request, response);
         });

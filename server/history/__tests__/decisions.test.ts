@@ -52,11 +52,17 @@ describe('decisions from running totals', () => {
         expect(await decisionsIn('05-01')).toEqual([null, null, null]);
     });
 
+    it('start again when a pitcher is traded, and add up over his teams', async () => {
+        const traded = JSON.stringify(boxOnly('06-01', { p1: [1, 0, 0] }, { p1: [0, 2, 0] }, { away: SWALLOWS }));
+        await server.current.feed(APRIL, JSON.parse(traded.replaceAll('npb-2-p1', 'npb-5-p1')));
+        expect(await decisionsIn('06-01')).toEqual(['p1', 'p1', null]);
+        expect(await recordIn('06-01', 'p1')).toEqual([2, 0, 0, undefined]);
+    });
+
     it('start again with each postseason series, and add up over them', async () => {
-        const totals: Parameters<typeof boxOnly>[1][] = [{ p1: [1, 0, 0] }, { p1: [0, 1, 0] }];
         await server.current.feed(
-            boxOnly('10-10', totals[0]!, totals[1]!, { phase: 'postseason' }),
-            boxOnly('10-20', totals[0]!, totals[1]!, { phase: 'postseason', home: SWALLOWS })
+            boxOnly('10-10', { p1: [1, 0, 0] }, { p1: [0, 1, 0] }, { phase: 'postseason' }),
+            boxOnly('10-20', { p1: [1, 0, 0] }, { p1: [0, 1, 0] }, { phase: 'postseason', home: SWALLOWS })
         );
         expect(await decisionsIn('10-20')).toEqual(['p1', 'p1', null]);
         expect(await recordIn('10-20', 'p1')).toEqual([2, 0, 0, undefined]);
