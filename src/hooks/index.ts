@@ -1,3 +1,4 @@
+export * from './useAwake';
 export * from './useBackToClose';
 export * from './useBasesText';
 export * from './useDates';

@@ -2,6 +2,8 @@ export { default as boxScore } from './boxScore';
 export { default as common } from './common';
 export { default as data } from './data';
 export { default as figures } from './figures';
+export { default as game } from './game';
+export { default as live } from './live';
 export { default as pitches } from './pitches';
 export { default as players } from './players';
 export { default as plays } from './plays';

@@ -1,0 +1,1 @@
+export { GameView as default } from '@/components/game';

@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LogJump } from '@/components/live';
+import { PlayerSheetHost } from '@/components/players';
+import type { Half, ScoredGame } from '@/domain';
+import type { LiveDocument } from '@/hooks';
+import GameNotices from './GameNotices';
+import GameTabs, { type GameTab } from './GameTabs';
+import Scoreboard from './Scoreboard';
+import ScoreDrawer from './ScoreDrawer';
+
+interface GameBoardProps {
+    scored: ScoredGame;
+    source: LiveDocument<unknown>;
+    tab: GameTab;
+    onTab: (tab: GameTab) => void;
+}
+
+/** The scoreboard, its drawer, and the five tabs under them. */
+export default function GameBoard({ scored, source, tab, onTab }: GameBoardProps): ReactElement {
+    const [isOpen, setIsOpen] = useState(false);
+    const [jump, setJump] = useState<LogJump>();
+    const handlePressHalf = (inning: number, half: Half): void => {
+        setIsOpen(false);
+        setJump({ inning, half });
+        onTab('live');
+    };
+    return (
+        <PlayerSheetHost scored={scored}>
+            <Scoreboard scored={scored} drawer={{ isOpen, onToggle: () => setIsOpen(!isOpen) }} />
+            <GameNotices game={scored.game} source={source} />
+            <View style={styles.body}>
+                <GameTabs scored={scored} jump={jump} tab={tab} onTab={onTab} />
+                {isOpen && <ScoreDrawer scored={scored} onPressHalf={handlePressHalf} onClose={() => setIsOpen(false)} />}
+            </View>
+        </PlayerSheetHost>
+    );
+}
+
+const styles = StyleSheet.create({
+    body: { flex: 1 },
+});

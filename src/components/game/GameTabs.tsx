@@ -1,0 +1,55 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BoxScoreTab } from '@/components/boxScore';
+import { Placeholder, SwipeTabs } from '@/components/common';
+import { DataTab } from '@/components/data';
+import { LineupsTab } from '@/components/lineups';
+import { LiveTab, type LogJump } from '@/components/live';
+import type { ScoredGame } from '@/domain';
+
+export const GAME_TABS = ['live', 'box', 'lineups', 'data', 'media'] as const;
+export type GameTab = (typeof GAME_TABS)[number];
+
+interface PageProps {
+    tab: GameTab;
+    scored: ScoredGame;
+    jump?: LogJump;
+}
+
+function MediaTab(): ReactElement {
+    const { t } = useTranslation();
+    return <Placeholder icon="play" title={t('game.noVideos')} />;
+}
+
+const PAGES: Record<GameTab, (props: Omit<PageProps, 'tab'>) => ReactElement> = {
+    live: LiveTab,
+    box: BoxScoreTab,
+    lineups: LineupsTab,
+    data: DataTab,
+    media: MediaTab,
+};
+
+/** A page out of sight keeps the game as it last drew it, so that a pitch costs only the page on show. */
+function Page({ tab, scored, jump, isShown }: PageProps & { isShown: boolean }): ReactElement {
+    const [drawn, setDrawn] = useState(scored);
+    if (isShown && drawn !== scored) setDrawn(scored);
+    const Content = PAGES[tab];
+    return useMemo(() => <Content scored={drawn} jump={jump} />, [Content, drawn, jump]);
+}
+
+interface GameTabsProps extends PageProps {
+    onTab: (tab: GameTab) => void;
+}
+
+export default function GameTabs({ tab, onTab, ...page }: GameTabsProps): ReactElement {
+    const { t } = useTranslation();
+    const tabs = useMemo(() => GAME_TABS.map((key) => ({ key, label: t(`game.tabs.${key}`) })), [t]);
+    return (
+        <SwipeTabs
+            tabs={tabs}
+            value={tab}
+            onChange={onTab}
+            renderTab={(key) => <Page tab={key} isShown={key === tab} {...page} />}
+        />
+    );
+}

@@ -1,0 +1,49 @@
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadFailure, Placeholder, Screen, StatusTag, TopBar } from '@/components/common';
+import { teamOn } from '@/domain';
+import { useAwake, useDelay, useGame, useNames } from '@/hooks';
+import DelayControl from './DelayControl';
+import GameBoard from './GameBoard';
+import { GAME_TABS, type GameTab } from './GameTabs';
+
+const showTab = (tab: GameTab): void => router.setParams({ tab });
+
+/** Game Detail. */
+export default function GameView(): ReactElement {
+    const { t } = useTranslation();
+    const names = useNames();
+    const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+    const isFocused = useIsFocused();
+    const source = useGame(id, !isFocused);
+    const { document: scored, error, isStale, refresh } = source;
+    const isLive = scored?.game.status === 'live';
+    const isUpToTheSecond = useDelay() === 0 && isLive && !isStale;
+    useAwake(isLive && isFocused);
+
+    const title = scored
+        ? t('game.title', { away: names.team(teamOn(scored, 'away')), home: names.team(teamOn(scored, 'home')) })
+        : '';
+    const controls = (
+        <>
+            {isUpToTheSecond && <StatusTag game={scored.game} />}
+            <DelayControl />
+        </>
+    );
+    return (
+        <Screen>
+            <TopBar title={title || t('common.appName')} right={controls} />
+            {scored && (
+                <GameBoard
+                    key={id}
+                    scored={scored}
+                    source={source}
+                    tab={GAME_TABS.find((key) => key === tab) ?? 'live'}
+                    onTab={showTab}
+                />
+            )}
+            {!scored && (error ? <LoadFailure error={error} onRetry={refresh} /> : <Placeholder kind="loading" />)}
+        </Screen>
+    );
+}

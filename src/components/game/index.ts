@@ -1,0 +1,4 @@
+export { default as DelayControl } from './DelayControl';
+export { default as GameNotices } from './GameNotices';
+export { default as GameView } from './GameView';
+export { default as Scoreboard } from './Scoreboard';

@@ -1,0 +1,72 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Label, Tag } from '@/components/common';
+import { PlayerName } from '@/components/players';
+import type { LineupEntry, Player } from '@/domain';
+import { MIN_TARGET, space, useAppTheme } from '@/styles';
+
+interface LineupRowProps {
+    entry: LineupEntry;
+    player: Player | undefined;
+    /** His average, or a pitcher's ERA. */
+    figure: string;
+    list: 'order' | 'battery' | 'bench';
+    isAtBat?: boolean;
+}
+
+function LineupRow({ entry, player, figure, list, isAtBat }: LineupRowProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors, palette } = useAppTheme();
+    const isReplaced = list !== 'bench' && entry.state === 'replaced';
+    const positions = list === 'order' ? entry.positions : [entry.position].filter((position) => position !== '');
+    const isPitcher = list !== 'order' && entry.position === 'P';
+    const hasBadge = entry.order !== null && !isReplaced;
+    return (
+        <View
+            testID={`${list}-${entry.playerId}`}
+            style={[styles.row, { borderTopColor: isReplaced && list === 'order' ? colors.surface : colors.outlineVariant }]}
+        >
+            {list === 'order' && (
+                <View
+                    style={[
+                        styles.slot,
+                        hasBadge && { backgroundColor: isAtBat ? palette.warning.border : colors.primaryContainer },
+                    ]}
+                >
+                    <Label size={13} weight="bold" allowFontScaling={false}>
+                        {hasBadge && entry.order}
+                    </Label>
+                </View>
+            )}
+            <Label size={12} weight="semibold" muted style={styles.position}>
+                {positions.map((position) => t(`players.position.${position}`)).join(t('boxScore.positionSeparator'))}
+            </Label>
+            <View style={styles.name}>
+                <PlayerName player={player} role={isPitcher ? 'pitching' : 'batting'} size={isReplaced ? 13 : 15} standalone />
+                {player?.number && <Label size={12} muted>{`#${player.number}`}</Label>}
+                {isAtBat && <Tag tone="warning">{t('game.lineups.atBat')}</Tag>}
+                {isReplaced && <Tag>{t('game.lineups.replaced')}</Tag>}
+                {list === 'bench' && entry.state !== 'bench' && <Tag>{t('game.lineups.used')}</Tag>}
+            </View>
+            <Label size={13} muted={isReplaced}>
+                {figure}
+            </Label>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        minHeight: MIN_TARGET,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        borderTopWidth: StyleSheet.hairlineWidth,
+    },
+    slot: { width: 28, height: 28, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
+    position: { minWidth: 26, maxWidth: '22%' },
+    name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+});
+
+export default memo(LineupRow);

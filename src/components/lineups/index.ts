@@ -1,0 +1,2 @@
+export { default as LineupsTab } from './LineupsTab';
+export { default as TeamLists } from './TeamLists';

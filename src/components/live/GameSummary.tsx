@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { HomeRuns } from '@/components/boxScore';
+import { Label, LineScore, Panel } from '@/components/common';
+import { PlayerName } from '@/components/players';
+import { DecisionTag } from '@/components/statLines';
+import { outcomeFor, playerIn, type ScoredGame } from '@/domain';
+import { useStatLines } from '@/hooks';
+import { space } from '@/styles';
+import ReplayButton from './ReplayButton';
+import StatText from './StatText';
+
+const DECISIONS = [
+    ['win', { w: 1 }],
+    ['loss', { l: 1 }],
+    ['save', { sv: 1 }],
+] as const;
+
+/** How a game went, as far as its source tells: the line score, the pitchers of record and the home runs. */
+export default function GameSummary({ scored }: { scored: ScoredGame }): ReactElement {
+    const { t } = useTranslation();
+    const season = useStatLines(scored, 'season');
+    const { game, teams, pitches } = scored;
+    return (
+        <Panel testID="game-summary" style={styles.panel}>
+            {game.lineScore.away.innings.length > 0 && <LineScore game={game} teams={teams} />}
+            {outcomeFor(game, 'home') === 'tie' && <Label weight="semibold">{t('live.tie')}</Label>}
+            {DECISIONS.map(([decision, counts]) => {
+                const playerId = game.decisions?.[decision];
+                if (!playerId) return null;
+                return (
+                    <View key={decision} style={styles.decision}>
+                        <View style={styles.tag}>
+                            <DecisionTag counts={counts} />
+                        </View>
+                        <PlayerName player={playerIn(scored, playerId)} role="pitching" standalone />
+                        <View style={styles.season}>
+                            <StatText line="pitcherSeason" values={season.lineOf(playerId, 'pitching')?.values} muted />
+                        </View>
+                    </View>
+                );
+            })}
+            <HomeRuns scored={scored} />
+            {game.coverage !== 'pitches' && (
+                <Label size={13} muted>
+                    {t(game.coverage === 'box' ? 'live.boxOnly' : 'live.scoreOnly')}
+                </Label>
+            )}
+            <View style={styles.actions}>{pitches.length > 0 && <ReplayButton gameId={game.id} />}</View>
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { padding: space.tight, gap: space.md },
+    decision: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: space.md },
+    tag: { minWidth: 24, alignItems: 'flex-start' },
+    season: { flex: 1, alignItems: 'flex-end' },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Label, Panel } from '@/components/common';
+import { gameLineOf, OutcomeCell, turnsOf } from '@/components/players';
+import { figureOf, playerIn } from '@/domain';
+import { useStatLines } from '@/hooks';
+import { space } from '@/styles';
+import MatchupNotes from './MatchupNotes';
+import MatchupSide from './MatchupSide';
+import { pitchCountAt, type SpotlightProps } from './spotlight';
+import StatText from './StatText';
+
+/** Who pitches to whom. An earlier play shows no running figures, since those would be of now and not of then. */
+export default function Matchup({ scored, spotlight }: SpotlightProps): ReactElement {
+    const { t } = useTranslation();
+    const season = useStatLines(scored, 'season');
+    const { plateAppearance, stage } = spotlight;
+    const { batterId, pitcherId, slot, isPinch } = plateAppearance;
+    const hasFigures = stage !== 'earlier';
+    const outing = gameLineOf(scored, pitcherId, 'pitching');
+    const day = gameLineOf(scored, batterId, 'batting');
+    const turns = turnsOf(scored, batterId).filter(
+        ({ seq, result }) => seq <= plateAppearance.seq && result && result !== 'cut_short'
+    );
+
+    return (
+        <Panel testID="matchup" style={styles.panel}>
+            <View style={styles.sides}>
+                <MatchupSide
+                    player={playerIn(scored, pitcherId)}
+                    statRole="pitching"
+                    heading={t('live.pitching')}
+                    tally={t('players.pitchCount', { count: pitchCountAt(scored, spotlight) })}
+                >
+                    {hasFigures && (
+                        <>
+                            <View style={styles.today}>{outing && <StatText line="outing" values={outing} />}</View>
+                            <StatText line="pitcherSeason" values={season.lineOf(pitcherId, 'pitching')?.values} muted />
+                        </>
+                    )}
+                </MatchupSide>
+                <MatchupSide
+                    player={playerIn(scored, batterId)}
+                    statRole="batting"
+                    heading={t(isPinch ? 'live.pinchHitting' : 'live.batting', { slot })}
+                    tally={hasFigures && day?.ab ? t('live.hitsInAtBats', { h: figureOf('h', day), ab: day.ab }) : undefined}
+                >
+                    <View style={styles.today}>
+                        {turns.map((turn) => (
+                            <OutcomeCell key={turn.id} plateAppearance={turn} />
+                        ))}
+                        {turns.length === 0 && <Label size={12}>{t('live.firstTimeUp')}</Label>}
+                    </View>
+                    {hasFigures && <StatText line="batterSeason" values={season.lineOf(batterId, 'batting')?.values} muted />}
+                </MatchupSide>
+            </View>
+            {hasFigures && <MatchupNotes scored={scored} spotlight={spotlight} />}
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { padding: space.tight, gap: space.sm },
+    sides: { flexDirection: 'row', gap: space.lg },
+    today: { minHeight: 19, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 3 },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Eyebrow, Icon, Label, Panel } from '@/components/common';
+import { isUpcoming, type Game } from '@/domain';
+import { useDates, useNames } from '@/hooks';
+import { space, useAppTheme } from '@/styles';
+
+/** When and where a game is, or was to be. */
+export default function Occasion({ game }: { game: Game }): ReactElement {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const names = useNames();
+    const dates = useDates();
+    const { status, startTime } = game;
+    const event = [names.wording(game.tournament), names.wording(game.round)].filter(Boolean).join(' · ');
+    const isOff = status === 'postponed' || status === 'cancelled';
+    return (
+        <Panel testID="occasion" style={styles.panel}>
+            {event !== '' && <Eyebrow align="center">{event}</Eyebrow>}
+            {isOff && (
+                <>
+                    <Icon name="calendar" size={40} color={colors.outline} />
+                    <Label size={16} weight="semibold" align="center">
+                        {t(`live.calledOff.${status}`)}
+                    </Label>
+                    {game.stoppage && <Label align="center">{names.wording(game.stoppage)}</Label>}
+                </>
+            )}
+            {isUpcoming(game) && (
+                <Label size={28} weight="bold">
+                    {dates.time(startTime)}
+                </Label>
+            )}
+            <Label muted align="center">
+                {[dates.day(startTime ?? game.date), names.wording(game.park)].filter(Boolean).join(' · ')}
+            </Label>
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { alignItems: 'center', gap: space.xs, paddingVertical: space.xl },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Label, Panel } from '@/components/common';
+import { PitchSequence } from '@/components/pitches';
+import { useBasesText, usePlayText } from '@/hooks';
+import { radius, space, useAppTheme } from '@/styles';
+import ScoreTag from './ScoreTag';
+import { closingPlay, type SpotlightProps } from './spotlight';
+
+const OUTS = ['none', 'one', 'two'] as const;
+
+/** Every pitch of the plate appearance on show, under a line that gives the situation and then how it ended. */
+export default function PitchPanel({ scored, spotlight: { plateAppearance, stage } }: SpotlightProps): ReactElement {
+    const { t } = useTranslation();
+    const { palette } = useAppTheme();
+    const { describeEntry } = usePlayText(scored.players);
+    const { outs, runners } = stage === 'atBat' ? scored.game : plateAppearance.before;
+    const bases = useBasesText(runners);
+    const ending = closingPlay(scored, plateAppearance);
+    const { fill, text } = palette[ending && (plateAppearance.reached || ending.score) ? 'hit' : 'neutral'];
+    const situation = t('live.situation', {
+        half: t(`common.inning.${plateAppearance.half}`, { inning: plateAppearance.inning }),
+        outs: t(`live.outs.${OUTS[outs] ?? 'two'}`),
+        bases,
+    });
+
+    return (
+        <Panel style={styles.panel}>
+            <View
+                testID="headline"
+                aria-live="polite"
+                style={[styles.headline, ending && [styles.ended, { backgroundColor: fill }]]}
+            >
+                <Label size={13} weight={ending ? 'bold' : 'medium'} color={text} style={styles.words}>
+                    {ending ? describeEntry(ending) : situation}
+                </Label>
+                {ending?.score && <ScoreTag score={ending.score} teams={scored.teams} />}
+            </View>
+            <PitchSequence key={plateAppearance.id} scored={scored} plateAppearance={plateAppearance} />
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { padding: space.md, gap: space.sm },
+    headline: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: 2 },
+    ended: { borderRadius: radius.row, paddingHorizontal: space.md, paddingVertical: space.xs },
+    words: { flex: 1 },
+});

@@ -1,0 +1,113 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { Label, Panel } from '@/components/common';
+import { toneOf } from '@/components/pitches';
+import { BASE_NAMES, FIELD_POSITIONS, type Player } from '@/domain';
+import { useNames, usePlayText } from '@/hooks';
+import { space, useAppTheme } from '@/styles';
+import Ballpark from './Ballpark';
+import { ballSpot, BASE_SPOTS, FIELD, FIELDER_SPOTS, flightPath, RUNNER_SPOTS } from './fieldGeometry';
+import FieldName from './FieldName';
+import { fieldSceneOf, type FieldScene, type SpotlightProps } from './spotlight';
+
+interface DrawingProps extends FieldScene {
+    players: Player[];
+}
+
+function Drawing({ fielders, runners, lastBall, players }: DrawingProps): ReactElement {
+    const { t } = useTranslation();
+    const { palette } = useAppTheme();
+    const names = useNames();
+    const { describeOutcome } = usePlayText(players);
+    const nameOf = (playerId: string): string => names.player(players.find(({ id }) => id === playerId));
+    const onBase = BASE_NAMES.flatMap((base) => (runners[base] ? { base, playerId: runners[base] } : []));
+    const ball = lastBall?.ball && ballSpot(lastBall.ball, lastBall.result === 'home_run');
+    const ballColor = lastBall && (toneOf({ result: 'in_play' }, lastBall) === 'reached' ? palette.accent : palette.live);
+    const caption =
+        lastBall && ball ? t('live.map.lastBall', { batter: nameOf(lastBall.batterId), outcome: describeOutcome(lastBall) }) : '';
+    const summary = [
+        t('live.map.title'),
+        ...onBase.map(({ base, playerId }) => t('live.map.runner', { name: nameOf(playerId), base: t(`common.bases.${base}`) })),
+        ...FIELD_POSITIONS.flatMap((position) =>
+            fielders[position]
+                ? t('live.map.fielder', { name: nameOf(fielders[position]), position: t(`plays.fielder.${position}`) })
+                : []
+        ),
+        caption,
+    ];
+
+    return (
+        <Panel testID="position-map" style={styles.panel}>
+            <View style={styles.field}>
+                <View accessible role="img" aria-label={summary.join(' ')} style={StyleSheet.absoluteFill}>
+                    <Svg width="100%" height="100%" viewBox={`0 0 ${FIELD.width} ${FIELD.height}`}>
+                        <Ballpark />
+                        {BASE_NAMES.map((base) => (
+                            <Path
+                                key={base}
+                                d={`M${BASE_SPOTS[base].x - 8} ${BASE_SPOTS[base].y}l8-7 8 7-8 7Z`}
+                                fill={runners[base] ? palette.occupiedBase : palette.field.line}
+                                stroke={palette.field.line}
+                                strokeWidth={runners[base] ? 1.5 : 0}
+                            />
+                        ))}
+                        {ball && (
+                            <Path
+                                d={flightPath(ball, lastBall.ball?.path)}
+                                fill="none"
+                                stroke={ballColor}
+                                strokeWidth={2}
+                                strokeLinecap="round"
+                                strokeDasharray={lastBall.ball?.path === 'ground' ? '1 5' : undefined}
+                            />
+                        )}
+                    </Svg>
+                </View>
+                {FIELD_POSITIONS.map((position) => (
+                    <FieldName
+                        key={position}
+                        {...FIELDER_SPOTS[position]}
+                        text={fielders[position] ? nameOf(fielders[position]) : t(`players.position.${position}`)}
+                        playerId={fielders[position]}
+                        statRole={position === 'P' ? 'pitching' : 'batting'}
+                        ringColor={position === lastBall?.ball?.position && lastBall.result !== 'home_run' ? ballColor : undefined}
+                    />
+                ))}
+                {onBase.map(({ base, playerId }) => (
+                    <FieldName key={base} {...RUNNER_SPOTS[base]} text={nameOf(playerId)} playerId={playerId} isRunner />
+                ))}
+                {ball?.isExact && (
+                    <Svg
+                        testID="batted-ball"
+                        aria-hidden
+                        width="100%"
+                        height="100%"
+                        viewBox={`0 0 ${FIELD.width} ${FIELD.height}`}
+                        style={styles.overlay}
+                    >
+                        <Circle cx={ball.x} cy={ball.y} r={4} fill={ballColor} stroke={palette.field.line} strokeWidth={1.5} />
+                    </Svg>
+                )}
+            </View>
+            <Label size={11} muted align="center" style={styles.caption}>
+                {caption || ' '}
+            </Label>
+        </Panel>
+    );
+}
+
+// Most pitches change nothing on the field.
+const StillDrawing = memo(Drawing);
+
+export default function PositionMap({ scored, spotlight }: SpotlightProps): ReactElement {
+    return <StillDrawing {...fieldSceneOf(scored, spotlight)} players={scored.players} />;
+}
+
+const styles = StyleSheet.create({
+    panel: { paddingHorizontal: space.tight, paddingVertical: space.xs },
+    field: { width: '100%', maxWidth: 480, alignSelf: 'center', aspectRatio: FIELD.width / FIELD.height },
+    overlay: { position: 'absolute', pointerEvents: 'none' },
+    caption: { paddingBottom: 2 },
+});

@@ -1,0 +1,33 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Label } from '@/components/common';
+import { figureOf, NO_FIGURE, splitInnings, type Counts } from '@/domain';
+
+const LINES = {
+    outing: ['ip', 'h', 'so', 'r'],
+    pitcherSeason: ['era', 'record', 'sv'],
+    batterSeason: ['avg', 'hr', 'rbi'],
+} as const;
+
+interface StatTextProps {
+    line: keyof typeof LINES;
+    values: Counts | undefined;
+    muted?: boolean;
+}
+
+/** A stat line as running text. An unknown figure is left out, and so are no saves. */
+function StatText({ line, values = {}, muted }: StatTextProps): ReactElement {
+    const { t } = useTranslation();
+    const { whole, thirds } = splitInnings(values.outs ?? 0);
+    const words = { ...values, whole, fraction: thirds ? `${thirds}/3` : '' };
+    const parts = LINES[line]
+        .filter((name) => figureOf(name, values) !== NO_FIGURE && !(name === 'sv' && values.sv === 0))
+        .map((name) => t(`live.figure.${name}`, { ...words, value: figureOf(name, values) }));
+    return (
+        <Label size={12} weight={muted ? 'regular' : 'semibold'} muted={muted}>
+            {parts.join(t('live.betweenFigures')) || NO_FIGURE}
+        </Label>
+    );
+}
+
+export default memo(StatText);

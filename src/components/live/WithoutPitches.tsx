@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Starters } from '@/components/boxScore';
+import { Label } from '@/components/common';
+import { TeamLists } from '@/components/lineups';
+import { StatsPage } from '@/components/statLines';
+import { isCalledOff, isUpcoming, type ScoredGame } from '@/domain';
+import GameSummary from './GameSummary';
+import Occasion from './Occasion';
+import SourceCredit from './SourceCredit';
+
+/** The Live tab before the game, for one called off, and for one whose source gives no plays. */
+export default function WithoutPitches({ scored }: { scored: ScoredGame }): ReactElement {
+    const { t } = useTranslation();
+    const { game } = scored;
+    const isAhead = isUpcoming(game) || (game.awayScore === null && !isCalledOff(game) && game.status !== 'final');
+    return (
+        <StatsPage testID="live-tab">
+            <Occasion game={game} />
+            {!isAhead && !isCalledOff(game) && <GameSummary scored={scored} />}
+            {isAhead && (
+                <>
+                    <Starters scored={scored} />
+                    {!game.probableStarters.away && !game.probableStarters.home && (
+                        <Label size={13} muted align="center">
+                            {t('live.noStarters')}
+                        </Label>
+                    )}
+                    <TeamLists scored={scored} kind="order" />
+                </>
+            )}
+            <SourceCredit credit={game.credit} />
+        </StatsPage>
+    );
+}

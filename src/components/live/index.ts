@@ -1,0 +1,2 @@
+export { default as LiveTab } from './LiveTab';
+export type { LogJump } from './PitchByPitch';

@@ -1,0 +1,36 @@
+import type { Half, LogEntry } from '@/domain';
+
+export type LogFilter = 'all' | 'scoring';
+
+export interface LogSection {
+    key: string;
+    /** 0 before the game. */
+    inning: number;
+    half: Half;
+    entries: LogEntry[];
+}
+
+export const halfKey = (inning: number, half: Half): string => `${half}-${inning}`;
+
+/** These matter within a plate appearance, whose pitch list has them, and would only bury the plays here. */
+const isDetail = (entry: LogEntry): boolean =>
+    entry.kind === 'call' ||
+    (entry.kind === 'note' && entry.topic === 'mound_visit') ||
+    (entry.kind === 'running' && entry.play === 'pickoff_throw' && entry.moves.length === 0);
+
+export const scoreAfter = (entry: LogEntry): { away: number; home: number } | undefined =>
+    'score' in entry ? entry.score : undefined;
+
+/** The log by half-inning, newest first throughout. */
+export function logSections(log: LogEntry[], filter: LogFilter): LogSection[] {
+    const sections = new Map<string, LogSection>();
+    for (const entry of [...log].reverse()) {
+        if (filter === 'scoring' ? !scoreAfter(entry) : isDetail(entry)) continue;
+        const { inning, half } = entry;
+        const key = halfKey(inning, half);
+        const section = sections.get(key) ?? { key, inning, half, entries: [] };
+        section.entries.push(entry);
+        sections.set(key, section);
+    }
+    return [...sections.values()];
+}

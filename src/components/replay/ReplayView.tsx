@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadFailure, Placeholder, Screen, TopBar } from '@/components/common';
+import { DelayControl } from '@/components/game';
+import { useDelay, useGameRecord } from '@/hooks';
+import ReplayPlayer from './ReplayPlayer';
+
+export default function ReplayView(): ReactElement {
+    const { t } = useTranslation();
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const source = useGameRecord(id);
+    const { document, error, refresh } = source;
+    return (
+        <Screen>
+            <TopBar title={t('game.replay.title')} parent={`/game/${id}`} right={useDelay() > 0 && <DelayControl />} />
+            {document && <ReplayPlayer key={id} record={document.record} source={source} />}
+            {!document && (error ? <LoadFailure error={error} onRetry={refresh} /> : <Placeholder kind="loading" />)}
+        </Screen>
+    );
+}

@@ -1,0 +1,1 @@
+export { default as ReplayView } from './ReplayView';
