@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { turnsOf } from '@/components/players';
 import { cellsOf, Footnote, StatTable, type StatRow } from '@/components/statLines';
 import { figureOf, isUpcoming, playerIn, sumCounts, teamOn, type Counts, type ScoredGame, type Side } from '@/domain';
@@ -12,19 +13,23 @@ import TurnCells from './TurnCells';
 const MAIN = ['ab', 'r', 'h', 'rbi'] as const;
 const MINOR = ['hr', 'bb', 'so', 'hbp', 'sh', 'sf', 'sb', 'e'] as const;
 const BEFORE_THE_GAME = ['avg', 'hr', 'rbi', 'ops', 'g', 'ab', 'h', 'sb'] as const;
+const LONG_NAME = 160;
+/** Of a phone's width. It leaves room for the average from 360 up. */
+const NAMES_SHARE = 0.38;
 
 /** One side's batters. Before the game it shows their seasons, and from the first pitch their day. */
 export default function BattingTable({ scored, side }: { scored: ScoredGame; side: Side }): ReactElement {
     const { t } = useTranslation();
     const label = t('boxScore.battingOf', { team: useNames().team(teamOn(scored, side)) });
     const season = useStatLines(scored, 'season');
+    const minHeadingWidth = Math.min(LONG_NAME, useWindowDimensions().width * NAMES_SHARE);
     const lines = batterLinesOf(scored, side);
     const seasonOf = (playerId: string): Counts | undefined => season.lineOf(playerId, 'batting')?.values;
     const headed = ({ playerId, values: _values, ...place }: BatterLine): Pick<StatRow, 'key' | 'heading'> => ({
         key: playerId,
         heading: <BatterHeading player={playerIn(scored, playerId)} {...place} />,
     });
-    const table = { label, role: 'batting', minHeadingWidth: 136 } as const;
+    const table = { label, role: 'batting', minHeadingWidth } as const;
     const note = <SeasonRateNote game={scored.game} season={season} role="batting" lines={lines} />;
 
     if (lines.length === 0) return <Footnote>{t('boxScore.noLines')}</Footnote>;

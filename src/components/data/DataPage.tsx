@@ -36,7 +36,7 @@ function DataPage({ scored }: { scored: ScoredGame }): ReactElement {
             <MatchupPanel scored={scored} matchup={matchup} picks={picks} onChange={setPicks} />
             {batterId && pitcherId && <HeadToHead scored={scored} batterId={batterId} pitcherId={pitcherId} />}
             {batterId && <Splits scored={scored} matchup={matchup} role="batting" />}
-            <AfterFirstFrame isHeld={isLoading}>
+            <AfterFirstFrame isHeld={isLoading && batterId !== undefined}>
                 {pitcherId && <Splits scored={scored} matchup={matchup} role="pitching" />}
             </AfterFirstFrame>
         </>
