@@ -39,14 +39,14 @@ export interface HistoryLinesTable extends Versioned {
 }
 
 /** What was last handed to each game from the running totals, as JSON. */
-export interface HistoryDecisionsTable {
+interface HistoryDecisionsTable {
     game_id: string;
     competition: string;
     decisions: string;
 }
 
 /** One row, which moves whenever a final does. */
-export interface HistoryHeadTable {
+interface HistoryHeadTable {
     version: number;
     changed_at: number;
 }

@@ -18,7 +18,7 @@ import { groupBy } from './groupBy';
 export type SummedScope = Exclude<StatScope, 'game' | 'last5'>;
 
 /** What a player is up against in a game. */
-export interface Occasion {
+interface Occasion {
     phase: Phase;
     opponentId: string;
     opposingBatterIds: string[];

@@ -2,7 +2,7 @@ import { CLUBS } from '../clubs';
 import type { GameOutcome } from '../games';
 import type { Standing } from '../schemas/history.schema';
 
-export type Tally = Pick<Standing, 'wins' | 'losses' | 'ties'>;
+type Tally = Pick<Standing, 'wins' | 'losses' | 'ties'>;
 
 export function tallyOf(outcomes: GameOutcome[]): Tally {
     const count = (wanted: GameOutcome): number => outcomes.filter((outcome) => outcome === wanted).length;
