@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/frame';
+export { GameListScreen as default } from '@/components/gameList';

@@ -10,6 +10,7 @@ export { STAT_ROLES } from './history/contributions';
 export { groupBy } from './history/groupBy';
 export { statLinesOf } from './history/statLines';
 export * from './japanTime';
+export * from './listOrder';
 export * from './liveMessages';
 export * from './outing';
 export * from './records';

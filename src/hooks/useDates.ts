@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 export interface Dates {
     /** A YYYY-MM-DD date with its weekday, and its year unless that is this one. */
     day: (date: string) => string;
-    shortDay: (date: string) => string;
+    /** A date, or an instant's day on the device. */
+    shortDay: (dateOrInstant: string) => string;
     /** An instant on the device's clock, or "TBD" for none. */
     time: (instant: string | number | null) => string;
     /** An instant's day on the device, or null where that is the device's today. */

@@ -13,6 +13,8 @@ interface SheetProps {
     children: ReactNode;
     onClose: () => void;
     testID?: string;
+    /** For a short page that never grows. */
+    fitsContent?: boolean;
 }
 
 const RISE = 48;
@@ -20,7 +22,7 @@ const RISE_MS = 180;
 const BACKDROP_SHOWN = 56;
 
 /** A modal page over the screen, open for as long as it is mounted. Its height is fixed, so live figures never move it. */
-export default function Sheet({ label, header, children, onClose, testID }: SheetProps): ReactElement {
+export default function Sheet({ label, header, children, onClose, testID, fitsContent }: SheetProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
@@ -49,7 +51,11 @@ export default function Sheet({ label, header, children, onClose, testID }: Shee
                     testID={testID}
                     accessibilityViewIsModal
                     onAccessibilityEscape={onClose}
-                    style={[styles.sheet, { backgroundColor: colors.background, transform: [{ translateY: rise }] }]}
+                    style={[
+                        styles.sheet,
+                        fitsContent && styles.fitted,
+                        { backgroundColor: colors.background, transform: [{ translateY: rise }] },
+                    ]}
                 >
                     <View style={[styles.head, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
                         <View style={styles.title}>{header}</View>
@@ -66,6 +72,7 @@ export default function Sheet({ label, header, children, onClose, testID }: Shee
 }
 
 const styles = StyleSheet.create({
+    fitted: { flexGrow: 0, flexShrink: 1, flexBasis: 'auto', marginTop: 'auto' },
     frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
     sheet: {
         flex: 1,

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TabView } from 'react-native-tab-view';
 import { useIsTablet, useReducedMotion } from '@/hooks';
@@ -12,12 +12,22 @@ interface SwipeTabsProps<Key extends string> {
     onChange: (key: Key) => void;
     /** Called for the chosen tab, and for those that a swipe could bring in once they have been seen. */
     renderTab: (key: Key) => ReactNode;
+    /** Pages out of sight are dropped, scroll position and all, and so cost nothing. */
+    dropsHidden?: boolean;
 }
+
+const GLIDE_MS = 700;
 
 // A browser lets the keyboard into a page that is off screen.
 const OFF_SCREEN = Platform.OS === 'web' ? { inert: true } : {};
 
-export default function SwipeTabs<Key extends string>({ tabs, value, onChange, renderTab }: SwipeTabsProps<Key>): ReactElement {
+export default function SwipeTabs<Key extends string>({
+    tabs,
+    value,
+    onChange,
+    renderTab,
+    dropsHidden,
+}: SwipeTabsProps<Key>): ReactElement {
     const { colors, palette } = useAppTheme();
     const { width } = useWindowDimensions();
     const isTablet = useIsTablet();
@@ -27,6 +37,12 @@ export default function SwipeTabs<Key extends string>({ tabs, value, onChange, r
         0,
         routes.findIndex(({ key }) => key === value)
     );
+
+    const [swipe, setSwipe] = useState<'dragging' | 'gliding' | null>(null);
+    useEffect(() => {
+        const timer = swipe === 'gliding' ? setTimeout(() => setSwipe(null), GLIDE_MS) : undefined;
+        return () => clearTimeout(timer);
+    }, [swipe]);
 
     const renderStrip = (): ReactElement => (
         <View style={[styles.strip, { backgroundColor: colors.surface, borderBottomColor: colors.outlineVariant }]}>
@@ -51,14 +67,16 @@ export default function SwipeTabs<Key extends string>({ tabs, value, onChange, r
     return (
         <TabView
             lazy
-            animationEnabled={!isStill}
+            animationEnabled={!isStill && !dropsHidden}
+            onSwipeStart={() => dropsHidden && setSwipe('dragging')}
+            onSwipeEnd={() => dropsHidden && setSwipe('gliding')}
             initialLayout={{ width }}
             navigationState={{ index, routes }}
             onIndexChange={(next) => onChange(routes[next]?.key ?? value)}
             renderTabBar={renderStrip}
             renderScene={({ route }) => (
                 <View style={styles.page} {...(route.key !== value && OFF_SCREEN)}>
-                    {renderTab(route.key)}
+                    {(route.key === value || !dropsHidden || swipe) && renderTab(route.key)}
                 </View>
             )}
         />

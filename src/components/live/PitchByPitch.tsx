@@ -1,6 +1,7 @@
 import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SourceCredit } from '@/components/common';
 import type { Half, LogEntry, ScoredGame } from '@/domain';
 import { useIsTablet } from '@/hooks';
 import { space } from '@/styles';
@@ -13,7 +14,6 @@ import PitchPanel from './PitchPanel';
 import PlayLog from './PlayLog';
 import PositionMap from './PositionMap';
 import ReplayButton from './ReplayButton';
-import SourceCredit from './SourceCredit';
 import { spotlightOf } from './spotlight';
 import { useLogScroll } from './useLogScroll';
 

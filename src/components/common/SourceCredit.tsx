@@ -1,10 +1,11 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Label, Tappable } from '@/components/common';
 import type { Credit } from '@/domain';
 import { useNames } from '@/hooks';
 import { MIN_TARGET, space } from '@/styles';
+import Label from './Label';
+import Tappable from './Tappable';
 
 function SourceCredit({ credit }: { credit: Credit | null }): ReactElement | null {
     const { wording } = useNames();

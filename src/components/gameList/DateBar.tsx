@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Label, Tappable } from '@/components/common';
+import { addDays } from '@/domain';
+import { useDates, type ListRoute } from '@/hooks';
+import { MIN_TARGET, space, useAppTheme } from '@/styles';
+
+interface DateBarProps {
+    route: ListRoute;
+}
+
+export default function DateBar({ route: { date, isToday, genre, showDate } }: DateBarProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors, palette } = useAppTheme();
+    const day = useDates().day(date);
+    return (
+        <View style={[styles.bar, { backgroundColor: colors.surface }]}>
+            <View style={styles.side}>
+                {!isToday && (
+                    <Tappable onPress={() => showDate()} style={styles.today}>
+                        <Label weight="semibold" color={palette.accent} maxFontSizeMultiplier={1.2}>
+                            {t('gameList.today')}
+                        </Label>
+                    </Tappable>
+                )}
+            </View>
+            <IconButton icon="chevronLeft" label={t('gameList.previousDay')} onPress={() => showDate(addDays(date, -1))} />
+            <Label size={15} weight="semibold" align="center" aria-live="polite" maxFontSizeMultiplier={1.4} style={styles.day}>
+                {isToday ? t('gameList.todayIs', { day }) : day}
+            </Label>
+            <IconButton icon="chevronRight" label={t('gameList.nextDay')} onPress={() => showDate(addDays(date, 1))} />
+            <View style={[styles.side, styles.right]}>
+                {genre === 'pro' && (
+                    <IconButton
+                        icon="calendar"
+                        label={t('gameList.calendar')}
+                        color={colors.primary}
+                        onPress={() => router.navigate('/calendar')}
+                    />
+                )}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+    side: { flexGrow: 1, width: 52, flexDirection: 'row' },
+    right: { justifyContent: 'flex-end' },
+    today: { minHeight: MIN_TARGET, justifyContent: 'center', paddingLeft: space.lg },
+    day: { width: 164, flexShrink: 1 },
+});

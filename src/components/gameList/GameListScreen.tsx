@@ -1,0 +1,48 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadFailure, Placeholder, Screen, SwipeTabs } from '@/components/common';
+import { findClub, GENRES, type Genre } from '@/domain';
+import { useDay, useDayHistory, useListRoute } from '@/hooks';
+import { useAppSelector } from '@/state';
+import DateBar from './DateBar';
+import GenrePage from './GenrePage';
+import ListNotices from './ListNotices';
+import TitleBar from './TitleBar';
+
+export default function GameListScreen(): ReactElement {
+    const { t } = useTranslation();
+    const route = useListRoute();
+    const isFocused = useIsFocused();
+    const day = useDay(route.date, !isFocused);
+    const club = useAppSelector(({ preferences }) => (preferences.pinFavorite ? findClub(preferences.favoriteTeamId) : undefined));
+    const { history, summary } = useDayHistory(route.date, day, club?.id ?? null);
+    const tabs = useMemo(() => GENRES.map((key) => ({ key, label: t(`common.genre.${key}`) })), [t]);
+
+    const renderGenre = (genre: Genre): ReactElement => {
+        if (!day.document)
+            return day.error ? <LoadFailure error={day.error} onRetry={day.refresh} /> : <Placeholder kind="loading" />;
+        return (
+            <GenrePage
+                key={route.date}
+                genre={genre}
+                day={day.document}
+                history={history}
+                club={genre === 'pro' ? club : undefined}
+                summary={summary}
+                onRefresh={day.refresh}
+            />
+        );
+    };
+
+    return (
+        <Screen>
+            {isFocused && <StatusBar style="light" />}
+            <TitleBar isDemo={day.document?.games.some((game) => game.isDemo) ?? false} />
+            <DateBar route={route} />
+            <SwipeTabs dropsHidden tabs={tabs} value={route.genre} onChange={route.showGenre} renderTab={renderGenre} />
+            <ListNotices day={day} />
+        </Screen>
+    );
+}

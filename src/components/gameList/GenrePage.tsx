@@ -1,0 +1,111 @@
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Placeholder, SourceCredit } from '@/components/common';
+import {
+    gameToPin,
+    inListOrder,
+    type DayDocument,
+    type DayHistory,
+    type Game,
+    type Genre,
+    type Team,
+    type TeamSummary,
+} from '@/domain';
+import { useIsTablet, useSteadyGames } from '@/hooks';
+import { space } from '@/styles';
+import ListedGame from './ListedGame';
+import { listingOf } from './listing';
+import PinnedTeam from './pinned/PinnedTeam';
+
+const NARROWEST_CARD = 340;
+const CARD_HEIGHT = 120;
+
+interface GenrePageProps {
+    genre: Genre;
+    day: DayDocument;
+    history?: DayHistory;
+    /** The club to pin. */
+    club?: Team;
+    summary?: TeamSummary;
+    onRefresh: () => Promise<void>;
+}
+
+const idOf = (game: Game): string => game.id;
+
+function GenrePage({ genre, day, history, club, summary, onRefresh }: GenrePageProps): ReactElement {
+    const { t } = useTranslation();
+    const { width, height } = useWindowDimensions();
+    const { bottom } = useSafeAreaInsets();
+    const columns = useIsTablet() ? Math.max(2, Math.floor(width / NARROWEST_CARD)) : 1;
+    const [isRefreshing, setIsRefreshing] = useState(false);
+
+    const latest = useMemo(() => inListOrder(day.games.filter((game) => game.genre === genre)), [day.games, genre]);
+    const { games, touchHandlers, onScroll } = useSteadyGames(latest);
+    const pinned = club && gameToPin(games, club.id);
+    const listed = useMemo(() => games.filter((game) => game !== pinned), [games, pinned]);
+    const credits = new Map(games.flatMap(({ credit }) => (credit ? [[JSON.stringify(credit), credit] as const] : [])));
+
+    const renderGame = useCallback(
+        ({ item }: { item: Game }) => (
+            <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+                <ListedGame listing={listingOf(item, day, history)} />
+            </View>
+        ),
+        [day, history, columns]
+    );
+    const handleRefresh = (): void => {
+        setIsRefreshing(true);
+        void onRefresh().then(() => setIsRefreshing(false));
+    };
+
+    return (
+        <View style={styles.page} {...touchHandlers}>
+            <FlatList
+                key={columns}
+                data={listed}
+                numColumns={columns}
+                keyExtractor={idOf}
+                renderItem={renderGame}
+                initialNumToRender={Math.ceil(height / CARD_HEIGHT)}
+                maxToRenderPerBatch={2}
+                updateCellsBatchingPeriod={8}
+                windowSize={11}
+                onScroll={onScroll}
+                refreshing={isRefreshing}
+                onRefresh={handleRefresh}
+                contentContainerStyle={[styles.content, { paddingBottom: space.tight + bottom }]}
+                ListHeaderComponent={
+                    club && (
+                        <View style={styles.cell}>
+                            <PinnedTeam
+                                club={club}
+                                date={day.date}
+                                listing={pinned && listingOf(pinned, day, history)}
+                                history={history}
+                                summary={summary}
+                            />
+                        </View>
+                    )
+                }
+                ListEmptyComponent={pinned ? null : <Placeholder title={t('gameList.empty')} />}
+                ListFooterComponent={
+                    <>
+                        {[...credits].map(([key, credit]) => (
+                            <SourceCredit key={key} credit={credit} />
+                        ))}
+                    </>
+                }
+            />
+        </View>
+    );
+}
+
+export default memo(GenrePage);
+
+const styles = StyleSheet.create({
+    page: { flex: 1 },
+    content: { flexGrow: 1, padding: space.tight },
+    cell: { padding: space.sm },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Label, Tag } from '@/components/common';
+import { useDates, useNames } from '@/hooks';
+import { space, useAppTheme } from '@/styles';
+import GameState from './GameState';
+import type { Listing } from './listing';
+import TeamRow from './TeamRow';
+
+interface MatchupProps {
+    listing: Listing;
+    hasLamps?: boolean;
+    /** Goes above the game's state. */
+    verdict?: ReactNode;
+}
+
+/** The head of every card: the occasion, the two teams with their runs, and how the game stands. */
+export default function Matchup({ listing, hasLamps, verdict }: MatchupProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const names = useNames();
+    const dates = useDates();
+    const { game, date } = listing;
+    const occasion = [
+        names.wording(game.tournament),
+        names.wording(game.round),
+        game.gameNumber !== null && t('gameList.gameNumber', { number: game.gameNumber }),
+        game.date !== date && t('gameList.begunOn', { day: dates.shortDay(game.date) }),
+        game.isReplay && t('gameList.replay'),
+    ].filter(Boolean);
+    return (
+        <>
+            {occasion.length > 0 && (
+                <Label size={12} weight="medium" muted style={styles.occasion}>
+                    {occasion.join(' · ')}
+                </Label>
+            )}
+            <View style={styles.matchup}>
+                <View style={styles.teams}>
+                    {names.sides.map((side) => (
+                        <TeamRow key={side} listing={listing} side={side} />
+                    ))}
+                </View>
+                <View style={[styles.state, { borderLeftColor: colors.outlineVariant }]}>
+                    {game.isFarm && <Tag>{t('common.farm')}</Tag>}
+                    {verdict}
+                    <GameState game={game} hasLamps={hasLamps} />
+                </View>
+            </View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    occasion: { marginBottom: space.sm },
+    matchup: { flexDirection: 'row', gap: space.lg },
+    teams: { flex: 1, gap: 2, justifyContent: 'center' },
+    state: {
+        width: '32%',
+        minWidth: 104,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 2,
+        borderLeftWidth: 1,
+        paddingLeft: space.sm,
+    },
+});

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Label, Tag } from '@/components/common';
+import { space, useAppTheme } from '@/styles';
+
+interface TitleBarProps {
+    isDemo: boolean;
+}
+
+export default function TitleBar({ isDemo }: TitleBarProps): ReactElement {
+    const { t } = useTranslation();
+    const { fill, text } = useAppTheme().palette.appBar;
+    const { top } = useSafeAreaInsets();
+    return (
+        <View style={[styles.bar, { backgroundColor: fill, paddingTop: top + space.xs }]}>
+            <Label
+                role="heading"
+                size={18}
+                weight="semibold"
+                color={text}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={styles.title}
+            >
+                {t('common.appName')}
+            </Label>
+            {isDemo && (
+                <Tag tone="warning" maxFontSizeMultiplier={1.2}>
+                    {t('common.demoData')}
+                </Tag>
+            )}
+            <IconButton icon="menu" label={t('menu.title')} color={text} onPress={() => router.navigate('/menu')} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xs, paddingLeft: space.xl },
+    title: { flex: 1 },
+});

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { shallowEqual } from 'react-redux';
+import { isTopTeamGame, playersNamedBy, teamIdOf } from '@/domain';
+import type { DayDocument, DayHistory, Game, Player, Side, Standing, Team } from '@/domain';
+
+/** All that one card draws, and no more: another game's pitch leaves it the same. */
+export interface Listing {
+    game: Game;
+    /** The list's date, which may be later than the game's. */
+    date: string;
+    teams: Team[];
+    players: Player[];
+    history?: DayHistory;
+}
+
+export function listingOf(game: Game, day: DayDocument, history?: DayHistory): Listing {
+    const named = playersNamedBy(game);
+    return {
+        game,
+        date: day.date,
+        teams: day.teams.filter(({ id }) => id === game.awayTeamId || id === game.homeTeamId),
+        players: day.players.filter(({ id }) => named.includes(id)),
+        history: isTopTeamGame(game) ? history : undefined,
+    };
+}
+
+export const isSameListing = (a: Listing, b: Listing): boolean =>
+    a.game === b.game &&
+    a.date === b.date &&
+    a.history === b.history &&
+    shallowEqual(a.teams, b.teams) &&
+    shallowEqual(a.players, b.players);
+
+export const teamListed = ({ game, teams }: Pick<Listing, 'game' | 'teams'>, side: Side): Team | undefined =>
+    teams.find(({ id }) => id === teamIdOf(game, side));
+
+export const playerListed = ({ players }: Listing, playerId: string | null): Player | undefined =>
+    players.find(({ id }) => id === playerId);
+
+/** None until the club has a result. */
+export function standingOf(history: DayHistory | undefined, teamId: string): Standing | undefined {
+    return history?.standings.find((row) => row.teamId === teamId && row.wins + row.losses + row.ties > 0);
+}
+
+export const openGame = ({ id }: Game): void => router.navigate(`/game/${id}`);

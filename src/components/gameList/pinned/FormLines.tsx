@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Label, Tappable } from '@/components/common';
+import { otherSide, outcomeFor, scoreOf, sideOfTeam, type Game, type Team, type TeamSummary } from '@/domain';
+import { useDates, useNames } from '@/hooks';
+import { MIN_TARGET, space } from '@/styles';
+import CardLine, { Mention } from '../CardLine';
+import { openGame, teamListed } from '../listing';
+import OutcomeMark from './OutcomeMark';
+
+interface OtherGameProps {
+    club: Team;
+    game: Game;
+    teams: Team[];
+}
+
+/** "Last **Win 5–3** at Giants", or "Next **Jul 11 14:00** vs Carp". */
+function OtherGame({ club, game, teams, lead }: OtherGameProps & { lead: string }): ReactElement {
+    const { t } = useTranslation();
+    const names = useNames();
+    const dates = useDates();
+    const side = sideOfTeam(game, club.id) ?? 'home';
+    const opponent = teamListed({ game, teams }, otherSide(side));
+    const outcome = outcomeFor(game, side);
+    const gist = outcome
+        ? `${t(`common.outcome.${outcome}`)} ${scoreOf(game, side)}–${scoreOf(game, otherSide(side))}`
+        : `${dates.shortDay(game.startTime ?? game.date)} ${dates.time(game.startTime)}`;
+    return (
+        <Tappable onPress={() => openGame(game)} style={styles.part}>
+            <Mention lead={lead} name={gist} tail={opponent && t(`gameList.pinned.${side}`, { team: names.team(opponent) })} />
+            <Icon name="chevronRight" size={14} />
+        </Tappable>
+    );
+}
+
+interface FormLinesProps {
+    club: Team;
+    summary?: TeamSummary;
+    /** Until the day's game begins, the last result is the news. */
+    showsPrevious: boolean;
+    showsNext: boolean;
+}
+
+/** The foot of the pinned card: the last five results, and the games before and after this day. */
+export default function FormLines({ club, summary, showsPrevious, showsNext }: FormLinesProps): ReactElement {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const { lastFive = [], previous, next, teams = [] } = summary ?? {};
+    const spoken = `${t('gameList.pinned.lastFive')}: ${lastFive.map((outcome) => t(`common.outcome.${outcome}`)).join(', ')}`;
+    const last = showsPrevious && previous;
+    const coming = showsNext && next;
+    // Room is kept while the summary loads.
+    if (summary && lastFive.length === 0 && !last && !coming) return <View style={styles.bare} />;
+    return (
+        <CardLine style={styles.foot}>
+            {lastFive.length > 0 && (
+                <View accessible role="img" aria-label={spoken} style={styles.part}>
+                    <Label size={13} muted style={styles.formTitle}>
+                        {t('gameList.pinned.lastFive')}
+                    </Label>
+                    {lastFive.map((outcome, index) => (
+                        <OutcomeMark key={index} outcome={outcome} />
+                    ))}
+                </View>
+            )}
+            {last && <OtherGame club={club} game={last} teams={teams} lead={dates.shortDay(last.date)} />}
+            {coming && <OtherGame club={club} game={coming} teams={teams} lead={t('gameList.pinned.next')} />}
+        </CardLine>
+    );
+}
+
+const styles = StyleSheet.create({
+    foot: { paddingTop: 0, rowGap: 0, columnGap: space.sm, minHeight: MIN_TARGET + 1 },
+    bare: { height: space.lg },
+    part: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: MIN_TARGET },
+    formTitle: { marginRight: space.xs },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Label, TeamBadge } from '@/components/common';
+import type { Standing, Team } from '@/domain';
+import { useNames } from '@/hooks';
+import { space } from '@/styles';
+
+interface RestDayProps {
+    club: Team;
+    standing?: Standing;
+}
+
+export default function RestDay({ club, standing }: RestDayProps): ReactElement {
+    const { t } = useTranslation();
+    const names = useNames();
+    return (
+        <View style={styles.row}>
+            <TeamBadge team={club} />
+            <Label size={16} weight="semibold">
+                {names.team(club)}
+            </Label>
+            <Label size={12} muted style={styles.record}>
+                {standing && t('gameList.record', { replace: standing })}
+            </Label>
+            <Label size={13} muted>
+                {t('gameList.pinned.noGame')}
+            </Label>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+    record: { flexGrow: 1 },
+});

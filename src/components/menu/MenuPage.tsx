@@ -1,0 +1,31 @@
+import type { Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen, TopBar } from '@/components/common';
+import { space } from '@/styles';
+
+interface MenuPageProps {
+    title: string;
+    parent?: Href;
+    children: ReactNode;
+}
+
+export default function MenuPage({ title, parent = '/menu', children }: MenuPageProps): ReactElement {
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <Screen>
+            <TopBar title={title} parent={parent} />
+            <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, { paddingBottom: space.xl + bottom }]}
+            >
+                {children}
+            </ScrollView>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { width: '100%', maxWidth: 640, alignSelf: 'center', padding: space.xl, gap: space.xl },
+});

@@ -1,0 +1,2 @@
+export { default as FavoriteScreen } from './FavoriteScreen';
+export { default as MenuScreen } from './MenuScreen';

@@ -1,0 +1,38 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { addDays, GENRES, type Genre } from '@/domain';
+import { useToday } from './useToday';
+
+export interface ListRoute {
+    date: string;
+    isToday: boolean;
+    genre: Genre;
+    /** With no date, today. */
+    showDate: (date?: string) => void;
+    showGenre: (genre: Genre) => void;
+}
+
+// The 30th of February parses, but comes back as another day.
+const isDate = (text: string): boolean => !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
+
+/** The list's day and genre, which live in its address. A list left on today moves on with Japan's midnight. */
+export function useListRoute(): ListRoute {
+    const params = useLocalSearchParams<{ date?: string; genre?: string }>();
+    const today = useToday();
+    const date = params.date && isDate(params.date) ? params.date : today;
+    const navigation = useNavigation<{ setParams: (changed: typeof params) => void }>();
+
+    const lastToday = useRef(today);
+    useEffect(() => {
+        if (today !== lastToday.current && params.date === lastToday.current) navigation.setParams({ date: undefined });
+        lastToday.current = today;
+    }, [today, params.date, navigation]);
+
+    return {
+        date,
+        isToday: date === today,
+        genre: GENRES.find((genre) => genre === params.genre) ?? 'pro',
+        showDate: (next) => navigation.setParams({ date: next === today ? undefined : next }),
+        showGenre: (genre) => navigation.setParams({ genre }),
+    };
+}
