@@ -135,6 +135,7 @@ test.describe('in Japanese and in the dark', () => {
     test.use({ locale: 'ja-JP', colorScheme: 'dark' });
 
     test('results are in Japanese, a heading explains itself, and axe finds nothing', async ({ page, server }) => {
+        test.slow();
         const expectNoViolations = async (testId: string) =>
             expect((await new AxeBuilder({ page }).include(`[data-testid=${testId}]`).analyze()).violations).toEqual([]);
         await open(

@@ -165,6 +165,8 @@ describe('the Data tab', () => {
         );
         expect(panel('game-notes').getByText(/First pitch by the mayor/)).toBeTruthy();
         expect(panel('game-notes').getByText(/Rain/)).toBeTruthy();
+        // What is below the fold is fetched second.
+        await settle();
         expect(panel('special-series').getByLabelText('Hits allowed 1')).toBeTruthy();
     });
 });
