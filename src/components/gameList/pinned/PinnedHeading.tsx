@@ -2,21 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Icon, Label, Tappable } from '@/components/common';
-import type { Standing } from '@/domain';
-import { useToast } from '@/hooks';
+import type { Standing, Team } from '@/domain';
+import { useNames, useToast } from '@/hooks';
 import { pinChosen, useAppDispatch } from '@/state';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 
 interface PinnedHeadingProps {
+    club: Team;
     standing?: Standing;
     onOpenTable: () => void;
 }
 
-export default function PinnedHeading({ standing, onOpenTable }: PinnedHeadingProps): ReactElement {
+export default function PinnedHeading({ club, standing, onOpenTable }: PinnedHeadingProps): ReactElement {
     const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const dispatch = useAppDispatch();
     const showToast = useToast();
+    const names = useNames();
     const ink = palette.warning.text;
     const place =
         standing &&
@@ -49,7 +51,7 @@ export default function PinnedHeading({ standing, onOpenTable }: PinnedHeadingPr
                 >
                     {title}
                     <Label size={13} weight="bold" color={ink} style={styles.place}>
-                        {place}
+                        {`${names.team(club)} ${place}`}
                     </Label>
                     <Icon name="chevronRight" size={14} color={ink} />
                 </Tappable>

@@ -33,7 +33,7 @@ export default function PinnedTeam({ club, date, listing, history, summary }: Pi
     return (
         <View style={styles.row}>
             <Panel testID="pinned" style={[styles.card, { borderColor: palette.emphasis }]}>
-                <PinnedHeading standing={standing} onOpenTable={() => setIsTableOpen(true)} />
+                <PinnedHeading club={club} standing={standing} onOpenTable={() => setIsTableOpen(true)} />
                 {listing ? (
                     <PinnedGame club={club} listing={listing} summary={summary} />
                 ) : (

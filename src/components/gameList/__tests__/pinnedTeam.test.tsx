@@ -1,0 +1,26 @@
+import { screen } from '@testing-library/react-native';
+import { renderInApp } from '@/components/__tests__/renderInApp';
+import { findClub } from '@/domain';
+import { scorebook } from '@/domain/testing';
+import PinnedTeam from '../pinned/PinnedTeam';
+
+const date = '2027-07-10';
+
+it.each([
+    ['before the game', scorebook(), /Starting nine/],
+    ['live', scorebook().homeRuns(1).pitches('B'), /2 pitches/],
+    [
+        'suspended',
+        scorebook()
+            .pitches('B')
+            .status('suspended', { note: { en: 'Heavy rain' } }),
+        /Heavy rain/,
+    ],
+    ['postponed', scorebook({ lineups: false }).status('postponed'), /Postponed/],
+    ['final', scorebook().homeRuns(1).finish(), /Win.*Tigers HR Fujii/],
+    ['on a day off', undefined, /No game/],
+])('has a face %s', (_, book, text) => {
+    const listing = book && { ...book.scored(), date };
+    renderInApp(<PinnedTeam club={findClub('npb-5')!} date={date} listing={listing} />);
+    expect(screen.getByTestId('pinned')).toHaveTextContent(text);
+});

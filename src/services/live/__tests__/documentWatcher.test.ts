@@ -1,0 +1,99 @@
+import { DocumentWatcher, type Pace } from '../documentWatcher';
+
+const pass = (ms: number) => jest.advanceTimersByTimeAsync(ms);
+const at = (revision: number, epoch = 'a') => ({ epoch, revision, pitches: [{ id: 1 }], teams: ['T', 'G'] });
+const pitch = (from: number, path = '/pitches/-') => ({ from, revision: from + 1, patch: [{ op: 'add', path, value: { id: 2 } }] });
+
+async function watching(pace: Pace) {
+    const load = jest.fn().mockResolvedValue({ data: at(1) });
+    const hangUp = jest.fn();
+    const listen = jest.fn().mockReturnValue(hangUp);
+    const onChange = jest.fn();
+    const watcher = new DocumentWatcher({ url: '/games/1', transport: { load, listen }, paceOf: () => pace, onChange });
+    watcher.start();
+    await pass(0);
+    const socket = () => listen.mock.lastCall[1];
+    return { watcher, load, listen, hangUp, socket, shown: () => onChange.mock.lastCall[0] };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+it.each([
+    ['live', 3],
+    ['open', 1],
+    ['settled', 0],
+] as const)('asks for a %s document %d times in 30 s with no socket', async (pace, times) => {
+    const { load } = await watching(pace);
+    await pass(30_000);
+    expect(load).toHaveBeenCalledTimes(1 + times);
+});
+
+it('applies a patch with no request, and shares what it leaves alone', async () => {
+    const { socket, shown, load } = await watching('open');
+    const before = shown().document;
+    socket().onMessage({ epoch: 'a', revision: 1 });
+    socket().onMessage(pitch(1));
+    socket().onMessage(pitch(1));
+    await pass(30_000);
+    expect(shown().document).toMatchObject({ revision: 2, pitches: [{ id: 1 }, { id: 2 }] });
+    expect(shown().document.teams).toBe(before.teams);
+    expect(shown().document.pitches[0]).toBe(before.pitches[0]);
+    expect(load).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+    ['a gap', pitch(4), at(5)],
+    ['a patch that does not fit', pitch(1, '/log/0'), at(2)],
+    ['another epoch', { epoch: 'b', revision: 0 }, at(0, 'b')],
+])('reloads on %s', async (_, message, fresh) => {
+    const { socket, shown, load } = await watching('settled');
+    socket().onMessage({ epoch: 'a', revision: 1 });
+    load.mockResolvedValue({ data: fresh });
+    socket().onMessage(message);
+    await pass(0);
+    expect(shown().document).toEqual(fresh);
+});
+
+it('asks conditionally, and drops a reply older than the screen', async () => {
+    const { socket, shown, load } = await watching('live');
+    socket().onMessage({ epoch: 'a', revision: 1 });
+    socket().onMessage(pitch(1));
+    await pass(10_000);
+    expect(load.mock.lastCall[1]).toMatchObject({ revision: 2 });
+    expect(shown().document.revision).toBe(2);
+});
+
+it('goes stale after two missed updates, and catches up by itself', async () => {
+    const { shown, load } = await watching('live');
+    load.mockResolvedValue({ error: { kind: 'unreachable' } });
+    await pass(10_000);
+    expect(shown().isStale).toBe(false);
+    await pass(10_000);
+    expect(shown()).toMatchObject({ isStale: true, document: at(1) });
+    load.mockResolvedValue({ data: null });
+    await pass(10_000);
+    expect(shown()).toMatchObject({ isStale: false, error: null });
+});
+
+it('does nothing while stopped, and is stale on return until its fetch lands', async () => {
+    const { watcher, shown, load, listen, hangUp } = await watching('live');
+    watcher.stop();
+    await pass(120_000);
+    expect([load, listen, hangUp].map(({ mock }) => mock.calls.length)).toEqual([1, 1, 1]);
+    watcher.start();
+    expect(shown().isStale).toBe(true);
+    await pass(0);
+    expect(shown().isStale).toBe(false);
+});
+
+it('replaces a socket that has gone quiet, and waits longer after each failure', async () => {
+    const { socket, listen } = await watching('settled');
+    await pass(36_000);
+    expect(listen).toHaveBeenCalledTimes(2);
+    socket().onClose();
+    await pass(999);
+    expect(listen).toHaveBeenCalledTimes(2);
+    await pass(1001);
+    expect(listen).toHaveBeenCalledTimes(3);
+});
