@@ -28,7 +28,10 @@ export function instantOf(time: string | null | undefined): string | undefined {
 
 /** On one line and within the feed API's length; undefined when nothing is left. */
 export function tidy(text: string | null | undefined, maxLength = 100): string | undefined {
-    const line = text?.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+    const line = text
+        ?.normalize()
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim();
     return line?.slice(0, maxLength) || undefined;
 }
 
