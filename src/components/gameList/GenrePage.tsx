@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +20,10 @@ import { listingOf } from './listing';
 import PinnedTeam from './pinned/PinnedTeam';
 
 const NARROWEST_CARD = 340;
-const CARD_HEIGHT = 120;
+// Rough heights, so that the first frame draws only the cards in sight.
+const BARS_HEIGHT = 140;
+const PINNED_HEIGHT = 240;
+const CARD_HEIGHT = 135;
 
 interface GenrePageProps {
     genre: Genre;
@@ -33,6 +36,20 @@ interface GenrePageProps {
 }
 
 const idOf = (game: Game): string => game.id;
+
+interface CellProps extends Pick<GenrePageProps, 'day' | 'history'> {
+    game: Game;
+    columns: number;
+}
+
+// The list asks for every mounted cell again at each step of a scroll.
+const Cell = memo(function Cell({ game, day, history, columns }: CellProps): ReactElement {
+    return (
+        <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+            <ListedGame listing={listingOf(game, day, history)} />
+        </View>
+    );
+});
 
 function GenrePage({ genre, day, history, club, summary, onRefresh }: GenrePageProps): ReactElement {
     const { t } = useTranslation();
@@ -47,13 +64,8 @@ function GenrePage({ genre, day, history, club, summary, onRefresh }: GenrePageP
     const listed = useMemo(() => games.filter((game) => game !== pinned), [games, pinned]);
     const credits = new Map(games.flatMap(({ credit }) => (credit ? [[JSON.stringify(credit), credit] as const] : [])));
 
-    const renderGame = useCallback(
-        ({ item }: { item: Game }) => (
-            <View style={[styles.cell, { width: `${100 / columns}%` }]}>
-                <ListedGame listing={listingOf(item, day, history)} />
-            </View>
-        ),
-        [day, history, columns]
+    const renderGame = ({ item }: { item: Game }): ReactElement => (
+        <Cell game={item} day={day} history={history} columns={columns} />
     );
     const handleRefresh = (): void => {
         setIsRefreshing(true);
@@ -68,10 +80,10 @@ function GenrePage({ genre, day, history, club, summary, onRefresh }: GenrePageP
                 numColumns={columns}
                 keyExtractor={idOf}
                 renderItem={renderGame}
-                initialNumToRender={Math.ceil(height / CARD_HEIGHT)}
-                maxToRenderPerBatch={2}
+                initialNumToRender={Math.max(1, Math.ceil((height - BARS_HEIGHT - (pinned ? PINNED_HEIGHT : 0)) / CARD_HEIGHT))}
+                maxToRenderPerBatch={1}
                 updateCellsBatchingPeriod={8}
-                windowSize={11}
+                windowSize={7}
                 onScroll={onScroll}
                 refreshing={isRefreshing}
                 onRefresh={handleRefresh}
