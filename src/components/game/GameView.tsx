@@ -1,12 +1,16 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { LoadFailure, Placeholder, Screen, StatusTag, TopBar } from '@/components/common';
 import { teamOn } from '@/domain';
 import { useAwake, useDelay, useGame, useNames } from '@/hooks';
 import DelayControl from './DelayControl';
 import GameBoard from './GameBoard';
 import { GAME_TABS, type GameTab } from './GameTabs';
+
+/** On a narrower phone the title needs the whole bar. */
+const ROOM_FOR_TAG = 360;
 
 const showTab = (tab: GameTab): void => router.setParams({ tab });
 
@@ -20,6 +24,7 @@ export default function GameView(): ReactElement {
     const { document: scored, error, isStale, refresh } = source;
     const isLive = scored?.game.status === 'live';
     const isUpToTheSecond = useDelay() === 0 && isLive && !isStale;
+    const hasRoom = useWindowDimensions().width >= ROOM_FOR_TAG;
     useAwake(isLive && isFocused);
 
     const title = scored
@@ -27,7 +32,7 @@ export default function GameView(): ReactElement {
         : '';
     const controls = (
         <>
-            {isUpToTheSecond && <StatusTag game={scored.game} />}
+            {isUpToTheSecond && hasRoom && <StatusTag game={scored.game} />}
             <DelayControl />
         </>
     );

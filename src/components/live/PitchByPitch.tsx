@@ -39,8 +39,9 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
     const [picked, setPicked] = useState<LogEntry>();
     const [filter, setFilter] = useState<LogFilter>('all');
     const [lastJump, setLastJump] = useState(jump);
-    // The pitch is drawn first, and the long log in slices after it.
-    const log = useDeferredValue(scored.log, jump ? scored.log : NO_ENTRIES);
+    // The pitch is drawn first, and the long log in slices after it, unless a jump needs the log now.
+    const deferredLog = useDeferredValue(scored.log, NO_ENTRIES);
+    const log = jump && deferredLog === NO_ENTRIES ? scored.log : deferredLog;
     if (jump !== lastJump) {
         setLastJump(jump);
         setFilter('all');

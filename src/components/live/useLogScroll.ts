@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useRef, useState, type RefCallback, type RefObject } from 'react';
 import { Platform, type ScrollView, type ScrollViewProps, type View, type ViewProps, type ViewStyle } from 'react-native';
-import { useReducedMotion } from '@/hooks';
 
 /** Gives the ref by which a line of the log can be scrolled to. */
 export type Landmarks = (key: string) => RefCallback<View>;
@@ -29,7 +28,6 @@ export function useLogScroll(): LogScroll {
     const aboveHeight = useRef(0);
     const [marks] = useState(() => new Map<string, View>());
     const [isReading, setIsReading] = useState(false);
-    const animated = !useReducedMotion();
 
     const landmarks = useCallback<Landmarks>((key) => (view) => void (view ? marks.set(key, view) : marks.delete(key)), [marks]);
     const scrollTo = useCallback(
@@ -37,10 +35,10 @@ export function useLogScroll(): LogScroll {
             const mark = key ? marks.get(key) : undefined;
             if (!mark) return scroller.current?.scrollTo({ y: 0, animated: false });
             return above.current?.measureInWindow((_left, top) =>
-                mark.measureInWindow((_x, y) => scroller.current?.scrollTo({ y: y - top, animated }))
+                mark.measureInWindow((_x, y) => scroller.current?.scrollTo({ y: y - top, animated: false }))
             );
         },
-        [marks, animated]
+        [marks]
     );
 
     return useMemo(

@@ -5,7 +5,7 @@ import { useAppTheme } from '@/styles';
 import type { MarkerShape, PitchLook } from './pitchLook';
 
 // Text in a drawing does not inherit the system font on the web.
-export const SVG_FONT = Platform.select({ web: 'system-ui, Roboto, sans-serif' });
+export const SVG_FONT = Platform.select({ web: '-apple-system, Segoe UI, Roboto, sans-serif' });
 
 /** Each is centred on the origin, with room for two digits. */
 export const OUTLINES: Record<MarkerShape, string> = {
