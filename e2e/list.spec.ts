@@ -1,17 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
-import { test as base, expect, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { CLUBS } from '@/domain';
 import { scorebook, type Scorebook } from '@/domain/testing';
-import { startTestServer, type TestServer } from '../server/testing';
+import { type TestServer } from '../server/testing';
+import { test } from './fixtures';
 
-const test = base.extend<{ server: TestServer }>({
-    server: async ({ page }, provide) => {
-        const server = await startTestServer({ webDir: 'dist/web' });
-        await page.clock.setFixedTime(server.clock.now);
-        await provide(server);
-        await server.close();
-    },
-});
+test.beforeEach(({ page, server }) => page.clock.setFixedTime(server.clock.now));
 
 const others = { away: CLUBS[6], home: CLUBS[7] };
 const feed = (server: TestServer, ...books: Scorebook[]) => server.feed(...books.map((book) => book.record()));

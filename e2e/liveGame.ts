@@ -1,6 +1,7 @@
-import { test as base, type Page } from '@playwright/test';
+import { type Page } from '@playwright/test';
 import type { Scorebook } from '@/domain/testing';
-import { startTestServer, type TestServer } from '../server/testing';
+import type { TestServer } from '../server/testing';
+import { test as base } from './fixtures';
 
 interface Ballpark {
     server: TestServer;
@@ -10,10 +11,7 @@ interface Ballpark {
 }
 
 export const test = base.extend<{ park: Ballpark }>({
-    viewport: { width: 390, height: 844 },
-    locale: 'en-US',
-    park: async ({ page }, provide) => {
-        const server = await startTestServer({ webDir: 'dist/web' });
+    park: async ({ page, server }, provide) => {
         await provide({
             server,
             send: (book) => server.feed({ id: book.id, put: book.take() }),
@@ -24,7 +22,6 @@ export const test = base.extend<{ park: Ballpark }>({
                 await page.getByTestId('scoreboard').waitFor();
             },
         });
-        await server.close();
     },
 });
 

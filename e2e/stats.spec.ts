@@ -1,17 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
-import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { scorebook, type Scorebook } from '@/domain/testing';
-import { startTestServer, type TestServer } from '../server/testing';
+import { type TestServer } from '../server/testing';
+import { test } from './fixtures';
 
-const test = base.extend<{ server: TestServer }>({
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    server: async ({}, provide) => {
-        const server = await startTestServer({ webDir: 'dist/web' });
-        await provide(server);
-        await server.close();
-    },
-});
-test.use({ viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-US' });
+test.use({ hasTouch: true });
 
 /** Fujii goes 1 for 4 with a home run, off Kitano, who gives up that one run in nine innings. */
 const yesterday = (): Scorebook => scorebook({ id: 'yesterday', date: '2027-07-09' }).homeRuns(1).finish();

@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+import { CHROMIUM } from './e2e/chromium';
+
+export default defineConfig({
+    testDir: 'e2e',
+    fullyParallel: true,
+    forbidOnly: true,
+    workers: 2,
+    timeout: 90_000,
+    expect: { timeout: 15_000 },
+    reporter: 'list',
+    use: { launchOptions: CHROMIUM, viewport: { width: 390, height: 844 }, locale: 'en-US' },
+});
