@@ -1,5 +1,8 @@
 // Schemas are exported as types only: the app must not bundle zod. Import them from `@/domain/schemas`.
 export type * from './schemas';
+export { gameAlertsOf } from './alerts/gameAlerts';
+export { ALERT_LIFE_MS } from './alerts/happenings';
+export * from './alerts/items';
 export * from './clubs';
 export * from './counts';
 export * from './engine';

@@ -2,10 +2,12 @@ import { Migrator, type Migration } from 'kysely';
 import type { Db } from '../tables';
 import * as games from './001_games';
 import * as history from './002_history';
+import * as alerts from './006_alerts';
 
 const MIGRATIONS: Record<string, Migration> = {
     '001_games': games,
     '002_history': history,
+    '006_alerts': alerts,
 };
 
 /** Applies what is missing, all or nothing. Servers that start together take turns. */

@@ -1,3 +1,4 @@
+export * from './alert.schema';
 export * from './basics.schema';
 export * from './document.schema';
 export * from './event.schema';

@@ -1,0 +1,36 @@
+import { findClub } from '../clubs';
+import { playerIn, teamOn } from '../games';
+import type { Alert } from '../schemas/alert.schema';
+import type { Player } from '../schemas/basics.schema';
+import type { ScoredGame } from '../schemas/document.schema';
+import { SIDES } from '../vocabulary';
+import { happeningsOf, type GameNews, type Happening } from './happenings';
+import { NOTIF_KEYS } from './items';
+
+/** Who is told, as item names. A name that is no item, such as a farm game's run, is told to nobody. */
+function audiencesOf(scored: ScoredGame, { kind, side }: Happening, players: Player[]): { name: string; teamId: string | null }[] {
+    const { genre, isFarm } = scored.game;
+    if (genre === 'mlb') return players[0]?.isJapanese ? [{ name: `mlb_${kind}`, teamId: null }] : [];
+    return (side ? [side] : SIDES).flatMap((each): { name: string; teamId: string | null }[] => {
+        const team = teamOn(scored, each);
+        if (genre === 'national') return /\bJapan\b/.test(team.name) ? [{ name: `national_${kind}`, teamId: null }] : [];
+        const club = findClub(team.clubId ?? team.id);
+        return club ? [{ name: `fav_${kind}${isFarm ? '_farm' : ''}`, teamId: club.id }] : [];
+    });
+}
+
+export function gameAlertsOf(news: GameNews): Alert[] {
+    const { scored } = news;
+    const gameId = scored.game.id;
+    const teams = { away: teamOn(scored, 'away'), home: teamOn(scored, 'home') };
+    return [...happeningsOf(news)].flatMap((happening) => {
+        const { mark, score, when, playerIds = [] } = happening;
+        const players = playerIds.flatMap((id) => playerIn(scored, id) ?? []);
+        return audiencesOf(scored, happening, players).flatMap(({ name, teamId }) => {
+            const key = NOTIF_KEYS.find((each) => each === name);
+            return key
+                ? [{ id: [gameId, key, teamId, mark].join(':'), key, teamId, gameId, scene: { teams, score, when, players } }]
+                : [];
+        });
+    });
+}
