@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoxScoreTab } from '@/components/boxScore';
 import { Placeholder, SwipeTabs } from '@/components/common';
@@ -34,7 +34,8 @@ function Page({ tab, scored, jump, isShown }: PageProps & { isShown: boolean }):
     const [drawn, setDrawn] = useState(scored);
     if (isShown && drawn !== scored) setDrawn(scored);
     const Content = PAGES[tab];
-    return useMemo(() => <Content scored={drawn} jump={jump} />, [Content, drawn, jump]);
+    // The scoreboard moves first, and the page follows in slices that never hold up a touch.
+    return useDeferredValue(useMemo(() => <Content scored={drawn} jump={jump} />, [Content, drawn, jump]));
 }
 
 interface GameTabsProps extends PageProps {

@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: 3,
+        paddingVertical: 2,
         paddingLeft: 2,
         paddingRight: space.xs,
         borderRadius: radius.row,
