@@ -3,7 +3,7 @@ export * from './api';
 // Named one by one: the web build's tree shaking loses a destructured export behind `export *`.
 export { deviceChanged } from './device/deviceSlice';
 export { delayChosen, favoriteChosen, pinChosen, restorePreferences } from './preferences/preferencesSlice';
-export { useDayHistoryQuery, useTeamSummaryQuery } from './scores/historyApi';
+export { useDayHistoryQuery, useTeamCalendarQuery, useTeamSummaryQuery } from './scores/historyApi';
 export * from './scores/resources';
 export type { WatchedDocument } from './scores/scoresSlice';
 export * from './scores/watching';

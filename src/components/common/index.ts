@@ -8,6 +8,7 @@ export { default as Label } from './Label';
 export { default as LineScore } from './LineScore';
 export { default as LoadFailure, NothingHere } from './LoadFailure';
 export { default as Notice } from './Notice';
+export { default as OutcomeMark } from './OutcomeMark';
 export { default as Panel } from './Panel';
 export { default as Placeholder } from './Placeholder';
 export { default as Screen } from './Screen';

@@ -1,4 +1,5 @@
 export { default as boxScore } from './boxScore';
+export { default as calendar } from './calendar';
 export { default as common } from './common';
 export { default as data } from './data';
 export { default as figures } from './figures';

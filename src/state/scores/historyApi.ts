@@ -1,4 +1,4 @@
-import type { DayHistory, Delay, TeamSummary } from '@/domain';
+import type { DayHistory, Delay, TeamCalendar, TeamSummary } from '@/domain';
 import { api } from '../api';
 
 interface DayQuery {
@@ -8,10 +8,13 @@ interface DayQuery {
     edition: string;
 }
 
-export const { useDayHistoryQuery, useTeamSummaryQuery } = api.injectEndpoints({
+export const { useDayHistoryQuery, useTeamCalendarQuery, useTeamSummaryQuery } = api.injectEndpoints({
     endpoints: (build) => ({
         dayHistory: build.query<DayHistory, DayQuery>({
             query: ({ date, delay }) => ({ url: '/standings', params: { date, delay } }),
+        }),
+        teamCalendar: build.query<TeamCalendar, { teamId: string; month: string; delay: Delay }>({
+            query: ({ teamId, ...params }) => ({ url: `/teams/${teamId}/calendar`, params }),
         }),
         teamSummary: build.query<TeamSummary, DayQuery & { teamId: string }>({
             query: ({ teamId, date, delay }) => ({ url: `/teams/${teamId}/summary`, params: { date, delay } }),

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Label, Tappable } from '@/components/common';
+import { Icon, Label, OutcomeMark, Tappable } from '@/components/common';
 import { otherSide, outcomeFor, scoreOf, sideOfTeam, type Game, type Team, type TeamSummary } from '@/domain';
 import { useDates, useNames } from '@/hooks';
 import { MIN_TARGET, space } from '@/styles';
 import CardLine, { Mention } from '../CardLine';
 import { openGame, teamListed } from '../listing';
-import OutcomeMark from './OutcomeMark';
 
 interface OtherGameProps {
     club: Team;

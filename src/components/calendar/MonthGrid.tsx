@@ -1,0 +1,54 @@
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Label } from '@/components/common';
+import type { TeamCalendar } from '@/domain';
+import { useToday } from '@/hooks';
+import { space } from '@/styles';
+import DayCell from './DayCell';
+import { weeksOf } from './months';
+import { useDayEntries } from './useDayEntries';
+
+interface MonthGridProps {
+    month: string;
+    teamId: string;
+    calendar: TeamCalendar;
+}
+
+export default function MonthGrid({ month, teamId, calendar }: MonthGridProps): ReactElement {
+    const { t, i18n } = useTranslation();
+    const today = useToday();
+    const entriesOn = useDayEntries(calendar, teamId);
+    const weeks = weeksOf(month);
+    return (
+        <View style={styles.grid}>
+            <View aria-hidden style={styles.week}>
+                {weeks[0]?.map((date) => (
+                    <Label key={date} size={12} muted align="center" maxFontSizeMultiplier={1.2} style={styles.column}>
+                        {dayjs(date).locale(i18n.language).format('ddd')}
+                    </Label>
+                ))}
+            </View>
+            {weeks.map((week) => (
+                <View key={week[0]} style={styles.week}>
+                    {week.map((date) => (
+                        <View key={date} style={styles.column}>
+                            {date.startsWith(month) && <DayCell date={date} isToday={date === today} entries={entriesOn(date)} />}
+                        </View>
+                    ))}
+                </View>
+            ))}
+            <Label size={12} muted align="center" style={styles.note}>
+                {t(calendar.games.length > 0 ? 'calendar.legend' : 'calendar.empty')}
+            </Label>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: { gap: 2 },
+    week: { flexDirection: 'row', gap: 2 },
+    column: { flex: 1 },
+    note: { padding: space.md },
+});

@@ -1,0 +1,11 @@
+export default {
+    team: 'Team',
+    monthFormat: 'MMMM YYYY',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    side: { home: 'Home', away: 'Away' },
+    sideMark: { home: 'vs', away: '@' },
+    calledOff: 'Off',
+    legend: 'vs Home · @ Away · Tap a day for its games',
+    empty: 'No official games this month.',
+};
