@@ -43,6 +43,11 @@ function parsePace(text: string): number {
     throw new InvalidArgumentError(`Give a whole number of milliseconds, up to ${MAX_PACE_MS}.`);
 }
 
+function parseCount(text: string): number {
+    if (/^[1-9]\d{0,5}$/.test(text)) return Number(text);
+    throw new InvalidArgumentError('Give a whole number from 1 to 999999.');
+}
+
 const program = new Command('live-baseball-score')
     .description('Runs the Live Baseball Score backend, and feeds it games.')
     .configureOutput({ outputError: (message, write) => write(message.split('\n').map(printable).join('\n')) })
@@ -95,6 +100,16 @@ program
         if (databaseUrl) throw new Error('DATABASE_URL is set, so the games are in PostgreSQL: back them up with pg_dump.');
         await backUp(dataDir, file);
         terminal.say(`Backed up to ${file}`);
+    });
+
+program
+    .command('feedback')
+    .description('print what fans have sent, from the database, also while it is being served')
+    .option('--last <count>', 'how many of the latest messages', parseCount, 100)
+    .option('--demo', "read the demo's database")
+    .action(async ({ last, demo }: { last: number; demo?: boolean }) => {
+        const { showFeedback } = await import('./showFeedback');
+        await showFeedback({ ...readSettings(process.env), isDemo: demo }, last);
     });
 
 program.parseAsync().catch((error: Error) => {

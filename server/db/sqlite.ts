@@ -1,4 +1,4 @@
-import { closeSync, openSync, statSync } from 'node:fs';
+import { closeSync, existsSync, openSync, statSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver, type DatabaseConnection, type Driver } from 'kysely';
 import type { Storage } from './storage';
@@ -69,6 +69,12 @@ function connect(file: string): Sqlite.Database {
     // better-sqlite3 drops to NORMAL under WAL, which can lose the last commits when the power goes.
     database.pragma('synchronous = FULL');
     return database;
+}
+
+/** Takes no lock, so it works beside a running server. */
+export function readSqlite(file: string): Kysely<Tables> {
+    if (!existsSync(file)) throw new Error(`There is no database at ${file}.`);
+    return new Kysely<Tables>({ dialect: new SqliteDialect({ database: new Sqlite(file, { readonly: true }) }) });
 }
 
 export function openSqlite(file: string): Storage {

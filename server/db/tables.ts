@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { GameStatus } from '@/domain';
 import type { AlertTables } from '../alerts/tables';
+import type { FeedbackTables } from '../feedback/tables';
 import type { HistoryTables } from '../history/tables';
 
 // One set of queries runs on SQLite and PostgreSQL: dates and JSON are text, times are epoch ms, booleans are 0 or 1.
@@ -71,7 +72,7 @@ export interface RosterTable {
     entry: string;
 }
 
-export interface Tables extends AlertTables, HistoryTables {
+export interface Tables extends AlertTables, FeedbackTables, HistoryTables {
     settings: SettingsTable;
     feed_head: FeedHeadTable;
     games: GamesTable;

@@ -1,2 +1,3 @@
+export * from './feedbackDraft';
 export * from './savedCopies';
 export * from './settings';

@@ -6,6 +6,7 @@ export * from './alerts/items';
 export * from './clubs';
 export * from './counts';
 export * from './engine';
+export * from './feedback';
 export * from './figures';
 export * from './games';
 export { castOf, historyKeyOf, type CastMember } from './history/cast';

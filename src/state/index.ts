@@ -2,6 +2,7 @@ export type { ApiProblem } from '@/services';
 export * from './api';
 // Named one by one: the web build's tree shaking loses a destructured export behind `export *`.
 export { deviceChanged } from './device/deviceSlice';
+export { useSendFeedbackMutation } from './feedback/feedbackApi';
 export { delayChosen, favoriteChosen, pinChosen, restorePreferences } from './preferences/preferencesSlice';
 export { useDayHistoryQuery, useTeamCalendarQuery, useTeamSummaryQuery } from './scores/historyApi';
 export * from './scores/resources';

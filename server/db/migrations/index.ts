@@ -2,11 +2,13 @@ import { Migrator, type Migration } from 'kysely';
 import type { Db } from '../tables';
 import * as games from './001_games';
 import * as history from './002_history';
+import * as feedback from './004_feedback';
 import * as alerts from './006_alerts';
 
 const MIGRATIONS: Record<string, Migration> = {
     '001_games': games,
     '002_history': history,
+    '004_feedback': feedback,
     '006_alerts': alerts,
 };
 

@@ -1,2 +1,3 @@
 export { default as FavoriteScreen } from './FavoriteScreen';
+export { default as MenuPage } from './MenuPage';
 export { default as MenuScreen } from './MenuScreen';

@@ -2,6 +2,7 @@ export { default as boxScore } from './boxScore';
 export { default as calendar } from './calendar';
 export { default as common } from './common';
 export { default as data } from './data';
+export { default as feedback } from './feedback';
 export { default as figures } from './figures';
 export { default as game } from './game';
 export { default as gameList } from './gameList';

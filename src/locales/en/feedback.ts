@@ -1,0 +1,15 @@
+export default {
+    category: 'Category',
+    categories: { bug: 'Bug', opinion: 'Opinion' },
+    text: 'Message',
+    length: '{{length, number}} / {{max, number}} (at least {{min}})',
+    wrongLength: 'Write {{min}} to {{max, number}} characters. This has {{length, number}}.',
+    replyTo: 'Reply address (optional)',
+    replyHint: 'Give an email address if you would like an answer.',
+    wrongAddress: 'Enter an address such as name@example.com, or leave this empty.',
+    attached: 'Sent with your message: app version {{appVersion}}, device {{device}}.',
+    send: 'Send',
+    sent: 'Thank you. Your feedback was sent.',
+    failed: "Your feedback couldn't be sent. Your draft is kept, so please try again.",
+    unsaved: "Your draft couldn't be saved on this device. Send it before you leave.",
+};
