@@ -11,7 +11,7 @@ import { calendarOf, summaryOf } from './teamHistory';
 import { createViews } from './view';
 
 // The usual level takes an eighth of the time of a season's splits.
-const QUICK_GZIP_LEVEL = 2;
+const QUICK_GZIP_LEVEL = 1;
 
 const scopeQuerySchema = z.object({ scope: z.enum(STAT_SCOPES).default('game'), delay: delaySchema });
 const dateQuerySchema = z.object({ date: dateSchema.optional(), delay: delaySchema });

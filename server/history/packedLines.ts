@@ -1,5 +1,5 @@
 import { BATTING_COUNTS, PITCHING_COUNTS, type Counts, type Phase, type StatRole } from '@/domain';
-import { groupBy, NO_GAMES, type Contribution, type RunningTotals, type Spell, type Turn } from '@/domain/history';
+import { NO_GAMES, RECENT_GAMES, type Contribution, type RunningTotals, type Spell, type Turn } from '@/domain/history';
 import { packTurn, unpackTurn } from './packedTurns';
 import type { HistoryLinesTable } from './tables';
 
@@ -20,11 +20,14 @@ type PackedLine = [
     totals?: RunningTotals,
 ];
 
-/** One player's lines in one role and competition, and their sums. */
+/** One player's sums in one role and competition. Most lines are let go at once, which spares the garbage collector. */
 export interface Ledger {
     playerId: string;
     role: StatRole;
-    lines: PackedLine[];
+    /** Newest first. */
+    latest: PackedLine[];
+    /** The last game of each spell. */
+    meetings: { opponentId: string; gameId: string }[];
     spells: Spell[];
 }
 
@@ -54,68 +57,96 @@ export function packLine(gameId: string, sequence: number, played: Contribution,
 
 const parseJoined = <Item>(json: string | null): Item[] => JSON.parse(`[${json ?? ''}]`) as Item[];
 
-export function sumPacked(role: StatRole, lines: PackedLine[]): Counts {
-    const counts = { ...NO_GAMES[role] };
-    COUNT_NAMES[role].forEach((name, index) => {
-        let sum = 0;
-        for (const line of lines) sum += line[5][index] ?? NaN;
-        if (Number.isNaN(sum)) delete counts[name];
-        else if (sum > 0) counts[name] = sum;
+/** One sum per count, which is null once a line lacks it. */
+function addPacked(sums: PackedCounts, counts: PackedCounts): void {
+    for (let index = 0; index < sums.length; index++) {
+        const count = counts[index] ?? null;
+        if (count === 0) continue;
+        const sum = sums[index] ?? null;
+        sums[index] = count === null || sum === null ? null : sum + count;
+    }
+}
+
+export function unpackCounts(role: StatRole, packed: PackedCounts): Counts {
+    const names = COUNT_NAMES[role];
+    // Copying a whole line is quicker than growing one, and deleting from it would slow every later use.
+    const isWhole = packed.length === names.length && !packed.includes(null);
+    const counts: Counts = isWhole ? { ...NO_GAMES[role] } : {};
+    names.forEach((name, index) => {
+        const count = packed[index] ?? null;
+        if (count !== null && (count !== 0 || !isWhole)) counts[name] = count;
     });
     return counts;
 }
 
-interface Row {
-    line: PackedLine;
-    codes: number[] | undefined;
-    batterIds: string[] | undefined;
+/** A spell while its lines are being added. */
+interface Run {
+    first: PackedLine;
+    last: PackedLine;
+    games: number;
+    gamesWithPlays: number;
+    sums: PackedCounts;
+    turns: Turn[];
 }
 
-function turnsOf(rows: Row[], wantedIds: Set<string>): Turn[] {
-    const turns: Turn[] = [];
-    for (const { codes, batterIds } of rows) {
-        codes?.forEach((code, index) => {
-            const batterId = batterIds?.[index];
-            turns.push(batterId && wantedIds.has(batterId) ? { batterId, ...unpackTurn(code) } : unpackTurn(code));
-        });
+function addTurns(turns: Turn[], codes: number[], batterIds: string[] | undefined, wantedIds: Set<string>): void {
+    for (let index = 0; index < codes.length; index++) {
+        const turn = unpackTurn(codes[index] as number);
+        const batterId = batterIds?.[index];
+        turns.push(batterId && wantedIds.has(batterId) ? { batterId, ...turn } : turn);
     }
-    return turns;
 }
 
-function spellOf({ player_id, role, competition }: JoinedRows, rows: Row[], detail: Detail): Spell {
-    const lines = rows.map(({ line }) => line);
-    const [, lastSequence, setting, opponentId, , , totals = null] = lines.at(-1) as PackedLine;
-    const [phase, teamId] = setting.split(' ') as [Phase, string];
+function spellOf({ player_id, role, competition }: JoinedRows, { first, last, games, gamesWithPlays, sums, turns }: Run): Spell {
+    const [phase, teamId] = last[2].split(' ') as [Phase, string];
     return {
         playerId: player_id,
         role,
         teamId,
-        opponentId,
+        opponentId: last[3],
         phase,
         competition,
-        games: lines.length,
-        gamesWithPlays: lines.reduce((games, line) => games + line[4], 0),
-        counts: sumPacked(role, lines),
-        turns: turnsOf(rows, detail.batterIds),
-        firstSequence: lines[0]?.[1] ?? lastSequence,
-        lastSequence,
-        totals,
+        games,
+        gamesWithPlays,
+        counts: unpackCounts(role, sums),
+        turns,
+        firstSequence: first[1],
+        lastSequence: last[1],
+        totals: last[6] ?? null,
     };
 }
 
-/** The lines come out oldest first. */
+const byPlay = (a: PackedLine, b: PackedLine): number => a[1] - b[1] || (a[0] < b[0] ? -1 : 1);
+
 export function unpackLedger(joined: JoinedRows, detail: Detail): Ledger {
+    const lines = parseJoined<PackedLine>(joined.line);
     const codes = parseJoined<number[]>(joined.turns);
     const batterIds = parseJoined<string[]>(joined.batter_ids);
-    const rows = parseJoined<PackedLine>(joined.line)
-        .map((line, index): Row => ({ line, codes: codes[index], batterIds: batterIds[index] }))
-        .sort((a, b) => a.line[1] - b.line[1] || (a.line[0] < b.line[0] ? -1 : 1));
+    const lineAt = (index: number): PackedLine => lines[index] as PackedLine;
+    const order = lines.map((_, index) => index).sort((a, b) => byPlay(lineAt(a), lineAt(b)));
 
-    const spells = [...groupBy(rows, ({ line }) => line[2])].flatMap(([setting, alike]) => {
-        const isApart = detail.isByOpponent || setting.startsWith('postseason');
-        return (isApart ? [...groupBy(alike, ({ line }) => line[3]).values()] : [alike]).map((part) =>
-            spellOf(joined, part, detail)
-        );
-    });
-    return { playerId: joined.player_id, role: joined.role, lines: rows.map(({ line }) => line), spells };
+    const runs: Run[] = [];
+    for (const index of order) {
+        const line = lineAt(index);
+        const isApart = detail.isByOpponent || line[2].startsWith('postseason');
+        // A player has a dozen runs or so, and searching them is quicker than hashing each line's setting.
+        let run = runs.find(({ first }) => (!isApart || first[3] === line[3]) && first[2] === line[2]);
+        if (!run) {
+            const sums = COUNT_NAMES[joined.role].map(() => 0);
+            runs.push((run = { first: line, last: line, games: 0, gamesWithPlays: 0, sums, turns: [] }));
+        }
+        run.last = line;
+        run.games += 1;
+        run.gamesWithPlays += line[4];
+        addPacked(run.sums, line[5]);
+        const played = codes[index];
+        if (played) addTurns(run.turns, played, batterIds[index], detail.batterIds);
+    }
+    return {
+        playerId: joined.player_id,
+        role: joined.role,
+        latest: order.slice(-RECENT_GAMES).reverse().map(lineAt),
+        meetings: runs.map(({ last }) => ({ opponentId: last[3], gameId: last[0] })),
+        spells: runs.map((run) => spellOf(joined, run)),
+    };
 }

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { type StatLine, type StatScope, type Team } from '@/domain';
+import { findClub, type StatLine, type StatScope, type Team } from '@/domain';
 import {
     castOf,
     competitionOf,
@@ -8,7 +8,6 @@ import {
     isSpecialPhase,
     lastFiveLines,
     linesBefore,
-    RECENT_GAMES,
     sequenceOf,
     type CastMember,
     type Family,
@@ -17,7 +16,7 @@ import {
     type Past,
 } from '@/domain/history';
 import type { GameState, Listing } from '../context';
-import { sumPacked, unpackLedger, type Ledger } from './packedLines';
+import { unpackCounts, unpackLedger, type Ledger } from './packedLines';
 import type { View } from './view';
 
 /** The view, narrowed to some players' games before one game. */
@@ -68,11 +67,12 @@ async function gapsIn({ finals }: Earlier): Promise<Gap[]> {
     return rows.flatMap(({ away_id, home_id, ...game }) => [away_id, home_id].map((teamId) => ({ teamId, ...game })));
 }
 
-/** The teams that the players have met, each from one of those games. */
+/** The teams other than the clubs that the players have met, each from one of those games. */
 async function opponentsOf(view: View, ledgers: Ledger[]): Promise<Team[]> {
     const gameIds = new Map<string, string>();
-    for (const { lines } of ledgers) for (const line of lines) gameIds.set(line[3], line[0]);
-    return [...(await listingsById(view, [...gameIds.values()])).values()].flatMap(({ teams }) => teams);
+    for (const { meetings } of ledgers) for (const { opponentId, gameId } of meetings) gameIds.set(opponentId, gameId);
+    const wanted = [...gameIds].filter(([teamId]) => !findClub(teamId)).map(([, gameId]) => gameId);
+    return [...(await listingsById(view, wanted)).values()].flatMap(({ teams }) => teams);
 }
 
 async function lacksAny(view: View, seasons: string[][]): Promise<boolean> {
@@ -84,12 +84,7 @@ async function lacksAny(view: View, seasons: string[][]): Promise<boolean> {
 }
 
 async function outingsOf(view: View, ledgers: Ledger[]): Promise<Outing[]> {
-    const latest = ledgers.flatMap(({ playerId, role, lines }) =>
-        lines
-            .slice(-RECENT_GAMES)
-            .reverse()
-            .map((line) => ({ playerId, role, line }))
-    );
+    const latest = ledgers.flatMap(({ playerId, role, latest: lines }) => lines.map((line) => ({ playerId, role, line })));
     const listings = await listingsById(
         view,
         latest.map(({ line: [gameId] }) => gameId)
@@ -99,7 +94,7 @@ async function outingsOf(view: View, ledgers: Ledger[]): Promise<Outing[]> {
         const listing = listings.get(gameId);
         if (!listing) return [];
         const opponent = listing.teams.find(({ id }) => id === opponentId);
-        return { playerId, role, sequence, counts: sumPacked(role, [line]), game: listing.game, opponent };
+        return { playerId, role, sequence, counts: unpackCounts(role, line[5]), game: listing.game, opponent };
     });
 }
 
@@ -118,7 +113,7 @@ export async function historyOf(view: View, state: GameState, scope: StatScope, 
         cast,
         spells: ledgers.flatMap(({ spells }) => spells),
         gaps: await gapsIn(earlier),
-        teams: new Map([...opponents, ...scored.teams].map((team) => [team.id, team])),
+        teams: new Map([...opponents, ...scored.teams].filter(({ id }) => !findClub(id)).map((team) => [team.id, team])),
         lacksSeason: await lacksAny(view, seasons.slice(1)),
     };
     return scope === 'last5' ? lastFiveLines(past, await outingsOf(view, ledgers)) : linesBefore(scope, past);

@@ -12,7 +12,7 @@ export * from './games';
 export { castOf, historyKeyOf, type CastMember } from './history/cast';
 export { STAT_ROLES } from './history/contributions';
 export { groupBy } from './history/groupBy';
-export { statLinesOf } from './history/statLines';
+export { splitOpponentOf, statLinesOf } from './history/statLines';
 export * from './japanTime';
 export * from './listOrder';
 export * from './liveMessages';

@@ -1,4 +1,4 @@
-import type { StatLine } from '@/domain';
+import { splitOpponentOf, type StatLine } from '@/domain';
 import type { ScorebookOptions } from '@/domain/testing';
 import { boxOnly, LEAD_OFF, onDay, scoreOnly, serverPerTest, won } from './games';
 
@@ -92,7 +92,7 @@ describe('incomplete history', () => {
     it('has whole splits by opponent from a box score, and partial ones by hand', async () => {
         await feed(boxOnly('07-01', {}, {}), won('07-10'));
         const byOpponent = await line('07-10', 'split', LEAD_OFF, 'batting:opponent:npb-1');
-        expect([byOpponent?.values, byOpponent?.partial, byOpponent?.opponent?.id]).toEqual([
+        expect([byOpponent?.values, byOpponent?.partial, byOpponent && splitOpponentOf(byOpponent)?.id]).toEqual([
             { g: 2, pa: 8, ab: 8, h: 3 },
             undefined,
             'npb-1',

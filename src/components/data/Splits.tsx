@@ -9,6 +9,7 @@ import {
     HANDS,
     playerIn,
     zeroCounts,
+    splitOpponentOf,
     type Counts,
     type FigureName,
     type ScoredGame,
@@ -61,7 +62,10 @@ export default function Splits({ scored, matchup, role }: SplitsProps): ReactEle
 
     const today = opponentOf(scored, matchup, role);
     const opponents = lines
-        .flatMap(({ opponent, ...line }) => (opponent && line.key.startsWith(role) && line.values.g ? { ...line, opponent } : []))
+        .flatMap((line) => {
+            const opponent = splitOpponentOf(line);
+            return opponent && line.key.startsWith(role) && line.values.g ? { ...line, opponent } : [];
+        })
         .sort((a, b) => Number(b.opponent.id === today) - Number(a.opponent.id === today) || (b.values.g ?? 0) - (a.values.g ?? 0));
     const hasMetToday = opponents[0]?.opponent.id === today;
     const restOnSameGames = situationLine && opponents[0] && opponents[0].partial?.games === situationLine.partial?.games;

@@ -24,7 +24,7 @@ export interface Past {
     cast: CastMember[];
     spells: Spell[];
     gaps: Gap[];
-    /** By id: the game's own, and those that its players have met. */
+    /** By id: the game's own, and those that its players have met. The clubs are left out, since every reader knows them. */
     teams: Map<string, Team>;
     /** Nothing is stored of a season that the scope covers. */
     lacksSeason: boolean;

@@ -51,6 +51,7 @@ interface TurnTally {
     rbi: number | null;
 }
 
+const NO_RESULTS = PLAY_RESULTS.map(() => 0);
 const RESULT_INDEXES = new Map(PLAY_RESULTS.map((result, index) => [result, index]));
 const COUNTS_BY_RESULT = PLAY_RESULTS.map((result): CountName[] => ['pa', ...RESULT_RULES[result].counts]);
 
@@ -72,7 +73,7 @@ function sumTurns(contributions: Contribution[], groupOf: (turn: Turn) => string
             const group = groupOf(turn);
             if (group === null) continue;
             let tally = tallies.get(group);
-            if (!tally) tallies.set(group, (tally = { results: PLAY_RESULTS.map(() => 0), rbi: 0 }));
+            if (!tally) tallies.set(group, (tally = { results: NO_RESULTS.slice(), rbi: 0 }));
             const index = RESULT_INDEXES.get(turn.result) ?? 0;
             tally.results[index] = (tally.results[index] ?? 0) + 1;
             tally.rbi = tally.rbi === null || turn.rbi === null ? null : tally.rbi + turn.rbi;
@@ -82,7 +83,9 @@ function sumTurns(contributions: Contribution[], groupOf: (turn: Turn) => string
 }
 
 function mapValues<Value>(groups: Map<string, Value>, countsOf: (value: Value) => Counts): Map<string, Counts> {
-    return new Map([...groups].map(([group, value]) => [group, countsOf(value)]));
+    const sums = new Map<string, Counts>();
+    groups.forEach((value, group) => sums.set(group, countsOf(value)));
+    return sums;
 }
 
 function ofLines(role: StatRole, suffix: string, groupOf: (game: Omit<Occasion, 'opposingBatterIds'>) => string | null): Family {

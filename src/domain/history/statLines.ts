@@ -1,4 +1,6 @@
+import { findClub } from '../clubs';
 import { addCounts } from '../counts';
+import type { Team } from '../schemas/basics.schema';
 import type { ScoredGame } from '../schemas/document.schema';
 import type { StatLine } from '../schemas/history.schema';
 import type { StatScope } from '../vocabulary';
@@ -6,6 +8,10 @@ import { contributionsOf, roleKey, STAT_ROLES, type Contribution } from './contr
 import { addressOf, FAMILIES, gamesCovered, type Family, type SummedScope } from './families';
 
 const lineKey = ({ playerId, key }: Pick<StatLine, 'playerId' | 'key'>): string => `${playerId} ${key}`;
+
+/** The team of a split by opponent. A club's line does not repeat it, which would make a season's splits half as long again. */
+export const splitOpponentOf = ({ key, opponent }: StatLine): Team | undefined =>
+    opponent ?? findClub(key.split(':opponent:')[1] ?? '');
 
 function gameLines(scored: ScoredGame): StatLine[] {
     return STAT_ROLES.flatMap((key) =>
@@ -27,23 +33,22 @@ function settle(line: StatLine, families: Family[], today: Map<string, Contribut
 }
 
 function withThisGame(scope: SummedScope, before: StatLine[], scored: ScoredGame): StatLine[] {
-    const lines = new Map(before.map((line) => [lineKey(line), line]));
+    const lines = new Map<string, StatLine>();
+    for (const line of before) lines.set(lineKey(line), line);
     const today = contributionsOf(scored);
     for (const family of FAMILIES[scope]) {
         for (const contribution of today.filter(({ role }) => role === family.role)) {
             for (const [group, counts] of family.sumByGroup([contribution])) {
                 const address = addressOf(family, contribution.playerId, group);
-                const earlier = lines.get(lineKey(address));
-                const line: StatLine = {
-                    ...address,
-                    scope,
-                    ...earlier,
-                    values: earlier ? addCounts(earlier.values, counts) : counts,
-                };
+                const name = lineKey(address);
+                const earlier = lines.get(name);
+                const line: StatLine = earlier
+                    ? { ...earlier, values: addCounts(earlier.values, counts) }
+                    : { playerId: address.playerId, scope, key: address.key, values: counts };
                 // History has a season line for everyone it knew of, so this player's past has not been read yet.
                 if (!earlier && scope === 'season') line.partial = { games: 0 };
-                if (family.namesOpponent) line.opponent = scored.teams.find(({ id }) => id === group);
-                lines.set(lineKey(address), line);
+                if (family.namesOpponent && !findClub(group)) line.opponent = scored.teams.find(({ id }) => id === group);
+                lines.set(name, line);
             }
         }
     }

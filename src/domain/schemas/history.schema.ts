@@ -27,7 +27,7 @@ export const statLineSchema = z
         partial: partialSchema,
         official: pitchingSchema.optional().describe("In `/history`: the source's totals after this game, which overrule the sum"),
         date: dateSchema.optional().describe('In `last5`'),
-        opponent: teamSchema.optional().describe('In `last5` and in splits by opponent'),
+        opponent: teamSchema.optional().describe('In `last5`, and in splits by an opponent that is not one of the 12 clubs'),
     })
     .meta({ id: 'StatLine' });
 
