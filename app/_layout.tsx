@@ -1,1 +1,5 @@
+import { startCrashReports } from '@/services';
+
+startCrashReports();
+
 export { AppFrame as default } from '@/components/frame';

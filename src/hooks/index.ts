@@ -5,6 +5,7 @@ export * from './useDates';
 export * from './useDay';
 export * from './useDayHistory';
 export * from './useDelay';
+export * from './useErrorReport';
 export * from './useFeedbackForm';
 export * from './useGame';
 export * from './useGameRecord';

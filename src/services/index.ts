@@ -1,4 +1,5 @@
 export type { ApiProblem } from './apiProblem';
+export * from './crashReports';
 export * from './device';
 export * from './http';
 export * from './live/documentWatcher';

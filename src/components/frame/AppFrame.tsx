@@ -7,6 +7,7 @@ import { useReducedMotion, useStartedStore } from '@/hooks';
 import { useAppTheme } from '@/styles';
 import AppProviders from './AppProviders';
 import GestureRoot from './GestureRoot';
+import ScreenBoundary from './ScreenBoundary';
 
 function Screens(): ReactElement {
     const { language } = useTranslation().i18n;
@@ -19,7 +20,10 @@ function Screens(): ReactElement {
     return (
         <>
             <StatusBar style="auto" />
-            <Stack screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.background } }} />
+            <Stack
+                screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+                screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.background } }}
+            />
         </>
     );
 }

@@ -3,6 +3,7 @@ export default {
     back: 'Back',
     close: 'Close',
     retry: 'Retry',
+    broken: "This screen couldn't be shown.",
     loading: 'Loading…',
     offline: "You're offline.",
     unreachable: "The scores can't be reached just now.",

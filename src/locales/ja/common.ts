@@ -5,6 +5,7 @@ export default {
     back: '戻る',
     close: '閉じる',
     retry: '再読み込み',
+    broken: '画面を表示できませんでした。',
     loading: '読み込み中…',
     offline: 'オフラインです。',
     unreachable: 'ただいま速報を取得できません。',

@@ -1,0 +1,33 @@
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Placeholder, Screen, TopBar } from '@/components/common';
+import { useErrorReport } from '@/hooks';
+
+function BrokenScreen({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
+    const { t } = useTranslation();
+    useErrorReport(error);
+    return (
+        <Screen>
+            <TopBar title={t('common.appName')} />
+            <Placeholder kind="error" title={t('common.broken')} action={{ label: t('common.retry'), onPress: onRetry }} />
+        </Screen>
+    );
+}
+
+interface ScreenBoundaryProps {
+    children: ReactNode;
+}
+
+/** Goes around each screen, so that one which throws leaves the others, and the way back to them, working. */
+export default class ScreenBoundary extends Component<ScreenBoundaryProps, { error: Error | null }> {
+    override state = { error: null };
+
+    static getDerivedStateFromError(thrown: unknown): { error: Error } {
+        return { error: thrown instanceof Error ? thrown : new Error(String(thrown)) };
+    }
+
+    override render(): ReactNode {
+        const { error } = this.state;
+        return error ? <BrokenScreen error={error} onRetry={() => this.setState({ error: null })} /> : this.props.children;
+    }
+}

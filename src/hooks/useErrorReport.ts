@@ -1,0 +1,6 @@
+import { useEffect } from 'react';
+import { reportNonFatal } from '@/services';
+
+export function useErrorReport(error: Error): void {
+    useEffect(() => reportNonFatal(error), [error]);
+}
