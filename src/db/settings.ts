@@ -1,4 +1,4 @@
-import { DELAYS, findClub, type Delay } from '@/domain';
+import { DELAYS, findClub, type Delay, type NotifChoices } from '@/domain';
 import { readJson, writeJson } from './storage';
 
 const KEY = 'settings';
@@ -8,14 +8,19 @@ export interface Settings {
     favoriteTeamId: string | null;
     pinFavorite: boolean;
     delay: Delay;
+    /** Only the items that the fan has touched. */
+    notif: NotifChoices;
+    pushToken: string | null;
 }
 
-export const DEFAULT_SETTINGS: Settings = { favoriteTeamId: null, pinFavorite: true, delay: 0 };
+export const DEFAULT_SETTINGS: Settings = { favoriteTeamId: null, pinFavorite: true, delay: 0, notif: {}, pushToken: null };
 
 const IS_VALID: Record<keyof Settings, (value: unknown) => boolean> = {
     favoriteTeamId: (value) => typeof value === 'string' && findClub(value) !== undefined,
     pinFavorite: (value) => typeof value === 'boolean',
     delay: (value) => DELAYS.some((delay) => delay === value),
+    notif: (value) => value instanceof Object && Object.values(value).every((isOn) => typeof isOn === 'boolean'),
+    pushToken: (value) => typeof value === 'string',
 };
 
 const readStored = async (): Promise<Record<string, unknown>> => {

@@ -4,3 +4,7 @@ export * from './device';
 export * from './http';
 export * from './live/documentWatcher';
 export * from './live/transport';
+export { LocalPush } from './push/localPush';
+export { notifier } from './push/notifier';
+export type * from './push/types';
+export { readUpcomingGames } from './push/upcomingGames';

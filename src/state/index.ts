@@ -3,7 +3,14 @@ export * from './api';
 // Named one by one: the web build's tree shaking loses a destructured export behind `export *`.
 export { deviceChanged } from './device/deviceSlice';
 export { useSendFeedbackMutation } from './feedback/feedbackApi';
-export { delayChosen, favoriteChosen, pinChosen, restorePreferences } from './preferences/preferencesSlice';
+export {
+    delayChosen,
+    favoriteChosen,
+    notifChosen,
+    pinChosen,
+    pushTokenChanged,
+    restorePreferences,
+} from './preferences/preferencesSlice';
 export { useDayHistoryQuery, useTeamCalendarQuery, useTeamSummaryQuery } from './scores/historyApi';
 export * from './scores/resources';
 export type { WatchedDocument } from './scores/scoresSlice';

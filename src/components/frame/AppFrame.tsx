@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { AlertHost } from '@/components/alerts';
 import { useReducedMotion, useStartedStore } from '@/hooks';
 import { useAppTheme } from '@/styles';
 import AppProviders from './AppProviders';
@@ -35,6 +36,7 @@ export default function AppFrame(): ReactElement | null {
         <GestureRoot>
             <AppProviders store={store}>
                 <Screens />
+                <AlertHost />
             </AppProviders>
         </GestureRoot>
     );

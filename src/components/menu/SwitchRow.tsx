@@ -7,11 +7,12 @@ interface SwitchRowProps {
     title: string;
     detail?: string;
     value: boolean;
+    disabled?: boolean;
     onChange: (value: boolean) => void;
 }
 
 /** The whole row takes a tap. A screen reader and a keyboard meet only the switch. */
-export default function SwitchRow({ title, detail, value, onChange }: SwitchRowProps): ReactElement {
+export default function SwitchRow({ title, detail, value, disabled, onChange }: SwitchRowProps): ReactElement {
     const { palette } = useAppTheme();
     return (
         <MenuRow
@@ -20,9 +21,10 @@ export default function SwitchRow({ title, detail, value, onChange }: SwitchRowP
             tabIndex={-1}
             title={title}
             detail={detail}
+            disabled={disabled}
             // In a browser, a click on the switch reaches the row too, and asks for the same value.
             onPress={() => onChange(!value)}
-            right={<Switch aria-label={title} color={palette.accent} value={value} onValueChange={onChange} />}
+            right={<Switch aria-label={title} color={palette.accent} value={value} disabled={disabled} onValueChange={onChange} />}
         />
     );
 }

@@ -1,3 +1,4 @@
+export { default as alerts } from './alerts';
 export { default as boxScore } from './boxScore';
 export { default as calendar } from './calendar';
 export { default as common } from './common';

@@ -1,6 +1,6 @@
 import { createAsyncThunk, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { DEFAULT_SETTINGS, readSettings } from '@/db';
-import type { Delay } from '@/domain';
+import type { Delay, NotifKey } from '@/domain';
 
 export const restorePreferences = createAsyncThunk('preferences/restore', readSettings);
 
@@ -17,8 +17,14 @@ export const preferencesSlice = createSlice({
         delayChosen(state, { payload }: PayloadAction<Delay>) {
             state.delay = payload;
         },
+        notifChosen(state, { payload }: PayloadAction<{ key: NotifKey; isOn: boolean }>) {
+            state.notif[payload.key] = payload.isOn;
+        },
+        pushTokenChanged(state, { payload }: PayloadAction<string | null>) {
+            state.pushToken = payload;
+        },
     },
     extraReducers: (builder) => builder.addCase(restorePreferences.fulfilled, (_, { payload }) => payload),
 });
 
-export const { favoriteChosen, pinChosen, delayChosen } = preferencesSlice.actions;
+export const { favoriteChosen, pinChosen, delayChosen, notifChosen, pushTokenChanged } = preferencesSlice.actions;

@@ -1,0 +1,1 @@
+export { default as AlertHost } from './AlertHost';

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { topicsOf } from '@/domain';
+import { LocalPush, notifier, type PushMessage, type PushTarget } from '@/services';
+import { pushTokenChanged, useAppDispatch, useAppSelector } from '@/state';
+import { useAlertText } from './useAlertText';
+import { useDelay } from './useDelay';
+
+export type { PushMessage };
+
+export function openAlert({ gameId }: PushTarget): void {
+    if (gameId) router.navigate(`/game/${gameId}`);
+}
+
+/** Keeps the push service in step with the fan's choices. `showBanner` is for where the system shows nothing. */
+export function usePush(showBanner: (message: PushMessage) => void): void {
+    const [push] = useState(() => new LocalPush());
+    const dispatch = useAppDispatch();
+    const channelName = useTranslation().t('menu.notifications');
+    const wordsOf = useAlertText();
+    const delay = useDelay();
+    const notif = useAppSelector((state) => state.preferences.notif);
+    const favoriteTeamId = useAppSelector((state) => state.preferences.favoriteTeamId);
+    const isInForeground = useAppSelector((state) => state.device.isInForeground);
+    const hasTopics = topicsOf(notif, favoriteTeamId).length > 0;
+
+    useEffect(() => {
+        push.configure({ channelName, delay, deliver: (alert) => void (notifier.show ?? showBanner)(wordsOf(alert)) });
+    }, [push, channelName, delay, showBanner, wordsOf]);
+
+    useEffect(() => {
+        push.syncTopics(topicsOf(notif, favoriteTeamId));
+        return () => push.syncTopics([]);
+    }, [push, notif, favoriteTeamId]);
+
+    // Permission is asked for with the first topic, and read again on each return, which may be from the system's settings.
+    useEffect(() => {
+        if (hasTopics && isInForeground) void push.register().then((token) => dispatch(pushTokenChanged(token)));
+    }, [push, dispatch, hasTopics, isInForeground]);
+
+    useEffect(() => push.onOpen(openAlert), [push]);
+}

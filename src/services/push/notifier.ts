@@ -1,0 +1,55 @@
+import type * as Notifications from 'expo-notifications';
+import type { Notifier, PushMessage, PushTarget } from './types';
+
+const channelId = 'alerts';
+
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- It starts native work on import, so it waits for its first use.
+const system = (): typeof Notifications => require('expo-notifications');
+
+const requestOf = ({ id, title, body, gameId, key }: PushMessage): Omit<Notifications.NotificationRequestInput, 'trigger'> => ({
+    identifier: id,
+    content: { title, body, data: { gameId, key } },
+});
+
+export const notifier: Notifier = {
+    isDenied: async () => (await system().getPermissionsAsync()).status === 'denied',
+
+    async requestPermission(name) {
+        system().setNotificationHandler({
+            handleNotification: async () => ({
+                shouldShowBanner: true,
+                shouldShowList: true,
+                shouldPlaySound: true,
+                shouldSetBadge: false,
+            }),
+        });
+        // Android shows its prompt only once a channel exists.
+        await system().setNotificationChannelAsync(channelId, { name, importance: system().AndroidImportance.HIGH });
+        const { status, granted } = await system().getPermissionsAsync();
+        return status === 'undetermined' ? (await system().requestPermissionsAsync()).granted : granted;
+    },
+
+    show: (message) => system().scheduleNotificationAsync({ ...requestOf(message), trigger: { channelId } }),
+
+    async setReminders(reminders) {
+        await system().cancelAllScheduledNotificationsAsync();
+        const type = system().SchedulableTriggerInputTypes.DATE;
+        await Promise.all(
+            reminders.map((reminder) =>
+                system().scheduleNotificationAsync({ ...requestOf(reminder), trigger: { type, date: reminder.at, channelId } })
+            )
+        );
+    },
+
+    onOpen(handler) {
+        const open = (response: Notifications.NotificationResponse | null): void => {
+            if (!response) return;
+            system().clearLastNotificationResponse();
+            handler(response.notification.request.content.data as unknown as PushTarget);
+        };
+        // The tap that started the app came before any listener.
+        open(system().getLastNotificationResponse());
+        const subscription = system().addNotificationResponseReceivedListener(open);
+        return () => subscription.remove();
+    },
+};

@@ -1,0 +1,12 @@
+import type { Notifier } from './types';
+
+const isDenied = async (): Promise<boolean> => (await navigator.permissions?.query({ name: 'notifications' }))?.state === 'denied';
+
+/** The app draws its own banner, which needs no prompt. A fan who has blocked the site is still left in peace. */
+export const notifier: Notifier = {
+    isDenied,
+    requestPermission: async () => !(await isDenied()),
+    show: null,
+    setReminders: null,
+    onOpen: () => () => undefined,
+};
