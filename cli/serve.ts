@@ -13,7 +13,8 @@ const WEB_FOLDERS = [join(__dirname, 'web'), join(__dirname, '..', 'dist', 'web'
 export async function serve(settings: Settings, isDemo: boolean, stop: AbortSignal): Promise<void> {
     const webDir = WEB_FOLDERS.find((folder) => existsSync(join(folder, 'index.html')));
     const server = await startServer({ ...settings, isDemo, webDir });
-    const demo = isDemo ? runDemo({ client: createFeedClient({ url: server.url, key: server.feedKey }) }) : undefined;
+    const client = createFeedClient({ url: server.url, key: server.feedKey });
+    const demo = isDemo ? runDemo({ client, siteUrl: webDir && server.url }) : undefined;
     const stopped = stop.aborted ? Promise.resolve() : once(stop, 'abort');
     try {
         await Promise.race([demo?.ready, stopped]);

@@ -3,8 +3,15 @@ import type { Feature, ServerContext } from './context';
 import { feedbackFeature } from './feedback';
 import { historyFeature } from './history';
 import { healthRoutes } from './routes/health.routes';
+import { videosFeature } from './videos';
 
 /** Everything beside the feed and the games' own documents. Routes under `/feed` are behind the feed key, with the body read. */
 export function createFeatures(context: ServerContext): Feature[] {
-    return [{ router: healthRoutes(context) }, historyFeature(context), feedbackFeature(context), alertsFeature(context)];
+    return [
+        { router: healthRoutes(context) },
+        historyFeature(context),
+        videosFeature(context),
+        feedbackFeature(context),
+        alertsFeature(context),
+    ];
 }

@@ -3,6 +3,7 @@ import type { GameStatus } from '@/domain';
 import type { AlertTables } from '../alerts/tables';
 import type { FeedbackTables } from '../feedback/tables';
 import type { HistoryTables } from '../history/tables';
+import type { VideosTable } from '../videos/tables';
 
 // One set of queries runs on SQLite and PostgreSQL: dates and JSON are text, times are epoch ms, booleans are 0 or 1.
 
@@ -80,6 +81,7 @@ export interface Tables extends AlertTables, FeedbackTables, HistoryTables {
     game_days: GameDaysTable;
     game_players: GamePlayersTable;
     roster: RosterTable;
+    videos: VideosTable;
 }
 
 /** The database or a transaction on it. Inside a transaction use only its own handle: on SQLite the outer one waits for ever. */

@@ -17,3 +17,4 @@ export type { WatchedDocument } from './scores/scoresSlice';
 export * from './scores/watching';
 export { historyPath, linesBefore } from './stats/statsApi';
 export * from './store';
+export { useVideosQuery } from './videos/videosApi';

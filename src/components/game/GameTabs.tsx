@@ -1,10 +1,11 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoxScoreTab } from '@/components/boxScore';
-import { Placeholder, SwipeTabs } from '@/components/common';
+import { SwipeTabs } from '@/components/common';
 import { DataTab } from '@/components/data';
 import { LineupsTab } from '@/components/lineups';
 import { LiveTab, type LogJump } from '@/components/live';
+import { MediaTab } from '@/components/media';
 import type { ScoredGame } from '@/domain';
 
 export const GAME_TABS = ['live', 'box', 'lineups', 'data', 'media'] as const;
@@ -14,11 +15,6 @@ interface PageProps {
     tab: GameTab;
     scored: ScoredGame;
     jump?: LogJump;
-}
-
-function MediaTab(): ReactElement {
-    const { t } = useTranslation();
-    return <Placeholder icon="play" title={t('game.noVideos')} />;
 }
 
 const PAGES: Record<GameTab, (props: Omit<PageProps, 'tab'>) => ReactElement> = {

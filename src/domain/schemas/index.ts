@@ -6,3 +6,4 @@ export * from './feed.schema';
 export * from './feedback.schema';
 export * from './history.schema';
 export * from './play.schema';
+export * from './video.schema';

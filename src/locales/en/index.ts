@@ -8,6 +8,7 @@ export { default as figures } from './figures';
 export { default as game } from './game';
 export { default as gameList } from './gameList';
 export { default as live } from './live';
+export { default as media } from './media';
 export { default as menu } from './menu';
 export { default as pitches } from './pitches';
 export { default as players } from './players';

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadFailure, Placeholder } from '@/components/common';
+import MenuSection from '@/components/menu/MenuSection';
+import StatsPage from '@/components/statLines/StatsPage';
+import type { ScoredGame } from '@/domain';
+import { useDelay } from '@/hooks';
+import { useVideosQuery } from '@/state';
+import VideoRow from './VideoRow';
+
+const KINDS = ['stream', 'highlight', 'interview'] as const;
+const REFRESH = { pollingInterval: 30_000, skipPollingIfUnfocused: true };
+
+interface MediaTabProps {
+    scored: ScoredGame;
+}
+
+export default function MediaTab({ scored: { game } }: MediaTabProps): ReactElement {
+    const { t } = useTranslation();
+    const { currentData, error, refetch } = useVideosQuery({ gameId: game.id, delay: useDelay() }, REFRESH);
+    if (!currentData)
+        return error && 'kind' in error ? <LoadFailure error={error} onRetry={refetch} /> : <Placeholder kind="loading" />;
+
+    // The game is live and the list is not, so a stream that has ended goes at once.
+    const videos = currentData.filter(({ kind }) => kind !== 'stream' || game.hasLiveStream);
+    if (videos.length === 0) return <Placeholder icon="play" title={t('game.noVideos')} />;
+    return (
+        <StatsPage testID="media">
+            {KINDS.filter((kind) => videos.some((video) => video.kind === kind)).map((kind) => (
+                <MenuSection key={kind} title={t(`media.kinds.${kind}`)}>
+                    {videos
+                        .filter((video) => video.kind === kind)
+                        .map((video) => (
+                            <VideoRow key={video.id} video={video} />
+                        ))}
+                </MenuSection>
+            ))}
+        </StatsPage>
+    );
+}

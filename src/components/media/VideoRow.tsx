@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import { openBrowserAsync } from 'expo-web-browser';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/components/common';
+import MenuRow from '@/components/menu/MenuRow';
+import type { Video } from '@/domain';
+import { useNames, useToast } from '@/hooks';
+import { useAppTheme } from '@/styles';
+import { opensInBrowser, runningTimeOf, titleOf } from './videoFacts';
+
+interface VideoRowProps {
+    video: Video;
+}
+
+export default function VideoRow({ video }: VideoRowProps): ReactElement {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const names = useNames();
+    const showToast = useToast();
+    const isPage = opensInBrowser(video);
+
+    function handlePress(): void {
+        if (isPage) openBrowserAsync(video.url).catch(() => showToast({ message: t('media.cannotPlay') }));
+        else router.push(`/game/${video.gameId}/video/${video.id}`);
+    }
+
+    return (
+        <MenuRow
+            title={names.wording(titleOf(video))}
+            detail={isPage ? t('media.inBrowser') : runningTimeOf(video)}
+            left={<Icon name={video.kind === 'stream' ? 'tv' : 'play'} size={24} color={colors.primary} />}
+            right={<Icon name="chevronRight" size={20} color={colors.outline} />}
+            onPress={handlePress}
+        />
+    );
+}

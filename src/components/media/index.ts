@@ -1,0 +1,2 @@
+export { default as MediaTab } from './MediaTab';
+export { titleOf } from './videoFacts';

@@ -1,0 +1,38 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadFailure, NothingHere, Placeholder, Screen, TopBar } from '@/components/common';
+import { titleOf } from '@/components/media';
+import { useDelay, useNames } from '@/hooks';
+import { useVideosQuery } from '@/state';
+import Playback from './Playback';
+import { useLandscape } from './useLandscape';
+
+/** The route names a video and never a URL, so a link plays only what the feed has sent. */
+export default function VideoScreen(): ReactElement {
+    const { t } = useTranslation();
+    const names = useNames();
+    const { id, videoId } = useLocalSearchParams<{ id: string; videoId: string }>();
+    const { currentData: videos, error, refetch } = useVideosQuery({ gameId: id, delay: useDelay() });
+    const [attempt, setAttempt] = useState(0);
+    const video = videos?.find((each) => each.id === videoId);
+    useLandscape();
+
+    function handleRetry(): void {
+        void refetch();
+        setAttempt(attempt + 1);
+    }
+
+    function renderBody(): ReactElement {
+        if (video) return <Playback key={`${attempt} ${video.url}`} url={video.url} onRetry={handleRetry} />;
+        if (videos) return <NothingHere />;
+        return error && 'kind' in error ? <LoadFailure error={error} onRetry={refetch} /> : <Placeholder kind="loading" />;
+    }
+
+    return (
+        <Screen>
+            <TopBar title={video ? names.wording(titleOf(video)) : t('media.video')} parent={`/game/${id}?tab=media`} />
+            {renderBody()}
+        </Screen>
+    );
+}

@@ -1,0 +1,12 @@
+import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
+import { useEffect } from 'react';
+
+// Browsers and some tablets refuse to turn, and the video plays just as well upright.
+const stayAsIs = (): void => undefined;
+
+export function useLandscape(): void {
+    useEffect(() => {
+        lockAsync(OrientationLock.LANDSCAPE).catch(stayAsIs);
+        return () => void unlockAsync().catch(stayAsIs);
+    }, []);
+}

@@ -1,0 +1,16 @@
+import type { Delay, Video } from '@/domain';
+import { api } from '../api';
+import { gameResource } from '../scores/resources';
+
+interface VideosQuery {
+    gameId: string;
+    delay: Delay;
+}
+
+export const { useVideosQuery } = api.injectEndpoints({
+    endpoints: (build) => ({
+        videos: build.query<Video[], VideosQuery>({
+            query: ({ gameId, delay }) => ({ url: `${gameResource(gameId).path}/videos`, params: { delay } }),
+        }),
+    }),
+});
