@@ -5,14 +5,14 @@ import type { GameDocument } from '@/domain';
 import { scorebook } from '@/domain/testing';
 import { eventually, follow, openSocket, TEST_FEED_KEY } from '../testing';
 import { feedbackWriter } from '../testing/feedbackWriter';
-import { pitchWriter, runKillDrill } from '../testing/killDrill';
+import { pitchWriter, runKillDrill, voteWriter } from '../testing/killDrill';
 import { spawnServer, temporaryFolder, type ServerProcess } from '../testing/serverProcess';
 
 const hasPrlimit = !spawnSync('prlimit', ['--version']).error;
 
 describe('a server that is killed during writes', () => {
     it('starts again at once, and has every write that it acknowledged', async () => {
-        const { acknowledged, lost } = await runKillDrill(3, [pitchWriter(), feedbackWriter()]);
+        const { acknowledged, lost } = await runKillDrill(3, [pitchWriter(), feedbackWriter(), voteWriter()]);
         expect(acknowledged).toBeGreaterThanOrEqual(3);
         expect(lost).toBe(0);
     });

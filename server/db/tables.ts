@@ -73,6 +73,14 @@ export interface RosterTable {
     entry: string;
 }
 
+/** One row for each user and game. */
+export interface MvpVotesTable {
+    game_id: string;
+    user_id: string;
+    player_id: string;
+    created_at: number;
+}
+
 export interface Tables extends AlertTables, FeedbackTables, HistoryTables {
     settings: SettingsTable;
     feed_head: FeedHeadTable;
@@ -80,6 +88,7 @@ export interface Tables extends AlertTables, FeedbackTables, HistoryTables {
     game_changes: GameChangesTable;
     game_days: GameDaysTable;
     game_players: GamePlayersTable;
+    mvp_votes: MvpVotesTable;
     roster: RosterTable;
     videos: VideosTable;
 }

@@ -1,3 +1,4 @@
+export * from './bearerToken';
 export * from './errors';
 export * from './jsonBody';
 export * from './validation';

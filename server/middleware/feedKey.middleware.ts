@@ -1,7 +1,7 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 import express, { type RequestHandler } from 'express';
 import type { Limits } from '../config/limits';
-import { ApiError } from '../http';
+import { ApiError, bearerTokenOf } from '../http';
 import { limitPerMinute } from './rateLimit.middleware';
 
 const digestOf = (text: string): Buffer => hash('sha256', text, 'buffer');
@@ -13,8 +13,7 @@ export function admitFeeds(feedKey: string, limits: Limits): RequestHandler {
     const readBody = express.json({ limit: limits.feedBodyBytes, type: () => true });
 
     return (request, response, next) => {
-        const offered = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-        if (timingSafeEqual(digestOf(offered), expected)) return readBody(request, response, next);
+        if (timingSafeEqual(digestOf(bearerTokenOf(request)), expected)) return readBody(request, response, next);
         response.setHeader('WWW-Authenticate', 'Bearer');
         return limitWrongKeys(request, response, (tooMany?: unknown) =>
             next(tooMany ?? new ApiError(401, 'wrong_feed_key', 'The feed key is missing or wrong.'))

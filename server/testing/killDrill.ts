@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { GameDocument } from '@/domain';
+import type { GameDocument, MvpPoll } from '@/domain';
 import { scorebook } from '@/domain/testing';
 import { spawnServer, temporaryFolder, type ServerProcess } from './serverProcess';
 
@@ -46,6 +46,30 @@ export function pitchWriter(): DrillWriter {
             }
             const missing = acknowledged.filter((pitch) => !stored.has(`p${pitch}`));
             return missing.length + [...stored.values()].filter((games) => games !== 2).length;
+        },
+    };
+}
+
+/** Each write is a new user's vote. */
+export function voteWriter(): DrillWriter {
+    const book = scorebook({ id: 'drill-vote' }).time(Date.now()).homeRuns(1).finish();
+    const path = `/games/${book.id}/mvp`;
+    const playerId = book.player('away', 'b1');
+    const voters: { authorization: string }[] = [];
+
+    return {
+        async write(server) {
+            if (voters.length === 0) await server.feed(book.record());
+            const { body } = await server.post<{ token: string }>('/auth/anonymous', {});
+            const voter = { authorization: `Bearer ${body.token}` };
+            const { status } = await server.post(path, { playerId }, voter);
+            if (status !== 200) throw new Error(`The vote was answered with ${status}.`);
+            voters.push(voter);
+        },
+        async countLost(server) {
+            let lost = 0;
+            for (const headers of voters) if ((await server.request<MvpPoll>(path, { headers })).body.myVote !== playerId) lost++;
+            return lost;
         },
     };
 }

@@ -1,3 +1,4 @@
+export * from './account';
 export * from './feedbackDraft';
 export * from './savedCopies';
 export * from './settings';

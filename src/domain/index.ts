@@ -3,6 +3,7 @@ export type * from './schemas';
 export { gameAlertsOf } from './alerts/gameAlerts';
 export { ALERT_LIFE_MS } from './alerts/happenings';
 export * from './alerts/items';
+export * from './ballot';
 export * from './clubs';
 export * from './counts';
 export * from './engine';

@@ -21,6 +21,7 @@ export * from './usePush';
 export * from './useReducedMotion';
 export * from './useReminders';
 export * from './useSavedCopy';
+export * from './useSending';
 export * from './useStartedStore';
 export * from './useStatLines';
 export * from './useSteadyGames';

@@ -1,4 +1,5 @@
 export type { ApiProblem } from '@/services';
+export { restoreAccount, signIn, signOut } from './account/accountSlice';
 export * from './api';
 // Named one by one: the web build's tree shaking loses a destructured export behind `export *`.
 export { deviceChanged } from './device/deviceSlice';
@@ -18,3 +19,4 @@ export * from './scores/watching';
 export { historyPath, linesBefore } from './stats/statsApi';
 export * from './store';
 export { useVideosQuery } from './videos/videosApi';
+export { useMvpPollQuery, voteForMvp } from './votes/votesApi';

@@ -10,13 +10,14 @@ import {
 import { useDispatch, useSelector } from 'react-redux';
 import { writeSettings } from '@/db';
 import { backendTransport, type Transport } from '@/services';
+import { accountSlice } from './account/accountSlice';
 import { api } from './api';
 import { deviceChanged, deviceSlice } from './device/deviceSlice';
 import { preferencesSlice, restorePreferences } from './preferences/preferencesSlice';
 import { scoresSlice } from './scores/scoresSlice';
 import { WatchList } from './scores/watchList';
 
-const reducer = combineSlices(api, deviceSlice, preferencesSlice, scoresSlice);
+const reducer = combineSlices(api, accountSlice, deviceSlice, preferencesSlice, scoresSlice);
 
 interface Services {
     watchList: WatchList;

@@ -2,6 +2,7 @@ import { Migrator, type Migration } from 'kysely';
 import type { Db } from '../tables';
 import * as games from './001_games';
 import * as history from './002_history';
+import * as votes from './003_votes';
 import * as feedback from './004_feedback';
 import * as videos from './005_videos';
 import * as alerts from './006_alerts';
@@ -9,6 +10,7 @@ import * as alerts from './006_alerts';
 const MIGRATIONS: Record<string, Migration> = {
     '001_games': games,
     '002_history': history,
+    '003_votes': votes,
     '004_feedback': feedback,
     '005_videos': videos,
     '006_alerts': alerts,

@@ -8,6 +8,7 @@ import { DecisionTag } from '@/components/statLines';
 import { outcomeFor, playerIn, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { space } from '@/styles';
+import ActionButton from './ActionButton';
 import ReplayButton from './ReplayButton';
 import StatText from './StatText';
 
@@ -47,7 +48,10 @@ export default function GameSummary({ scored }: { scored: ScoredGame }): ReactEl
                     {t(game.coverage === 'box' ? 'live.boxOnly' : 'live.scoreOnly')}
                 </Label>
             )}
-            <View style={styles.actions}>{pitches.length > 0 && <ReplayButton gameId={game.id} />}</View>
+            <View style={styles.actions}>
+                {pitches.length > 0 && <ReplayButton gameId={game.id} />}
+                {game.status === 'final' && <ActionButton href={`/game/${game.id}/mvp`} icon="star" label={t('mvp.title')} />}
+            </View>
         </Panel>
     );
 }

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, TopBar } from '@/components/common';
 import { space } from '@/styles';
@@ -8,10 +8,12 @@ import { space } from '@/styles';
 interface MenuPageProps {
     title: string;
     parent?: Href;
+    /** Stays in view below what scrolls. */
+    footer?: ReactNode;
     children: ReactNode;
 }
 
-export default function MenuPage({ title, parent = '/menu', children }: MenuPageProps): ReactElement {
+export default function MenuPage({ title, parent = '/menu', footer, children }: MenuPageProps): ReactElement {
     const { bottom } = useSafeAreaInsets();
     return (
         <Screen>
@@ -22,6 +24,7 @@ export default function MenuPage({ title, parent = '/menu', children }: MenuPage
             >
                 {children}
             </ScrollView>
+            {footer && <View style={[styles.content, { paddingBottom: space.xl + bottom }]}>{footer}</View>}
         </Screen>
     );
 }

@@ -7,3 +7,4 @@ export * from './feedback.schema';
 export * from './history.schema';
 export * from './play.schema';
 export * from './video.schema';
+export * from './vote.schema';

@@ -1,3 +1,4 @@
+export { default as account } from './account';
 export { default as alerts } from './alerts';
 export { default as boxScore } from './boxScore';
 export { default as calendar } from './calendar';
@@ -10,6 +11,7 @@ export { default as gameList } from './gameList';
 export { default as live } from './live';
 export { default as media } from './media';
 export { default as menu } from './menu';
+export { default as mvp } from './mvp';
 export { default as pitches } from './pitches';
 export { default as players } from './players';
 export { default as plays } from './plays';

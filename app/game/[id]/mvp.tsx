@@ -1,0 +1,1 @@
+export { MvpScreen as default } from '@/components/mvp';

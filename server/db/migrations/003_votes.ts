@@ -1,0 +1,14 @@
+import type { Kysely } from 'kysely';
+import { required } from './columns';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+    await db.schema
+        .createTable('mvp_votes')
+        .addColumn('game_id', 'text', required)
+        .addColumn('user_id', 'text', required)
+        .addColumn('player_id', 'text', required)
+        .addColumn('created_at', 'bigint', required)
+        .addPrimaryKeyConstraint('mvp_votes_key', ['game_id', 'user_id'])
+        .execute();
+    await db.schema.createIndex('mvp_votes_by_player').on('mvp_votes').columns(['game_id', 'player_id']).execute();
+}

@@ -1,0 +1,88 @@
+import { ballotOf, type MvpPoll } from '@/domain';
+import { scorebook, type Scorebook } from '@/domain/testing';
+import { startTestServer, type TestServer } from '../../testing';
+
+const PATH = '/games/test-1/mvp';
+const HALF_AN_HOUR = 30 * 60_000;
+
+let server: TestServer;
+let book: Scorebook;
+beforeEach(async () => {
+    server = await startTestServer();
+    book = scorebook().time(server.clock.now);
+});
+afterEach(() => server.close());
+
+const signIn = async (at = server) => `Bearer ${(await at.post<{ token: string }>('/auth/anonymous', {})).body.token}`;
+const vote = (authorization: string, role: string) =>
+    server.post<MvpPoll>(PATH, { playerId: book.player('away', role) }, { authorization });
+const endGame = () => server.feed(book.homeRuns(1).finish().record());
+
+describe('the MVP vote', () => {
+    it("replaces a user's first vote with the second", async () => {
+        await endGame();
+        const user = await signIn();
+        await vote(user, 'b1');
+        const playerId = book.player('away', 'p1');
+        expect((await vote(user, 'p1')).body).toMatchObject({
+            totalVotes: 1,
+            results: [{ playerId, percent: 100 }],
+            myVote: playerId,
+        });
+        expect(await server.get(PATH)).toMatchObject({ status: 'open', totalVotes: 1, myVote: null });
+    });
+
+    it('gives percentages that add up to 100', async () => {
+        await endGame();
+        for (const role of ['b1', 'b1', 'b1', 'b1', 'b2', 'b3']) await vote(await signIn(), role);
+        expect((await server.get<MvpPoll>(PATH)).results.map(({ percent }) => percent)).toEqual([67, 17, 16]);
+    });
+
+    it('is open for exactly 30 minutes', async () => {
+        await endGame();
+        const user = await signIn();
+        server.clock.now += HALF_AN_HOUR;
+        expect((await vote(user, 'b1')).status).toBe(200);
+        server.clock.now += 1;
+        expect((await vote(user, 'b2')).status).toBe(403);
+        expect(await server.get(PATH)).toMatchObject({ status: 'closed', results: [{ playerId: book.player('away', 'b1') }] });
+    });
+
+    it("refuses a vote with no token, or with another database's", async () => {
+        await endGame();
+        const other = await startTestServer();
+        const stranger = await signIn(other).finally(other.close);
+        expect([(await vote('', 'b1')).status, (await vote(stranger, 'b1')).status]).toEqual([401, 401]);
+    });
+
+    it('refuses an unfinished game, and a player who stayed on the bench', async () => {
+        const user = await signIn();
+        await server.feed(book.record());
+        expect(await vote(user, 'b1')).toMatchObject({ status: 403, body: { error: { code: 'game_not_final' } } });
+        await endGame();
+        expect((await vote(user, 's1')).status).toBe(400);
+    });
+
+    it('opens after a tie', async () => {
+        await server.feed(book.finish().record());
+        expect(book.scored().game).toMatchObject({ status: 'final', awayScore: 0, homeScore: 0 });
+        expect((await vote(await signIn(), 'p1')).status).toBe(200);
+    });
+
+    it('hides the end of the game from a reader with a delay', async () => {
+        await server.feed(book.record());
+        server.clock.now += 60_000;
+        await endGame();
+        expect(await server.get(`${PATH}?delay=30`)).toMatchObject({ status: 'not_final', closesAt: null });
+    });
+
+    it('names a two-way player once', () => {
+        const twoWay = scorebook({ lineups: false });
+        twoWay
+            .lineup('away', { pitcherId: twoWay.player('away', 'b1') })
+            .lineup('home')
+            .homeRuns(1)
+            .finish();
+        expect(ballotOf(twoWay.scored(), 'away')).toHaveLength(9);
+    });
+});

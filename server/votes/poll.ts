@@ -1,0 +1,52 @@
+import { ballotOf, SIDES, type Game, type MvpPoll, type ScoredGame } from '@/domain';
+import type { ServerContext } from '../context';
+import { ApiError, invalid } from '../http';
+import { withPercentages } from './percentages';
+
+const OPEN_FOR_MS = 30 * 60_000;
+
+const candidatesOf = (scored: ScoredGame): string[] => SIDES.flatMap((side) => ballotOf(scored, side));
+
+function windowOf({ status, endedAt }: Game, now: number): Pick<MvpPoll, 'status' | 'closesAt'> {
+    if (status !== 'final') return { status: 'not_final', closesAt: null };
+    if (!endedAt) return { status: 'closed', closesAt: null };
+    const closesAt = Date.parse(endedAt) + OPEN_FOR_MS;
+    return { status: now <= closesAt ? 'open' : 'closed', closesAt: new Date(closesAt).toISOString() };
+}
+
+/** A vote for someone whom a correction has taken out of the game is kept, but not counted. */
+export async function readPoll({ db, clock }: ServerContext, scored: ScoredGame, userId: string | null): Promise<MvpPoll> {
+    const window = windowOf(scored.game, clock());
+    const candidates = candidatesOf(scored);
+    if (window.status === 'not_final' || candidates.length === 0) return { ...window, totalVotes: 0, results: [], myVote: null };
+
+    const votes = db
+        .selectFrom('mvp_votes')
+        .where('game_id', '=', scored.game.id)
+        .where('player_id', 'in', candidates)
+        .select('player_id');
+    const rows = await votes
+        .select(({ fn }) => fn.countAll().as('votes'))
+        .groupBy('player_id')
+        .execute();
+    const own = userId === null ? undefined : await votes.where('user_id', '=', userId).executeTakeFirst();
+    const counts = rows.map((row) => ({ playerId: row.player_id, votes: Number(row.votes) }));
+    const totalVotes = counts.reduce((sum, count) => sum + count.votes, 0);
+    return { ...window, totalVotes, results: withPercentages(counts, totalVotes), myVote: own?.player_id ?? null };
+}
+
+/** Replaces the user's earlier vote, if any. */
+export async function castVote({ db, clock }: ServerContext, scored: ScoredGame, userId: string, playerId: string): Promise<void> {
+    const now = clock();
+    const { status } = windowOf(scored.game, now);
+    if (status === 'not_final') throw new ApiError(403, 'game_not_final', 'Voting opens when the game is final.');
+    if (status === 'closed') throw new ApiError(403, 'voting_closed', 'Voting closed 30 minutes after the game ended.');
+    if (!candidatesOf(scored).includes(playerId)) throw invalid('playerId', 'did not appear in this game');
+
+    const choice = { player_id: playerId, created_at: now };
+    await db
+        .insertInto('mvp_votes')
+        .values({ game_id: scored.game.id, user_id: userId, ...choice })
+        .onConflict((conflict) => conflict.columns(['game_id', 'user_id']).doUpdateSet(choice))
+        .execute();
+}

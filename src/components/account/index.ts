@@ -1,0 +1,2 @@
+export { default as AccountScreen } from './AccountScreen';
+export { default as SendButton } from './SendButton';

@@ -1,0 +1,70 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadFailure, Placeholder } from '@/components/common';
+import { MenuPage } from '@/components/menu';
+import { ballotOf, SIDES } from '@/domain';
+import { useDelay, useGame, useToast } from '@/hooks';
+import { useAppDispatch, useAppSelector, useMvpPollQuery, voteForMvp, type ApiProblem } from '@/state';
+import Ballot from './Ballot';
+import Results from './Results';
+import VoteButton from './VoteButton';
+
+const REFRESH_MS = 15_000;
+
+export default function MvpScreen(): ReactElement {
+    const { t } = useTranslation();
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const dispatch = useAppDispatch();
+    const toast = useToast();
+    const game = useGame(id);
+    const token = useAppSelector((state) => state.account.token);
+    const query = useMvpPollQuery({ gameId: id, delay: useDelay(), token }, { pollingInterval: REFRESH_MS });
+    // The selection on the ballot. Setting it after a vote brings the ballot back.
+    const [choice, setChoice] = useState<string | null>(null);
+
+    const { document: scored } = game;
+    const { data: poll } = query;
+    const page = { title: t('mvp.title'), parent: `/game/${id}` } as const;
+
+    function retry(): void {
+        game.refresh();
+        void query.refetch();
+    }
+
+    async function submit(playerId: string): Promise<ApiProblem | undefined> {
+        const problem = await dispatch(voteForMvp(id, playerId));
+        // Also after a refusal, which may mean that the vote has closed.
+        if (!problem || problem.kind === 'refused') await query.refetch();
+        if (problem) return problem;
+        setChoice(null);
+        toast({ message: t('mvp.saved') });
+        return undefined;
+    }
+
+    if (!scored || !poll) {
+        const error = game.error ?? (query.error as ApiProblem | undefined);
+        return (
+            <MenuPage {...page}>{error ? <LoadFailure error={error} onRetry={retry} /> : <Placeholder kind="loading" />}</MenuPage>
+        );
+    }
+    if (poll.status === 'not_final' || SIDES.every((side) => ballotOf(scored, side).length === 0)) {
+        return (
+            <MenuPage {...page}>
+                <Placeholder icon="star" title={t(poll.status === 'not_final' ? 'mvp.notFinal' : 'mvp.noPlayers')} />
+            </MenuPage>
+        );
+    }
+    if (poll.status === 'closed' || (poll.myVote && !choice)) {
+        return (
+            <MenuPage key="results" {...page}>
+                <Results scored={scored} poll={poll} onChangeVote={() => setChoice(poll.myVote)} />
+            </MenuPage>
+        );
+    }
+    return (
+        <MenuPage {...page} footer={<VoteButton choice={choice} onSubmit={submit} />}>
+            <Ballot scored={scored} choice={choice} onChoose={setChoice} />
+        </MenuPage>
+    );
+}

@@ -1,0 +1,15 @@
+export default {
+    title: 'MVP Vote',
+    prompt: 'Choose one player. You can change your vote until 30 minutes after the game ends.',
+    signIn: 'Sign in anonymously to vote',
+    submit: 'Submit',
+    saved: 'Your vote is saved.',
+    failed: "Your vote couldn't be sent. Try again.",
+    change: 'Change my vote',
+    results: 'Results · Total votes: {{total}}',
+    yourVote: 'Your vote',
+    closed: 'Voting has closed.',
+    noVotes: 'No votes were cast.',
+    notFinal: 'Voting opens when the game is final.',
+    noPlayers: "This game's players aren't known.",
+};
