@@ -15,8 +15,6 @@ export function createFeatures(context: ServerContext): Feature[] {
         videosFeature(context),
         feedbackFeature(context),
         alertsFeature(context),
-        feedbackFeature(context),
-        alertsFeature(context),
         { router: authRoutes(context) },
         votesFeature(context),
     ];
