@@ -26,7 +26,7 @@ function BoxScorePage({ scored }: { scored: ScoredGame }): ReactElement {
     const mound = game.matchup && <OnTheMound scored={scored} pitcherId={game.matchup.pitcherId} />;
     const facts = <GameFacts scored={scored} />;
     return (
-        <StatsPage testID="box-score">
+        <StatsPage testID="box-score" credit={game.credit}>
             {game.awayScore !== null && <Score scored={scored} />}
             {reason && <Notice tone="neutral">{t(`boxScore.${reason}`)}</Notice>}
             {reason === 'upcoming' && <Starters scored={scored} />}

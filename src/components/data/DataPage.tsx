@@ -20,7 +20,7 @@ function DataPage({ scored }: { scored: ScoredGame }): ReactElement {
     const { game } = scored;
     if (castOf(scored).length === 0) {
         return (
-            <StatsPage testID="data">
+            <StatsPage testID="data" credit={game.credit}>
                 <Notice tone="neutral">{t(isUpcoming(game) ? 'data.noPlayers.upcoming' : 'data.noPlayers.other')}</Notice>
                 <GameNotes scored={scored} />
             </StatsPage>
@@ -53,7 +53,7 @@ function DataPage({ scored }: { scored: ScoredGame }): ReactElement {
         </AfterFirstFrame>
     );
     return (
-        <StatsPage testID="data">
+        <StatsPage testID="data" credit={game.credit}>
             <Columns left={left} right={right} />
         </StatsPage>
     );

@@ -15,7 +15,7 @@ export default function LineupsTab({ scored }: { scored: ScoredGame }): ReactEle
     if (scored.lineup.length === 0)
         return <Placeholder title={t(isUpcoming(scored.game) ? 'game.lineups.notYet' : 'game.lineups.none')} />;
     return (
-        <StatsPage testID="lineups-tab">
+        <StatsPage testID="lineups-tab" credit={scored.game.credit}>
             <View style={styles.key}>
                 {BATTING_SIDES.map((side) => (
                     <Label key={side} size={12} muted>

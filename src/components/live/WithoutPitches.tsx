@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Starters } from '@/components/boxScore';
-import { Label, SourceCredit } from '@/components/common';
+import { Label } from '@/components/common';
 import { TeamLists } from '@/components/lineups';
 import { StatsPage } from '@/components/statLines';
 import { isCalledOff, isUpcoming, type ScoredGame } from '@/domain';
@@ -14,7 +14,7 @@ export default function WithoutPitches({ scored }: { scored: ScoredGame }): Reac
     const { game } = scored;
     const isAhead = isUpcoming(game) || (game.awayScore === null && !isCalledOff(game) && game.status !== 'final');
     return (
-        <StatsPage testID="live-tab">
+        <StatsPage testID="live-tab" credit={game.credit}>
             <Occasion game={game} />
             {!isAhead && !isCalledOff(game) && <GameSummary scored={scored} />}
             {isAhead && (
@@ -28,7 +28,6 @@ export default function WithoutPitches({ scored }: { scored: ScoredGame }): Reac
                     <TeamLists scored={scored} kind="order" />
                 </>
             )}
-            <SourceCredit credit={game.credit} />
         </StatsPage>
     );
 }

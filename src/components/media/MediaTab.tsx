@@ -25,7 +25,7 @@ export default function MediaTab({ scored: { game } }: MediaTabProps): ReactElem
     const videos = currentData.filter(({ kind }) => kind !== 'stream' || game.hasLiveStream);
     if (videos.length === 0) return <Placeholder icon="play" title={t('game.noVideos')} />;
     return (
-        <StatsPage testID="media">
+        <StatsPage testID="media" credit={game.credit}>
             {KINDS.filter((kind) => videos.some((video) => video.kind === kind)).map((kind) => (
                 <MenuSection key={kind} title={t(`media.kinds.${kind}`)}>
                     {videos
