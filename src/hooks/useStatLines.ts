@@ -20,38 +20,39 @@ const withoutLines = (status: StatLines['status']): StatLines => ({ status, line
 const LOADING = withoutLines('loading');
 const FAILED = withoutLines('failed');
 
-function indexLines(scope: StatScope, before: StatLine[], scored: ScoredGame): StatLines {
+/** A screen shows a few of a game's fifty players, so a line is worked out only when it is asked for. */
+function linesOnDemand(scope: StatScope, before: StatLine[], scored: ScoredGame): StatLines {
+    const byPlayer = new Map<string, StatLine[]>();
     // Until a newcomer's history arrives, his season is unknown: this game alone would pass for it.
     const isKnown = (line: StatLine): boolean =>
         scope !== 'season' || before.some(({ playerId, key }) => playerId === line.playerId && key === line.key);
-    const lines = statLinesOf(scope, before, scored).filter(isKnown);
-    const linesOf: StatLines['linesOf'] = (playerId) => lines.filter((line) => line.playerId === playerId);
+    const linesOf: StatLines['linesOf'] = (playerId) => {
+        if (playerId === undefined) return NO_LINES;
+        const lines = byPlayer.get(playerId) ?? statLinesOf(scope, before, scored, playerId).filter(isKnown);
+        byPlayer.set(playerId, lines);
+        return lines;
+    };
     return { status: 'ready', linesOf, lineOf: (playerId, key) => linesOf(playerId).find((line) => line.key === key) };
 }
 
-// Every caller with the same history and the same moment of the game shares one computation.
-const latest = new WeakMap<StatLine[], { scored: ScoredGame; lines: StatLines }>();
-
-function sharedLines(scope: StatScope, before: StatLine[], scored: ScoredGame): StatLines {
-    const known = latest.get(before);
-    const lines = known?.scored === scored ? known.lines : indexLines(scope, before, scored);
-    latest.set(before, { scored, lines });
-    return lines;
-}
+const outcomeOf = ({ currentData, error }: { currentData?: StatLine[]; error?: unknown }) => ({
+    fresh: currentData,
+    hasFailed: error !== undefined,
+});
 
 /** A scope's lines as of this moment of a game. The earlier games are fetched; this one is added here, play by play. */
 export function useStatLines(scored: ScoredGame, scope: Exclude<StatScope, 'game'>): StatLines {
     const path = historyPath(scored.game.id, scope);
-    const query = { path, delay: useDelay(), edition: useMemo(() => historyKeyOf(scored), [scored]) };
+    const delay = useDelay();
+    const edition = historyKeyOf(scored);
+    const query = useMemo(() => ({ path, delay, edition }), [path, delay, edition]);
     const isInForeground = useAppSelector(({ device }) => device.isInForeground);
-    const { fresh, hasFailed } = linesBefore.useQueryState(query, {
-        selectFromResult: ({ currentData, error }) => ({ fresh: currentData, hasFailed: error !== undefined }),
-    });
+    const { fresh, hasFailed } = linesBefore.useQueryState(query, { selectFromResult: outcomeOf });
     linesBefore.useQuerySubscription(query, {
         pollingInterval: isInForeground ? (hasFailed ? RETRY_SECONDS : REFRESH_SECONDS) * 1000 : 0,
         refetchOnMountOrArgChange: REFRESH_SECONDS,
     });
     const before = useSavedCopy(path, fresh);
-    if (before) return sharedLines(scope, before, scored);
-    return hasFailed ? FAILED : LOADING;
+    const lines = useMemo(() => before && linesOnDemand(scope, before, scored), [scope, before, scored]);
+    return lines ?? (hasFailed ? FAILED : LOADING);
 }

@@ -100,8 +100,11 @@ describe('figures of simulated games', () => {
         expect(lines.length).toBeGreaterThan(90);
     });
 
-    it.each(STAT_SCOPES)('gives the app the same %s lines from the history and the game', async (scope) => {
+    it.each(STAT_SCOPES)('gives the app the same %s lines, a player at a time, from the history and the game', async (scope) => {
         const before = await server.get<StatLine[]>(`/games/${game.game.id}/history?scope=${scope}`);
-        expect(statLinesOf(scope, before, game)).toEqual(await linesOf(scope));
+        const served = await linesOf(scope);
+        for (const { playerId } of game.lineup) {
+            expect(statLinesOf(scope, before, game, playerId)).toEqual(served.filter((line) => line.playerId === playerId));
+        }
     });
 });

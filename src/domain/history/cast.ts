@@ -2,6 +2,7 @@ import { sideOfTeam } from '../games';
 import type { ScoredGame } from '../schemas/document.schema';
 import { SIDES, type Side, type StatRole } from '../vocabulary';
 import { STAT_ROLES } from './contributions';
+import { oncePer } from './oncePer';
 
 /** Someone whom a game names, and the roles that he is expected to have in it. */
 export interface CastMember {
@@ -36,8 +37,8 @@ export function castOf(scored: ScoredGame): CastMember[] {
 }
 
 /** Changes when a game's own progress calls for its history to be read again. A pitch does not. */
-export function historyKeyOf(scored: ScoredGame): string {
+export const historyKeyOf = oncePer((scored: ScoredGame): string => {
     const { status, coverage, decisions } = scored.game;
     const roles = castOf(scored).reduce((count, member) => count + member.roles.size, 0);
     return [status, coverage, roles, decisions?.win, decisions?.loss, decisions?.save].join(':');
-}
+});

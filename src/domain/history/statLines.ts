@@ -6,6 +6,7 @@ import type { StatLine } from '../schemas/history.schema';
 import type { StatScope } from '../vocabulary';
 import { contributionsOf, roleKey, STAT_ROLES, type Contribution } from './contributions';
 import { addressOf, FAMILIES, gamesCovered, type Family, type SummedScope } from './families';
+import { oncePer } from './oncePer';
 
 const lineKey = ({ playerId, key }: Pick<StatLine, 'playerId' | 'key'>): string => `${playerId} ${key}`;
 
@@ -32,14 +33,20 @@ function settle(line: StatLine, families: Family[], today: Map<string, Contribut
     return { ...settled, values: settled.partial?.games === 0 ? {} : { ...line.values, ...(isFinal && official) } };
 }
 
-function withThisGame(scope: SummedScope, before: StatLine[], scored: ScoredGame): StatLine[] {
+const todayOf = oncePer(
+    (scored: ScoredGame) => new Map(contributionsOf(scored).map((played) => [roleKey(played.playerId, played.role), played]))
+);
+
+function withThisGame(scope: SummedScope, before: StatLine[], scored: ScoredGame, isWanted: (id: string) => boolean): StatLine[] {
     const lines = new Map<string, StatLine>();
-    for (const line of before) lines.set(lineKey(line), line);
-    const today = contributionsOf(scored);
+    for (const line of before) if (isWanted(line.playerId)) lines.set(lineKey(line), line);
+    const today = todayOf(scored);
     for (const family of FAMILIES[scope]) {
-        for (const contribution of today.filter(({ role }) => role === family.role)) {
+        for (const contribution of today.values()) {
+            if (contribution.role !== family.role || !(family.isFiledUnderGroup || isWanted(contribution.playerId))) continue;
             for (const [group, counts] of family.sumByGroup([contribution])) {
                 const address = addressOf(family, contribution.playerId, group);
+                if (!isWanted(address.playerId)) continue;
                 const name = lineKey(address);
                 const earlier = lines.get(name);
                 const line: StatLine = earlier
@@ -52,12 +59,12 @@ function withThisGame(scope: SummedScope, before: StatLine[], scored: ScoredGame
             }
         }
     }
-    const byRole = new Map(today.map((contribution) => [roleKey(contribution.playerId, contribution.role), contribution]));
-    return [...lines.values()].map((line) => settle(line, FAMILIES[scope], byRole, scored.game.status === 'final'));
+    return [...lines.values()].map((line) => settle(line, FAMILIES[scope], today, scored.game.status === 'final'));
 }
 
-/** A scope's lines as of a game: those from before it, with the game so far added. */
-export function statLinesOf(scope: StatScope, before: StatLine[], scored: ScoredGame): StatLine[] {
-    if (scope === 'game') return gameLines(scored);
-    return scope === 'last5' ? before : withThisGame(scope, before, scored);
+/** A scope's lines as of a game, everyone's or one player's: those from before it, with the game so far added. */
+export function statLinesOf(scope: StatScope, before: StatLine[], scored: ScoredGame, onlyPlayerId?: string): StatLine[] {
+    const isWanted = (playerId: string): boolean => onlyPlayerId === undefined || playerId === onlyPlayerId;
+    if (scope !== 'game' && scope !== 'last5') return withThisGame(scope, before, scored, isWanted);
+    return (scope === 'game' ? gameLines(scored) : before).filter(({ playerId }) => isWanted(playerId));
 }
