@@ -27,6 +27,29 @@ async function moveClocks(page: Page, server: TestServer, instant: string) {
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }
 
+async function openEveryGenre(page: Page, server: TestServer) {
+    await feed(
+        server,
+        scorebook({ id: 'off', lineups: false }).status('postponed'),
+        scorebook({ id: 'done' }).homeRuns(1).finish(),
+        scorebook({ id: 'farm', isFarm: true }),
+        scorebook({ id: 'live', ...others }).pitches('B'),
+        scorebook({ id: 'mlb', genre: 'mlb', startTime: '2027-07-09T19:10:00-07:00' }),
+        scorebook({ id: 'third', genre: 'highschool', gameNumber: 3 }),
+        scorebook({ id: 'first', genre: 'highschool', gameNumber: 1 })
+    );
+    const { header } = scorebook({ genre: 'highschool', gameNumber: 3 }).record();
+    await server.feed({ id: 'third', header: { ...header, startTime: null } });
+    await page.goto(server.url);
+}
+
+test('check 4: a farm game is listed under Pro, with its label', async ({ page, server }) => {
+    await openEveryGenre(page, server);
+    await expect(page.getByRole('tab', { name: 'Pro' })).toHaveAttribute('aria-selected', 'true');
+    await expect(card(page, 'farm')).toContainText('Farm');
+    await expect(card(page, 'live')).not.toContainText('Farm');
+});
+
 for (const [timezoneId, mlbStart] of [
     ['Asia/Tokyo', '11:10'],
     ['America/Los_Angeles', '19:10'],
@@ -34,29 +57,16 @@ for (const [timezoneId, mlbStart] of [
     test.describe(timezoneId, () => {
         test.use({ timezoneId, locale: 'en-US', viewport: { width: 390, height: 844 } });
 
-        test("checks 1, 3 and 4: today's Pro tab opens unpinned with the farm, and MLB shows MLB alone", async ({
-            page,
-            server,
-        }) => {
-            await feed(
-                server,
-                scorebook({ id: 'off', lineups: false }).status('postponed'),
-                scorebook({ id: 'done' }).homeRuns(1).finish(),
-                scorebook({ id: 'farm', isFarm: true }),
-                scorebook({ id: 'live', ...others }).pitches('B'),
-                scorebook({ id: 'mlb', genre: 'mlb', startTime: '2027-07-09T19:10:00-07:00' }),
-                scorebook({ id: 'third', genre: 'highschool', gameNumber: 3 }),
-                scorebook({ id: 'first', genre: 'highschool', gameNumber: 1 })
-            );
-            const { header } = scorebook({ genre: 'highschool', gameNumber: 3 }).record();
-            await server.feed({ id: 'third', header: { ...header, startTime: null } });
-            await page.goto(server.url);
+        test("check 1: a fresh install opens on today's Pro tab, with nothing pinned", async ({ page, server }) => {
+            await openEveryGenre(page, server);
             await expectOrder(page, 'live', 'farm', 'done', 'off');
             await expect(page.getByTestId('pinned')).toHaveCount(0);
-            await expect(card(page, 'farm')).toContainText('Farm');
             await expect(card(page, 'off').getByText('Postponed')).toBeVisible();
             await expect(card(page, 'off').getByText('0', { exact: true })).toHaveCount(0);
+        });
 
+        test('check 3: MLB shows MLB alone, and High School its own games in order', async ({ page, server }) => {
+            await openEveryGenre(page, server);
             await page.getByRole('tab', { name: 'MLB' }).click();
             await expectOrder(page, 'mlb');
             await expect(card(page, 'mlb')).toContainText(mlbStart);
