@@ -8,7 +8,7 @@ function findBackend(): string {
     if (Platform.OS === 'web') return window.location.origin;
     // In development the backend runs on the computer that serves the bundle.
     const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
-    return `http://${host}:${DEFAULT_PORT}`;
+    return `http://${host}:${process.env.EXPO_PUBLIC_API_PORT || DEFAULT_PORT}`;
 }
 
 export const BACKEND_URL = findBackend();
