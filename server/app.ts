@@ -47,11 +47,12 @@ export async function createApp(options: AppOptions): Promise<App> {
     const { storage, clock, logger, limits, isDemo = false } = options;
     const { db } = storage;
     await migrate(db);
+    const identity = await loadIdentity(storage);
 
     const snapshots = new Snapshots();
     const games = new GamesService(db, clock, snapshots);
     const changeFeed = new ChangeFeed(db, logger);
-    const context: ServerContext = { db, clock, logger, isDemo, games, changes: changeFeed, ...(await loadIdentity(storage)) };
+    const context: ServerContext = { ...identity, db, clock, logger, limits, isDemo, games, changes: changeFeed };
     const features = [...createFeatures(context), ...(options.extend ? [options.extend(context)] : [])];
     await changeFeed.start();
     await storage.listen(() => void changeFeed.catchUp());
@@ -75,7 +76,7 @@ export async function createApp(options: AppOptions): Promise<App> {
     const cache = new DocumentCache(clock);
     const findDocument = documentFinder([gameDocuments(context, games), ...features.flatMap(({ documents }) => documents ?? [])]);
     const documents = serveDocuments(findDocument, cache, headers, logger);
-    const hub = new Hub({ context, cache, limits, findDocument });
+    const hub = new Hub({ context, cache, findDocument });
     changeFeed.subscribe((topics) => {
         cache.invalidate(topics);
         hub.update(topics);

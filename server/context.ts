@@ -3,6 +3,7 @@ import type { ParsedUrlQuery } from 'node:querystring';
 import type { Router } from 'express';
 import type { Logger } from 'pino';
 import type { Decisions, Delay, Game, GameEvent, HeadedRecord, Player, Revisioned, ScoredGame, Team } from '@/domain';
+import type { Limits } from './config/limits';
 import type { Db } from './db';
 
 /** Gives the time in epoch milliseconds. */
@@ -43,6 +44,7 @@ export interface ServerContext {
     db: Db;
     clock: Clock;
     logger: Logger;
+    limits: Limits;
     epoch: string;
     secret: KeyObject;
     isDemo: boolean;

@@ -7,8 +7,16 @@ const MB = 1024 * KB;
 export const LIMITS = {
     /** After inflating, so it bounds gzip expansion too. */
     feedBodyBytes: 32 * MB,
-    /** JSON values in one game's update, or in one roster batch. */
+    /** JSON values in one game's update, or in any other body under `/feed`. */
     valuesPerUpdate: 200_000,
+    voteBodyBytes: 1 * KB,
+    /** Room for the longest text in the longest emoji. */
+    feedbackBodyBytes: 100 * KB,
+    votesPerUserPerMinute: 60,
+    // These three count by address, which a whole ballpark may share.
+    /** More than there are sockets, so that a full house can arrive at once. */
+    signInsPerMinute: 20_000,
+    feedbackPerMinute: 300,
     wrongKeysPerMinute: 600,
     sockets: 15_000,
     watchedDocuments: 2000,

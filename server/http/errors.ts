@@ -14,4 +14,6 @@ export class ApiError extends Error {
 }
 
 export const notFound = (what: string): ApiError => new ApiError(404, 'not_found', `There is no ${what}.`);
+export const bodyTooLarge = (limit: number): ApiError =>
+    new ApiError(413, 'too_large', `The body is over the limit of ${limit} bytes.`);
 export const invalid = (field: string, problem: string): ApiError => new ApiError(400, 'invalid_request', `${field}: ${problem}`);

@@ -1,7 +1,7 @@
 import type { OutgoingHttpHeaders, ServerResponse } from 'node:http';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { ApiError } from '../http';
+import { ApiError, bodyTooLarge } from '../http';
 
 // A full or failing disk, and a PostgreSQL that is unreachable, out of resources or shutting down.
 const STORAGE_CODES =
@@ -21,8 +21,8 @@ interface Thrown {
 /** The causes are logged, and never sent. A parser's own message is neither, since it quotes the body. */
 export function toApiError(error: unknown, logger: Logger): ApiError {
     if (error instanceof ApiError) return error;
-    const { status = 500, code = '', type, limit, message = '' } = (error ?? {}) as Thrown;
-    if (status === 413) return new ApiError(413, 'too_large', `The body is over the limit of ${limit} bytes.`);
+    const { status = 500, code = '', type, limit = 0, message = '' } = (error ?? {}) as Thrown;
+    if (status === 413) return bodyTooLarge(limit);
     if (type === 'entity.parse.failed') return new ApiError(400, 'invalid_request', 'body: is not a JSON object');
     if (status < 500) return new ApiError(status, 'invalid_request', `The request could not be read: ${message}`);
 

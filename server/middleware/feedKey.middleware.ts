@@ -1,7 +1,8 @@
 import { hash, timingSafeEqual } from 'node:crypto';
-import express, { type RequestHandler } from 'express';
+import type { RequestHandler } from 'express';
 import type { Limits } from '../config/limits';
 import { ApiError, bearerTokenOf } from '../http';
+import { readJson } from './body.middleware';
 import { limitPerMinute } from './rateLimit.middleware';
 
 const digestOf = (text: string): Buffer => hash('sha256', text, 'buffer');
@@ -10,7 +11,7 @@ const digestOf = (text: string): Buffer => hash('sha256', text, 'buffer');
 export function admitFeeds(feedKey: string, limits: Limits): RequestHandler {
     const expected = digestOf(feedKey);
     const limitWrongKeys = limitPerMinute(limits.wrongKeysPerMinute);
-    const readBody = express.json({ limit: limits.feedBodyBytes, type: () => true });
+    const readBody = readJson(limits.feedBodyBytes);
 
     return (request, response, next) => {
         if (timingSafeEqual(digestOf(bearerTokenOf(request)), expected)) return readBody(request, response, next);

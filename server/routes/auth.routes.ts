@@ -5,9 +5,6 @@ import type { ServerContext } from '../context';
 import { bearerTokenOf } from '../http';
 import { limitPerMinute } from '../middleware/rateLimit.middleware';
 
-/** By address, which a whole ballpark may share at the last out. */
-const SIGN_INS_PER_MINUTE = 6000;
-
 /** Null with no token, or with one that this database's secret did not sign. */
 export function userOf(request: Request, secret: KeyObject): string | null {
     try {
@@ -19,8 +16,8 @@ export function userOf(request: Request, secret: KeyObject): string | null {
 }
 
 /** A user is only the subject of a token, so signing in stores nothing. */
-export function authRoutes({ secret }: ServerContext): Router {
-    return Router().post('/auth/anonymous', limitPerMinute(SIGN_INS_PER_MINUTE), (_request, response) => {
+export function authRoutes({ secret, limits }: ServerContext): Router {
+    return Router().post('/auth/anonymous', limitPerMinute(limits.signInsPerMinute), (_request, response) => {
         response.set('Cache-Control', 'no-store').json({ token: jwt.sign({}, secret, { subject: randomUUID() }) });
     });
 }

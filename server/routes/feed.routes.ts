@@ -44,13 +44,17 @@ async function parseBatch(body: unknown, limits: Limits): Promise<GameUpdate[]> 
     return updates;
 }
 
+/** Mounted ahead of the features, so that it bounds the bodies of their routes under `/feed` too. */
 export function feedRoutes(feed: FeedService, limits: Limits): Router {
     return Router()
         .post('/feed/games', async (request, response) => {
             response.json(await feed.takeGames(await parseBatch(request.body, limits)));
         })
-        .post('/feed/players', async (request, response) => {
+        .use('/feed', (request, _response, next) => {
             refuseOversized(request.body, 'body', limits.valuesPerUpdate);
+            next();
+        })
+        .post('/feed/players', async (request, response) => {
             response.json({ revisedGames: await feed.takeRoster(parseInput(rosterBatchSchema, request.body).players) });
         });
 }

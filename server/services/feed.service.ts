@@ -36,6 +36,9 @@ function applyUpdate(draft: Draft, sent: GameUpdate): Outcome {
     const { update, versions, isAnyPartStale } = siftByVersion(sent, JSON.parse(draft.versions));
     draft.versions = JSON.stringify(versions);
     const merged = mergeUpdate(draft.fed, update);
+    if ((merged.events?.length ?? 0) > FEED_LIMITS.eventsPerGame) {
+        throw new ApiError(422, 'too_many_events', `Game ${merged.id} would have more than ${FEED_LIMITS.eventsPerGame} events.`);
+    }
     const change = changeBetween(draft.fed, merged);
     if (!change) return isAnyPartStale ? 'stale' : 'unchanged';
 
@@ -46,11 +49,8 @@ function applyUpdate(draft: Draft, sent: GameUpdate): Outcome {
     return isFirstOfBatch && draft.stored.revision === 0 ? 'created' : 'updated';
 }
 
-function checkWhole({ fed: { id, header, events = [] } }: Draft): void {
+function checkHeader({ fed: { id, header, events = [] } }: Draft): void {
     if (!header && events.length > 0) throw new ApiError(422, 'header_missing', `Game ${id} needs a header before its log.`);
-    if (events.length > FEED_LIMITS.eventsPerGame) {
-        throw new ApiError(422, 'too_many_events', `Game ${id} would have more than ${FEED_LIMITS.eventsPerGame} events.`);
-    }
 }
 
 /** Takes what feeds send. Each call is one transaction, and returns once it is on disk and this server's readers can see it. */
@@ -66,7 +66,7 @@ export class FeedService {
             for (const draft of drafts) {
                 for (const update of updates) if (update.id === draft.fed.id) outcomes.set(update, applyUpdate(draft, update));
                 if (this.parts.context.isDemo && !draft.fed.header?.isDemo && !draft.fed.header?.isReplay) throw demoOnly();
-                checkWhole(draft);
+                checkHeader(draft);
             }
 
             // A newer version of the same content makes no revision, but must still hold off older ones.

@@ -1,14 +1,13 @@
-import express, { Router, type Request, type RequestHandler } from 'express';
+import { Router, type Request, type RequestHandler } from 'express';
 import { z } from 'zod';
 import type { Delay, ScoredGame } from '@/domain';
 import { mvpVoteSchema } from '@/domain/schemas';
 import type { Feature, ServerContext } from '../context';
 import { ApiError, delaySchema, idParamsSchema, parseInput } from '../http';
+import { readJson } from '../middleware/body.middleware';
 import { limitPerMinute } from '../middleware/rateLimit.middleware';
 import { userOf } from '../routes/auth.routes';
 import { castVote, readPoll } from './poll';
-
-const VOTES_PER_USER_PER_MINUTE = 60;
 
 const querySchema = z.object({ delay: delaySchema });
 
@@ -24,7 +23,7 @@ export function votesFeature(context: ServerContext): Feature {
         response.setHeader('WWW-Authenticate', 'Bearer');
         return next(new ApiError(401, 'sign_in_required', 'The token is missing or not valid.'));
     };
-    const limitByUser = limitPerMinute(VOTES_PER_USER_PER_MINUTE, (_request, response) => response.locals.userId);
+    const limitByUser = limitPerMinute(context.limits.votesPerUserPerMinute, (_request, response) => response.locals.userId);
 
     const router = Router();
     router
@@ -33,7 +32,7 @@ export function votesFeature(context: ServerContext): Feature {
             const scored = await gameOf(request, parseInput(querySchema, request.query).delay);
             response.set('Cache-Control', 'no-store').json(await readPoll(context, scored, userOf(request, context.secret)));
         })
-        .post(requireUser, limitByUser, express.json({ limit: '1kb', type: () => true }), async (request, response) => {
+        .post(requireUser, limitByUser, readJson(context.limits.voteBodyBytes), async (request, response) => {
             const { playerId } = parseInput(mvpVoteSchema, request.body);
             const scored = await gameOf(request, 0);
             await castVote(context, scored, response.locals.userId, playerId);

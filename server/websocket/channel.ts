@@ -1,10 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Logger } from 'pino';
-import type { WebSocket } from 'ws';
 import type { LiveMessage } from '@/domain';
 import type { DocumentSource } from '../context';
 import type { DocumentCache, Edition } from '../services/documentCache';
 import { diffDocuments } from './diff';
+import { frameOf } from './frames';
+import type { Watcher } from './watcher';
 
 const SENDS_PER_TURN = 500;
 const RETRY_MS = 1000;
@@ -15,23 +16,24 @@ interface ChannelParts {
     epoch: string;
     cache: DocumentCache;
     logger: Logger;
-    backlogBytes: number;
 }
 
-const encode = (message: LiveMessage): Buffer => Buffer.from(JSON.stringify(message));
+const encode = (message: LiveMessage): string => JSON.stringify(message);
 
 function contentOf({ body }: Edition): object {
     const { revision: _revision, ...content } = JSON.parse(body.plain.toString());
     return content;
 }
 
-/** The sockets that watch one document. Each message is encoded once, and reaches each socket in order. */
+/** The sockets that watch one document. Each message is framed once, and reaches each socket in order. */
 export class Channel {
-    readonly sockets = new Set<WebSocket>();
+    readonly watchers = new Set<Watcher>();
     /** When the document will next change by the clock alone. */
     dueAt = Infinity;
     private revision: number;
     private content: object;
+    /** The message that says where the document stands. */
+    private standing: Buffer;
     private isUpdating = false;
     private isBehind = false;
     private sending: Promise<void> = Promise.resolve();
@@ -43,15 +45,18 @@ export class Channel {
     ) {
         this.revision = edition.revision;
         this.content = contentOf(edition);
+        this.standing = frameOf(encode({ epoch: parts.epoch, revision: this.revision }));
     }
 
-    join(socket: WebSocket): void {
-        this.sockets.add(socket);
-        this.send(socket, this.standing());
+    join(watcher: Watcher): void {
+        this.watchers.add(watcher);
+        watcher.send(this.standing);
     }
 
-    heartbeat(): Promise<void> {
-        return this.broadcast(this.standing(), (socket) => socket.ping());
+    /** Waits for a patch that is going out, or the fan would hear of its revision first, and reload. */
+    heartbeat(watcher: Watcher): void {
+        const { standing } = this;
+        void this.sending.then(() => watcher.beat(standing));
     }
 
     /** Changes that come while a patch is going out are sent together in the next. */
@@ -60,7 +65,7 @@ export class Channel {
         if (this.isUpdating) return;
         this.isUpdating = true;
         try {
-            while (this.isBehind && this.sockets.size > 0) {
+            while (this.isBehind && this.watchers.size > 0) {
                 this.isBehind = false;
                 this.dueAt = Infinity;
                 await this.publish(await this.parts.cache.current(this.source));
@@ -80,27 +85,17 @@ export class Channel {
         const patch = encode({ from: this.revision, revision: edition.revision, patch: diffDocuments(this.content, content) });
         this.revision = edition.revision;
         this.content = content;
-        await this.broadcast(patch.length <= LARGEST_PATCH_BYTES ? patch : this.standing());
+        this.standing = frameOf(encode({ epoch: this.parts.epoch, revision: this.revision }));
+        this.sending = this.broadcast(Buffer.byteLength(patch) <= LARGEST_PATCH_BYTES ? frameOf(patch) : this.standing);
+        await this.sending;
     }
 
-    private standing(): Buffer {
-        return encode({ epoch: this.parts.epoch, revision: this.revision });
-    }
-
-    private broadcast(message: Buffer, afterEach?: (socket: WebSocket) => void): Promise<void> {
-        // Whoever joins from here on is told of this revision on joining.
-        const recipients = [...this.sockets];
-        return (this.sending = this.sending.then(async () => {
-            for (const [index, socket] of recipients.entries()) {
-                if (index > 0 && index % SENDS_PER_TURN === 0) await nextTurn();
-                this.send(socket, message);
-                afterEach?.(socket);
-            }
-        }));
-    }
-
-    private send(socket: WebSocket, message: Buffer): void {
-        if (socket.bufferedAmount > this.parts.backlogBytes) socket.terminate();
-        else socket.send(message, { binary: false });
+    private async broadcast(frame: Buffer): Promise<void> {
+        // A copy, since whoever joins from here on is told of this revision on joining.
+        for (const [index, watcher] of [...this.watchers].entries()) {
+            // Polls are answered in between.
+            if (index > 0 && index % SENDS_PER_TURN === 0) await nextTurn();
+            watcher.send(frame);
+        }
     }
 }

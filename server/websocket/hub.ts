@@ -1,13 +1,13 @@
 import { STATUS_CODES, type IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
-import { WebSocketServer, type WebSocket } from 'ws';
-import type { Limits } from '../config/limits';
+import { WebSocketServer } from 'ws';
 import type { DocumentSource, ServerContext } from '../context';
 import { ApiError, notFound } from '../http';
 import { toApiError } from '../middleware/errors.middleware';
 import type { Topic } from '../services/changeFeed';
 import type { DocumentCache, Edition } from '../services/documentCache';
 import { Channel } from './channel';
+import { Watcher } from './watcher';
 
 // The clock is looked at, not slept on, since it may be set from outside.
 const TICK_MS = 100;
@@ -16,7 +16,6 @@ const GOING_AWAY = 1001;
 interface HubParts {
     context: ServerContext;
     cache: DocumentCache;
-    limits: Limits;
     findDocument(url: string): DocumentSource | null;
 }
 
@@ -36,19 +35,15 @@ const ignore = (): void => {};
 /** Turns a request for a document's URL into a socket, and keeps a channel for each document that is watched. */
 export class Hub {
     private readonly channels = new Map<string, Channel>();
-    private readonly unanswered = new WeakSet<WebSocket>();
     private readonly server: WebSocketServer;
-    private readonly timers: NodeJS.Timeout[];
+    private readonly ticker: NodeJS.Timeout;
 
     constructor(private readonly parts: HubParts) {
-        this.server = new WebSocketServer({ noServer: true, maxPayload: parts.limits.socketMessageBytes });
+        this.server = new WebSocketServer({ noServer: true, maxPayload: parts.context.limits.socketMessageBytes });
         this.server.on('wsClientError', (error, connection) =>
             refuse(connection, new ApiError(400, 'invalid_request', error.message))
         );
-        this.timers = [
-            setInterval(() => this.releaseDue(), TICK_MS),
-            setInterval(() => this.heartbeat(), parts.limits.heartbeatMs),
-        ];
+        this.ticker = setInterval(() => this.releaseDue(), TICK_MS);
     }
 
     async upgrade(request: IncomingMessage, connection: Duplex, head: Buffer): Promise<void> {
@@ -58,7 +53,9 @@ export class Hub {
             if (!source) throw notFound('live document at this address');
             const edition = await this.parts.cache.current(source);
             this.checkRoom(source);
-            this.server.handleUpgrade(request, connection, head, (socket) => this.admit(socket, source, edition));
+            this.server.handleUpgrade(request, connection, head, (socket) =>
+                this.admit(new Watcher(socket, connection, this.parts.context.limits.socketBacklogBytes), source, edition)
+            );
         } catch (error) {
             refuse(connection, toApiError(error, this.parts.context.logger));
         }
@@ -69,7 +66,7 @@ export class Hub {
     }
 
     close(): void {
-        this.timers.forEach(clearInterval);
+        clearInterval(this.ticker);
         this.server.close();
         for (const socket of this.server.clients) {
             socket.close(GOING_AWAY);
@@ -79,25 +76,26 @@ export class Hub {
     }
 
     private checkRoom({ key }: DocumentSource): void {
-        const { sockets, watchedDocuments } = this.parts.limits;
+        const { sockets, watchedDocuments } = this.parts.context.limits;
         if (this.server.clients.size >= sockets || (this.channels.size >= watchedDocuments && !this.channels.has(key))) {
             throw new ApiError(503, 'too_many_sockets', 'This server has no room for another socket. Poll, and try again later.');
         }
     }
 
-    private admit(socket: WebSocket, source: DocumentSource, edition: Edition): void {
-        const { context, cache, limits } = this.parts;
-        const { epoch, logger } = context;
+    private admit(watcher: Watcher, source: DocumentSource, edition: Edition): void {
+        const { cache } = this.parts;
+        const { epoch, logger, limits } = this.parts.context;
         const watched = this.channels.get(source.key);
-        const channel = watched ?? new Channel(source, edition, { epoch, logger, cache, backlogBytes: limits.socketBacklogBytes });
+        const channel = watched ?? new Channel(source, edition, { epoch, logger, cache });
         this.channels.set(source.key, channel);
-        socket.on('error', ignore);
-        socket.on('pong', () => this.unanswered.delete(socket));
-        socket.on('close', () => {
-            channel.sockets.delete(socket);
-            if (channel.sockets.size === 0) this.channels.delete(source.key);
+        // Each has its own beat: one for all would take as long as a pitch does, and hold up the pitch that met it.
+        const heartbeat = setInterval(() => channel.heartbeat(watcher), limits.heartbeatMs);
+        watcher.socket.on('error', ignore).on('close', () => {
+            clearInterval(heartbeat);
+            channel.watchers.delete(watcher);
+            if (channel.watchers.size === 0) this.channels.delete(source.key);
         });
-        channel.join(socket);
+        channel.join(watcher);
         // The edition may have been overtaken while it was read.
         if (!watched) void channel.update();
     }
@@ -105,13 +103,5 @@ export class Hub {
     private releaseDue(): void {
         const now = this.parts.context.clock();
         for (const channel of this.channels.values()) if (channel.dueAt <= now) void channel.update();
-    }
-
-    private heartbeat(): void {
-        for (const socket of this.server.clients) {
-            if (this.unanswered.has(socket)) socket.terminate();
-            else this.unanswered.add(socket);
-        }
-        for (const channel of this.channels.values()) void channel.heartbeat();
     }
 }
