@@ -72,6 +72,12 @@ describe("a day's list", () => {
         expect(await server.get('/games')).toMatchObject({ date: '2027-07-11', revision: 0, games: [] });
     });
 
+    it("does not pass yesterday's list off as today's", async () => {
+        const headers = { 'if-none-match': (await server.request('/games')).headers.get('etag')! };
+        server.clock.now += 86_400_000;
+        expect(await server.request('/games', { headers })).toMatchObject({ status: 200, body: { date: '2027-07-11' } });
+    });
+
     it('carries each team once, and only the players whom its games name', async () => {
         const book = scorebook().pitches('B');
         await server.feed(book.record(), scorebook({ id: 'test-2', lineups: false }).record());

@@ -21,5 +21,9 @@ export type LiveMessage = Revisioned | RevisionPatch;
 
 export const HEARTBEAT_MS = 25_000;
 
-/** A document's ETag follows from where it stands, so a client that patched its copy can still ask conditionally. */
-export const entityTagOf = ({ epoch, revision }: Revisioned): string => `W/"${epoch}-${revision}"`;
+/**
+ * A document's ETag follows from where it stands, so a client that patched its copy can still ask conditionally. A list's has
+ * its date too, since `/games` with none moves on at midnight.
+ */
+export const entityTagOf = ({ epoch, revision, date }: Revisioned & { date?: string }): string =>
+    `W/"${epoch}-${revision}${date ? `-${date}` : ''}"`;
