@@ -1,7 +1,9 @@
+import { once } from 'node:events';
 import type { DayDocument, GameDocument, GameEvent } from '@/domain';
 import { scorebook } from '@/domain/testing';
-import { createDatabase, eventually, follow, startTestServer, type TestServer } from '../testing';
+import { createDatabase, eventually, follow, openSocket, startTestServer, type TestServer } from '../testing';
 import { hasPostgres, NO_POSTGRES, startPostgres, type TemporaryPostgres } from '../testing/postgres';
+import { closeScreens, openScreen } from './appScreen';
 
 const foul = (n: number): GameEvent => ({ id: `f${n}`, order: 10 + n, kind: 'pitch', result: 'foul' });
 
@@ -19,6 +21,7 @@ const foul = (n: number): GameEvent => ({ id: `f${n}`, order: 10 + n, kind: 'pit
         [east, west] = await Promise.all([start(), start()]);
         await east.feed(scorebook().record());
     });
+    afterEach(closeScreens);
     afterEach(() => Promise.all([east.close(), west.close()]));
 
     async function expectBothToShow(screen: { document: GameDocument | DayDocument }, path: string) {
@@ -42,6 +45,7 @@ const foul = (n: number): GameEvent => ({ id: `f${n}`, order: 10 + n, kind: 'pit
 
     it('outlast a restart of PostgreSQL, and lose nothing that they acknowledged', async () => {
         const screen = await follow<GameDocument>(west.url, '/games/test-1');
+        const lists = await Promise.all([east, west].map(({ url }) => openScreen(url, '/games?date=2027-07-10')));
         const acknowledged: string[] = [];
         let sent = 0;
         const write = async () => {
@@ -60,6 +64,14 @@ const foul = (n: number): GameEvent => ({ id: `f${n}`, order: 10 + n, kind: 'pit
         await eventually('the last pitch', () => screen.document.pitches.at(-1)?.id === acknowledged.at(-1));
         await expectBothToShow(screen, '/games/test-1');
         expect(screen.document.pitches.map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledged));
+        for (const list of lists) await list.expectFresh();
+    });
+
+    it('stop cleanly while PostgreSQL is away', async () => {
+        const closed = once(await openSocket(`${west.url}/games/test-1`), 'close');
+        await postgres.halt();
+        await Promise.all([east.close(), west.close()]).finally(postgres.start);
+        expect((await closed)[0]).toBe(1001);
     });
 
     it('catch up on what was written while they were not listening', async () => {

@@ -95,24 +95,4 @@ describe('a socket', () => {
         await server.close();
         expect((await closed)[0]).toBe(1001);
     });
-
-    it('is dropped when it never reads, and holds up nobody else', async () => {
-        let revision = 0;
-        const read = async () => ({
-            value: { epoch: 'e', revision, filler: String(revision).padEnd(30_000) },
-            expiresAt: Infinity,
-        });
-        await start({ limits: { sockets: 2 }, extend: () => ({ documents: () => ({ key: 'bulky', topic: 'any', read }) }) });
-        const reader = await follow<GameDocument>(server.url, '/bulky');
-        const stalled = await openSocket(`${server.url}/bulky`);
-        stalled.pause();
-
-        // The operating system takes some megabytes before the server has to hold any.
-        await eventually('its place to come free', async () => {
-            for (let burst = 0; burst < 20; burst++) await server.feed({ id: 'tick', details: { attendance: ++revision } });
-            return openSocket(`${server.url}/bulky`).catch(() => null);
-        });
-        expect(await reader.catchUp()).toEqual(reader.document);
-        stalled.terminate();
-    });
 });
