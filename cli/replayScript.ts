@@ -24,7 +24,8 @@ export function chooseGame(updates: GameUpdate[], wanted?: string): HeadedRecord
     throw new Error(`The file holds no plays of ${wanted}. It has: ${played.map(({ id }) => id).join(', ')}`);
 }
 
-function groupByPitch(events: GameEvent[]): GameEvent[][] {
+/** Each pitch, with the events that follow from it. The first group holds the lineups. */
+export function groupByPitch(events: GameEvent[]): GameEvent[][] {
     const groups: GameEvent[][] = [[]];
     for (const event of events.filter(({ kind }) => kind !== 'decisions')) {
         if (event.kind === 'pitch') groups.push([]);
