@@ -1,4 +1,4 @@
-import { ImpossiblePlay, Scorer } from '@/domain';
+import { Scorer } from '@/domain';
 import type { EventBody, EventOf, GameEvent, GameState, Header, Player } from '@/domain';
 
 export type Checkpoint = Omit<EventBody<EventOf<'checkpoint'>>, 'kind'>;
@@ -49,12 +49,8 @@ export class GameLog {
     offer(body: EventBody): string | null {
         const ordinal = (this.kindCounts.get(body.kind) ?? 0) + 1;
         const event = { id: this.section + ID_LETTERS[body.kind] + ordinal, order: this.order, at: this.time, ...body };
-        try {
-            this.scorer.apply(event);
-        } catch (error) {
-            if (error instanceof ImpossiblePlay) return error.message;
-            throw error;
-        }
+        const objection = this.scorer.offer(event);
+        if (objection) return objection;
         this.kindCounts.set(body.kind, ordinal);
         this.order += 1;
         this.events.push(event);

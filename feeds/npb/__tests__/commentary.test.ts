@@ -89,6 +89,14 @@ describe('a play', () => {
             '青井 赤井 -',
             0,
         ],
+        [
+            'a bunt with nobody on',
+            [...LEAD_OFF, '1球目:バントするも夜野(投)のエラーにより出塁する 一塁'],
+            'error',
+            0,
+            '赤井 - -',
+            0,
+        ],
         ["a sacrifice with a fielder's choice", [...ON_FIRST, '1球目:犠打野選 一二塁'], 'sacrifice_bunt', 0, '青井 赤井 -', 0],
         [
             "a fielder's choice",
@@ -288,6 +296,10 @@ describe('a game', () => {
         [[], { status: 'suspended', stoppageNote: 'The record stops here' }],
     ])('stops as told: %j', (lines, expected) => {
         expect(follow([...quietHalves(12), ...lines]).game).toMatchObject(expected);
+    });
+
+    test('is postponed when it is called off before the first pitch', () => {
+        expect(follow(['雨天のため試合中止', '試合終了']).game.status).toBe('postponed');
     });
 
     test('keeps its umpires, crowd and reviews', () => {

@@ -79,6 +79,9 @@ function resultOf(book: Book, { line, words }: Play, said: PlayResult, moves: Ru
 function asItTurnedOut(book: Book, said: PlayResult, moves: RunnerMove[], hasError: boolean): PlayResult {
     const out = moves.filter(({ to }) => to === 'out');
     if (out.length === 3) return said === 'strikeout' ? said : 'triple_play';
+    if (said === 'sacrifice_bunt' && (book.state.outs === 2 || occupiedBases(book).length === 0)) {
+        return asItTurnedOut(book, 'ground_out', moves, hasError);
+    }
     const isCaught = ['fly_out', 'line_out', 'foul_out'].includes(said);
     if (!isCaught && said !== 'ground_out' && said !== 'double_play') return said;
     if (isCaught && runsIn(moves) > 0 && !hasError) return 'sacrifice_fly';
@@ -87,7 +90,8 @@ function asItTurnedOut(book: Book, said: PlayResult, moves: RunnerMove[], hasErr
     const [first] = out;
     if (!first) return hasError || occupiedBases(book).length === 0 ? 'error' : 'fielders_choice';
     const wasForced = occupiedBases(book).filter((base) => base <= first.from).length === first.from;
-    return wasForced ? 'force_out' : 'fielders_choice';
+    // A run that counts shows that the third out was a tag.
+    return wasForced && (book.state.outs < 2 || runsIn(moves) === 0) ? 'force_out' : 'fielders_choice';
 }
 
 /** A steal, a wild pitch or the like. */
@@ -128,7 +132,7 @@ function writeLikeliest(
         const runsBefore = (told?.score?.[book.batting] ?? NaN) - runsIn(moves);
         if (isAsTold && told?.score && runsBefore > offense(book.state).runs)
             alignScore(book, line, { ...told.score, [book.batting]: runsBefore });
-        if (!book.refusalOf(eventOf(moves))) return true;
+        if (!book.offer(eventOf(moves))) return true;
     }
     return false;
 }

@@ -1,4 +1,4 @@
-import { battingSide, ImpossiblePlay, otherSide, Scorer, type EventBody, type GameState, type Header, type Side } from '@/domain';
+import { battingSide, otherSide, Scorer, type EventBody, type GameState, type Header, type Side } from '@/domain';
 import type { Cast } from './cast';
 import type { Line, LineOf } from './commentary';
 
@@ -48,22 +48,17 @@ export class Book {
         return pitch && isSameHalf(pitch.at, line.at) ? pitch : undefined;
     }
 
-    /** Returns the engine's reason if it refuses. */
-    refusalOf(event: EventBody): string | undefined {
-        try {
-            this.scorer.apply({ ...event, id: `e${this.events.length + 1}`, order: this.events.length + 1 });
-        } catch (error) {
-            if (error instanceof ImpossiblePlay) return error.message;
-            throw error;
-        }
-        this.events.push(event);
-        return undefined;
+    /** Gives the engine's objection, or null once the event is in. */
+    offer(event: EventBody): string | null {
+        const objection = this.scorer.offer({ ...event, id: 'next', order: this.events.length });
+        if (!objection) this.events.push(event);
+        return objection;
     }
 
     write(line: Line, event: EventBody): boolean {
-        const refusal = this.refusalOf(event);
-        if (refusal) this.remark(line, `left out, since ${refusal}`);
-        return !refusal;
+        const objection = this.offer(event);
+        if (objection) this.remark(line, `left out, since ${objection}`);
+        return !objection;
     }
 
     /** Writes what the rows skipped or contradict, and says so. */

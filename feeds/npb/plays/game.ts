@@ -1,4 +1,4 @@
-import { batterOf, offense, SIDES } from '@/domain';
+import { batterOf, isCalledOff, offense, SIDES } from '@/domain';
 import { endingsOf, writeEnding, writePitch, writeRunning } from './atBat';
 import { isSameHalf, type Book } from './book';
 import { writeChanges } from './changes';
@@ -10,12 +10,12 @@ import { batterNumber } from './rows';
 
 /** Writes a game's log from its commentary. */
 export function writeGame(book: Book): void {
-    for (const side of SIDES) book.refusalOf(startingLineup(book, side));
+    for (const side of SIDES) book.offer(startingLineup(book, side));
     for (let line = book.next(); line; line = book.next()) writeLine(book, line);
 
     if (book.state.status === 'live') {
         book.remarks.push('the rows stop before the game ends');
-        book.refusalOf({ kind: 'status', status: 'suspended', note: { en: 'The record stops here', ja: '記録はここまでです' } });
+        book.offer({ kind: 'status', status: 'suspended', note: { en: 'The record stops here', ja: '記録はここまでです' } });
     }
 }
 
@@ -79,8 +79,9 @@ function writeNote(book: Book, line: LineOf<'note'>): void {
 }
 
 function writeStatus(book: Book, line: LineOf<'status'>): void {
-    const { status } = line;
-    if (status === 'final' && ['final', 'cancelled'].includes(book.state.status)) return;
+    // Called off before the first pitch is rained off, not a no-game.
+    const status = line.status === 'cancelled' && book.state.plays === 0 ? 'postponed' : line.status;
+    if (status === 'final' && (book.state.status === 'final' || isCalledOff(book.state))) return;
     const hasReason = status !== 'live' && line.text !== '試合終了';
     const en = /雨/.test(line.text) ? 'Rain' : undefined;
     book.write(line, { kind: 'status', status, note: hasReason ? { en, ja: wordsOf(line) } : undefined });

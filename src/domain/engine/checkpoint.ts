@@ -11,6 +11,8 @@ import { closeTurn } from './turns';
 
 type Checkpoint = EventOf<'checkpoint'>;
 
+const SITUATION_FIELDS = ['inning', 'half', 'outs', 'balls', 'strikes', 'runners', 'slot'] as const;
+
 const halfNumber = ({ inning, half }: { inning: number; half: Half }): number => inning * 2 + Number(half === 'bottom');
 
 /** Missed runs go to the side's latest inning and to the pitcher facing it; runs counted in error come off the latest innings. */
@@ -56,20 +58,28 @@ function moveToHalf(state: GameState, target: { inning: number; half: Half }): v
     if (steps < 0) state.outs = 3;
 }
 
-export function applyCheckpoint(state: GameState, event: Checkpoint): void {
-    const target = { inning: event.inning ?? state.inning, half: event.half ?? state.half };
-    const runnerIds = BASE_NAMES.flatMap((base) => event.runners?.[base] ?? []);
-    demand(hasLineups(state), 'both lineups must come first');
-    for (const playerId of runnerIds) demandPlayer(state, battingSide(target.half), playerId);
-    demand(new Set(runnerIds).size === runnerIds.length, 'a runner is on two bases');
+function correctScore(state: GameState, event: Checkpoint, sides: readonly Side[] = SIDES): void {
+    for (const side of sides) correctRuns(state, side, event[`${side}Score`] ?? state.teams[side].runs);
+}
 
-    const before = { ...scoreNow(state), outs: state.outs, half: halfNumber(state) };
-    const place = placeOf(state, event.id);
-    for (const side of SIDES)
-        if (state.teams[side].innings.length > 0) correctRuns(state, side, event[`${side}Score`] ?? before[side]);
-    moveToHalf(state, target);
+/** A score alone, after a third out or the end, belongs to the half that was played. That half ends again, and no other begins. */
+function rescoreLastHalf(state: GameState, event: Checkpoint, { inning, half, isOver }: NonNullable<GameState['lastHalf']>): void {
+    const { endedAt } = state;
+    if (state.endedByRules) Object.assign(state, { status: 'live', endedAt: null });
+    Object.assign(state, { inning, half, outs: isOver ? 3 : 0 });
+    correctScore(state, event);
+    settleInning(state, endedAt ?? event.at);
+}
+
+function catchUp(state: GameState, event: Checkpoint): void {
+    correctScore(
+        state,
+        event,
+        SIDES.filter((side) => state.teams[side].innings.length > 0)
+    );
+    moveToHalf(state, { inning: event.inning ?? state.inning, half: event.half ?? state.half });
     beginPlay(state, event);
-    for (const side of SIDES) correctRuns(state, side, event[`${side}Score`] ?? before[side]);
+    correctScore(state, event);
     correctOuts(state, event.outs ?? Math.min(state.outs, 2));
     if (event.runners) state.bases = seatRunners(state, event.runners);
 
@@ -79,11 +89,25 @@ export function applyCheckpoint(state: GameState, event: Checkpoint): void {
     state.balls = event.balls ?? state.balls;
     state.strikes = event.strikes ?? state.strikes;
     if (state.turn && (event.balls ?? event.strikes) !== undefined) state.turn.isDecided = false;
+    settleInning(state, event.at);
+}
+
+export function applyCheckpoint(state: GameState, event: Checkpoint): void {
+    const runnerIds = BASE_NAMES.flatMap((base) => event.runners?.[base] ?? []);
+    demand(hasLineups(state), 'both lineups must come first');
+    for (const playerId of runnerIds) demandPlayer(state, battingSide(event.half ?? state.half), playerId);
+    demand(new Set(runnerIds).size === runnerIds.length, 'a runner is on two bases');
+
+    const before = { ...scoreNow(state), outs: state.outs, half: halfNumber(state) };
+    const place = placeOf(state, event.id);
+    const { lastHalf } = state;
+    const isScoreAlone = SITUATION_FIELDS.every((field) => event[field] === undefined);
+    if (isScoreAlone && lastHalf && (lastHalf.isOver || state.status === 'final')) rescoreLastHalf(state, event, lastHalf);
+    else catchUp(state, event);
 
     const score = scoreNow(state);
     const scoreMoved = SIDES.some((side) => score[side] !== before[side]);
     if (scoreMoved || state.outs !== before.outs || halfNumber(state) !== before.half) {
         state.log.push({ ...place, kind: 'gap', ...(scoreMoved && { score }) });
     }
-    settleInning(state, event.at);
 }

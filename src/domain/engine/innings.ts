@@ -1,3 +1,4 @@
+import { settleDesignatedHitter } from './battingOrder';
 import { emptyBases, offense, runnersOn, type GameState } from './state';
 import { closeTurn } from './turns';
 
@@ -40,6 +41,7 @@ function clearBases(state: GameState): void {
 export function changeSides(state: GameState): void {
     closeTurn(state);
     clearBases(state);
+    settleDesignatedHitter(state);
     if (state.lastHalf) state.lastHalf.isOver = true;
     if (state.half === 'bottom') state.inning += 1;
     state.half = state.half === 'top' ? 'bottom' : 'top';

@@ -2,21 +2,25 @@ import { fillPlayer } from '../records';
 import type { Player } from '../schemas/basics.schema';
 import type { GameRecord } from '../schemas/feed.schema';
 
-/** 田中 将大 becomes 田中将, and Shota Tanaka becomes S. Tanaka. */
-function withLetterMore(name: string, shortName: string): string {
+/** 田中 将大 becomes 田中将, Shota Tanaka becomes S. Tanaka, and ウーゴ・ソト becomes H.ソト, by his name in English. */
+function withLetterMore(name: string, shortName: string, player: Player): string {
     const [letter] = name.replace(shortName, '').trim();
     if (!letter || !name.includes(shortName)) return name;
-    const isJapaneseOrder = name.startsWith(shortName) && /\p{Lo}/u.test(letter);
-    return isJapaneseOrder ? shortName + letter : `${letter}. ${shortName}`;
+    if (!/\p{Lo}/u.test(letter)) return `${letter}. ${shortName}`;
+    if (name.startsWith(shortName)) return shortName + letter;
+    const [initial] = /^\p{Lu}/u.exec(player.name) ?? [];
+    return initial ? `${initial}.${shortName}` : name;
 }
 
 function tellApart(players: Player[], short: 'shortName' | 'shortNameJa', full: 'name' | 'nameJa'): Player[] {
-    const lengthen = (list: Player[], longer: (name: string, shortName: string) => string): Player[] => {
+    const lengthen = (list: Player[], longer: typeof withLetterMore): Player[] => {
         const uses = new Map<string | undefined, number>();
         for (const player of list) uses.set(player[short], (uses.get(player[short]) ?? 0) + 1);
         return list.map((player) => {
             const [name, shortName] = [player[full], player[short]];
-            return name && shortName && uses.get(shortName) !== 1 ? { ...player, [short]: longer(name, shortName) } : player;
+            return name && shortName && uses.get(shortName) !== 1
+                ? { ...player, [short]: longer(name, shortName, player) }
+                : player;
         });
     };
     return lengthen(lengthen(players, withLetterMore), (name) => name);

@@ -55,4 +55,15 @@ export class Scorer {
             throw error;
         }
     }
+
+    /** Applies a possible event. Of an impossible one it gives the reason instead. */
+    offer(event: GameEvent): string | null {
+        try {
+            this.apply(event);
+            return null;
+        } catch (error) {
+            if (error instanceof ImpossiblePlay) return error.message;
+            throw error;
+        }
+    }
 }

@@ -1,8 +1,9 @@
 import { battingSide } from '../games';
 import type { EventOf } from '../schemas/event.schema';
 import { FIELD_POSITIONS, type Position } from '../vocabulary';
+import { displacedFielder, giveSlotBack, joinGame, placeInOrder, positionOf, takeSlot } from './battingOrder';
 import { demand, demandPlayable, demandPlayer } from './checks';
-import { battingLine, pitchingLine } from './lines';
+import { pitchingLine } from './lines';
 import { isFieldPosition } from './lineups';
 import { batterOf, defense, offense, placeOf, runnersOn, type GameState, type Runner, type Stint, type TeamState } from './state';
 import { nameOpponents } from './turns';
@@ -16,21 +17,19 @@ const ROLE_POSITIONS: Partial<Record<Substitution['role'], Position>> = {
     temporary_runner: 'PR',
 };
 
-const positionOf = (stint: Stint | undefined): Position | undefined => stint?.positions.at(-1);
-const placeInOrder = (team: TeamState, playerId: string | undefined): Stint | undefined =>
-    team.order.find((stint) => stint.playerId === playerId);
-
 function runnerToReplace(state: GameState, { side, base }: Substitution): Runner {
     const runner = base && side === battingSide(state.half) && state.bases[base];
     demand(runner, 'there is no such runner to replace');
     return runner;
 }
 
-/** With no designated hitter, a reliever bats where the pitcher did, or else in place of a pinch hitter or runner. */
-function relieverSlot({ order, pitcherSlot }: TeamState): number | null {
+/** With no designated hitter, a reliever bats where the pitcher did, or else for a displaced fielder, a pinch hitter or a runner. */
+function relieverSlot(team: TeamState): number | null {
+    const { order, pitcherSlot } = team;
     if (pitcherSlot === null) return null;
     const isOpen = (stint: Stint | undefined): boolean => ['P', 'PH', 'PR'].includes(positionOf(stint) ?? '');
-    return (isOpen(order[pitcherSlot - 1]) ? undefined : order.find(isOpen)?.slot) ?? pitcherSlot;
+    if (isOpen(order[pitcherSlot - 1])) return pitcherSlot;
+    return (displacedFielder(team) ?? order.find(isOpen))?.slot ?? pitcherSlot;
 }
 
 function usualSlot(state: GameState, event: Substitution, position: Position): number | null {
@@ -41,7 +40,8 @@ function usualSlot(state: GameState, event: Substitution, position: Position): n
         position === 'PR'
             ? placeInOrder(team, runnerToReplace(state, event).creditTo)
             : (placeInOrder(team, isFieldPosition(position) ? team.fielders[position] : undefined) ??
-              team.order.find((stint) => positionOf(stint) === position));
+              team.order.find((stint) => positionOf(stint) === position) ??
+              displacedFielder(team));
     demand(outgoing, 'it is not clear whom he replaces, so give his slot');
     return outgoing.slot;
 }
@@ -59,39 +59,6 @@ function checkEntry(state: GameState, { side, playerId, slot }: Substitution, po
     demand(!hasLeft || ['exhibition', 'allstar'].includes(state.header.phase), `${playerId} has left the game`);
 }
 
-/** His stint: the one that he has, or has only just left, or a new one. */
-function joinGame(state: GameState, team: TeamState, playerId: string): Stint {
-    const present = team.stints.find((stint) => stint.playerId === playerId && (stint.leftAt ?? state.plays) === state.plays);
-    const stint = placeInOrder(team, playerId) ??
-        present ?? { playerId, slot: null, positions: [], isStarter: false, leftAt: null };
-    if (!team.stints.includes(stint)) team.stints.push(stint);
-    stint.leftAt = null;
-    return stint;
-}
-
-/** Puts him in the order, where he takes over the base, the count and the glove of the man who leaves. Returns that man. */
-function takeSlot(state: GameState, team: TeamState, stint: Stint, slot: number): string | null {
-    const outgoing = team.order[slot - 1];
-    if (!outgoing || outgoing === stint) return null;
-    const { playerId } = stint;
-    if (team === offense(state)) {
-        // Rule 9.15(b).
-        if (state.turn && slot === team.slot && state.strikes === 2) state.turn.strikeoutOwnerId ??= outgoing.playerId;
-        const runner = runnersOn(state.bases).find(({ creditTo }) => creditTo === outgoing.playerId);
-        if (runner) Object.assign(runner, { playerId, creditTo: playerId });
-    }
-    for (const position of FIELD_POSITIONS) {
-        if (position !== 'P' && team.fielders[position] === outgoing.playerId) team.fielders[position] = playerId;
-    }
-    outgoing.leftAt = state.plays;
-    stint.slot = slot;
-    team.order[slot - 1] = stint;
-    // Keeps the stints of one slot in the order that they batted.
-    team.stints = [...team.stints.filter((other) => other !== stint), stint];
-    battingLine(team, playerId);
-    return outgoing.playerId;
-}
-
 /** Returns the pitcher who is relieved. */
 function takeMound(state: GameState, team: TeamState, stint: Stint): string | null {
     const relievedId = team.pitcherId;
@@ -101,6 +68,11 @@ function takeMound(state: GameState, team: TeamState, stint: Stint): string | nu
     const favoursBatter = state.balls >= 2 && state.balls > state.strikes;
     if (state.turn && team === defense(state) && favoursBatter) state.turn.walkOwnerId ??= relievedId;
     for (const other of team.stints) if (other.playerId === relievedId && other.slot === null) other.leftAt ??= state.plays;
+    // Until a batter comes up, the only runners are a tie-break's, and they are the new man's.
+    const latest = state.plateAppearances.at(-1);
+    if (team === defense(state) && (latest?.inning !== state.inning || latest.half !== state.half)) {
+        for (const runner of runnersOn(state.bases)) if (runner.isPlaced) runner.chargedTo = stint.playerId;
+    }
     team.pitcherId = stint.playerId;
     pitchingLine(team);
     return relievedId;
@@ -119,7 +91,11 @@ function enter(state: GameState, event: Substitution, position: Position): strin
     const slot = event.slot ?? placeInOrder(team, event.playerId)?.slot ?? usualSlot(state, event, position);
 
     const stint = joinGame(state, team, event.playerId);
+    const ownSlot = stint.slot;
     const replacedInOrder = slot === null ? null : takeSlot(state, team, stint, slot);
+    if (ownSlot && !event.slot && isFieldPosition(position)) giveSlotBack(team, stint, ownSlot);
+    // Rule 5.11(a): a pitcher who bats or runs for another ends the designated hitter.
+    if (event.playerId === team.pitcherId && (position === 'PH' || position === 'PR')) team.pitcherSlot = slot;
     const relieved = position === 'P' ? takeMound(state, team, stint) : null;
     takePosition(team, stint, position);
     if (state.turn) nameOpponents(state, state.turn.record);

@@ -60,7 +60,7 @@ function situationOf(state: GameState, verdict: Verdict): Situation {
 
 function lineScoreRow(state: GameState, verdict: Verdict, official: OfficialLine[], side: Side, innings: number): LineScoreRow {
     const team = state.teams[side];
-    const logged = innings > 0 ? team : null;
+    const logged = innings > 0 && !verdict.isLogShort ? team : null;
     const ours = official.filter((line) => line.side === side);
     // A half that was called off before it ended has no zero: the side never had its full turn.
     const { lastHalf } = state;
@@ -120,7 +120,7 @@ function coverageOf(state: GameState, verdict: Verdict, official: OfficialLine[]
 /** The `Game` record: all that a card in the list shows. */
 export function summarise(state: GameState, verdict: Verdict, official: OfficialLine[], details: Details = {}): Game {
     const { header, teams } = state;
-    const { score, ...standing } = verdict;
+    const { score, isLogShort: _isLogShort, ...standing } = verdict;
     const start = header.startTime ?? state.firstPitchAt;
     const date = start ? japanDate(start) : header.date;
     const situation = situationOf(state, verdict);

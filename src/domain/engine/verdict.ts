@@ -2,7 +2,7 @@ import { isCalledOff, isUpcoming } from '../games';
 import type { Decisions, Wording } from '../schemas/basics.schema';
 import type { Game } from '../schemas/document.schema';
 import type { Report } from '../schemas/feed.schema';
-import type { BySide, GameStatus } from '../vocabulary';
+import { SIDES, type BySide, type GameStatus } from '../vocabulary';
 import { scoreNow, type GameState } from './state';
 
 /** How the game stands, once the log and the official report are weighed together. */
@@ -11,6 +11,8 @@ export interface Verdict extends Pick<Game, 'ending' | 'isCalled' | 'endedAt'> {
     score: BySide<number> | null;
     stoppage: Wording | null;
     decisions: Decisions | null;
+    /** The report ends a game whose log stops short, so the log's totals are not the game's. */
+    isLogShort: boolean;
 }
 
 function endingOf(state: GameState, score: BySide<number>): Game['ending'] {
@@ -23,6 +25,13 @@ function endingOf(state: GameState, score: BySide<number>): Game['ending'] {
 function endedEarly({ lastHalf, status, endedByRules, header }: GameState): boolean {
     if (!lastHalf || status !== 'final') return false;
     return lastHalf.inning < header.rules.innings || (!endedByRules && header.phase !== 'exhibition');
+}
+
+function stopsShort(state: GameState, official: Report | undefined): boolean {
+    const { lastHalf, header, teams } = state;
+    if (!official || !lastHalf || state.status === 'final') return false;
+    const hasItsScore = SIDES.every((side) => (official.score?.[side] ?? teams[side].runs) === teams[side].runs);
+    return !hasItsScore || (!official.called && lastHalf.inning < header.rules.innings);
 }
 
 function decisionsOf(given: Decisions | null, score: BySide<number> | null): Decisions | null {
@@ -39,12 +48,11 @@ export function verdictOf(state: GameState, report: Report | undefined): Verdict
     const loggedScore = state.plays > 0 || (state.hasStarted && status !== 'final') ? scoreNow(state) : null;
     const score = isCalledOff({ status }) ? null : (official?.score ?? loggedScore);
     const stoppage = official?.note ?? (status === state.status ? state.stoppage : null);
-    if (status !== 'final') return { status, score, stoppage, ending: null, isCalled: false, endedAt: null, decisions: null };
+    const standing = { status, score, stoppage, isLogShort: stopsShort(state, official) };
+    if (status !== 'final') return { ...standing, ending: null, isCalled: false, endedAt: null, decisions: null };
     return {
-        status,
-        score,
-        stoppage,
-        ending: score && endingOf(state, score),
+        ...standing,
+        ending: score && !standing.isLogShort ? endingOf(state, score) : null,
         isCalled: official?.called ?? endedEarly(state),
         endedAt: state.endedAt ?? official?.endedAt ?? null,
         decisions: decisionsOf(state.decisions ?? report?.decisions ?? null, score),

@@ -17,6 +17,13 @@ describe('the end of a game', () => {
         expect(loaded().homeRuns(1).scored().game).toMatchObject({ homeScore: 4, ending: 'walk_off' });
     });
 
+    it('gives a walk-off hit only as many bases as the winning run needed', () => {
+        const walkOff = (first, moves) => scorebook().halves(17).play(first).play('double', moves);
+        expect(walkOff('triple', '3-H').scored().plateAppearances.at(-1).result).toBe('single');
+        expect(walkOff('triple', '3-H').line('batting', 'home', 'b8')).toMatchObject({ h: 1, doubles: 0, rbi: 1 });
+        expect(walkOff('double', '2-H').line('batting', 'home', 'b8').doubles).toBe(1);
+    });
+
     it('is a tie at 3-3 after 12 innings, with no winner or loser', () => {
         const book = scorebook().homeRuns(3).halves(1).homeRuns(3).finish();
         expect(book.scored().game).toMatchObject({ status: 'final', inning: 12, awayScore: 3, homeScore: 3, isCalled: false });
@@ -37,6 +44,13 @@ describe('the end of a game', () => {
         book.add({ kind: 'placed_runner', playerId: book.player('away', 'b9'), base: 2 }).play('double', '2-H');
         expect(book.line('batting', 'away', 'b9')).toMatchObject({ r: 1, pa: 3 });
         expect(book.line('pitching', 'home', 'p1')).toMatchObject({ r: 1, er: 0 });
+    });
+
+    it('charges a tie-break runner to the pitcher who begins the inning, whichever is announced first', () => {
+        const book = scorebook({ rules: RULE_SETS.mlb }).halves(18);
+        book.add({ kind: 'placed_runner', playerId: book.player('away', 'b9'), base: 2 });
+        book.substitute('home', 'pitcher', 'p2').outs(1).substitute('home', 'pitcher', 'p3').play('double', '2-H');
+        expect(['p1', 'p2', 'p3'].map((who) => book.line('pitching', 'home', who).r)).toEqual([0, 1, 0]);
     });
 
     it('is called when rain ends it after seven, with no invented zeros', () => {
@@ -120,6 +134,17 @@ describe('official figures', () => {
         expect(homeStarter()).toMatchObject({ er: 1, outs: 27 });
     });
 
+    it('take no ending, hits or errors from a log that stops before the end', () => {
+        const record = scorebook().halves(1).homeRuns(1).halves(8).record();
+        const homeWin = { status: 'final', score: { away: 0, home: 1 } };
+        const gameWith = (report) => scoreGame({ ...record, report }).game;
+        expect(gameWith(homeWin)).toMatchObject({ ending: null, lineScore: { home: { runs: 1, hits: null, errors: null } } });
+        expect(gameWith({ ...homeWin, called: true })).toMatchObject({
+            ending: 'home_half_not_needed',
+            lineScore: { home: { hits: 1 } },
+        });
+    });
+
     it('give lines, hits and home runs with no plays', () => {
         const { header, players } = scorebook();
         const box = { players, lines: [{ playerId: players[0].id, batting: { ab: 4, h: 3, hr: 2 } }] };
@@ -130,6 +155,25 @@ describe('official figures', () => {
 });
 
 describe('names', () => {
+    it('puts a Latin initial before a shared surname in katakana', () => {
+        const record = scorebook().record();
+        const players = [
+            ['Hugo', 'ウーゴ'],
+            ['Mateo', 'マテオ'],
+        ].map(([en, ja]) => ({
+            ...record.players[0],
+            id: en,
+            name: `${en} Soto`,
+            shortName: 'Soto',
+            nameJa: `${ja}・ソト`,
+            shortNameJa: 'ソト',
+        }));
+        expect(scoreGame({ ...record, events: [], players }).players.map(({ shortNameJa }) => shortNameJa)).toEqual([
+            'H.ソト',
+            'M.ソト',
+        ]);
+    });
+
     it('gives two players with one surname a letter more', () => {
         const record = scorebook().record();
         const twin = { ...record.players[0], id: 'twin', name: 'Sho Fujii', nameJa: '藤井 翔' };

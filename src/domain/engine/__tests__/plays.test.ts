@@ -130,6 +130,17 @@ describe('an impossible play', () => {
             ]),
         ],
         ['no run counts', (book) => book.outs(2).play('triple'), result('ground_out', [{ from: 3, to: 4 }])],
+        [
+            'third out is a force',
+            (book) => book.outs(2).play('triple').play('walk'),
+            result('force_out', [
+                { from: 3, to: 4 },
+                { from: 1, to: 'out' },
+            ]),
+        ],
+        ['before two are out', (book) => book.outs(2).play('single'), result('sacrifice_bunt', [{ from: 1, to: 2 }])],
+        ['needs a run', (book) => book.play('double'), result('sacrifice_fly', [{ from: 2, to: 3 }])],
+        ['a ball in play cannot', (book) => book.pitches('X'), result('hit_by_pitch')],
         ['place no runner', (book) => book, { kind: 'placed_runner', playerId: 'npb-5-b9', base: 2 }],
         ['not among', (book) => book, { kind: 'substitution', side: 'home', role: 'pitcher', playerId: 'nobody' }],
         ['the game is over', (book) => book.homeRuns(1).finish(), { kind: 'pitch', result: 'ball' }],
@@ -162,6 +173,32 @@ describe('a checkpoint', () => {
         const book = scorebook().outs(2).add({ kind: 'checkpoint', half: 'bottom', outs: 0, awayScore: 2 });
         expect(book.scored().game.lineScore.away.innings).toEqual([2]);
         expect(book.line('pitching', 'home', 'p1').outs).toBe(3);
+    });
+
+    it('begins no half with a score alone', () => {
+        const { game } = scorebook().halves(1).add({ kind: 'checkpoint', awayScore: 1 }).scored();
+        expect(game).toMatchObject({ half: 'bottom', isBetweenHalves: true });
+        expect(game.lineScore).toMatchObject({ away: { innings: [1] }, home: { innings: [null] } });
+    });
+
+    it('leaves a game ended as it was when only its score is put right', () => {
+        const endedAt = '2027-07-10T12:00:00.000Z';
+        const rescored = (book, score) =>
+            book
+                .time('2027-07-10T12:20:00Z')
+                .add({ kind: 'checkpoint', ...score })
+                .scored().game;
+        const homeWin = scorebook().time(endedAt).halves(1).homeRuns(1).finish();
+        expect(rescored(homeWin, { homeScore: 2 })).toMatchObject({ status: 'final', ending: 'home_half_not_needed', endedAt });
+        expect(homeWin.line('pitching', 'home', 'p1').outs).toBe(27);
+        expect(rescored(scorebook().homeRuns(1).finish(), { awayScore: 2 })).toMatchObject({ status: 'final', inning: 9 });
+        const called = scorebook().homeRuns(1).halves(12).status('final');
+        expect(rescored(called, { awayScore: 2 })).toMatchObject({ status: 'final', isCalled: true, awayScore: 2 });
+    });
+
+    it('plays on when the score that is put right is level', () => {
+        const { game } = scorebook().homeRuns(1).finish().add({ kind: 'checkpoint', homeScore: 1 }).scored();
+        expect(game).toMatchObject({ status: 'live', inning: 10, endedAt: null });
     });
 
     it('reopens a half, and a game, that ended too soon', () => {

@@ -69,6 +69,50 @@ describe('a change of pitcher', () => {
     });
 });
 
+describe('a change with no slot given', () => {
+    const homeOrder = (book) => book.state.teams.home.order.map(({ playerId }) => playerId.split('-').at(-1)).join(' ');
+    const toRight = ['home', 'fielder', 'p1', { position: 'RF' }];
+    const relief = ['home', 'pitcher', 'p2'];
+
+    it.each([
+        ['first', toRight, relief],
+        ['second', relief, toRight],
+    ])('keeps a pitcher in his slot when his move to right field is told %s', (_when, one, other) => {
+        const book = withStarterBatting('P')
+            .outs(1)
+            .substitute(...one)
+            .substitute(...other)
+            .outs(1);
+        expect(homeOrder(book)).toBe('b1 b2 p2 b4 b5 b6 b7 b8 p1');
+        expect(book.scored().fielders).toMatchObject({ RF: book.player('home', 'p1'), P: book.player('home', 'p2') });
+        expect(homeOrder(book.substitute('home', 'pitcher', 'p3'))).toBe('b1 b2 p3 b4 b5 b6 b7 b8 p1');
+    });
+
+    it('puts a new fielder in the slot of the one who is left with no position', () => {
+        const book = scorebook().outs(1).substitute('home', 'fielder', 'b5', { position: 'CF' });
+        expect(homeOrder(book.substitute('home', 'fielder', 's1', { position: 'LF' }))).toBe('s1 b2 b3 b4 b5 b6 b7 b8 b9');
+    });
+
+    it('makes the pitcher bat for the man whose position the designated hitter takes', () => {
+        const book = scorebook().outs(1).substitute('home', 'fielder', 'b9', { position: 'LF' }).halves(1);
+        expect(homeOrder(book)).toBe('b1 b2 b3 b4 p1 b6 b7 b8 b9');
+    });
+
+    it('ends the designated hitter when the pitcher moves to the field', () => {
+        const book = scorebook()
+            .outs(1)
+            .substitute(...toRight)
+            .substitute(...relief)
+            .halves(1);
+        expect(homeOrder(book)).toBe('b1 b2 p1 b4 b5 b6 b7 b8 p2');
+    });
+
+    it('ends the designated hitter when the pitcher bats for him', () => {
+        const book = scorebook().halves(5).outs(2).substitute('home', 'pinch_hitter', 'p1').outs(1);
+        expect(homeOrder(book.substitute(...relief))).toBe('b1 b2 b3 b4 b5 b6 b7 b8 p2');
+    });
+});
+
 describe('a change of batter, runner or fielder', () => {
     it('gives a strikeout from two inherited strikes to the first batter, and anything else to the pinch hitter', () => {
         const pinchHit = (result) => scorebook().pitches('CS').substitute('away', 'pinch_hitter', 's1').play(result);
