@@ -50,9 +50,12 @@ describe('feedback', () => {
         expect(await stored()).toHaveLength(2);
     });
 
-    it.each([FAMILY, '🇯🇵', '👍🏽', '1️⃣', '⚾️', '𠮷', 'か\u3099', 'ｶﾞ', '葛\u{E0100}'])('counts %s as one character', (character) => {
-        expect(feedbackLengthOf(character.repeat(3))).toBe(3);
-    });
+    it.each([FAMILY, '🇯🇵', '👍🏽', '1️⃣', '⚾️', '𠮷', 'か\u3099', 'ｶﾞ', '葛\u{E0100}', '한'.normalize('NFD'), 'क्षि'])(
+        'counts %s as one character',
+        (character) => {
+            expect(feedbackLengthOf(character.repeat(3))).toBe(3);
+        }
+    );
 
     it('is printed by the command while the server runs, with control characters made harmless', async () => {
         await send({ text: 'First \u001b[2J\u0000line\nsecond\u202e line', replyTo: 'fan@example.com' });
