@@ -52,7 +52,11 @@ export async function createApp(options: AppOptions): Promise<App> {
     const snapshots = new Snapshots();
     const games = new GamesService(db, clock, snapshots);
     const changeFeed = new ChangeFeed(db, logger);
-    const context: ServerContext = { ...identity, db, clock, logger, limits, isDemo, games, changes: changeFeed };
+    const publish: ServerContext['publish'] = async (work) => {
+        await db.transaction().execute((transaction) => work(transaction).then(() => storage.announce(transaction)));
+        await changeFeed.catchUp();
+    };
+    const context: ServerContext = { ...identity, db, clock, logger, limits, isDemo, games, changes: changeFeed, publish };
     const features = [...createFeatures(context), ...(options.extend ? [options.extend(context)] : [])];
     await changeFeed.start();
     await storage.listen(() => void changeFeed.catchUp());

@@ -51,6 +51,8 @@ export interface ServerContext {
     games: GameReader;
     /** Rises whenever any game changes, through this server or another. It costs nothing to read. */
     changes: { readonly sequence: number };
+    /** A transaction outside the feed's batches. Once it commits, every server looks for what has changed. */
+    publish(work: (db: Db) => Promise<void>): Promise<void>;
 }
 
 /** A game with a header that a batch has changed. Records have the roster merged in. */
@@ -79,8 +81,8 @@ export interface DerivedDecisions {
 export interface DocumentSource {
     /** The same for all requests that get the same document. */
     key: string;
-    /** It is read again when this game, a game of this day, or any game changes. */
-    topic: `game:${string}` | `day:${string}` | 'any';
+    /** It is read again when this game, a game of this day, any game, or the alerts change. */
+    topic: `game:${string}` | `day:${string}` | 'any' | 'alerts';
     read(): Promise<Timed<Revisioned>>;
 }
 

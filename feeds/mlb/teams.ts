@@ -88,6 +88,7 @@ export function teamOf(team: FeedTeam): Team {
         name,
         shortName: tidy(team.teamName) ?? name,
         letter: tidy(team.abbreviation, 3) ?? name.slice(0, 3).toUpperCase(),
+        ...(isNationalTeam(team) && { isJapan: team.name === 'Japan' || team.abbreviation === 'JPN' }),
         ...lookOf(team),
     };
 }

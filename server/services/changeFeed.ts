@@ -10,6 +10,7 @@ const RETRY_MS = 500;
 export class ChangeFeed {
     /** The latest batch seen that changed a game. */
     sequence = 0;
+    private alertPosition = 0;
     private readonly listeners: ((topics: ReadonlySet<Topic>) => void)[] = [];
     private running: Promise<void> = Promise.resolve();
     private waiting: Promise<void> | null = null;
@@ -49,19 +50,21 @@ export class ChangeFeed {
     }
 
     private async look(): Promise<void> {
+        const { position } = await this.db.selectFrom('alerts_head').select('position').executeTakeFirstOrThrow();
         const rows = await this.db
             .selectFrom('games')
             .leftJoin('game_days', 'game_days.game_id', 'games.id')
             .select(['games.id', 'games.sequence', 'game_days.date'])
             .where('games.sequence', '>', this.sequence)
             .execute();
-        if (rows.length === 0) return;
-        const topics = new Set<Topic>(['any']);
+        const topics = new Set<Topic>();
+        if (position !== this.alertPosition) topics.add('alerts');
+        this.alertPosition = position;
         for (const { id, sequence, date } of rows) {
-            topics.add(`game:${id}`);
+            topics.add('any').add(`game:${id}`);
             if (date) topics.add(`day:${date}`);
             this.sequence = Math.max(this.sequence, sequence);
         }
-        for (const listener of this.listeners) listener(topics);
+        if (topics.size > 0) for (const listener of this.listeners) listener(topics);
     }
 }

@@ -1,2 +1,3 @@
 export * from './follower';
 export * from './testServer';
+export * from './fireAlert';

@@ -1,7 +1,7 @@
 // Schemas are exported as types only: the app must not bundle zod. Import them from `@/domain/schemas`.
 export type * from './schemas';
 export { gameAlertsOf } from './alerts/gameAlerts';
-export { ALERT_LIFE_MS } from './alerts/happenings';
+export { ALERT_LIFE_MS, isSeenToEnd } from './alerts/happenings';
 export * from './alerts/items';
 export * from './ballot';
 export * from './clubs';

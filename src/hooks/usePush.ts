@@ -23,16 +23,15 @@ export function usePush(showBanner: (message: PushMessage) => void): void {
     const notif = useAppSelector((state) => state.preferences.notif);
     const favoriteTeamId = useAppSelector((state) => state.preferences.favoriteTeamId);
     const isInForeground = useAppSelector((state) => state.device.isInForeground);
+    const isActive = useAppSelector(({ device }) => device.isOnline) && isInForeground;
     const hasTopics = topicsOf(notif, favoriteTeamId).length > 0;
 
     useEffect(() => {
-        push.configure({ channelName, delay, deliver: (alert) => void (notifier.show ?? showBanner)(wordsOf(alert)) });
-    }, [push, channelName, delay, showBanner, wordsOf]);
+        push.configure({ channelName, delay, isActive, deliver: (alert) => void (notifier.show ?? showBanner)(wordsOf(alert)) });
+    }, [push, channelName, delay, isActive, showBanner, wordsOf]);
 
-    useEffect(() => {
-        push.syncTopics(topicsOf(notif, favoriteTeamId));
-        return () => push.syncTopics([]);
-    }, [push, notif, favoriteTeamId]);
+    useEffect(() => push.syncTopics(topicsOf(notif, favoriteTeamId)), [push, notif, favoriteTeamId]);
+    useEffect(() => () => push.syncTopics([]), [push]);
 
     // Permission is asked for with the first topic, and read again on each return, which may be from the system's settings.
     useEffect(() => {

@@ -23,7 +23,7 @@ export function useReminders(): void {
         const { setReminders } = notifier;
         if (!setReminders) return;
         // Another team's go at once, even offline. This team's stay until newer ones are read.
-        if (!teamId || teamId !== remindedTeamId.current) void setReminders([]);
+        if (!teamId || teamId !== remindedTeamId.current) setReminders([]);
         remindedTeamId.current = teamId;
         if (!teamId || !isActive) return;
         const remindersOf = ({ games, teams }: TeamCalendar): Reminder[] =>
@@ -42,7 +42,7 @@ export function useReminders(): void {
             });
         let isCurrent = true;
         void readUpcomingGames(teamId).then((calendar) => {
-            if (calendar && isCurrent) void setReminders(remindersOf(calendar));
+            if (calendar && isCurrent) setReminders(remindersOf(calendar));
         });
         return () => {
             isCurrent = false;

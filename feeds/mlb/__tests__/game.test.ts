@@ -71,6 +71,7 @@ describe('the header', () => {
         book.feed.gameData.teams.home = { id: 843, name: 'Japan', sport: { id: 51 } };
         const { game, teams, update } = readCleanly(book);
         expect([game.genre, teams[1]?.nameJa, update.header?.rules.mercy.length]).toEqual(['national', '日本', 2]);
+        expect(teams[1]?.isJapan).toBe(true);
     });
 });
 

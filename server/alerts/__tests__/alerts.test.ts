@@ -1,84 +1,127 @@
-import { CLUBS, NOTICE_KEYS, NOTIF_KEYS, topicOf, topicsOf, type AlertPage, type Team } from '@/domain';
-import { scorebook, type ScorebookOptions } from '@/domain/testing';
-import { startTestServer, type TestServer } from '../../testing';
+import { ALERT_LIFE_MS, CLUBS, type AlertList, type NotifKey, type Team } from '@/domain';
+import { scorebook } from '@/domain/testing';
+import { fireAlert, startTestServer, type TestServer } from '../../testing';
 
 const TIGERS = CLUBS[4] as Team;
+const DAY_MS = 24 * 3_600_000;
+const NEWS = { id: 'n1', key: 'general_news', text: { en: 'News' } };
+
 let server: TestServer;
+beforeEach(async () => void (server = await startTestServer()));
+afterEach(() => server.close());
 
-const read = (query = 'after=0') => server.get<AlertPage>(`/alerts?${query}`);
-const fresh = async (send: () => Promise<unknown>) => {
-    const { cursor } = await read('');
-    await send();
-    return (await read(`after=${cursor}`)).alerts;
-};
+const read = (query = '') => server.get<AlertList>(`/alerts?${query}`);
+const told = async (key: NotifKey) => (await read()).alerts.filter((alert) => alert.key === key);
+const post = (...notices: object[]) => server.post('/feed/notices', { notices });
 
-async function playOut(options: ScorebookOptions) {
-    const book = scorebook({ startTime: '2027-07-10T10:05:00Z', lineups: false, ...options }).time(server.clock.now);
-    const players = book.players.map((player) => ({ ...player, isJapanese: true }));
-    const probableStarters = { away: book.player('away', 'p1'), home: book.player('home', 'p1') };
-    await server.feed({ ...book.record(), players, details: { probableStarters } });
-    const steps = [
-        () => book.lineups(),
-        () => book.play('double'),
-        () => book.homeRuns(1).halves(1).homeRuns(1).substitute('away', 'pitcher', 'p2'),
-        () => book.halves(5),
-        () => book.finish(),
-    ];
-    for (const step of steps) await server.feed({ id: book.id, put: step().take() });
-    return book;
-}
-
-beforeAll(async () => {
-    server = await startTestServer();
-    await playOut({ id: 'pro' });
-    await playOut({ id: 'farm', isFarm: true, away: { ...TIGERS, id: 'farm-5', clubId: TIGERS.id } });
-    await playOut({ id: 'mlb', genre: 'mlb' });
-    await playOut({ id: 'national', genre: 'national', away: { ...TIGERS, id: 'japan', name: 'Japan' } });
-    await server.post('/feed/notices', {
-        notices: NOTICE_KEYS.map((key) => ({ id: 'n1', key, teamId: TIGERS.id, text: { en: 'News' } })),
+describe('game alerts', () => {
+    it('gives only the start and the result of a farm game', async () => {
+        await fireAlert(server, 'fav_game_start_farm');
+        const keys = (await read()).alerts.filter(({ teamId }) => teamId === TIGERS.id).map(({ key }) => key);
+        expect(keys).toEqual(['fav_game_start_farm', 'fav_game_result_farm']);
     });
-});
-afterAll(() => server.close());
 
-test.each(NOTIF_KEYS)('%s reaches a fan who has it on, and not one who has it off', async (key) => {
-    const { alerts } = await read();
-    const heard = (isOn: boolean) =>
-        alerts.some((alert) => alert.key === key && topicsOf({ [key]: isOn }, TIGERS.id).includes(topicOf(key, alert.teamId)));
-    expect([heard(true), heard(false)]).toEqual([true, false]);
-});
-
-test('a farm game gives only its start and result', async () => {
-    const keys = (await read()).alerts
-        .filter(({ gameId, teamId }) => gameId === 'farm' && teamId === TIGERS.id)
-        .map(({ key }) => key);
-    expect(keys).toEqual(['fav_game_start_farm', 'fav_game_result_farm']);
-});
-
-test('a run is told once, even when it is taken back and sent again under another id', async () => {
-    const book = scorebook({ id: 'again' }).time(server.clock.now).homeRuns(1);
-    const alerts = await fresh(async () => {
+    it('tells a run once, when it is sent again with other words or under another id', async () => {
+        const book = scorebook().time(server.clock.now).homeRuns(1);
         await server.feed(book.record());
+        const { revision } = await read();
+        const reworded = book
+            .take()
+            .flatMap((event) =>
+                event.kind === 'result' ? { ...event, ball: { position: 'CF' as const, path: 'line' as const } } : []
+            );
+        expect(await server.feed({ id: book.id, put: reworded })).toMatchObject([{ outcome: 'updated' }]);
         await server.feed({ id: book.id, events: book.events.map((event) => ({ ...event, id: `x${event.id}` })) });
+        expect(await told('fav_runs_scored')).toMatchObject([{ teamId: TIGERS.id, scene: { score: { away: 1 } } }]);
+        expect(await read()).toMatchObject({ revision });
     });
-    expect(alerts.filter(({ key }) => key === 'fav_runs_scored')).toMatchObject([
-        { teamId: TIGERS.id, scene: { score: { away: 1 } } },
-    ]);
+
+    it('tells the real first run, after one that was taken back', async () => {
+        await server.feed(scorebook().time(server.clock.now).homeRuns(1).record());
+        await server.feed(scorebook().time(server.clock.now).halves(2).homeRuns(1).record());
+        expect((await told('fav_runs_scored')).map(({ scene }) => scene?.when?.inning)).toEqual([1, 2]);
+    });
+
+    it('tells a walk-off run from a feed that gives no times', async () => {
+        const book = scorebook().halves(17);
+        await server.feed(book.record());
+        await server.feed(book.homeRuns(1).record());
+        expect([await told('fav_runs_allowed'), await told('fav_game_result')].map(({ length }) => length)).toEqual([1, 2]);
+    });
+
+    it('tells each showing of a replay afresh', async () => {
+        for (const startTime of ['2027-07-10T09:58:00Z', '2027-07-10T09:59:00Z']) {
+            await server.feed(scorebook({ isReplay: true, startTime }).time(startTime).homeRuns(1).record());
+        }
+        expect(await told('fav_runs_scored')).toHaveLength(2);
+    });
+
+    it('tells nothing of two other countries, whatever their names', async () => {
+        const nation = (id: string): Team => ({ ...TIGERS, id, name: `${id} in Japan`, league: 'national', isJapan: false });
+        const book = scorebook({ genre: 'national', away: nation('Cuba'), home: nation('Mexico') });
+        await server.feed(book.time(server.clock.now).homeRuns(1).record());
+        expect((await read()).alerts).toEqual([]);
+
+        const header = { ...book.header, away: { ...nation('Cuba'), isJapan: undefined } };
+        expect(await server.post('/feed/games', { games: [{ id: book.id, header }] })).toMatchObject({
+            status: 400,
+            body: { error: { message: expect.stringContaining('isJapan') } },
+        });
+    });
+
+    it('tells nothing when old games are imported', async () => {
+        const timed = scorebook({ id: 'old', date: '2027-07-01' }).time('2027-07-01T09:00:00Z').homeRuns(1).finish();
+        const untimed = scorebook({ id: 'older', date: '2027-06-01' }).homeRuns(1).finish();
+        await server.feed(timed.record(), untimed.record());
+        expect((await read()).alerts).toEqual([]);
+    });
 });
 
-test('importing old games tells nothing', async () => {
-    const timed = scorebook({ id: 'old', date: '2027-07-01' }).time('2027-07-01T09:00:00Z').homeRuns(1).finish();
-    const untimed = scorebook({ id: 'older', date: '2027-06-01' }).homeRuns(1).finish();
-    expect(await fresh(() => server.feed(timed.record(), untimed.record()))).toEqual([]);
+describe('notices', () => {
+    it('refuses the whole batch for a missing club, an unknown game or a wrong key', async () => {
+        const replies = [
+            await post(NEWS, { ...NEWS, key: 'fav_contract' }),
+            await post(NEWS, { ...NEWS, id: 'n2', gameId: 'unknown' }),
+            await server.post('/feed/notices', { notices: [NEWS] }, { authorization: 'Bearer wrong' }),
+        ];
+        expect(replies.map(({ status }) => status)).toEqual([400, 400, 401]);
+        expect((await read()).alerts).toEqual([]);
+    });
+
+    it('is taken by the demo too', async () => {
+        await server.close();
+        server = await startTestServer({ isDemo: true });
+        await post(NEWS);
+        expect(await told('general_news')).toHaveLength(1);
+    });
+
+    it('is remembered for a week, and then dropped', async () => {
+        const toldAfter = async (days: number) => {
+            server.clock.now += days * DAY_MS;
+            await fireAlert(server, 'hs_today_results');
+            await post(NEWS, NEWS);
+            return (await told('general_news')).length;
+        };
+        expect([await toldAfter(0), await toldAfter(6), await toldAfter(2)]).toEqual([1, 0, 1]);
+    });
 });
 
-test("a club's notice needs its club, and every notice the feed key", async () => {
-    const body = { notices: [{ id: 'n2', key: 'fav_contract', text: { en: 'Signed' } }] };
-    expect((await server.post('/feed/notices', body)).status).toBe(400);
-    expect((await server.post('/feed/notices', body, { authorization: 'Bearer wrong' })).status).toBe(401);
-});
+describe('the list', () => {
+    it('gives what came after a cursor', async () => {
+        await post(NEWS);
+        const { cursor } = await read();
+        await fireAlert(server, 'fav_contract');
+        expect((await read(`after=${cursor}`)).alerts).toMatchObject([{ key: 'fav_contract', position: cursor + 1 }]);
+    });
 
-test("an alert waits out the fan's delay", async () => {
-    expect(await read('after=0&delay=30')).toMatchObject({ cursor: 0, alerts: [] });
-    server.clock.now += 30_000;
-    expect(await read('after=0&delay=30')).toEqual(await read());
+    it("holds an alert back for the fan's delay, then shows it for ten minutes, at a higher revision each time", async () => {
+        await post(NEWS);
+        const after = async (ms: number) => {
+            server.clock.now += ms;
+            const { revision, alerts } = await read('delay=30');
+            return `${alerts.length} at ${revision}`;
+        };
+        const steps = [await after(29_999), await after(1), await after(ALERT_LIFE_MS - 1), await after(1)];
+        expect(steps).toEqual(['0 at 0', '1 at 1', '1 at 1', '0 at 2']);
+    });
 });

@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Label, Tappable } from '@/components/common';
+import { Icon, IconButton, Label, Tappable } from '@/components/common';
 import { openAlert, usePush, useReminders, type PushMessage } from '@/hooks';
 import { radius, space, useAppTheme } from '@/styles';
 
@@ -9,6 +10,7 @@ const MOST_SHOWN = 3;
 
 /** Runs alerts for the whole app, and draws them where the system does not. */
 export default function AlertHost(): ReactElement | null {
+    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const [messages, setMessages] = useState<PushMessage[]>([]);
     const dismiss = useCallback((message: PushMessage) => setMessages((shown) => shown.filter((each) => each !== message)), []);
@@ -26,24 +28,32 @@ export default function AlertHost(): ReactElement | null {
     return (
         <View role="alert" style={styles.stack}>
             {messages.map((message) => (
-                <Tappable
-                    key={message.id}
-                    style={[styles.banner, { backgroundColor: colors.inverseSurface }]}
-                    onPress={() => {
-                        dismiss(message);
-                        openAlert(message);
-                    }}
-                >
-                    <Icon name="bell" color={colors.inverseOnSurface} />
-                    <View style={styles.text}>
-                        <Label weight="bold" color={colors.inverseOnSurface}>
-                            {message.title}
-                        </Label>
-                        <Label size={13} color={colors.inverseOnSurface}>
-                            {message.body}
-                        </Label>
-                    </View>
-                </Tappable>
+                <View key={message.id} style={[styles.banner, { backgroundColor: colors.inverseSurface }]}>
+                    <Tappable
+                        testID="alert"
+                        style={styles.message}
+                        onPress={() => {
+                            dismiss(message);
+                            openAlert(message);
+                        }}
+                    >
+                        <Icon name="bell" color={colors.inverseOnSurface} />
+                        <View style={styles.text}>
+                            <Label weight="bold" color={colors.inverseOnSurface}>
+                                {message.title}
+                            </Label>
+                            <Label size={13} color={colors.inverseOnSurface}>
+                                {message.body}
+                            </Label>
+                        </View>
+                    </Tappable>
+                    <IconButton
+                        icon="close"
+                        label={t('common.close')}
+                        color={colors.inverseOnSurface}
+                        onPress={() => dismiss(message)}
+                    />
+                </View>
             ))}
         </View>
     );
@@ -51,6 +61,7 @@ export default function AlertHost(): ReactElement | null {
 
 const styles = StyleSheet.create({
     stack: { position: 'absolute', bottom: space.xl, width: '92%', maxWidth: 520, alignSelf: 'center', gap: space.md },
-    banner: { flexDirection: 'row', alignItems: 'center', gap: space.lg, padding: space.lg, borderRadius: radius.row },
+    banner: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.row },
+    message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg, padding: space.lg, paddingRight: 0 },
     text: { flex: 1, gap: 2 },
 });

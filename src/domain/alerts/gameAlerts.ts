@@ -13,7 +13,7 @@ function audiencesOf(scored: ScoredGame, { kind, side }: Happening, players: Pla
     if (genre === 'mlb') return players[0]?.isJapanese ? [{ name: `mlb_${kind}`, teamId: null }] : [];
     return (side ? [side] : SIDES).flatMap((each): { name: string; teamId: string | null }[] => {
         const team = teamOn(scored, each);
-        if (genre === 'national') return /\bJapan\b/.test(team.name) ? [{ name: `national_${kind}`, teamId: null }] : [];
+        if (genre === 'national') return team.isJapan ? [{ name: `national_${kind}`, teamId: null }] : [];
         const club = findClub(team.clubId ?? team.id);
         return club ? [{ name: `fav_${kind}${isFarm ? '_farm' : ''}`, teamId: club.id }] : [];
     });
@@ -21,7 +21,9 @@ function audiencesOf(scored: ScoredGame, { kind, side }: Happening, players: Pla
 
 export function gameAlertsOf(news: GameNews): Alert[] {
     const { scored } = news;
-    const gameId = scored.game.id;
+    const { id: gameId, isReplay, startTime } = scored.game;
+    // A replay keeps its id from one showing to the next.
+    const showing = isReplay ? `${gameId}@${startTime}` : gameId;
     const teams = { away: teamOn(scored, 'away'), home: teamOn(scored, 'home') };
     return [...happeningsOf(news)].flatMap((happening) => {
         const { mark, score, when, playerIds = [] } = happening;
@@ -29,7 +31,7 @@ export function gameAlertsOf(news: GameNews): Alert[] {
         return audiencesOf(scored, happening, players).flatMap(({ name, teamId }) => {
             const key = NOTIF_KEYS.find((each) => each === name);
             return key
-                ? [{ id: [gameId, key, teamId, mark].join(':'), key, teamId, gameId, scene: { teams, score, when, players } }]
+                ? [{ id: [showing, key, teamId, mark].join(':'), key, teamId, gameId, scene: { teams, score, when, players } }]
                 : [];
         });
     });

@@ -1,4 +1,4 @@
-import { battingSide, isUpcoming, otherSide, runnerSituation } from '../games';
+import { battingSide, isUnderWay, isUpcoming, otherSide, runnerSituation } from '../games';
 import { japanDate, japanMidnight } from '../japanTime';
 import { isComplete } from '../results';
 import type { AlertScene } from '../schemas/alert.schema';
@@ -46,9 +46,9 @@ const isCurrent = (game: Game, now: number): boolean =>
 const scoreNow = ({ awayScore: away, homeScore: home }: Game): Happening['score'] =>
     away === null || home === null ? undefined : { away, home };
 
-/** An event with no time is news only in a game of today that was already being followed and is not over. */
+/** An event with no time is news only in a game of today that was already being followed, and has not come whole. */
 function freshEvents({ scored: { game }, previousGame, events, now }: GameNews): GameEvent[] {
-    const isFollowed = previousGame !== null && game.status !== 'final' && isCurrent(game, now);
+    const isFollowed = previousGame !== null && (game.status !== 'final' || isUnderWay(previousGame)) && isCurrent(game, now);
     return events.filter(({ at }) => (at ? isRecent(at, now) : isFollowed));
 }
 
@@ -59,7 +59,7 @@ function* beforePlay({ scored: { game }, previousGame, now }: GameNews, fresh: G
     );
     if (isNamed && isUpcoming(game) && startOf(game) > now)
         yield { kind: 'probable_starters', mark: probables.join(), playerIds: probables };
-    if (game.status === 'final' || (game.inning ?? 0) > 1) return;
+    if (game.status === 'final' || (game.inning ?? 0) > 1 || (previousGame && !isUpcoming(previousGame))) return;
     for (const event of fresh) {
         if (event.kind !== 'lineup') continue;
         yield { kind: 'lineup', side: event.side, playerIds: event.batters.map(({ playerId }) => playerId) };
@@ -76,7 +76,7 @@ function* plays({ scored: { log, plateAppearances } }: GameNews, freshIds: Set<s
         if (!('score' in entry) || !entry.score) continue;
         const side = battingSide(entry.half);
         const run = {
-            mark: `${side}${entry.score[side]}`,
+            mark: `${entry.half}${entry.inning}.${entry.score[side]}`,
             when,
             score: entry.score,
             playerIds: entry.kind === 'result' ? [entry.batterId] : [],
@@ -105,6 +105,10 @@ function* situation({ scored: { game, plateAppearances }, previousGame }: GameNe
     yield { ...atBat, kind: 'jp_at_bat', mark: `${matchup.batterId}.${turns.length}` };
 }
 
+/** Whether this change ends a game of today that was being followed. Where the feed gives no time, that is when it ended. */
+export const isSeenToEnd = ({ scored: { game }, previousGame, now }: GameNews): boolean =>
+    game.status === 'final' && previousGame !== null && previousGame.status !== 'final' && isCurrent(game, now);
+
 /** What a change to a game is worth telling. An old game gives nothing. */
 export function* happeningsOf(news: GameNews): Generator<Happening> {
     const { scored, previousGame, now } = news;
@@ -118,7 +122,7 @@ export function* happeningsOf(news: GameNews): Generator<Happening> {
     if (game.status === 'live' && hasJustBegun) yield { kind: 'game_start' };
     yield* plays(news, freshIds);
     if (fresh.length > 0) yield* situation(news);
-    const hasJustEnded = game.endedAt ? isRecent(game.endedAt, now) && (isFollowed || fresh.length > 0) : isFollowed;
-    if (game.status === 'final' && previousGame?.status !== 'final' && hasJustEnded)
+    const hasNewEnd = game.status === 'final' && previousGame?.status !== 'final' && fresh.length > 0;
+    if ((hasNewEnd || isSeenToEnd(news)) && (!game.endedAt || isRecent(game.endedAt, now)))
         yield { kind: 'game_result', score: scoreNow(game) };
 }

@@ -3,6 +3,7 @@ import { isTeamItem, NOTICE_KEYS, NOTIF_KEYS } from '../alerts/items';
 import { findClub } from '../clubs';
 import { HALVES } from '../vocabulary';
 import { bySide, idSchema, playerSchema, teamSchema, wordingSchema } from './basics.schema';
+import { revisionFields } from './document.schema';
 
 const noticeSchema = z
     .strictObject({
@@ -20,6 +21,7 @@ export const noticeBatchSchema = z.strictObject({ notices: z.array(noticeSchema)
 const alertSchema = z
     .object({
         id: z.string().describe('The same for the same happening, however often it is sent'),
+        position: z.int().describe('Rises with each alert'),
         key: z.enum(NOTIF_KEYS),
         teamId: idSchema.nullable(),
         gameId: idSchema.nullable(),
@@ -36,8 +38,16 @@ const alertSchema = z
     })
     .meta({ id: 'Alert' });
 
-export const alertPageSchema = z.object({ epoch: z.string(), cursor: z.int(), alerts: z.array(alertSchema) });
+export const alertListSchema = z
+    .object({
+        ...revisionFields,
+        cursor: z.int().describe('The position of the latest alert, to send as `after=` next time'),
+        alerts: z.array(alertSchema).describe('Those of the last ten minutes, oldest first'),
+    })
+    .meta({ id: 'AlertList' });
 
-export type Alert = z.infer<typeof alertSchema>;
+export type Notice = z.infer<typeof noticeSchema>;
+/** It gets its position when it is stored. */
+export type Alert = Omit<z.infer<typeof alertSchema>, 'position'>;
 export type AlertScene = NonNullable<Alert['scene']>;
-export type AlertPage = z.infer<typeof alertPageSchema>;
+export type AlertList = z.infer<typeof alertListSchema>;

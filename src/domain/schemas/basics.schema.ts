@@ -38,6 +38,11 @@ export const teamSchema = z
         letter: textSchema(3).describe('Drawn on the badge'),
         colorHex: z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'must look like #1d4ed8'),
         clubId: idSchema.optional().describe("A farm team's top team"),
+        isJapan: z.boolean().optional().describe("Needed for a national team. Japan's, of any age group, give the national alerts"),
+    })
+    .refine(({ league, isJapan }) => league !== 'national' || isJapan !== undefined, {
+        path: ['isJapan'],
+        message: 'is needed for a national team',
     })
     .meta({ id: 'Team' });
 

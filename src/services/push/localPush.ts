@@ -1,58 +1,69 @@
-import { topicOf, type Alert, type AlertPage, type Delay } from '@/domain';
-import { callBackend } from '../http';
+import { topicOf, type Alert, type AlertList, type Delay } from '@/domain';
+import { DocumentWatcher } from '../live/documentWatcher';
+import { backendTransport } from '../live/transport';
 import { notifier } from './notifier';
 import type { PushService } from './types';
-
-const POLL_MS = 3000;
 
 export interface LocalPushOptions {
     channelName: string;
     delay: Delay;
+    /** False in the background and offline. What is missed meanwhile arrives afterwards, if it is still recent. */
+    isActive: boolean;
     deliver(alert: Alert): void;
 }
 
-/** Reads the backend's alerts while the app is open, and only while there is a token and a topic. */
+/** Watches the backend's alerts while the app is open, and only while there is a token and a topic. */
 export class LocalPush implements PushService {
     readonly onOpen = notifier.onOpen;
     private options?: LocalPushOptions;
     private token: string | null = null;
     private topics = new Set<string>();
-    private place?: Pick<AlertPage, 'epoch' | 'cursor'>;
-    private isPolling = false;
+    private place?: Pick<AlertList, 'epoch' | 'cursor'>;
+    private watch?: { url: string; watcher: DocumentWatcher<AlertList> };
 
     configure(options: LocalPushOptions): void {
         this.options = options;
+        this.follow();
     }
 
     async register(): Promise<string | null> {
         const isAllowed = await notifier.requestPermission(this.options?.channelName ?? '');
         this.token = isAllowed ? (this.token ?? `local-${Math.random().toString(36).slice(2)}`) : null;
-        void this.poll();
+        this.follow();
         return this.token;
     }
 
     syncTopics(keys: string[]): void {
         this.topics = new Set(keys);
-        void this.poll();
+        this.follow();
     }
 
-    private async poll(): Promise<void> {
-        if (this.isPolling) return;
-        this.isPolling = true;
-        while (this.token && this.topics.size > 0) {
-            const params = { after: this.place?.cursor, delay: this.options?.delay };
-            const { data } = await callBackend<AlertPage>({ url: '/alerts', params });
-            if (data) this.take(data);
-            await new Promise((resolve) => setTimeout(resolve, POLL_MS));
+    private follow(): void {
+        const isWanted = this.token !== null && this.topics.size > 0;
+        if (!isWanted) this.place = undefined;
+        const url = isWanted && this.options?.isActive ? `/alerts?delay=${this.options.delay}` : undefined;
+        if (url === this.watch?.url) return;
+
+        this.watch?.watcher.stop();
+        this.watch = undefined;
+        if (!url) return;
+        const watcher = new DocumentWatcher<AlertList>({
+            url,
+            transport: backendTransport,
+            paceOf: () => 'open',
+            onChange: ({ document }) => document && this.take(document),
+        });
+        this.watch = { url, watcher };
+        watcher.start();
+    }
+
+    /** The first list, and the first from another database, only says where to start. */
+    private take({ epoch, cursor, alerts }: AlertList): void {
+        const after = this.place?.epoch === epoch ? this.place.cursor : cursor;
+        // A longer delay takes the list back in time.
+        this.place = { epoch, cursor: Math.max(after, cursor) };
+        for (const alert of alerts) {
+            if (alert.position > after && this.topics.has(topicOf(alert.key, alert.teamId))) this.options?.deliver(alert);
         }
-        this.place = undefined;
-        this.isPolling = false;
-    }
-
-    private take({ epoch, cursor, alerts }: AlertPage): void {
-        // A cursor means nothing in another database.
-        this.place = this.place && this.place.epoch !== epoch ? undefined : { epoch, cursor };
-        if (!this.place || !this.token) return;
-        for (const alert of alerts) if (this.topics.has(topicOf(alert.key, alert.teamId))) this.options?.deliver(alert);
     }
 }

@@ -1,5 +1,6 @@
 import type * as Notifications from 'expo-notifications';
-import type { Notifier, PushMessage, PushTarget } from './types';
+import { reportNonFatal } from '../crashReports';
+import type { Notifier, PushMessage, PushTarget, Reminder } from './types';
 
 const channelId = 'alerts';
 
@@ -10,6 +11,19 @@ const requestOf = ({ id, title, body, gameId, key }: PushMessage): Omit<Notifica
     identifier: id,
     content: { title, body, data: { gameId, key } },
 });
+
+let hasAsked = false;
+let settingReminders: Promise<unknown> = Promise.resolve();
+
+async function replaceReminders(reminders: Reminder[]): Promise<void> {
+    await system().cancelAllScheduledNotificationsAsync();
+    const type = system().SchedulableTriggerInputTypes.DATE;
+    await Promise.all(
+        reminders.map((reminder) =>
+            system().scheduleNotificationAsync({ ...requestOf(reminder), trigger: { type, date: reminder.at, channelId } })
+        )
+    );
+}
 
 export const notifier: Notifier = {
     isDenied: async () => (await system().getPermissionsAsync()).status === 'denied',
@@ -25,20 +39,18 @@ export const notifier: Notifier = {
         });
         // Android shows its prompt only once a channel exists.
         await system().setNotificationChannelAsync(channelId, { name, importance: system().AndroidImportance.HIGH });
-        const { status, granted } = await system().getPermissionsAsync();
-        return status === 'undetermined' ? (await system().requestPermissionsAsync()).granted : granted;
+        // From Android 13 the status is `denied` before anyone has been asked. Once a run, since the prompt itself leaves the app.
+        const { granted, canAskAgain } = await system().getPermissionsAsync();
+        if (granted || !canAskAgain || hasAsked) return granted;
+        hasAsked = true;
+        return (await system().requestPermissionsAsync()).granted;
     },
 
     show: (message) => system().scheduleNotificationAsync({ ...requestOf(message), trigger: { channelId } }),
 
-    async setReminders(reminders) {
-        await system().cancelAllScheduledNotificationsAsync();
-        const type = system().SchedulableTriggerInputTypes.DATE;
-        await Promise.all(
-            reminders.map((reminder) =>
-                system().scheduleNotificationAsync({ ...requestOf(reminder), trigger: { type, date: reminder.at, channelId } })
-            )
-        );
+    // One at a time, or a former favorite's could be set after they were cancelled.
+    setReminders(reminders) {
+        settingReminders = settingReminders.then(() => replaceReminders(reminders)).catch(reportNonFatal);
     },
 
     onOpen(handler) {

@@ -33,5 +33,5 @@ export interface Notifier extends Pick<PushService, 'onOpen'> {
     /** Null where the app has to draw the alert itself. */
     show: ((message: PushMessage) => Promise<unknown>) | null;
     /** Replaces all that were set. Null where none can be set. */
-    setReminders: ((reminders: Reminder[]) => Promise<void>) | null;
+    setReminders: ((reminders: Reminder[]) => void) | null;
 }
