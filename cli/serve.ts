@@ -14,7 +14,7 @@ export async function serve(settings: Settings, isDemo: boolean, stop: AbortSign
     const webDir = WEB_FOLDERS.find((folder) => existsSync(join(folder, 'index.html')));
     const server = await startServer({ ...settings, isDemo, webDir });
     const client = createFeedClient({ url: server.url, key: server.feedKey });
-    const demo = isDemo ? runDemo({ client, siteUrl: webDir && server.url }) : undefined;
+    const demo = isDemo ? runDemo({ client, hasVideos: webDir !== undefined }) : undefined;
     const stopped = stop.aborted ? Promise.resolve() : once(stop, 'abort');
     try {
         await Promise.race([demo?.ready, stopped]);

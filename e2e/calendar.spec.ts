@@ -17,6 +17,8 @@ test("the calendar opens on the favorite, shows both games of a doubleheader, an
         scorebook({ id: 'two', ...doubleheader, gameNumber: 2, startTime: '2027-07-08T09:00:00Z' })
             .homeRuns(2)
             .finish(),
+        scorebook({ id: 'farm', ...tigersHost, date: '2027-07-07', isFarm: true }),
+        scorebook({ id: 'friendly', ...tigersHost, date: '2027-07-07', phase: 'exhibition' }),
         scorebook({ id: 'off', ...tigersHost, date: '2027-07-09', startTime: '2027-07-09T09:00:00Z', lineups: false }).status(
             'postponed'
         ),
@@ -38,6 +40,7 @@ test("the calendar opens on the favorite, shows both games of a doubleheader, an
 
     await expect(page.getByText('Tigers · July 2027')).toBeVisible();
     await expect(page.getByTestId('day-2027-07-08')).toHaveAccessibleName(/Home .+ Loss 0–1, Home .+ Loss 0–2$/);
+    await expect(page.getByTestId('day-2027-07-07')).toHaveText('7');
     await expect(page.getByTestId('day-2027-07-09')).toContainText('Off');
     await expect(page.getByTestId('day-2027-07-13')).toHaveAccessibleName(/Away .+ 18:00$/);
 
@@ -47,4 +50,29 @@ test("the calendar opens on the favorite, shows both games of a doubleheader, an
     await page.getByTestId('day-2027-07-08').click();
     await expect(page.getByTestId('game-two')).toBeVisible();
     await expect(page).toHaveURL(/date=2027-07-08/);
+});
+
+test("a doubleheader's video is on game two only", async ({ page, server }) => {
+    const books = [1, 2].map((gameNumber) =>
+        scorebook({ id: `no${gameNumber}`, gameNumber })
+            .homeRuns(gameNumber)
+            .finish()
+    );
+    await server.feed(...books.map((book) => book.record()));
+    await server.post('/feed/videos', {
+        videos: [{ id: 'clip', gameId: 'no2', kind: 'highlight', title: 'Back to back', url: '/demo/clip.mp4' }],
+    });
+    await page.clock.setFixedTime(server.clock.now);
+
+    for (const [id, media] of [
+        ['no1', 'No videos for this game.'],
+        ['no2', 'Back to back'],
+    ] as const) {
+        await page.goto(`${server.url}/calendar`);
+        await expect(page.getByTestId('day-2027-07-10')).toHaveAccessibleName(/Loss 0–1, .+ Loss 0–2$/);
+        await page.getByTestId('day-2027-07-10').click();
+        await page.getByTestId(`game-${id}`).click();
+        await page.getByRole('tab', { name: 'Media' }).click();
+        await expect(page.getByText(media)).toBeVisible();
+    }
 });

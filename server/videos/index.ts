@@ -4,14 +4,13 @@ import type { Delay, Video } from '@/domain';
 import { videoBatchSchema } from '@/domain/schemas';
 import type { Feature, ServerContext } from '../context';
 import { delaySchema, idParamsSchema, invalid, parseInput, sendJson } from '../http';
+import { requireGames } from '../services/requireGames';
 
 const querySchema = z.object({ delay: delaySchema });
 
 async function store({ db, clock }: ServerContext, videos: Video[]): Promise<void> {
-    const gameIds = videos.map(({ gameId }) => gameId);
-    const known = await db.selectFrom('games').select('id').where('id', 'in', gameIds).execute();
+    await requireGames(db, videos, 'videos');
     for (const [index, video] of videos.entries()) {
-        if (!known.some(({ id }) => id === video.gameId)) throw invalid(`videos[${index}].gameId`, 'names no game');
         if (videos.findIndex(({ id }) => id === video.id) < index) throw invalid(`videos[${index}].id`, 'is in the batch twice');
     }
     const now = clock();
@@ -60,7 +59,11 @@ export function videosFeature(context: ServerContext): Feature {
         .get('/games/:id/videos', async (request, response) => {
             const { id } = parseInput(idParamsSchema, request.params);
             const { delay } = parseInput(querySchema, request.query);
-            sendJson(request, response, await videosOf(context, id, delay));
+            const origin = `${request.protocol}://${request.host}`;
+            const videos = (await videosOf(context, id, delay)).map((video) =>
+                video.url.startsWith('/') ? { ...video, url: origin + video.url } : video
+            );
+            sendJson(request, response, videos);
         });
     return { router };
 }

@@ -27,13 +27,28 @@ describe('videos', () => {
         expect((await videosOf('two')).map(({ title }) => title)).toEqual(['Corrected', 'Walk-off']);
     });
 
-    it.each([{ url: 'javascript:void(0)' }, { url: 'file:///clip.mp4' }, { gameId: 'unknown' }, { id: 'clip' }])(
-        'refuses a whole batch for %j',
-        async (fault) => {
-            expect((await send(clip, { ...clip, id: 'bad', ...fault })).status).toBe(400);
-            expect(await videosOf('two')).toEqual([]);
-        }
-    );
+    it.each([
+        { url: 'javascript:void(0)' },
+        { url: 'file:///clip.mp4' },
+        { url: '//other/clip.mp4' },
+        { gameId: 'unknown' },
+        { id: 'clip' },
+    ])('refuses a whole batch for %j', async (fault) => {
+        expect((await send(clip, { ...clip, id: 'bad', ...fault })).status).toBe(400);
+        expect(await videosOf('two')).toEqual([]);
+    });
+
+    it('gives a path on this server at the address that the fan used, also behind a proxy', async () => {
+        await server.close();
+        server = await startTestServer({ trustProxy: 1 });
+        await server.feed(scorebook({ id: 'two' }).record());
+        await send({ ...clip, url: '/demo/clip.mp4' });
+        const headers = { 'x-forwarded-proto': 'https', 'x-forwarded-host': 'scores.example' };
+        expect(await videosOf('two')).toMatchObject([{ url: `${server.url}/demo/clip.mp4` }]);
+        expect((await server.request('/games/two/videos', { headers })).body).toMatchObject([
+            { url: 'https://scores.example/demo/clip.mp4' },
+        ]);
+    });
 
     it('needs the feed key to write and a game to read', async () => {
         expect((await server.post('/feed/videos', { videos: [clip] }, { authorization: '' })).status).toBe(401);
