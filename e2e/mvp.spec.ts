@@ -39,10 +39,6 @@ test('check 7: a vote 29 minutes after the end is saved, and results are shown',
         myVote: null,
         results: [{ playerId: scorebook().player('away', 'b2') }],
     });
-
-    await page.goto(`${server.url}/menu/account`);
-    await button(page, 'Sign out').click();
-    await expect(page.getByText('Not signed in')).toBeVisible();
 });
 
 test('check 8: 31 minutes after the end there are results only', async ({ page, server }) => {
@@ -80,3 +76,47 @@ test('a token that the server no longer accepts is replaced', async ({ page, ser
     await button(page, 'Submit').click();
     await expect(page.getByTestId('mvp-result')).toContainText('Your vote');
 });
+
+test('signing out and in again gives no second vote', async ({ page, server }) => {
+    await chooseAfterSigningIn(page, server);
+    await button(page, 'Submit').click();
+    await expect(page.getByTestId('mvp-result')).toBeVisible();
+    await page.goto(`${server.url}/menu/account`);
+    await button(page, 'Sign out').click();
+    await expect(page.getByText('Not signed in')).toBeVisible();
+
+    await page.goto(`${server.url}/game/test-1/mvp`);
+    await button(page, 'Sign in anonymously to vote').click();
+    await expect(page.getByTestId('mvp-result')).toHaveText([/Your vote100%/]);
+});
+
+test('the vote opens after a 3-3 tie, and a starter who batted on after being relieved is on the ballot once', async ({
+    page,
+    server,
+}) => {
+    const book = scorebook({ lineups: false }).time(server.clock.now);
+    book.lineup('away', { pitcherId: book.player('away', 'b9') }).lineup('home');
+    book.homeRuns(3).halves(1).homeRuns(3).halves(10).substitute('away', 'pitcher', 'p2').finish();
+    expect(book.scored().game).toMatchObject({ status: 'final', inning: 12, awayScore: 3, homeScore: 3 });
+    await server.feed(book.record());
+    await page.goto(`${server.url}/game/${book.id}/mvp`);
+
+    await expect(page.getByRole('radio')).toHaveCount(20);
+    await page.getByRole('radio', { name: 'Ren Nomura' }).click();
+    await button(page, 'Sign in anonymously to vote').click();
+    await button(page, 'Submit').click();
+    await expect(page.getByTestId('mvp-result')).toHaveText([/Ren Nomura.*100%/]);
+});
+
+for (const [kind, body] of [
+    ['is not JSON', '<h1>Wi-Fi sign-in</h1>'],
+    ['breaks the screen', '{"status":"closed"}'],
+]) {
+    test(`Retry recovers at once from a reply that ${kind}`, async ({ page, server }) => {
+        await page.route(/games\/test-1\/mvp/, (route) => route.fulfill({ body }), { times: 1 });
+        await openVote(page, server, 1);
+        await button(page, 'Retry').click();
+        // Sooner than the next poll.
+        await expect(page.getByRole('radio').first()).toBeVisible({ timeout: 10_000 });
+    });
+}

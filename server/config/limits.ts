@@ -9,6 +9,7 @@ export const LIMITS = {
     feedBodyBytes: 32 * MB,
     /** JSON values in one game's update, or in any other body under `/feed`. */
     valuesPerUpdate: 200_000,
+    signInBodyBytes: 1 * KB,
     voteBodyBytes: 1 * KB,
     /** Room for the longest text in the longest emoji. */
     feedbackBodyBytes: 100 * KB,

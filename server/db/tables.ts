@@ -90,6 +90,8 @@ export interface Tables extends AlertTables, FeedbackTables, HistoryTables {
     game_players: GamePlayersTable;
     mvp_votes: MvpVotesTable;
     roster: RosterTable;
+    /** When a game was seen to end, where its feed gave no time. */
+    seen_ends: { game_id: string; ended_at: number };
     videos: VideosTable;
 }
 

@@ -1,8 +1,10 @@
-import { randomUUID, type KeyObject } from 'node:crypto';
+import { hash, randomUUID, type KeyObject } from 'node:crypto';
 import { Router, type Request } from 'express';
 import jwt from 'jsonwebtoken';
+import { signInSchema } from '@/domain/schemas';
 import type { ServerContext } from '../context';
-import { bearerTokenOf } from '../http';
+import { bearerTokenOf, parseInput } from '../http';
+import { readJson } from '../middleware/body.middleware';
 import { limitPerMinute } from '../middleware/rateLimit.middleware';
 
 /** Null with no token, or with one that this database's secret did not sign. */
@@ -17,7 +19,10 @@ export function userOf(request: Request, secret: KeyObject): string | null {
 
 /** A user is only the subject of a token, so signing in stores nothing. */
 export function authRoutes({ secret, limits }: ServerContext): Router {
-    return Router().post('/auth/anonymous', limitPerMinute(limits.signInsPerMinute), (_request, response) => {
-        response.set('Cache-Control', 'no-store').json({ token: jwt.sign({}, secret, { subject: randomUUID() }) });
+    const guards = [limitPerMinute(limits.signInsPerMinute), readJson(limits.signInBodyBytes)];
+    return Router().post('/auth/anonymous', ...guards, (request, response) => {
+        const { installId = randomUUID() } = parseInput(signInSchema, request.body ?? {});
+        const subject = hash('sha256', installId, 'base64url');
+        response.set('Cache-Control', 'no-store').json({ token: jwt.sign({}, secret, { subject }) });
     });
 }

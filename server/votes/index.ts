@@ -7,7 +7,7 @@ import { ApiError, delaySchema, idParamsSchema, parseInput } from '../http';
 import { readJson } from '../middleware/body.middleware';
 import { limitPerMinute } from '../middleware/rateLimit.middleware';
 import { userOf } from '../routes/auth.routes';
-import { castVote, readPoll } from './poll';
+import { castVote, noteEnds, readPoll } from './poll';
 
 const querySchema = z.object({ delay: delaySchema });
 
@@ -38,5 +38,5 @@ export function votesFeature(context: ServerContext): Feature {
             await castVote(context, scored, response.locals.userId, playerId);
             response.json(await readPoll(context, scored, response.locals.userId));
         });
-    return { router };
+    return { router, onGamesChanged: noteEnds };
 }

@@ -1,5 +1,6 @@
-import { ballotOf, SIDES, type Game, type MvpPoll, type ScoredGame } from '@/domain';
-import type { ServerContext } from '../context';
+import { ballotOf, isSeenToEnd, SIDES, type Game, type MvpPoll, type ScoredGame } from '@/domain';
+import type { ChangedBatch, ServerContext } from '../context';
+import type { Db } from '../db';
 import { ApiError, invalid } from '../http';
 import { withPercentages } from './percentages';
 
@@ -7,16 +8,34 @@ const OPEN_FOR_MS = 30 * 60_000;
 
 const candidatesOf = (scored: ScoredGame): string[] => SIDES.flatMap((side) => ballotOf(scored, side));
 
-function windowOf({ status, endedAt }: Game, now: number): Pick<MvpPoll, 'status' | 'closesAt'> {
-    if (status !== 'final') return { status: 'not_final', closesAt: null };
-    if (!endedAt) return { status: 'closed', closesAt: null };
-    const closesAt = Date.parse(endedAt) + OPEN_FOR_MS;
+/** Notes when games end whose feeds do not say, so that their votes open too. */
+export async function noteEnds({ db, changes, now }: ChangedBatch): Promise<void> {
+    for (const change of changes) {
+        if (change.scored.game.endedAt || !isSeenToEnd({ ...change, now })) continue;
+        await db
+            .insertInto('seen_ends')
+            .values({ game_id: change.record.id, ended_at: now })
+            .onConflict((conflict) => conflict.column('game_id').doUpdateSet({ ended_at: now }))
+            .execute();
+    }
+}
+
+async function endOf(db: Db, { id, endedAt }: Game): Promise<number | undefined> {
+    if (endedAt) return Date.parse(endedAt);
+    return (await db.selectFrom('seen_ends').select('ended_at').where('game_id', '=', id).executeTakeFirst())?.ended_at;
+}
+
+async function windowOf(db: Db, game: Game, now: number): Promise<Pick<MvpPoll, 'status' | 'closesAt'>> {
+    if (game.status !== 'final') return { status: 'not_final', closesAt: null };
+    const end = await endOf(db, game);
+    if (end === undefined) return { status: 'closed', closesAt: null };
+    const closesAt = end + OPEN_FOR_MS;
     return { status: now <= closesAt ? 'open' : 'closed', closesAt: new Date(closesAt).toISOString() };
 }
 
 /** A vote for someone whom a correction has taken out of the game is kept, but not counted. */
 export async function readPoll({ db, clock }: ServerContext, scored: ScoredGame, userId: string | null): Promise<MvpPoll> {
-    const window = windowOf(scored.game, clock());
+    const window = await windowOf(db, scored.game, clock());
     const candidates = candidatesOf(scored);
     if (window.status === 'not_final' || candidates.length === 0) return { ...window, totalVotes: 0, results: [], myVote: null };
 
@@ -38,7 +57,7 @@ export async function readPoll({ db, clock }: ServerContext, scored: ScoredGame,
 /** Replaces the user's earlier vote, if any. */
 export async function castVote({ db, clock }: ServerContext, scored: ScoredGame, userId: string, playerId: string): Promise<void> {
     const now = clock();
-    const { status } = windowOf(scored.game, now);
+    const { status } = await windowOf(db, scored.game, now);
     if (status === 'not_final') throw new ApiError(403, 'game_not_final', 'Voting opens when the game is final.');
     if (status === 'closed') throw new ApiError(403, 'voting_closed', 'Voting closed 30 minutes after the game ended.');
     if (!candidatesOf(scored).includes(playerId)) throw invalid('playerId', 'did not appear in this game');

@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { FEEDBACK_CATEGORIES, type Feedback } from '@/domain';
 import { readJson, writeJson } from './storage';
 
@@ -17,7 +18,7 @@ const textOf = (value: unknown): string => (typeof value === 'string' ? value : 
 export async function readFeedbackDraft(): Promise<FeedbackDraft> {
     const stored = (await readJson(KEY)) as Partial<Record<keyof FeedbackDraft, unknown>> | null | undefined;
     return {
-        id: textOf(stored?.id) || `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`,
+        id: textOf(stored?.id) || `draft-${nanoid()}`,
         category: FEEDBACK_CATEGORIES.find((category) => category === stored?.category) ?? 'bug',
         text: textOf(stored?.text),
         replyTo: textOf(stored?.replyTo),

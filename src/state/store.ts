@@ -45,9 +45,9 @@ export function createAppStore(transport: Transport = backendTransport): AppStor
         predicate: (_, { device: now }, { device: before }) =>
             now.isInForeground !== before.isInForeground || now.isOnline !== before.isOnline,
         effect(_, { dispatch, getState }) {
-            if (!getState().device.isInForeground) return watchList.pause();
-            dispatch(api.internalActions.onFocus());
-            return watchList.restart();
+            const { isInForeground } = getState().device;
+            dispatch(isInForeground ? api.internalActions.onFocus() : api.internalActions.onFocusLost());
+            return isInForeground ? watchList.restart() : watchList.pause();
         },
     });
 

@@ -11,4 +11,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         .addPrimaryKeyConstraint('mvp_votes_key', ['game_id', 'user_id'])
         .execute();
     await db.schema.createIndex('mvp_votes_by_player').on('mvp_votes').columns(['game_id', 'player_id']).execute();
+    await db.schema
+        .createTable('seen_ends')
+        .addColumn('game_id', 'text', (column) => column.primaryKey())
+        .addColumn('ended_at', 'bigint', required)
+        .execute();
 }

@@ -2,14 +2,23 @@ import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Placeholder, Screen, TopBar } from '@/components/common';
 import { useErrorReport } from '@/hooks';
+import { api, useAppDispatch } from '@/state';
 
 function BrokenScreen({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
     const { t } = useTranslation();
+    const dispatch = useAppDispatch();
     useErrorReport(error);
+
+    function handleRetry(): void {
+        // A cached reply may be what broke the screen.
+        dispatch(api.util.resetApiState());
+        onRetry();
+    }
+
     return (
         <Screen>
             <TopBar title={t('common.appName')} />
-            <Placeholder kind="error" title={t('common.broken')} action={{ label: t('common.retry'), onPress: onRetry }} />
+            <Placeholder kind="error" title={t('common.broken')} action={{ label: t('common.retry'), onPress: handleRetry }} />
         </Screen>
     );
 }

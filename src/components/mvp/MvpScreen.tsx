@@ -10,7 +10,7 @@ import Ballot from './Ballot';
 import Results from './Results';
 import VoteButton from './VoteButton';
 
-const REFRESH_MS = 15_000;
+const REFRESH = { pollingInterval: 15_000, skipPollingIfUnfocused: true };
 
 export default function MvpScreen(): ReactElement {
     const { t } = useTranslation();
@@ -19,7 +19,7 @@ export default function MvpScreen(): ReactElement {
     const toast = useToast();
     const game = useGame(id);
     const token = useAppSelector((state) => state.account.token);
-    const query = useMvpPollQuery({ gameId: id, delay: useDelay(), token }, { pollingInterval: REFRESH_MS });
+    const query = useMvpPollQuery({ gameId: id, delay: useDelay(), token }, REFRESH);
     // The selection on the ballot. Setting it after a vote brings the ballot back.
     const [choice, setChoice] = useState<string | null>(null);
 

@@ -1,11 +1,26 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './basics.schema';
 
+export const signInSchema = z
+    .object({
+        installId: z
+            .string()
+            .min(16)
+            .max(100)
+            .optional()
+            .describe('A random secret that the app keeps. The same one gives the same user'),
+    })
+    .meta({ id: 'SignIn' });
+
 export const mvpVoteSchema = z.object({ playerId: idSchema }).meta({ id: 'MvpVote' });
 
 export const mvpPollSchema = z
     .object({
-        status: z.enum(['not_final', 'open', 'closed']).describe("By the server's clock. A final with no known end is closed"),
+        status: z
+            .enum(['not_final', 'open', 'closed'])
+            .describe(
+                "By the server's clock. With no `endedAt`, a game of today ends when its final arrives, and any other is closed"
+            ),
         closesAt: instantSchema.nullable(),
         totalVotes: z.int(),
         results: z

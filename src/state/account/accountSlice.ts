@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { readToken, writeToken } from '@/db';
+import { readInstallId, readToken, writeToken } from '@/db';
 import { callBackend, setBearerToken, type ApiProblem } from '@/services';
 import { deviceChanged } from '../device/deviceSlice';
 import type { AppThunk } from '../store';
@@ -34,7 +34,8 @@ export const signOut = (): AppThunk<Promise<void>> => keepToken(null);
 
 /** Resolves to what went wrong, if anything did. */
 export const signIn = (): AppThunk<Promise<ApiProblem | undefined>> => async (dispatch) => {
-    const { data, error } = await callBackend<{ token: string }>({ method: 'POST', url: '/auth/anonymous' });
+    const installId = await readInstallId();
+    const { data, error } = await callBackend<{ token: string }>({ method: 'POST', url: '/auth/anonymous', data: { installId } });
     if (data) await dispatch(keepToken(data.token));
     return error;
 };
