@@ -12,7 +12,7 @@ import {
 import type { ChangedBatch, DerivedDecisions, GameChange } from '../context';
 import { chunksOf, insertRows, selectIn, type Db } from '../db';
 import { deriveDecisions } from './decisions';
-import { packLine } from './packedLines';
+import { columnsOf } from './spells';
 import { FOR_EVER, type HistoryGamesTable, type HistoryLinesTable } from './tables';
 
 const LONGEST_DELAY_MS = Math.max(...DELAYS) * 1000;
@@ -50,7 +50,7 @@ function entryOf(change: GameChange): Entry {
 
     const lines = contributionsOf(scored).map((played) => {
         const totals = played.role === 'pitching' ? totalsOf(played.playerId) : null;
-        return { ...place, player_id: played.playerId, role: played.role, ...packLine(game.id, place.sequence, played, totals) };
+        return { ...place, ...columnsOf(played, place.sequence, totals) };
     });
     const pitchers = pitchersOf(change, totalsOf);
     const row = {

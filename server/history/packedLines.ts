@@ -1,152 +1,104 @@
-import { BATTING_COUNTS, PITCHING_COUNTS, type Counts, type Phase, type StatRole } from '@/domain';
-import { NO_GAMES, RECENT_GAMES, type Contribution, type RunningTotals, type Spell, type Turn } from '@/domain/history';
-import { packTurn, unpackTurn } from './packedTurns';
-import type { HistoryLinesTable } from './tables';
+import { BATTING_COUNTS, PITCHING_COUNTS, type Counts, type StatRole } from '@/domain';
+import { NO_GAMES, type Contribution, type RunningTotals, type Spell } from '@/domain/history';
 
-// A late-season request reads some 5,000 lines, and arrays parse and add up several times faster than objects.
-// Stored lines rely on the order of these lists: a new count goes at the end.
+// A late-season request adds up some 5,000 lines. Each number is stored as one character, so that the database can join a
+// player's rows into one text, which is summed with no parsing.
+
+const ZERO = '0'.charCodeAt(0);
+const UNKNOWN = -1;
+/** The surrogates begin soon after, and a database would not keep them. No true count comes near it. */
+const LARGEST = 55_000;
+
+const asCharacters = (numbers: number[]): string =>
+    String.fromCharCode(...numbers.map((number) => ZERO + (number > LARGEST ? UNKNOWN : number)));
+const numberAt = (text: string, index: number): number => text.charCodeAt(index) - ZERO;
+
+/** Stored lines rely on the order and the length of these lists. */
 const COUNT_NAMES = { batting: BATTING_COUNTS, pitching: PITCHING_COUNTS };
+/** Where each part of a line begins. Its counts come last. */
+const AT = { sequence: 0, hasPlays: 3, totals: 4, counts: 7 };
+/** A sequence takes three characters. */
+const RADIX = 2 ** 15;
 
-type PackedCounts = (number | null)[];
-type Setting = `${Phase} ${string} ${boolean}`;
-type PackedLine = [
-    gameId: string,
-    sequence: number,
-    /** The phase, the team and whether it has totals. A spell's lines share one. */
-    setting: Setting,
-    opponentId: string,
-    gamesWithPlays: number,
-    counts: PackedCounts,
-    totals?: RunningTotals,
-];
+const widthOf = (role: StatRole): number => AT.counts + COUNT_NAMES[role].length;
 
-/** One player's sums in one role and competition. Most lines are let go at once, which spares the garbage collector. */
-export interface Ledger {
-    playerId: string;
-    role: StatRole;
-    /** Newest first. */
-    latest: PackedLine[];
-    /** The last game of each spell. */
-    meetings: { opponentId: string; gameId: string }[];
-    spells: Spell[];
+export function packLine(played: Contribution, sequence: number, totals: RunningTotals | null): string {
+    return asCharacters([
+        ...[RADIX ** 2, RADIX, 1].map((unit) => Math.floor(sequence / unit) % RADIX),
+        played.gamesWithPlays,
+        ...(totals ? [totals.w, totals.l, totals.sv] : [UNKNOWN, UNKNOWN, UNKNOWN]),
+        // Decisions that come from running totals depend on other games, so a line that has totals keeps none of its own.
+        ...COUNT_NAMES[played.role].map((name) => (totals && name in totals ? UNKNOWN : (played.counts[name] ?? UNKNOWN))),
+    ]);
 }
 
-interface Detail {
-    /** A pitcher's turns name only these. */
-    batterIds: Set<string>;
-    /** Without it, a spell outside the postseason covers all opponents, and names the last. */
-    isByOpponent: boolean;
+const sequenceAt = (lines: string, start: number): number =>
+    (numberAt(lines, start + AT.sequence) * RADIX + numberAt(lines, start + AT.sequence + 1)) * RADIX +
+    numberAt(lines, start + AT.sequence + 2);
+
+function totalsAt(lines: string, start: number): RunningTotals | null {
+    const at = start + AT.totals;
+    const [w, l, sv] = [numberAt(lines, at), numberAt(lines, at + 1), numberAt(lines, at + 2)];
+    return Math.min(w, l, sv) === UNKNOWN ? null : { w, l, sv };
 }
 
-type PackedColumns = Pick<HistoryLinesTable, 'line' | 'turns' | 'batter_ids'>;
-
-/** One player's rows in one role and competition, each column's JSON joined with commas. Null where it was not asked for. */
-type JoinedRows = Pick<HistoryLinesTable, 'competition' | 'player_id' | 'role'> & Record<keyof PackedColumns, string | null>;
-
-export function packLine(gameId: string, sequence: number, played: Contribution, totals: RunningTotals | null): PackedColumns {
-    // Decisions that come from running totals depend on other games, so a line that has totals keeps none of its own.
-    const counts = COUNT_NAMES[played.role].map((name) => (totals && name in totals ? null : (played.counts[name] ?? null)));
-    const setting: Setting = `${played.phase} ${played.teamId} ${totals !== null}`;
-    const line: PackedLine = [gameId, sequence, setting, played.opponentId, played.gamesWithPlays, counts];
-    return {
-        line: JSON.stringify(totals ? [...line, totals] : line),
-        turns: JSON.stringify(played.turns.map(packTurn)),
-        batter_ids: JSON.stringify(played.turns.flatMap(({ batterId }) => batterId ?? [])),
-    };
-}
-
-const parseJoined = <Item>(json: string | null): Item[] => JSON.parse(`[${json ?? ''}]`) as Item[];
-
-/** One sum per count, which is null once a line lacks it. */
-function addPacked(sums: PackedCounts, counts: PackedCounts): void {
-    for (let index = 0; index < sums.length; index++) {
-        const count = counts[index] ?? null;
-        if (count === 0) continue;
-        const sum = sums[index] ?? null;
-        sums[index] = count === null || sum === null ? null : sum + count;
+/** The sum of one place over all lines, which is unknown if any line lacks it. */
+function sumAt(lines: string, place: number, width: number): number {
+    let sum = 0;
+    for (let index = place; index < lines.length; index += width) {
+        const count = numberAt(lines, index);
+        if (count === UNKNOWN) return UNKNOWN;
+        sum += count;
     }
+    return sum;
 }
 
-export function unpackCounts(role: StatRole, packed: PackedCounts): Counts {
+export function countsOfLines(lines: string, role: StatRole): Counts {
     const names = COUNT_NAMES[role];
+    const width = widthOf(role);
+    const sums = names.map((_, index) => sumAt(lines, AT.counts + index, width));
     // Copying a whole line is quicker than growing one, and deleting from it would slow every later use.
-    const isWhole = packed.length === names.length && !packed.includes(null);
+    const isWhole = !sums.includes(UNKNOWN);
     const counts: Counts = isWhole ? { ...NO_GAMES[role] } : {};
     names.forEach((name, index) => {
-        const count = packed[index] ?? null;
-        if (count !== null && (count !== 0 || !isWhole)) counts[name] = count;
+        const sum = sums[index] as number;
+        if (sum > (isWhole ? 0 : UNKNOWN)) counts[name] = sum;
     });
     return counts;
 }
 
-/** A spell while its lines are being added. */
-interface Run {
-    first: PackedLine;
-    last: PackedLine;
-    games: number;
-    gamesWithPlays: number;
-    sums: PackedCounts;
-    turns: Turn[];
-}
+type LineSums = Pick<Spell, 'games' | 'gamesWithPlays' | 'counts' | 'firstSequence' | 'lastSequence' | 'totals'>;
 
-function addTurns(turns: Turn[], codes: number[], batterIds: string[] | undefined, wantedIds: Set<string>): void {
-    for (let index = 0; index < codes.length; index++) {
-        const turn = unpackTurn(codes[index] as number);
-        const batterId = batterIds?.[index];
-        turns.push(batterId && wantedIds.has(batterId) ? { batterId, ...turn } : turn);
+/** Adds up lines that are joined in any order. */
+export function sumLines(lines: string, role: StatRole): LineSums {
+    const width = widthOf(role);
+    let [firstSequence, lastSequence, last] = [Infinity, 0, 0];
+    for (let start = 0; start < lines.length; start += width) {
+        const sequence = sequenceAt(lines, start);
+        firstSequence = Math.min(firstSequence, sequence);
+        if (sequence < lastSequence) continue;
+        lastSequence = sequence;
+        last = start;
     }
-}
-
-function spellOf({ player_id, role, competition }: JoinedRows, { first, last, games, gamesWithPlays, sums, turns }: Run): Spell {
-    const [phase, teamId] = last[2].split(' ') as [Phase, string];
     return {
-        playerId: player_id,
-        role,
-        teamId,
-        opponentId: last[3],
-        phase,
-        competition,
-        games,
-        gamesWithPlays,
-        counts: unpackCounts(role, sums),
-        turns,
-        firstSequence: first[1],
-        lastSequence: last[1],
-        totals: last[6] ?? null,
+        games: lines.length / width,
+        gamesWithPlays: sumAt(lines, AT.hasPlays, width),
+        counts: countsOfLines(lines, role),
+        firstSequence,
+        lastSequence,
+        totals: totalsAt(lines, last),
     };
 }
 
-const byPlay = (a: PackedLine, b: PackedLine): number => a[1] - b[1] || (a[0] < b[0] ? -1 : 1);
-
-export function unpackLedger(joined: JoinedRows, detail: Detail): Ledger {
-    const lines = parseJoined<PackedLine>(joined.line);
-    const codes = parseJoined<number[]>(joined.turns);
-    const batterIds = parseJoined<string[]>(joined.batter_ids);
-    const lineAt = (index: number): PackedLine => lines[index] as PackedLine;
-    const order = lines.map((_, index) => index).sort((a, b) => byPlay(lineAt(a), lineAt(b)));
-
-    const runs: Run[] = [];
-    for (const index of order) {
-        const line = lineAt(index);
-        const isApart = detail.isByOpponent || line[2].startsWith('postseason');
-        // A player has a dozen runs or so, and searching them is quicker than hashing each line's setting.
-        let run = runs.find(({ first }) => (!isApart || first[3] === line[3]) && first[2] === line[2]);
-        if (!run) {
-            const sums = COUNT_NAMES[joined.role].map(() => 0);
-            runs.push((run = { first: line, last: line, games: 0, gamesWithPlays: 0, sums, turns: [] }));
-        }
-        run.last = line;
-        run.games += 1;
-        run.gamesWithPlays += line[4];
-        addPacked(run.sums, line[5]);
-        const played = codes[index];
-        if (played) addTurns(run.turns, played, batterIds[index], detail.batterIds);
-    }
-    return {
-        playerId: joined.player_id,
-        role: joined.role,
-        latest: order.slice(-RECENT_GAMES).reverse().map(lineAt),
-        meetings: runs.map(({ last }) => ({ opponentId: last[3], gameId: last[0] })),
-        spells: runs.map((run) => spellOf(joined, run)),
-    };
+/** The latest few of joined lines, each with its place among them. */
+export function latestLines(lines: string, role: StatRole, count: number): { index: number; sequence: number; line: string }[] {
+    const width = widthOf(role);
+    const sequences = new Float64Array(lines.length / width).map((_, index) => sequenceAt(lines, index * width));
+    const since = sequences.slice().sort().at(-count) ?? 0;
+    const indexes = [...sequences.keys()].filter((index) => (sequences[index] ?? 0) >= since);
+    return indexes.map((index) => ({
+        index,
+        sequence: sequences[index] ?? 0,
+        line: lines.slice(index * width, (index + 1) * width),
+    }));
 }

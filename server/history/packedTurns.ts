@@ -1,29 +1,41 @@
 import { HANDS, PLAY_RESULTS } from '@/domain';
 import { ZONE_CELLS, type Turn } from '@/domain/history';
 
-// A season's splits read some 20,000 turns, so each is stored as one number, with a digit for each of these fields.
-// Stored numbers rely on this order: a new value goes at the end of its list.
+// A turn is stored as one character, whose code has a digit for each of these fields.
+// Only the last list can grow without a migration.
 const FIELDS = {
-    result: PLAY_RESULTS,
-    rbi: [null, 0, 1, 2, 3, 4],
-    hand: [null, ...HANDS],
-    runners: ['none', 'first', 'scoring'],
-    cell: [null, ...ZONE_CELLS],
     isPinch: [false, true],
+    cell: [null, ...ZONE_CELLS],
+    runners: ['none', 'first', 'scoring'],
+    hand: [null, ...HANDS],
+    rbi: [null, 0, 1, 2, 3, 4],
+    result: PLAY_RESULTS,
 } satisfies { [Field in keyof Omit<Turn, 'batterId'>]: readonly Turn[Field][] };
-const RADIX = 32;
 const DIGITS = Object.entries(FIELDS) as [keyof typeof FIELDS, readonly unknown[]][];
+const FIRST_CODE = '0'.charCodeAt(0);
 
-export const packTurn = (turn: Turn): number =>
-    DIGITS.reduceRight((code, [field, values]) => code * RADIX + values.indexOf(turn[field]), 0);
+const codeOf = (turn: Turn): number =>
+    DIGITS.reduceRight((code, [field, values]) => code * values.length + values.indexOf(turn[field]), 0);
 
-const unpacked = new Map<number, Turn>();
+function turnOf(code: number): Turn {
+    let rest = code;
+    const fields = DIGITS.map(([field, values]) => {
+        const value = values[rest % values.length];
+        rest = Math.floor(rest / values.length);
+        return [field, value];
+    });
+    return Object.fromEntries(fields) as Turn;
+}
 
-export function unpackTurn(code: number): Turn {
-    let turn = unpacked.get(code);
-    if (!turn) {
-        const fields = DIGITS.map(([field, values], place) => [field, values[Math.floor(code / RADIX ** place) % RADIX]]);
-        unpacked.set(code, (turn = Object.fromEntries(fields) as Turn));
+export const packTurns = (turns: Turn[]): string => turns.map((turn) => String.fromCharCode(FIRST_CODE + codeOf(turn))).join('');
+
+const turnsByCode = new Array<Turn | undefined>(DIGITS.reduce((codes, [, values]) => codes * values.length, 1));
+
+export function unpackTurns(packed: string): Turn[] {
+    const turns = new Array<Turn>(packed.length);
+    for (let index = 0; index < packed.length; index++) {
+        const code = packed.charCodeAt(index) - FIRST_CODE;
+        turns[index] = turnsByCode[code] ??= turnOf(code);
     }
-    return turn;
+    return turns;
 }

@@ -1,22 +1,28 @@
-import { sql, type RawBuilder } from 'kysely';
-import { findClub, type StatLine, type StatScope, type Team } from '@/domain';
+import { sql } from 'kysely';
+import { findClub, type ScoredGame, type StatLine, type StatScope, type Team } from '@/domain';
 import {
     castOf,
     competitionOf,
     FAMILIES,
+    groupBy,
     headToHeadCompetitions,
     isSpecialPhase,
     lastFiveLines,
     linesBefore,
+    RECENT_GAMES,
+    roleKey,
     sequenceOf,
+    STAT_ROLES,
     type CastMember,
-    type Family,
     type Gap,
     type Outing,
     type Past,
+    type Spell,
+    type SummedScope,
 } from '@/domain/history';
 import type { GameState, Listing } from '../context';
-import { unpackCounts, unpackLedger, type Ledger } from './packedLines';
+import { countsOfLines, latestLines } from './packedLines';
+import { spellsIn, type Detail, type StoredSpell } from './spells';
 import type { View } from './view';
 
 /** The view, narrowed to some players' games before one game. */
@@ -35,31 +41,15 @@ async function listingsById(view: View, gameIds: string[]): Promise<Map<string, 
     return new Map(value.map((listing) => [listing.game.id, listing]));
 }
 
-const joined = (column: string, isWanted: boolean): RawBuilder<string | null> =>
-    isWanted ? sql`string_agg(${sql.ref(column)}, ',')` : sql`null`;
-
-/** The database joins each player's rows into one, which is several times quicker than handing over each. */
-async function ledgersIn({ lines }: Earlier, families: Family[], cast: CastMember[]): Promise<Ledger[]> {
-    const groups = ['competition', 'player_id', 'role'] as const;
-    const rows = await lines
-        .where('role', 'in', [...new Set(families.map(({ role }) => role))])
-        .select(groups)
-        .select([
-            joined('line', true).as('line'),
-            joined(
-                'turns',
-                families.some(({ basis }) => basis === 'plays')
-            ).as('turns'),
-            joined(
-                'batter_ids',
-                families.some(({ isFiledUnderGroup }) => isFiledUnderGroup)
-            ).as('batter_ids'),
-        ])
-        .groupBy(groups)
-        .execute();
-    const batterIds = new Set(cast.map(({ playerId }) => playerId));
-    const isByOpponent = families.some(({ namesOpponent }) => namesOpponent);
-    return rows.map((row) => unpackLedger(row, { batterIds, isByOpponent }));
+function detailFor(scope: SummedScope, { game }: ScoredGame, cast: CastMember[]): Detail {
+    const families = FAMILIES[scope];
+    const namesBatters = families.some(({ isFiledUnderGroup }) => isFiledUnderGroup);
+    return {
+        // Running totals start again with each postseason series.
+        byOpponent: game.phase === 'postseason' || families.some(({ namesOpponent }) => namesOpponent),
+        turns: families.some(({ basis }) => basis === 'plays'),
+        batterIds: namesBatters ? new Set(cast.map(({ playerId }) => playerId)) : undefined,
+    };
 }
 
 async function gapsIn({ finals }: Earlier): Promise<Gap[]> {
@@ -68,11 +58,18 @@ async function gapsIn({ finals }: Earlier): Promise<Gap[]> {
 }
 
 /** The teams other than the clubs that the players have met, each from one of those games. */
-async function opponentsOf(view: View, ledgers: Ledger[]): Promise<Team[]> {
-    const gameIds = new Map<string, string>();
-    for (const { meetings } of ledgers) for (const { opponentId, gameId } of meetings) gameIds.set(opponentId, gameId);
-    const wanted = [...gameIds].filter(([teamId]) => !findClub(teamId)).map(([, gameId]) => gameId);
-    return [...(await listingsById(view, wanted)).values()].flatMap(({ teams }) => teams);
+async function opponentsOf(view: View, { finals }: Earlier, spells: Spell[]): Promise<Team[]> {
+    const teamIds = [...new Set(spells.map(({ opponentId }) => opponentId))].filter((id) => !findClub(id));
+    const gameIds: string[] = [];
+    for (const column of teamIds.length > 0 ? (['away_id', 'home_id'] as const) : []) {
+        const rows = await finals
+            .where(column, 'in', teamIds)
+            .select(({ fn }) => fn.max('game_id').as('gameId'))
+            .groupBy(column)
+            .execute();
+        gameIds.push(...rows.map(({ gameId }) => gameId));
+    }
+    return [...(await listingsById(view, gameIds)).values()].flatMap(({ teams }) => teams);
 }
 
 async function lacksAny(view: View, seasons: string[][]): Promise<boolean> {
@@ -83,18 +80,37 @@ async function lacksAny(view: View, seasons: string[][]): Promise<boolean> {
     return false;
 }
 
-async function outingsOf(view: View, ledgers: Ledger[]): Promise<Outing[]> {
-    const latest = ledgers.flatMap(({ playerId, role, latest: lines }) => lines.map((line) => ({ playerId, role, line })));
+/** Each player's latest games in each role, newest first. */
+async function outingsOf(view: View, spells: StoredSpell[]): Promise<Outing[]> {
+    const latest = [...groupBy(spells, ({ playerId, role }) => roleKey(playerId, role)).values()].flatMap((his) =>
+        his
+            .flatMap((spell) =>
+                latestLines(spell.lines, spell.role, RECENT_GAMES).map(({ index, ...packed }) => ({
+                    spell,
+                    gameId: spell.gameIds[index] ?? '',
+                    ...packed,
+                }))
+            )
+            .sort((a, b) => b.sequence - a.sequence || (a.gameId < b.gameId ? 1 : -1))
+            .slice(0, RECENT_GAMES)
+    );
     const listings = await listingsById(
         view,
-        latest.map(({ line: [gameId] }) => gameId)
+        latest.map(({ gameId }) => gameId)
     );
-    return latest.flatMap(({ playerId, role, line }) => {
-        const [gameId, sequence, , opponentId] = line;
-        const listing = listings.get(gameId);
+    return latest.flatMap((played) => {
+        const { playerId, role, teamId } = played.spell;
+        const listing = listings.get(played.gameId);
         if (!listing) return [];
-        const opponent = listing.teams.find(({ id }) => id === opponentId);
-        return { playerId, role, sequence, counts: unpackCounts(role, line[5]), game: listing.game, opponent };
+        const opponent = listing.teams.find(({ id }) => id !== teamId);
+        return {
+            playerId,
+            role,
+            sequence: played.sequence,
+            counts: countsOfLines(played.line, role),
+            game: listing.game,
+            opponent,
+        };
     });
 }
 
@@ -105,16 +121,21 @@ export async function historyOf(view: View, state: GameState, scope: StatScope, 
     const { record, scored } = state;
     const seasons = scope === 'vsPitcher3y' ? headToHeadCompetitions(scored.game) : [[competitionOf(scored.game)]];
     const earlier = earlierThan(view, state, seasons.flat(), cast);
-    const ledgers = await ledgersIn(earlier, FAMILIES[scope === 'last5' ? 'season' : scope], cast);
-    const opponents = scope === 'split' ? await opponentsOf(view, ledgers) : [];
+    const roles = new Set(scope === 'last5' ? STAT_ROLES : FAMILIES[scope].map(({ role }) => role));
+    const spells = await spellsIn(
+        earlier.lines,
+        [...roles],
+        scope === 'last5' ? { gameIds: true } : detailFor(scope, scored, cast)
+    );
+    const opponents = scope === 'split' ? await opponentsOf(view, earlier, spells) : [];
     const past: Past = {
         record,
         scored,
         cast,
-        spells: ledgers.flatMap(({ spells }) => spells),
+        spells,
         gaps: await gapsIn(earlier),
         teams: new Map([...opponents, ...scored.teams].filter(({ id }) => !findClub(id)).map((team) => [team.id, team])),
         lacksSeason: await lacksAny(view, seasons.slice(1)),
     };
-    return scope === 'last5' ? lastFiveLines(past, await outingsOf(view, ledgers)) : linesBefore(scope, past);
+    return scope === 'last5' ? lastFiveLines(past, await outingsOf(view, spells)) : linesBefore(scope, past);
 }

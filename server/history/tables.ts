@@ -31,10 +31,13 @@ export interface HistoryGamesTable extends Versioned {
 export interface HistoryLinesTable extends Versioned {
     player_id: string;
     role: StatRole;
-    /** `PackedLine` as JSON. */
+    /** The phase, his team, and whether the game gives running totals. The rows that share one are summed. */
+    setting: string;
+    opponent_id: string;
+    /** See `packLine` and `packTurns`. */
     line: string;
-    /** JSON lists: his packed turns, and for a pitcher the batter of each. */
     turns: string;
+    /** For a pitcher, the batter of each turn, with a space after each. */
     batter_ids: string;
 }
 

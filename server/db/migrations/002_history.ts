@@ -37,6 +37,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     await versionedTable(db, 'history_lines')
         .addColumn('player_id', 'text', required)
         .addColumn('role', 'text', required)
+        .addColumn('setting', 'text', required)
+        .addColumn('opponent_id', 'text', required)
         .addColumn('line', 'text', required)
         .addColumn('turns', 'text', required)
         .addColumn('batter_ids', 'text', required)
@@ -58,11 +60,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     // Holding whole rows, it keeps each player's together and halves a read. PostgreSQL limits the size of an index entry.
     const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter;
-    const covered = isSqlite ? ['valid_from', 'valid_to', 'game_id', 'line', 'turns'] : [];
+    const covered = isSqlite ? ['valid_from', 'valid_to', 'game_id', 'line', 'turns', 'batter_ids'] : [];
     await db.schema
         .createIndex('history_lines_by_player')
         .on('history_lines')
-        .columns(['competition', 'player_id', 'role', 'sequence', ...covered])
+        .columns(['competition', 'player_id', 'role', 'setting', 'opponent_id', 'sequence', ...covered])
         .execute();
     for (const [table, purpose, columns] of INDEXES) {
         await db.schema.createIndex(`${table}_by_${purpose}`).on(table).columns(columns).execute();

@@ -1,6 +1,6 @@
 import { splitOpponentOf, type StatLine } from '@/domain';
 import type { ScorebookOptions } from '@/domain/testing';
-import { boxOnly, LEAD_OFF, onDay, scoreOnly, serverPerTest, won } from './games';
+import { boxOnly, GIANTS, LEAD_OFF, onDay, scoreOnly, serverPerTest, TIGERS, won } from './games';
 
 const server = serverPerTest();
 const feed: typeof server.current.feed = (...games) => server.current.feed(...games);
@@ -80,6 +80,21 @@ describe('a season line', () => {
         expect((await line('07-10', 'split', LEAD_OFF, 'batting:hand:R'))?.partial).toEqual({ games: 2 });
         expect((await line('07-10', 'last5', LEAD_OFF, 'batting:07-01'))?.partial).toEqual({ games: 1 });
     });
+});
+
+it('names the opponents of a split that are not clubs, met at home or away', async () => {
+    const [hosts, guests] = ['hosts', 'guests'].map((id) => ({ ...GIANTS!, id, name: id }));
+    await feed(won('07-01', { home: hosts }), won('07-02', { away: guests, home: TIGERS }), won('07-10'));
+    for (const id of ['hosts', 'guests']) {
+        expect((await line('07-10', 'split', LEAD_OFF, `batting:opponent:${id}`))?.opponent?.name).toBe(id);
+    }
+});
+
+it('leaves unknown a count that no game could reach, and keeps the rest of the line', async () => {
+    const record = boxOnly('07-01', {}, {});
+    record.box!.lines[0]!.batting = { pa: 200, ab: 56_000, h: 2 };
+    await feed(record, won('07-10'));
+    expect((await line('07-10', 'season'))?.values).toEqual({ g: 2, pa: 204, h: 3 });
 });
 
 describe('incomplete history', () => {

@@ -6,7 +6,7 @@ import type { GameRecord } from '../schemas/feed.schema';
 import type { Counts, Phase, StatRole } from '../vocabulary';
 import type { CastMember } from './cast';
 import { competitionOf } from './competitions';
-import { contributionsOf, roleKey, STAT_ROLES, type Contribution } from './contributions';
+import { contributionsByRole, roleKey, STAT_ROLES, type Contribution } from './contributions';
 import { groupBy } from './groupBy';
 import type { Spell } from './runningTotals';
 
@@ -52,9 +52,8 @@ function exceeds(stated: Counts, spells: Spell[]): boolean {
 /** The roles that each player has today or has had before, looking at one phase only if it is given. */
 export function careersOf(past: Past, onlyPhase?: Phase): Career[] {
     const { game } = past.scored;
-    const keyOf = ({ playerId, role }: Contribution): string => roleKey(playerId, role);
-    const spellsByRole = groupBy(past.spells, keyOf);
-    const todayByRole = groupBy(contributionsOf(past.scored), keyOf);
+    const spellsByRole = groupBy(past.spells, ({ playerId, role }) => roleKey(playerId, role));
+    const todayByRole = contributionsByRole(past.scored);
     const competition = competitionOf(game);
     const isInScope = ({ phase }: { phase: Phase }): boolean => !onlyPhase || phase === onlyPhase;
 
@@ -71,7 +70,7 @@ export function careersOf(past: Past, onlyPhase?: Phase): Career[] {
                 member,
                 role,
                 spells: spells.filter(isInScope),
-                today: todayByRole.get(key)?.[0],
+                today: todayByRole.get(key),
                 stated,
                 isShort: stated !== undefined && exceeds(stated, thisSeason),
                 gaps: past.gaps.filter((gap) => teamIds.has(gap.teamId) && isInScope(gap)),

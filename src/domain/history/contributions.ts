@@ -4,6 +4,7 @@ import type { Player } from '../schemas/basics.schema';
 import type { ScoredGame } from '../schemas/document.schema';
 import type { Pitch, PlateAppearance } from '../schemas/play.schema';
 import { ZONE_EDGES, type Counts, type Hand, type Phase, type PlayResult, type StatRole } from '../vocabulary';
+import { oncePer } from './oncePer';
 
 export const STAT_ROLES: readonly StatRole[] = ['batting', 'pitching'];
 export const ZONE_CELLS = ['0:0', '0:1', '0:2', '1:0', '1:1', '1:2', '2:0', '2:1', '2:2'] as const;
@@ -97,3 +98,8 @@ export function contributionsOf(scored: ScoredGame): Contribution[] {
     }
     return [...contributions.values()];
 }
+
+/** The same by `roleKey`, worked out once for each moment of a game. */
+export const contributionsByRole = oncePer(
+    (scored: ScoredGame) => new Map(contributionsOf(scored).map((played) => [roleKey(played.playerId, played.role), played]))
+);

@@ -4,9 +4,8 @@ import type { Team } from '../schemas/basics.schema';
 import type { ScoredGame } from '../schemas/document.schema';
 import type { StatLine } from '../schemas/history.schema';
 import type { StatScope } from '../vocabulary';
-import { contributionsOf, roleKey, STAT_ROLES, type Contribution } from './contributions';
+import { contributionsByRole, roleKey, STAT_ROLES, type Contribution } from './contributions';
 import { addressOf, FAMILIES, gamesCovered, type Family, type SummedScope } from './families';
-import { oncePer } from './oncePer';
 
 const lineKey = ({ playerId, key }: Pick<StatLine, 'playerId' | 'key'>): string => `${playerId} ${key}`;
 
@@ -33,14 +32,10 @@ function settle(line: StatLine, families: Family[], today: Map<string, Contribut
     return { ...settled, values: settled.partial?.games === 0 ? {} : { ...line.values, ...(isFinal && official) } };
 }
 
-const todayOf = oncePer(
-    (scored: ScoredGame) => new Map(contributionsOf(scored).map((played) => [roleKey(played.playerId, played.role), played]))
-);
-
 function withThisGame(scope: SummedScope, before: StatLine[], scored: ScoredGame, isWanted: (id: string) => boolean): StatLine[] {
     const lines = new Map<string, StatLine>();
     for (const line of before) if (isWanted(line.playerId)) lines.set(lineKey(line), line);
-    const today = todayOf(scored);
+    const today = contributionsByRole(scored);
     for (const family of FAMILIES[scope]) {
         for (const contribution of today.values()) {
             if (contribution.role !== family.role || !(family.isFiledUnderGroup || isWanted(contribution.playerId))) continue;
