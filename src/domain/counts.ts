@@ -20,11 +20,11 @@ export const sumCounts = (lines: Counts[]): Counts => (lines.length > 0 ? lines.
 export const zeroCounts = (names: readonly CountName[]): Counts => Object.fromEntries(names.map((name) => [name, 0]));
 
 /** What the decisions add to a pitcher's line. A game that was won has a winner and a loser, so one not named is unknown. */
-export function decisionCountsOf({ win, loss, save, holds }: Decisions, playerId: string, isTie: boolean): Counts {
+export function decisionCountsOf({ win, loss, save, unprovenSave, holds }: Decisions, playerId: string, isTie: boolean): Counts {
     return {
         ...((isTie || win) && { w: Number(win === playerId) }),
         ...((isTie || loss) && { l: Number(loss === playerId) }),
-        sv: Number(save === playerId),
+        ...(unprovenSave !== playerId && { sv: Number(save === playerId) }),
         ...(holds && { hld: Number(holds.includes(playerId)) }),
     };
 }

@@ -39,9 +39,11 @@ describe('decisions from running totals', () => {
         expect(await recordIn('05-01', 'p3')).toEqual([0, 0, 1, undefined]);
     });
 
-    it('give no save across a win with no box score, but do across a tie', async () => {
+    it('leave a save unknown across a win with no box score, but give it across a tie', async () => {
         await server.current.feed(scoreOnly('03-30', 2, 1), APRIL);
         expect(await decisionsIn('04-01')).toEqual(['p1', 'p1', null]);
+        const saves = ['p1', 'p3'].map(async (who) => (await server.line('04-01', 'game', `npb-5-${who}`, 'pitching'))?.values.sv);
+        expect(await Promise.all(saves)).toEqual([0, undefined]);
         await server.current.feed(scoreOnly('03-30', 0, 0));
         expect(await decisionsIn('04-01')).toEqual(['p1', 'p1', 'p3']);
     });

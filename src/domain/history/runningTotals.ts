@@ -80,9 +80,11 @@ function decide(winners: Rise[], losers: Rise[]): Decisions | null {
 
     const win = holderOf(winners, 'w', looksComplete);
     const loss = holderOf(losers, 'l', looksComplete);
-    const hasSaved = looksComplete && finisher?.isUnbroken && finisher.sv === 1 && finisher.playerId !== win;
+    const mayHaveSaved = finisher && finisher.sv !== 0 && finisher.playerId !== win;
+    const hasSaved = mayHaveSaved && looksComplete && finisher.isUnbroken && finisher.sv === 1;
     const save = hasSaved ? finisher.playerId : null;
-    return (win ?? loss ?? save) ? { win, loss, save, holds: null } : null;
+    if (!(win ?? loss ?? save)) return null;
+    return { win, loss, save, ...(mayHaveSaved && !hasSaved && { unprovenSave: finisher.playerId }), holds: null };
 }
 
 /** The pitchers of record in a competition's finals, which come in order of play. What the totals do not prove stays null. */

@@ -74,6 +74,7 @@ export const decisionsSchema = z
         win: idSchema.nullable(),
         loss: idSchema.nullable(),
         save: idSchema.nullable(),
+        unprovenSave: idSchema.optional().describe('A finisher whose save the source neither proves nor rules out'),
         holds: z.array(idSchema).max(30).nullable().describe('Null where the source does not record holds'),
     })
     .meta({ id: 'Decisions' });
