@@ -142,7 +142,7 @@ describe('the Data tab', () => {
         await press(screen.getByLabelText('Pick a batter'));
         await press(panel('player-picker').getByText(/Ren Fujii/));
         expect(panel('head-to-head').getByLabelText('Batting average .294')).toBeTruthy();
-        expect(panel('head-to-head').getByText(/the 8 games on record/)).toBeTruthy();
+        expect(panel('head-to-head').getByText(/From 8 games on record/)).toBeTruthy();
         expect(panel('splits-batting').getByLabelText('Batting average .150')).toBeTruthy();
         expect(panel('stealing').getByLabelText('Stolen-base rate 75%')).toBeTruthy();
 

@@ -14,7 +14,7 @@ const MAIN = ['ab', 'r', 'h', 'rbi'] as const;
 const MINOR = ['hr', 'bb', 'so', 'hbp', 'sh', 'sf', 'sb', 'e'] as const;
 const BEFORE_THE_GAME = ['avg', 'hr', 'rbi', 'ops', 'g', 'ab', 'h', 'sb'] as const;
 const LONG_NAME = 160;
-/** Of a phone's width. It leaves room for the average from 360 up. */
+/** Of a phone's width. */
 const NAMES_SHARE = 0.38;
 
 /** One side's batters. Before the game it shows their seasons, and from the first pitch their day. */
@@ -69,7 +69,7 @@ export default function BattingTable({ scored, side }: { scored: ScoredGame; sid
     const withoutPlays = lines.some(({ order }) => order !== null) ? 'noPlays' : 'noOrder';
     return (
         <>
-            <StatTable {...table} columns={[...MAIN, 'avg', ...minor]} keyColumn="h" rows={[...rows, total]} />
+            <StatTable {...table} columns={[...MAIN, 'avg', ...minor]} keyColumn="h" lastEssential="avg" rows={[...rows, total]} />
             <Footnote>{t(`boxScore.${scored.game.coverage === 'pitches' ? 'cellKey' : withoutPlays}`)}</Footnote>
             {minor.includes('e') && teamErrors !== batters.e && <Footnote>{t('boxScore.otherErrors')}</Footnote>}
             {note}

@@ -1,8 +1,41 @@
-import { useDeferredValue, type ReactElement } from 'react';
-import type { ScoredGame } from '@/domain';
-import BoxScorePage from './BoxScorePage';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/common';
+import { AfterFirstFrame, Columns, StatsPage } from '@/components/statLines';
+import { isCalledOff, isUpcoming, type Game, type ScoredGame } from '@/domain';
+import { useIsTablet, useNames } from '@/hooks';
+import Batting from './Batting';
+import GameFacts from './GameFacts';
+import OnTheMound from './OnTheMound';
+import PitchingTable from './PitchingTable';
+import Score from './Score';
+import Starters from './Starters';
 
-/** A pitch reaches the scoreboard first, and the tables in slices after it. */
+function reasonForNoLines(game: Game): 'upcoming' | 'calledOff' | 'scoreOnly' | null {
+    if (isUpcoming(game)) return 'upcoming';
+    if (isCalledOff(game)) return 'calledOff';
+    return game.coverage === 'score' ? 'scoreOnly' : null;
+}
+
 export default function BoxScoreTab({ scored }: { scored: ScoredGame }): ReactElement {
-    return <BoxScorePage scored={useDeferredValue(scored)} />;
+    const { t } = useTranslation();
+    const isTablet = useIsTablet();
+    const { game } = scored;
+    const reason = reasonForNoLines(game);
+    const [left, right] = useNames().sides.map((side) => <PitchingTable key={side} scored={scored} side={side} />);
+    const mound = game.matchup && <OnTheMound scored={scored} pitcherId={game.matchup.pitcherId} />;
+    const facts = <GameFacts scored={scored} />;
+    return (
+        <StatsPage testID="box-score" credit={game.credit}>
+            {game.awayScore !== null && <Score scored={scored} />}
+            {reason && <Notice tone="neutral">{t(`boxScore.${reason}`)}</Notice>}
+            {reason === 'upcoming' && <Starters scored={scored} />}
+            {(!reason || game.startingNine) && <Batting scored={scored} />}
+            <AfterFirstFrame>
+                {!isTablet && mound}
+                {!reason && <Columns left={left} right={right} />}
+                {isTablet && mound ? <Columns left={mound} right={facts} /> : facts}
+            </AfterFirstFrame>
+        </StatsPage>
+    );
 }

@@ -1,4 +1,4 @@
-import type { CountName, Counts, Game, Position, ScoredGame, Side } from '@/domain';
+import { outcomeFor, type CountName, type Counts, type Game, type Position, type ScoredGame, type Side } from '@/domain';
 
 export interface BatterLine {
     playerId: string;
@@ -40,6 +40,17 @@ export function batterLinesOf({ lineup, batting }: ScoredGame, side: Side): Batt
 /** Leaves out those of the minor columns that the source knows for nobody. */
 export function knownColumns<Name extends CountName>(columns: readonly Name[], lines: Counts[]): Name[] {
     return columns.filter((name) => lines.some((counts) => counts[name] !== undefined));
+}
+
+const DECISIONS_AT_STAKE = { win: ['w', 'sv', 'hld'], loss: ['l', 'hld'], tie: ['hld'] } as const;
+
+/** Those that a side's pitchers could have earned in a professional final, and that the source does not settle. */
+export function unknownDecisions(game: Game, side: Side, lines: Counts[]): ('w' | 'l' | 'sv' | 'hld')[] {
+    const outcome = outcomeFor(game, side);
+    if (!outcome || (game.genre !== 'pro' && game.genre !== 'mlb')) return [];
+    // A save takes a reliever, and a hold one who was relieved in turn.
+    const candidates = { w: lines, l: lines, sv: lines.slice(1).slice(-1), hld: lines.slice(1, -1) };
+    return DECISIONS_AT_STAKE[outcome].filter((name) => candidates[name].some((counts) => counts[name] === undefined));
 }
 
 /** Counts back from each hitter's season total, which includes this game. With no sure total, there is no number. */

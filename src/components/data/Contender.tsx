@@ -26,9 +26,9 @@ export default function Contender({ scored, matchup, role, onChange }: Contender
             style={[styles.contender, { flexBasis: 120 * fontScale, borderColor: colors.outlineVariant }]}
         >
             <View style={styles.who}>
-                <TeamBadge team={teamOn(scored, role === 'batting' ? matchup.side : otherSide(matchup.side))} />
+                <TeamBadge team={teamOn(scored, role === 'batting' ? matchup.side : otherSide(matchup.side))} size={24} />
                 {player ? (
-                    <PlayerName player={player} role={role} size={16} standalone numberOfLines={2} />
+                    <PlayerName player={player} role={role} size={15} standalone numberOfLines={2} />
                 ) : (
                     <Label muted>{t('data.nobody')}</Label>
                 )}
@@ -51,7 +51,7 @@ export default function Contender({ scored, matchup, role, onChange }: Contender
 
 const styles = StyleSheet.create({
     contender: { flexGrow: 1, flexShrink: 1, borderWidth: 1, borderRadius: radius.row, paddingTop: space.tight },
-    who: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.tight },
+    who: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.tight },
     season: { flexGrow: 1, paddingHorizontal: space.tight, paddingTop: space.xs, paddingBottom: space.md },
     change: {
         flexDirection: 'row',

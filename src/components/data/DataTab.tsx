@@ -1,7 +1,60 @@
-import { useDeferredValue, type ReactElement } from 'react';
-import type { ScoredGame } from '@/domain';
-import DataPage from './DataPage';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/common';
+import { PlayerName } from '@/components/players';
+import { AfterFirstFrame, Columns, LastFive, StatsPage } from '@/components/statLines';
+import { castOf, isUpcoming, playerIn, type ScoredGame } from '@/domain';
+import { useStatLines } from '@/hooks';
+import BatterExtras from './BatterExtras';
+import GameNotes from './GameNotes';
+import HeadToHead from './HeadToHead';
+import MatchupPanel from './MatchupPanel';
+import { matchupFor, type Picks } from './matchups';
+import SpecialSeries from './SpecialSeries';
+import Splits from './Splits';
 
 export default function DataTab({ scored }: { scored: ScoredGame }): ReactElement {
-    return <DataPage scored={useDeferredValue(scored)} />;
+    const { t } = useTranslation();
+    const [picks, setPicks] = useState<Picks | null>(null);
+    const isLoading = useStatLines(scored, 'split').status === 'loading';
+    const { game } = scored;
+    if (castOf(scored).length === 0) {
+        return (
+            <StatsPage testID="data" credit={game.credit}>
+                <Notice tone="neutral">{t(isUpcoming(game) ? 'data.noPlayers.upcoming' : 'data.noPlayers.other')}</Notice>
+                <GameNotes scored={scored} />
+            </StatsPage>
+        );
+    }
+
+    const matchup = matchupFor(scored, picks);
+    const { batting: batterId, pitching: pitcherId } = matchup;
+    const batter = <PlayerName player={playerIn(scored, batterId)} standalone />;
+    const pitcher = <PlayerName player={playerIn(scored, pitcherId)} role="pitching" standalone />;
+    const left = (
+        <>
+            <MatchupPanel scored={scored} matchup={matchup} picks={picks} onChange={setPicks} />
+            {batterId && pitcherId && <HeadToHead scored={scored} batterId={batterId} pitcherId={pitcherId} />}
+            {batterId && <Splits scored={scored} matchup={matchup} role="batting" />}
+            <AfterFirstFrame isHeld={isLoading && batterId !== undefined}>
+                {pitcherId && <Splits scored={scored} matchup={matchup} role="pitching" />}
+            </AfterFirstFrame>
+        </>
+    );
+    const right = (
+        <AfterFirstFrame isHeld={isLoading}>
+            {game.phase !== 'regular' && game.phase !== 'exhibition' && (
+                <SpecialSeries scored={scored} matchup={matchup} phase={game.phase} />
+            )}
+            {batterId && <LastFive scored={scored} playerId={batterId} role="batting" aside={batter} />}
+            {pitcherId && <LastFive scored={scored} playerId={pitcherId} role="pitching" aside={pitcher} />}
+            {batterId && <BatterExtras scored={scored} batterId={batterId} name={batter} />}
+            <GameNotes scored={scored} />
+        </AfterFirstFrame>
+    );
+    return (
+        <StatsPage testID="data" credit={game.credit}>
+            <Columns left={left} right={right} />
+        </StatsPage>
+    );
 }

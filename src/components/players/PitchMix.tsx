@@ -40,8 +40,9 @@ export default function PitchMix({ outing }: { outing: ThrownPitch[] }): ReactEl
             role="pitching"
             columns={COLUMNS}
             keyColumn="share"
+            lastEssential="whiffs"
             rows={pitchMixOf(outing).map(rowOf)}
-            minHeadingWidth={100}
+            minHeadingWidth={92}
         />
     );
 }

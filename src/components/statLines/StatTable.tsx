@@ -18,6 +18,8 @@ interface StatTableProps {
     columns: readonly TermName[];
     /** The column that a fan reads first, in bold. */
     keyColumn?: TermName;
+    /** The last of the columns that should need no swipe. */
+    lastEssential?: TermName;
     rows: StatRow[];
     minHeadingWidth?: number;
 }
@@ -26,7 +28,8 @@ interface StatTableProps {
 const PAGE_MARGINS = 2 * (space.tight + space.lg - space.xs);
 
 /** Figures by row. The headings of the rows stay in view while the columns scroll, and a column's heading explains it. */
-export default function StatTable({ label, role, columns, keyColumn, rows, minHeadingWidth = 112 }: StatTableProps): ReactElement {
+export default function StatTable(props: StatTableProps): ReactElement {
+    const { label, role, columns, keyColumn, lastEssential, rows, minHeadingWidth = 112 } = props;
     const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const window = useWindowDimensions();
@@ -39,7 +42,12 @@ export default function StatTable({ label, role, columns, keyColumn, rows, minHe
     const { pinned, onScroll, currentOffset } = usePinnedColumn();
     const allTerms = useTerms(role);
     const terms = columns.map((name) => allTerms[name]);
-    const content = { headings: terms.map(({ short }) => short), rows: rows.map(({ cells }) => cells), minHeadingWidth };
+    const content = {
+        headings: terms.map(({ short }) => short),
+        rows: rows.map(({ cells }) => cells),
+        minHeadingWidth,
+        essentialColumns: lastEssential && columns.indexOf(lastEssential) + 1,
+    };
     const layout = layOutTable(content, width, Math.min(window.fontScale, 2));
     const scrollRange = layout.stops.at(-1) ?? 0;
 

@@ -1,5 +1,6 @@
-const MIN_COLUMN = 34;
-const GUTTER = 12;
+/** The space between columns, the roomiest first. */
+const GUTTERS = [12, 10, 8, 6] as const;
+const NARROWEST_TEXT = 20;
 /** How much wider each column of a table that fits may get. */
 const MOST_PADDING = 12;
 const DIGIT = 8;
@@ -19,6 +20,8 @@ interface TableContent {
     headings: string[];
     rows: string[][];
     minHeadingWidth: number;
+    /** How many columns should be in view at first. They move closer together for it, if that is enough. */
+    essentialColumns?: number;
 }
 
 const sum = (widths: number[]): number => widths.reduce((total, width) => total + width, 0);
@@ -26,16 +29,20 @@ const headingWidthOf = (text: string): number =>
     sum([...text].map((letter) => (letter > '\u2e7f' ? WIDE_HEADING_LETTER : NARROW_HEADING_LETTER)));
 
 /** Sizes the columns to their text, and gives the names what is left by the columns that fit whole, so no figure is cut in two. */
-export function layOutTable({ headings, rows, minHeadingWidth }: TableContent, width: number, fontScale: number): TableLayout {
-    const needed = headings.map((heading, column) => {
-        const text = Math.max(headingWidthOf(heading), ...rows.map((cells) => (cells[column]?.length ?? 0) * DIGIT));
-        return Math.ceil(Math.max(MIN_COLUMN, (text + GUTTER) * fontScale));
-    });
+export function layOutTable(content: TableContent, width: number, fontScale: number): TableLayout {
+    const { headings, rows, minHeadingWidth, essentialColumns = 0 } = content;
+    const texts = headings.map((heading, column) =>
+        Math.max(NARROWEST_TEXT, headingWidthOf(heading), ...rows.map((cells) => (cells[column]?.length ?? 0) * DIGIT))
+    );
+    const widthsWith = (gutter: number): number[] => texts.map((text) => Math.ceil((text + gutter) * fontScale));
     const room = Math.max(width - minHeadingWidth * fontScale, width * FIGURES_SHARE);
+    const needed =
+        GUTTERS.map(widthsWith).find((widths) => sum(widths.slice(0, essentialColumns)) <= room) ?? widthsWith(GUTTERS[0]);
     const padding = Math.max(0, Math.min(MOST_PADDING, Math.floor((room - sum(needed)) / needed.length / 2)));
     const columnWidths = needed.map((columnWidth) => columnWidth + padding);
     const edges = columnWidths.map((_, column) => sum(columnWidths.slice(0, column + 1)));
-    const shown = edges.findLast((edge) => edge <= room) ?? edges[0] ?? 0;
+    const fitsWidest = edges.find((edge) => edge >= Math.max(...columnWidths)) ?? 0;
+    const shown = Math.max(fitsWidest, edges.findLast((edge) => edge <= room) ?? 0);
     const hidden = sum(columnWidths) - shown;
     const stops = [0, ...edges.slice(0, edges.findIndex((edge) => edge >= hidden) + 1)];
     return { headingWidth: width - shown, columnWidths, stops: hidden > 0 ? stops : [0] };

@@ -22,6 +22,7 @@ export default {
     noPlays: 'The source gives no plays for this game.',
     noLines: 'Nothing is reported for this team yet.',
     noEarnedRuns: "A dash under ER: the source hasn't said whether a run was earned.",
+    decisions: { unknown: 'Not known from the source: {{names}}.', w: 'the win', l: 'the loss', sv: 'any save', hld: 'any holds' },
     upcoming: 'The box score fills in from the first pitch.',
     calledOff: 'The game was called off, so it has no box score.',
     scoreOnly: 'Only the score is reported for this game, with no lines for its players.',

@@ -1,6 +1,6 @@
 import { scoreGame } from '@/domain';
 import { scorebook } from '@/domain/testing';
-import { batterLinesOf, batteryOf, knownColumns, numberHomeRuns } from '../boxLines';
+import { batterLinesOf, batteryOf, knownColumns, numberHomeRuns, unknownDecisions } from '../boxLines';
 
 const roleOf = (playerId: string) => playerId.split('-').at(-1);
 
@@ -65,4 +65,17 @@ describe('a battery', () => {
             ['b8', 's1'],
         ]);
     });
+});
+
+it("names the decisions that a side's pitchers could have earned and that the source leaves open", () => {
+    const { game } = scorebook().homeRuns(1).finish().scored();
+    const [starter, reliever] = [
+        { w: 1, l: 0, sv: 0 },
+        { w: 0, l: 0 },
+    ];
+
+    expect(unknownDecisions(game, 'away', [starter])).toEqual([]);
+    expect(unknownDecisions(game, 'away', [starter, reliever, reliever])).toEqual(['sv', 'hld']);
+    expect(unknownDecisions(game, 'home', [{}, {}])).toEqual(['l']);
+    expect(unknownDecisions({ ...game, genre: 'highschool' }, 'home', [{}])).toEqual([]);
 });

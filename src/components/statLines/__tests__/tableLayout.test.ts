@@ -10,7 +10,15 @@ const sum = (widths: number[]) => widths.reduce((total, width) => total + width,
 
 describe('a table', () => {
     it('shares out the spare width, and does not scroll, when it fits', () => {
-        expect(layOutTable(table(3), 358, 1)).toEqual({ headingWidth: 220, columnWidths: [46, 46, 46], stops: [0] });
+        expect(layOutTable(table(3), 358, 1)).toEqual({ headingWidth: 226, columnWidths: [44, 44, 44], stops: [0] });
+    });
+
+    it('moves its columns closer to bring an essential one into view, unless that is not enough', () => {
+        const inView = (essentialColumns: number) => {
+            const { headingWidth, columnWidths } = layOutTable({ ...table(9), essentialColumns }, 284, 1);
+            return columnWidths.filter((_, column) => sum(columnWidths.slice(0, column + 1)) <= 284 - headingWidth).length;
+        };
+        expect([0, 5, 9].map(inView)).toEqual([4, 5, 4]);
     });
 
     it('shows every column whole after some taps on More, and then returns to the start, at any width and text size', () => {
