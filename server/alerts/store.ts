@@ -49,6 +49,7 @@ export async function readAlerts({ db, clock, epoch }: ServerContext, after: num
         .execute();
     rows.sort((a, b) => a.position - b.position);
 
+    // The cursor stops at the first one held back, since times need not rise with positions.
     const heldBack = delay > 0 ? rows.find((row) => row.created_at > shownUntil) : undefined;
     const cursor = Math.min(head.position, (heldBack?.position ?? Infinity) - 1);
     const recent = rows.filter(({ position }) => position <= cursor);

@@ -4,6 +4,7 @@ import type { AlertTables } from '../alerts/tables';
 import type { FeedbackTables } from '../feedback/tables';
 import type { HistoryTables } from '../history/tables';
 import type { VideosTable } from '../videos/tables';
+import type { VoteTables } from '../votes/tables';
 
 // One set of queries runs on SQLite and PostgreSQL: dates and JSON are text, times are epoch ms, booleans are 0 or 1.
 
@@ -73,25 +74,14 @@ export interface RosterTable {
     entry: string;
 }
 
-/** One row for each user and game. */
-export interface MvpVotesTable {
-    game_id: string;
-    user_id: string;
-    player_id: string;
-    created_at: number;
-}
-
-export interface Tables extends AlertTables, FeedbackTables, HistoryTables {
+export interface Tables extends AlertTables, FeedbackTables, HistoryTables, VoteTables {
     settings: SettingsTable;
     feed_head: FeedHeadTable;
     games: GamesTable;
     game_changes: GameChangesTable;
     game_days: GameDaysTable;
     game_players: GamePlayersTable;
-    mvp_votes: MvpVotesTable;
     roster: RosterTable;
-    /** When a game was seen to end, where its feed gave no time. */
-    seen_ends: { game_id: string; ended_at: number };
     videos: VideosTable;
 }
 

@@ -1,6 +1,6 @@
 import { ballotOf, isSeenToEnd, SIDES, type Game, type MvpPoll, type ScoredGame } from '@/domain';
 import type { ChangedBatch, ServerContext } from '../context';
-import type { Db } from '../db';
+import type { Db, Tables } from '../db';
 import { ApiError, invalid } from '../http';
 import { withPercentages } from './percentages';
 
@@ -39,19 +39,50 @@ export async function readPoll({ db, clock }: ServerContext, scored: ScoredGame,
     const candidates = candidatesOf(scored);
     if (window.status === 'not_final' || candidates.length === 0) return { ...window, totalVotes: 0, results: [], myVote: null };
 
-    const votes = db
-        .selectFrom('mvp_votes')
+    const counts = await db
+        .selectFrom('mvp_tallies')
+        .select(['player_id as playerId', 'votes'])
         .where('game_id', '=', scored.game.id)
         .where('player_id', 'in', candidates)
-        .select('player_id');
-    const rows = await votes
-        .select(({ fn }) => fn.countAll().as('votes'))
-        .groupBy('player_id')
+        .where('votes', '>', 0)
         .execute();
-    const own = userId === null ? undefined : await votes.where('user_id', '=', userId).executeTakeFirst();
-    const counts = rows.map((row) => ({ playerId: row.player_id, votes: Number(row.votes) }));
+    const choices = db
+        .selectFrom('mvp_votes')
+        .select('player_id')
+        .where('game_id', '=', scored.game.id)
+        .where('player_id', 'in', candidates);
+    const own = userId === null ? undefined : await choices.where('user_id', '=', userId).executeTakeFirst();
     const totalVotes = counts.reduce((sum, count) => sum + count.votes, 0);
     return { ...window, totalVotes, results: withPercentages(counts, totalVotes), myVote: own?.player_id ?? null };
+}
+
+async function storeVote(db: Db, vote: Omit<Tables['mvp_votes'], 'replaced_id'>): Promise<void> {
+    // One statement reads and replaces the earlier choice, so two votes at once cannot both take it back.
+    const { replaced_id: replacedId } = await db
+        .insertInto('mvp_votes')
+        .values(vote)
+        .onConflict((conflict) =>
+            conflict
+                .columns(['game_id', 'user_id'])
+                .doUpdateSet(({ ref }) => ({ ...vote, replaced_id: ref('mvp_votes.player_id') }))
+        )
+        .returning('replaced_id')
+        .executeTakeFirstOrThrow();
+    if (replacedId === vote.player_id) return;
+
+    const moves = [{ game_id: vote.game_id, player_id: vote.player_id, votes: 1 }];
+    if (replacedId) moves.push({ game_id: vote.game_id, player_id: replacedId, votes: -1 });
+    // In one order for everyone, or two opposite changes of mind could deadlock.
+    moves.sort((a, b) => (a.player_id < b.player_id ? -1 : 1));
+    await db
+        .insertInto('mvp_tallies')
+        .values(moves)
+        .onConflict((conflict) =>
+            conflict
+                .columns(['game_id', 'player_id'])
+                .doUpdateSet((row) => ({ votes: row('mvp_tallies.votes', '+', row.ref('excluded.votes')) }))
+        )
+        .execute();
 }
 
 /** Replaces the user's earlier vote, if any. */
@@ -62,10 +93,6 @@ export async function castVote({ db, clock }: ServerContext, scored: ScoredGame,
     if (status === 'closed') throw new ApiError(403, 'voting_closed', 'Voting closed 30 minutes after the game ended.');
     if (!candidatesOf(scored).includes(playerId)) throw invalid('playerId', 'did not appear in this game');
 
-    const choice = { player_id: playerId, created_at: now };
-    await db
-        .insertInto('mvp_votes')
-        .values({ game_id: scored.game.id, user_id: userId, ...choice })
-        .onConflict((conflict) => conflict.columns(['game_id', 'user_id']).doUpdateSet(choice))
-        .execute();
+    const vote = { game_id: scored.game.id, user_id: userId, player_id: playerId, created_at: now };
+    await db.transaction().execute((transaction) => storeVote(transaction, vote));
 }

@@ -7,10 +7,17 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         .addColumn('game_id', 'text', required)
         .addColumn('user_id', 'text', required)
         .addColumn('player_id', 'text', required)
+        .addColumn('replaced_id', 'text')
         .addColumn('created_at', 'bigint', required)
         .addPrimaryKeyConstraint('mvp_votes_key', ['game_id', 'user_id'])
         .execute();
-    await db.schema.createIndex('mvp_votes_by_player').on('mvp_votes').columns(['game_id', 'player_id']).execute();
+    await db.schema
+        .createTable('mvp_tallies')
+        .addColumn('game_id', 'text', required)
+        .addColumn('player_id', 'text', required)
+        .addColumn('votes', 'integer', required)
+        .addPrimaryKeyConstraint('mvp_tallies_key', ['game_id', 'player_id'])
+        .execute();
     await db.schema
         .createTable('seen_ends')
         .addColumn('game_id', 'text', (column) => column.primaryKey())

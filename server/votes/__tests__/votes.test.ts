@@ -32,6 +32,15 @@ describe('the MVP vote', () => {
         expect(await server.get(PATH)).toMatchObject({ status: 'open', totalVotes: 1, myVote: null });
     });
 
+    it('counts each user once when they all change their minds at once', async () => {
+        await endGame();
+        const users = await Promise.all(Array.from({ length: 6 }, () => signIn()));
+        const replies = await Promise.all(users.flatMap((user) => ['b1', 'b2', 'b2', 'b1'].map((role) => vote(user, role))));
+        expect(new Set(replies.map(({ status }) => status))).toEqual(new Set([200]));
+        await Promise.all(users.map((user) => vote(user, 'b3')));
+        expect(await server.get(PATH)).toMatchObject({ results: [{ playerId: book.player('away', 'b3'), votes: 6 }] });
+    });
+
     it('gives percentages that add up to 100', async () => {
         await endGame();
         for (const role of ['b1', 'b1', 'b1', 'b1', 'b2', 'b3']) await vote(await signIn(), role);
