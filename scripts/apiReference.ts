@@ -1,33 +1,10 @@
-import { writeFileSync } from 'node:fs';
 import { z } from 'zod';
 import * as schemas from '@/domain/schemas';
+import { CALLS, type Call } from './apiCalls';
 
 type Shape = z.core.JSONSchema.JSONSchema;
 
-const PAGE = 'docs/api.md';
-
-// prettier-ignore
-const CALLS = [
-    ['GET /health', '`{ status, epoch, isDemo }`'],
-    ['GET /games?date=', '[DayDocument](#daydocument), also as a WebSocket'],
-    ['GET /games/{id}', '[GameDocument](#gamedocument), also as a WebSocket'],
-    ['GET /games/{id}/record', '`{ epoch, revision, record }`: all that the feeds have sent, as one [GameUpdate](#gameupdate)'],
-    ['GET /games/{id}/stats?scope=', '[StatLine](#statline)[], this game included'],
-    ['GET /games/{id}/history?scope=', '[StatLine](#statline)[], before this game'],
-    ['GET /standings?date=', '[DayHistory](#dayhistory)'],
-    ['GET /teams/{id}/summary?date=', '[TeamSummary](#teamsummary)'],
-    ['GET /teams/{id}/calendar?month=', '[Calendar](#calendar)'],
-    ['GET /games/{id}/videos', '[Video](#video)[]'],
-    ['GET /alerts?after=', '`{ epoch, cursor, alerts }`, each an [Alert](#alert)'],
-    ['POST /auth/anonymous', '`{ token }`, to send as `Authorization: Bearer <token>`'],
-    ['GET /games/{id}/mvp', "The MVP vote's percentages"],
-    ['POST /games/{id}/mvp', 'Takes `{ playerId }` and a token, and replaces an earlier vote. 403 from 30 minutes after the end'],
-    ['POST /feedback', 'Takes a [Feedback](#feedback)'],
-    ['POST /feed/videos', 'Takes `{ videos }`, each a [Video](#video)'],
-    ['POST /feed/notices', 'Takes `{ notices }`, each a [Notice](#notice)'],
-    ['POST /feed/games', 'Takes `{ games }`, each a [GameUpdate](#gameupdate). See [feeding games](feeding.md)'],
-    ['POST /feed/players', 'Takes `{ players }`, each a [RosterEntry](#rosterentry), and gives `{ revisedGames }`'],
-];
+export const API_PAGE = 'docs/api.md';
 
 const INTRODUCTION = `# The API
 
@@ -37,8 +14,7 @@ Reading needs no sign-in. A read that could spoil a game takes \`delay=\` (0, 15
 that many seconds ago. Calls under \`/feed\` need \`Authorization: Bearer <feed key>\`. An error is \`{ error: { code, message } }\`.
 
 A WebSocket sends \`{ from, revision, patch }\` for each change, with an RFC 6902 patch. It sends \`{ epoch, revision }\` on
-connecting, every 25 s, and when it has no patch to offer; a client that stands elsewhere loads the document again.
-`;
+connecting, every 25 s, and when it has no patch to offer; a client that stands elsewhere loads the document again.`;
 
 function typeOf(shape: Shape): string {
     const name = shape.$ref?.split('/').at(-1);
@@ -71,8 +47,20 @@ function section([name, shape]: [string, Shape]): string {
     return [`### ${name}`, shape.description, fields.join('\n') || typeOf(shape)].filter(Boolean).join('\n\n');
 }
 
-const everything = z.union(Object.values(schemas).filter((each) => each instanceof z.ZodType));
-const records = Object.entries(z.toJSONSchema(everything, { io: 'input', unrepresentable: 'any' }).$defs ?? {});
-const calls = ['| Call | Gives |', '| --- | --- |', ...CALLS.map(([call, gives]) => `| \`${call}\` | ${gives} |`)].join('\n');
-const sections = records.sort(([a], [b]) => a.localeCompare(b)).map(section);
-writeFileSync(PAGE, [INTRODUCTION, '## Calls', calls, '## Records', ...sections].join('\n\n'));
+const shapeOf = (schema: z.ZodType): Shape => z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
+
+function nameOf(schema: z.ZodType): string {
+    const id = schema.meta()?.id;
+    return typeOf(id ? { $ref: id } : shapeOf(schema));
+}
+
+function row({ call, takes, gives, note = '' }: Call): string {
+    return `| \`${call}\` | ${takes ? nameOf(takes) : ''} | ${nameOf(gives)} | ${note} |`;
+}
+
+export function apiReference(): string {
+    const everything = z.union(Object.values(schemas).filter((each) => each instanceof z.ZodType));
+    const records = Object.entries(shapeOf(everything).$defs ?? {}).sort(([a], [b]) => a.localeCompare(b, 'en'));
+    const calls = ['| Call | Takes | Gives | Notes |', '| --- | --- | --- | --- |', ...CALLS.map(row)].join('\n');
+    return `${[INTRODUCTION, '## Calls', calls, '## Records', ...records.map(section)].join('\n\n')}\n`;
+}

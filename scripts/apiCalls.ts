@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import * as schemas from '@/domain/schemas';
+
+export interface Call {
+    call: `${'GET' | 'POST'} /${string}`;
+    takes?: z.ZodType;
+    gives: z.ZodType;
+    note?: string;
+}
+
+const LIVE = 'Also a WebSocket';
+const statLines = z.array(schemas.statLineSchema);
+const count = (field: string): z.ZodType => z.object({ [field]: z.int() });
+
+/** A test holds this list against the server's routes, and each `gives` against a real reply. */
+export const CALLS: Call[] = [
+    { call: 'GET /health', gives: z.object({ status: z.literal('ok'), epoch: z.string(), isDemo: z.boolean() }) },
+    { call: 'GET /games?date=', gives: schemas.dayDocumentSchema, note: LIVE },
+    { call: 'GET /games/{id}', gives: schemas.gameDocumentSchema, note: LIVE },
+    {
+        call: 'GET /games/{id}/record',
+        gives: z.object({ ...schemas.revisionFields, record: schemas.gameUpdateSchema }),
+        note: `All that the feeds have sent. ${LIVE}`,
+    },
+    { call: 'GET /games/{id}/stats?scope=', gives: statLines, note: 'This game included' },
+    { call: 'GET /games/{id}/history?scope=', gives: statLines, note: 'Before this game' },
+    { call: 'GET /standings?date=', gives: schemas.dayHistorySchema },
+    { call: 'GET /teams/{id}/summary?date=', gives: schemas.teamSummarySchema },
+    { call: 'GET /teams/{id}/calendar?month=', gives: schemas.calendarSchema, note: "The top team's official games in `YYYY-MM`" },
+    { call: 'GET /games/{id}/videos', gives: z.array(schemas.videoSchema) },
+    { call: 'GET /alerts?after=', gives: schemas.alertListSchema, note: `\`after=\` is optional. ${LIVE}` },
+    {
+        call: 'POST /auth/anonymous',
+        takes: schemas.signInSchema,
+        gives: z.object({ token: z.string() }),
+        note: 'The body is optional. Send the token as `Authorization: Bearer <token>`',
+    },
+    { call: 'GET /games/{id}/mvp', gives: schemas.mvpPollSchema },
+    {
+        call: 'POST /games/{id}/mvp',
+        takes: schemas.mvpVoteSchema,
+        gives: schemas.mvpPollSchema,
+        note: "Replaces the user's earlier vote. 401 with no token, 400 for someone who did not play, 403 before the final and from 30 minutes after it",
+    },
+    { call: 'POST /feedback', takes: schemas.feedbackSchema, gives: z.object({ id: z.string() }), note: 'Answers 201' },
+    {
+        call: 'POST /feed/games',
+        takes: schemas.gameBatchSchema,
+        gives: schemas.batchReceiptSchema,
+        note: '[Feeding games](feeding.md)',
+    },
+    { call: 'POST /feed/players', takes: schemas.rosterBatchSchema, gives: count('revisedGames') },
+    { call: 'POST /feed/videos', takes: schemas.videoBatchSchema, gives: count('videos'), note: '[Videos](feeding.md#videos)' },
+    {
+        call: 'POST /feed/notices',
+        takes: schemas.noticeBatchSchema,
+        gives: count('notices'),
+        note: '[Notices](feeding.md#notices)',
+    },
+];
