@@ -23,7 +23,9 @@ export function applyStatus(state: GameState, event: EventOf<'status'>): void {
     demand(status !== 'scheduled' || state.plays === 0, 'a game with plays cannot be scheduled again');
     if (state.endedByRules && status !== 'final' && status !== 'cancelled') return;
 
-    const isNews = status !== state.status || note !== undefined;
+    // The first pitch tells of the start, so `live` in the log always means that play resumes.
+    const isStart = status === 'live' && (state.status === 'scheduled' || state.status === 'lineup_set');
+    const isNews = (status !== state.status && !isStart) || note !== undefined;
     if (status === 'live') goLive(state, at);
     else if (status === 'final') endGame(state, at);
     else state.status = status === 'scheduled' && hasLineups(state) ? 'lineup_set' : status;

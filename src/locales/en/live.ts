@@ -34,7 +34,6 @@ export default {
     viewReplay: 'View replay',
     tie: 'The game ended in a tie.',
     boxOnly: 'Box lines are reported for this game, but no pitches.',
-    seeBox: 'See the box score',
     scoreOnly: 'Only the score is reported for this game.',
     noStarters: 'The starting pitchers have not been announced.',
     calledOff: { postponed: 'This game was postponed.', cancelled: 'This game was cancelled, and counts toward nothing.' },

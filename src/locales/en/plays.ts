@@ -171,7 +171,7 @@ export default {
         cancelled: 'The game is cancelled',
     },
     note: {
-        stoppage: 'Delay',
+        stoppage: 'Stoppage',
         ceremony: 'Ceremony',
         milestone: 'Milestone',
         review: 'Review',

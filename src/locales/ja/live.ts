@@ -36,7 +36,6 @@ export default {
     viewReplay: 'リプレイを見る',
     tie: '引き分けに終わりました。',
     boxOnly: 'この試合は出場成績のみで、一球速報はありません。',
-    seeBox: '出場成績を見る',
     scoreOnly: 'この試合はスコアのみの速報です。',
     noStarters: '予告先発はまだ発表されていません。',
     calledOff: { postponed: 'この試合は中止になりました。', cancelled: 'この試合はノーゲームとなり、記録は残りません。' },
