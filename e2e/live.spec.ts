@@ -65,6 +65,16 @@ test('the screen follows a start, a suspension and a no-game with no touch', asy
     await expect(page.getByTestId('score-home')).toBeHidden();
 });
 
+test('the screen follows a postponement with no touch', async ({ page, park }) => {
+    const book = scorebook({ lineups: false });
+    await park.open(book);
+    await expect(page.getByText('The starting pitchers have not been announced.')).toBeVisible();
+    await park.send(book.status('postponed', { note: { en: 'Typhoon' } }));
+    await expect(page.getByTestId('inning')).toHaveText('Postponed');
+    await expect(page.getByTestId('occasion')).toContainText(/This game was postponed.\s*Typhoon/);
+    await expect(page.getByTestId('score-home')).toBeHidden();
+});
+
 test('the poll after a failed one is still made', async ({ page, park }) => {
     await pollOnly(page);
     const book = scorebook().pitches('B');
@@ -90,20 +100,68 @@ test('back from the background, old data is marked until the new lands', async (
     await expect(age).toBeHidden();
 });
 
-test('a delay holds a home run back, also on a screen opened meanwhile', async ({ page, park }) => {
+test('a delay holds a home run back on the chart, the stats and the card, also on screens opened meanwhile', async ({
+    page,
+    park,
+}) => {
     const book = scorebook().pitches('B');
+    const { clock, url } = park.server;
     await park.open(book);
-    park.server.clock.now += 60_000;
+    clock.now += 60_000;
     await page.getByRole('button', { name: 'Match my TV' }).click();
     await page.getByRole('radio', { name: '30 s' }).click();
     await expect(page.getByText('30 s delay')).toBeVisible();
     await park.send(book.homeRuns(1));
+
+    clock.now += 29_000;
+    const [stats, list] = [await page.context().newPage(), await page.context().newPage()];
+    await Promise.all([stats.goto(`${url}/game/${book.id}?tab=lineups`), list.goto(`${url}/?date=${book.header.date}`)]);
+    const batter = stats.getByTestId(`order-${book.player('away', 'b1')}`);
+    const card = list.getByTestId(`game-${book.id}`);
+    await expect(card).toContainText(/Tigers\D*0/);
+    await expect(batter).toContainText('At bat');
+    await expect(batter).not.toContainText('1.000');
+    await expect(page.getByTestId('matchup')).toContainText('0 H');
+    await expect(page.getByTestId('pitch-marker')).toHaveCount(1);
+
+    clock.now += 2000;
+    await expect(page.getByTestId('pitch-marker')).toHaveCount(2);
+    await expect(page.getByTestId('matchup')).toContainText('1 H');
+    await expect(batter).toContainText('1.000');
+    await expect(card).toContainText(/Tigers\D*1/);
+});
+
+test('a 14-pitch at-bat and the whole matchup fit a 390 x 844 phone', async ({ page, park }) => {
+    await park.open(scorebook().play('double').pitches('BCFFBFFFFFBFFF'));
+    await expect(page.getByTestId('matchup')).toContainText(/Head to head.*RISP.*On deck/);
+    await expect(page.getByTestId('pitch-row')).toHaveCount(14);
+    await expect(page.getByTestId('pitch-row').last()).toBeInViewport({ ratio: 1 });
+});
+
+test('the poll stops in the background, and when the game is over', async ({ page, park }) => {
+    await pollOnly(page);
+    const book = scorebook().pitches('B');
+    await park.open(book);
+    let polls = 0;
+    page.on('request', (request) => (polls += Number(GAME_URL.test(request.url()))));
+    await setVisibility(page, 'hidden');
+    await page.clock.runFor(35_000);
+    await park.send(book.homeRuns(1).finish());
+    await setVisibility(page, 'visible');
+    await expect(page.getByTestId('inning')).toHaveText('Final');
+    await page.clock.runFor(35_000);
+    await expect(page.getByRole('button', { name: 'View replay' })).toBeVisible();
+    expect(polls).toBe(1);
+});
+
+test('a game opened before is readable with the backend out of reach', async ({ page, park }) => {
+    await park.open(scorebook().homeRuns(1).pitches('BC'));
+    await page.waitForFunction(() => localStorage.getItem('cache:/games/test-1'));
+    await page.routeWebSocket(/./, (socket) => socket.close());
+    await page.route(/\/games\//, (route) => route.abort());
     await page.reload();
-    await expect(page.getByTestId('score-away')).toHaveText('0');
-    await expect(page.getByTestId('pitch-row')).toHaveCount(1);
-    park.server.clock.now += 31_000;
-    await page.reload();
-    await expect(page.getByTestId('score-away')).toHaveText('1');
+    await expect(page.getByText(/Last updated/)).toBeVisible();
+    await expect(page.getByTestId('pitch-marker')).toHaveCount(2);
 });
 
 test('every scoring play is one tap away, and a play shows its pitches until "Back to live"', async ({ page, park }) => {

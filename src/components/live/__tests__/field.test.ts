@@ -1,0 +1,27 @@
+import { scorebook } from '@/domain/testing';
+import { ballSpot, FIELD, FIELDER_SPOTS, HOME, REACH, spotAt } from '../fieldGeometry';
+import { fieldSceneOf, spotlightOf } from '../spotlight';
+
+it('draws a ball beyond the fence only for a home run', () => {
+    const fence = spotAt(0, REACH.fence).y;
+    expect(ballSpot({ angle: 0, meters: 128 }, false)!.y).toBeGreaterThan(fence);
+    expect(ballSpot({ angle: 0, meters: 118 }, true)!.y).toBeLessThan(fence);
+});
+
+it('draws left field on the left, and keeps a far foul on the map', () => {
+    expect(ballSpot({ angle: -30, meters: 80 }, false)!.x).toBeLessThan(HOME.x);
+    expect(ballSpot({ angle: 80, meters: 110 }, false)!.x).toBeLessThan(FIELD.width);
+});
+
+it('claims no place for a ball of which only the fielder is known', () => {
+    expect(ballSpot({ position: 'SS' }, false)).toEqual({ ...FIELDER_SPOTS.SS, isExact: false });
+    expect(ballSpot({}, false)).toBeNull();
+});
+
+it("shows an earlier play with that moment's pitcher and runners", () => {
+    const book = scorebook().play('double').substitute('home', 'pitcher', 'p2').homeRuns(1).pitches('B');
+    const scored = book.scored();
+    const { fielders, runners } = fieldSceneOf(scored, spotlightOf(scored, scored.plateAppearances[0]!.id)!);
+    expect(fielders).toMatchObject({ P: book.player('home', 'p1'), CF: book.player('home', 'b1') });
+    expect(runners).toEqual({ first: null, second: book.player('away', 'b1'), third: null });
+});
