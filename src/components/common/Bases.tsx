@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { BASE_NAMES, type Runners } from '@/domain';
@@ -14,7 +14,7 @@ interface BasesProps {
     onScoreboard?: boolean;
 }
 
-export default function Bases({ runners, size = 46, onScoreboard }: BasesProps): ReactElement {
+function Bases({ runners, size = 46, onScoreboard }: BasesProps): ReactElement {
     const spoken = useBasesText(runners);
     const { colors, palette } = useAppTheme();
     const outline = onScoreboard ? palette.scoreboard.dim : colors.outline;
@@ -35,3 +35,5 @@ export default function Bases({ runners, size = 46, onScoreboard }: BasesProps):
         </View>
     );
 }
+
+export default memo(Bases);

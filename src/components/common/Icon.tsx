@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useAppTheme } from '@/styles';
 import { ICON_PATHS, type IconName } from './iconPaths';
@@ -10,7 +10,7 @@ interface IconProps {
     filled?: boolean;
 }
 
-export default function Icon({ name, size = 24, color, filled }: IconProps): ReactElement {
+function Icon({ name, size = 24, color, filled }: IconProps): ReactElement {
     const { colors } = useAppTheme();
     const ink = color ?? colors.onSurfaceVariant;
     return (
@@ -26,3 +26,5 @@ export default function Icon({ name, size = 24, color, filled }: IconProps): Rea
         </Svg>
     );
 }
+
+export default memo(Icon);

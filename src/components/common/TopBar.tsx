@@ -52,6 +52,6 @@ export default function TopBar({ title, right, parent = '/' }: TopBarProps): Rea
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', minHeight: 48, paddingHorizontal: space.xs },
     side: { flexGrow: 1, flexBasis: MIN_TARGET, flexDirection: 'row', alignItems: 'center' },
-    right: { justifyContent: 'flex-end', gap: space.xs, paddingRight: space.md },
+    right: { flexBasis: 'auto', minWidth: MIN_TARGET, justifyContent: 'flex-end', gap: space.xs, paddingHorizontal: space.sm },
     title: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
@@ -9,7 +9,7 @@ import { delayChosen, useAppDispatch } from '@/state';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 
 /** "Match my TV": a button that shows the delay while one is set, and the dialog that sets it. */
-function DelayControl(): ReactElement {
+export default function DelayControl(): ReactElement {
     const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const dispatch = useAppDispatch();
@@ -74,5 +74,3 @@ const styles = StyleSheet.create({
     dialog: { width: '92%', maxWidth: 420, maxHeight: '85%', alignSelf: 'center', borderRadius: radius.sheet },
     content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.xl },
 });
-
-export default memo(DelayControl);

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LogJump } from '@/components/live';
@@ -13,24 +14,25 @@ interface GameBoardProps {
     scored: ScoredGame;
     source: LiveDocument<unknown>;
     tab: GameTab;
-    onTab: (tab: GameTab) => void;
 }
 
+const showTab = (tab: GameTab): void => router.setParams({ tab });
+
 /** The scoreboard, its drawer, and the five tabs under them. */
-export default function GameBoard({ scored, source, tab, onTab }: GameBoardProps): ReactElement {
+export default function GameBoard({ scored, source, tab }: GameBoardProps): ReactElement {
     const [isOpen, setIsOpen] = useState(false);
     const [jump, setJump] = useState<LogJump>();
     const handlePressHalf = (inning: number, half: Half): void => {
         setIsOpen(false);
         setJump({ inning, half });
-        onTab('live');
+        showTab('live');
     };
     return (
         <PlayerSheetHost scored={scored}>
             <Scoreboard scored={scored} drawer={{ isOpen, onToggle: () => setIsOpen(!isOpen) }} />
             <GameNotices game={scored.game} source={source} />
             <View style={styles.body}>
-                <GameTabs scored={scored} jump={jump} tab={tab} onTab={onTab} />
+                <GameTabs scored={scored} jump={jump} tab={tab} onTab={showTab} />
                 {isOpen && <ScoreDrawer scored={scored} onPressHalf={handlePressHalf} onClose={() => setIsOpen(false)} />}
             </View>
         </PlayerSheetHost>

@@ -30,7 +30,7 @@ function Page({ tab, scored, jump, isShown }: PageProps & { isShown: boolean }):
     const [drawn, setDrawn] = useState(scored);
     if (isShown && drawn !== scored) setDrawn(scored);
     const Content = PAGES[tab];
-    // The scoreboard moves first, and the page follows in slices that never hold up a touch.
+    // A page that comes back into sight slides in at once, and catches up in slices.
     return useDeferredValue(useMemo(() => <Content scored={drawn} jump={jump} />, [Content, drawn, jump]));
 }
 

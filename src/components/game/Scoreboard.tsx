@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Bases, CountLamps, Icon, Label, Tappable, TeamBadge } from '@/components/common';
+import { Bases, CountLamps, Icon, Label, Tappable } from '@/components/common';
 import { battingSide, outcomeFor, scoreOf, teamOn, type ScoredGame, type Side } from '@/domain';
 import { useNames } from '@/hooks';
 import { radius, space, useAppTheme } from '@/styles';
+import ScoreboardTeam, { LARGEST_TEXT } from './ScoreboardTeam';
 import { useStanding } from './useStanding';
-
-/** The strip can't grow as far as other text, and the Live tab says the same in words that can. */
-const LARGEST_TEXT = 1.3;
 
 interface ScoreboardProps {
     scored: ScoredGame;
@@ -18,46 +16,22 @@ interface ScoreboardProps {
 
 export default function Scoreboard({ scored, drawer }: ScoreboardProps): ReactElement {
     const { t } = useTranslation();
-    const { scoreboard, emphasis } = useAppTheme().palette;
+    const { scoreboard } = useAppTheme().palette;
     const names = useNames();
     const { game } = scored;
     const standing = useStanding()(game);
     const mark = (game.isDemo && t('common.demoData')) || (game.isFarm && t('common.farm'));
 
-    const renderTeam = (side: Side, isFirst: boolean): ReactElement => {
-        const team = teamOn(scored, side);
-        const isBatting = game.matchup && game.half && battingSide(game.half) === side;
-        return (
-            <View style={styles.team}>
-                <View style={[styles.score, !isFirst && styles.mirrored]}>
-                    <TeamBadge team={team} />
-                    {scoreOf(game, side) !== null && (
-                        <Label
-                            testID={`score-${side}`}
-                            size={28}
-                            weight={outcomeFor(game, side) === 'loss' ? 'regular' : 'bold'}
-                            color={scoreboard.text}
-                            align="center"
-                            maxFontSizeMultiplier={1}
-                            style={styles.runs}
-                        >
-                            {scoreOf(game, side)}
-                        </Label>
-                    )}
-                </View>
-                <Label
-                    size={11}
-                    weight="semibold"
-                    color={scoreboard.text}
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={LARGEST_TEXT}
-                    style={[styles.name, { borderBottomColor: isBatting ? emphasis : scoreboard.fill }]}
-                >
-                    {names.team(team)}
-                </Label>
-            </View>
-        );
-    };
+    const renderTeam = (side: Side, isFirst: boolean): ReactElement => (
+        <ScoreboardTeam
+            side={side}
+            team={teamOn(scored, side)}
+            runs={scoreOf(game, side)}
+            isBatting={Boolean(game.matchup && game.half && battingSide(game.half) === side)}
+            hasLost={outcomeFor(game, side) === 'loss'}
+            isMirrored={!isFirst}
+        />
+    );
 
     const board = (
         <View style={styles.board}>
@@ -115,11 +89,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.md,
         paddingVertical: 2,
     },
-    team: { flex: 1, alignItems: 'center' },
-    score: { minHeight: 34, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    mirrored: { flexDirection: 'row-reverse' },
-    runs: { minWidth: 32, lineHeight: 34 },
-    name: { maxWidth: '100%', borderBottomWidth: 2 },
     middle: { alignItems: 'center', paddingTop: space.xs },
     pill: {
         minWidth: 58,

@@ -1,10 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label, Tag } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import type { LineupEntry, Player } from '@/domain';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
+
+/** Fixed, so that the names line up: one who has played several positions has them on two lines. */
+const POSITION_WIDTH = 28;
 
 interface LineupRowProps {
     entry: LineupEntry;
@@ -18,6 +21,7 @@ interface LineupRowProps {
 function LineupRow({ entry, player, figure, list, isAtBat }: LineupRowProps): ReactElement {
     const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
+    const { fontScale } = useWindowDimensions();
     const isReplaced = list !== 'bench' && entry.state === 'replaced';
     const positions = list === 'order' ? entry.positions : [entry.position].filter((position) => position !== '');
     const isPitcher = list !== 'order' && entry.position === 'P';
@@ -39,7 +43,7 @@ function LineupRow({ entry, player, figure, list, isAtBat }: LineupRowProps): Re
                     </Label>
                 </View>
             )}
-            <Label size={12} weight="semibold" muted style={styles.position}>
+            <Label size={12} weight="semibold" muted style={{ width: POSITION_WIDTH * Math.min(fontScale, 2) }}>
                 {positions.map((position) => t(`players.position.${position}`)).join(t('boxScore.positionSeparator'))}
             </Label>
             <View style={styles.name}>
@@ -65,7 +69,6 @@ const styles = StyleSheet.create({
         borderTopWidth: StyleSheet.hairlineWidth,
     },
     slot: { width: 28, height: 28, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
-    position: { minWidth: 26, maxWidth: '22%' },
     name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });
 

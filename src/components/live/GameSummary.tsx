@@ -6,11 +6,10 @@ import { Label, LineScore, Panel } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import { DecisionTag } from '@/components/statLines';
 import { outcomeFor, playerIn, type ScoredGame } from '@/domain';
-import { useStatLines } from '@/hooks';
 import { space } from '@/styles';
 import ActionButton from './ActionButton';
 import ReplayButton from './ReplayButton';
-import StatText from './StatText';
+import SeasonText from './SeasonText';
 
 const DECISIONS = [
     ['win', { w: 1 }],
@@ -21,7 +20,6 @@ const DECISIONS = [
 /** How a game went, as far as its source tells: the line score, the pitchers of record and the home runs. */
 export default function GameSummary({ scored }: { scored: ScoredGame }): ReactElement {
     const { t } = useTranslation();
-    const season = useStatLines(scored, 'season');
     const { game, teams, pitches } = scored;
     return (
         <Panel testID="game-summary" style={styles.panel}>
@@ -37,7 +35,7 @@ export default function GameSummary({ scored }: { scored: ScoredGame }): ReactEl
                         </View>
                         <PlayerName player={playerIn(scored, playerId)} role="pitching" standalone />
                         <View style={styles.season}>
-                            <StatText line="pitcherSeason" values={season.lineOf(playerId, 'pitching')?.values} muted />
+                            <SeasonText scored={scored} playerId={playerId} statRole="pitching" />
                         </View>
                     </View>
                 );
@@ -58,8 +56,8 @@ export default function GameSummary({ scored }: { scored: ScoredGame }): ReactEl
 
 const styles = StyleSheet.create({
     panel: { padding: space.tight, gap: space.md },
-    decision: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: space.md },
+    decision: { minHeight: 28, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
     tag: { minWidth: 24, alignItems: 'flex-start' },
-    season: { flex: 1, alignItems: 'flex-end' },
+    season: { flexGrow: 1, alignItems: 'flex-end' },
     actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
 });

@@ -4,17 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { Label, Panel } from '@/components/common';
 import { gameLineOf, OutcomeCell, turnsOf } from '@/components/players';
 import { figureOf, playerIn } from '@/domain';
-import { useStatLines } from '@/hooks';
+import { useHasLargeText } from '@/hooks';
 import { space } from '@/styles';
 import MatchupNotes from './MatchupNotes';
 import MatchupSide from './MatchupSide';
+import SeasonText from './SeasonText';
 import { pitchCountAt, type SpotlightProps } from './spotlight';
 import StatText from './StatText';
 
 /** Who pitches to whom. An earlier play shows no running figures, since those would be of now and not of then. */
 export default function Matchup({ scored, spotlight }: SpotlightProps): ReactElement {
     const { t } = useTranslation();
-    const season = useStatLines(scored, 'season');
+    const hasLargeText = useHasLargeText();
     const { plateAppearance, stage } = spotlight;
     const { batterId, pitcherId, slot, isPinch } = plateAppearance;
     const hasFigures = stage !== 'earlier';
@@ -26,7 +27,7 @@ export default function Matchup({ scored, spotlight }: SpotlightProps): ReactEle
 
     return (
         <Panel testID="matchup" style={styles.panel}>
-            <View style={styles.sides}>
+            <View style={[styles.sides, !hasLargeText && styles.sideBySide]}>
                 <MatchupSide
                     player={playerIn(scored, pitcherId)}
                     statRole="pitching"
@@ -36,7 +37,7 @@ export default function Matchup({ scored, spotlight }: SpotlightProps): ReactEle
                     {hasFigures && (
                         <>
                             <View style={styles.today}>{outing && <StatText line="outing" values={outing} />}</View>
-                            <StatText line="pitcherSeason" values={season.lineOf(pitcherId, 'pitching')?.values} muted />
+                            <SeasonText scored={scored} playerId={pitcherId} statRole="pitching" />
                         </>
                     )}
                 </MatchupSide>
@@ -52,7 +53,7 @@ export default function Matchup({ scored, spotlight }: SpotlightProps): ReactEle
                         ))}
                         {turns.length === 0 && <Label size={12}>{t('live.firstTimeUp')}</Label>}
                     </View>
-                    {hasFigures && <StatText line="batterSeason" values={season.lineOf(batterId, 'batting')?.values} muted />}
+                    {hasFigures && <SeasonText scored={scored} playerId={batterId} statRole="batting" />}
                 </MatchupSide>
             </View>
             {hasFigures && <MatchupNotes scored={scored} spotlight={spotlight} />}
@@ -62,6 +63,7 @@ export default function Matchup({ scored, spotlight }: SpotlightProps): ReactEle
 
 const styles = StyleSheet.create({
     panel: { padding: space.tight, gap: space.sm },
-    sides: { flexDirection: 'row', gap: space.lg },
+    sides: { gap: space.lg },
+    sideBySide: { flexDirection: 'row' },
     today: { minHeight: 19, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 3 },
 });

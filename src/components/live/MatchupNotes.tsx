@@ -18,7 +18,7 @@ export default function MatchupNotes({ scored, spotlight: { plateAppearance, sta
     const clutch = useStatLines(scored, 'split').lineOf(batterId, 'batting:runners:scoring');
     const isAtBat = stage === 'atBat';
     const hasChance = runnerSituation(isAtBat ? game.runners : plateAppearance.before.runners) === 'scoring';
-    const coming = game.isBetweenHalves ? null : game.matchup;
+    const coming = game.isBetweenHalves && !isAtBat ? null : game.matchup;
     const nextId = coming && (isAtBat ? dueUp[1] : coming.batterId);
 
     const renderFigure = (title: string, figure: string, line: StatLine | undefined): ReactElement => (

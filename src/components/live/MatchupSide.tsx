@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Label, Tag } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import type { Player, StatRole } from '@/domain';
+import { useHasLargeText } from '@/hooks';
 import { space } from '@/styles';
 
 interface MatchupSideProps {
@@ -16,7 +17,7 @@ interface MatchupSideProps {
 
 export default function MatchupSide({ player, statRole, heading, tally, children }: MatchupSideProps): ReactElement {
     return (
-        <View style={styles.side}>
+        <View style={[styles.side, !useHasLargeText() && styles.column]}>
             <View style={styles.heading}>
                 <Eyebrow>{heading}</Eyebrow>
                 {tally && <Tag tone={statRole === 'pitching' ? 'info' : 'neutral'}>{tally}</Tag>}
@@ -31,7 +32,8 @@ export default function MatchupSide({ player, statRole, heading, tally, children
 }
 
 const styles = StyleSheet.create({
-    side: { flex: 1, gap: 2 },
+    side: { flexGrow: 1, gap: 2 },
+    column: { flexBasis: 0 },
     heading: { minHeight: 18, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-    name: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });

@@ -1,10 +1,11 @@
-import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SourceCredit } from '@/components/common';
 import type { Half, LogEntry, ScoredGame } from '@/domain';
-import { useIsTablet } from '@/hooks';
+import { useIsTablet, useNextFrame } from '@/hooks';
 import { space } from '@/styles';
+import { PLAIN_STACK } from './browserHints';
 import DueUp from './DueUp';
 import EarlierPlayBar from './EarlierPlayBar';
 import GameSummary from './GameSummary';
@@ -30,8 +31,6 @@ export interface PitchByPitchProps {
     isReplay?: boolean;
 }
 
-const NO_ENTRIES: LogEntry[] = [];
-
 export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchProps): ReactElement {
     const isTablet = useIsTablet();
     const { bottom } = useSafeAreaInsets();
@@ -39,9 +38,6 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
     const [picked, setPicked] = useState<LogEntry>();
     const [filter, setFilter] = useState<LogFilter>('all');
     const [lastJump, setLastJump] = useState(jump);
-    // The pitch is drawn first, and the long log in slices after it, unless a jump needs the log now.
-    const deferredLog = useDeferredValue(scored.log, NO_ENTRIES);
-    const log = jump && deferredLog === NO_ENTRIES ? scored.log : deferredLog;
     if (jump !== lastJump) {
         setLastJump(jump);
         setFilter('all');
@@ -59,9 +55,11 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
     );
 
     const { game, players, teams } = scored;
-    const spotlight = spotlightOf(scored, picked?.paId);
+    const spotlight = useMemo(() => spotlightOf(scored, picked?.paId), [scored, picked]);
     const isEarlier = spotlight?.stage === 'earlier';
     const isOver = game.status === 'final';
+    // The last pitch of a half or a game is drawn first, and what that brings in after it.
+    const hasPaused = useNextFrame(game.isBetweenHalves || isOver);
     const hasReplay = !isReplay && !isOver && scored.pitches.length > 0;
     const page = [styles.page, { paddingBottom: isReplay ? space.tight : bottom + space.xl }];
 
@@ -75,8 +73,8 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
                     onBackToLog={isTablet ? undefined : () => scrollTo(picked?.id)}
                 />
             )}
-            {!isEarlier && isOver && !isReplay && <GameSummary scored={scored} />}
-            {spotlight?.stage === 'ended' && game.isBetweenHalves && game.half && !isReplay && (
+            {hasPaused && !isEarlier && isOver && !isReplay && <GameSummary scored={scored} />}
+            {hasPaused && spotlight?.stage === 'ended' && game.isBetweenHalves && game.half && !isReplay && (
                 <DueUp scored={scored} half={game.half} />
             )}
             {spotlight && <Matchup scored={scored} spotlight={spotlight} />}
@@ -97,13 +95,20 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
                     {atBat}
                 </ScrollView>
             )}
-            <ScrollView testID="live-scroll" tabIndex={0} style={styles.second} contentContainerStyle={page} {...scroller}>
+            <ScrollView
+                testID="live-scroll"
+                tabIndex={0}
+                style={styles.second}
+                contentContainerStyle={[page, PLAIN_STACK]}
+                {...scroller}
+            >
                 <View {...above} style={[styles.stack, styles.above, above.style]}>
                     {!isTablet && atBat}
                     {field}
                 </View>
                 <PlayLog
-                    log={log}
+                    log={scored.log}
+                    isWantedNow={jump !== undefined}
                     players={players}
                     teams={teams}
                     filter={filter}

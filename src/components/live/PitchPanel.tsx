@@ -37,7 +37,7 @@ export default function PitchPanel({ scored, spotlight: { plateAppearance, stage
                 </Label>
                 {ending?.score && <ScoreTag score={ending.score} teams={scored.teams} />}
             </View>
-            <PitchSequence key={plateAppearance.id} scored={scored} plateAppearance={plateAppearance} />
+            <PitchSequence scored={scored} plateAppearance={plateAppearance} />
         </Panel>
     );
 }

@@ -1,17 +1,20 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Eyebrow, FilterPills, Label, TeamBadge } from '@/components/common';
-import { battingSide, SIDES, type LogEntry, type ScoredGame } from '@/domain';
-import { useNames, usePlayText } from '@/hooks';
+import { Eyebrow, FilterPills, Label } from '@/components/common';
+import type { LogEntry, ScoredGame } from '@/domain';
+import { useNextFrame, usePlayText } from '@/hooks';
 import { radius, space, useAppTheme } from '@/styles';
-import { logSections, type LogFilter, type LogSection } from './logSections';
-import PlayRow from './PlayRow';
-import { NO_ANCHOR, type Landmarks } from './useLogScroll';
+import { NO_ANCHOR } from './browserHints';
+import HalfInning from './HalfInning';
+import { logSections, type LogFilter } from './logSections';
+import type { Landmarks } from './useLogScroll';
 
 const FILTERS = ['all', 'scoring'] as const;
 
 interface PlayLogProps extends Pick<ScoredGame, 'log' | 'players' | 'teams'> {
+    /** Something is about to scroll to one of its lines. */
+    isWantedNow: boolean;
     filter: LogFilter;
     onFilter: (filter: LogFilter) => void;
     pickedId?: string;
@@ -19,35 +22,14 @@ interface PlayLogProps extends Pick<ScoredGame, 'log' | 'players' | 'teams'> {
     landmarks: Landmarks;
 }
 
-/** One card to the eye, but each line is the scroll view's own child, so that a phone can hold any of them still. */
-function PlayLog({ log, players, teams, filter, onFilter, pickedId, onPick, landmarks }: PlayLogProps): ReactElement {
+function PlayLog({ log, isWantedNow, players, teams, filter, onFilter, pickedId, onPick, landmarks }: PlayLogProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
-    const names = useNames();
     const { describeEntry } = usePlayText(players);
-    const sections = logSections(log, filter);
+    // The pitch is drawn first, and the long log after it.
+    const drawn = useNextFrame<LogEntry[] | null>(log, null);
+    const sections = logSections(drawn ?? (isWantedNow ? log : []), filter);
     const card = { backgroundColor: colors.surface };
-
-    const renderHeading = ({ key, inning, half }: LogSection): ReactElement => {
-        const team = inning > 0 ? teams[SIDES.indexOf(battingSide(half))] : undefined;
-        return (
-            <View
-                key={`half ${key}`}
-                ref={landmarks(key)}
-                style={[styles.half, NO_ANCHOR, { backgroundColor: colors.surfaceVariant }]}
-            >
-                <Label role="heading" aria-level={3} size={13} weight="bold">
-                    {team ? t(`common.inning.${half}`, { inning }) : t('live.log.beforeGame')}
-                </Label>
-                {team && (
-                    <Label size={12} muted style={styles.grow}>
-                        {t('live.log.batting', { team: names.team(team) })}
-                    </Label>
-                )}
-                {team && <TeamBadge team={team} size={team.letter.length > 1 ? 26 : 20} />}
-            </View>
-        );
-    };
 
     return (
         <>
@@ -62,22 +44,19 @@ function PlayLog({ log, players, teams, filter, onFilter, pickedId, onPick, land
                     onChange={onFilter}
                 />
             </View>
-            {sections.flatMap((section) => [
-                renderHeading(section),
-                ...section.entries.map((entry) => (
-                    <PlayRow
-                        key={entry.id}
-                        entry={entry}
-                        teams={teams}
-                        describe={describeEntry}
-                        isPicked={entry.id === pickedId}
-                        onPick={onPick}
-                        landmarks={landmarks}
-                    />
-                )),
-            ])}
+            {sections.map(({ key, ...section }) => (
+                <HalfInning
+                    key={key}
+                    {...section}
+                    teams={teams}
+                    describe={describeEntry}
+                    pickedId={section.entries.find(({ id }) => id === pickedId)?.id}
+                    onPick={onPick}
+                    landmarks={landmarks}
+                />
+            ))}
             <View style={[styles.foot, card]}>
-                {sections.length === 0 && (
+                {drawn && sections.length === 0 && (
                     <Label size={13} muted align="center">
                         {t(`live.log.empty.${filter}`)}
                     </Label>
@@ -98,8 +77,6 @@ const styles = StyleSheet.create({
         borderTopLeftRadius: radius.card,
         borderTopRightRadius: radius.card,
     },
-    half: { minHeight: 32, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.tight },
-    grow: { flex: 1 },
     foot: { padding: space.sm, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 });
 

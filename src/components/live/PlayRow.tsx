@@ -16,7 +16,7 @@ const ICONS: Partial<Record<LogEntry['kind'], IconName>> = {
     gap: 'alert',
 };
 
-interface PlayRowProps {
+export interface PlayRowProps {
     entry: LogEntry;
     teams: Team[];
     describe: PlayText['describeEntry'];

@@ -1,11 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Label, Panel } from '@/components/common';
 import { toneOf } from '@/components/pitches';
 import { BASE_NAMES, FIELD_POSITIONS, type Player } from '@/domain';
-import { useNames, usePlayText } from '@/hooks';
+import { useNames, useNextFrame, usePlayText } from '@/hooks';
 import { space, useAppTheme } from '@/styles';
 import Ballpark from './Ballpark';
 import { ballSpot, BASE_SPOTS, FIELD, FIELDER_SPOTS, flightPath, RUNNER_SPOTS } from './fieldGeometry';
@@ -63,6 +63,17 @@ function Drawing({ fielders, runners, lastBall, players }: DrawingProps): ReactE
                                 strokeDasharray={lastBall.ball?.path === 'ground' ? '1 5' : undefined}
                             />
                         )}
+                        {ball?.isExact && (
+                            <Circle
+                                testID="batted-ball"
+                                cx={ball.x}
+                                cy={ball.y}
+                                r={4}
+                                fill={ballColor}
+                                stroke={palette.field.line}
+                                strokeWidth={1.5}
+                            />
+                        )}
                     </Svg>
                 </View>
                 {FIELD_POSITIONS.map((position) => (
@@ -78,18 +89,6 @@ function Drawing({ fielders, runners, lastBall, players }: DrawingProps): ReactE
                 {onBase.map(({ base, playerId }) => (
                     <FieldName key={base} {...RUNNER_SPOTS[base]} text={nameOf(playerId)} playerId={playerId} isRunner />
                 ))}
-                {ball?.isExact && (
-                    <Svg
-                        testID="batted-ball"
-                        aria-hidden
-                        width="100%"
-                        height="100%"
-                        viewBox={`0 0 ${FIELD.width} ${FIELD.height}`}
-                        style={styles.overlay}
-                    >
-                        <Circle cx={ball.x} cy={ball.y} r={4} fill={ballColor} stroke={palette.field.line} strokeWidth={1.5} />
-                    </Svg>
-                )}
             </View>
             <Label size={11} muted align="center" style={styles.caption}>
                 {caption || ' '}
@@ -98,16 +97,16 @@ function Drawing({ fielders, runners, lastBall, players }: DrawingProps): ReactE
     );
 }
 
-// Most pitches change nothing on the field.
+// Most pitches change nothing on the field, and one that does is drawn on the chart first.
 const StillDrawing = memo(Drawing);
 
 export default function PositionMap({ scored, spotlight }: SpotlightProps): ReactElement {
-    return <StillDrawing {...fieldSceneOf(scored, spotlight)} players={scored.players} />;
+    const scene = useNextFrame(useMemo(() => fieldSceneOf(scored, spotlight), [scored, spotlight]));
+    return <StillDrawing {...scene} players={scored.players} />;
 }
 
 const styles = StyleSheet.create({
     panel: { paddingHorizontal: space.tight, paddingVertical: space.xs },
     field: { width: '100%', maxWidth: 480, alignSelf: 'center', aspectRatio: FIELD.width / FIELD.height },
-    overlay: { position: 'absolute', pointerEvents: 'none' },
     caption: { paddingBottom: 2 },
 });

@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { Label } from '@/components/common';
 import { figureOf, NO_FIGURE, splitInnings, type Counts } from '@/domain';
 
 const LINES = {
     outing: ['ip', 'h', 'so', 'r'],
-    pitcherSeason: ['era', 'record', 'sv'],
-    batterSeason: ['avg', 'hr', 'rbi'],
+    pitching: ['era', 'record', 'sv'],
+    batting: ['avg', 'hr', 'rbi'],
 } as const;
 
 interface StatTextProps {
@@ -30,4 +31,8 @@ function StatText({ line, values = {}, muted }: StatTextProps): ReactElement {
     );
 }
 
-export default memo(StatText);
+// A season's line is worked out anew at each pitch, and seldom differs.
+export default memo(
+    StatText,
+    (was, now) => was.line === now.line && was.muted === now.muted && shallowEqual(was.values, now.values)
+);

@@ -1,11 +1,9 @@
 import { useCallback, useMemo, useRef, useState, type RefCallback, type RefObject } from 'react';
-import { Platform, type ScrollView, type ScrollViewProps, type View, type ViewProps, type ViewStyle } from 'react-native';
+import type { ScrollView, ScrollViewProps, View, ViewProps } from 'react-native';
+import { NO_ANCHOR } from './browserHints';
 
 /** Gives the ref by which a line of the log can be scrolled to. */
 export type Landmarks = (key: string) => RefCallback<View>;
-
-/** Tells a browser not to hold this view still when the page grows, but one further down. */
-export const NO_ANCHOR = Platform.select({ web: { overflowAnchor: 'none' } }) as ViewStyle | undefined;
 
 /** The fan is reading the log once it has risen past this share of the window. */
 const READING_LINE = 0.7;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 import { Label } from '@/components/common';
 import { NO_FIGURE, type Hand } from '@/domain';
 import { radius, space, useAppTheme } from '@/styles';
 import ChartBackdrop from './ChartBackdrop';
 import { CANVAS, placeMarkers, regionOf } from './chartGeometry';
-import MarkerFace from './MarkerFace';
 import type { MarkedPitch } from './pitchSteps';
+import PlottedPitch from './PlottedPitch';
 
 /** Wide enough for a thumb on the narrowest phone. */
 const REACH = 32;
@@ -90,15 +90,8 @@ export default function LocationChart({ pitches, batSide, helmetColor, selected,
                             strokeWidth={1.5}
                         />
                     )}
-                    {selectedLast.map(({ pitch, x, y }) => (
-                        <G
-                            key={pitch.id}
-                            testID="pitch-marker"
-                            transform={`translate(${x} ${y})`}
-                            onPress={() => onSelect(pitch.id)}
-                        >
-                            <MarkerFace shape={pitch.shape} tone={pitch.tone} seq={pitch.seq} />
-                        </G>
+                    {selectedLast.map(({ pitch: { id, seq, shape, tone }, x, y }) => (
+                        <PlottedPitch key={id} id={id} seq={seq} shape={shape} tone={tone} x={x} y={y} onSelect={onSelect} />
                     ))}
                 </Svg>
             </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg from 'react-native-svg';
 import MarkerFace from './MarkerFace';
 import type { PitchLook } from './pitchLook';
@@ -8,10 +8,12 @@ interface PitchMarkerProps extends PitchLook {
 }
 
 /** A marker on its own, as in a list. The words beside it say the same. */
-export default function PitchMarker({ shape, tone, seq }: PitchMarkerProps): ReactElement {
+function PitchMarker({ shape, tone, seq }: PitchMarkerProps): ReactElement {
     return (
         <Svg width={28} height={28} viewBox="-17 -17 34 34" aria-hidden>
             <MarkerFace shape={shape} tone={tone} seq={seq} />
         </Svg>
     );
 }
+
+export default memo(PitchMarker);

@@ -15,7 +15,7 @@ interface PitchRowProps extends MarkedPitch {
 }
 
 function PitchRow({ outcome, isSelected, onSelect, ...pitch }: PitchRowProps): ReactElement {
-    const { t } = useTranslation();
+    const { t, i18n } = useTranslation();
     const { colors } = useAppTheme();
     const { seq, number, balls, strikes } = pitch;
     const result = outcome || t(`pitches.result.${pitch.result}`);
@@ -43,7 +43,8 @@ function PitchRow({ outcome, isSelected, onSelect, ...pitch }: PitchRowProps): R
                     <Label size={12} muted>{`${balls}-${strikes}`}</Label>
                 </View>
                 <View style={styles.details}>
-                    <Label size={12} muted style={styles.detail}>
+                    {/* Kana are wide: a size down keeps チェンジアップ and its speed on one line. */}
+                    <Label size={i18n.language === 'ja' ? 11 : 12} muted style={styles.detail}>
                         {type}
                     </Label>
                     <Label size={12} weight="semibold" style={styles.detail}>
@@ -66,7 +67,7 @@ const styles = StyleSheet.create({
         gap: 3,
         paddingVertical: 2,
         paddingLeft: 2,
-        paddingRight: space.xs,
+        paddingRight: 3,
         borderRadius: radius.row,
     },
     marker: { minWidth: 30, alignItems: 'center' },
@@ -74,7 +75,7 @@ const styles = StyleSheet.create({
     words: { flex: 1 },
     line: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
     result: { flex: 1, lineHeight: 16 },
-    details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+    details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
     detail: { lineHeight: 14 },
 });
 

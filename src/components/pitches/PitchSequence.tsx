@@ -1,16 +1,15 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import { battingSide, teamIdOf, type PlateAppearance, type ScoredGame } from '@/domain';
+import { useHasLargeText } from '@/hooks';
 import { space } from '@/styles';
 import LocationChart from './LocationChart';
 import PitchList from './PitchList';
 import { markPitches, pitchSteps } from './pitchSteps';
 
 const ROWS_BESIDE_CHART = 6;
-/** From this font scale the list needs the whole width. */
-const LARGE_TEXT = 1.3;
 
 interface PitchSequenceProps {
     scored: ScoredGame;
@@ -20,7 +19,7 @@ interface PitchSequenceProps {
 /** A plate appearance's chart with its list. A long one's older pitches run on below in two columns, so that all stay in view. */
 export default function PitchSequence({ scored, plateAppearance }: PitchSequenceProps): ReactElement {
     const { t } = useTranslation();
-    const isStacked = useWindowDimensions().fontScale >= LARGE_TEXT;
+    const isStacked = useHasLargeText();
     const pitches = markPitches(scored, plateAppearance);
     const steps = pitchSteps(pitches, scored.log, plateAppearance.id);
     const [chosenId, setChosenId] = useState<string>();
@@ -59,7 +58,7 @@ export default function PitchSequence({ scored, plateAppearance }: PitchSequence
 const styles = StyleSheet.create({
     top: { gap: space.xs },
     sideBySide: { flexDirection: 'row' },
-    chartBeside: { width: '53%', maxWidth: 300 },
+    chartBeside: { width: '50%', maxWidth: 300 },
     chartAbove: { width: '100%', maxWidth: 300, alignSelf: 'center' },
     listBeside: { flex: 1 },
     none: { marginVertical: 'auto', padding: space.md },

@@ -1,0 +1,31 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadFailure, Placeholder, Screen } from '@/components/common';
+import { teamOn, type ScoredGame } from '@/domain';
+import { useNames, type LiveDocument } from '@/hooks';
+import GameBar from './GameBar';
+import GameBoard from './GameBoard';
+import type { GameTab } from './GameTabs';
+
+interface GameFrameProps {
+    source: LiveDocument<ScoredGame>;
+    tab: GameTab;
+}
+
+function GameFrame({ source, tab }: GameFrameProps): ReactElement {
+    const { t } = useTranslation();
+    const names = useNames();
+    const { document: scored, error, isStale, refresh } = source;
+    const title = scored
+        ? t('game.title', { away: names.team(teamOn(scored, 'away')), home: names.team(teamOn(scored, 'home')) })
+        : t('common.appName');
+    return (
+        <Screen>
+            <GameBar title={title} isLive={scored?.game.status === 'live' && !isStale} />
+            {scored && <GameBoard key={scored.game.id} scored={scored} source={source} tab={tab} />}
+            {!scored && (error ? <LoadFailure error={error} onRetry={refresh} /> : <Placeholder kind="loading" />)}
+        </Screen>
+    );
+}
+
+export default memo(GameFrame);

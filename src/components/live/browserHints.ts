@@ -1,0 +1,14 @@
+import { Platform, type ViewStyle } from 'react-native';
+
+// A phone needs none of these: it lays out only what has changed, and draws only what is on screen.
+const onWeb = (style: object): ViewStyle | undefined => Platform.select({ web: style });
+
+/** Not to hold this view still when the page grows, but one further down. */
+export const NO_ANCHOR = onWeb({ overflowAnchor: 'none' });
+
+/** A flex column measures all its children again when one changes, and a plain stack only that one. */
+export const PLAIN_STACK = onWeb({ display: 'block' });
+
+/** To neither lay out nor paint this view while it is far off screen. */
+export const restingOffScreen = (likelyHeight: number): ViewStyle | undefined =>
+    onWeb({ contentVisibility: 'auto', containIntrinsicHeight: `auto ${likelyHeight}px` });

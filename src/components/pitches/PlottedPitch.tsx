@@ -1,0 +1,21 @@
+import { memo, type ReactElement } from 'react';
+import { G } from 'react-native-svg';
+import type { Point } from './chartGeometry';
+import MarkerFace from './MarkerFace';
+import type { PitchLook } from './pitchLook';
+
+interface PlottedPitchProps extends PitchLook, Point {
+    id: string;
+    seq: number;
+    onSelect: (pitchId: string) => void;
+}
+
+function PlottedPitch({ id, x, y, onSelect, ...face }: PlottedPitchProps): ReactElement {
+    return (
+        <G testID="pitch-marker" transform={`translate(${x} ${y})`} onPress={() => onSelect(id)}>
+            <MarkerFace {...face} />
+        </G>
+    );
+}
+
+export default memo(PlottedPitch);
