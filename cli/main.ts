@@ -95,7 +95,7 @@ program
     .description('copy the SQLite database to a new file, also while it is being served')
     .argument('<file>', 'the file to write')
     .action(async (file: string) => {
-        const { backUp } = await import('../server');
+        const { backUp } = await import('../server/db/backUp');
         const { dataDir, databaseUrl } = readSettings(process.env);
         if (databaseUrl) throw new Error('DATABASE_URL is set, so the games are in PostgreSQL: back them up with pg_dump.');
         await backUp(dataDir, file);

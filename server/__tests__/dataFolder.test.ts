@@ -2,7 +2,9 @@ import { copyFileSync, mkdirSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import type { GameDocument } from '@/domain';
 import { scorebook } from '@/domain/testing';
-import { backUp, readFeedKey, startServer, type ServerOptions } from '..';
+import { readFeedKey } from '../config/feedKey';
+import { backUp } from '../db/backUp';
+import { startServer, type ServerOptions } from '../server';
 import { startTestServer, type TestServer } from '../testing';
 import { temporaryFolder } from '../testing/serverProcess';
 

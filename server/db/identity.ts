@@ -2,7 +2,7 @@ import { createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
 import type { Storage } from './storage';
 import type { Db } from './tables';
 
-export interface Identity {
+interface Identity {
     /** New for each new or restored database. */
     epoch: string;
     /** Signs session tokens. It survives a restore, so fans stay signed in. */

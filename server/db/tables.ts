@@ -8,18 +8,18 @@ import type { VoteTables } from '../votes/tables';
 
 // One set of queries runs on SQLite and PostgreSQL: dates and JSON are text, times are epoch ms, booleans are 0 or 1.
 
-export interface SettingsTable {
+interface SettingsTable {
     name: string;
     value: string;
 }
 
 /** One row. Each batch raises it first, so batches commit one at a time and in the order of their numbers. */
-export interface FeedHeadTable {
+interface FeedHeadTable {
     sequence: number;
 }
 
 /** Where each game stands now. Its record is the fold of its `game_changes`. */
-export interface GamesTable {
+interface GamesTable {
     id: string;
     revision: number;
     /** The batch that made the latest revision, and when it arrived. */
@@ -39,7 +39,7 @@ export interface GamesTable {
 }
 
 /** Append-only: a row for each revision. */
-export interface GameChangesTable {
+interface GameChangesTable {
     game_id: string;
     revision: number;
     sequence: number;
@@ -51,7 +51,7 @@ export interface GameChangesTable {
 }
 
 /** Every day whose list has ever held a game. Rows stay, so that the day's revision never falls. */
-export interface GameDaysTable {
+interface GameDaysTable {
     date: string;
     game_id: string;
     /** 1 if it was there only for being under way the night before. */
@@ -59,13 +59,13 @@ export interface GameDaysTable {
 }
 
 /** Everyone whom a game has ever named, to find the games that a roster entry touches. */
-export interface GamePlayersTable {
+interface GamePlayersTable {
     player_id: string;
     game_id: string;
 }
 
 /** Append-only, so that a game's revision always reads the roster of its own moment. */
-export interface RosterTable {
+interface RosterTable {
     player_id: string;
     /** 0 stands for every season. */
     season: number;

@@ -5,7 +5,7 @@ import type { DocumentRoute, DocumentSource } from '../context';
 import { sendError, toApiError } from '../middleware/errors.middleware';
 import type { DocumentCache } from '../services/documentCache';
 
-export type FindDocument = (url: string) => DocumentSource | null;
+type FindDocument = (url: string) => DocumentSource | null;
 
 /** A step in front of Express, which either answers or calls `next`. */
 export type Interceptor = (request: IncomingMessage, response: ServerResponse, next: () => void) => void;

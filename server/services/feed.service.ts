@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { changeBetween, isUnderWay, mergeUpdate, type BatchReceipt, type GameUpdate, type RosterEntry } from '@/domain';
 import { FEED_LIMITS } from '@/domain/schemas';
 import type { DerivedDecisions, Feature, ServerContext } from '../context';
@@ -7,8 +8,11 @@ import { ApiError } from '../http';
 import type { ChangeFeed } from './changeFeed';
 import { siftByVersion } from './partVersions';
 import { openDrafts, revise, type Batch, type Draft } from './revisions';
-import { gamesNaming, storeRoster } from './roster.service';
+import { gamesTouchedBy, storeRoster } from './roster.service';
 import type { Snapshot, Snapshots } from './snapshots';
+
+// A roster can touch thousands of games. They are taken this many at a time, and fans are answered in between.
+const GAMES_IN_HAND = 25;
 
 type Outcome = BatchReceipt['games'][number]['outcome'];
 
@@ -95,9 +99,10 @@ export class FeedService {
     async takeRoster(entries: RosterEntry[]): Promise<number> {
         if (this.parts.context.isDemo) throw demoOnly();
         return this.inBatch(async (batch) => {
-            const gameIds = await gamesNaming(batch.db, await storeRoster(batch.db, entries, batch.sequence));
+            const gameIds = await gamesTouchedBy(batch.db, await storeRoster(batch.db, entries, batch.sequence));
             const revised = new Set<string>();
-            for (const ids of chunksOf(gameIds, FEED_LIMITS.gamesPerBatch)) {
+            for (const ids of chunksOf(gameIds, GAMES_IN_HAND)) {
+                await nextTurn();
                 for (const { id } of await this.land(batch, await openDrafts(batch.db, this.parts.snapshots, ids))) revised.add(id);
             }
             return revised.size;

@@ -1,6 +1,6 @@
 import { addDays, isUnderWay, type Game } from '@/domain';
 
-export interface ListedDay {
+interface ListedDay {
     date: string;
     /** The game is on this day's list only once the day has begun. */
     isOvernight: boolean;

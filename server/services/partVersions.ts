@@ -17,7 +17,7 @@ const REMEMBERED_PER_PART = 100;
 /** For each part, the newest source version taken, and a digest of each content seen under it. */
 export type PartVersions = Partial<Record<string, { version: number; seen: string[] }>>;
 
-export interface Sifted {
+interface Sifted {
     /** The update without the parts that are behind. */
     update: GameUpdate;
     versions: PartVersions;

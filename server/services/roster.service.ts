@@ -42,8 +42,8 @@ export class RosterHistory {
     }
 }
 
-/** Adds each entry's fields to what is known of that player and season, and gives the players for whom that was news. */
-export async function storeRoster(db: Db, entries: RosterEntry[], sequence: number): Promise<string[]> {
+/** Adds each entry's fields to what is known of that player and season, and gives the entries that were news. */
+export async function storeRoster(db: Db, entries: RosterEntry[], sequence: number): Promise<RosterEntry[]> {
     const history = await RosterHistory.load(
         db,
         entries.map(({ id }) => id)
@@ -67,12 +67,22 @@ export async function storeRoster(db: Db, entries: RosterEntry[], sequence: numb
         entry: JSON.stringify(entry),
     }));
     await insertRows(db, 'roster', rows);
-    return [...new Set(rows.map((row) => row.player_id))];
+    return [...changed.values()];
 }
 
-export async function gamesNaming(db: Db, playerIds: string[]): Promise<string[]> {
-    const rows = await selectIn(playerIds, (ids) =>
-        db.selectFrom('game_players').select('game_id').distinct().where('player_id', 'in', ids).execute()
-    );
-    return [...new Set(rows.map((row) => row.game_id))].sort();
+/** The listed games that name one of these players, in the season of his entry if it has one. */
+export async function gamesTouchedBy(db: Db, entries: RosterEntry[]): Promise<string[]> {
+    const gameIds = new Set<string>();
+    for (const season of new Set(entries.map((entry) => entry.season))) {
+        const games = db
+            .selectFrom('game_players')
+            .innerJoin('games', 'games.id', 'game_players.game_id')
+            .select('game_id')
+            .distinct();
+        const ofSeason = season === undefined ? games.where('season', 'is not', null) : games.where('season', '=', season);
+        const playerIds = entries.filter((entry) => entry.season === season).map(({ id }) => id);
+        for (const row of await selectIn(playerIds, (ids) => ofSeason.where('player_id', 'in', ids).execute()))
+            gameIds.add(row.game_id);
+    }
+    return [...gameIds].sort();
 }

@@ -15,7 +15,7 @@ export interface GameRevision {
 }
 
 /** What a game's changes add up to at one revision. */
-export interface Folded extends GameRevision {
+interface Folded extends GameRevision {
     sequence: number;
     /** As the feeds gave it. */
     fed: GameRecord;

@@ -4,7 +4,7 @@ import { readFeedback } from '../feedback/readFeedback';
 import type { ServerProcess } from './serverProcess';
 
 /** One kind of write that must survive a kill. */
-export interface DrillWriter {
+interface DrillWriter {
     /** Makes one write, and resolves only if the server acknowledged it. */
     write(server: ServerProcess): Promise<void>;
     /** How many acknowledged writes are missing, or half there. */

@@ -22,7 +22,7 @@ export async function openSocket(url: string, onMessage: (text: string) => void 
     return socket.on('error', () => {});
 }
 
-export interface Follower<Document> {
+interface Follower<Document> {
     /** Loaded once, and changed only by patches since. */
     document: Document;
     messages: LiveMessage[];

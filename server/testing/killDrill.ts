@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createDrillWriters } from './drillWriters';
 import { spawnServer, temporaryFolder } from './serverProcess';
 
-export interface DrillTally {
+interface DrillTally {
     kind: string;
     acknowledged: number;
     lost: number;

@@ -10,7 +10,7 @@ import { clientOf, TEST_FEED_KEY, type TestClient } from './testServer';
 const ROOT = join(__dirname, '..', '..');
 const bundled = new Set<string>();
 
-export interface Program {
+interface Program {
     url: string;
     pid: number;
     /** All that it has printed. */
