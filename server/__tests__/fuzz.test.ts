@@ -64,6 +64,7 @@ async function sendAll(path: string, bodies: unknown[], watched: string): Promis
     for (const body of bodies) {
         const reply = await server.post(path, body);
         const after = await server.get(watched);
+        expect(reply.status).toBeLessThan(500);
         if (reply.status !== 200) expect([reply.body, after]).toEqual([{ error: expect.anything() }, before]);
         statuses.add(reply.status);
         before = after;
@@ -82,6 +83,30 @@ describe('a fuzzed request gets no 500, and lands whole or not at all:', () => {
         const batches = games.map((game) => ({ games: [{ id, players, ...game }] }));
         expect(await sendAll('/feed/games', batches, `/games/${id}/record`)).toEqual([200, 400, 422]);
         await expectGameToBeWhole();
+    });
+
+    it('a finished game with official lines, which also goes into the figures across games', async () => {
+        const rules = { ...book.header.rules, innings: 1 };
+        const { players: _players, ...short } = scorebook({ id: 'short', date: '2027-07-09', rules }).homeRuns(1).finish().record();
+        const [win, loss] = [book.player('away', 'p1'), book.player('home', 'p1')];
+        const lines = [
+            { playerId: win, pitching: { outs: 3, er: 0 }, isStarter: true, runningTotals: { w: 1 } },
+            { playerId: loss, pitching: { outs: 3, er: 1 }, isStarter: false, runningTotals: { l: 2 } },
+            { playerId: book.player('away', 'b1'), batting: { pa: 1, ab: 1, h: 1 }, slot: 1, position: 'CF' },
+        ];
+        const games = damagedCopiesOf({
+            header: short.header,
+            details: { probableStarters: { away: win, home: loss }, attendance: 9 },
+            report: { status: 'final', score: { away: 1, home: 0 }, decisions: { win, loss, save: null, holds: [] } },
+            before: [{ playerId: win, pitching: { outs: 30, w: 2 } }],
+            box: { players: [], lines },
+        });
+        const batches = games.map((game, n) => ({
+            games: [{ id: short.id, players, events: n % 2 ? [] : short.events, ...game }],
+        }));
+        expect(await sendAll('/feed/games', batches, `/games/${id}/stats?scope=season`)).toEqual(
+            expect.arrayContaining([200, 400])
+        );
     });
 
     it('a roster', async () => {

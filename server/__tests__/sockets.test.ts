@@ -1,4 +1,6 @@
 import { once } from 'node:events';
+import { get } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { WebSocket } from 'ws';
 import type { DayDocument, GameDocument, GameEvent } from '@/domain';
 import { scorebook } from '@/domain/testing';
@@ -57,6 +59,15 @@ describe('a socket', () => {
     ])('is refused at %s', async (path, status) => {
         await start();
         await expect(openSocket(server.url + path)).rejects.toThrow(String(status));
+    });
+
+    it('is the only upgrade on offer', async () => {
+        await start();
+        const [response] = await once(
+            get(`${server.url}/health`, { headers: { connection: 'Upgrade', upgrade: 'h2c' } }),
+            'response'
+        );
+        expect(await json(response)).toMatchObject({ error: { message: 'Upgrade: must be websocket, or left out' } });
     });
 
     it('is refused past the limits, until another has left', async () => {

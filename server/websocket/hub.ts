@@ -2,7 +2,7 @@ import { STATUS_CODES, type IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocketServer } from 'ws';
 import type { DocumentSource, ServerContext } from '../context';
-import { ApiError, notFound } from '../http';
+import { ApiError, invalid, notFound } from '../http';
 import { toApiError } from '../middleware/errors.middleware';
 import type { Topic } from '../services/changeFeed';
 import type { DocumentCache, Edition } from '../services/documentCache';
@@ -49,6 +49,8 @@ export class Hub {
     async upgrade(request: IncomingMessage, connection: Duplex, head: Buffer): Promise<void> {
         connection.on('error', ignore);
         try {
+            // Some HTTP clients offer HTTP/2 this way, and Node leaves no means to answer them plainly.
+            if (request.headers.upgrade?.toLowerCase() !== 'websocket') throw invalid('Upgrade', 'must be websocket, or left out');
             const source = this.parts.findDocument(request.url ?? '');
             if (!source) throw notFound('live document at this address');
             const edition = await this.parts.cache.current(source);
