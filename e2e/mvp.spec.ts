@@ -102,6 +102,7 @@ test('the vote opens after a 3-3 tie, and a starter who batted on after being re
     await page.goto(`${server.url}/game/${book.id}/mvp`);
 
     await expect(page.getByRole('radio')).toHaveCount(20);
+    await expect(page.getByRole('radio', { name: 'Ren Nomura' })).toContainText(/5\S*\sIP · 3\sR · 0-for-4/);
     await page.getByRole('radio', { name: 'Ren Nomura' }).click();
     await button(page, 'Sign in anonymously to vote').click();
     await button(page, 'Submit').click();

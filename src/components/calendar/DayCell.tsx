@@ -54,8 +54,8 @@ export default function DayCell({ date, isToday, entries }: DayCellProps): React
 }
 
 const styles = StyleSheet.create({
-    cell: { flex: 1, minHeight: 72, gap: space.xs, paddingVertical: space.xs, borderWidth: 1, borderRadius: 6 },
-    entry: { gap: 2 },
+    cell: { flex: 1, minHeight: 84, gap: space.sm, paddingVertical: space.xs, borderWidth: 1, borderRadius: 6 },
+    entry: { gap: space.xs },
     line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: 2 },
     gist: { maxWidth: '100%' },
 });

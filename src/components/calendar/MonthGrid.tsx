@@ -2,13 +2,15 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Label } from '@/components/common';
+import { Label, OutcomeMark } from '@/components/common';
 import type { TeamCalendar } from '@/domain';
 import { useToday } from '@/hooks';
 import { space } from '@/styles';
 import DayCell from './DayCell';
 import { weeksOf } from './months';
 import { useDayEntries } from './useDayEntries';
+
+const OUTCOMES = ['win', 'loss', 'tie'] as const;
 
 interface MonthGridProps {
     month: string;
@@ -21,6 +23,7 @@ export default function MonthGrid({ month, teamId, calendar }: MonthGridProps): 
     const today = useToday();
     const entriesOn = useDayEntries(calendar, teamId);
     const weeks = weeksOf(month);
+    const hasGames = calendar.games.length > 0;
     return (
         <View style={styles.grid}>
             <View aria-hidden style={styles.week}>
@@ -39,9 +42,20 @@ export default function MonthGrid({ month, teamId, calendar }: MonthGridProps): 
                     ))}
                 </View>
             ))}
-            <Label size={12} muted align="center" style={styles.note}>
-                {t(calendar.games.length > 0 ? 'calendar.legend' : 'calendar.empty')}
-            </Label>
+            <View style={styles.legend}>
+                <Label size={12} muted>
+                    {t(hasGames ? 'calendar.legend' : 'calendar.empty')}
+                </Label>
+                {hasGames &&
+                    OUTCOMES.map((outcome) => (
+                        <View key={outcome} style={styles.mark}>
+                            <OutcomeMark outcome={outcome} />
+                            <Label size={12} muted>
+                                {t(`common.outcome.${outcome}`)}
+                            </Label>
+                        </View>
+                    ))}
+            </View>
         </View>
     );
 }
@@ -50,5 +64,6 @@ const styles = StyleSheet.create({
     grid: { gap: 2 },
     week: { flexDirection: 'row', gap: 2 },
     column: { flex: 1 },
-    note: { padding: space.md },
+    legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.lg, padding: space.md },
+    mark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

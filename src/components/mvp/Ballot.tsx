@@ -6,6 +6,7 @@ import { MenuRow, MenuSection } from '@/components/menu';
 import { ballotOf, playerIn, teamOn, type ScoredGame } from '@/domain';
 import { useNames } from '@/hooks';
 import { space, useAppTheme } from '@/styles';
+import { useDayText } from './useDayText';
 
 interface BallotProps {
     scored: ScoredGame;
@@ -16,6 +17,7 @@ interface BallotProps {
 export default function Ballot({ scored, choice, onChoose }: BallotProps): ReactElement {
     const { t } = useTranslation();
     const names = useNames();
+    const dayOf = useDayText(scored);
     const { palette } = useAppTheme();
     return (
         <View role="radiogroup" aria-label={t('mvp.title')} style={styles.ballot}>
@@ -28,6 +30,7 @@ export default function Ballot({ scored, choice, onChoose }: BallotProps): React
                             role="radio"
                             aria-checked={playerId === choice}
                             title={names.fullPlayer(playerIn(scored, playerId))}
+                            detail={dayOf(playerId)}
                             right={playerId === choice && <Icon name="check" color={palette.accent} />}
                             onPress={() => onChoose(playerId)}
                         />

@@ -17,7 +17,7 @@ interface ResultsProps {
 export default function Results({ scored, poll, onChangeVote }: ResultsProps): ReactElement {
     const { t } = useTranslation();
     const names = useNames();
-    const { palette } = useAppTheme();
+    const { colors, palette } = useAppTheme();
     const visitors = ballotOf(scored, 'away');
     return (
         <>
@@ -33,7 +33,9 @@ export default function Results({ scored, poll, onChangeVote }: ResultsProps): R
                                 <Label size={15} weight="medium">
                                     {names.fullPlayer(playerIn(scored, playerId))}
                                 </Label>
-                                <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette.accent }]} />
+                                <View style={[styles.bar, { backgroundColor: colors.outlineVariant }]}>
+                                    <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette.accent }]} />
+                                </View>
                                 {playerId === poll.myVote && (
                                     <Label size={13} muted>
                                         {t('mvp.yourVote')}

@@ -2,7 +2,7 @@ import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Placeholder } from '@/components/common';
 import { useAppTheme } from '@/styles';
@@ -11,6 +11,9 @@ interface PlaybackProps {
     url: string;
     onRetry: () => void;
 }
+
+// A browser refuses to start a video on a page that has not been touched, such as one opened from a link.
+const mayStart = (): boolean => Platform.OS !== 'web' || navigator.userActivation?.hasBeenActive !== false;
 
 export default function Playback({ url, onRetry }: PlaybackProps): ReactElement {
     const { t } = useTranslation();
@@ -25,7 +28,7 @@ export default function Playback({ url, onRetry }: PlaybackProps): ReactElement 
     useEffect(() => {
         if (!isReady || hasStarted.current) return;
         hasStarted.current = true;
-        player.play();
+        if (mayStart()) player.play();
     }, [isReady, player]);
 
     if (status === 'error') {

@@ -6,6 +6,6 @@ export default {
     side: { home: 'Home', away: 'Away' },
     sideMark: { home: 'vs', away: '@' },
     calledOff: 'Off',
-    legend: 'vs Home · @ Away · Tap a day for its games',
+    legend: 'vs Home · @ Away',
     empty: 'No official games this month.',
 };

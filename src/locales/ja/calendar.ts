@@ -6,8 +6,8 @@ export default {
     previousMonth: '前の月',
     nextMonth: '次の月',
     side: { home: 'ホーム', away: 'ビジター' },
-    sideMark: { home: '対', away: '@' },
+    sideMark: { home: 'ホ', away: 'ビ' },
     calledOff: '中止',
-    legend: '対：ホーム　@：ビジター　タップで試合一覧へ',
+    legend: 'ホ：ホーム　ビ：ビジター',
     empty: 'この月の公式戦はありません。',
 } satisfies typeof en;
