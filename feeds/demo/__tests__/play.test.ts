@@ -84,6 +84,29 @@ describe('a simulated game', () => {
     });
 });
 
+describe('what a fan would notice', () => {
+    it('has no two team-mates with one surname or one shirt', () => {
+        for (const { players } of records.slice(0, 6)) {
+            for (const field of ['shortName', 'number'] as const)
+                expect(new Set(players!.map((player) => `${player.teamId} ${player[field]}`)).size).toBe(players!.length);
+        }
+    });
+
+    it("gives a schoolboy catcher 2, and a school's ace 1", () => {
+        const players = simulateRegionalDay('2026-07-18', 4).flatMap((record) => record.players!);
+        const positionsOf = (shirt: string) =>
+            new Set(players.filter(({ number }) => number === shirt).map(({ position }) => position));
+        expect([positionsOf('1'), positionsOf('2')]).toEqual([new Set(['P']), new Set(['C'])]);
+    });
+
+    it('has nobody reach a milestone twice', () => {
+        const reached = games.flatMap(({ log }) =>
+            log.flatMap((entry) => (entry.kind === 'note' && entry.topic === 'milestone' ? [entry.playerId] : []))
+        );
+        expect(new Set(reached).size).toBe(reached.length);
+    });
+});
+
 describe('a regional day', () => {
     it('has as many games as asked for, some ended by the mercy rule and some by a tie-break', () => {
         const day = simulateRegionalDay('2026-07-18', 60).map(scoreGame);

@@ -100,6 +100,12 @@ describe('a day of the whole league', () => {
         expect(new Set(records.map((record) => scoreGame(record).game.date))).toEqual(new Set([date]));
     });
 
+    it('gives top-team games lengths of their own, however long they are kept live', () => {
+        const minutes = records.filter(({ id }) => id.startsWith('demo-pro')).flatMap(({ details }) => details?.durationMin ?? []);
+        expect(new Set(minutes).size).toBeGreaterThan(3);
+        expect(Math.min(...minutes)).toBeLessThan(200);
+    });
+
     it('has a Japanese player in every MLB team', () => {
         const players = records.filter(({ header }) => header.genre === 'mlb').flatMap((record) => record.players!);
         expect(new Set(players.filter(({ isJapanese }) => isJapanese).map(({ teamId }) => teamId)).size).toBe(16);
