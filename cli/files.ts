@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { mlbSource } from '../feeds/mlb';
 import { npbSource } from '../feeds/npb';
 import { readSourceFile } from '../feeds/readSourceFile';
-import { UnreadableFile } from '../feeds/source';
+import { parseJson, UnreadableFile } from '../feeds/source';
 import type { Source, SourceFile } from '../feeds/source';
 
 const SOURCES: Source[] = [mlbSource, npbSource];
@@ -53,11 +53,7 @@ export async function findFiles(paths: string[]): Promise<FoundFile[]> {
 /** A feed cut off before it says what it is must not pass for another kind of file. */
 function refuseIfDamaged({ path, text }: SourceFile): void {
     if (DATA_FILE.test(path) && text.trim() === '') throw new UnreadableFile('it is empty');
-    try {
-        if (JSON_FILE.test(path)) JSON.parse(text);
-    } catch (error) {
-        throw new UnreadableFile(`it is not valid JSON: ${(error as Error).message}`);
-    }
+    if (JSON_FILE.test(path)) parseJson(text);
 }
 
 /** Null for another kind of file that merely lies in a folder. Throws an `UnreadableFile`. */

@@ -33,7 +33,7 @@ export async function verifyFiles(paths: string[], stop: AbortSignal): Promise<b
 
     let agrees = true;
     for (const [{ name }, verifier] of verifiers) {
-        const { games, checks, differences, remarks = [] } = verifier.finish();
+        const { games, checks, differences, remarks } = verifier.finish();
         for (const remark of remarks) terminal.say(`${name}: ${remark}`);
         for (const difference of differences) terminal.say(describe(difference));
         terminal.say(

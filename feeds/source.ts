@@ -23,19 +23,19 @@ export interface Difference {
     official: string | number | null | undefined;
 }
 
-export interface Verdict {
+export interface Findings {
     games: number;
     /** How many totals were compared. */
     checks: number;
     differences: Difference[];
-    /** What could not be compared, and why. */
-    remarks?: string[];
+    /** What was repaired or could not be compared, and why. */
+    remarks: string[];
 }
 
 /** Gathers files, since a game's plays and its official totals may come in different ones. */
 export interface Verifier {
     add(file: SourceFile): void;
-    finish(): Verdict;
+    finish(): Findings;
 }
 
 export interface Source {
@@ -48,3 +48,18 @@ export interface Source {
 }
 
 export class UnreadableFile extends Error {}
+
+/** Text as the feed API takes it: composed, with plain single spaces and no control characters. */
+export const oneLine = (text: string): string =>
+    text
+        .normalize()
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim();
+
+export function parseJson(text: string): unknown {
+    try {
+        return JSON.parse(text);
+    } catch (error) {
+        throw new UnreadableFile(`it is not valid JSON: ${(error as Error).message}`);
+    }
+}

@@ -1,4 +1,4 @@
-import { battingSide, otherSide, SIDES } from '@/domain';
+import { BASES, battingSide, otherSide, SIDES } from '@/domain';
 import type { EventBody, EventOf, GameState, Wording } from '@/domain';
 import type { GameLog } from './gameLog';
 import type { LiveFeed, PlayEvent } from './liveFeed';
@@ -41,7 +41,7 @@ function substitutionOf(state: GameState, event: PlayEvent, playerId: string): E
         return team.pitcherId === playerId && slot === slotHeldBy(playerId) ? undefined : { ...entry, role: 'pitcher' };
     if (position === 'PR') {
         const outgoingId = replacedId ?? team.order[(slot ?? 0) - 1]?.playerId ?? null;
-        return { ...entry, role: 'pinch_runner', base: baseHeldBy(state, outgoingId) ?? oneOf([1, 2, 3] as const, event.base) };
+        return { ...entry, role: 'pinch_runner', base: baseHeldBy(state, outgoingId) ?? oneOf(BASES, event.base) };
     }
     if (position === 'PH' || eventType === 'offensive_substitution') return { ...entry, role: 'pinch_hitter' };
     // A two-way starter who is relieved "moves" to designated hitter, where he has been all along.
@@ -65,7 +65,7 @@ export function actionOf(log: GameLog, event: PlayEvent, feed: LiveFeed): EventB
     if (eventType === 'game_advisory') return advisoryOf(description, feed);
     if (event.player && SUBSTITUTION.test(eventType)) return substitutionOf(log.state, event, idOf(event.player));
     if (event.player && eventType === 'runner_placed') {
-        return { kind: 'placed_runner', playerId: idOf(event.player), base: oneOf([1, 2, 3] as const, event.base) ?? 2 };
+        return { kind: 'placed_runner', playerId: idOf(event.player), base: oneOf(BASES, event.base) ?? 2 };
     }
 
     const topic = topicOf(eventType);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { UnreadableFile } from '../source';
+import { parseJson, UnreadableFile } from '../source';
 
 // Only what the importer reads. Whatever a game can do without is optional, since the format has grown over the years.
 const MAX_PLAYS = 500;
@@ -194,10 +194,4 @@ export function checked<T>(schema: z.ZodType<T>, value: unknown): T {
     throw new UnreadableFile(`${issue?.path.join('.')}: ${issue?.message}`);
 }
 
-export function parseLiveFeed(json: string): LiveFeed {
-    try {
-        return checked(liveFeedSchema, JSON.parse(json));
-    } catch (error) {
-        throw error instanceof SyntaxError ? new UnreadableFile(`it is not valid JSON: ${error.message}`) : error;
-    }
-}
+export const parseLiveFeed = (json: string): LiveFeed => checked(liveFeedSchema, parseJson(json));

@@ -1,5 +1,6 @@
-import { FIELD_POSITIONS, ZONE_EDGES } from '@/domain';
+import { FIELD_POSITIONS } from '@/domain';
 import type { BattedBall, EventBody, EventOf, PitchResult, PitchType } from '@/domain';
+import { onChart } from '../chart';
 import type { PlayEvent } from './liveFeed';
 import { codeTable, inRange } from './values';
 
@@ -7,7 +8,7 @@ export type Delivery = EventBody<EventOf<'pitch' | 'call'>>;
 
 const KMH_PER_MPH = 1.609344;
 const METERS_PER_FOOT = 0.3048;
-const HALF_ZONE_FEET = 0.83;
+const ZONE_WIDTH_FEET = 1.66;
 /** Hit coordinates are points on a drawing of the park, with y growing toward the plate. */
 const SPRAY_CHART = { plateX: 125.42, plateY: 198.27, feetPerPoint: 2.5 };
 
@@ -92,18 +93,12 @@ function deliveryOfFlags({ details, isPitch }: PlayEvent): Delivery | undefined 
     return isStrike ? pitch('called_strike') : undefined;
 }
 
-const onChart = (fraction: number): number => Math.round(Math.min(1, Math.max(0, fraction)) * 1000) / 1000;
-
 /** The file looks from behind the plate, in feet, with height growing upward. Our chart looks from the mound. */
 function locationOf({ pitchData }: PlayEvent): { zoneX: number; zoneY: number } | undefined {
     const { pX, pZ } = pitchData?.coordinates ?? {};
     const { strikeZoneTop: top, strikeZoneBottom: bottom } = pitchData ?? {};
     if (pX == null || pZ == null || top == null || bottom == null || top <= bottom) return undefined;
-    const span = ZONE_EDGES.far - ZONE_EDGES.near;
-    return {
-        zoneX: onChart(0.5 - ((span / 2) * pX) / HALF_ZONE_FEET),
-        zoneY: onChart(ZONE_EDGES.far - (span * (pZ - bottom)) / (top - bottom)),
-    };
+    return onChart(0.5 - pX / ZONE_WIDTH_FEET, (top - pZ) / (top - bottom));
 }
 
 /** The pitch, or the call with no pitch, that an event is. */

@@ -1,4 +1,4 @@
-import { batterOf, defense, HANDS, offense } from '@/domain';
+import { BASES, batterOf, defense, HANDS, offense } from '@/domain';
 import type { EventBody, EventOf, RunnerMove, RunningPlay } from '@/domain';
 import { actionOf, reviewOf } from './actions';
 import type { GameLog } from './gameLog';
@@ -88,7 +88,7 @@ function runningOf(log: GameLog, play: Play, { event, rows }: Moment): EventBody
     }
     if (event.type !== 'pickoff') return undefined;
     // "+1" is the catcher's throw.
-    return { kind: 'running', play: 'pickoff_throw', base: oneOf([1, 2, 3] as const, Number(callCodeOf(event))) };
+    return { kind: 'running', play: 'pickoff_throw', base: oneOf(BASES, Number(callCodeOf(event))) };
 }
 
 function resultOf(

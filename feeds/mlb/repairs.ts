@@ -1,4 +1,4 @@
-import { BASE_NAMES, batterOf, battingSide, defense, namedRunners, offense, otherSide } from '@/domain';
+import { BASE_NAMES, BASES, batterOf, battingSide, defense, namedRunners, offense, otherSide } from '@/domain';
 import type { Base, EventBody, EventOf, GameState, RunnerMove, Runners } from '@/domain';
 import type { Checkpoint, GameLog } from './gameLog';
 import type { Play, PlayEvent } from './liveFeed';
@@ -9,7 +9,6 @@ import { idOf, idOrNull, inRange } from './values';
 
 type Result = EventBody<EventOf<'result'>>;
 
-const BASES: Base[] = [1, 2, 3];
 const NO_RUNNERS: Runners = { first: null, second: null, third: null };
 
 export const baseHeldBy = (state: GameState, playerId: string | null): Base | undefined =>

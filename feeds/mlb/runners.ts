@@ -9,7 +9,7 @@ export interface Trip {
     move: RunnerMove;
 }
 
-export const baseOf = codeTable<Base>({ '1B': 1, '2B': 2, '3B': 3 });
+const baseOf = codeTable<Base>({ '1B': 1, '2B': 2, '3B': 3 });
 const destinationOf = codeTable<Base | 4>({ '1B': 1, '2B': 2, '3B': 3, '4B': 4, score: 4 });
 
 // Catcher's interference and obstruction are errors too.

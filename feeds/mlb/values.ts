@@ -1,5 +1,6 @@
 import { POSITIONS } from '@/domain';
 import type { Position } from '@/domain';
+import { oneLine } from '../source';
 
 export const idOf = ({ id }: { id: number }): string => `mlb-${id}`;
 export const idOrNull = (person: { id: number } | null | undefined): string | null => (person ? idOf(person) : null);
@@ -28,11 +29,7 @@ export function instantOf(time: string | null | undefined): string | undefined {
 
 /** On one line and within the feed API's length; undefined when nothing is left. */
 export function tidy(text: string | null | undefined, maxLength = 100): string | undefined {
-    const line = text
-        ?.normalize()
-        .replace(/[\s\p{Cc}]+/gu, ' ')
-        .trim();
-    return line?.slice(0, maxLength) || undefined;
+    return oneLine(text ?? '').slice(0, maxLength) || undefined;
 }
 
 export const inRange = (value: number | null | undefined, least: number, most: number): number | undefined =>

@@ -1,6 +1,6 @@
 import { BASE_NAMES, scoreOf, SIDES } from '@/domain';
 import type { CountName, Counts, ScoredGame, StatRole } from '@/domain';
-import type { Difference, Verdict, Verifier } from '../source';
+import type { Difference, Findings, Verifier } from '../source';
 import { importGame } from './game';
 import { parseLiveFeed } from './liveFeed';
 import type { LiveFeed } from './liveFeed';
@@ -79,11 +79,13 @@ function compareSituation({ liveData: { linescore, plays } }: LiveFeed, { game }
 }
 
 export function createVerifier(): Verifier {
-    const verdict: Verdict = { games: 0, checks: 0, differences: [] };
+    const findings: Findings = { games: 0, checks: 0, differences: [], remarks: [] };
     return {
         add({ text }) {
             const feed = parseLiveFeed(text);
-            const { scored } = importGame(feed);
+            const { scored, remarks } = importGame(feed);
+            // A repair takes figures from the file, so agreement after one proves less.
+            findings.remarks.push(...remarks.map((remark) => `${scored.game.id}: ${remark}`));
             const comparisons = isFinished(feed)
                 ? [
                       ...compareLines(feed, scored, 'batting'),
@@ -91,13 +93,13 @@ export function createVerifier(): Verifier {
                       ...compareLineScore(feed, scored),
                   ]
                 : compareSituation(feed, scored);
-            verdict.games += 1;
-            verdict.checks += comparisons.length;
+            findings.games += 1;
+            findings.checks += comparisons.length;
             for (const comparison of comparisons) {
                 if ((comparison.engine ?? null) !== (comparison.official ?? null))
-                    verdict.differences.push({ gameId: scored.game.id, ...comparison });
+                    findings.differences.push({ gameId: scored.game.id, ...comparison });
             }
         },
-        finish: () => verdict,
+        finish: () => findings,
     };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Hand, Position, RosterEntry } from '@/domain';
-import { UnreadableFile, type FileContents } from '../source';
+import { parseJson, UnreadableFile, type FileContents } from '../source';
 import { npbId } from './people';
 import { readRows } from './table';
 
@@ -76,13 +76,10 @@ export function readDirectory(text: string): FileContents {
 }
 
 function parseDirectory(text: string): z.infer<typeof directorySchema> {
-    try {
-        return directorySchema.parse(JSON.parse(text));
-    } catch (error) {
-        if (!(error instanceof z.ZodError)) throw new UnreadableFile('the player directory is not valid JSON');
-        const { path = [], message } = error.issues[0] ?? {};
-        throw new UnreadableFile(`entry ${Number(path[0]) + 1} of the player directory: ${path.slice(1).join('.')}: ${message}`);
-    }
+    const { data, error } = directorySchema.safeParse(parseJson(text));
+    if (data) return data;
+    const { path = [], message } = error.issues[0] ?? {};
+    throw new UnreadableFile(`entry ${Number(path[0]) + 1} of the player directory: ${path.slice(1).join('.')}: ${message}`);
 }
 
 function seasonEntry(

@@ -1,5 +1,5 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import { UnreadableFile } from '../source';
+import { oneLine, UnreadableFile } from '../source';
 
 // Japan's time where none is given. Spreadsheets save dates with slashes and drop leading zeros.
 const INSTANT = /^(\d{4})[-/](\d\d?)[-/](\d\d?)(?:[ T](\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)?)? ?(Z|[+-]\d\d:?\d\d)?$/;
@@ -15,7 +15,7 @@ export class Row<Column extends string> {
 
     /** On one line, with plain single spaces. Empty where the cell is. */
     text(column: Column): string {
-        return tidy(this.cells[this.places.get(column) ?? -1] ?? '');
+        return oneLine(this.cells[this.places.get(column) ?? -1] ?? '');
     }
 
     number(column: Column, most = Number.MAX_SAFE_INTEGER): number | undefined {
@@ -55,10 +55,6 @@ export class Row<Column extends string> {
     }
 }
 
-function tidy(text: string): string {
-    return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
-}
-
 /** The words of each line at the top of a file. It never fails, so a file that is damaged or has a title is still known. */
 export function topLines(text: string): Set<string>[] {
     const lines = text.slice(0, 5000).match(/[^\s,].*/g) ?? [];
@@ -93,7 +89,7 @@ function parseRecords(text: string): { cells: string[]; line: number }[] {
             .map((cells, index) => ({ cells, line: index + 1 }))
             .filter(({ cells }) => cells.some((cell) => cell.trim()));
     } catch (error) {
-        if (error instanceof CsvError) throw new UnreadableFile(`it is not valid CSV: ${tidy(error.message).slice(0, 200)}`);
+        if (error instanceof CsvError) throw new UnreadableFile(`it is not valid CSV: ${oneLine(error.message).slice(0, 200)}`);
         throw error;
     }
 }

@@ -14,6 +14,7 @@ export const STATUSES = ['scheduled', 'lineup_set', 'live', 'suspended', 'final'
 export const SIDES = ['away', 'home'] as const;
 export const HALVES = ['top', 'bottom'] as const;
 export const HANDS = ['R', 'L'] as const;
+export const BASES = [1, 2, 3] as const;
 export const BASE_NAMES = ['first', 'second', 'third'] as const;
 export const DELAYS = [0, 15, 30, 60, 120] as const;
 

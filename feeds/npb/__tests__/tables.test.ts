@@ -86,6 +86,11 @@ describe('box lines', () => {
     };
     const starter = { player_id: 9, player_name_jap: '金井　次郎', pitcher_order_number: 1, pitching_G: 1, pitching_IP_str: '5.0' };
 
+    test('give a name the same letters however its marks were saved', () => {
+        const { games } = read(boxLines({ ...starter, player_name_jap: 'バーグ'.normalize('NFD') }));
+        expect(games[0]?.box?.players[0]?.name).toBe('バーグ');
+    });
+
     test('keep running totals apart, count innings in thirds and list pitchers in turn', () => {
         expect(read(boxLines(reliever, starter)).games[0]?.box?.lines).toEqual([
             { playerId: 'npb-9', position: 'P', isStarter: true, pitching: { g: 1, outs: 15 } },

@@ -1,9 +1,18 @@
-import { offense, RESULT_RULES, type EventBody, type EventOf, type PitchResult, type PlayResult, type RunnerMove } from '@/domain';
+import {
+    offense,
+    RESULT_RULES,
+    runsIn,
+    type EventBody,
+    type EventOf,
+    type PitchResult,
+    type PlayResult,
+    type RunnerMove,
+} from '@/domain';
 import { isSameHalf, type Book } from './book';
 import type { LineOf } from './commentary';
-import { errorsIn, pathOf, rbiOf, resultsOf, runningPlayIn, runsIn, thirdStrikeOf } from './outcomes';
+import { errorsIn, pathOf, rbiOf, resultsOf, runningPlayIn, thirdStrikeOf } from './outcomes';
 import { battedBallOf, callOf, pitchOf } from './pitches';
-import { readingsOf, type Play } from './plays';
+import { readingsOf, type Play } from './readings';
 import { alignCount, alignScore, alignSituation, occupiedBases } from './repairs';
 
 /** A pitch after which the plate appearance goes on. */

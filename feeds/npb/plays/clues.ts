@@ -1,7 +1,7 @@
-import { battingSide, otherSide, type BySide, type Hand, type Side } from '@/domain';
+import { BASES, battingSide, otherSide, type BySide, type Hand, type Side } from '@/domain';
 import type { Line } from './commentary';
 import { handIn } from './pitches';
-import { BASES, batterNumber, FIELDER_NUMBERS, plainText, type PlayColumn, type PlayRow } from './rows';
+import { batterNumber, FIELDER_NUMBERS, plainText, type PlayColumn, type PlayRow } from './rows';
 
 /** What the rows show of one player. The commentary has his short name, and the columns his number and full name. */
 export interface Person {

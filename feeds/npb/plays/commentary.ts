@@ -1,4 +1,4 @@
-import type { Base, BySide, EventOf, Half, PlayResult, Position, Side } from '@/domain';
+import { BASES, type Base, type BySide, type EventOf, type Half, type PlayResult, type Position, type Side } from '@/domain';
 import { POSITION_BY_LETTER } from '../people';
 import { plainText, type PlayRow } from './rows';
 
@@ -186,5 +186,5 @@ function scoreIn(match: RegExpExecArray | null): BySide<number> | undefined {
 
 /** Reads 1,3 and 一三 alike, and 満 as all three. */
 export function basesIn(text: string): Base[] {
-    return ([1, 2, 3] as const).filter((base) => [`${base}`, '一二三'.charAt(base - 1), '満'].some((sign) => text.includes(sign)));
+    return BASES.filter((base) => [`${base}`, '一二三'.charAt(base - 1), '満'].some((sign) => text.includes(sign)));
 }

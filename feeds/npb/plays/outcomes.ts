@@ -1,6 +1,7 @@
 import {
     FIELD_POSITIONS,
     RESULT_RULES,
+    runsIn,
     type RunnerMove,
     type BattedBall,
     type FieldPosition,
@@ -101,5 +102,3 @@ export function rbiOf(result: PlayResult, moves: RunnerMove[], words: string): n
     if (result !== 'error' && !runningPlayIn(words)) return runs;
     return runs === 1 && /タイムリー|犠牲フライ|犠飛/.test(words) ? 1 : undefined;
 }
-
-export const runsIn = (moves: RunnerMove[]): number => moves.filter(({ to }) => to === 4).length;

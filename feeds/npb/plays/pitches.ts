@@ -7,6 +7,7 @@ import {
     type PitchResult,
     type PitchType,
 } from '@/domain';
+import { onChart } from '../../chart';
 import { POSITION_BY_WORD, type LineOf } from './commentary';
 import type { PlayRow } from './rows';
 
@@ -54,14 +55,11 @@ export function pitchOf(row: PlayRow, result: PitchResult): EventBody<EventOf<'p
         pitchType: PITCH_TYPES_BY_ID[row.number('pitch_id') ?? 0],
         speedKmh: speed >= 10 && speed <= 200 ? speed : undefined,
         // The file looks from the catcher, and its zone spans 40 to 160 across and 50 to 200 down.
-        zoneX: isPlaced ? onChart(0.7 - (0.4 * (x - 40)) / 120) : undefined,
-        zoneY: isPlaced ? onChart(0.3 + (0.4 * (y - 50)) / 150) : undefined,
+        ...(isPlaced && onChart((160 - x) / 120, (y - 50) / 150)),
         batSide: handIn(row, 'batter_hand'),
         pitchHand: handIn(row, 'pitcher_hand'),
     };
 }
-
-const onChart = (fraction: number): number => Math.round(Math.min(1, Math.max(0, fraction)) * 1000) / 1000;
 
 // The file's field has home plate at the bottom left and the foul lines along the axes.
 const HOME_PLATE = { x: 45, y: 236 };

@@ -9,8 +9,8 @@ import { Book } from './book';
 import { Cast } from './cast';
 import { peopleIn, type Person } from './clues';
 import { readLine, type Line } from './commentary';
-import { writeGame } from './game';
 import { PLAY_COLUMNS, plainText, UMPIRE_POSTS, type PlayRow } from './rows';
+import { writeGame } from './writeGame';
 
 // The longest games have about 700.
 const MOST_LINES = 2000;

@@ -1,7 +1,7 @@
-import { batterOf, defense, offense, type Base, type BySide, type Runners } from '@/domain';
+import { BASES, batterOf, defense, offense, type Base, type BySide, type Runners } from '@/domain';
 import { isSameHalf, type Book } from './book';
 import type { Line, Told } from './commentary';
-import { BASES, batterNumber } from './rows';
+import { batterNumber } from './rows';
 
 // Each brings the game in line with what a row says, and does nothing where the two agree.
 

@@ -4,7 +4,7 @@ import { isSameHalf, type Book } from './book';
 import { writeChanges } from './changes';
 import type { Line, LineOf } from './commentary';
 import { startingLineup } from './lineups';
-import { readPlay } from './plays';
+import { readPlay } from './readings';
 import { alignBatter, alignHalf, alignOpponents, alignScore, alignSituation, occupiedBases } from './repairs';
 import { batterNumber } from './rows';
 

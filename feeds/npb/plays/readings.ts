@@ -1,9 +1,9 @@
 import { batterOf, offense, RESULT_RULES, type PlayResult, type RunnerMove } from '@/domain';
-import { solve, type Puzzle } from './baseRunning';
 import { isSameHalf, type Book } from './book';
 import { basesIn, type Line, type LineOf, type Told } from './commentary';
 import { errorsIn } from './outcomes';
 import { occupiedBases } from './repairs';
+import { solve, type Puzzle } from './runnerPuzzle';
 
 type From = RunnerMove['from'];
 
