@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import type { DayDocument, GameDocument, GameEvent } from '@/domain';
+import type { AlertList, DayDocument, GameDocument, GameEvent } from '@/domain';
 import { scorebook } from '@/domain/testing';
-import { createDatabase, eventually, follow, openSocket, startTestServer, type TestServer } from '../testing';
+import { createDatabase, eventually, fireAlert, follow, openSocket, startTestServer, type TestServer } from '../testing';
 import { hasPostgres, NO_POSTGRES, startPostgres, type TemporaryPostgres } from '../testing/postgres';
 import { closeScreens, openScreen } from './appScreen';
 
@@ -41,6 +41,13 @@ const foul = (n: number): GameEvent => ({ id: `f${n}`, order: 10 + n, kind: 'pit
         await expectBothToShow(game, '/games/test-1');
         await expectBothToShow(day, '/games');
         expect(game.document.revision).toBe(21);
+    });
+
+    it('pass a notice to the fans on the other', async () => {
+        const list = await follow<AlertList>(west.url, '/alerts');
+        await fireAlert(east, 'general_news');
+        await eventually('the notice', () => list.document.alerts.length > 0);
+        expect(list.document).toEqual(await east.get('/alerts'));
     });
 
     it('outlast a restart of PostgreSQL, and lose nothing that they acknowledged', async () => {
