@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     rows: { gap: space.sm },
     row: { flexDirection: 'row', flexWrap: 'wrap' },
     rest: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: space.xs },
-    tile: { flexGrow: 1, minHeight: MIN_TARGET, alignItems: 'center', paddingTop: 2 },
+    tile: { flexGrow: 1, minHeight: MIN_TARGET, alignItems: 'center', paddingTop: 2, paddingHorizontal: 2 },
 });
