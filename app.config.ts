@@ -25,7 +25,7 @@ export default {
     web: { output: 'single', favicon: './assets/favicon.png' },
     extra: { hasFirebase },
     plugins: [
-        'expo-router',
+        ['expo-router', { sitemap: false }],
         ['expo-localization', { supportedLocales: ['en', 'ja'] }],
         ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: NAVY }],
         ...(hasFirebase ? FIREBASE_PLUGINS : []),

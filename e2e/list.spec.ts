@@ -135,3 +135,76 @@ for (const [timezoneId, mlbStart] of [
         });
     });
 }
+
+test.describe('on a phone', () => {
+    test.use({ timezoneId: 'Asia/Tokyo', locale: 'en-US', viewport: { width: 390, height: 844 }, hasTouch: true });
+
+    async function fingerOn(page: Page) {
+        const session = await page.context().newCDPSession(page);
+        return (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: { x: number; y: number }[]) =>
+            session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    }
+
+    test("the favorite's game is never drawn unpinned, from the backend or from the saved list", async ({ page, server }) => {
+        await feed(server, scorebook({ id: 'ours' }), scorebook({ id: 'live', ...others }).pitches('B'));
+        await page.addInitScript(() =>
+            new MutationObserver(() => {
+                const ours = document.querySelector('[data-testid="game-ours"]');
+                if (ours && !ours.closest('[data-testid="pinned"]')) sessionStorage.setItem('unpinned', 'seen');
+            }).observe(document, { childList: true, subtree: true })
+        );
+        await openAsTigersFan(page, server);
+        await page.waitForFunction(() => localStorage.getItem('cache:/games?date=2027-07-10'));
+        await page.route(/\/games/, (route) => route.abort());
+        await page.reload();
+        await expectOrder(page, 'ours', 'live');
+        expect(await page.evaluate(() => sessionStorage.getItem('unpinned'))).toBeNull();
+    });
+
+    test('a swipe turns to the next genre', async ({ page, server }) => {
+        await feed(server, scorebook({ id: 'pro' }), scorebook({ id: 'mlb', genre: 'mlb' }));
+        // The page glides into place by the clock, which must therefore run.
+        await page.clock.setSystemTime(server.clock.now);
+        await page.goto(server.url);
+        await expectOrder(page, 'pro');
+        const touch = await fingerOn(page);
+        await touch('touchStart', { x: 340, y: 200 });
+        for (let x = 320; x > 40; x -= 20) await touch('touchMove', { x, y: 200 });
+        await touch('touchEnd');
+        await expect(page.getByRole('tab', { name: 'MLB' })).toHaveAttribute('aria-selected', 'true');
+        await expectOrder(page, 'mlb');
+    });
+
+    test('cards keep their places under a finger, and reorder once it lifts', async ({ page, server }) => {
+        const first = scorebook({ id: 'first' }).homeRuns(1);
+        await feed(server, first, scorebook({ id: 'later', ...others }));
+        await page.goto(server.url);
+        await expectOrder(page, 'first', 'later');
+        const place = await card(page, 'later').boundingBox();
+        const touch = await fingerOn(page);
+        await touch('touchStart', { x: 200, y: 700 });
+
+        // The standings are asked for again when the app learns of a result.
+        const hasLearnt = page.waitForRequest(/standings/);
+        await feed(server, first.finish());
+        await hasLearnt;
+        expect(await card(page, 'later').boundingBox()).toEqual(place);
+        await touch('touchEnd');
+        await expectOrder(page, 'later', 'first');
+    });
+
+    test('a TV delay is named on the list until it is turned off there', async ({ page, server }) => {
+        await page.addInitScript(() => localStorage.setItem('settings', '{"delay":30}'));
+        await page.goto(server.url);
+        await expect(page.getByText('Scores are held back 30 s')).toBeInViewport();
+        await page.getByRole('button', { name: 'Turn off' }).click();
+        await expect(page.getByText('Scores are held back')).toHaveCount(0);
+    });
+
+    test("a past day's card names the next game, and keeps its result back", async ({ page, server }) => {
+        await feed(server, ...['2027-07-08', '2027-07-09'].map((date) => scorebook({ id: date, date }).homeRuns(1).finish()));
+        await openAsTigersFan(page, server);
+        await page.goto(`${server.url}/?date=2027-07-08`);
+        await expect(page.getByRole('button', { name: 'Next Jul 9 18:00 at Giants' })).toBeVisible();
+    });
+});

@@ -13,7 +13,7 @@ execFileSync(
     [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', OUTPUT, ...process.argv.slice(2)],
     {
         stdio: 'inherit',
-        env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' },
+        env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
     }
 );
 

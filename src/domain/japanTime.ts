@@ -16,3 +16,7 @@ export function japanMidnight(date: string): number {
 export function addDays(date: string, days: number): string {
     return japanDate(japanMidnight(date) + days * DAY_MS);
 }
+
+/** Whether a value is a YYYY-MM-DD date. The 30th of February parses, but comes back as another day. */
+export const isDate = (value: unknown): value is string =>
+    typeof value === 'string' && !Number.isNaN(Date.parse(value)) && addDays(value, 0) === value;

@@ -1,6 +1,6 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { addDays, GENRES, type Genre } from '@/domain';
+import { GENRES, isDate, type Genre } from '@/domain';
 import { useToday } from './useToday';
 
 export interface ListRoute {
@@ -12,14 +12,11 @@ export interface ListRoute {
     showGenre: (genre: Genre) => void;
 }
 
-// The 30th of February parses, but comes back as another day.
-const isDate = (text: string): boolean => !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
-
 /** The list's day and genre, which live in its address. A list left on today moves on with Japan's midnight. */
 export function useListRoute(): ListRoute {
     const params = useLocalSearchParams<{ date?: string; genre?: string }>();
     const today = useToday();
-    const date = params.date && isDate(params.date) ? params.date : today;
+    const date = isDate(params.date) ? params.date : today;
     const navigation = useNavigation<{ setParams: (changed: typeof params) => void }>();
 
     const lastToday = useRef(today);

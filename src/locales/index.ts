@@ -1,7 +1,7 @@
 import 'dayjs/locale/ja';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { deviceLanguages } from './deviceLanguages';
 import * as en from './en';
 import * as ja from './ja';
 
@@ -23,7 +23,7 @@ function ordinal(number: number): string {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-    lng: getLocales().find(({ languageCode }) => languageCode && languageCode in TEXTS)?.languageCode ?? 'en',
+    lng: deviceLanguages().find((language) => language && language in TEXTS) ?? 'en',
     resources: { en: { translation: { ...TEXTS.en } }, ja: { translation: { ...TEXTS.ja } } },
     initAsync: false,
     // React draws every string as text.

@@ -10,14 +10,10 @@ export interface DeviceState {
     isInForeground: boolean;
 }
 
-/** Reports the network and the app's place as they stand and as they change, until the returned function is called. */
-export function observeDevice(report: (change: Partial<DeviceState>) => void): () => void {
+/** Reports the network and the app's place as they stand and as they change. */
+export function observeDevice(report: (change: Partial<DeviceState>) => void): void {
     const reportPlace = (state: string): void => report({ isInForeground: state !== 'background' });
     reportPlace(AppState.currentState);
-    const appState = AppState.addEventListener('change', reportPlace);
-    const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => report({ isOnline: isConnected !== false }));
-    return () => {
-        appState.remove();
-        stopNetInfo();
-    };
+    AppState.addEventListener('change', reportPlace);
+    NetInfo.addEventListener(({ isConnected }) => report({ isOnline: isConnected !== false }));
 }

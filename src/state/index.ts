@@ -1,9 +1,9 @@
 export type { ApiProblem } from '@/services';
 export { restoreAccount, signIn, signOut } from './account/accountSlice';
 export * from './api';
-// Named one by one: the web build's tree shaking loses a destructured export behind `export *`.
 export { deviceChanged } from './device/deviceSlice';
 export { useSendFeedbackMutation } from './feedback/feedbackApi';
+export { launch } from './launch';
 export {
     delayChosen,
     favoriteChosen,

@@ -1,4 +1,5 @@
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { createContext, useContext } from 'react';
+import type { MD3Theme } from 'react-native-paper';
 
 const navy = {
     100: '#d9e2ec',
@@ -118,7 +119,12 @@ const darkPalette: Palette = {
     danger: tint('#7f1d1d', '#fecaca', '#991b1b'),
 };
 
-export type AppTheme = MD3Theme & { palette: Palette };
+export interface AppTheme {
+    dark: boolean;
+    /** By Material's roles, which is how Paper takes them. */
+    colors: Omit<MD3Theme['colors'], 'shadow'>;
+    palette: Palette;
+}
 
 const flat = (surface: string): MD3Theme['colors']['elevation'] => ({
     level0: 'transparent',
@@ -130,10 +136,9 @@ const flat = (surface: string): MD3Theme['colors']['elevation'] => ({
 });
 
 export const lightTheme: AppTheme = {
-    ...MD3LightTheme,
+    dark: false,
     palette: lightPalette,
     colors: {
-        ...MD3LightTheme.colors,
         primary: navy[700],
         onPrimary: WHITE,
         primaryContainer: navy[100],
@@ -143,6 +148,7 @@ export const lightTheme: AppTheme = {
         secondaryContainer: navy[100],
         onSecondaryContainer: navy[800],
         tertiary: '#16a34a',
+        onTertiary: WHITE,
         tertiaryContainer: '#dcfce7',
         onTertiaryContainer: '#166534',
         background: grey[50],
@@ -151,24 +157,27 @@ export const lightTheme: AppTheme = {
         onSurface: grey[900],
         surfaceVariant: grey[100],
         onSurfaceVariant: grey[600],
+        surfaceDisabled: 'rgba(17,24,39,0.12)',
+        onSurfaceDisabled: 'rgba(17,24,39,0.38)',
         outline: grey[400],
         outlineVariant: grey[200],
         error: '#C62828',
+        onError: WHITE,
         errorContainer: '#fee2e2',
         onErrorContainer: '#991b1b',
         inverseSurface: navy[800],
         inverseOnSurface: WHITE,
         inversePrimary: navy[200],
         backdrop: 'rgba(11,31,58,0.45)',
+        scrim: '#000000',
         elevation: flat(WHITE),
     },
 };
 
 export const darkTheme: AppTheme = {
-    ...MD3DarkTheme,
+    dark: true,
     palette: darkPalette,
     colors: {
-        ...MD3DarkTheme.colors,
         primary: navy[300],
         onPrimary: grey[900],
         primaryContainer: navy[700],
@@ -178,6 +187,7 @@ export const darkTheme: AppTheme = {
         secondaryContainer: navy[700],
         onSecondaryContainer: navy[100],
         tertiary: '#4ade80',
+        onTertiary: grey[900],
         tertiaryContainer: '#166534',
         onTertiaryContainer: '#dcfce7',
         background: grey[900],
@@ -186,17 +196,23 @@ export const darkTheme: AppTheme = {
         onSurface: grey[50],
         surfaceVariant: grey[700],
         onSurfaceVariant: grey[300],
+        surfaceDisabled: 'rgba(249,250,251,0.12)',
+        onSurfaceDisabled: 'rgba(249,250,251,0.38)',
         outline: grey[500],
         outlineVariant: grey[700],
         error: '#f87171',
+        onError: grey[900],
         errorContainer: '#991b1b',
         onErrorContainer: '#fee2e2',
         inverseSurface: navy[100],
         inverseOnSurface: navy[900],
         inversePrimary: navy[700],
         backdrop: 'rgba(0,0,0,0.6)',
+        scrim: '#000000',
         elevation: flat(grey[800]),
     },
 };
 
-export const useAppTheme = (): AppTheme => useTheme<AppTheme>();
+export const ThemeContext = createContext(lightTheme);
+
+export const useAppTheme = (): AppTheme => useContext(ThemeContext);

@@ -1,84 +1,24 @@
-import { OverlayProvider } from '@gluestack-ui/overlay';
-import { createToastHook, ToastProvider } from '@gluestack-ui/toast';
-import { useCallback, useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Label, Tappable } from '@/components/common';
 import { ToastContext, type Toast } from '@/hooks';
 import { useAppSelector } from '@/state';
-import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
+import ToastLayer from './ToastLayer';
 
-const PLAIN_MS = 3000;
-const WITH_ACTION_MS = 8000;
-const WIDEST = 520;
-
-const useToastQueue = createToastHook(View, View);
-
-function ToastBar({ message, action, onDone }: Toast & { onDone: () => void }): ReactElement {
-    const { colors } = useAppTheme();
-    const width = Math.min(WIDEST, useWindowDimensions().width - 2 * space.xl);
-    const handleAction = (): void => {
-        action?.onPress();
-        onDone();
-    };
-    return (
-        <View role="alert" style={[styles.bar, { width, backgroundColor: colors.inverseSurface }]}>
-            <Label color={colors.inverseOnSurface} style={styles.message}>
-                {message}
-            </Label>
-            {action && (
-                <Tappable onPress={handleAction} style={styles.action}>
-                    <Label weight="bold" color={colors.inversePrimary}>
-                        {action.label}
-                    </Label>
-                </Tappable>
-            )}
-        </View>
-    );
-}
-
-function ToastSource({ children }: PropsWithChildren): ReactElement {
-    const { t } = useTranslation();
-    const { show, close, closeAll } = useToastQueue();
-    const showToast = useCallback(
-        (toast: Toast) => {
-            closeAll();
-            show({
-                duration: toast.action ? WITH_ACTION_MS : PLAIN_MS,
-                render: ({ id }) => <ToastBar {...toast} onDone={() => close(id)} />,
-            });
-            AccessibilityInfo.announceForAccessibility(toast.message);
-        },
-        [show, close, closeAll]
-    );
-
-    const isStorageFailing = useAppSelector((state) => state.device.isStorageFailing);
-    useEffect(() => {
-        if (isStorageFailing) showToast({ message: t('common.notSaved') });
-    }, [isStorageFailing, showToast, t]);
-
-    return <ToastContext value={showToast}>{children}</ToastContext>;
-}
-
+/** The layer, and the library behind it, load with the first toast. */
 export default function ToastHost({ children }: PropsWithChildren): ReactElement {
+    const { t } = useTranslation();
+    const [toast, setToast] = useState<Toast>();
+    const isStorageFailing = useAppSelector((state) => state.device.isStorageFailing);
+    const [wasFailing, setWasFailing] = useState(false);
+    if (isStorageFailing !== wasFailing) {
+        setWasFailing(isStorageFailing);
+        if (isStorageFailing) setToast({ message: t('common.notSaved') });
+    }
+
     return (
-        <OverlayProvider>
-            <ToastProvider>
-                <ToastSource>{children}</ToastSource>
-            </ToastProvider>
-        </OverlayProvider>
+        <ToastContext value={setToast}>
+            {children}
+            {toast && <ToastLayer toast={toast} />}
+        </ToastContext>
     );
 }
-
-const styles = StyleSheet.create({
-    bar: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.md,
-        marginBottom: space.xl,
-        paddingHorizontal: space.xl,
-        borderRadius: radius.row,
-    },
-    message: { flex: 1, paddingVertical: space.lg },
-    action: { minHeight: MIN_TARGET, minWidth: MIN_TARGET, alignItems: 'flex-end', justifyContent: 'center' },
-});

@@ -18,19 +18,17 @@ export default function GameListScreen(): ReactElement {
     const day = useDay(route.date, !isFocused);
     const club = useAppSelector(({ preferences }) => (preferences.pinFavorite ? findClub(preferences.favoriteTeamId) : undefined));
     const { history, summary } = useDayHistory(route.date, day, club?.id ?? null);
+    const latest = useMemo(() => day.document && { day: day.document, history, summary }, [day.document, history, summary]);
     const tabs = useMemo(() => GENRES.map((key) => ({ key, label: t(`common.genre.${key}`) })), [t]);
 
     const renderGenre = (genre: Genre): ReactElement => {
-        if (!day.document)
-            return day.error ? <LoadFailure error={day.error} onRetry={day.refresh} /> : <Placeholder kind="loading" />;
+        if (!latest) return day.error ? <LoadFailure error={day.error} onRetry={day.refresh} /> : <Placeholder kind="loading" />;
         return (
             <GenrePage
                 key={route.date}
                 genre={genre}
-                day={day.document}
-                history={history}
+                latest={latest}
                 club={genre === 'pro' ? club : undefined}
-                summary={summary}
                 onRefresh={day.refresh}
             />
         );

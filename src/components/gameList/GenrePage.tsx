@@ -3,20 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Placeholder, SourceCredit } from '@/components/common';
-import {
-    gameToPin,
-    inListOrder,
-    type DayDocument,
-    type DayHistory,
-    type Game,
-    type Genre,
-    type Team,
-    type TeamSummary,
-} from '@/domain';
-import { useIsTablet, useSteadyGames } from '@/hooks';
+import { gameToPin, inListOrder, type Game, type Genre, type Team } from '@/domain';
+import { useIsTablet, useSteady } from '@/hooks';
 import { space } from '@/styles';
 import ListedGame from './ListedGame';
-import { listingOf } from './listing';
+import { listingOf, type ListedDay } from './listing';
 import PinnedTeam from './pinned/PinnedTeam';
 
 const NARROWEST_CARD = 340;
@@ -27,17 +18,15 @@ const CARD_HEIGHT = 135;
 
 interface GenrePageProps {
     genre: Genre;
-    day: DayDocument;
-    history?: DayHistory;
+    latest: ListedDay;
     /** The club to pin. */
     club?: Team;
-    summary?: TeamSummary;
     onRefresh: () => Promise<void>;
 }
 
 const idOf = (game: Game): string => game.id;
 
-interface CellProps extends Pick<GenrePageProps, 'day' | 'history'> {
+interface CellProps extends Pick<ListedDay, 'day' | 'history'> {
     game: Game;
     columns: number;
 }
@@ -51,15 +40,16 @@ const Cell = memo(function Cell({ game, day, history, columns }: CellProps): Rea
     );
 });
 
-function GenrePage({ genre, day, history, club, summary, onRefresh }: GenrePageProps): ReactElement {
+function GenrePage({ genre, latest, club, onRefresh }: GenrePageProps): ReactElement {
     const { t } = useTranslation();
     const { width, height } = useWindowDimensions();
     const { bottom } = useSafeAreaInsets();
     const columns = useIsTablet() ? Math.max(2, Math.floor(width / NARROWEST_CARD)) : 1;
     const [isRefreshing, setIsRefreshing] = useState(false);
 
-    const latest = useMemo(() => inListOrder(day.games.filter((game) => game.genre === genre)), [day.games, genre]);
-    const { games, touchHandlers, onScroll } = useSteadyGames(latest);
+    const { shown, touchHandlers, onScroll } = useSteady(latest);
+    const { day, history, summary } = shown;
+    const games = useMemo(() => inListOrder(day.games.filter((game) => game.genre === genre)), [day.games, genre]);
     const pinned = club && gameToPin(games, club.id);
     const listed = useMemo(() => games.filter((game) => game !== pinned), [games, pinned]);
     const credits = new Map(games.flatMap(({ credit }) => (credit ? [[JSON.stringify(credit), credit] as const] : [])));
@@ -83,7 +73,7 @@ function GenrePage({ genre, day, history, club, summary, onRefresh }: GenrePageP
                 initialNumToRender={Math.max(1, Math.ceil((height - BARS_HEIGHT - (pinned ? PINNED_HEIGHT : 0)) / CARD_HEIGHT))}
                 maxToRenderPerBatch={1}
                 updateCellsBatchingPeriod={8}
-                windowSize={7}
+                windowSize={5}
                 onScroll={onScroll}
                 refreshing={isRefreshing}
                 onRefresh={handleRefresh}

@@ -1,7 +1,15 @@
 import { router } from 'expo-router';
 import { shallowEqual } from 'react-redux';
 import { isTopTeamGame, playersNamedBy, teamIdOf } from '@/domain';
-import type { DayDocument, DayHistory, Game, Player, Side, Standing, Team } from '@/domain';
+import type { DayDocument, DayHistory, Game, Player, Side, Standing, Team, TeamSummary } from '@/domain';
+
+/** All that the list draws. */
+export interface ListedDay {
+    day: DayDocument;
+    history?: DayHistory;
+    /** Of the pinned club. */
+    summary?: TeamSummary;
+}
 
 /** All that one card draws, and no more: another game's pitch leaves it the same. */
 export interface Listing {

@@ -12,16 +12,18 @@ interface OtherGameProps {
     club: Team;
     game: Game;
     teams: Team[];
+    isNext?: boolean;
 }
 
-/** "Last **Win 5–3** at Giants", or "Next **Jul 11 14:00** vs Carp". */
-function OtherGame({ club, game, teams, lead }: OtherGameProps & { lead: string }): ReactElement {
+/** "Jul 9 **Win 5–3** at Giants", or "Next **Jul 11 14:00** vs Carp". A past day's card tells no later result. */
+function OtherGame({ club, game, teams, isNext }: OtherGameProps): ReactElement {
     const { t } = useTranslation();
     const names = useNames();
     const dates = useDates();
     const side = sideOfTeam(game, club.id) ?? 'home';
     const opponent = teamListed({ game, teams }, otherSide(side));
-    const outcome = outcomeFor(game, side);
+    const outcome = !isNext && outcomeFor(game, side);
+    const lead = isNext ? t('gameList.pinned.next') : dates.shortDay(game.date);
     const gist = outcome
         ? `${t(`common.outcome.${outcome}`)} ${scoreOf(game, side)}–${scoreOf(game, otherSide(side))}`
         : `${dates.shortDay(game.startTime ?? game.date)} ${dates.time(game.startTime)}`;
@@ -44,7 +46,6 @@ interface FormLinesProps {
 /** The foot of the pinned card: the last five results, and the games before and after this day. */
 export default function FormLines({ club, summary, showsPrevious, showsNext }: FormLinesProps): ReactElement {
     const { t } = useTranslation();
-    const dates = useDates();
     const { lastFive = [], previous, next, teams = [] } = summary ?? {};
     const spoken = `${t('gameList.pinned.lastFive')}: ${lastFive.map((outcome) => t(`common.outcome.${outcome}`)).join(', ')}`;
     const last = showsPrevious && previous;
@@ -63,8 +64,8 @@ export default function FormLines({ club, summary, showsPrevious, showsNext }: F
                     ))}
                 </View>
             )}
-            {last && <OtherGame club={club} game={last} teams={teams} lead={dates.shortDay(last.date)} />}
-            {coming && <OtherGame club={club} game={coming} teams={teams} lead={t('gameList.pinned.next')} />}
+            {last && <OtherGame club={club} game={last} teams={teams} />}
+            {coming && <OtherGame club={club} game={coming} teams={teams} isNext />}
         </CardLine>
     );
 }

@@ -1,0 +1,50 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { AlertHost } from '@/components/alerts';
+import { useReducedMotion } from '@/hooks';
+import { useAppSelector } from '@/state';
+import { useAppTheme } from '@/styles';
+import PaperScope from './PaperScope';
+import ScreenBoundary from './ScreenBoundary';
+
+/** The list opens the app, and does without Paper so as not to wait for it. */
+const layOutScreen = ({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement => (
+    <ScreenBoundary>{route.name === 'index' ? children : <PaperScope>{children}</PaperScope>}</ScreenBoundary>
+);
+
+/** Alerts start a frame after the first screen, which would otherwise wait for their code. */
+function LateAlerts(): ReactElement | null {
+    const [isDue, setIsDue] = useState(false);
+    useEffect(() => {
+        const frame = requestAnimationFrame(() => setIsDue(true));
+        return () => cancelAnimationFrame(frame);
+    }, []);
+    return isDue ? <AlertHost /> : null;
+}
+
+export default function Screens(): ReactElement | null {
+    const { language } = useTranslation().i18n;
+    const { colors } = useAppTheme();
+    const animation = useReducedMotion() ? 'none' : 'default';
+    const isRestored = useAppSelector(({ device }) => device.isRestored);
+    // A browser picks the Japanese forms of kanji, and a screen reader its voice, by the page's language.
+    useEffect(() => {
+        if (Platform.OS === 'web') document.documentElement.lang = language;
+    }, [language]);
+
+    // A list drawn before the settings are in would show the pinned game unpinned.
+    if (!isRestored) return null;
+    return (
+        <>
+            <StatusBar style="auto" />
+            <Stack
+                screenLayout={layOutScreen}
+                screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.background } }}
+            />
+            <LateAlerts />
+        </>
+    );
+}
