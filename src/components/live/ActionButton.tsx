@@ -1,20 +1,19 @@
-import { router, type Href } from 'expo-router';
-import { memo, type ComponentProps, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Label, Tappable } from '@/components/common';
+import { Icon, Label, Tappable, type IconName } from '@/components/common';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 
 interface ActionButtonProps {
-    href: Href;
-    icon: ComponentProps<typeof Icon>['name'];
+    icon: IconName;
     label: string;
+    onPress: () => void;
 }
 
-function ActionButton({ href, icon, label }: ActionButtonProps): ReactElement {
+export default function ActionButton({ icon, label, onPress }: ActionButtonProps): ReactElement {
     const { colors } = useAppTheme();
     return (
-        <Tappable onPress={() => router.push(href)} style={[styles.button, { backgroundColor: colors.primaryContainer }]}>
-            <Icon name={icon} size={16} color={colors.onPrimaryContainer} filled />
+        <Tappable onPress={onPress} style={[styles.button, { backgroundColor: colors.primaryContainer }]}>
+            <Icon name={icon} size={16} color={colors.onPrimaryContainer} filled={icon !== 'chevronRight'} />
             <Label weight="semibold" color={colors.onPrimaryContainer}>
                 {label}
             </Label>
@@ -34,5 +33,3 @@ const styles = StyleSheet.create({
         borderRadius: radius.card,
     },
 });
-
-export default memo(ActionButton);

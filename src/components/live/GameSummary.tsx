@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { DecisionTag } from '@/components/statLines';
 import { outcomeFor, playerIn, type ScoredGame } from '@/domain';
 import { space } from '@/styles';
 import ActionButton from './ActionButton';
+import BareScore from './BareScore';
 import ReplayButton from './ReplayButton';
 import SeasonText from './SeasonText';
 
@@ -23,7 +25,7 @@ export default function GameSummary({ scored }: { scored: ScoredGame }): ReactEl
     const { game, teams, pitches } = scored;
     return (
         <Panel testID="game-summary" style={styles.panel}>
-            {game.lineScore.away.innings.length > 0 && <LineScore game={game} teams={teams} />}
+            {game.lineScore.away.innings.length > 0 ? <LineScore game={game} teams={teams} /> : <BareScore scored={scored} />}
             {outcomeFor(game, 'home') === 'tie' && <Label weight="semibold">{t('live.tie')}</Label>}
             {DECISIONS.map(([decision, counts]) => {
                 const playerId = game.decisions?.[decision];
@@ -48,7 +50,12 @@ export default function GameSummary({ scored }: { scored: ScoredGame }): ReactEl
             )}
             <View style={styles.actions}>
                 {pitches.length > 0 && <ReplayButton gameId={game.id} />}
-                {game.status === 'final' && <ActionButton href={`/game/${game.id}/mvp`} icon="star" label={t('mvp.title')} />}
+                {game.coverage === 'box' && (
+                    <ActionButton icon="chevronRight" label={t('game.tabs.box')} onPress={() => router.setParams({ tab: 'box' })} />
+                )}
+                {game.status === 'final' && (
+                    <ActionButton icon="star" label={t('mvp.title')} onPress={() => router.push(`/game/${game.id}/mvp`)} />
+                )}
             </View>
         </Panel>
     );

@@ -1,13 +1,14 @@
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SourceCredit } from '@/components/common';
 import type { Half, LogEntry, ScoredGame } from '@/domain';
-import { useIsTablet, useNextFrame } from '@/hooks';
+import { useIsTablet } from '@/hooks';
 import { space } from '@/styles';
 import { PLAIN_STACK } from './browserHints';
 import DueUp from './DueUp';
 import EarlierPlayBar from './EarlierPlayBar';
+import FramesLater from './FramesLater';
 import GameSummary from './GameSummary';
 import { halfKey, type LogFilter } from './logSections';
 import Matchup from './Matchup';
@@ -30,6 +31,9 @@ export interface PitchByPitchProps {
     /** Replay has its own way through the game, and offers no replay. */
     isReplay?: boolean;
 }
+
+/** A play changes every panel. The chart goes first, the log next and these in turn, so that no frame holds up a touch. */
+const TURNS = { matchup: 2, field: 3, summary: 4 };
 
 export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchProps): ReactElement {
     const isTablet = useIsTablet();
@@ -55,11 +59,9 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
     );
 
     const { game, players, teams } = scored;
-    const spotlight = useMemo(() => spotlightOf(scored, picked?.paId), [scored, picked]);
+    const spotlight = spotlightOf(scored, picked?.paId);
     const isEarlier = spotlight?.stage === 'earlier';
     const isOver = game.status === 'final';
-    // The last pitch of a half or a game is drawn first, and what that brings in after it.
-    const hasPaused = useNextFrame(game.isBetweenHalves || isOver);
     const hasReplay = !isReplay && !isOver && scored.pitches.length > 0;
     const page = [styles.page, { paddingBottom: isReplay ? space.tight : bottom + space.xl }];
 
@@ -73,19 +75,21 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
                     onBackToLog={isTablet ? undefined : () => scrollTo(picked?.id)}
                 />
             )}
-            {hasPaused && !isEarlier && isOver && !isReplay && <GameSummary scored={scored} />}
-            {hasPaused && spotlight?.stage === 'ended' && game.isBetweenHalves && game.half && !isReplay && (
-                <DueUp scored={scored} half={game.half} />
-            )}
-            {spotlight && <Matchup scored={scored} spotlight={spotlight} />}
+            <FramesLater frames={TURNS.summary}>{!isEarlier && isOver && !isReplay && <GameSummary scored={scored} />}</FramesLater>
+            <FramesLater frames={TURNS.matchup}>
+                {spotlight?.stage === 'ended' && game.isBetweenHalves && game.half && !isReplay && (
+                    <DueUp scored={scored} half={game.half} />
+                )}
+                {spotlight && <Matchup scored={scored} spotlight={spotlight} />}
+            </FramesLater>
             {spotlight && <PitchPanel scored={scored} spotlight={spotlight} />}
         </>
     );
     const field = (
-        <>
+        <FramesLater frames={TURNS.field}>
             {spotlight && <PositionMap scored={scored} spotlight={spotlight} />}
             {hasReplay && <ReplayButton gameId={game.id} />}
-        </>
+        </FramesLater>
     );
 
     return (

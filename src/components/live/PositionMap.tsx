@@ -1,11 +1,11 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Label, Panel } from '@/components/common';
 import { toneOf } from '@/components/pitches';
 import { BASE_NAMES, FIELD_POSITIONS, type Player } from '@/domain';
-import { useNames, useNextFrame, usePlayText } from '@/hooks';
+import { useNames, usePlayText } from '@/hooks';
 import { space, useAppTheme } from '@/styles';
 import Ballpark from './Ballpark';
 import { ballSpot, BASE_SPOTS, FIELD, FIELDER_SPOTS, flightPath, RUNNER_SPOTS } from './fieldGeometry';
@@ -97,12 +97,11 @@ function Drawing({ fielders, runners, lastBall, players }: DrawingProps): ReactE
     );
 }
 
-// Most pitches change nothing on the field, and one that does is drawn on the chart first.
+// Most pitches change nothing on the field.
 const StillDrawing = memo(Drawing);
 
 export default function PositionMap({ scored, spotlight }: SpotlightProps): ReactElement {
-    const scene = useNextFrame(useMemo(() => fieldSceneOf(scored, spotlight), [scored, spotlight]));
-    return <StillDrawing {...scene} players={scored.players} />;
+    return <StillDrawing {...fieldSceneOf(scored, spotlight)} players={scored.players} />;
 }
 
 const styles = StyleSheet.create({

@@ -26,6 +26,11 @@ export default function WithoutPitches({ scored }: { scored: ScoredGame }): Reac
                         </Label>
                     )}
                     <TeamLists scored={scored} kind="order" />
+                    {isUpcoming(game) && scored.lineup.length === 0 && (
+                        <Label size={13} muted align="center">
+                            {t('game.lineups.notYet')}
+                        </Label>
+                    )}
                 </>
             )}
         </StatsPage>

@@ -13,6 +13,7 @@ import PlottedPitch from './PlottedPitch';
 /** Wide enough for a thumb on the narrowest phone. */
 const REACH = 32;
 const HALO = 20;
+const CROWD = 8;
 
 interface LocationChartProps {
     pitches: MarkedPitch[];
@@ -91,7 +92,17 @@ export default function LocationChart({ pitches, batSide, helmetColor, selected,
                         />
                     )}
                     {selectedLast.map(({ pitch: { id, seq, shape, tone }, x, y }) => (
-                        <PlottedPitch key={id} id={id} seq={seq} shape={shape} tone={tone} x={x} y={y} onSelect={onSelect} />
+                        <PlottedPitch
+                            key={id}
+                            id={id}
+                            seq={seq}
+                            shape={shape}
+                            tone={tone}
+                            isTight={plotted.length >= CROWD && id !== selected?.id}
+                            x={x}
+                            y={y}
+                            onSelect={onSelect}
+                        />
                     ))}
                 </Svg>
             </View>

@@ -17,17 +17,26 @@ export const OUTLINES: Record<MarkerShape, string> = {
     right: 'M17 0-9.5-15v30Z',
 };
 
-interface MarkerFaceProps extends PitchLook {
+export interface MarkerFaceProps extends PitchLook {
     seq: number;
+    /** A smaller shape around the same number, for a crowded chart. */
+    isTight?: boolean;
 }
 
 /** A marker's shape and number, for use inside a drawing. */
-export default function MarkerFace({ shape, tone, seq }: MarkerFaceProps): ReactElement {
+export default function MarkerFace({ shape, tone, seq, isTight }: MarkerFaceProps): ReactElement {
     const { fill, text, border } = useAppTheme().palette.pitch[tone];
     const fontSize = seq < 10 ? 14 : 12;
     return (
         <>
-            <Path d={OUTLINES[shape]} fill={fill} stroke={border} strokeWidth={tone === 'foul' ? 2 : 1.5} strokeLinejoin="round" />
+            <Path
+                d={OUTLINES[shape]}
+                transform={isTight ? 'scale(0.84)' : undefined}
+                fill={fill}
+                stroke={border}
+                strokeWidth={tone === 'foul' ? 2 : 1.5}
+                strokeLinejoin="round"
+            />
             <Text y={fontSize * 0.36} fill={text} fontFamily={SVG_FONT} fontSize={fontSize} fontWeight="bold" textAnchor="middle">
                 {seq}
             </Text>

@@ -51,9 +51,9 @@ export default function PitchList({ steps, outcome, players, columns = 1, select
 }
 
 const styles = StyleSheet.create({
-    list: { flexDirection: 'row', flexWrap: 'wrap' },
+    list: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
     whole: { width: '100%' },
-    half: { width: '50%' },
+    half: { width: '49%' },
     between: { minHeight: MIN_TARGET - space.lg, flexGrow: 1, justifyContent: 'center', padding: 2 },
     note: { borderRadius: radius.smallPill, paddingHorizontal: space.md, paddingVertical: space.xs, overflow: 'hidden' },
 });

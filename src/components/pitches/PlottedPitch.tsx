@@ -1,12 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { G } from 'react-native-svg';
 import type { Point } from './chartGeometry';
-import MarkerFace from './MarkerFace';
-import type { PitchLook } from './pitchLook';
+import MarkerFace, { type MarkerFaceProps } from './MarkerFace';
 
-interface PlottedPitchProps extends PitchLook, Point {
+interface PlottedPitchProps extends MarkerFaceProps, Point {
     id: string;
-    seq: number;
     onSelect: (pitchId: string) => void;
 }
 

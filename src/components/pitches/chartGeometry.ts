@@ -12,7 +12,7 @@ export const ZONE = { left: 57, top: 74, width: 96, height: 118 } as const;
 /** How far a marker's centre may stray from the zone on each side and still be drawn whole. */
 const ROOM = { left: 41, right: 41, above: 56, below: 54 };
 /** Two markers this far apart both show their numbers. */
-export const MARKER_GAP = 20;
+export const MARKER_GAP = 22;
 const NUDGE_STEP = 3;
 const NUDGES_A_RING = 16;
 const RINGS = 20;
