@@ -1,3 +1,4 @@
+/* global __dirname */
 const { join } = require('node:path');
 
 // A module then runs when it is first used, even from behind a barrel, so the list doesn't wait for other screens' code.

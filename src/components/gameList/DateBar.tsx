@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton, Label, Tappable } from '@/components/common';
 import { addDays } from '@/domain';
 import { useDates, type ListRoute } from '@/hooks';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
+
+// On a narrower screen, "Today" beside the date would wrap it.
+const ROOM_FOR_TODAY = 350;
 
 interface DateBarProps {
     route: ListRoute;
@@ -15,6 +18,8 @@ export default function DateBar({ route: { date, isToday, genre, showDate } }: D
     const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const day = useDates().day(date);
+    const { width, fontScale } = useWindowDimensions();
+    const saysToday = isToday && width / fontScale >= ROOM_FOR_TODAY;
     return (
         <View style={[styles.bar, { backgroundColor: colors.surface }]}>
             <View style={styles.side}>
@@ -28,7 +33,7 @@ export default function DateBar({ route: { date, isToday, genre, showDate } }: D
             </View>
             <IconButton icon="chevronLeft" label={t('gameList.previousDay')} onPress={() => showDate(addDays(date, -1))} />
             <Label size={15} weight="semibold" align="center" aria-live="polite" maxFontSizeMultiplier={1.4} style={styles.day}>
-                {isToday ? t('gameList.todayIs', { day }) : day}
+                {saysToday ? t('gameList.todayIs', { day }) : day}
             </Label>
             <IconButton icon="chevronRight" label={t('gameList.nextDay')} onPress={() => showDate(addDays(date, 1))} />
             <View style={[styles.side, styles.right]}>

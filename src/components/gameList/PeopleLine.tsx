@@ -25,12 +25,14 @@ function Starters({ listing }: PeopleLineProps): ReactElement | null {
         const figures = season?.outs
             ? { w: figureOf('w', season), l: figureOf('l', season), era: figureOf('era', season) }
             : undefined;
+        // Some sources name no winning or losing pitcher.
+        const wording = season?.w === undefined ? 'gameList.starterEra' : 'gameList.starterSeason';
         return (
             <Mention
                 key={side}
                 lead={index === 0 ? t('gameList.probable') : undefined}
                 name={starterId ? names.player(playerListed(listing, starterId)) : t('common.timeUnknown')}
-                tail={figures && t('gameList.starterSeason', figures)}
+                tail={figures && t(wording, figures)}
             />
         );
     };

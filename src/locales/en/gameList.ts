@@ -20,6 +20,7 @@ export default {
     pitches_other: '{{count}} pitches',
     batterToday: '{{hits}}-for-{{atBats}}',
     starterSeason: '{{w}}–{{l}}, {{era}}',
+    starterEra: '{{era}} ERA',
     decision: { win: 'W', loss: 'L', save: 'S' },
     pinned: {
         myTeam: 'My team',

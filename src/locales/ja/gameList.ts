@@ -22,6 +22,7 @@ export default {
     pitches_other: '{{count}}球',
     batterToday: '{{atBats}}打数{{hits}}安打',
     starterSeason: '{{w}}勝{{l}}敗 {{era}}',
+    starterEra: '防御率{{era}}',
     decision: { win: '勝', loss: '敗', save: 'S' },
     pinned: {
         myTeam: 'マイチーム',

@@ -55,7 +55,7 @@ export default function FormLines({ club, summary, showsPrevious, showsNext }: F
     return (
         <CardLine style={styles.foot}>
             {lastFive.length > 0 && (
-                <View accessible role="img" aria-label={spoken} style={styles.part}>
+                <View accessible role="img" aria-label={spoken} style={[styles.part, styles.form]}>
                     <Label size={13} muted style={styles.formTitle}>
                         {t('gameList.pinned.lastFive')}
                     </Label>
@@ -74,5 +74,6 @@ const styles = StyleSheet.create({
     foot: { paddingTop: 0, rowGap: 0, columnGap: space.sm, minHeight: MIN_TARGET + 1 },
     bare: { height: space.lg },
     part: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: MIN_TARGET },
+    form: { minHeight: 0, paddingVertical: space.md },
     formTitle: { marginRight: space.xs },
 });

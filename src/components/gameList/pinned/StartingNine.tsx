@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Eyebrow, Label } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import type { Side } from '@/domain';
 import { space } from '@/styles';
 import CardLine from '../CardLine';
 import { playerListed, type Listing } from '../listing';
+
+const SLOT_WIDTH = 108;
 
 interface StartingNineProps {
     listing: Listing;
@@ -15,13 +17,14 @@ interface StartingNineProps {
 
 export default function StartingNine({ listing, side }: StartingNineProps): ReactElement | null {
     const { t } = useTranslation();
+    const minWidth = SLOT_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
     const nine = listing.game.startingNine?.[side];
     if (!nine?.length) return null;
     return (
         <CardLine style={styles.grid}>
             <Eyebrow style={styles.title}>{t('gameList.pinned.startingNine')}</Eyebrow>
             {nine.map(({ playerId, position }, index) => (
-                <View key={playerId} style={styles.slot}>
+                <View key={playerId} style={[styles.slot, { minWidth }]}>
                     <Label size={11} weight="semibold" muted style={styles.order}>
                         {`${index + 1} ${t(`players.position.${position}`)}`}
                     </Label>
@@ -37,7 +40,7 @@ export default function StartingNine({ listing, side }: StartingNineProps): Reac
 const styles = StyleSheet.create({
     grid: { columnGap: 0, rowGap: space.xs, justifyContent: 'flex-start' },
     title: { width: '100%' },
-    slot: { width: '33.3%', minWidth: 108, flexDirection: 'row', alignItems: 'baseline', gap: 2 },
+    slot: { width: '33.3%', flexDirection: 'row', alignItems: 'baseline', gap: 2 },
     order: { minWidth: 26 },
     name: { flex: 1 },
 });
