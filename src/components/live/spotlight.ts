@@ -5,6 +5,7 @@ import {
     type EntryOf,
     type FieldPosition,
     type Game,
+    type LineupEntry,
     type PlateAppearance,
     type Runners,
     type ScoredGame,
@@ -63,12 +64,16 @@ export interface FieldScene {
     lastBall?: PlateAppearance;
 }
 
-/** Whoever plays a position now also played it then, unless he has entered or moved since. */
+/** Whoever plays a position now, or left the game from it since, played it then, unless he has entered or moved since. */
 function fieldersDuring({ lineup, log }: ScoredGame, plateAppearance: PlateAppearance): FieldScene['fielders'] {
     const side = otherSide(battingSide(plateAppearance.half));
     const since = log.slice(log.findLastIndex(({ paId }) => paId === plateAppearance.id) + 1);
-    const changed = new Set(since.flatMap((entry) => (entry.kind === 'substitution' ? entry.playerId : [])));
-    const stayed = lineup.filter((entry) => entry.side === side && entry.state === 'playing' && !changed.has(entry.playerId));
+    const changes = since.filter((entry) => entry.kind === 'substitution');
+    const wasInGame = ({ state, playerId }: LineupEntry): boolean =>
+        state === 'playing' || changes.some(({ replacedId }) => replacedId === playerId);
+    const stayed = lineup.filter(
+        (entry) => entry.side === side && wasInGame(entry) && !changes.some(({ playerId }) => playerId === entry.playerId)
+    );
     const posts = FIELD_POSITIONS.map((position) => [position, stayed.find((entry) => entry.position === position)?.playerId]);
     return { ...Object.fromEntries(posts), P: plateAppearance.pitcherId };
 }

@@ -97,6 +97,8 @@ export class DocumentWatcher<Document extends Revisioned> {
         this.request = undefined;
 
         if (error) this.miss(error);
+        // A proxy's own JSON is no document, and must be neither drawn nor saved.
+        else if (data && typeof data.epoch !== 'string') this.miss({ kind: 'unreachable' });
         else if (data && !this.hasReached(data)) this.accept(copyWithStructuralSharing(this.snapshot.document, data));
         else if (this.held) this.accept(this.held);
 

@@ -25,3 +25,10 @@ it("shows an earlier play with that moment's pitcher and runners", () => {
     expect(fielders).toMatchObject({ P: book.player('home', 'p1'), CF: book.player('home', 'b1') });
     expect(runners).toEqual({ first: null, second: book.player('away', 'b1'), third: null });
 });
+
+it('names a fielder of an earlier play who has since left the game', () => {
+    const book = scorebook().halves(1).substitute('home', 'pinch_hitter', 's1').pitches('B');
+    const scored = book.scored();
+    const { fielders } = fieldSceneOf(scored, spotlightOf(scored, scored.plateAppearances[0]!.id)!);
+    expect(fielders.CF).toBe(book.player('home', 'b1'));
+});

@@ -29,6 +29,13 @@ it.each([
     expect(load).toHaveBeenCalledTimes(1 + times);
 });
 
+it('counts a reply that is no document as a miss, and keeps what it has', async () => {
+    const { load, shown } = await watching('live');
+    load.mockResolvedValue({ data: { login: 'required' } });
+    await pass(20_000);
+    expect(shown()).toMatchObject({ document: at(1), isStale: true, error: { kind: 'unreachable' } });
+});
+
 it('applies a patch with no request, and shares what it leaves alone', async () => {
     const { socket, shown, load } = await watching('open');
     const before = shown().document;
