@@ -62,6 +62,7 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
     const spotlight = spotlightOf(scored, picked?.paId);
     const isEarlier = spotlight?.stage === 'earlier';
     const isOver = game.status === 'final';
+    const [wasOverAtFirst] = useState(isOver);
     const hasReplay = !isReplay && !isOver && scored.pitches.length > 0;
     const page = [styles.page, { paddingBottom: isReplay ? space.tight : bottom + space.xl }];
 
@@ -75,7 +76,9 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
                     onBackToLog={isTablet ? undefined : () => scrollTo(picked?.id)}
                 />
             )}
-            <FramesLater frames={TURNS.summary}>{!isEarlier && isOver && !isReplay && <GameSummary scored={scored} />}</FramesLater>
+            <FramesLater frames={TURNS.summary}>
+                {!isEarlier && isOver && !isReplay && <GameSummary scored={scored} hasJustEnded={!wasOverAtFirst} />}
+            </FramesLater>
             <FramesLater frames={TURNS.matchup}>
                 {spotlight?.stage === 'ended' && game.isBetweenHalves && game.half && !isReplay && (
                     <DueUp scored={scored} half={game.half} />
