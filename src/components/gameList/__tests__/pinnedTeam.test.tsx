@@ -17,7 +17,11 @@ it.each([
         /Heavy rain/,
     ],
     ['postponed', scorebook({ lineups: false }).status('postponed'), /Postponed/],
-    ['final', scorebook().homeRuns(1).finish(), /Win.*Tigers HR Fujii/],
+    [
+        'final',
+        scorebook().homeRuns(1).finish().add({ kind: 'decisions', win: 'npb-5-p1', loss: 'npb-1-p1', save: null, holds: null }),
+        /Win.*W Oda.*L Kitano.*Tigers HR Fujii/,
+    ],
     ['on a day off', undefined, /No game/],
 ])('has a face %s', (_, book, text) => {
     const listing = book && { ...book.scored(), date };
