@@ -35,8 +35,15 @@ export default function Screens(): ReactElement | null {
         if (Platform.OS === 'web') document.documentElement.lang = language;
     }, [language]);
 
+    // A stack that mounts along with the router is recorded in the browser's history without its keys, and Back then remounts it.
+    const [isRouterUp, setIsRouterUp] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setIsRouterUp(true));
+        return () => clearTimeout(timer);
+    }, []);
+
     // A list drawn before the settings are in would show the pinned game unpinned.
-    if (!isRestored) return null;
+    if (!isRestored || !isRouterUp) return null;
     return (
         <>
             <StatusBar style="auto" />
