@@ -41,14 +41,13 @@ async function listingsById(view: View, gameIds: string[]): Promise<Map<string, 
     return new Map(value.map((listing) => [listing.game.id, listing]));
 }
 
-function detailFor(scope: SummedScope, { game }: ScoredGame, cast: CastMember[]): Detail {
+function detailFor(scope: SummedScope, { game }: ScoredGame): Detail {
     const families = FAMILIES[scope];
-    const namesBatters = families.some(({ isFiledUnderGroup }) => isFiledUnderGroup);
     return {
         // Running totals start again with each postseason series.
         byOpponent: game.phase === 'postseason' || families.some(({ namesOpponent }) => namesOpponent),
         turns: families.some(({ basis }) => basis === 'plays'),
-        batterIds: namesBatters ? new Set(cast.map(({ playerId }) => playerId)) : undefined,
+        batterIds: families.some(({ isFiledUnderGroup }) => isFiledUnderGroup),
     };
 }
 
@@ -122,11 +121,7 @@ export async function historyOf(view: View, state: GameState, scope: StatScope, 
     const seasons = scope === 'vsPitcher3y' ? headToHeadCompetitions(scored.game) : [[competitionOf(scored.game)]];
     const earlier = earlierThan(view, state, seasons.flat(), cast);
     const roles = new Set(scope === 'last5' ? STAT_ROLES : FAMILIES[scope].map(({ role }) => role));
-    const spells = await spellsIn(
-        earlier.lines,
-        [...roles],
-        scope === 'last5' ? { gameIds: true } : detailFor(scope, scored, cast)
-    );
+    const spells = await spellsIn(earlier.lines, [...roles], scope === 'last5' ? { gameIds: true } : detailFor(scope, scored));
     const opponents = scope === 'split' ? await opponentsOf(view, earlier, spells) : [];
     const past: Past = {
         record,

@@ -1,8 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Phase, StatRole } from '@/domain';
-import type { Contribution, RunningTotals, Spell, Turn } from '@/domain/history';
+import type { Contribution, RunningTotals, Spell } from '@/domain/history';
 import { packLine, sumLines } from './packedLines';
-import { packTurns, unpackTurns } from './packedTurns';
 import type { HistoryLinesTable } from './tables';
 import type { View } from './view';
 
@@ -16,8 +15,8 @@ export function columnsOf(played: Contribution, sequence: number, totals: Runnin
         setting: `${played.phase} ${played.teamId} ${totals !== null}`,
         opponent_id: played.opponentId,
         line: packLine(played, sequence, totals),
-        turns: packTurns(played.turns),
-        batter_ids: played.turns.map(({ batterId }) => (batterId ? `${batterId} ` : '')).join(''),
+        turns: played.turns,
+        batter_ids: played.batterIds.map((id) => `${id} `).join(''),
     };
 }
 
@@ -26,8 +25,7 @@ export interface Detail {
     /** Without it, a spell covers all opponents and names none. */
     byOpponent?: boolean;
     turns?: boolean;
-    /** A pitcher's turns name these batters. */
-    batterIds?: Set<string>;
+    batterIds?: boolean;
     gameIds?: boolean;
 }
 
@@ -37,32 +35,33 @@ export interface StoredSpell extends Spell {
     gameIds: string[];
 }
 
-function namingBatters(turns: Turn[], batterIds: string, wantedIds: Set<string>): Turn[] {
-    const ids = batterIds.split(' ');
-    return turns.map((turn, index) => (wantedIds.has(ids[index] ?? '') ? { batterId: ids[index], ...turn } : turn));
-}
-
 const joined = (column: keyof HistoryLinesTable, isWanted: unknown, separator = ''): RawBuilder<string> =>
     isWanted ? sql`string_agg(${sql.ref(column)}, ${sql.lit(separator)})` : sql.lit('');
 
-type SpellFields = [
+type SpellNames = [
     competition: string,
     playerId: string,
     role: StatRole,
-    setting: string,
+    phase: Phase,
+    teamId: string,
+    totals: string,
     opponentId: string,
-    lines: string,
-    turns: string,
-    batterIds: string,
-    gameIds: string,
 ];
+type SpellTexts = [lines: string, turns: string, batterIds: string, gameIds: string];
 
-/** The database joins each spell's rows and columns into one text, which is several times quicker than handing over each. */
+/**
+ * The database joins each spell's rows and columns into texts, which is several times quicker than handing over each.
+ * The names come apart from the packed text, whose wide characters would slow down every reply that holds a piece of it.
+ */
 export async function spellsIn(stored: View['lines'], roles: StatRole[], detail: Detail): Promise<StoredSpell[]> {
-    const groups = ['competition', 'player_id', 'role', 'setting'] as const;
-    const fields = [
-        ...groups.map((column) => sql.ref(column)),
-        detail.byOpponent ? sql.ref('opponent_id') : sql.lit(''),
+    const groups = [
+        'competition',
+        'player_id',
+        'role',
+        'setting',
+        ...(detail.byOpponent ? (['opponent_id'] as const) : []),
+    ] as const;
+    const texts = [
         joined('line', true),
         joined('turns', detail.turns),
         joined('batter_ids', detail.batterIds),
@@ -70,16 +69,14 @@ export async function spellsIn(stored: View['lines'], roles: StatRole[], detail:
     ];
     const rows = await stored
         .where('role', 'in', roles)
-        .select(sql<string>`concat_ws(',', ${sql.join(fields)})`.as('text'))
-        .groupBy(detail.byOpponent ? [...groups, 'opponent_id'] : groups)
+        .select(sql<string>`concat_ws(' ', ${sql.join(groups.map((column) => sql.ref(column)))})`.as('names'))
+        .select(sql<string>`concat_ws(',', ${sql.join(texts)})`.as('text'))
+        .groupBy(groups)
         .execute();
 
-    return rows.map(({ text }) => {
-        const [competition, playerId, role, setting, opponentId, lines, packed, batterIds, gameIds] = text.split(
-            ','
-        ) as SpellFields;
-        const [phase, teamId] = setting.split(' ') as [Phase, string];
-        const turns = unpackTurns(packed);
+    return rows.map(({ names, text }) => {
+        const [competition, playerId, role, phase, teamId, , opponentId = ''] = names.split(' ') as SpellNames;
+        const [lines, turns, batterIds, gameIds] = text.split(',') as SpellTexts;
         const { games, gamesWithPlays, counts, firstSequence, lastSequence, totals } = sumLines(lines, role);
         return {
             playerId,
@@ -91,7 +88,8 @@ export async function spellsIn(stored: View['lines'], roles: StatRole[], detail:
             games,
             gamesWithPlays,
             counts,
-            turns: detail.batterIds ? namingBatters(turns, batterIds, detail.batterIds) : turns,
+            turns,
+            batterIds: batterIds ? batterIds.trimEnd().split(' ') : [],
             firstSequence,
             lastSequence,
             totals,

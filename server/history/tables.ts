@@ -34,7 +34,7 @@ export interface HistoryLinesTable extends Versioned {
     /** The phase, his team, and whether the game gives running totals. The rows that share one are summed. */
     setting: string;
     opponent_id: string;
-    /** See `packLine` and `packTurns`. */
+    /** See `packLine` and `packTurn`. */
     line: string;
     turns: string;
     /** For a pitcher, the batter of each turn, with a space after each. */

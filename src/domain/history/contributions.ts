@@ -1,27 +1,13 @@
-import { batSideFacing, isUnderWay, otherSide, runnerSituation, teamIdOf, type RunnerSituation } from '../games';
+import { batSideFacing, isUnderWay, otherSide, runnerSituation, teamIdOf } from '../games';
 import { isComplete } from '../results';
 import type { Player } from '../schemas/basics.schema';
 import type { ScoredGame } from '../schemas/document.schema';
 import type { Pitch, PlateAppearance } from '../schemas/play.schema';
-import { ZONE_EDGES, type Counts, type Hand, type Phase, type PlayResult, type StatRole } from '../vocabulary';
+import { ZONE_EDGES, type Counts, type Hand, type Phase, type StatRole } from '../vocabulary';
 import { oncePer } from './oncePer';
+import { packTurn, ZONE_CELLS, type Turn } from './turns';
 
 export const STAT_ROLES: readonly StatRole[] = ['batting', 'pitching'];
-export const ZONE_CELLS = ['0:0', '0:1', '0:2', '1:0', '1:1', '1:2', '2:0', '2:1', '2:2'] as const;
-
-/** A finished plate appearance, as one of its two players saw it. */
-export interface Turn {
-    result: PlayResult;
-    rbi: number | null;
-    /** The other player's. */
-    hand: Hand | null;
-    runners: RunnerSituation;
-    /** Where the pitch that ended it was. */
-    cell: (typeof ZONE_CELLS)[number] | null;
-    isPinch: boolean;
-    /** On a pitcher's turn. */
-    batterId?: string;
-}
 
 /** What a player did in one role against one opponent: in a game, or summed over several. */
 export interface Contribution {
@@ -33,7 +19,10 @@ export interface Contribution {
     games: number;
     gamesWithPlays: number;
     counts: Counts;
-    turns: Turn[];
+    /** See `packTurn`. */
+    turns: string;
+    /** For a pitcher, the batter of each turn. */
+    batterIds: string[];
 }
 
 export const roleKey = (playerId: string, role: StatRole): string => `${playerId} ${role}`;
@@ -77,7 +66,8 @@ export function contributionsOf(scored: ScoredGame): Contribution[] {
                 games: 1,
                 gamesWithPlays: game.coverage === 'pitches' ? 1 : 0,
                 counts: values,
-                turns: [],
+                turns: '',
+                batterIds: [],
             });
         }
     }
@@ -91,10 +81,11 @@ export function contributionsOf(scored: ScoredGame): Contribution[] {
         const runners = runnerSituation(appearance.before.runners);
         const cell = cellOf(lastPitches.get(appearance.id));
         const isPinch = Boolean(appearance.isPinch) && !chargedBatterId;
-        contributions.get(roleKey(batterId, 'batting'))?.turns.push({ result, rbi, hand: pitchHand, runners, cell, isPinch });
-        contributions
-            .get(roleKey(chargedPitcherId ?? appearance.pitcherId, 'pitching'))
-            ?.turns.push({ result, rbi, hand: batSide, runners, cell, isPinch, batterId });
+        const batter = contributions.get(roleKey(batterId, 'batting'));
+        const pitcher = contributions.get(roleKey(chargedPitcherId ?? appearance.pitcherId, 'pitching'));
+        if (batter) batter.turns += packTurn({ result, rbi, hand: pitchHand, runners, cell, isPinch });
+        if (pitcher) pitcher.turns += packTurn({ result, rbi, hand: batSide, runners, cell, isPinch });
+        pitcher?.batterIds.push(batterId);
     }
     return [...contributions.values()];
 }

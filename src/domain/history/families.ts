@@ -1,18 +1,7 @@
-import { sumCounts, zeroCounts } from '../counts';
-import { battingCountsOf, RESULT_RULES } from '../results';
-import {
-    BATTING_COUNTS,
-    HANDS,
-    PITCHING_COUNTS,
-    PLAY_RESULTS,
-    type CountName,
-    type Counts,
-    type Phase,
-    type StatRole,
-    type StatScope,
-} from '../vocabulary';
-import { STAT_ROLES, ZONE_CELLS, type Contribution, type Turn } from './contributions';
-import { groupBy } from './groupBy';
+import { addCounts, zeroCounts } from '../counts';
+import { BATTING_COUNTS, HANDS, PITCHING_COUNTS, type Counts, type Phase, type StatRole, type StatScope } from '../vocabulary';
+import { STAT_ROLES, type Contribution } from './contributions';
+import { NO_GROUP, NO_TURNS, readerOf, RUNNER_SITUATIONS, sumTurns, ZONE_CELLS, type TurnReader } from './turns';
 
 /** The scopes that are sums over games. */
 export type SummedScope = Exclude<StatScope, 'game' | 'last5'>;
@@ -33,60 +22,19 @@ export interface Family {
     /** Head-to-head is counted for the pitcher, and filed under the batter. */
     isFiledUnderGroup?: boolean;
     namesOpponent?: boolean;
-    /** Whether a plate appearance can go uncounted in it. */
-    misses?(turn: Turn): boolean;
+    /** Whether it has no group for one of these turns, though it should count them all. */
+    misses?(turns: string): boolean;
     /** The groups that a game can add to. */
     groupsOpenIn(occasion: Occasion): readonly string[];
-    sumByGroup(contributions: Contribution[]): Map<string, Counts>;
+    /** Where lines are filed under their groups, only the wanted players' are summed. */
+    sumByGroup(contributions: Contribution[], isWanted: (playerId: string) => boolean): Map<string, Counts>;
 }
 
 export const NO_GAMES: Record<StatRole, Counts> = { batting: zeroCounts(BATTING_COUNTS), pitching: zeroCounts(PITCHING_COUNTS) };
-const NO_TURNS = battingCountsOf({ result: null, rbi: 0 });
 
 export const noCountsOf = ({ basis, role }: Family): Counts => (basis === 'lines' ? NO_GAMES[role] : NO_TURNS);
 
-interface TurnTally {
-    /** How many of each of `PLAY_RESULTS`. */
-    results: number[];
-    rbi: number | null;
-}
-
-const NO_RESULTS = PLAY_RESULTS.map(() => 0);
-const RESULT_INDEXES = new Map(PLAY_RESULTS.map((result, index) => [result, index]));
-const COUNTS_BY_RESULT = PLAY_RESULTS.map((result): CountName[] => ['pa', ...RESULT_RULES[result].counts]);
-
-function countsOfTally({ results, rbi }: TurnTally): Counts {
-    const sum = { ...NO_TURNS };
-    results.forEach((times, index) => {
-        if (times > 0) for (const name of COUNTS_BY_RESULT[index] ?? []) sum[name] = (sum[name] ?? 0) + times;
-    });
-    if (rbi === null) delete sum.rbi;
-    else sum.rbi = rbi;
-    return sum;
-}
-
-/** Tallies results first and turns them into counts once, since a season's splits go over some 40,000 turns. */
-function sumTurns(contributions: Contribution[], groupOf: (turn: Turn) => string | null): Map<string, Counts> {
-    const tallies = new Map<string, TurnTally>();
-    for (const { turns } of contributions) {
-        for (const turn of turns) {
-            const group = groupOf(turn);
-            if (group === null) continue;
-            let tally = tallies.get(group);
-            if (!tally) tallies.set(group, (tally = { results: NO_RESULTS.slice(), rbi: 0 }));
-            const index = RESULT_INDEXES.get(turn.result) ?? 0;
-            tally.results[index] = (tally.results[index] ?? 0) + 1;
-            tally.rbi = tally.rbi === null || turn.rbi === null ? null : tally.rbi + turn.rbi;
-        }
-    }
-    return mapValues(tallies, countsOfTally);
-}
-
-function mapValues<Value>(groups: Map<string, Value>, countsOf: (value: Value) => Counts): Map<string, Counts> {
-    const sums = new Map<string, Counts>();
-    groups.forEach((value, group) => sums.set(group, countsOf(value)));
-    return sums;
-}
+const turnsOf = (contributions: Contribution[]): string => contributions.map(({ turns }) => turns).join('');
 
 function ofLines(role: StatRole, suffix: string, groupOf: (game: Omit<Occasion, 'opposingBatterIds'>) => string | null): Family {
     return {
@@ -94,18 +42,44 @@ function ofLines(role: StatRole, suffix: string, groupOf: (game: Omit<Occasion, 
         prefix: role + suffix,
         basis: 'lines',
         groupsOpenIn: (occasion) => [groupOf(occasion)].filter((group) => group !== null),
-        sumByGroup: (all) => mapValues(groupBy(all, groupOf), (alike) => sumCounts(alike.map(({ counts }) => counts))),
+        sumByGroup(all) {
+            const sums = new Map<string, Counts>();
+            for (const contribution of all) {
+                const group = groupOf(contribution);
+                if (group === null) continue;
+                const sum = sums.get(group);
+                sums.set(group, sum ? addCounts(sum, contribution.counts) : contribution.counts);
+            }
+            return sums;
+        },
     };
 }
 
-function ofPlays(role: StatRole, suffix: string, groups: readonly string[], groupOf: (turn: Turn) => string | null): Family {
+function ofPlays(role: StatRole, suffix: string, groups: readonly string[], groupAt: TurnReader): Family {
     return {
         role,
         prefix: role + suffix,
         basis: 'plays',
         groupsOpenIn: () => groups,
-        sumByGroup: (all) => sumTurns(all, groupOf),
+        sumByGroup: (all) => sumTurns(turnsOf(all), groups, groupAt),
     };
+}
+
+const handAt = readerOf('hand', (hand) => (hand ? HANDS.indexOf(hand) : NO_GROUP));
+const runnersAt = readerOf('runners', (runners) => RUNNER_SITUATIONS.indexOf(runners));
+const pinchAt = readerOf('isPinch', (isPinch) => (isPinch ? 0 : NO_GROUP));
+const cellAt = readerOf('cell', (cell) => (cell ? ZONE_CELLS.indexOf(cell) : NO_GROUP));
+
+function lacksHand(turns: string): boolean {
+    for (let index = 0; index < turns.length; index++) if (handAt(turns, index) === NO_GROUP) return true;
+    return false;
+}
+
+function sumByBatter(all: Contribution[], isWanted: (batterId: string) => boolean): Map<string, Counts> {
+    const batterIds = ([] as string[]).concat(...all.map((contribution) => contribution.batterIds));
+    const wantedIds = [...new Set(batterIds)].filter(isWanted);
+    const places = new Map(wantedIds.map((id, place) => [id, place]));
+    return sumTurns(turnsOf(all), wantedIds, (_, index) => places.get(batterIds[index] as string) ?? NO_GROUP);
 }
 
 export const isSpecialPhase = (phase: Phase): boolean => phase !== 'regular' && phase !== 'exhibition';
@@ -114,18 +88,20 @@ export const FAMILIES: Record<SummedScope, Family[]> = {
     season: STAT_ROLES.map((role) => ofLines(role, '', () => '')),
     special: STAT_ROLES.map((role) => ofLines(role, ':', ({ phase }) => (isSpecialPhase(phase) ? phase : null))),
     split: STAT_ROLES.flatMap((role) => [
-        { ...ofPlays(role, ':hand:', HANDS, ({ hand }) => hand), misses: ({ hand }) => hand === null },
-        ofPlays(role, ':runners:', ['none', 'first', 'scoring'], ({ runners }) => runners),
+        { ...ofPlays(role, ':hand:', HANDS, handAt), misses: lacksHand },
+        ofPlays(role, ':runners:', RUNNER_SITUATIONS, runnersAt),
         { ...ofLines(role, ':opponent:', ({ opponentId }) => opponentId), namesOpponent: true },
     ]),
-    pinch: [ofPlays('batting', '', [''], ({ isPinch }) => (isPinch ? '' : null))],
-    zone: [ofPlays('batting', ':', ZONE_CELLS, ({ cell }) => cell)],
+    pinch: [ofPlays('batting', '', [''], pinchAt)],
+    zone: [ofPlays('batting', ':', ZONE_CELLS, cellAt)],
     vsPitcher3y: [
         {
-            ...ofPlays('pitching', '', [], ({ batterId }) => batterId ?? null),
+            role: 'pitching',
             prefix: '',
+            basis: 'plays',
             isFiledUnderGroup: true,
             groupsOpenIn: ({ opposingBatterIds }) => opposingBatterIds,
+            sumByGroup: sumByBatter,
         },
     ],
 };

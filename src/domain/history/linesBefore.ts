@@ -7,7 +7,7 @@ import { recordOf, runningTotalsOf } from './runningTotals';
 
 function hasAllPlays(family: Family, { role, counts, turns, games, gamesWithPlays }: Contribution): boolean {
     const faced = (role === 'batting' ? counts.pa : counts.bf) ?? turns.length;
-    return gamesWithPlays === games && turns.length === faced && !(family.misses && turns.some(family.misses));
+    return gamesWithPlays === games && turns.length === faced && !family.misses?.(turns);
 }
 
 function isPartial(family: Family, { spells, today, gaps, isShort }: Career, past: Past): boolean {
@@ -18,10 +18,10 @@ function isPartial(family: Family, { spells, today, gaps, isShort }: Career, pas
 function familyLines(scope: SummedScope, family: Family, career: Career, past: Past): StatLine[] {
     const { game } = past.scored;
     const { playerId, side } = career.member;
-    const sums = family.sumByGroup(career.spells);
     const games = career.spells.reduce((sum, spell) => sum + gamesCovered(family, spell), 0);
     const partial = isPartial(family, career, past) ? { games } : undefined;
     const opponents = family.isFiledUnderGroup ? past.cast.filter((other) => other.side !== side) : [];
+    const sums = family.sumByGroup(career.spells, (id) => opponents.some((other) => other.playerId === id));
 
     // A line that this game may open has to exist already, to carry the mark.
     if (partial || scope === 'season') {
@@ -29,10 +29,8 @@ function familyLines(scope: SummedScope, family: Family, career: Career, past: P
         const occasion = { phase: game.phase, opponentId: teamIdOf(game, otherSide(side)), opposingBatterIds };
         for (const group of family.groupsOpenIn(occasion)) if (!sums.has(group)) sums.set(group, noCountsOf(family));
     }
-    const opponentIds = new Set(opponents.map((other) => other.playerId));
     const lines: StatLine[] = [];
     for (const [group, values] of sums) {
-        if (family.isFiledUnderGroup && !opponentIds.has(group)) continue;
         const address = addressOf(family, playerId, group);
         const opponent = family.namesOpponent ? past.teams.get(group) : undefined;
         lines.push({ playerId: address.playerId, scope, key: address.key, values, partial, opponent });
@@ -58,10 +56,12 @@ function wholeLine(summed: StatLine, { role, spells, today, stated }: Career, { 
 export function linesBefore(scope: SummedScope, past: Past): StatLine[] {
     const { phase } = past.scored.game;
     const isWhole = scope === 'season' || (scope === 'special' && phase !== 'interleague');
-    return careersOf(past, scope === 'special' ? phase : undefined).flatMap((career) =>
-        FAMILIES[scope]
-            .filter(({ role }) => role === career.role)
-            .flatMap((family) => familyLines(scope, family, career, past))
-            .map((line) => (isWhole ? wholeLine(line, career, past) : line))
-    );
+    const lines: StatLine[] = [];
+    for (const career of careersOf(past, scope === 'special' ? phase : undefined)) {
+        for (const family of FAMILIES[scope]) {
+            if (family.role !== career.role) continue;
+            for (const line of familyLines(scope, family, career, past)) lines.push(isWhole ? wholeLine(line, career, past) : line);
+        }
+    }
+    return lines;
 }

@@ -39,9 +39,8 @@ function withThisGame(scope: SummedScope, before: StatLine[], scored: ScoredGame
     for (const family of FAMILIES[scope]) {
         for (const contribution of today.values()) {
             if (contribution.role !== family.role || !(family.isFiledUnderGroup || isWanted(contribution.playerId))) continue;
-            for (const [group, counts] of family.sumByGroup([contribution])) {
+            for (const [group, counts] of family.sumByGroup([contribution], isWanted)) {
                 const address = addressOf(family, contribution.playerId, group);
-                if (!isWanted(address.playerId)) continue;
                 const name = lineKey(address);
                 const earlier = lines.get(name);
                 const line: StatLine = earlier

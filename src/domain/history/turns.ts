@@ -1,0 +1,95 @@
+import type { RunnerSituation } from '../games';
+import { battingCountsOf, RESULT_RULES } from '../results';
+import { HANDS, PLAY_RESULTS, type CountName, type Counts, type Hand, type PlayResult } from '../vocabulary';
+
+// A late-season game's splits go over some 20,000 turns. So a turn is one character, in the database and in every sum.
+
+export const ZONE_CELLS = ['0:0', '0:1', '0:2', '1:0', '1:1', '1:2', '2:0', '2:1', '2:2'] as const;
+export const RUNNER_SITUATIONS: readonly RunnerSituation[] = ['none', 'first', 'scoring'];
+export const NO_TURNS = battingCountsOf({ result: null, rbi: 0 });
+export const NO_GROUP = -1;
+
+/** A finished plate appearance, as one of its two players saw it. */
+export interface Turn {
+    result: PlayResult;
+    rbi: number | null;
+    /** The other player's. */
+    hand: Hand | null;
+    runners: RunnerSituation;
+    /** Where the pitch that ended it was. */
+    cell: (typeof ZONE_CELLS)[number] | null;
+    isPinch: boolean;
+}
+
+/** A character's code has a digit for each field, the lowest first. Only the last list can grow without a migration. */
+const FIELDS = {
+    isPinch: [false, true],
+    cell: [null, ...ZONE_CELLS],
+    runners: RUNNER_SITUATIONS,
+    hand: [null, ...HANDS],
+    rbi: [null, 0, 1, 2, 3, 4],
+    result: PLAY_RESULTS,
+} satisfies { [Field in keyof Turn]: readonly Turn[Field][] };
+const NAMES = Object.keys(FIELDS) as (keyof Turn)[];
+const FIRST_CODE = '0'.charCodeAt(0);
+
+const valuesOf = (field: keyof Turn): readonly unknown[] => FIELDS[field];
+const unitOf = (field: keyof Turn): number =>
+    NAMES.slice(0, NAMES.indexOf(field)).reduce((unit, lower) => unit * valuesOf(lower).length, 1);
+
+export const packTurn = (turn: Turn): string =>
+    String.fromCharCode(
+        NAMES.reduceRight((code, field) => code * valuesOf(field).length + valuesOf(field).indexOf(turn[field]), 0) + FIRST_CODE
+    );
+
+/** A number for the turn at an index of packed turns. */
+export type TurnReader = (turns: string, index: number) => number;
+
+/** Reads one field, and gives the number that `numberOf` has for its value. */
+export function readerOf<Field extends keyof Turn>(
+    field: Field,
+    numberOf: (value: Turn[Field], digit: number) => number
+): TurnReader {
+    const unit = unitOf(field);
+    const numbers = (valuesOf(field) as Turn[Field][]).map(numberOf);
+    return (turns, index) => numbers[(((turns.charCodeAt(index) - FIRST_CODE) / unit) | 0) % numbers.length] as number;
+}
+
+const resultAt = readerOf('result', (_, digit) => digit);
+// One unknown makes the sum unknown.
+const rbiAt = readerOf('rbi', (rbi) => rbi ?? NaN);
+
+interface Tally {
+    /** How many of each of `PLAY_RESULTS`. */
+    results: number[];
+    rbi: number;
+}
+
+const NO_RESULTS = PLAY_RESULTS.map(() => 0);
+const COUNTS_BY_RESULT = PLAY_RESULTS.map((result): CountName[] => ['pa', ...RESULT_RULES[result].counts]);
+
+function countsOf({ results, rbi }: Tally): Counts {
+    const sum = { ...NO_TURNS };
+    results.forEach((times, index) => {
+        if (times > 0) for (const name of COUNTS_BY_RESULT[index] ?? []) sum[name] = (sum[name] ?? 0) + times;
+    });
+    if (Number.isNaN(rbi)) delete sum.rbi;
+    else sum.rbi = rbi | 0;
+    return sum;
+}
+
+/** The counts of each group that has a turn. `groupAt` gives a turn's place in `groups`, or `NO_GROUP`. */
+export function sumTurns(turns: string, groups: readonly string[], groupAt: TurnReader): Map<string, Counts> {
+    const tallies: Tally[] = [];
+    for (let index = 0; index < turns.length; index++) {
+        const group = groupAt(turns, index);
+        if (group === NO_GROUP) continue;
+        const tally = (tallies[group] ??= { results: NO_RESULTS.slice(), rbi: 0 });
+        const result = resultAt(turns, index);
+        tally.results[result] = (tally.results[result] as number) + 1;
+        tally.rbi += rbiAt(turns, index);
+    }
+    const sums = new Map<string, Counts>();
+    tallies.forEach((tally, group) => sums.set(groups[group] as string, countsOf(tally)));
+    return sums;
+}
