@@ -5,7 +5,6 @@ import {
     type EntryOf,
     type FieldPosition,
     type Game,
-    type LineupEntry,
     type PlateAppearance,
     type Runners,
     type ScoredGame,
@@ -64,18 +63,23 @@ export interface FieldScene {
     lastBall?: PlateAppearance;
 }
 
-/** Whoever plays a position now, or left the game from it since, played it then, unless he has entered or moved since. */
-function fieldersDuring({ lineup, log }: ScoredGame, plateAppearance: PlateAppearance): FieldScene['fielders'] {
-    const side = otherSide(battingSide(plateAppearance.half));
-    const since = log.slice(log.findLastIndex(({ paId }) => paId === plateAppearance.id) + 1);
-    const changes = since.filter((entry) => entry.kind === 'substitution');
-    const wasInGame = ({ state, playerId }: LineupEntry): boolean =>
-        state === 'playing' || changes.some(({ replacedId }) => replacedId === playerId);
-    const stayed = lineup.filter(
-        (entry) => entry.side === side && wasInGame(entry) && !changes.some(({ playerId }) => playerId === entry.playerId)
-    );
-    const posts = FIELD_POSITIONS.map((position) => [position, stayed.find((entry) => entry.position === position)?.playerId]);
-    return { ...Object.fromEntries(posts), P: plateAppearance.pitcherId };
+/** The starters' positions, carried through the changes made up to the end of a plate appearance. */
+function fieldersDuring({ lineup, log }: ScoredGame, { id, half, pitcherId }: PlateAppearance): FieldScene['fielders'] {
+    const side = otherSide(battingSide(half));
+    const starters = lineup.filter((entry) => entry.side === side && entry.isStarter);
+    const posts = new Map(starters.map(({ positions, playerId }) => [positions[0], playerId]));
+    const end = log.findLastIndex(({ paId }) => paId === id);
+    for (const entry of end === -1 ? log : log.slice(0, end + 1)) {
+        if (entry.kind !== 'substitution' || entry.side !== side || entry.role === 'temporary_runner') continue;
+        for (const [position, playerId] of posts) {
+            // A source may leave unsaid that a pinch hitter stays in for the man whom he replaced.
+            if (playerId === entry.replacedId && entry.role !== 'pitcher') posts.set(position, entry.playerId);
+        }
+        if (entry.position === 'PH' || entry.position === 'PR') continue;
+        for (const [position, playerId] of posts) if (playerId === entry.playerId) posts.delete(position);
+        posts.set(entry.position, entry.playerId);
+    }
+    return { ...Object.fromEntries(FIELD_POSITIONS.map((position) => [position, posts.get(position)])), P: pitcherId };
 }
 
 export function fieldSceneOf(scored: ScoredGame, { plateAppearance, stage }: Spotlight): FieldScene {

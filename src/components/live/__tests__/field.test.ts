@@ -1,3 +1,4 @@
+import { FIELD_POSITIONS } from '@/domain';
 import { scorebook } from '@/domain/testing';
 import { ballSpot, FIELD, FIELDER_SPOTS, HOME, REACH, spotAt } from '../fieldGeometry';
 import { fieldSceneOf, spotlightOf } from '../spotlight';
@@ -31,4 +32,16 @@ it('names a fielder of an earlier play who has since left the game', () => {
     const scored = book.scored();
     const { fielders } = fieldSceneOf(scored, spotlightOf(scored, scored.plateAppearances[0]!.id)!);
     expect(fielders.CF).toBe(book.player('home', 'b1'));
+});
+
+it('names fielders where they stood for an earlier play, before and after they swapped positions', () => {
+    const book = scorebook().play('single');
+    const [center, other] = [book.player('home', 'b1'), book.player('home', 'b2')];
+    const atFirst = book.scored().fielders;
+    const otherPost = FIELD_POSITIONS.find((position) => atFirst[position] === other)!;
+    book.substitute('home', 'fielder', 'b1', { position: otherPost }).substitute('home', 'fielder', 'b2', { position: 'CF' });
+    const scored = book.homeRuns(2).pitches('B').scored();
+    const during = (turn: number) => fieldSceneOf(scored, spotlightOf(scored, scored.plateAppearances[turn]!.id)!).fielders;
+    expect(during(0)).toEqual(atFirst);
+    expect(during(1)).toEqual({ ...atFirst, CF: other, [otherPost]: center });
 });
