@@ -9,6 +9,7 @@ export * from './useErrorReport';
 export * from './useFeedbackForm';
 export * from './useGame';
 export * from './useGameRecord';
+export * from './useHardwareBack';
 export * from './useHasLargeText';
 export * from './useIsOnline';
 export * from './useIsPushDenied';

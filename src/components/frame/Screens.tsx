@@ -49,7 +49,13 @@ export default function Screens(): ReactElement | null {
             <StatusBar style="auto" />
             <Stack
                 screenLayout={layOutScreen}
-                screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.background } }}
+                screenOptions={{
+                    headerShown: false,
+                    animation,
+                    // From iOS 26 a swipe anywhere goes back, which would take it from the tabs and Replay's scrubber.
+                    fullScreenGestureEnabled: false,
+                    contentStyle: { backgroundColor: colors.background },
+                }}
             />
             <LateAlerts />
         </>

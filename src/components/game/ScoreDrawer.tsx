@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { LineScore } from '@/components/common';
 import type { Half, ScoredGame } from '@/domain';
+import { useHardwareBack } from '@/hooks';
 import { radius, space, useAppTheme } from '@/styles';
 import OtherGames from './OtherGames';
 
@@ -14,6 +15,7 @@ interface ScoreDrawerProps {
 /** Hangs from the scoreboard over the tabs, so that opening it moves nothing. */
 export default function ScoreDrawer({ scored: { game, teams }, onPressHalf, onClose }: ScoreDrawerProps): ReactElement {
     const { colors } = useAppTheme();
+    useHardwareBack(onClose);
     return (
         <View testID="score-drawer" style={StyleSheet.absoluteFill}>
             <Pressable
