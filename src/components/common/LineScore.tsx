@@ -1,8 +1,8 @@
-import { useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { battingSide, HALVES, isUnderWay, SIDES, teamIdOf, type Game, type Half, type Team } from '@/domain';
-import { useOwnSwipes } from '@/hooks';
+import { useIsTablet, useOwnSwipes } from '@/hooks';
 import { MIN_TARGET, radius, useAppTheme } from '@/styles';
 import Label from './Label';
 import { lineScoreCells } from './lineScoreCells';
@@ -11,6 +11,8 @@ import Tappable from './Tappable';
 const TOTALS = ['runs', 'hits', 'errors'] as const;
 const ROW_HEIGHT = 22;
 const COLUMN_WIDTH = 18;
+const TOTAL_WIDTH = 23;
+const ROOMY_TOTAL_WIDTH = 36;
 
 interface LineScoreProps {
     game: Game;
@@ -23,21 +25,30 @@ interface LineScoreProps {
 /** The innings scroll when they don't fit, and the teams and totals stay in view. */
 export default function LineScore({ game, teams, onPressHalf }: LineScoreProps): ReactElement {
     const { t } = useTranslation();
-    const { warning } = useAppTheme().palette;
+    const { colors, palette } = useAppTheme();
+    const totalWidth = useIsTablet() ? ROOMY_TOTAL_WIDTH : TOTAL_WIDTH;
     const scale = Math.min(useWindowDimensions().fontScale, 2);
     const scroller = useRef<ScrollView>(null);
     useOwnSwipes(scroller);
     const cells = { away: lineScoreCells(game, 'away'), home: lineScoreCells(game, 'home') };
     const head = [styles.cell, { height: ROW_HEIGHT * scale }];
     const cell = [styles.cell, { height: Math.max(ROW_HEIGHT * scale, onPressHalf ? MIN_TARGET : 0) }];
-    const showExtraInnings = (): void => {
-        if (cells.away.length > game.scheduledInnings) scroller.current?.scrollToEnd({ animated: false });
+    const room = useRef(0);
+    // Extra innings or large text would leave the latest inning out of sight.
+    const latestEdge = (game.inning ?? 0) * COLUMN_WIDTH * scale;
+    const showLatest = useCallback(() => {
+        if (room.current > 0) scroller.current?.scrollTo({ x: Math.max(0, latestEdge - room.current), animated: false });
+    }, [latestEdge]);
+    useEffect(showLatest, [showLatest]);
+    const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
+        room.current = nativeEvent.layout.width;
+        showLatest();
     };
 
     const renderHalf = (inning: number, half: Half): ReactElement => {
         const runs = cells[battingSide(half)][inning - 1];
         const isNow = isUnderWay(game) && game.inning === inning && game.half === half;
-        const look = [cell, isNow && { backgroundColor: warning.fill }];
+        const look = [cell, isNow && { backgroundColor: palette.warning.fill }];
         const figure = (
             <Label size={13} weight={isNow ? 'bold' : 'regular'}>
                 {runs}
@@ -82,7 +93,9 @@ export default function LineScore({ game, teams, onPressHalf }: LineScoreProps):
                 ref={scroller}
                 horizontal
                 tabIndex={0}
-                onContentSizeChange={showExtraInnings}
+                onLayout={handleLayout}
+                onContentSizeChange={showLatest}
+                style={[styles.scroller, { borderRightColor: colors.outlineVariant }]}
                 contentContainerStyle={styles.innings}
             >
                 {cells.away.map((_, index) => (
@@ -93,7 +106,7 @@ export default function LineScore({ game, teams, onPressHalf }: LineScoreProps):
                 ))}
             </ScrollView>
             {TOTALS.map((total) => (
-                <View key={total} style={{ minWidth: 23 * scale }}>
+                <View key={total} style={{ minWidth: totalWidth * scale }}>
                     {renderHeading(t(`common.lineScore.${total}`))}
                     {SIDES.map((side) => (
                         <View key={side} style={cell}>
@@ -110,6 +123,7 @@ export default function LineScore({ game, teams, onPressHalf }: LineScoreProps):
 
 const styles = StyleSheet.create({
     table: { flexDirection: 'row' },
+    scroller: { borderRightWidth: 1 },
     innings: { flexGrow: 1 },
     inning: { flex: 1 },
     cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tag },

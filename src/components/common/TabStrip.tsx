@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
         minWidth: MIN_TARGET,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: space.md,
+        paddingHorizontal: space.sm,
         borderBottomWidth: 2,
         borderBottomColor: 'transparent',
     },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Label } from '@/components/common';
-import { NO_FIGURE, type Hand } from '@/domain';
+import type { Hand } from '@/domain';
 import { radius, space, useAppTheme } from '@/styles';
 import ChartBackdrop from './ChartBackdrop';
 import { CANVAS, placeMarkers, regionOf } from './chartGeometry';
@@ -50,9 +50,11 @@ export default function LocationChart({ pitches, batSide, helmetColor, selected,
             <View style={styles.reading}>
                 {selected && (
                     <>
-                        <Label size={15} weight="bold">
-                            {selected.speedKmh === null ? NO_FIGURE : t('pitches.speed', { speed: selected.speedKmh })}
-                        </Label>
+                        {selected.speedKmh !== null && (
+                            <Label size={15} weight="bold">
+                                {t('pitches.speed', { speed: selected.speedKmh })}
+                            </Label>
+                        )}
                         <Label size={12} weight="semibold" muted>
                             {t(`pitches.type.${selected.pitchType ?? 'other'}`)}
                         </Label>

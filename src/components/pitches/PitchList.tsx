@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label } from '@/components/common';
 import type { Outcome, Player } from '@/domain';
 import { usePlayText } from '@/hooks';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 import PitchRow from './PitchRow';
 import { isPitch, type PitchStep } from './pitchSteps';
+
+/** On a narrower phone, a pitch's type and its speed with a unit would take two lines. */
+const ROOM_FOR_UNIT = 375;
 
 interface PitchListProps {
     steps: PitchStep[];
@@ -19,6 +22,7 @@ interface PitchListProps {
 export default function PitchList({ steps, outcome, players, columns = 1, selectedId, onSelect }: PitchListProps): ReactElement {
     const { describeEntry, describeOutcome } = usePlayText(players);
     const { neutral } = useAppTheme().palette;
+    const isNarrow = useWindowDimensions().width < ROOM_FOR_UNIT;
     // The row has no room for the direction, which the play's sentence gives.
     const inPlay = describeOutcome({ result: outcome.result });
     return (
@@ -29,6 +33,7 @@ export default function PitchList({ steps, outcome, players, columns = 1, select
                         <PitchRow
                             {...step}
                             outcome={step.result === 'in_play' ? inPlay : undefined}
+                            isNarrow={isNarrow}
                             isSelected={step.id === selectedId}
                             onSelect={onSelect}
                         />
@@ -51,9 +56,9 @@ export default function PitchList({ steps, outcome, players, columns = 1, select
 }
 
 const styles = StyleSheet.create({
-    list: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+    list: { flexDirection: 'row', flexWrap: 'wrap' },
     whole: { width: '100%' },
-    half: { width: '49%' },
+    half: { width: '50%' },
     between: { minHeight: MIN_TARGET - space.lg, flexGrow: 1, justifyContent: 'center', padding: 2 },
     note: { borderRadius: radius.smallPill, paddingHorizontal: space.md, paddingVertical: space.xs, overflow: 'hidden' },
 });

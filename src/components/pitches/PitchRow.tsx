@@ -10,11 +10,13 @@ import type { MarkedPitch } from './pitchSteps';
 interface PitchRowProps extends MarkedPitch {
     /** What became of a ball in play, once that is known. */
     outcome?: string;
+    /** Leaves the speed's unit to the chart. */
+    isNarrow: boolean;
     isSelected: boolean;
     onSelect: (pitchId: string) => void;
 }
 
-function PitchRow({ outcome, isSelected, onSelect, ...pitch }: PitchRowProps): ReactElement {
+function PitchRow({ outcome, isNarrow, isSelected, onSelect, ...pitch }: PitchRowProps): ReactElement {
     const { t, i18n } = useTranslation();
     const { colors } = useAppTheme();
     const { seq, number, balls, strikes } = pitch;
@@ -48,7 +50,7 @@ function PitchRow({ outcome, isSelected, onSelect, ...pitch }: PitchRowProps): R
                         {type}
                     </Label>
                     <Label size={12} weight="semibold" style={styles.detail}>
-                        {speed}
+                        {isNarrow ? (pitch.speedKmh ?? NO_FIGURE) : speed}
                     </Label>
                 </View>
             </View>

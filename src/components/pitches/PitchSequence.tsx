@@ -58,7 +58,7 @@ export default function PitchSequence({ scored, plateAppearance }: PitchSequence
 const styles = StyleSheet.create({
     top: { gap: space.xs },
     sideBySide: { flexDirection: 'row' },
-    chartBeside: { width: '50%', maxWidth: 300 },
+    chartBeside: { width: '49%', maxWidth: 300 },
     chartAbove: { width: '100%', maxWidth: 300, alignSelf: 'center' },
     listBeside: { flex: 1 },
     none: { marginVertical: 'auto', padding: space.md },

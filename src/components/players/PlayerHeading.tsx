@@ -7,6 +7,9 @@ import { useNames } from '@/hooks';
 import { space, useAppTheme } from '@/styles';
 import { positionsOf } from './playerFacts';
 
+/** The heading never scrolls away, so a larger name would take the page's room. */
+const LARGEST_NAME = 1.4;
+
 export default function PlayerHeading({ scored, player }: { scored: ScoredGame; player: Player }): ReactElement {
     const { t } = useTranslation();
     const { battingSide } = useAppTheme().palette;
@@ -18,9 +21,11 @@ export default function PlayerHeading({ scored, player }: { scored: ScoredGame; 
         <View style={styles.heading}>
             {team && <TeamBadge team={team} size={40} />}
             <View style={styles.text}>
-                <Label role="heading" aria-level={1} size={18} weight="bold">
+                <Label role="heading" aria-level={1} size={18} weight="bold" maxFontSizeMultiplier={LARGEST_NAME}>
                     {names.fullPlayer(player)}
-                    {number !== null && <Label size={15} weight="semibold" muted>{`  #${number}`}</Label>}
+                    {number !== null && (
+                        <Label size={15} weight="semibold" muted maxFontSizeMultiplier={LARGEST_NAME}>{`  #${number}`}</Label>
+                    )}
                 </Label>
                 <View style={styles.facts}>
                     <Label size={12} muted>
