@@ -83,6 +83,8 @@ function describeResult(voice: Voice, entry: EntryOf<'result'>): string[] {
     if (isCleanScoringHit && (phrase === 'single' || phrase === 'infield_single' || phrase === 'double' || phrase === 'triple')) {
         lead = t(`plays.scoringHit.${phrase}`, words);
     }
+    const isForcedIn = runs > 0 && [1, 2, 3].every((base) => moves.some(({ from }) => from === base));
+    if (isForcedIn && (phrase === 'walk' || phrase === 'hit_by_pitch')) lead = t(`plays.forcedIn.${phrase}`, words);
     const told = moves.filter((move) => !goesUnsaid(move));
     return [lead, ...describeErrors(t, errors.slice(result === 'error' ? 1 : 0)), ...describeMoves(voice, told)];
 }

@@ -1,14 +1,13 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SourceCredit } from '@/components/common';
+import { FramesLater, SourceCredit } from '@/components/common';
 import type { Half, LogEntry, ScoredGame } from '@/domain';
 import { useIsTablet } from '@/hooks';
 import { space } from '@/styles';
 import { PLAIN_STACK } from './browserHints';
 import DueUp from './DueUp';
 import EarlierPlayBar from './EarlierPlayBar';
-import FramesLater from './FramesLater';
 import GameSummary from './GameSummary';
 import { halfKey, type LogFilter } from './logSections';
 import Matchup from './Matchup';
@@ -17,6 +16,7 @@ import PlayLog from './PlayLog';
 import PositionMap from './PositionMap';
 import ReplayButton from './ReplayButton';
 import { spotlightOf } from './spotlight';
+import { walkOffIdOf } from './turningPoint';
 import { useLogScroll } from './useLogScroll';
 
 /** Each new object is a request to show that half-inning in the play log. */
@@ -115,6 +115,7 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
                 </View>
                 <PlayLog
                     log={scored.log}
+                    walkOffId={walkOffIdOf(scored)}
                     isWantedNow={jump !== undefined}
                     players={players}
                     teams={teams}

@@ -7,6 +7,7 @@ import { useBasesText, usePlayText } from '@/hooks';
 import { radius, space, useAppTheme } from '@/styles';
 import ScoreTag from './ScoreTag';
 import { closingPlay, type SpotlightProps } from './spotlight';
+import { turningPointOf, walkOffIdOf } from './turningPoint';
 
 const OUTS = ['none', 'one', 'two'] as const;
 
@@ -19,6 +20,7 @@ export default function PitchPanel({ scored, spotlight: { plateAppearance, stage
     const bases = useBasesText(runners);
     const ending = closingPlay(scored, plateAppearance);
     const { fill, text } = palette[ending && (plateAppearance.reached || ending.score) ? 'hit' : 'neutral'];
+    const call = ending && t(`live.turningPoint.${turningPointOf(ending, walkOffIdOf(scored))}`, { play: describeEntry(ending) });
     const situation = t('live.situation', {
         half: t(`common.inning.${plateAppearance.half}`, { inning: plateAppearance.inning }),
         outs: t(`live.outs.${OUTS[outs] ?? 'two'}`),
@@ -33,7 +35,7 @@ export default function PitchPanel({ scored, spotlight: { plateAppearance, stage
                 style={[styles.headline, ending && [styles.ended, { backgroundColor: fill }]]}
             >
                 <Label size={13} weight={ending ? 'bold' : 'medium'} color={text} style={styles.words}>
-                    {ending ? describeEntry(ending) : situation}
+                    {call ?? situation}
                 </Label>
                 {ending?.score && <ScoreTag score={ending.score} teams={scored.teams} />}
             </View>

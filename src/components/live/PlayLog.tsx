@@ -15,6 +15,7 @@ const FILTERS = ['all', 'scoring'] as const;
 interface PlayLogProps extends Pick<ScoredGame, 'log' | 'players' | 'teams'> {
     /** Something is about to scroll to one of its lines. */
     isWantedNow: boolean;
+    walkOffId?: string;
     filter: LogFilter;
     onFilter: (filter: LogFilter) => void;
     pickedId?: string;
@@ -22,7 +23,8 @@ interface PlayLogProps extends Pick<ScoredGame, 'log' | 'players' | 'teams'> {
     landmarks: Landmarks;
 }
 
-function PlayLog({ log, isWantedNow, players, teams, filter, onFilter, pickedId, onPick, landmarks }: PlayLogProps): ReactElement {
+function PlayLog(props: PlayLogProps): ReactElement {
+    const { log, walkOffId, isWantedNow, players, teams, filter, onFilter, pickedId, onPick, landmarks } = props;
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { describeEntry } = usePlayText(players);
@@ -49,6 +51,7 @@ function PlayLog({ log, isWantedNow, players, teams, filter, onFilter, pickedId,
                     key={key}
                     {...section}
                     teams={teams}
+                    walkOffId={walkOffId}
                     describe={describeEntry}
                     pickedId={section.entries.find(({ id }) => id === pickedId)?.id}
                     onPick={onPick}

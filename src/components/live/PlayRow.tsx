@@ -7,6 +7,7 @@ import type { PlayText } from '@/hooks';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import { scoreAfter } from './logSections';
 import ScoreTag from './ScoreTag';
+import { turningPointOf } from './turningPoint';
 import type { Landmarks } from './useLogScroll';
 
 const ICONS: Partial<Record<LogEntry['kind'], IconName>> = {
@@ -20,12 +21,13 @@ export interface PlayRowProps {
     entry: LogEntry;
     teams: Team[];
     describe: PlayText['describeEntry'];
+    walkOffId?: string;
     isPicked: boolean;
     onPick: (entry: LogEntry) => void;
     landmarks: Landmarks;
 }
 
-function PlayRow({ entry, teams, describe, isPicked, onPick, landmarks }: PlayRowProps): ReactElement {
+function PlayRow({ entry, teams, describe, walkOffId, isPicked, onPick, landmarks }: PlayRowProps): ReactElement {
     const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const score = scoreAfter(entry);
@@ -57,7 +59,7 @@ function PlayRow({ entry, teams, describe, isPicked, onPick, landmarks }: PlayRo
                     <View style={[styles.dot, { backgroundColor: isSafeHit ? palette.accent : palette.lamps.unlit }]} />
                 </View>
                 <Label weight={score ? 'semibold' : 'regular'} style={styles.words}>
-                    {describe(entry)}
+                    {t(`live.turningPoint.${turningPointOf(entry, walkOffId)}`, { play: describe(entry) })}
                 </Label>
                 <View style={styles.after}>
                     {scoreTag}

@@ -115,6 +115,10 @@ export default {
         double: '{{batter}} doubles{{toward}}',
         triple: '{{batter}} triples{{toward}}',
     },
+    forcedIn: {
+        walk: '{{batter}} walks with the bases loaded',
+        hit_by_pitch: '{{batter}} is hit by a pitch with the bases loaded',
+    },
     homeRun: {
         '2': '{{batter}} hits a two-run homer{{toward}}',
         '3': '{{batter}} hits a three-run homer{{toward}}',

@@ -72,6 +72,7 @@ export default {
         double: '{{toward}}タイムリーツーベース',
         triple: '{{toward}}タイムリースリーベース',
     }),
+    forcedIn: byBatter({ walk: '押し出しのフォアボール', hit_by_pitch: '押し出しのデッドボール' }),
     homeRun: byBatter({ '2': '{{toward}}2ランホームラン', '3': '{{toward}}3ランホームラン', '4': '{{toward}}満塁ホームラン' }),
     error: { unknown: 'エラー', by: '{{fielder}}のエラー', charged: '{{fielder}}がエラー', uncharged: '守備にエラー' },
     move: {

@@ -43,6 +43,11 @@ it.each<[string, string, Scorebook]>([
         '森岡、レフトへの満塁ホームラン。藤井、佐野、和田が生還。',
         loaded().homeRuns(1),
     ],
+    [
+        'Morioka walks with the bases loaded. Fujii scores, Sano to third, Wada to second.',
+        '森岡、押し出しのフォアボール。藤井が生還、佐野は三塁へ、和田は二塁へ。',
+        loaded().play('walk', 'B-1 1-2 2-3 3-H'),
+    ],
     ['Fujii is caught stealing.', '藤井は盗塁失敗。', onFirst().run('caught_stealing', '1-x')],
     ['Pitching change: Koga replaces Kitano', '投手交代：北野 → 古賀', onFirst().substitute('home', 'pitcher', 'p2')],
     ['Play is suspended (Rain)', '試合中断（雨）', onFirst().status('suspended', { note: { en: 'Rain', ja: '雨' } })],
