@@ -33,7 +33,11 @@ const HISTORY: StatLine[] = [
 let gamesShown = 0;
 /** Each has its own id, so that no test is given another's saved history. */
 const newGame = (options: Parameters<typeof scorebook>[0] = {}) => scorebook({ id: `test-${++gamesShown}`, ...options });
-const settle = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Panels are redrawn in turn, and each turn needs an `act` of its own. */
+async function settle(ms = 500) {
+    for (const wait of [ms, 20, 20, 20, 20, 20]) await act(() => jest.advanceTimersByTimeAsync(wait));
+}
 
 function serve(history: StatLine[] | 'nothing') {
     jest.mocked(callBackend).mockImplementation(async ({ url }) =>
@@ -165,8 +169,6 @@ describe('the Data tab', () => {
         );
         expect(panel('game-notes').getByText(/First pitch by the mayor/)).toBeTruthy();
         expect(panel('game-notes').getByText(/Rain/)).toBeTruthy();
-        // What is below the fold is fetched second.
-        await settle();
         expect(panel('special-series').getByLabelText('Hits allowed 1')).toBeTruthy();
     });
 });

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { FramesLater } from '@/components/common';
 import { AfterFirstFrame, Columns, LastFive } from '@/components/statLines';
 import { outingOf } from '@/domain';
 import InningBars from './InningBars';
@@ -22,7 +23,7 @@ function PitchingPage({ scored, playerId }: PlayerProps): ReactElement {
             }
             right={
                 <AfterFirstFrame>
-                    {outing.length > 0 && <OutingCharts outing={outing} />}
+                    <FramesLater frames={1}>{outing.length > 0 && <OutingCharts outing={outing} />}</FramesLater>
                     <LastFive {...pitcher} />
                 </AfterFirstFrame>
             }

@@ -1,12 +1,15 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterPills, Sheet } from '@/components/common';
+import { FilterPills, FramesLater, Sheet } from '@/components/common';
 import type { Player, ScoredGame, StatRole } from '@/domain';
 import { useNames } from '@/hooks';
 import BattingPage from './BattingPage';
 import PitchingPage from './PitchingPage';
 import { rolesOf } from './playerFacts';
 import PlayerHeading from './PlayerHeading';
+
+/** A pitch redraws the page after the tab under the sheet, so that the two never share a frame and hold up a scroll. */
+const PAGE_TURN = 4;
 
 interface PlayerSheetProps {
     scored: ScoredGame;
@@ -16,10 +19,8 @@ interface PlayerSheetProps {
     onClose: () => void;
 }
 
-export default function PlayerSheet({ scored: latest, player, firstRole, onClose }: PlayerSheetProps): ReactElement {
+export default function PlayerSheet({ scored, player, firstRole, onClose }: PlayerSheetProps): ReactElement {
     const { t } = useTranslation();
-    // A pitch redraws the page in slices, so that it never holds up a scroll.
-    const scored = useDeferredValue(latest);
     const name = useNames().fullPlayer(player);
     const [picked, setPicked] = useState(firstRole);
     const roles = rolesOf(scored, player.id);
@@ -35,7 +36,9 @@ export default function PlayerSheet({ scored: latest, player, firstRole, onClose
                     onChange={setPicked}
                 />
             )}
-            <Page scored={scored} playerId={player.id} />
+            <FramesLater key={role} frames={PAGE_TURN}>
+                <Page scored={scored} playerId={player.id} />
+            </FramesLater>
         </Sheet>
     );
 }
