@@ -3,7 +3,8 @@ import type { Game, ScoredGame } from './schemas/document.schema';
 import type { Half, Hand, Side } from './vocabulary';
 
 export type GameOutcome = 'win' | 'loss' | 'tie';
-export type RunnerSituation = 'none' | 'first' | 'scoring';
+export const RUNNER_SITUATIONS = ['none', 'first', 'scoring'] as const;
+export type RunnerSituation = (typeof RUNNER_SITUATIONS)[number];
 
 export const otherSide = (side: Side): Side => (side === 'away' ? 'home' : 'away');
 export const battingSide = (half: Half): Side => (half === 'top' ? 'away' : 'home');

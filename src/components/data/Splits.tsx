@@ -8,6 +8,7 @@ import {
     BATTING_COUNTS,
     HANDS,
     playerIn,
+    RUNNER_SITUATIONS,
     zeroCounts,
     splitOpponentOf,
     type Counts,
@@ -20,7 +21,6 @@ import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import { opponentOf, splitsInForce, type Matchup } from './matchups';
 import SplitHeading from './SplitHeading';
 
-const RUNNERS = ['none', 'first', 'scoring'] as const;
 const BATTING = ['avg', 'ab', 'h', 'hr', 'rbi', 'ops', 'bb', 'so'] as const;
 /** A pitcher's splits by hand and runners are what the batters did against him. */
 const SITUATION_COLUMNS = { batting: BATTING, pitching: ['avg', 'ab', 'h', 'hr', 'so', 'ops', 'bb'] } as const;
@@ -55,7 +55,7 @@ export default function Splits({ scored, matchup, role }: SplitsProps): ReactEle
 
     const situations = [
         ...HANDS.map((hand) => ({ key: `${role}:hand:${hand}`, name: t(`data.splits.hand.${hand}`) })),
-        ...RUNNERS.map((runners) => ({ key: `${role}:runners:${runners}`, name: t(`data.splits.runners.${runners}`) })),
+        ...RUNNER_SITUATIONS.map((runners) => ({ key: `${role}:runners:${runners}`, name: t(`data.splits.runners.${runners}`) })),
     ].map((split) => ({ ...split, line: lines.find(({ key }) => key === split.key) }));
     const situationLine = situations.findLast(({ line }) => line?.values.pa)?.line;
     const lacksPlays = situations.some(({ line }) => line?.partial?.games === 0);

@@ -1,7 +1,8 @@
 import { addCounts, zeroCounts } from '../counts';
+import { RUNNER_SITUATIONS } from '../games';
 import { BATTING_COUNTS, HANDS, PITCHING_COUNTS, type Counts, type Phase, type StatRole, type StatScope } from '../vocabulary';
 import { STAT_ROLES, type Contribution } from './contributions';
-import { NO_GROUP, NO_TURNS, readerOf, RUNNER_SITUATIONS, sumTurns, ZONE_CELLS, type TurnReader } from './turns';
+import { NO_GROUP, NO_TURNS, readerOf, sumTurns, ZONE_CELLS, type TurnReader } from './turns';
 
 /** The scopes that are sums over games. */
 export type SummedScope = Exclude<StatScope, 'game' | 'last5'>;

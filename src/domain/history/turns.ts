@@ -1,11 +1,10 @@
-import type { RunnerSituation } from '../games';
+import { RUNNER_SITUATIONS, type RunnerSituation } from '../games';
 import { battingCountsOf, RESULT_RULES } from '../results';
 import { HANDS, PLAY_RESULTS, type CountName, type Counts, type Hand, type PlayResult } from '../vocabulary';
 
 // A late-season game's splits go over some 20,000 turns. So a turn is one character, in the database and in every sum.
 
 export const ZONE_CELLS = ['0:0', '0:1', '0:2', '1:0', '1:1', '1:2', '2:0', '2:1', '2:2'] as const;
-export const RUNNER_SITUATIONS: readonly RunnerSituation[] = ['none', 'first', 'scoring'];
 export const NO_TURNS = battingCountsOf({ result: null, rbi: 0 });
 export const NO_GROUP = -1;
 
