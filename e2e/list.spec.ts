@@ -201,6 +201,27 @@ test.describe('on a phone', () => {
         await expect(page.getByText('Scores are held back')).toHaveCount(0);
     });
 
+    test("the card's standings recover from a failure, and take in an earlier day's game that comes late", async ({
+        page,
+        server,
+    }) => {
+        await feed(server, scorebook({ id: 'today' }).homeRuns(1).finish());
+        await page.clock.install({ time: server.clock.now });
+        await page.addInitScript(() => localStorage.setItem('settings', '{"favoriteTeamId":"npb-5"}'));
+        await page.route(/standings/, (route) => route.fulfill({ status: 503 }), { times: 1 });
+        const hasFailed = page.waitForResponse(/standings/);
+        await page.goto(server.url);
+        await hasFailed;
+        const expectRecord = (record: string) =>
+            expect(async () => {
+                await page.clock.fastForward(30_000);
+                await expect(page.getByTestId('pinned')).toContainText(record, { timeout: 1000 });
+            }).toPass({ timeout: 15_000 });
+        await expectRecord('1–0–0');
+        await feed(server, scorebook({ id: 'earlier', date: '2027-07-01' }).homeRuns(1).finish());
+        await expectRecord('2–0–0');
+    });
+
     test("a past day's card names the next game, and keeps its result back", async ({ page, server }) => {
         await feed(server, ...['2027-07-08', '2027-07-09'].map((date) => scorebook({ id: date, date }).homeRuns(1).finish()));
         await openAsTigersFan(page, server);

@@ -1,11 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { isTopTeamGame, outcomeFor, type DayDocument, type DayHistory, type TeamSummary } from '@/domain';
-import { useDayHistoryQuery, useTeamSummaryQuery } from '@/state';
+import { KEPT_FRESH, useDayHistoryQuery, useTeamSummaryQuery } from '@/state';
 import { useDelay } from './useDelay';
 import type { LiveDocument } from './useLiveDocument';
 import { useSavedCopy } from './useSavedCopy';
-
-const ALWAYS_FRESH = { refetchOnMountOrArgChange: true };
 
 /** Changes whenever something happens in the day that the standings or a club's summary would show. */
 const editionOf = ({ epoch, games }: DayDocument): string =>
@@ -15,12 +13,15 @@ const editionOf = ({ epoch, games }: DayDocument): string =>
 export function useDayHistory(
     date: string,
     day: LiveDocument<DayDocument>,
-    teamId: string | null
+    teamId: string | null,
+    isCovered: boolean
 ): { history?: DayHistory; summary?: TeamSummary } {
     const delay = useDelay();
     const query = day.document && !day.isStale && { date, delay, edition: editionOf(day.document) };
-    const history = useDayHistoryQuery(query || skipToken, ALWAYS_FRESH);
-    const summary = useTeamSummaryQuery(query && teamId ? { ...query, teamId } : skipToken, ALWAYS_FRESH);
+    // The edition knows nothing of other days, whose games may be imported or corrected meanwhile.
+    const options = isCovered ? { ...KEPT_FRESH, pollingInterval: 0 } : KEPT_FRESH;
+    const history = useDayHistoryQuery(query || skipToken, options);
+    const summary = useTeamSummaryQuery(query && teamId ? { ...query, teamId } : skipToken, options);
     return {
         history: useSavedCopy(`/standings?date=${date}`, history.currentData),
         summary: useSavedCopy(teamId && `/teams/${teamId}/summary?date=${date}`, summary.currentData),

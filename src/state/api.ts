@@ -7,5 +7,9 @@ export const api = createApi({
     baseQuery: (request: AxiosRequestConfig, { signal }) => callBackend<unknown>({ ...request, signal }),
     refetchOnFocus: true,
     keepUnusedDataFor: 10,
+    tagTypes: ['Standings'],
     endpoints: () => ({}),
 });
+
+/** Options for a query that no socket keeps current. The next poll also mends a failure. */
+export const KEPT_FRESH = { refetchOnMountOrArgChange: true, pollingInterval: 30_000, skipPollingIfUnfocused: true };

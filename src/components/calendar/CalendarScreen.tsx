@@ -6,13 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Label, LoadFailure, Notice, Placeholder, Screen, TopBar } from '@/components/common';
 import { CLUBS, findClub, type Team } from '@/domain';
 import { useDelay, useNames, useToday } from '@/hooks';
-import { useAppSelector, useTeamCalendarQuery, type ApiProblem } from '@/state';
+import { KEPT_FRESH, useAppSelector, useTeamCalendarQuery, type ApiProblem } from '@/state';
 import { space } from '@/styles';
 import ClubPicker from './ClubPicker';
 import MonthGrid from './MonthGrid';
 import { addMonths } from './months';
-
-const KEPT_FRESH = { refetchOnMountOrArgChange: true, pollingInterval: 30_000, skipPollingIfUnfocused: true };
 
 export default function CalendarScreen(): ReactElement {
     const { t, i18n } = useTranslation();

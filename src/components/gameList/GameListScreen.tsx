@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadFailure, Placeholder, Screen, SwipeTabs } from '@/components/common';
 import { findClub, GENRES, type Genre } from '@/domain';
 import { useDay, useDayHistory, useListRoute } from '@/hooks';
-import { useAppSelector } from '@/state';
+import { api, useAppDispatch, useAppSelector } from '@/state';
 import DateBar from './DateBar';
 import GenrePage from './GenrePage';
 import ListNotices from './ListNotices';
@@ -13,13 +13,20 @@ import TitleBar from './TitleBar';
 
 export default function GameListScreen(): ReactElement {
     const { t } = useTranslation();
+    const dispatch = useAppDispatch();
     const route = useListRoute();
     const isFocused = useIsFocused();
     const day = useDay(route.date, !isFocused);
     const club = useAppSelector(({ preferences }) => (preferences.pinFavorite ? findClub(preferences.favoriteTeamId) : undefined));
-    const { history, summary } = useDayHistory(route.date, day, club?.id ?? null);
+    const { history, summary } = useDayHistory(route.date, day, club?.id ?? null, !isFocused);
     const latest = useMemo(() => day.document && { day: day.document, history, summary }, [day.document, history, summary]);
     const tabs = useMemo(() => GENRES.map((key) => ({ key, label: t(`common.genre.${key}`) })), [t]);
+
+    const { refresh } = day;
+    const handleRefresh = useCallback(() => {
+        dispatch(api.util.invalidateTags(['Standings']));
+        return refresh();
+    }, [dispatch, refresh]);
 
     const renderGenre = (genre: Genre): ReactElement => {
         if (!latest) return day.error ? <LoadFailure error={day.error} onRetry={day.refresh} /> : <Placeholder kind="loading" />;
@@ -29,7 +36,7 @@ export default function GameListScreen(): ReactElement {
                 genre={genre}
                 latest={latest}
                 club={genre === 'pro' ? club : undefined}
-                onRefresh={day.refresh}
+                onRefresh={handleRefresh}
             />
         );
     };

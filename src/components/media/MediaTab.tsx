@@ -5,11 +5,10 @@ import MenuSection from '@/components/menu/MenuSection';
 import StatsPage from '@/components/statLines/StatsPage';
 import type { ScoredGame } from '@/domain';
 import { useDelay } from '@/hooks';
-import { useVideosQuery } from '@/state';
+import { KEPT_FRESH, useVideosQuery } from '@/state';
 import VideoRow from './VideoRow';
 
 const KINDS = ['stream', 'highlight', 'interview'] as const;
-const REFRESH = { pollingInterval: 30_000, skipPollingIfUnfocused: true };
 
 interface MediaTabProps {
     scored: ScoredGame;
@@ -17,7 +16,7 @@ interface MediaTabProps {
 
 export default function MediaTab({ scored: { game } }: MediaTabProps): ReactElement {
     const { t } = useTranslation();
-    const { currentData, error, refetch } = useVideosQuery({ gameId: game.id, delay: useDelay() }, REFRESH);
+    const { currentData, error, refetch } = useVideosQuery({ gameId: game.id, delay: useDelay() }, KEPT_FRESH);
     if (!currentData)
         return error && 'kind' in error ? <LoadFailure error={error} onRetry={refetch} /> : <Placeholder kind="loading" />;
 

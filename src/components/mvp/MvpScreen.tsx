@@ -5,12 +5,12 @@ import { LoadFailure, Placeholder } from '@/components/common';
 import { MenuPage } from '@/components/menu';
 import { ballotOf, SIDES } from '@/domain';
 import { useDelay, useGame, useToast } from '@/hooks';
-import { useAppDispatch, useAppSelector, useMvpPollQuery, voteForMvp, type ApiProblem } from '@/state';
+import { KEPT_FRESH, useAppDispatch, useAppSelector, useMvpPollQuery, voteForMvp, type ApiProblem } from '@/state';
 import Ballot from './Ballot';
 import Results from './Results';
 import VoteButton from './VoteButton';
 
-const REFRESH = { pollingInterval: 15_000, skipPollingIfUnfocused: true };
+const REFRESH = { ...KEPT_FRESH, pollingInterval: 15_000 };
 
 export default function MvpScreen(): ReactElement {
     const { t } = useTranslation();

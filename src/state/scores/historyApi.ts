@@ -12,12 +12,14 @@ export const { useDayHistoryQuery, useTeamCalendarQuery, useTeamSummaryQuery } =
     endpoints: (build) => ({
         dayHistory: build.query<DayHistory, DayQuery>({
             query: ({ date, delay }) => ({ url: '/standings', params: { date, delay } }),
+            providesTags: ['Standings'],
         }),
         teamCalendar: build.query<TeamCalendar, { teamId: string; month: string; delay: Delay }>({
             query: ({ teamId, ...params }) => ({ url: `/teams/${teamId}/calendar`, params }),
         }),
         teamSummary: build.query<TeamSummary, DayQuery & { teamId: string }>({
             query: ({ teamId, date, delay }) => ({ url: `/teams/${teamId}/summary`, params: { date, delay } }),
+            providesTags: ['Standings'],
         }),
     }),
 });
