@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { scorebook } from '@/domain/testing';
+import { fireAlert } from '../server/testing';
 import { expect, test } from './fixtures';
 
 const secondsPlayed = (page: Page) => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
@@ -38,4 +39,25 @@ test('a stream plays in the app, and a stream page opens in the browser', async 
 
     await page.getByRole('button', { name: 'Main camera' }).click();
     await expect.poll(() => secondsPlayed(page)).toBeGreaterThan(0);
+});
+
+test('a double tap opens one player, which pauses under the game that an alert opens', async ({ page, context, server }) => {
+    await server.feed(scorebook({ id: 'one' }).record());
+    const url = `${server.url}/demo/clip.mp4`;
+    await server.post('/feed/videos', { videos: [{ id: 'clip', gameId: 'one', kind: 'highlight', title: 'Walk-off', url }] });
+    await context.grantPermissions(['notifications']);
+    await page.addInitScript(() => localStorage.setItem('settings', '{"favoriteTeamId":"npb-5"}'));
+    const isListening = page.waitForResponse(/\/alerts/);
+    await page.goto(`${server.url}/game/one?tab=media`);
+    await isListening;
+
+    await page.getByRole('button', { name: 'Walk-off' }).evaluate((row: HTMLElement) => [row.click(), row.click()]);
+    await expect.poll(() => secondsPlayed(page)).toBeGreaterThan(0);
+    await expect(page.locator('video')).toHaveCount(1);
+    // So that only a pause can stop it.
+    await page.locator('video').evaluate((video: HTMLVideoElement) => (video.loop = true));
+
+    await fireAlert(server, 'fav_runs_scored');
+    await page.getByTestId('alert').last().click();
+    await expect(page.locator('video')).toHaveJSProperty('paused', true);
 });

@@ -64,7 +64,7 @@ export default function GameSummary({ scored, hasJustEnded }: GameSummaryProps):
                     <ActionButton icon="chevronRight" label={t('game.tabs.box')} onPress={() => router.setParams({ tab: 'box' })} />
                 )}
                 {game.status === 'final' && (
-                    <ActionButton icon="star" label={t('mvp.title')} onPress={() => router.push(`/game/${game.id}/mvp`)} />
+                    <ActionButton icon="star" label={t('mvp.title')} onPress={() => router.navigate(`/game/${game.id}/mvp`)} />
                 )}
             </View>
         </Panel>

@@ -5,7 +5,7 @@ import ActionButton from './ActionButton';
 
 function ReplayButton({ gameId }: { gameId: string }): ReactElement {
     const { t } = useTranslation();
-    return <ActionButton icon="play" label={t('live.viewReplay')} onPress={() => router.push(`/game/${gameId}/replay`)} />;
+    return <ActionButton icon="play" label={t('live.viewReplay')} onPress={() => router.navigate(`/game/${gameId}/replay`)} />;
 }
 
 export default memo(ReplayButton);

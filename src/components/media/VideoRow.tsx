@@ -22,7 +22,7 @@ export default function VideoRow({ video }: VideoRowProps): ReactElement {
 
     function handlePress(): void {
         if (isPage) openBrowserAsync(video.url).catch(() => showToast({ message: t('media.cannotPlay') }));
-        else router.push(`/game/${video.gameId}/video/${video.id}`);
+        else router.navigate(`/game/${video.gameId}/video/${video.id}`);
     }
 
     return (

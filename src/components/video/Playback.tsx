@@ -9,13 +9,14 @@ import { useAppTheme } from '@/styles';
 
 interface PlaybackProps {
     url: string;
+    isCovered: boolean;
     onRetry: () => void;
 }
 
 // A browser refuses to start a video on a page that has not been touched, such as one opened from a link.
 const mayStart = (): boolean => Platform.OS !== 'web' || navigator.userActivation?.hasBeenActive !== false;
 
-export default function Playback({ url, onRetry }: PlaybackProps): ReactElement {
+export default function Playback({ url, isCovered, onRetry }: PlaybackProps): ReactElement {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { bottom } = useSafeAreaInsets();
@@ -26,10 +27,11 @@ export default function Playback({ url, onRetry }: PlaybackProps): ReactElement 
 
     // A browser throws if asked to play what it cannot load. Only once, or a seek would undo a pause.
     useEffect(() => {
+        if (isCovered) return player.pause();
         if (!isReady || hasStarted.current) return;
         hasStarted.current = true;
         if (mayStart()) player.play();
-    }, [isReady, player]);
+    }, [isReady, isCovered, player]);
 
     if (status === 'error') {
         return <Placeholder kind="error" title={t('media.cannotPlay')} action={{ label: t('common.retry'), onPress: onRetry }} />;

@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadFailure, NothingHere, Placeholder, Screen, TopBar } from '@/components/common';
 import { titleOf } from '@/components/media';
 import { useDelay, useNames } from '@/hooks';
-import { useVideosQuery } from '@/state';
+import { KEPT_FRESH, useVideosQuery } from '@/state';
 import Playback from './Playback';
 import { useLandscape } from './useLandscape';
 
@@ -13,10 +13,12 @@ export default function VideoScreen(): ReactElement {
     const { t } = useTranslation();
     const names = useNames();
     const { id, videoId } = useLocalSearchParams<{ id: string; videoId: string }>();
-    const { currentData: videos, error, refetch } = useVideosQuery({ gameId: id, delay: useDelay() });
+    const { currentData: videos, error, refetch } = useVideosQuery({ gameId: id, delay: useDelay() }, KEPT_FRESH);
     const [attempt, setAttempt] = useState(0);
     const video = videos?.find((each) => each.id === videoId);
-    useLandscape();
+    // A tapped alert opens its game over the player, which stays mounted.
+    const isFocused = useIsFocused();
+    useLandscape(isFocused);
 
     function handleRetry(): void {
         void refetch();
@@ -24,7 +26,7 @@ export default function VideoScreen(): ReactElement {
     }
 
     function renderBody(): ReactElement {
-        if (video) return <Playback key={`${attempt} ${video.url}`} url={video.url} onRetry={handleRetry} />;
+        if (video) return <Playback key={`${attempt} ${video.url}`} url={video.url} isCovered={!isFocused} onRetry={handleRetry} />;
         if (videos) return <NothingHere />;
         return error && 'kind' in error ? <LoadFailure error={error} onRetry={refetch} /> : <Placeholder kind="loading" />;
     }
