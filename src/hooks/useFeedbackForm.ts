@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { discardFeedbackDraft, readFeedbackDraft, writeFeedbackDraft, type FeedbackDraft } from '@/db';
 import { isFeedbackText, isReplyAddress } from '@/domain';
 import { APP_DETAILS } from '@/services/appDetails';
@@ -49,6 +50,8 @@ export function useFeedbackForm(): FeedbackForm {
             void writeFeedbackDraft(edited).then((isStored) => setIsUnsaved(!isStored));
         },
         async send() {
+            // It would cover the toast.
+            Keyboard.dismiss();
             setHasTried(true);
             if (!draft || !isOnline || isTextWrong || isAddressWrong) return;
             const { error } = await sendFeedback({ ...draft, replyTo, ...APP_DETAILS });

@@ -1,14 +1,15 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { notifier } from '@/services';
-import { useAppSelector } from '@/state';
 
-/** Read again whenever the fan returns to the app, from the system's prompt or its settings. */
+/** Read again whenever the fan returns from the system's settings or its prompt, which on iOS only makes the app inactive. */
 export function useIsPushDenied(): boolean {
     const [isDenied, setIsDenied] = useState(false);
-    const isInForeground = useAppSelector((state) => state.device.isInForeground);
-    const pushToken = useAppSelector((state) => state.preferences.pushToken);
     useEffect(() => {
-        void notifier.isDenied().then(setIsDenied);
-    }, [isInForeground, pushToken]);
+        const read = (): void => void notifier.isDenied().then(setIsDenied);
+        read();
+        const subscription = AppState.addEventListener('change', read);
+        return () => subscription.remove();
+    }, []);
     return isDenied;
 }

@@ -1,7 +1,8 @@
 import { OverlayProvider } from '@gluestack-ui/overlay';
 import { createToastHook, ToastProvider } from '@gluestack-ui/toast';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Label, Tappable } from '@/components/common';
 import type { Toast } from '@/hooks';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
@@ -19,12 +20,15 @@ interface ToastLayerProps {
 function ToastBar({ message, action, onDone }: Toast & { onDone: () => void }): ReactElement {
     const { colors } = useAppTheme();
     const width = Math.min(WIDEST, useWindowDimensions().width - 2 * space.xl);
+    const { bottom } = useSafeAreaInsets();
+    // The library keeps clear of the system's bar everywhere but on Android.
+    const marginBottom = space.xl + (Platform.OS === 'android' ? bottom : 0);
     const handleAction = (): void => {
         action?.onPress();
         onDone();
     };
     return (
-        <View role="alert" style={[styles.bar, { width, backgroundColor: colors.inverseSurface }]}>
+        <View role="alert" style={[styles.bar, { width, marginBottom, backgroundColor: colors.inverseSurface }]}>
             <Label color={colors.inverseOnSurface} style={styles.message}>
                 {message}
             </Label>
@@ -68,7 +72,6 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.md,
-        marginBottom: space.xl,
         paddingHorizontal: space.xl,
         borderRadius: radius.row,
     },

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { scorebook } from '@/domain/testing';
 import '@/locales';
 import { callBackend } from '@/services/http';
@@ -71,6 +71,18 @@ test("denied permission links to the system's settings", async () => {
     renderInApp(<PermissionNotice />);
     fireEvent.press(await screen.findByText('Open settings'));
     expect(openSettings).toHaveBeenCalled();
+});
+
+test("the banner appears as soon as the system's prompt is refused", async () => {
+    system.getPermissionsAsync.mockResolvedValue({ granted: false, status: 'undetermined' } as never);
+    const listen = jest.spyOn(AppState, 'addEventListener');
+    renderInApp(<PermissionNotice />);
+    await act(async () => undefined);
+    expect(screen.queryByText('Open settings')).toBeNull();
+
+    permit(false);
+    await act(async () => listen.mock.calls.forEach(([, onChange]) => onChange('active')));
+    expect(screen.getByText('Open settings')).toBeTruthy();
 });
 
 test("the favorite's game is set on the device an hour ahead, opens on a tap, and goes with the favorite", async () => {
