@@ -38,7 +38,7 @@ export default {
         series: 'Season series',
         startingNine: 'Starting nine',
         homeRuns: '{{team}} HR',
-        homeRun: '{{name}} ({{inning, ordinal}})',
+        homeRun: '{{name}} ({{inning, ordinal}} inn.)',
     },
     standings: { asOf: 'As of {{day}}', wins: 'W', losses: 'L', ties: 'T', share: 'Pct', behind: 'GB' },
 };

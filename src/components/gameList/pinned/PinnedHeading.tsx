@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Eyebrow, Icon, Label, Tappable } from '@/components/common';
 import type { Standing, Team } from '@/domain';
 import { useNames, useToast } from '@/hooks';
 import { pinChosen, useAppDispatch } from '@/state';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
+
+// On a narrower screen the star stands alone, or "My team" and the place would both wrap.
+const ROOM_FOR_TITLE = 350;
 
 interface PinnedHeadingProps {
     club: Team;
@@ -19,6 +22,7 @@ export default function PinnedHeading({ club, standing, onOpenTable }: PinnedHea
     const dispatch = useAppDispatch();
     const showToast = useToast();
     const names = useNames();
+    const { width, fontScale } = useWindowDimensions();
     const ink = palette.warning.text;
     const place =
         standing &&
@@ -38,7 +42,7 @@ export default function PinnedHeading({ club, standing, onOpenTable }: PinnedHea
     const title = (
         <>
             <Icon name="star" size={13} color={palette.emphasis} filled />
-            <Eyebrow color={ink}>{t('gameList.pinned.myTeam')}</Eyebrow>
+            {(!place || width / fontScale >= ROOM_FOR_TITLE) && <Eyebrow color={ink}>{t('gameList.pinned.myTeam')}</Eyebrow>}
         </>
     );
     return (

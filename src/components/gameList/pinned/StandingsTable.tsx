@@ -11,7 +11,7 @@ const COLUMNS = [
     { name: 'losses', width: 28, figure: (row: Standing) => row.losses },
     { name: 'ties', width: 24, figure: (row: Standing) => row.ties },
     { name: 'share', width: 42, figure: (row: Standing) => formatAverage(row.wins, row.wins + row.losses) },
-    { name: 'behind', width: 36, figure: (row: Standing) => (row.gamesBehind === 0 ? NO_FIGURE : row.gamesBehind.toFixed(1)) },
+    { name: 'behind', width: 36, figure: (row: Standing) => (row.place === 1 ? NO_FIGURE : row.gamesBehind.toFixed(1)) },
 ] as const;
 
 interface StandingsTableProps {
