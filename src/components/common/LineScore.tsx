@@ -33,11 +33,11 @@ export default function LineScore({ game, teams, onPressHalf }: LineScoreProps):
     const cells = { away: lineScoreCells(game, 'away'), home: lineScoreCells(game, 'home') };
     const head = [styles.cell, { height: ROW_HEIGHT * scale }];
     const cell = [styles.cell, { height: Math.max(ROW_HEIGHT * scale, onPressHalf ? MIN_TARGET : 0) }];
-    const room = useRef(0);
+    const room = useRef(Infinity);
     // Extra innings or large text would leave the latest inning out of sight.
     const latestEdge = (game.inning ?? 0) * COLUMN_WIDTH * scale;
     const showLatest = useCallback(() => {
-        if (room.current > 0) scroller.current?.scrollTo({ x: Math.max(0, latestEdge - room.current), animated: false });
+        if (latestEdge > room.current) scroller.current?.scrollTo({ x: latestEdge - room.current, animated: false });
     }, [latestEdge]);
     useEffect(showLatest, [showLatest]);
     const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
