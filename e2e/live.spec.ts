@@ -138,6 +138,19 @@ test('a 14-pitch at-bat and the whole matchup fit a 390 x 844 phone', async ({ p
     await expect(page.getByTestId('pitch-row').last()).toBeInViewport({ ratio: 1 });
 });
 
+test.describe('in Japanese on a 320 dp phone', () => {
+    test.use({ locale: 'ja-JP', viewport: { width: 320, height: 640 } });
+
+    test('the longest pitch names share a line with their speeds', async ({ page, park }) => {
+        await park.open(scorebook().pitches('FFFFFFFF', { pitchType: 'changeup', speedKmh: 128 }));
+        await expect(page.getByTestId('pitch-row')).toHaveCount(8);
+        for (const row of await page.getByTestId('pitch-row').all()) {
+            const [type, speed] = [await row.getByText('チェンジアップ').boundingBox(), await row.getByText('128').boundingBox()];
+            expect(speed!.x).toBeGreaterThan(type!.x + type!.width);
+        }
+    });
+});
+
 test('the poll stops in the background, and when the game is over', async ({ page, park }) => {
     await pollOnly(page);
     const book = scorebook().pitches('B');
