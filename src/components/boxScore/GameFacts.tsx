@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { batteryOf } from '@/components/lineups';
 import { PlayerName } from '@/components/players';
 import { Fact, Section } from '@/components/statLines';
 import { playerIn, teamOn, type ScoredGame, type Side, type StatRole } from '@/domain';
 import { useDates, useNames } from '@/hooks';
-import { batteryOf } from './boxLines';
 import HomeRuns from './HomeRuns';
 import TeamLine from './TeamLine';
 

@@ -20,7 +20,7 @@ export default function TeamLists({ scored, kind }: TeamListsProps): ReactElemen
     const names = useNames();
     const isTablet = useIsTablet();
     const season = useStatLines(scored, 'season');
-    const { game, lineup } = scored;
+    const { game } = scored;
 
     const renderRows = (list: 'order' | 'battery' | 'bench', entries: LineupEntry[]): ReactElement[] =>
         entries.map((entry, index) => {
@@ -43,7 +43,7 @@ export default function TeamLists({ scored, kind }: TeamListsProps): ReactElemen
         });
 
     const renderTeam = (side: Side): ReactElement | [] => {
-        const groups = lineupGroups(lineup, side);
+        const groups = lineupGroups(scored, side);
         if (groups[kind].length === 0) return [];
         const team = teamOn(scored, side);
         return (

@@ -1,4 +1,5 @@
-import type { LineupEntry, Side } from '@/domain';
+import type { LineupEntry, ScoredGame, Side } from '@/domain';
+import { batteryOf } from './battery';
 
 export interface LineupGroups {
     /** By slot, each with whoever holds it now first and those whom he replaced after him. */
@@ -9,19 +10,23 @@ export interface LineupGroups {
     bench: LineupEntry[];
 }
 
-export function lineupGroups(lineup: LineupEntry[], side: Side): LineupGroups {
-    const ours = lineup.filter((entry) => entry.side === side);
+export function lineupGroups(scored: ScoredGame, side: Side): LineupGroups {
+    const ours = scored.lineup.filter((entry) => entry.side === side);
     const batters = ours.filter(({ order, state, positions }) => order !== null || (state !== 'bench' && !positions.includes('P')));
     const hasOrder = batters.some(({ order }) => order !== null);
     const starters = new Set(ours.filter(({ isStarter }) => isStarter).map(({ playerId }) => playerId));
     const reserves = ours.filter(
         ({ playerId }, index) => !starters.has(playerId) && ours.findIndex((each) => each.playerId === playerId) === index
     );
+    const { pitcherIds, catcherIds } = batteryOf(scored, side);
+    const inTurn = (position: 'P' | 'C', ids: string[]): LineupEntry[] =>
+        ours
+            .filter(({ positions }) => positions.includes(position))
+            .map((entry) => ({ ...entry, position }))
+            .sort((a, b) => ids.indexOf(a.playerId) - ids.indexOf(b.playerId));
     return {
         order: hasOrder ? [...batters].reverse().sort((a, b) => (a.order ?? Infinity) - (b.order ?? Infinity)) : batters,
-        battery: (['P', 'C'] as const).flatMap((position) =>
-            ours.filter(({ positions }) => positions.includes(position)).map((entry) => ({ ...entry, position }))
-        ),
+        battery: [...inTurn('P', pitcherIds), ...inTurn('C', catcherIds)],
         bench: hasOrder ? [...reserves].sort((a, b) => Number(a.state !== 'bench') - Number(b.state !== 'bench')) : [],
     };
 }

@@ -1,6 +1,7 @@
+import { batteryOf } from '@/components/lineups/battery';
 import { scoreGame } from '@/domain';
 import { scorebook } from '@/domain/testing';
-import { batterLinesOf, batteryOf, knownColumns, numberHomeRuns, unknownDecisions } from '../boxLines';
+import { batterLinesOf, knownColumns, numberHomeRuns, unknownDecisions } from '../boxLines';
 
 const roleOf = (playerId: string) => playerId.split('-').at(-1);
 
