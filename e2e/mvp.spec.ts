@@ -54,7 +54,11 @@ test('check 8: 31 minutes after the end there are results only', async ({ page, 
 
 test('a vote that comes too late leads to the results', async ({ page, server }) => {
     await chooseAfterSigningIn(page, server);
-    server.clock.now += 2 * MINUTE;
+    // Any sooner, and a poll could close the ballot before the click.
+    await page.route(/\/mvp$/, (route) => {
+        if (route.request().method() === 'POST') server.clock.now += 2 * MINUTE;
+        return route.continue();
+    });
     await button(page, 'Submit').click();
     await expect(page.getByText('No votes were cast.')).toBeVisible();
 });
