@@ -17,6 +17,7 @@ export { splitOpponentOf, statLinesOf } from './history/statLines';
 export * from './japanTime';
 export * from './listOrder';
 export * from './liveMessages';
+export * from './oncePer';
 export * from './outing';
 export * from './records';
 export { battingCountsOf, isComplete, isHit, RESULT_RULES } from './results';

@@ -1,7 +1,5 @@
 export * from './useAwake';
 export * from './useBackToClose';
-export * from './useBasesText';
-export * from './useDates';
 export * from './useDay';
 export * from './useDayHistory';
 export * from './useDelay';
@@ -16,7 +14,6 @@ export * from './useIsPushDenied';
 export * from './useIsTablet';
 export * from './useListRoute';
 export type { LiveDocument } from './useLiveDocument';
-export * from './useNames';
 export * from './useNextFrame';
 export * from './useOwnSwipes';
 export * from './usePlayText';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { discardFeedbackDraft, readFeedbackDraft, writeFeedbackDraft, type FeedbackDraft } from '@/db';
 import { isFeedbackText, isReplyAddress } from '@/domain';
+import { t } from '@/locales';
 import { APP_DETAILS } from '@/services/appDetails';
 import { useSendFeedbackMutation } from '@/state';
 import { useIsOnline } from './useIsOnline';
@@ -22,7 +22,6 @@ interface FeedbackForm {
 }
 
 export function useFeedbackForm(): FeedbackForm {
-    const { t } = useTranslation();
     const showToast = useToast();
     const isOnline = useIsOnline();
     const [sendFeedback, { isLoading, isError }] = useSendFeedbackMutation();

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LogEntry, Outcome, Player } from '@/domain';
+import { names, t } from '@/locales';
 import { describeEntry, describeOutcome } from '@/utils/playText';
-import { useNames } from './useNames';
 
 export interface PlayText {
     /** "Wada singles to right. Fujii scores." */
@@ -13,13 +12,11 @@ export interface PlayText {
 
 /** Words plays in the fan's language, given any list that holds the players whom they name. */
 export function usePlayText(players: readonly Player[]): PlayText {
-    const { t } = useTranslation();
-    const names = useNames();
     return useMemo(() => {
         const nameOf = (playerId: string): string => names.player(players.find(({ id }) => id === playerId));
         return {
             describeEntry: (entry) => describeEntry({ t, nameOf, wording: names.wording }, entry),
             describeOutcome: (outcome) => describeOutcome(t, outcome),
         };
-    }, [t, names, players]);
+    }, [players]);
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { topicsOf } from '@/domain';
+import { t } from '@/locales';
 import { LocalPush, notifier, type PushMessage, type PushTarget } from '@/services';
 import { pushTokenChanged, useAppDispatch, useAppSelector } from '@/state';
 import { useAlertText } from './useAlertText';
@@ -17,7 +17,7 @@ export function openAlert({ gameId }: PushTarget): void {
 export function usePush(showBanner: (message: PushMessage) => void): void {
     const [push] = useState(() => new LocalPush());
     const dispatch = useAppDispatch();
-    const channelName = useTranslation().t('menu.notifications');
+    const channelName = t('menu.notifications');
     const wordsOf = useAlertText();
     const delay = useDelay();
     const notif = useAppSelector((state) => state.preferences.notif);

@@ -1,18 +1,15 @@
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isNotifOn, type TeamCalendar } from '@/domain';
+import { dates, t } from '@/locales';
 import { notifier, readUpcomingGames, type Reminder } from '@/services';
 import { useAppSelector } from '@/state';
 import { useAlertText } from './useAlertText';
-import { useDates } from './useDates';
 
 const LEAD_MS = 3_600_000;
 
 /** Sets the favorite's game reminders on the device, so that they arrive with the app closed. */
 export function useReminders(): void {
-    const { t } = useTranslation();
     const wordsOf = useAlertText();
-    const dates = useDates();
     const isActive = useAppSelector(({ device }) => device.isInForeground && device.isOnline);
     const teamId = useAppSelector(({ preferences: { notif, pushToken, favoriteTeamId } }) =>
         pushToken && isNotifOn(notif, 'fav_schedule') ? favoriteTeamId : null
@@ -47,5 +44,5 @@ export function useReminders(): void {
         return () => {
             isCurrent = false;
         };
-    }, [teamId, isActive, wordsOf, dates, t]);
+    }, [teamId, isActive, wordsOf]);
 }

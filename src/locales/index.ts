@@ -1,32 +1,4 @@
-import 'dayjs/locale/ja';
-import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
-import { deviceLanguages } from './deviceLanguages';
-import * as en from './en';
-import * as ja from './ja';
-
-declare module 'i18next' {
-    interface CustomTypeOptions {
-        resources: { translation: typeof en };
-    }
-}
-
-const TEXTS = { en, ja } satisfies Record<string, typeof en>;
-const ORDINAL_ENDINGS = ['th', 'st', 'nd', 'rd'];
-
-// Hermes has no Intl.PluralRules, which i18next's own ordinals need.
-function ordinal(number: number): string {
-    const isTeen = Math.floor(number / 10) % 10 === 1;
-    return `${number}${(!isTeen && ORDINAL_ENDINGS[number % 10]) || 'th'}`;
-}
-
-export const i18n = createInstance();
-
-void i18n.use(initReactI18next).init({
-    lng: deviceLanguages().find((language) => language && language in TEXTS) ?? 'en',
-    resources: { en: { translation: { ...TEXTS.en } }, ja: { translation: { ...TEXTS.ja } } },
-    initAsync: false,
-    // React draws every string as text.
-    interpolation: { escapeValue: false },
-});
-i18n.services.formatter?.add('ordinal', ordinal);
+export { basesText } from './basesText';
+export { dates } from './dates';
+export { i18n, language, t } from './i18n';
+export { names } from './names';

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { Label, Panel } from '@/components/common';
 import { MenuPage } from '@/components/menu';
+import { t } from '@/locales';
 import { signIn, signOut, useAppDispatch, useAppSelector } from '@/state';
 import { MIN_TARGET, space } from '@/styles';
 import SendButton from './SendButton';
 
 export default function AccountScreen(): ReactElement {
-    const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const isSignedIn = useAppSelector((state) => state.account.token !== null);
     return (

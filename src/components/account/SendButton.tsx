@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from 'react-native-paper';
 import { Notice } from '@/components/common';
 import { useIsOnline, useSending } from '@/hooks';
+import { t } from '@/locales';
 import type { ApiProblem } from '@/state';
 import { MIN_TARGET, space } from '@/styles';
 
@@ -16,7 +16,6 @@ interface SendButtonProps {
 }
 
 export default function SendButton({ label, failure, disabled, onSend }: SendButtonProps): ReactElement {
-    const { t } = useTranslation();
     const isOnline = useIsOnline();
     const { isSending, hasFailed, send } = useSending(onSend);
     return (

@@ -1,8 +1,8 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Label, Tappable } from '@/components/common';
 import { openAlert, usePush, useReminders, type PushMessage } from '@/hooks';
+import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 
 const SHOWN_MS = 8000;
@@ -10,7 +10,6 @@ const MOST_SHOWN = 3;
 
 /** Runs alerts for the whole app, and draws them where the system does not. */
 export default function AlertHost(): ReactElement | null {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const [messages, setMessages] = useState<PushMessage[]>([]);
     const dismiss = useCallback((message: PushMessage) => setMessages((shown) => shown.filter((each) => each !== message)), []);

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import type { Player, Position } from '@/domain';
+import { t } from '@/locales';
 import { space } from '@/styles';
 
 interface BatterHeadingProps {
@@ -14,7 +14,6 @@ interface BatterHeadingProps {
 }
 
 function BatterHeading({ player, order, isSubstitute, positions }: BatterHeadingProps): ReactElement {
-    const { t } = useTranslation();
     const played = positions.map((position) => t(`players.position.${position}`)).join(t('boxScore.positionSeparator'));
     return (
         <>

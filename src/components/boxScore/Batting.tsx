@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FilterPills } from '@/components/common';
 import { Columns, Section } from '@/components/statLines';
 import { battingSide, isUnderWay, isUpcoming, sideOfTeam, teamOn, type ScoredGame, type Side } from '@/domain';
-import { useIsTablet, useNames } from '@/hooks';
+import { useIsTablet } from '@/hooks';
+import { names, t } from '@/locales';
 import { useAppSelector } from '@/state';
 import BattingTable from './BattingTable';
 
 /** Both sides' batters on a tablet. A phone shows one side: at first the one at bat, or else the fan's own. */
 export default function Batting({ scored }: { scored: ScoredGame }): ReactElement {
-    const { t } = useTranslation();
-    const { team, sides } = useNames();
+    const { team, sides } = names;
     const isTablet = useIsTablet();
     const { game } = scored;
     const ownSide = useAppSelector(({ preferences }) => sideOfTeam(game, preferences.favoriteTeamId ?? ''));

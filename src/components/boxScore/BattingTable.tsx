@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { turnsOf } from '@/components/players';
 import { cellsOf, Footnote, StatTable, type StatRow } from '@/components/statLines';
 import { figureOf, isUpcoming, playerIn, sumCounts, teamOn, type Counts, type ScoredGame, type Side } from '@/domain';
-import { useNames, useStatLines } from '@/hooks';
+import { useStatLines } from '@/hooks';
+import { names, t } from '@/locales';
 import BatterHeading from './BatterHeading';
 import { batterLinesOf, knownColumns, type BatterLine } from './boxLines';
 import SeasonRateNote from './SeasonRateNote';
@@ -19,8 +19,7 @@ const NAMES_SHARE = 0.38;
 
 /** One side's batters. Before the game it shows their seasons, and from the first pitch their day. */
 export default function BattingTable({ scored, side }: { scored: ScoredGame; side: Side }): ReactElement {
-    const { t } = useTranslation();
-    const label = t('boxScore.battingOf', { team: useNames().team(teamOn(scored, side)) });
+    const label = t('boxScore.battingOf', { team: names.team(teamOn(scored, side)) });
     const season = useStatLines(scored, 'season');
     const minHeadingWidth = Math.min(LONG_NAME, useWindowDimensions().width * NAMES_SHARE);
     const lines = batterLinesOf(scored, side);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FramesLater, Notice } from '@/components/common';
 import { AfterFirstFrame, Columns, StatsPage } from '@/components/statLines';
 import { isCalledOff, isUpcoming, type Game, type ScoredGame } from '@/domain';
-import { useIsTablet, useNames } from '@/hooks';
+import { useIsTablet } from '@/hooks';
+import { names, t } from '@/locales';
 import Batting from './Batting';
 import GameFacts from './GameFacts';
 import OnTheMound from './OnTheMound';
@@ -21,11 +21,10 @@ function reasonForNoLines(game: Game): 'upcoming' | 'calledOff' | 'scoreOnly' | 
 const TURNS = { batting: 1, mound: 2, pitching: 3 };
 
 export default function BoxScoreTab({ scored }: { scored: ScoredGame }): ReactElement {
-    const { t } = useTranslation();
     const isTablet = useIsTablet();
     const { game } = scored;
     const reason = reasonForNoLines(game);
-    const [left, right] = useNames().sides.map((side) => <PitchingTable key={side} scored={scored} side={side} />);
+    const [left, right] = names.sides.map((side) => <PitchingTable key={side} scored={scored} side={side} />);
     const mound = game.matchup && (
         <FramesLater frames={TURNS.mound}>
             <OnTheMound scored={scored} pitcherId={game.matchup.pitcherId} />

@@ -1,17 +1,13 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { batteryOf } from '@/components/lineups';
 import { PlayerName } from '@/components/players';
 import { Fact, Section } from '@/components/statLines';
 import { playerIn, teamOn, type ScoredGame, type Side, type StatRole } from '@/domain';
-import { useDates, useNames } from '@/hooks';
+import { dates, language, names, t } from '@/locales';
 import HomeRuns from './HomeRuns';
 import TeamLine from './TeamLine';
 
 export default function GameFacts({ scored }: { scored: ScoredGame }): ReactElement {
-    const { t, i18n } = useTranslation();
-    const names = useNames();
-    const dates = useDates();
     const { game, umpires, leftOnBase } = scored;
     const { attendance, durationMin } = game;
     const listed = (parts: (string | false | null | undefined)[]): string =>
@@ -51,7 +47,7 @@ export default function GameFacts({ scored }: { scored: ScoredGame }): ReactElem
                 {listed(umpires.map(({ post, name }) => `${t(`boxScore.post.${post}`)}\u00a0${names.wording(name)}`))}
             </Fact>
             <Fact name={t('boxScore.facts.attendance')}>
-                {attendance !== null && t('boxScore.attendance', { people: attendance.toLocaleString(i18n.language) })}
+                {attendance !== null && t('boxScore.attendance', { people: attendance.toLocaleString(language) })}
             </Fact>
             <Fact name={t('boxScore.facts.duration')}>
                 {durationMin !== null && t('boxScore.duration', { hours: Math.floor(durationMin / 60), minutes: durationMin % 60 })}

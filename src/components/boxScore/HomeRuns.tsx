@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PlayerName } from '@/components/players';
 import { Fact } from '@/components/statLines';
 import { playerIn, teamOn, type ScoredGame } from '@/domain';
-import { useNames, useStatLines } from '@/hooks';
+import { useStatLines } from '@/hooks';
+import { names, t } from '@/locales';
 import { numberHomeRuns, type HomeRun } from './boxLines';
 import TeamLine from './TeamLine';
 
 const HOME_RUN_KINDS = ['1', '2', '3', '4'] as const;
 
 export default function HomeRuns({ scored }: { scored: ScoredGame }): ReactElement {
-    const { t } = useTranslation();
-    const names = useNames();
     const season = useStatLines(scored, 'season');
     const homeRuns = numberHomeRuns(scored.game.homeRuns, (playerId) => {
         const line = season.lineOf(playerId, 'batting');

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { gameLineOf, PitcherDay, PlayerName, SeasonBrief } from '@/components/players';
 import { Section } from '@/components/statLines';
 import { outingOf, playerIn, type ScoredGame } from '@/domain';
+import { t } from '@/locales';
 import { space } from '@/styles';
 
 export default function OnTheMound({ scored, pitcherId }: { scored: ScoredGame; pitcherId: string }): ReactElement {
-    const { t } = useTranslation();
     const who = (
         <View style={styles.who}>
             <PlayerName player={playerIn(scored, pitcherId)} role="pitching" size={16} standalone />

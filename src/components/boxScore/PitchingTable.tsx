@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { PlayerName } from '@/components/players';
 import { cellsOf, DecisionTag, Footnote, Section, StatTable, type StatRow } from '@/components/statLines';
 import { figureOf, playerIn, sumCounts, teamOn, type Counts, type ScoredGame, type Side } from '@/domain';
-import { useNames, useStatLines } from '@/hooks';
+import { useStatLines } from '@/hooks';
+import { names, t } from '@/locales';
 import { knownColumns } from './boxLines';
 import SeasonRateNote from './SeasonRateNote';
 import UnknownDecisions from './UnknownDecisions';
@@ -18,9 +18,8 @@ const WORKLOAD = ['pitches', 'strikes', 'bf'] as const;
 const MINOR = ['hr', 'hbp', 'bk'] as const;
 
 export default function PitchingTable({ scored, side }: { scored: ScoredGame; side: Side }): ReactElement | null {
-    const { t } = useTranslation();
     const team = teamOn(scored, side);
-    const title = t('boxScore.pitchingOf', { team: useNames().team(team) });
+    const title = t('boxScore.pitchingOf', { team: names.team(team) });
     const season = useStatLines(scored, 'season');
     const { width, fontScale } = useWindowDimensions();
     const lines = scored.pitching.filter((line) => line.side === side);

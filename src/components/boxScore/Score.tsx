@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Label, LineScore, Panel, TeamBadge } from '@/components/common';
 import { cellsOf, Footnote, Section, StatTable, type StatRow } from '@/components/statLines';
 import { SIDES, teamOn, type Counts, type ScoredGame, type Side } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import { knownColumns } from './boxLines';
 
 /** The line score, or only its totals where the source gives no innings. */
 export default function Score({ scored }: { scored: ScoredGame }): ReactElement {
-    const { t } = useTranslation();
-    const names = useNames();
     const { game, teams } = scored;
     if (game.coverage === 'pitches') {
         return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Footnote } from '@/components/statLines';
 import { isUpcoming, type Game, type StatRole } from '@/domain';
 import type { StatLines } from '@/hooks';
+import { t } from '@/locales';
 
 interface SeasonRateNoteProps {
     game: Game;
@@ -13,7 +13,6 @@ interface SeasonRateNoteProps {
 
 /** Says what the season figures in a table of several players rest on. */
 export default function SeasonRateNote({ game, season, role, lines }: SeasonRateNoteProps): ReactElement {
-    const { t } = useTranslation();
     const text = t(`boxScore.seasonRate.${isUpcoming(game) ? 'upcoming' : role}`, { span: t(`figures.span.${game.phase}`) });
     const isPartial = lines.some(({ playerId }) => season.lineOf(playerId, role)?.partial);
     const caveat = season.status === 'failed' ? t('figures.failed') : isPartial && t('boxScore.partialRate');

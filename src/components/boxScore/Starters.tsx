@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TeamBadge } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import { cellsOf, Section, StatTable, type StatRow } from '@/components/statLines';
 import { playerIn, teamOn, type ScoredGame } from '@/domain';
-import { useNames, useStatLines } from '@/hooks';
+import { useStatLines } from '@/hooks';
+import { names, t } from '@/locales';
 import SeasonRateNote from './SeasonRateNote';
 
 const COLUMNS = ['g', 'record', 'era', 'ip', 'so', 'bb', 'whip'] as const;
 
 /** The two starting pitchers' seasons, before the game. */
 export default function Starters({ scored }: { scored: ScoredGame }): ReactElement | null {
-    const { t } = useTranslation();
     const season = useStatLines(scored, 'season');
-    const starters = useNames().sides.flatMap((side) => {
+    const starters = names.sides.flatMap((side) => {
         const playerId = scored.game.probableStarters[side];
         return playerId ? { side, playerId } : [];
     });

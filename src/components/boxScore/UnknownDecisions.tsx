@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Footnote } from '@/components/statLines';
 import type { Counts, Game, Side } from '@/domain';
+import { t } from '@/locales';
 import { unknownDecisions } from './boxLines';
 
 interface UnknownDecisionsProps {
@@ -12,7 +12,6 @@ interface UnknownDecisionsProps {
 
 /** A pitcher with no tag would otherwise seem to have earned none. */
 export default function UnknownDecisions({ game, side, lines }: UnknownDecisionsProps): ReactElement | null {
-    const { t } = useTranslation();
     const names = unknownDecisions(game, side, lines).map((name) => t(`boxScore.decisions.${name}`));
     if (names.length === 0) return null;
     return <Footnote>{t('boxScore.decisions.unknown', { names: names.join(t('boxScore.listSeparator')) })}</Footnote>;

@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Label, LoadFailure, Notice, Placeholder, Screen, TopBar } from '@/components/common';
 import { CLUBS, findClub, type Team } from '@/domain';
-import { useDelay, useNames, useToday } from '@/hooks';
+import { useDelay, useToday } from '@/hooks';
+import { language, names, t } from '@/locales';
 import { KEPT_FRESH, useAppSelector, useTeamCalendarQuery, type ApiProblem } from '@/state';
 import { space } from '@/styles';
 import ClubPicker from './ClubPicker';
@@ -13,8 +13,6 @@ import MonthGrid from './MonthGrid';
 import { addMonths } from './months';
 
 export default function CalendarScreen(): ReactElement {
-    const { t, i18n } = useTranslation();
-    const names = useNames();
     const { bottom } = useSafeAreaInsets();
     const [month, setMonth] = useState(useToday().slice(0, 7));
     const [chosenId, setChosenId] = useState(useAppSelector(({ preferences }) => preferences.favoriteTeamId));
@@ -38,7 +36,7 @@ export default function CalendarScreen(): ReactElement {
                         onPress={() => setMonth(addMonths(month, -1))}
                     />
                     <Label size={15} weight="semibold" align="center" aria-live="polite" style={styles.month}>
-                        {names.team(club)} · {dayjs(`${month}-01`).locale(i18n.language).format(t('calendar.monthFormat'))}
+                        {names.team(club)} · {dayjs(`${month}-01`).locale(language).format(t('calendar.monthFormat'))}
                     </Label>
                     <IconButton icon="chevronRight" label={t('calendar.nextMonth')} onPress={() => setMonth(addMonths(month, 1))} />
                 </View>

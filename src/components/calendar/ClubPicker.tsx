@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Tappable, TeamBadge } from '@/components/common';
 import { CLUBS } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import { MIN_TARGET, radius, useAppTheme } from '@/styles';
 
 interface ClubPickerProps {
@@ -13,8 +12,6 @@ interface ClubPickerProps {
 
 /** A row for each league. */
 export default function ClubPicker({ teamId, onChange }: ClubPickerProps): ReactElement {
-    const { t } = useTranslation();
-    const names = useNames();
     const { palette } = useAppTheme();
     return (
         <View role="radiogroup" aria-label={t('calendar.team')} style={styles.clubs}>

@@ -1,12 +1,11 @@
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label, OutcomeMark, Tappable, TeamBadge } from '@/components/common';
-import { useDates } from '@/hooks';
+import { dates, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
-import type { DayEntry } from './useDayEntries';
+import type { DayEntry } from './dayEntries';
 
 interface DayCellProps {
     date: string;
@@ -18,9 +17,8 @@ interface DayCellProps {
 const SMALL = { size: 11, align: 'center', maxFontSizeMultiplier: 1.2 } as const;
 
 export default function DayCell({ date, isToday, entries }: DayCellProps): ReactElement {
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
-    const day = useDates().day(date);
+    const day = dates.day(date);
     const ground = {
         backgroundColor: entries.some(({ side }) => side === 'home') ? palette.info.fill : colors.surface,
         borderColor: isToday ? palette.accent : colors.outlineVariant,

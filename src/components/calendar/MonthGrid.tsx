@@ -1,14 +1,14 @@
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label, OutcomeMark } from '@/components/common';
 import type { TeamCalendar } from '@/domain';
 import { useToday } from '@/hooks';
+import { language, t } from '@/locales';
 import { space } from '@/styles';
 import DayCell from './DayCell';
+import { dayEntries } from './dayEntries';
 import { weeksOf } from './months';
-import { useDayEntries } from './useDayEntries';
 
 const OUTCOMES = ['win', 'loss', 'tie'] as const;
 
@@ -19,9 +19,7 @@ interface MonthGridProps {
 }
 
 export default function MonthGrid({ month, teamId, calendar }: MonthGridProps): ReactElement {
-    const { t, i18n } = useTranslation();
     const today = useToday();
-    const entriesOn = useDayEntries(calendar, teamId);
     const weeks = weeksOf(month);
     const hasGames = calendar.games.length > 0;
     return (
@@ -29,7 +27,7 @@ export default function MonthGrid({ month, teamId, calendar }: MonthGridProps): 
             <View aria-hidden style={styles.week}>
                 {weeks[0]?.map((date) => (
                     <Label key={date} size={12} muted align="center" maxFontSizeMultiplier={1.2} style={styles.column}>
-                        {dayjs(date).locale(i18n.language).format('ddd')}
+                        {dayjs(date).locale(language).format('ddd')}
                     </Label>
                 ))}
             </View>
@@ -37,7 +35,9 @@ export default function MonthGrid({ month, teamId, calendar }: MonthGridProps): 
                 <View key={week[0]} style={styles.week}>
                     {week.map((date) => (
                         <View key={date} style={styles.column}>
-                            {date.startsWith(month) && <DayCell date={date} isToday={date === today} entries={entriesOn(date)} />}
+                            {date.startsWith(month) && (
+                                <DayCell date={date} isToday={date === today} entries={dayEntries(calendar, teamId, date)} />
+                            )}
                         </View>
                     ))}
                 </View>

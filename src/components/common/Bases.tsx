@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { BASE_NAMES, type Runners } from '@/domain';
-import { useBasesText } from '@/hooks';
+import { basesText } from '@/locales';
 import { useAppTheme } from '@/styles';
 
 const TOP_CORNERS = { first: '36 15', second: '23 2', third: '10 15' };
@@ -15,7 +15,7 @@ interface BasesProps {
 }
 
 function Bases({ runners, size = 46, onScoreboard }: BasesProps): ReactElement {
-    const spoken = useBasesText(runners);
+    const spoken = basesText(runners);
     const { colors, palette } = useAppTheme();
     const outline = onScoreboard ? palette.scoreboard.dim : colors.outline;
     return (

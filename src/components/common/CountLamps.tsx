@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '@/locales';
 import { useAppTheme } from '@/styles';
 import Label from './Label';
 
@@ -18,7 +18,6 @@ interface CountLampsProps {
 }
 
 export default function CountLamps({ onScoreboard, ...count }: CountLampsProps): ReactElement {
-    const { t } = useTranslation();
     const { lamps, scoreboard } = useAppTheme().palette;
     const unlit = onScoreboard ? scoreboard.unlit : lamps.unlit;
     return (

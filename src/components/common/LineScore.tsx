@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { battingSide, HALVES, isUnderWay, SIDES, teamIdOf, type Game, type Half, type Team } from '@/domain';
 import { useIsTablet, useOwnSwipes } from '@/hooks';
+import { t } from '@/locales';
 import { MIN_TARGET, radius, useAppTheme } from '@/styles';
 import Label from './Label';
 import { lineScoreCells } from './lineScoreCells';
@@ -24,7 +24,6 @@ interface LineScoreProps {
 
 /** The innings scroll when they don't fit, and the teams and totals stay in view. */
 export default function LineScore({ game, teams, onPressHalf }: LineScoreProps): ReactElement {
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const totalWidth = useIsTablet() ? ROOMY_TOTAL_WIDTH : TOTAL_WIDTH;
     const scale = Math.min(useWindowDimensions().fontScale, 2);

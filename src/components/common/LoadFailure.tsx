@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/hooks';
+import { t } from '@/locales';
 import type { ApiProblem } from '@/state';
 import Placeholder from './Placeholder';
 
@@ -11,7 +11,6 @@ interface LoadFailureProps {
 }
 
 export function NothingHere(): ReactElement {
-    const { t } = useTranslation();
     return (
         <Placeholder
             title={t('common.notFound.title')}
@@ -22,7 +21,6 @@ export function NothingHere(): ReactElement {
 
 /** Takes the place of a page that has nothing to show, not even a saved copy. */
 export default function LoadFailure({ error, onRetry }: LoadFailureProps): ReactElement {
-    const { t } = useTranslation();
     const isOnline = useIsOnline();
     if (error.kind === 'refused' && [400, 404].includes(error.status)) return <NothingHere />;
     return (

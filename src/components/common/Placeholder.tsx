@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from 'react-native-paper';
+import { t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import Icon from './Icon';
 import type { IconName } from './iconPaths';
@@ -17,7 +17,6 @@ interface PlaceholderProps {
 
 /** Stands where there is nothing to show, and says what to do next. */
 export default function Placeholder({ kind = 'empty', title, detail, icon, action }: PlaceholderProps): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const isError = kind === 'error';
     return (

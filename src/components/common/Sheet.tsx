@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackToClose, useReducedMotion } from '@/hooks';
+import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 import IconButton from './IconButton';
 
@@ -23,7 +23,6 @@ const BACKDROP_SHOWN = 56;
 
 /** A modal page over the screen, open for as long as it is mounted. Its height is fixed, so live figures never move it. */
 export default function Sheet({ label, header, children, onClose, testID, fitsContent }: SheetProps): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
     const isStill = useReducedMotion();

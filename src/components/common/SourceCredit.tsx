@@ -2,13 +2,13 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Credit } from '@/domain';
-import { useNames } from '@/hooks';
+import { names } from '@/locales';
 import { MIN_TARGET, space } from '@/styles';
 import Label from './Label';
 import Tappable from './Tappable';
 
 function SourceCredit({ credit }: { credit: Credit | null }): ReactElement | null {
-    const { wording } = useNames();
+    const { wording } = names;
     if (!credit) return null;
     const { url } = credit;
     const text = (

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useDates, useIsOnline, type LiveDocument } from '@/hooks';
+import { useIsOnline, type LiveDocument } from '@/hooks';
+import { dates, t } from '@/locales';
 import Notice from './Notice';
 
 // Most refreshes land sooner, and a banner that came and went would shake the screen.
@@ -17,8 +17,6 @@ export default function StaleNotice({ isStale, ...notice }: StaleNoticeProps): R
 }
 
 function AgeNotice({ updatedAt, error, style }: Omit<StaleNoticeProps, 'isStale'>): ReactElement | null {
-    const { t } = useTranslation();
-    const dates = useDates();
     const isOnline = useIsOnline();
     const [isOverdue, setIsOverdue] = useState(false);
     useEffect(() => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Game, GameStatus } from '@/domain';
+import { t } from '@/locales';
 import type { Tone } from '@/styles';
 import Tag from './Tag';
 
@@ -19,6 +19,5 @@ interface StatusTagProps {
 }
 
 export default function StatusTag({ game }: StatusTagProps): ReactElement {
-    const { t } = useTranslation();
     return <Tag tone={TONES[game.status]}>{t(`common.status.${game.isCalled ? 'called' : game.status}`)}</Tag>;
 }

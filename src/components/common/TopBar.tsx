@@ -1,8 +1,8 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import IconButton from './IconButton';
 import Label from './Label';
@@ -16,7 +16,6 @@ interface TopBarProps {
 
 /** The flat bar of every screen but the list. It keeps clear of the status bar. */
 export default function TopBar({ title, right, parent = '/' }: TopBarProps): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { top } = useSafeAreaInsets();
     const handleBack = (): void => (router.canGoBack() ? router.back() : router.replace(parent));

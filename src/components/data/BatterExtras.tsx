@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FigureTiles, Footnote, HistoryNote, Section } from '@/components/statLines';
 import type { ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
+import { t } from '@/locales';
 
 interface BatterExtrasProps {
     scored: ScoredGame;
@@ -12,7 +12,6 @@ interface BatterExtrasProps {
 
 /** His season as a pinch hitter, and on the bases. */
 export default function BatterExtras({ scored, batterId, name }: BatterExtrasProps): ReactElement {
-    const { t } = useTranslation();
     const pinch = useStatLines(scored, 'pinch');
     const season = useStatLines(scored, 'season');
     const pinchLine = pinch.lineOf(batterId, 'batting');

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Eyebrow, Icon, Label, Tappable, TeamBadge } from '@/components/common';
 import { PlayerName, SeasonBrief } from '@/components/players';
 import { otherSide, playerIn, teamOn, type ScoredGame, type StatRole } from '@/domain';
+import { t } from '@/locales';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 import type { Matchup } from './matchups';
 
@@ -16,7 +16,6 @@ interface ContenderProps {
 
 /** One half of the matchup: who he is, his season in brief, and the way to someone else. */
 export default function Contender({ scored, matchup, role, onChange }: ContenderProps): ReactElement {
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const { fontScale } = useWindowDimensions();
     const player = playerIn(scored, matchup[role]);

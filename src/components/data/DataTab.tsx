@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import { AfterFirstFrame, Columns, LastFive, StatsPage } from '@/components/statLines';
 import { castOf, isUpcoming, playerIn, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
+import { t } from '@/locales';
 import BatterExtras from './BatterExtras';
 import GameNotes from './GameNotes';
 import HeadToHead from './HeadToHead';
@@ -14,7 +14,6 @@ import SpecialSeries from './SpecialSeries';
 import Splits from './Splits';
 
 export default function DataTab({ scored }: { scored: ScoredGame }): ReactElement {
-    const { t } = useTranslation();
     const [picks, setPicks] = useState<Picks | null>(null);
     const isLoading = useStatLines(scored, 'split').status === 'loading';
     const { game } = scored;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Fact, Footnote, Section } from '@/components/statLines';
 import type { LogEntry, ScoredGame } from '@/domain';
 import { usePlayText } from '@/hooks';
+import { t } from '@/locales';
 
 function isNoteworthy(entry: LogEntry): boolean {
     if (entry.kind === 'status') return entry.status === 'suspended' || entry.note !== undefined;
@@ -11,7 +11,6 @@ function isNoteworthy(entry: LogEntry): boolean {
 
 /** Stoppages, ceremonies and milestones, in the order that they came. */
 export default function GameNotes({ scored }: { scored: ScoredGame }): ReactElement {
-    const { t } = useTranslation();
     const { describeEntry } = usePlayText(scored.players);
     const notes = scored.log.filter(isNoteworthy);
     return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OutcomeCell, turnsOf } from '@/components/players';
 import { FigureTiles, Footnote, HistoryNote, Section } from '@/components/statLines';
 import { isComplete, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
+import { t } from '@/locales';
 import { space } from '@/styles';
 
 interface HeadToHeadProps {
@@ -14,7 +14,6 @@ interface HeadToHeadProps {
 }
 
 export default function HeadToHead({ scored, batterId, pitcherId }: HeadToHeadProps): ReactElement {
-    const { t } = useTranslation();
     const { status, lineOf } = useStatLines(scored, 'vsPitcher3y');
     const line = lineOf(batterId, pitcherId);
     const hasMet = Boolean(line?.values.pa);

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label, Tappable } from '@/components/common';
 import { Footnote, Section } from '@/components/statLines';
 import { STAT_ROLES, type CastMember, type ScoredGame, type StatRole } from '@/domain';
+import { t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import Contender from './Contender';
 import { withPick, type Matchup, type Picks } from './matchups';
@@ -17,7 +17,6 @@ interface MatchupPanelProps {
 }
 
 export default function MatchupPanel({ scored, matchup, picks, onChange }: MatchupPanelProps): ReactElement {
-    const { t } = useTranslation();
     const { accent } = useAppTheme().palette;
     const { phase } = scored.game;
     const [picking, setPicking] = useState<StatRole>();

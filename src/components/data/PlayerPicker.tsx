@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label, Sheet, Tappable } from '@/components/common';
 import { positionsOf } from '@/components/players';
 import { Columns, Section } from '@/components/statLines';
 import { playerIn, teamOn, type CastMember, type ScoredGame, type Side, type StatRole, otherSide } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import { candidatesFor, type Matchup } from './matchups';
 
@@ -18,9 +17,7 @@ interface PlayerPickerProps {
 }
 
 export default function PlayerPicker({ scored, role, matchup, onPick, onClose }: PlayerPickerProps): ReactElement {
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
-    const names = useNames();
     const title = t(`data.pick.${role}`);
     const firstSide = role === 'batting' ? matchup.side : otherSide(matchup.side);
 

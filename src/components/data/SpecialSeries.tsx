@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PlayerName } from '@/components/players';
 import { FigureTiles, HistoryNote, Section } from '@/components/statLines';
 import { playerIn, STAT_ROLES, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
+import { t } from '@/locales';
 import type { Matchup } from './matchups';
 
 const TILES = {
@@ -19,7 +19,6 @@ interface SpecialSeriesProps {
 }
 
 export default function SpecialSeries({ scored, matchup, phase }: SpecialSeriesProps): ReactElement {
-    const { t } = useTranslation();
     const { status, lineOf } = useStatLines(scored, 'special');
     return (
         <Section title={t(`data.special.${phase}`)} testID="special-series">

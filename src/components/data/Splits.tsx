@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label, Tappable } from '@/components/common';
 import { PlayerName } from '@/components/players';
@@ -16,7 +15,8 @@ import {
     type ScoredGame,
     type StatRole,
 } from '@/domain';
-import { useNames, useStatLines } from '@/hooks';
+import { useStatLines } from '@/hooks';
+import { names, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import { opponentOf, splitsInForce, type Matchup } from './matchups';
 import SplitHeading from './SplitHeading';
@@ -37,9 +37,7 @@ interface SplitsProps {
 }
 
 export default function Splits({ scored, matchup, role }: SplitsProps): ReactElement {
-    const { t } = useTranslation();
     const { accent } = useAppTheme().palette;
-    const names = useNames();
     const [showsAll, setShowsAll] = useState(false);
     const { status, linesOf } = useStatLines(scored, 'split');
     const lines = linesOf(matchup[role]);

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { FilterPills, Label, Notice } from '@/components/common';
 import { MenuPage } from '@/components/menu';
 import { FEEDBACK_CATEGORIES, FEEDBACK_LENGTH, feedbackLengthOf } from '@/domain';
 import { useFeedbackForm, useIsOnline } from '@/hooks';
+import { t } from '@/locales';
 import { MIN_TARGET, space } from '@/styles';
 import Field from './Field';
 
 export default function FeedbackScreen(): ReactElement {
-    const { t } = useTranslation();
     const isOnline = useIsOnline();
     const { draft, faults, attached, isSending, hasFailed, isUnsaved, edit, send } = useFeedbackForm();
     return (

@@ -1,11 +1,10 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Placeholder, Screen, TopBar } from '@/components/common';
 import { useErrorReport } from '@/hooks';
+import { t } from '@/locales';
 import { api, useAppDispatch } from '@/state';
 
 function BrokenScreen({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
-    const { t } = useTranslation();
     const dispatch = useAppDispatch();
     useErrorReport(error);
 

@@ -1,10 +1,10 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { AlertHost } from '@/components/alerts';
 import { useReducedMotion } from '@/hooks';
+import { language } from '@/locales';
 import { useAppSelector } from '@/state';
 import { useAppTheme } from '@/styles';
 import PaperScope from './PaperScope';
@@ -26,14 +26,13 @@ function LateAlerts(): ReactElement | null {
 }
 
 export default function Screens(): ReactElement | null {
-    const { language } = useTranslation().i18n;
     const { colors } = useAppTheme();
     const animation = useReducedMotion() ? 'none' : 'default';
     const isRestored = useAppSelector(({ device }) => device.isRestored);
     // A browser picks the Japanese forms of kanji, and a screen reader its voice, by the page's language.
     useEffect(() => {
         if (Platform.OS === 'web') document.documentElement.lang = language;
-    }, [language]);
+    }, []);
 
     // A stack that mounts along with the router is recorded in the browser's history without its keys, and Back then remounts it.
     const [isRouterUp, setIsRouterUp] = useState(false);

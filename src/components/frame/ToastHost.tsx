@@ -1,12 +1,11 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ToastContext, type Toast } from '@/hooks';
+import { t } from '@/locales';
 import { useAppSelector } from '@/state';
 import ToastLayer from './ToastLayer';
 
 /** The layer, and the library behind it, load with the first toast. */
 export default function ToastHost({ children }: PropsWithChildren): ReactElement {
-    const { t } = useTranslation();
     const [toast, setToast] = useState<Toast>();
     const isStorageFailing = useAppSelector((state) => state.device.isStorageFailing);
     const [wasFailing, setWasFailing] = useState(false);

@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { FilterPills, Icon, Label, Tappable } from '@/components/common';
 import { DELAYS, type Delay } from '@/domain';
 import { useDelay } from '@/hooks';
+import { t } from '@/locales';
 import { delayChosen, useAppDispatch } from '@/state';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 
 /** "Match my TV": a button that shows the delay while one is set, and the dialog that sets it. */
 export default function DelayControl(): ReactElement {
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const dispatch = useAppDispatch();
     const delay = useDelay();

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadFailure, Placeholder, Screen } from '@/components/common';
 import { teamOn, type ScoredGame } from '@/domain';
-import { useNames, type LiveDocument } from '@/hooks';
+import { type LiveDocument } from '@/hooks';
+import { names, t } from '@/locales';
 import GameBar from './GameBar';
 import GameBoard from './GameBoard';
 import type { GameTab } from './GameTabs';
@@ -13,8 +13,6 @@ interface GameFrameProps {
 }
 
 function GameFrame({ source, tab }: GameFrameProps): ReactElement {
-    const { t } = useTranslation();
-    const names = useNames();
     const { document: scored, error, isStale, refresh } = source;
     const title = scored
         ? t('game.title', { away: names.team(teamOn(scored, 'away')), home: names.team(teamOn(scored, 'home')) })

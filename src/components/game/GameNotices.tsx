@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Notice, StaleNotice } from '@/components/common';
 import type { Game } from '@/domain';
-import { useNames, type LiveDocument } from '@/hooks';
+import { type LiveDocument } from '@/hooks';
+import { names, t } from '@/locales';
 
 interface GameNoticesProps {
     game: Game;
@@ -12,8 +12,7 @@ interface GameNoticesProps {
 
 /** Why nothing is happening: play has stopped, or the network has. */
 export default function GameNotices({ game, source }: GameNoticesProps): ReactElement {
-    const { t } = useTranslation();
-    const note = useNames().wording(game.stoppage);
+    const note = names.wording(game.stoppage);
     return (
         <>
             {game.status === 'suspended' && (

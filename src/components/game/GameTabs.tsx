@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BoxScoreTab } from '@/components/boxScore';
 import { SwipeTabs } from '@/components/common';
 import { DataTab } from '@/components/data';
@@ -7,8 +6,10 @@ import { LineupsTab } from '@/components/lineups';
 import { LiveTab, type LogJump } from '@/components/live';
 import { MediaTab } from '@/components/media';
 import type { ScoredGame } from '@/domain';
+import { t } from '@/locales';
 
 export const GAME_TABS = ['live', 'box', 'lineups', 'data', 'media'] as const;
+const TABS = GAME_TABS.map((key) => ({ key, label: t(`game.tabs.${key}`) }));
 export type GameTab = (typeof GAME_TABS)[number];
 
 interface PageProps {
@@ -39,11 +40,9 @@ interface GameTabsProps extends PageProps {
 }
 
 export default function GameTabs({ tab, onTab, ...page }: GameTabsProps): ReactElement {
-    const { t } = useTranslation();
-    const tabs = useMemo(() => GAME_TABS.map((key) => ({ key, label: t(`game.tabs.${key}`) })), [t]);
     return (
         <SwipeTabs
-            tabs={tabs}
+            tabs={TABS}
             value={tab}
             onChange={onTab}
             renderTab={(key) => <Page tab={key} isShown={key === tab} {...page} />}

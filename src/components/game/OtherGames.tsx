@@ -1,22 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Label, Tappable } from '@/components/common';
 import { isUnderWay, scoreOf, teamIdOf, type Game } from '@/domain';
-import { useDay, useNames } from '@/hooks';
+import { useDay } from '@/hooks';
+import { names, t } from '@/locales';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
-import { useStanding } from './useStanding';
+import { progressText } from './progressText';
 
 /** A day of regional tournaments has hundreds; the list is the place for those. */
 const MOST_SHOWN = 16;
 
 /** The day's other games of the same kind. */
 export default function OtherGames({ game }: { game: Game }): ReactElement | null {
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
-    const names = useNames();
-    const standingOf = useStanding();
     const day = useDay(game.resumeDates.at(-1) ?? game.date).document;
     const isAlike = (other: Game): boolean =>
         other.isFarm === game.isFarm && names.wording(other.tournament) === names.wording(game.tournament);
@@ -51,7 +48,7 @@ export default function OtherGames({ game }: { game: Game }): ReactElement | nul
             </View>
             <View style={styles.standing}>
                 <Label size={11} weight="semibold" muted color={isUnderWay(other) ? palette.live : undefined} align="right">
-                    {standingOf(other)}
+                    {progressText(other)}
                 </Label>
                 {other.isFarm && (
                     <Label size={11} muted align="right">

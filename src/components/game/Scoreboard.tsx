@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Bases, CountLamps, Icon, Label, Tappable } from '@/components/common';
 import { battingSide, outcomeFor, scoreOf, teamOn, type ScoredGame, type Side } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
+import { progressText } from './progressText';
 import ScoreboardTeam, { LARGEST_TEXT } from './ScoreboardTeam';
-import { useStanding } from './useStanding';
 
 interface ScoreboardProps {
     scored: ScoredGame;
@@ -15,11 +14,9 @@ interface ScoreboardProps {
 }
 
 export default function Scoreboard({ scored, drawer }: ScoreboardProps): ReactElement {
-    const { t } = useTranslation();
     const { scoreboard } = useAppTheme().palette;
-    const names = useNames();
     const { game } = scored;
-    const standing = useStanding()(game);
+    const standing = progressText(game);
     const mark = (game.isDemo && t('common.demoData')) || (game.isFarm && t('common.farm'));
 
     const renderTeam = (side: Side, isFirst: boolean): ReactElement => (

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
 import type { Side, Team } from '@/domain';
-import { useNames } from '@/hooks';
+import { names } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 
 /** The strip can't grow as far as other text, and the Live tab says the same in words that can. */
@@ -20,7 +20,6 @@ interface ScoreboardTeamProps {
 
 function ScoreboardTeam({ side, team, runs, isBatting, hasLost, isMirrored }: ScoreboardTeamProps): ReactElement {
     const { scoreboard, emphasis } = useAppTheme().palette;
-    const names = useNames();
     return (
         <View style={styles.team}>
             <View style={[styles.score, isMirrored && styles.mirrored]}>

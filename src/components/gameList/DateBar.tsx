@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton, Label, Tappable } from '@/components/common';
 import { addDays } from '@/domain';
-import { useDates, type ListRoute } from '@/hooks';
+import { type ListRoute } from '@/hooks';
+import { dates, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 
 // On a narrower screen, "Today" beside the date would wrap it.
@@ -15,9 +15,8 @@ interface DateBarProps {
 }
 
 export default function DateBar({ route: { date, isToday, genre, showDate } }: DateBarProps): ReactElement {
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
-    const day = useDates().day(date);
+    const day = dates.day(date);
     const { width, fontScale } = useWindowDimensions();
     const saysToday = isToday && width / fontScale >= ROOM_FOR_TODAY;
     return (

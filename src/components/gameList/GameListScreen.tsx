@@ -1,18 +1,19 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadFailure, Placeholder, Screen, SwipeTabs } from '@/components/common';
 import { findClub, GENRES, type Genre } from '@/domain';
 import { useDay, useDayHistory, useListRoute } from '@/hooks';
+import { t } from '@/locales';
 import { api, useAppDispatch, useAppSelector } from '@/state';
 import DateBar from './DateBar';
 import GenrePage from './GenrePage';
 import ListNotices from './ListNotices';
 import TitleBar from './TitleBar';
 
+const TABS = GENRES.map((key) => ({ key, label: t(`common.genre.${key}`) }));
+
 export default function GameListScreen(): ReactElement {
-    const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const route = useListRoute();
     const isFocused = useIsFocused();
@@ -20,7 +21,6 @@ export default function GameListScreen(): ReactElement {
     const club = useAppSelector(({ preferences }) => (preferences.pinFavorite ? findClub(preferences.favoriteTeamId) : undefined));
     const { history, summary } = useDayHistory(route.date, day, club?.id ?? null, !isFocused);
     const latest = useMemo(() => day.document && { day: day.document, history, summary }, [day.document, history, summary]);
-    const tabs = useMemo(() => GENRES.map((key) => ({ key, label: t(`common.genre.${key}`) })), [t]);
 
     const { refresh } = day;
     const handleRefresh = useCallback(() => {
@@ -46,7 +46,7 @@ export default function GameListScreen(): ReactElement {
             {isFocused && <StatusBar style="light" />}
             <TitleBar isDemo={day.document?.games.some((game) => game.isDemo) ?? false} />
             <DateBar route={route} />
-            <SwipeTabs dropsHidden tabs={tabs} value={route.genre} onChange={route.showGenre} renderTab={renderGenre} />
+            <SwipeTabs dropsHidden tabs={TABS} value={route.genre} onChange={route.showGenre} renderTab={renderGenre} />
             <ListNotices day={day} />
         </Screen>
     );

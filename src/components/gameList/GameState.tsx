@@ -1,10 +1,9 @@
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Bases, CountLamps, Label, StatusTag } from '@/components/common';
 import { isCalledOff, isUnderWay, isUpcoming, type Game } from '@/domain';
-import { useDates, useNames } from '@/hooks';
+import { dates, names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 
 interface GameStateProps {
@@ -14,8 +13,7 @@ interface GameStateProps {
 }
 
 function Start({ game }: GameStateProps): ReactElement {
-    const dates = useDates();
-    const park = useNames().wording(game.park);
+    const park = names.wording(game.park);
     // The list's day is Japan's, and abroad the start can fall on another.
     const otherDay = game.startTime && !dayjs(game.startTime).isSame(game.date, 'day') && dates.shortDay(game.startTime);
     return (
@@ -34,7 +32,6 @@ function Start({ game }: GameStateProps): ReactElement {
 }
 
 function Progress({ game, hasLamps }: GameStateProps): ReactElement {
-    const { t } = useTranslation();
     const { palette } = useAppTheme();
     const { inning, half, balls, strikes, outs } = game;
     if (inning === null || half === null) return <StatusTag game={game} />;
@@ -62,7 +59,6 @@ function Progress({ game, hasLamps }: GameStateProps): ReactElement {
 }
 
 function Ending({ game }: GameStateProps): ReactElement {
-    const { t } = useTranslation();
     return (
         <>
             <Label weight="bold" align="center">

@@ -1,10 +1,10 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Placeholder, SourceCredit } from '@/components/common';
 import { gameToPin, inListOrder, type Game, type Genre, type Team } from '@/domain';
 import { useIsTablet, useSteady } from '@/hooks';
+import { t } from '@/locales';
 import { space } from '@/styles';
 import ListedGame from './ListedGame';
 import { listingOf, type ListedDay } from './listing';
@@ -41,7 +41,6 @@ const Cell = memo(function Cell({ game, day, history, columns }: CellProps): Rea
 });
 
 function GenrePage({ genre, latest, club, onRefresh }: GenrePageProps): ReactElement {
-    const { t } = useTranslation();
     const { width, height } = useWindowDimensions();
     const { bottom } = useSafeAreaInsets();
     const columns = useIsTablet() ? Math.max(2, Math.floor(width / NARROWEST_CARD)) : 1;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice, StaleNotice } from '@/components/common';
 import { useDelay, type LiveDocument } from '@/hooks';
+import { t } from '@/locales';
 import { delayChosen, useAppDispatch } from '@/state';
 import { space } from '@/styles';
 
@@ -13,7 +13,6 @@ interface ListNoticesProps {
 
 /** They sit under the list, so that one which appears moves no card. */
 export default function ListNotices({ day }: ListNoticesProps): ReactElement {
-    const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const delay = useDelay();
     const { bottom } = useSafeAreaInsets();

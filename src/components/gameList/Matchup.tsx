@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label, Tag } from '@/components/common';
-import { useDates, useNames } from '@/hooks';
+import { dates, names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 import GameState from './GameState';
 import type { Listing } from './listing';
@@ -17,10 +16,7 @@ interface MatchupProps {
 
 /** The head of every card: the occasion, the two teams with their runs, and how the game stands. */
 export default function Matchup({ listing, hasLamps, verdict }: MatchupProps): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
-    const names = useNames();
-    const dates = useDates();
     const { game, date } = listing;
     const occasion = [
         names.wording(game.tournament),

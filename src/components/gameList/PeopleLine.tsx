@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { figureOf, isUpcoming, type Side } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import { useAppTheme } from '@/styles';
 import CardLine, { Mention } from './CardLine';
 import { playerListed, type Listing } from './listing';
@@ -14,8 +13,6 @@ interface PeopleLineProps {
 }
 
 function Starters({ listing }: PeopleLineProps): ReactElement | null {
-    const { t } = useTranslation();
-    const names = useNames();
     const { game, history } = listing;
     if (!game.probableStarters.away && !game.probableStarters.home) return null;
 
@@ -40,8 +37,6 @@ function Starters({ listing }: PeopleLineProps): ReactElement | null {
 }
 
 function Duel({ listing }: PeopleLineProps): ReactElement | null {
-    const { t } = useTranslation();
-    const names = useNames();
     const { battingSide } = useAppTheme().palette;
     const { matchup } = listing.game;
     if (!matchup) return null;
@@ -64,8 +59,6 @@ function Duel({ listing }: PeopleLineProps): ReactElement | null {
 }
 
 function Decisions({ listing }: PeopleLineProps): ReactElement | null {
-    const { t } = useTranslation();
-    const names = useNames();
     const { decisions } = listing.game;
     if (!decisions?.win) return null;
     return (

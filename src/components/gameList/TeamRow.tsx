@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
 import { outcomeFor, scoreOf, type Side } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import { space } from '@/styles';
 import { standingOf, teamListed, type Listing } from './listing';
 
@@ -13,8 +12,6 @@ interface TeamRowProps {
 }
 
 export default function TeamRow({ listing, side }: TeamRowProps): ReactElement | null {
-    const { t } = useTranslation();
-    const names = useNames();
     const { game, history } = listing;
     const team = teamListed(listing, side);
     if (!team) return null;

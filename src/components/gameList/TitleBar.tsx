@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Label, Tag } from '@/components/common';
+import { t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 
 interface TitleBarProps {
@@ -11,7 +11,6 @@ interface TitleBarProps {
 }
 
 export default function TitleBar({ isDemo }: TitleBarProps): ReactElement {
-    const { t } = useTranslation();
     const { fill, text } = useAppTheme().palette.appBar;
     const { top } = useSafeAreaInsets();
     return (

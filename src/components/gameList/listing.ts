@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { shallowEqual } from 'react-redux';
-import { isTopTeamGame, playersNamedBy, teamIdOf } from '@/domain';
+import { isTopTeamGame, oncePer, playersNamedBy, teamIdOf } from '@/domain';
 import type { DayDocument, DayHistory, Game, Player, Side, Standing, Team, TeamSummary } from '@/domain';
 
 /** All that the list draws. */
@@ -21,13 +21,19 @@ export interface Listing {
     history?: DayHistory;
 }
 
+// A regional day names 600 teams and 1,000 players, and each card needs a few.
+const indexOf = oncePer(({ teams, players }: DayDocument) => ({
+    teams: new Map(teams.map((team) => [team.id, team])),
+    players: new Map(players.map((player) => [player.id, player])),
+}));
+
 export function listingOf(game: Game, day: DayDocument, history?: DayHistory): Listing {
-    const named = playersNamedBy(game);
+    const { teams, players } = indexOf(day);
     return {
         game,
         date: day.date,
-        teams: day.teams.filter(({ id }) => id === game.awayTeamId || id === game.homeTeamId),
-        players: day.players.filter(({ id }) => named.includes(id)),
+        teams: [game.awayTeamId, game.homeTeamId].flatMap((id) => teams.get(id) ?? []),
+        players: playersNamedBy(game).flatMap((id) => players.get(id) ?? []),
         history: isTopTeamGame(game) ? history : undefined,
     };
 }

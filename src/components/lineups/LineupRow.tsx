@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label, Tag } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import type { LineupEntry, Player } from '@/domain';
+import { t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 
 /** Fixed, so that the names line up: one who has played several positions has them on two lines. */
@@ -19,7 +19,6 @@ interface LineupRowProps {
 }
 
 function LineupRow({ entry, player, figure, list, isAtBat }: LineupRowProps): ReactElement {
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const { fontScale } = useWindowDimensions();
     const isReplaced = list !== 'bench' && entry.state === 'replaced';

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label, Placeholder } from '@/components/common';
 import { AfterFirstFrame, StatsPage } from '@/components/statLines';
 import { isUpcoming, type ScoredGame } from '@/domain';
+import { t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 import TeamLists from './TeamLists';
 
 const BATTING_SIDES = ['R', 'L', 'S'] as const;
 
 export default function LineupsTab({ scored }: { scored: ScoredGame }): ReactElement {
-    const { t } = useTranslation();
     const { battingSide } = useAppTheme().palette;
     if (scored.lineup.length === 0)
         return <Placeholder title={t(isUpcoming(scored.game) ? 'game.lineups.notYet' : 'game.lineups.none')} />;

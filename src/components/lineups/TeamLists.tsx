@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Label, Panel, TeamBadge } from '@/components/common';
 import { figureOf, playerIn, teamOn, type LineupEntry, type ScoredGame, type Side } from '@/domain';
-import { useIsTablet, useNames, useStatLines } from '@/hooks';
+import { useIsTablet, useStatLines } from '@/hooks';
+import { names, t } from '@/locales';
 import { space } from '@/styles';
 import { lineupGroups } from './lineupGroups';
 import LineupRow from './LineupRow';
@@ -16,8 +16,6 @@ interface TeamListsProps {
 
 /** A card for each team that has such a list, side by side on a tablet. */
 export default function TeamLists({ scored, kind }: TeamListsProps): ReactElement | null {
-    const { t } = useTranslation();
-    const names = useNames();
     const isTablet = useIsTablet();
     const season = useStatLines(scored, 'season');
     const { game } = scored;

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
 import { outcomeFor, scoreOf, teamOn, type ScoredGame } from '@/domain';
-import { useNames } from '@/hooks';
+import { names } from '@/locales';
 import { space } from '@/styles';
 
 /** Stands in for the line score where the source gives no innings. */
 export default function BareScore({ scored }: { scored: ScoredGame }): ReactElement[] {
-    const names = useNames();
     return names.sides.map((side) => {
         const team = teamOn(scored, side);
         const hasLost = outcomeFor(scored.game, side) === 'loss';

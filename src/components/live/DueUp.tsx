@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Label, Panel } from '@/components/common';
 import { gameLineOf, PlayerName } from '@/components/players';
 import { figureOf, playerIn, type Half, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
+import { t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 
 interface DueUpProps {
@@ -13,7 +13,6 @@ interface DueUpProps {
 }
 
 export default function DueUp({ scored, half }: DueUpProps): ReactElement {
-    const { t } = useTranslation();
     const { palette } = useAppTheme();
     const season = useStatLines(scored, 'season');
     const { game, dueUp } = scored;

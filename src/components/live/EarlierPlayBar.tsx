@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Notice } from '@/components/common';
 import type { PlateAppearance } from '@/domain';
+import { t } from '@/locales';
 
 interface EarlierPlayBarProps {
     plateAppearance: PlateAppearance;
@@ -18,7 +18,6 @@ export default function EarlierPlayBar({
     onLeave,
     onBackToLog,
 }: EarlierPlayBarProps): ReactElement {
-    const { t } = useTranslation();
     return (
         <View style={styles.bar}>
             <Notice

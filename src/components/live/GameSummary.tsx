@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HomeRuns } from '@/components/boxScore';
 import { Label, LineScore, Panel } from '@/components/common';
@@ -8,6 +7,7 @@ import { PlayerName } from '@/components/players';
 import { DecisionTag } from '@/components/statLines';
 import { outcomeFor, playerIn, type ScoredGame } from '@/domain';
 import { useNextFrame } from '@/hooks';
+import { t } from '@/locales';
 import { space } from '@/styles';
 import ActionButton from './ActionButton';
 import BareScore from './BareScore';
@@ -28,7 +28,6 @@ interface GameSummaryProps {
 
 /** How a game went, as far as its source tells: the line score, the pitchers of record and the home runs. */
 export default function GameSummary({ scored, hasJustEnded }: GameSummaryProps): ReactElement {
-    const { t } = useTranslation();
     const { game, teams, pitches } = scored;
     const hasNames = useNextFrame(true, !hasJustEnded);
     const hasScore = useNextFrame(hasNames);

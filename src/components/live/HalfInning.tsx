@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Label, TeamBadge } from '@/components/common';
 import { battingSide, SIDES } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import { NO_ANCHOR, PLAIN_STACK, restingOffScreen } from './browserHints';
 import { halfKey, type LogSection } from './logSections';
@@ -16,9 +15,7 @@ interface HalfInningProps extends Omit<LogSection, 'key'>, Omit<PlayRowProps, 'e
 
 /** On a phone its wrapper has no style and so no native view: each line is the scroll view's own child, which can be held still. */
 function HalfInning({ inning, half, entries, pickedId, ...row }: HalfInningProps): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
-    const names = useNames();
     const team = inning > 0 ? row.teams[SIDES.indexOf(battingSide(half))] : undefined;
     return (
         <View style={[PLAIN_STACK, restingOffScreen((entries.length + 1) * MIN_TARGET)]}>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label, Panel } from '@/components/common';
 import { gameLineOf, OutcomeCell, turnsOf } from '@/components/players';
 import { figureOf, playerIn } from '@/domain';
 import { useHasLargeText } from '@/hooks';
+import { t } from '@/locales';
 import { space } from '@/styles';
 import MatchupNotes from './MatchupNotes';
 import MatchupSide from './MatchupSide';
@@ -14,7 +14,6 @@ import StatText from './StatText';
 
 /** Who pitches to whom. An earlier play shows no running figures, since those would be of now and not of then. */
 export default function Matchup({ scored, spotlight }: SpotlightProps): ReactElement {
-    const { t } = useTranslation();
     const hasLargeText = useHasLargeText();
     const { plateAppearance, stage } = spotlight;
     const { batterId, pitcherId, slot, isPinch } = plateAppearance;

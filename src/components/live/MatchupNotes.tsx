@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import { figureOf, NO_FIGURE, playerIn, runnerSituation, type StatLine, type StatRole } from '@/domain';
 import { useStatLines } from '@/hooks';
+import { t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 import type { SpotlightProps } from './spotlight';
 
 /** What a broadcaster would add: their past meetings, his record in this spot, and who comes next. */
 export default function MatchupNotes({ scored, spotlight: { plateAppearance, stage } }: SpotlightProps): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { game, dueUp } = scored;
     const { batterId, pitcherId } = plateAppearance;

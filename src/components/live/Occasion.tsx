@@ -1,17 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Eyebrow, Icon, Label, Panel } from '@/components/common';
 import { isUpcoming, type Game } from '@/domain';
-import { useDates, useNames } from '@/hooks';
+import { dates, names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 
 /** When and where a game is, or was to be. */
 export default function Occasion({ game }: { game: Game }): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
-    const names = useNames();
-    const dates = useDates();
     const { status, startTime } = game;
     const event = [names.wording(game.tournament), names.wording(game.round)].filter(Boolean).join(' · ');
     const isOff = status === 'postponed' || status === 'cancelled';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label, Panel } from '@/components/common';
 import { PitchSequence } from '@/components/pitches';
-import { useBasesText, usePlayText } from '@/hooks';
+import { usePlayText } from '@/hooks';
+import { basesText, t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 import ScoreTag from './ScoreTag';
 import { closingPlay, type SpotlightProps } from './spotlight';
@@ -13,11 +13,10 @@ const OUTS = ['none', 'one', 'two'] as const;
 
 /** Every pitch of the plate appearance on show, under a line that gives the situation and then how it ended. */
 export default function PitchPanel({ scored, spotlight: { plateAppearance, stage } }: SpotlightProps): ReactElement {
-    const { t } = useTranslation();
     const { palette } = useAppTheme();
     const { describeEntry } = usePlayText(scored.players);
     const { outs, runners } = stage === 'atBat' ? scored.game : plateAppearance.before;
-    const bases = useBasesText(runners);
+    const bases = basesText(runners);
     const ending = closingPlay(scored, plateAppearance);
     const { fill, text } = palette[ending && (plateAppearance.reached || ending.score) ? 'hit' : 'neutral'];
     const call = ending && t(`live.turningPoint.${turningPointOf(ending, walkOffIdOf(scored))}`, { play: describeEntry(ending) });

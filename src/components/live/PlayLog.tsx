@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, FilterPills, Label } from '@/components/common';
 import type { LogEntry, ScoredGame } from '@/domain';
 import { useNextFrame, usePlayText } from '@/hooks';
+import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 import { NO_ANCHOR } from './browserHints';
 import HalfInning from './HalfInning';
@@ -25,7 +25,6 @@ interface PlayLogProps extends Pick<ScoredGame, 'log' | 'players' | 'teams'> {
 
 function PlayLog(props: PlayLogProps): ReactElement {
     const { log, walkOffId, isWantedNow, players, teams, filter, onFilter, pickedId, onPick, landmarks } = props;
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { describeEntry } = usePlayText(players);
     // The pitch is drawn first, and the long log after it.

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label, Tappable, type IconName } from '@/components/common';
 import { isHit, type LogEntry, type Team } from '@/domain';
 import type { PlayText } from '@/hooks';
+import { t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import { scoreAfter } from './logSections';
 import ScoreTag from './ScoreTag';
@@ -28,7 +28,6 @@ export interface PlayRowProps {
 }
 
 function PlayRow({ entry, teams, describe, walkOffId, isPicked, onPick, landmarks }: PlayRowProps): ReactElement {
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const score = scoreAfter(entry);
     const ground = { backgroundColor: isPicked ? colors.primaryContainer : colors.surface, borderTopColor: colors.outlineVariant };

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Label, Panel } from '@/components/common';
 import { toneOf } from '@/components/pitches';
 import { BASE_NAMES, FIELD_POSITIONS, type Player } from '@/domain';
-import { useNames, usePlayText } from '@/hooks';
+import { usePlayText } from '@/hooks';
+import { names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 import Ballpark from './Ballpark';
 import { ballSpot, BASE_SPOTS, FIELD, FIELDER_SPOTS, flightPath, RUNNER_SPOTS } from './fieldGeometry';
@@ -17,9 +17,7 @@ interface DrawingProps extends FieldScene {
 }
 
 function Drawing({ fielders, runners, lastBall, players }: DrawingProps): ReactElement {
-    const { t } = useTranslation();
     const { palette } = useAppTheme();
-    const names = useNames();
     const { describeOutcome } = usePlayText(players);
     const nameOf = (playerId: string): string => names.player(players.find(({ id }) => id === playerId));
     const onBase = BASE_NAMES.flatMap((base) => (runners[base] ? { base, playerId: runners[base] } : []));

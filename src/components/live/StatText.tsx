@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { Label } from '@/components/common';
 import { figureOf, NO_FIGURE, splitInnings, type Counts } from '@/domain';
+import { t } from '@/locales';
 
 const LINES = {
     outing: ['ip', 'h', 'so', 'r'],
@@ -18,7 +18,6 @@ interface StatTextProps {
 
 /** A stat line as running text. An unknown figure is left out, and so are no saves. */
 function StatText({ line, values = {}, muted }: StatTextProps): ReactElement {
-    const { t } = useTranslation();
     const { whole, thirds } = splitInnings(values.outs ?? 0);
     const words = { ...values, whole, fraction: thirds ? `${thirds}/3` : '' };
     const parts = LINES[line]

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Starters } from '@/components/boxScore';
 import { Label } from '@/components/common';
 import { TeamLists } from '@/components/lineups';
 import { StatsPage } from '@/components/statLines';
 import { isCalledOff, isUpcoming, type ScoredGame } from '@/domain';
+import { t } from '@/locales';
 import GameSummary from './GameSummary';
 import Occasion from './Occasion';
 
 /** The Live tab before the game, for one called off, and for one whose source gives no plays. */
 export default function WithoutPitches({ scored }: { scored: ScoredGame }): ReactElement {
-    const { t } = useTranslation();
     const { game } = scored;
     const isAhead = isUpcoming(game) || (game.awayScore === null && !isCalledOff(game) && game.status !== 'final');
     return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadFailure, Placeholder } from '@/components/common';
 import MenuSection from '@/components/menu/MenuSection';
 import StatsPage from '@/components/statLines/StatsPage';
 import type { ScoredGame } from '@/domain';
 import { useDelay } from '@/hooks';
+import { t } from '@/locales';
 import { KEPT_FRESH, useVideosQuery } from '@/state';
 import VideoRow from './VideoRow';
 
@@ -15,7 +15,6 @@ interface MediaTabProps {
 }
 
 export default function MediaTab({ scored: { game } }: MediaTabProps): ReactElement {
-    const { t } = useTranslation();
     const { currentData, error, refetch } = useVideosQuery({ gameId: game.id, delay: useDelay() }, KEPT_FRESH);
     if (!currentData)
         return error && 'kind' in error ? <LoadFailure error={error} onRetry={refetch} /> : <Placeholder kind="loading" />;

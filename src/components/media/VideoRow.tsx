@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/common';
 import MenuRow from '@/components/menu/MenuRow';
 import type { Video } from '@/domain';
-import { useNames, useToast } from '@/hooks';
+import { useToast } from '@/hooks';
+import { names, t } from '@/locales';
 import { useAppTheme } from '@/styles';
 import { opensInBrowser, runningTimeOf, titleOf } from './videoFacts';
 
@@ -14,9 +14,7 @@ interface VideoRowProps {
 }
 
 export default function VideoRow({ video }: VideoRowProps): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
-    const names = useNames();
     const showToast = useToast();
     const isPage = opensInBrowser(video);
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, TeamBadge } from '@/components/common';
 import { CLUBS, type Team } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import { favoriteChosen, pinChosen, useAppDispatch, useAppSelector } from '@/state';
 import { space, useAppTheme } from '@/styles';
 import MenuPage from './MenuPage';
@@ -14,8 +13,6 @@ import SwitchRow from './SwitchRow';
 const TOP_LEAGUES = ['pro_central', 'pro_pacific'] as const;
 
 export default function FavoriteScreen(): ReactElement {
-    const { t } = useTranslation();
-    const names = useNames();
     const { palette } = useAppTheme();
     const dispatch = useAppDispatch();
     const { favoriteTeamId, pinFavorite } = useAppSelector((state) => state.preferences);

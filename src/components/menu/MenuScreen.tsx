@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/common';
 import { findClub } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import { useAppSelector } from '@/state';
 import MenuPage from './MenuPage';
 import MenuRow from './MenuRow';
@@ -17,8 +16,6 @@ const PAGES = [
 ] as const;
 
 export default function MenuScreen(): ReactElement {
-    const { t } = useTranslation();
-    const names = useNames();
     const club = useAppSelector((state) => findClub(state.preferences.favoriteTeamId));
     const favorite = club ? names.fullTeam(club) : t('menu.noFavorite');
     return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Label } from '@/components/common';
 import { isNotifOn, NOTIF_GROUPS, type NotifGroup } from '@/domain';
+import { t } from '@/locales';
 import { notifChosen, useAppDispatch, useAppSelector } from '@/state';
 import MenuPage from './MenuPage';
 import MenuSection from './MenuSection';
@@ -11,7 +11,6 @@ import SwitchRow from './SwitchRow';
 const GROUPS = Object.keys(NOTIF_GROUPS) as NotifGroup[];
 
 export default function NotificationsScreen(): ReactElement {
-    const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const { notif, favoriteTeamId } = useAppSelector((state) => state.preferences);
     return (

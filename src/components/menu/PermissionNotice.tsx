@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { Notice } from '@/components/common';
 import { useIsPushDenied } from '@/hooks';
+import { t } from '@/locales';
 
 export default function PermissionNotice(): ReactElement | null {
-    const { t } = useTranslation();
     const [isExplaining, setIsExplaining] = useState(false);
     if (!useIsPushDenied()) return null;
     // No page may open a browser's settings, so there the link says where they are.

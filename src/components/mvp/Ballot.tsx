@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label } from '@/components/common';
 import { MenuRow, MenuSection } from '@/components/menu';
 import { ballotOf, playerIn, teamOn, type ScoredGame } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
-import { useDayText } from './useDayText';
+import { dayText } from './dayText';
 
 interface BallotProps {
     scored: ScoredGame;
@@ -15,9 +14,6 @@ interface BallotProps {
 }
 
 export default function Ballot({ scored, choice, onChoose }: BallotProps): ReactElement {
-    const { t } = useTranslation();
-    const names = useNames();
-    const dayOf = useDayText(scored);
     const { palette } = useAppTheme();
     return (
         <View role="radiogroup" aria-label={t('mvp.title')} style={styles.ballot}>
@@ -30,7 +26,7 @@ export default function Ballot({ scored, choice, onChoose }: BallotProps): React
                             role="radio"
                             aria-checked={playerId === choice}
                             title={names.fullPlayer(playerIn(scored, playerId))}
-                            detail={dayOf(playerId)}
+                            detail={dayText(scored, playerId)}
                             right={playerId === choice && <Icon name="check" color={palette.accent} />}
                             onPress={() => onChoose(playerId)}
                         />

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadFailure, Placeholder } from '@/components/common';
 import { MenuPage } from '@/components/menu';
 import { ballotOf, SIDES } from '@/domain';
 import { useDelay, useGame, useToast } from '@/hooks';
+import { t } from '@/locales';
 import { KEPT_FRESH, useAppDispatch, useAppSelector, useMvpPollQuery, voteForMvp, type ApiProblem } from '@/state';
 import Ballot from './Ballot';
 import Results from './Results';
@@ -13,7 +13,6 @@ import VoteButton from './VoteButton';
 const REFRESH = { ...KEPT_FRESH, pollingInterval: 15_000 };
 
 export default function MvpScreen(): ReactElement {
-    const { t } = useTranslation();
     const { id } = useLocalSearchParams<{ id: string }>();
     const dispatch = useAppDispatch();
     const toast = useToast();

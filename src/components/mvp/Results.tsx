@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from 'react-native-paper';
 import { Label, Notice, Placeholder, TeamBadge } from '@/components/common';
 import { MenuSection } from '@/components/menu';
 import { ballotOf, playerIn, teamOn, type MvpPoll, type ScoredGame } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 
 interface ResultsProps {
@@ -15,8 +14,6 @@ interface ResultsProps {
 }
 
 export default function Results({ scored, poll, onChangeVote }: ResultsProps): ReactElement {
-    const { t } = useTranslation();
-    const names = useNames();
     const { colors, palette } = useAppTheme();
     const visitors = ballotOf(scored, 'away');
     return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SendButton } from '@/components/account';
+import { t } from '@/locales';
 import { signIn, useAppDispatch, useAppSelector, type ApiProblem } from '@/state';
 
 interface VoteButtonProps {
@@ -10,7 +10,6 @@ interface VoteButtonProps {
 
 /** Offers sign-in first, in the place of Submit. */
 export default function VoteButton({ choice, onSubmit }: VoteButtonProps): ReactElement {
-    const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const isSignedIn = useAppSelector((state) => state.account.token !== null);
     if (!isSignedIn) return <SendButton label={t('mvp.signIn')} failure={t('account.failed')} onSend={() => dispatch(signIn())} />;

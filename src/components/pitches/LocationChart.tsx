@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Label } from '@/components/common';
 import type { Hand } from '@/domain';
+import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 import ChartBackdrop from './ChartBackdrop';
 import { CANVAS, placeMarkers, regionOf } from './chartGeometry';
@@ -25,7 +25,6 @@ interface LocationChartProps {
 }
 
 export default function LocationChart({ pitches, batSide, helmetColor, selected, onSelect }: LocationChartProps): ReactElement {
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const places = placeMarkers(pitches);
     const plotted = pitches.flatMap((pitch) => {

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Label, Tappable } from '@/components/common';
 import { NO_FIGURE } from '@/domain';
+import { language, t } from '@/locales';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 import PitchMarker from './PitchMarker';
 import type { MarkedPitch } from './pitchSteps';
@@ -17,7 +17,6 @@ interface PitchRowProps extends MarkedPitch {
 }
 
 function PitchRow({ outcome, isNarrow, isSelected, onSelect, ...pitch }: PitchRowProps): ReactElement {
-    const { t, i18n } = useTranslation();
     const { colors } = useAppTheme();
     const { seq, number, balls, strikes } = pitch;
     const result = outcome || t(`pitches.result.${pitch.result}`);
@@ -46,7 +45,7 @@ function PitchRow({ outcome, isNarrow, isSelected, onSelect, ...pitch }: PitchRo
                 </View>
                 <View style={styles.details}>
                     {/* Kana are wide: a size down keeps チェンジアップ and its speed on one line. */}
-                    <Label size={i18n.language === 'ja' ? 11 : 12} muted style={styles.detail}>
+                    <Label size={language === 'ja' ? 11 : 12} muted style={styles.detail}>
                         {type}
                     </Label>
                     <Label size={12} weight="semibold" style={styles.detail}>

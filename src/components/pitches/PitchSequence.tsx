@@ -1,9 +1,9 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import { battingSide, teamIdOf, type PlateAppearance, type ScoredGame } from '@/domain';
 import { useHasLargeText } from '@/hooks';
+import { t } from '@/locales';
 import { space } from '@/styles';
 import LocationChart from './LocationChart';
 import PitchList from './PitchList';
@@ -18,7 +18,6 @@ interface PitchSequenceProps {
 
 /** A plate appearance's chart with its list. A long one's older pitches run on below in two columns, so that all stay in view. */
 export default function PitchSequence({ scored, plateAppearance }: PitchSequenceProps): ReactElement {
-    const { t } = useTranslation();
     const isStacked = useHasLargeText();
     const pitches = markPitches(scored, plateAppearance);
     const steps = pitchSteps(pitches, scored.log, plateAppearance.id);

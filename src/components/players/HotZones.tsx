@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label } from '@/components/common';
 import { Footnote, HistoryNote, Section } from '@/components/statLines';
 import { figureOf, playerIn } from '@/domain';
 import { useStatLines } from '@/hooks';
+import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 import Legend from './Legend';
 import type { PlayerProps } from './roleProps';
@@ -15,7 +15,6 @@ const GRID_WIDTH = 180;
 const TONES = { hot: 'danger', cold: 'hit', even: 'neutral' } as const;
 
 export default function HotZones({ scored, playerId }: PlayerProps): ReactElement {
-    const { t } = useTranslation();
     const { palette } = useAppTheme();
     const { fontScale } = useWindowDimensions();
     const { status, linesOf, lineOf } = useStatLines(scored, 'zone');

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import { Section } from '@/components/statLines';
 import { workloadByInning, type ThrownPitch } from '@/domain';
+import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 import Legend from './Legend';
 
@@ -12,7 +12,6 @@ const TALLEST_BAR = 64;
 const LONG_INNING = 25;
 
 export default function InningBars({ outing }: { outing: ThrownPitch[] }): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const innings = workloadByInning(outing);
     const unit = TALLEST_BAR / Math.max(LONG_INNING, ...innings.map(({ pitches }) => pitches));

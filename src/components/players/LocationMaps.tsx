@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Label } from '@/components/common';
 import { CANVAS, ChartBackdrop, chartPoint, shapeOf, toneOf, type MarkerTone } from '@/components/pitches';
 import { Footnote } from '@/components/statLines';
 import type { Hand, ThrownPitch } from '@/domain';
+import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 import Legend from './Legend';
 import SmallMarker from './SmallMarker';
@@ -14,7 +14,6 @@ const TONES = ['ball', 'strike', 'foul', 'out', 'reached'] as const;
 
 /** Where these pitches went, on one chart for each side of the plate. */
 export default function LocationMaps({ pitches }: { pitches: ThrownPitch[] }): ReactElement {
-    const { t } = useTranslation();
     const { palette } = useAppTheme();
     const located = pitches.flatMap((thrown) => {
         const point = chartPoint(thrown.pitch);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import { isHit, type PlateAppearance } from '@/domain';
+import { t } from '@/locales';
 import { inkOn, radius, useAppTheme, type Tone } from '@/styles';
 import { cellName, cellText } from './outcomeCells';
 
@@ -18,7 +18,6 @@ function toneOf({ result }: PlateAppearance): Tone {
 
 /** A plate appearance's result. Hits are blue, a home run solid, and runs batted in an amber figure at the end. */
 export default function OutcomeCell({ plateAppearance, showsInning }: OutcomeCellProps): ReactElement {
-    const { t } = useTranslation();
     const { palette } = useAppTheme();
     const { inning, rbi } = plateAppearance;
     const tint = palette[toneOf(plateAppearance)];

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FilterPills } from '@/components/common';
 import { Footnote, Section } from '@/components/statLines';
 import { pitchMixOf, type PitchType, type ThrownPitch } from '@/domain';
+import { t } from '@/locales';
 import LocationMaps from './LocationMaps';
 import SpeedPlot from './SpeedPlot';
 
@@ -10,7 +10,6 @@ type TypeChoice = PitchType | 'other' | 'all';
 
 /** Locations and speeds, both narrowed by one choice of pitch type. */
 export default function OutingCharts({ outing }: { outing: ThrownPitch[] }): ReactElement {
-    const { t } = useTranslation();
     const [picked, setPicked] = useState<TypeChoice>('all');
     const types = pitchMixOf(outing).map(({ pitchType }): PitchType | 'other' => pitchType ?? 'other');
     // A correction can take away the last pitch of a type.

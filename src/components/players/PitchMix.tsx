@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Label } from '@/components/common';
 import { shapeOf } from '@/components/pitches';
 import { StatTable, type StatRow } from '@/components/statLines';
 import { formatMean, formatPercent, NO_FIGURE, pitchMixOf, type PitchTypeUsage, type ThrownPitch } from '@/domain';
+import { t } from '@/locales';
 import { useAppTheme } from '@/styles';
 import Swatch from './Swatch';
 
 const COLUMNS = ['thrown', 'share', 'meanSpeed', 'topSpeed', 'whiffs'] as const;
 
 export default function PitchMix({ outing }: { outing: ThrownPitch[] }): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const hand = outing[0]?.hand ?? null;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FigureTiles, Footnote } from '@/components/statLines';
 import { figureOf, type Counts, type ThrownPitch } from '@/domain';
+import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 import PitchMix from './PitchMix';
 
@@ -13,7 +13,6 @@ interface PitcherDayProps {
 
 /** An outing at a glance: its big figures, the strike rate and what he threw. */
 export default function PitcherDay({ counts, outing }: PitcherDayProps): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { strikes, pitches } = counts;
     return (

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
 import type { Player, ScoredGame } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 import { positionsOf } from './playerFacts';
 
@@ -11,9 +10,7 @@ import { positionsOf } from './playerFacts';
 const LARGEST_NAME = 1.4;
 
 export default function PlayerHeading({ scored, player }: { scored: ScoredGame; player: Player }): ReactElement {
-    const { t } = useTranslation();
     const { battingSide } = useAppTheme().palette;
-    const names = useNames();
     const { bats, throws, number } = player;
     const team = scored.teams.find(({ id }) => id === player.teamId);
     const positions = positionsOf(scored, player.id).map((position) => t(`players.positionName.${position}`));

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Label, Tappable } from '@/components/common';
 import type { Player, StatRole } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import { MIN_TARGET, useAppTheme } from '@/styles';
 import { useOpenPlayer } from './openPlayer';
 
@@ -26,9 +25,8 @@ export default function PlayerName({
     standalone,
     numberOfLines,
 }: PlayerNameProps): ReactElement {
-    const { t } = useTranslation();
     const { battingSide } = useAppTheme().palette;
-    const name = useNames().player(player);
+    const name = names.player(player);
     const openPlayer = useOpenPlayer();
     const side = role === 'batting' ? player?.bats : player?.throws;
     const sideColor = side ? battingSide[side] : undefined;

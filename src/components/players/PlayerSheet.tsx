@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FilterPills, FramesLater, Sheet } from '@/components/common';
 import type { Player, ScoredGame, StatRole } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import BattingPage from './BattingPage';
 import PitchingPage from './PitchingPage';
 import { rolesOf } from './playerFacts';
@@ -20,8 +19,7 @@ interface PlayerSheetProps {
 }
 
 export default function PlayerSheet({ scored, player, firstRole, onClose }: PlayerSheetProps): ReactElement {
-    const { t } = useTranslation();
-    const name = useNames().fullPlayer(player);
+    const name = names.fullPlayer(player);
     const [picked, setPicked] = useState(firstRole);
     const roles = rolesOf(scored, player.id);
     const role = roles.find((each) => each === picked) ?? roles[0] ?? 'batting';

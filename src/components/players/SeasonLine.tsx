@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FigureTiles, Footnote, HistoryNote, Section } from '@/components/statLines';
 import { useStatLines } from '@/hooks';
+import { t } from '@/locales';
 import type { RoleProps } from './roleProps';
 
 const TILES = {
@@ -10,7 +10,6 @@ const TILES = {
 } as const;
 
 export default function SeasonLine({ scored, playerId, role }: RoleProps): ReactElement {
-    const { t } = useTranslation();
     const { status, lineOf } = useStatLines(scored, 'season');
     const line = lineOf(playerId, role);
     const { phase, season, isFarm } = scored.game;

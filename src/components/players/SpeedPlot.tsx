@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
 import { shapeOf, SVG_FONT } from '@/components/pitches';
 import { Footnote } from '@/components/statLines';
 import type { ThrownPitch } from '@/domain';
+import { t } from '@/locales';
 import { useAppTheme } from '@/styles';
 import SmallMarker from './SmallMarker';
 import { PLOT, speedPlotOf } from './speedPlotGeometry';
@@ -16,7 +16,6 @@ interface SpeedPlotProps {
 }
 
 export default function SpeedPlot({ outing, isChosen }: SpeedPlotProps): ReactElement {
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const plot = speedPlotOf(outing);
     if (!plot) return <Footnote>{t('players.speed.none')}</Footnote>;

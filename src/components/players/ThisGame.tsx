@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DecisionTag, Footnote, Section } from '@/components/statLines';
 import { isCalledOff, isUpcoming, type Counts } from '@/domain';
+import { t } from '@/locales';
 import { absenceFrom, gameLineOf } from './playerFacts';
 import type { RoleProps } from './roleProps';
 
@@ -12,7 +12,6 @@ export default function ThisGame({
     role,
     children,
 }: RoleProps & { children: (counts: Counts) => ReactNode }): ReactElement {
-    const { t } = useTranslation();
     const { game } = scored;
     const counts = isUpcoming(game) || isCalledOff(game) ? undefined : gameLineOf(scored, playerId, role);
     return (

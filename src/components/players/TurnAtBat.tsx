@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label, Tappable } from '@/components/common';
 import { PitchSequence } from '@/components/pitches';
 import { playerIn, type PlateAppearance, type ScoredGame } from '@/domain';
-import { useNames, usePlayText } from '@/hooks';
+import { usePlayText } from '@/hooks';
+import { names, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import OutcomeCell from './OutcomeCell';
 
@@ -15,12 +15,11 @@ interface TurnAtBatProps {
 
 /** One plate appearance in words. It opens to its pitches. */
 export default function TurnAtBat({ scored, plateAppearance }: TurnAtBatProps): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { describeOutcome } = usePlayText(scored.players);
     const [isOpen, setIsOpen] = useState(false);
     const { id, inning, pitcherId, result } = plateAppearance;
-    const pitcher = useNames().player(playerIn(scored, pitcherId));
+    const pitcher = names.player(playerIn(scored, pitcherId));
     const count = scored.pitches.filter(({ paId }) => paId === id).length;
     return (
         <View style={[styles.turn, { borderColor: colors.outlineVariant }]}>

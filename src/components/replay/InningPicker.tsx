@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Label, Tappable } from '@/components/common';
+import { t } from '@/locales';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 import { halfStarts, type ReplayStep } from './replaySteps';
 
@@ -14,7 +14,6 @@ interface InningPickerProps {
 }
 
 export default function InningPicker({ steps, index, onSeek }: InningPickerProps): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { width, fontScale } = useWindowDimensions();
     const strip = useRef<ScrollView>(null);

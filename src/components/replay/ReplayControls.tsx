@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Label, Tappable } from '@/components/common';
+import { t } from '@/locales';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 import { nextBatter, previousBatter, type ReplayStep } from './replaySteps';
 import Scrubber from './Scrubber';
@@ -14,7 +14,6 @@ interface ReplayControlsProps {
 }
 
 export default function ReplayControls({ steps, index, onSeek }: ReplayControlsProps): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { bottom } = useSafeAreaInsets();
     const progress = t('game.replay.progress', { pitch: steps[index]?.pitches, pitches: steps.at(-1)?.pitches });

@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Placeholder } from '@/components/common';
 import { GameNotices, Scoreboard } from '@/components/game';
@@ -7,6 +6,7 @@ import { LiveTab } from '@/components/live';
 import { PlayerSheetHost } from '@/components/players';
 import type { HeadedRecord } from '@/domain';
 import type { LiveDocument } from '@/hooks';
+import { t } from '@/locales';
 import { useAppTheme } from '@/styles';
 import InningPicker from './InningPicker';
 import ReplayControls from './ReplayControls';
@@ -18,7 +18,6 @@ interface ReplayPlayerProps {
 }
 
 export default function ReplayPlayer({ record, source }: ReplayPlayerProps): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const steps = useMemo(() => replaySteps(record), [record]);
     const [place, setPlace] = useState({ id: FIRST_STEP.id, index: 0 });

@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadFailure, Placeholder, Screen, TopBar } from '@/components/common';
 import { DelayControl } from '@/components/game';
 import { useDelay, useGameRecord } from '@/hooks';
+import { t } from '@/locales';
 import ReplayPlayer from './ReplayPlayer';
 
 export default function ReplayView(): ReactElement {
-    const { t } = useTranslation();
     const { id } = useLocalSearchParams<{ id: string }>();
     const source = useGameRecord(id);
     const { document, error, refresh } = source;

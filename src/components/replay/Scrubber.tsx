@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type DimensionValue, type GestureResponderEvent } from 'react-native';
+import { t } from '@/locales';
 import { MIN_TARGET, useAppTheme } from '@/styles';
 import type { ReplayStep } from './replaySteps';
 
@@ -17,7 +17,6 @@ interface ScrubberProps {
 
 /** A track over the whole game, with a mark at each run. */
 export default function Scrubber({ steps, index, valueText, onSeek }: ScrubberProps): ReactElement {
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const track = useRef({ left: 0, width: 0 });
     const last = steps.length - 1;

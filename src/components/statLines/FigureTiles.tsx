@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label, Tappable } from '@/components/common';
 import { figureOf, type Counts, type FigureName, type StatRole } from '@/domain';
+import { t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import Explanation from './Explanation';
-import { useTerms } from './terms';
+import { termsOf } from './terms';
 
 interface FigureTilesProps {
     role: StatRole;
@@ -22,10 +22,9 @@ const ROWS = { lead: { size: 24, minWidth: 64 }, rest: { size: 16, minWidth: MIN
 
 /** A stat line as figures over their captions. A tap explains one. */
 export default function FigureTiles({ role, counts, lead, spellsOut, rest }: FigureTilesProps): ReactElement {
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const fontScale = Math.min(useWindowDimensions().fontScale, 2);
-    const terms = useTerms(role);
+    const terms = termsOf(role);
     const [explained, setExplained] = useState<FigureName>();
 
     const renderTile = (name: FigureName, { size, minWidth }: typeof ROWS.lead, caption: string): ReactElement => (

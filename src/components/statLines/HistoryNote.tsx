@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StatLine } from '@/domain';
 import type { StatLines } from '@/hooks';
+import { t } from '@/locales';
 import Footnote from './Footnote';
 
 interface HistoryNoteProps {
@@ -14,7 +14,6 @@ interface HistoryNoteProps {
 
 /** Says why figures from earlier games are missing, or how many games they rest on if that may not be all. */
 export default function HistoryNote({ status, line, whenEmpty }: HistoryNoteProps): ReactElement | null {
-    const { t } = useTranslation();
     if (status !== 'ready') return <Footnote>{t(`figures.${status}`)}</Footnote>;
     if (!line || line.partial?.games === 0) return <Footnote>{whenEmpty ?? t('figures.none')}</Footnote>;
     return line.partial ? <Footnote>{t('figures.partial', { count: line.partial.games })}</Footnote> : null;

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
 import { figureOf, sumCounts, type ScoredGame, type StatLine, type StatRole } from '@/domain';
-import { useDates, useNames, useStatLines } from '@/hooks';
+import { useStatLines } from '@/hooks';
+import { dates, names, t } from '@/locales';
 import { cellsOf } from './cells';
 import DecisionTag from './DecisionTag';
 import Footnote from './Footnote';
@@ -11,7 +11,7 @@ import HistoryNote from './HistoryNote';
 import Section from './Section';
 import StatTable from './StatTable';
 import type { StatRow } from './TableRow';
-import { useTerms } from './terms';
+import { termsOf } from './terms';
 
 interface LastFiveProps {
     scored: ScoredGame;
@@ -26,10 +26,8 @@ const COLUMNS = {
 } as const;
 
 export default function LastFive({ scored, playerId, role, aside }: LastFiveProps): ReactElement {
-    const { t } = useTranslation();
-    const terms = useTerms(role);
-    const names = useNames();
-    const { shortDay } = useDates();
+    const terms = termsOf(role);
+    const { shortDay } = dates;
     const { status, linesOf } = useStatLines(scored, 'last5');
     const lines = linesOf(playerId).filter(({ key }) => key.startsWith(role));
     const title = t(`figures.lastFive.${role}`);

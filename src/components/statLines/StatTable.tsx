@@ -1,14 +1,14 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { Icon, Label, Tappable } from '@/components/common';
 import type { StatRole } from '@/domain';
 import { useIsTablet, useOwnSwipes, useReducedMotion } from '@/hooks';
+import { t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import Explanation from './Explanation';
 import { layOutTable, nextStop } from './tableLayout';
 import TableRow, { type StatRow } from './TableRow';
-import { useTerms, type TermName } from './terms';
+import { termsOf, type TermName } from './terms';
 import { usePinnedColumn, WEB_SNAP_POINT, webSnapping } from './usePinnedColumn';
 
 interface StatTableProps {
@@ -30,7 +30,6 @@ const PAGE_MARGINS = 2 * (space.tight + space.lg - space.xs);
 /** Figures by row. The headings of the rows stay in view while the columns scroll, and a column's heading explains it. */
 export default function StatTable(props: StatTableProps): ReactElement {
     const { label, role, columns, keyColumn, lastEssential, rows, minHeadingWidth = 112 } = props;
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const window = useWindowDimensions();
     const isStill = useReducedMotion();
@@ -40,7 +39,7 @@ export default function StatTable(props: StatTableProps): ReactElement {
     const scroller = useRef<ScrollView>(null);
     useOwnSwipes(scroller);
     const { pinned, onScroll, currentOffset } = usePinnedColumn();
-    const allTerms = useTerms(role);
+    const allTerms = termsOf(role);
     const terms = columns.map((name) => allTerms[name]);
     const content = {
         headings: terms.map(({ short }) => short),

@@ -1,10 +1,10 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Placeholder } from '@/components/common';
+import { t } from '@/locales';
 import { useAppTheme } from '@/styles';
 
 interface PlaybackProps {
@@ -17,7 +17,6 @@ interface PlaybackProps {
 const mayStart = (): boolean => Platform.OS !== 'web' || navigator.userActivation?.hasBeenActive !== false;
 
 export default function Playback({ url, isCovered, onRetry }: PlaybackProps): ReactElement {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { bottom } = useSafeAreaInsets();
     const player = useVideoPlayer(url);

@@ -1,17 +1,15 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadFailure, NothingHere, Placeholder, Screen, TopBar } from '@/components/common';
 import { titleOf } from '@/components/media';
-import { useDelay, useNames } from '@/hooks';
+import { useDelay } from '@/hooks';
+import { names, t } from '@/locales';
 import { KEPT_FRESH, useVideosQuery } from '@/state';
 import Playback from './Playback';
 import { useLandscape } from './useLandscape';
 
 /** The route names a video and never a URL, so a link plays only what the feed has sent. */
 export default function VideoScreen(): ReactElement {
-    const { t } = useTranslation();
-    const names = useNames();
     const { id, videoId } = useLocalSearchParams<{ id: string; videoId: string }>();
     const { currentData: videos, error, refetch } = useVideosQuery({ gameId: id, delay: useDelay() }, KEPT_FRESH);
     const [attempt, setAttempt] = useState(0);

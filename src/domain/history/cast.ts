@@ -1,8 +1,8 @@
 import { sideOfTeam } from '../games';
+import { oncePer } from '../oncePer';
 import type { ScoredGame } from '../schemas/document.schema';
 import { SIDES, type Side, type StatRole } from '../vocabulary';
 import { STAT_ROLES } from './contributions';
-import { oncePer } from './oncePer';
 
 /** Someone whom a game names, and the roles that he is expected to have in it. */
 export interface CastMember {

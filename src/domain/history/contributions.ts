@@ -1,10 +1,10 @@
 import { batSideFacing, isUnderWay, otherSide, runnerSituation, teamIdOf } from '../games';
+import { oncePer } from '../oncePer';
 import { isComplete } from '../results';
 import type { Player } from '../schemas/basics.schema';
 import type { ScoredGame } from '../schemas/document.schema';
 import type { Pitch, PlateAppearance } from '../schemas/play.schema';
 import { ZONE_EDGES, type Counts, type Hand, type Phase, type StatRole } from '../vocabulary';
-import { oncePer } from './oncePer';
 import { packTurn, ZONE_CELLS, type Turn } from './turns';
 
 export const STAT_ROLES: readonly StatRole[] = ['batting', 'pitching'];

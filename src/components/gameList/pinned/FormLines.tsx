@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label, OutcomeMark, Tappable } from '@/components/common';
 import { otherSide, outcomeFor, scoreOf, sideOfTeam, type Game, type Team, type TeamSummary } from '@/domain';
-import { useDates, useNames } from '@/hooks';
+import { dates, names, t } from '@/locales';
 import { MIN_TARGET, space } from '@/styles';
 import CardLine, { Mention } from '../CardLine';
 import { openGame, teamListed } from '../listing';
@@ -17,9 +16,6 @@ interface OtherGameProps {
 
 /** "Jul 9 **Win 5–3** at Giants", or "Next **Jul 11 14:00** vs Carp". A past day's card tells no later result. */
 function OtherGame({ club, game, teams, isNext }: OtherGameProps): ReactElement {
-    const { t } = useTranslation();
-    const names = useNames();
-    const dates = useDates();
     const side = sideOfTeam(game, club.id) ?? 'home';
     const opponent = teamListed({ game, teams }, otherSide(side));
     const outcome = !isNext && outcomeFor(game, side);
@@ -45,7 +41,6 @@ interface FormLinesProps {
 
 /** The foot of the pinned card: the last five results, and the games before and after this day. */
 export default function FormLines({ club, summary, showsPrevious, showsNext }: FormLinesProps): ReactElement {
-    const { t } = useTranslation();
     const { lastFive = [], previous, next, teams = [] } = summary ?? {};
     const spoken = `${t('gameList.pinned.lastFive')}: ${lastFive.map((outcome) => t(`common.outcome.${outcome}`)).join(', ')}`;
     const last = showsPrevious && previous;

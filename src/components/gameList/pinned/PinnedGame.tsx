@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Label, LineScore, Notice, Tag, Tappable } from '@/components/common';
 import {
@@ -13,7 +12,8 @@ import {
     type Team,
     type TeamSummary,
 } from '@/domain';
-import { useNames, usePlayText } from '@/hooks';
+import { usePlayText } from '@/hooks';
+import { names, t } from '@/locales';
 import { space } from '@/styles';
 import CardLine, { Mention } from '../CardLine';
 import { openGame, playerListed, type Listing } from '../listing';
@@ -30,7 +30,6 @@ interface PinnedGameProps {
 }
 
 function LastScoringPlay({ listing }: Pick<PinnedGameProps, 'listing'>): ReactElement | null {
-    const { t } = useTranslation();
     const { describeEntry } = usePlayText(listing.players);
     const play = listing.game.lastScoringPlay;
     if (!play) return null;
@@ -45,8 +44,6 @@ function LastScoringPlay({ listing }: Pick<PinnedGameProps, 'listing'>): ReactEl
 }
 
 function HomeRunLine({ listing }: Pick<PinnedGameProps, 'listing'>): ReactElement | null {
-    const { t } = useTranslation();
-    const names = useNames();
     const { game, teams } = listing;
     if (game.homeRuns.length === 0) return null;
     return (
@@ -66,8 +63,6 @@ function HomeRunLine({ listing }: Pick<PinnedGameProps, 'listing'>): ReactElemen
 
 /** The pinned card's face for each state of the day's game. */
 export default function PinnedGame({ club, listing, summary }: PinnedGameProps): ReactElement {
-    const { t } = useTranslation();
-    const names = useNames();
     const { game, teams } = listing;
     const side = sideOfTeam(game, club.id) ?? 'home';
     const outcome = outcomeFor(game, side);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Eyebrow, Icon, Label, Tappable } from '@/components/common';
 import type { Standing, Team } from '@/domain';
-import { useNames, useToast } from '@/hooks';
+import { useToast } from '@/hooks';
+import { names, t } from '@/locales';
 import { pinChosen, useAppDispatch } from '@/state';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 
@@ -17,11 +17,9 @@ interface PinnedHeadingProps {
 }
 
 export default function PinnedHeading({ club, standing, onOpenTable }: PinnedHeadingProps): ReactElement {
-    const { t } = useTranslation();
     const { colors, palette } = useAppTheme();
     const dispatch = useAppDispatch();
     const showToast = useToast();
-    const names = useNames();
     const { width, fontScale } = useWindowDimensions();
     const ink = palette.warning.text;
     const place =

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Label, Panel, Sheet } from '@/components/common';
 import { isUpcoming, type DayHistory, type Team, type TeamSummary } from '@/domain';
 import { useIsTablet } from '@/hooks';
+import { t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 import { standingOf, type Listing } from '../listing';
 import FormLines from './FormLines';
@@ -22,7 +22,6 @@ interface PinnedTeamProps {
 }
 
 export default function PinnedTeam({ club, date, listing, history, summary }: PinnedTeamProps): ReactElement {
-    const { t } = useTranslation();
     const { palette } = useAppTheme();
     const isTablet = useIsTablet();
     const [isTableOpen, setIsTableOpen] = useState(false);

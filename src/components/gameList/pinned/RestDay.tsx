@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
 import type { Standing, Team } from '@/domain';
-import { useNames } from '@/hooks';
+import { names, t } from '@/locales';
 import { space } from '@/styles';
 
 interface RestDayProps {
@@ -12,8 +11,6 @@ interface RestDayProps {
 }
 
 export default function RestDay({ club, standing }: RestDayProps): ReactElement {
-    const { t } = useTranslation();
-    const names = useNames();
     return (
         <View style={styles.row}>
             <TeamBadge team={club} />

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
 import { findClub, formatAverage, NO_FIGURE, type Standing, type Team } from '@/domain';
-import { useDates, useNames } from '@/hooks';
+import { dates, names, t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 
 const COLUMNS = [
@@ -21,9 +20,6 @@ interface StandingsTableProps {
 }
 
 export default function StandingsTable({ club, date, standings }: StandingsTableProps): ReactElement {
-    const { t } = useTranslation();
-    const names = useNames();
-    const dates = useDates();
     const { palette } = useAppTheme();
 
     const renderRow = (row: Standing): ReactElement | undefined => {

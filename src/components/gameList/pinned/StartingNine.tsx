@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Eyebrow, Label } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import type { Side } from '@/domain';
+import { t } from '@/locales';
 import { space } from '@/styles';
 import CardLine from '../CardLine';
 import { playerListed, type Listing } from '../listing';
@@ -16,7 +16,6 @@ interface StartingNineProps {
 }
 
 export default function StartingNine({ listing, side }: StartingNineProps): ReactElement | null {
-    const { t } = useTranslation();
     const minWidth = SLOT_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
     const nine = listing.game.startingNine?.[side];
     if (!nine?.length) return null;

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { isCalledOff, isUpcoming, otherSide, outcomeFor, scoreOf, sideOfTeam, teamIdOf } from '@/domain';
 import type { Game, GameOutcome, Side, Team, TeamCalendar } from '@/domain';
-import { useDates, useNames } from '@/hooks';
+import { dates, names, t } from '@/locales';
 
 /** One game as the calendar's club sees it. */
 export interface DayEntry {
@@ -14,11 +13,7 @@ export interface DayEntry {
     spoken: string;
 }
 
-export function useDayEntries({ games, teams }: TeamCalendar, teamId: string): (date: string) => DayEntry[] {
-    const { t } = useTranslation();
-    const names = useNames();
-    const dates = useDates();
-
+export function dayEntries({ games, teams }: TeamCalendar, teamId: string, date: string): DayEntry[] {
     const entryOf = (game: Game): DayEntry => {
         const side = sideOfTeam(game, teamId) ?? 'home';
         const opponent = teams.find(({ id }) => id === teamIdOf(game, otherSide(side)));
@@ -36,5 +31,5 @@ export function useDayEntries({ games, teams }: TeamCalendar, teamId: string): (
         return { id: game.id, side, opponent, outcome, gist, spoken: spoken.filter(Boolean).join(' ') };
     };
 
-    return (date) => games.filter((game) => game.date === date).map(entryOf);
+    return games.filter((game) => game.date === date).map(entryOf);
 }

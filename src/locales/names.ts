@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Player, Side, Team, Wording } from '@/domain';
+import { language } from './i18n';
 
-export interface Names {
+interface Names {
     /** The short name: "Tigers", 阪神. */
     team: (team: Team) => string;
     fullTeam: (team: Team) => string;
@@ -33,6 +33,4 @@ const JAPANESE: Names = {
     sides: ['home', 'away'],
 };
 
-export function useNames(): Names {
-    return useTranslation().i18n.language === 'ja' ? JAPANESE : ENGLISH;
-}
+export const names = language === 'ja' ? JAPANESE : ENGLISH;

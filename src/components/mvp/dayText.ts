@@ -1,0 +1,19 @@
+import { figureOf, splitInnings, type Counts, type ScoredGame } from '@/domain';
+import { t } from '@/locales';
+
+/** What a player did in the game, in a few words to vote by. Undefined where he did nothing, or nothing is known. */
+export function dayText({ batting, pitching }: ScoredGame, playerId: string): string | undefined {
+    const [atBat = {}, outing = {}] = [batting, pitching].map(
+        (lines): Counts | undefined => lines.find((line) => line.playerId === playerId)?.values
+    );
+    const { whole, thirds } = splitInnings(outing.outs ?? 0);
+    const parts = [
+        outing.outs !== undefined &&
+            t('live.figure.ip', { value: figureOf('ip', outing), whole, fraction: thirds ? `${thirds}/3` : '' }),
+        outing.r !== undefined && t('live.figure.r', { value: outing.r }),
+        atBat.ab && t('live.hitsInAtBats', { h: figureOf('h', atBat), ab: atBat.ab }),
+        atBat.hr && t('live.figure.hr', { value: atBat.hr }),
+        atBat.rbi && t('live.figure.rbi', { value: atBat.rbi }),
+    ];
+    return parts.filter(Boolean).join(t('live.betweenFigures')) || undefined;
+}

@@ -1,0 +1,36 @@
+import 'dayjs/locale/ja';
+import { createInstance } from 'i18next';
+import { deviceLanguages } from './deviceLanguages';
+import * as en from './en';
+import * as ja from './ja';
+
+declare module 'i18next' {
+    interface CustomTypeOptions {
+        resources: { translation: typeof en };
+    }
+}
+
+const TEXTS = { en, ja } satisfies Record<string, typeof en>;
+const ORDINAL_ENDINGS = ['th', 'st', 'nd', 'rd'];
+
+// Hermes has no Intl.PluralRules, which i18next's own ordinals need.
+function ordinal(number: number): string {
+    const isTeen = Math.floor(number / 10) % 10 === 1;
+    return `${number}${(!isTeen && ORDINAL_ENDINGS[number % 10]) || 'th'}`;
+}
+
+/** The device's, as the app starts. It never changes meanwhile, so no component has to subscribe to it. */
+export const language = deviceLanguages().find((each) => each && each in TEXTS) ?? 'en';
+
+export const i18n = createInstance();
+
+void i18n.init({
+    lng: language,
+    resources: { en: { translation: { ...TEXTS.en } }, ja: { translation: { ...TEXTS.ja } } },
+    initAsync: false,
+    // React draws every string as text.
+    interpolation: { escapeValue: false },
+});
+i18n.services.formatter?.add('ordinal', ordinal);
+
+export const t = i18n.getFixedT(language);
