@@ -10,7 +10,6 @@ const MOST_COPIES = 60;
 // Browsers give a site 5 million bytes at two a character, and Android reads no row over 2 MB.
 const MOST_CHARACTERS = 1_800_000;
 const SETTLE_MS = 300;
-const WRITE_EVERY_MS = 20_000;
 
 /** What the backend said of a path, kept for the next start and for when it can't be reached. */
 export interface SavedCopy<Data> {
@@ -22,8 +21,9 @@ export interface SavedCopy<Data> {
 type IndexEntry = [key: string, characters: number];
 
 const unwritten = new Map<string, SavedCopy<unknown>>();
-const writtenAt = new Map<string, number>();
-let due: { at: number; timer: ReturnType<typeof setTimeout> } | undefined;
+/** Written in this run, or found too large or refused. */
+const tried = new Set<string>();
+let due: ReturnType<typeof setTimeout> | undefined;
 let writing = Promise.resolve();
 
 /** Whether a copy shows nothing that a fan watching with this delay is yet to see. */
@@ -52,30 +52,28 @@ export async function readCopy<Data>(path: string, delay: Delay): Promise<SavedC
     return copy && spoilsNothing(copy, delay) ? (copy as SavedCopy<Data>) : undefined;
 }
 
-/** A path that is new is written in a moment, and one that keeps changing only now and then. */
+/** A path that is new is written in a moment. Its changes wait for `flushCopies`, since a write would stall the screen that shows them. */
 export function saveCopy(path: string, copy: SavedCopy<unknown>): void {
     unwritten.set(PREFIX + path, copy);
-    const at = Math.max(Date.now() + SETTLE_MS, (writtenAt.get(PREFIX + path) ?? 0) + WRITE_EVERY_MS);
-    if (due && due.at <= at) return;
-    clearTimeout(due?.timer);
-    due = { at, timer: setTimeout(flushCopies, at - Date.now()) };
+    if (!tried.has(PREFIX + path)) due ??= setTimeout(flushCopies, SETTLE_MS);
 }
 
+/** For when a screen closes, or the app leaves the foreground. */
 export function flushCopies(): Promise<void> {
-    clearTimeout(due?.timer);
+    clearTimeout(due);
     due = undefined;
     // With the disk full the app works on, and has less to show offline.
-    writing = writing.then(writeUnwritten).catch(() => unwritten.clear());
+    writing = writing.then(writeUntried).catch(() => unwritten.clear());
     return writing;
 }
 
-async function writeUnwritten(): Promise<void> {
+async function writeUntried(): Promise<void> {
     for (const [key, copy] of [...unwritten]) {
+        tried.add(key);
         const json = JSON.stringify(copy);
         if (json.length <= MOST_CHARACTERS) {
             await makeRoom([key, json.length]);
             await AsyncStorage.setItem(key, checksum(json) + json);
-            writtenAt.set(key, Date.now());
         }
         if (unwritten.get(key) === copy) unwritten.delete(key);
     }
@@ -91,7 +89,7 @@ async function makeRoom(newest: IndexEntry): Promise<void> {
     const kept = new Map([newest, ...older].slice(0, MOST_COPIES).filter(([, size]) => (characters += size) <= MOST_CHARACTERS));
 
     const dropped = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX) && !kept.has(key));
-    dropped.forEach((key) => writtenAt.delete(key));
+    dropped.forEach((key) => tried.delete(key));
     if (dropped.length > 0) await AsyncStorage.multiRemove(dropped);
     await writeJson(INDEX_KEY, [...kept]);
 }
