@@ -63,11 +63,11 @@ export function flushCopies(): Promise<void> {
     clearTimeout(due);
     due = undefined;
     // With the disk full the app works on, and has less to show offline.
-    writing = writing.then(writeUntried).catch(() => unwritten.clear());
+    writing = writing.then(writeUnwritten).catch(() => unwritten.clear());
     return writing;
 }
 
-async function writeUntried(): Promise<void> {
+async function writeUnwritten(): Promise<void> {
     for (const [key, copy] of [...unwritten]) {
         tried.add(key);
         const json = JSON.stringify(copy);
@@ -89,7 +89,6 @@ async function makeRoom(newest: IndexEntry): Promise<void> {
     const kept = new Map([newest, ...older].slice(0, MOST_COPIES).filter(([, size]) => (characters += size) <= MOST_CHARACTERS));
 
     const dropped = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX) && !kept.has(key));
-    dropped.forEach((key) => tried.delete(key));
     if (dropped.length > 0) await AsyncStorage.multiRemove(dropped);
     await writeJson(INDEX_KEY, [...kept]);
 }
