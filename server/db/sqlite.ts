@@ -1,10 +1,21 @@
 import { closeSync, existsSync, openSync, statSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver, type DatabaseConnection, type Driver } from 'kysely';
+import {
+    CompiledQuery,
+    Kysely,
+    SqliteAdapter,
+    SqliteDialect,
+    SqliteDriver,
+    type DatabaseConnection,
+    type Driver,
+    type SqliteDatabase,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { Storage } from './storage';
 import type { Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
+const PREPARED_SQL_LENGTH = 100_000;
 
 class ImmediateDriver extends SqliteDriver {
     override async beginTransaction(connection: DatabaseConnection): Promise<void> {
@@ -19,8 +30,24 @@ class TransactionalAdapter extends SqliteAdapter {
     }
 }
 
+/** Preparing a small query costs more than running it. Kysely would prepare each one anew. */
+function reusingStatements(database: Sqlite.Database): SqliteDatabase {
+    const statements = new LRUCache<string, Sqlite.Statement>({
+        maxSize: PREPARED_SQL_LENGTH,
+        sizeCalculation: (_, text) => text.length,
+        memoMethod: (text) => database.prepare(text),
+    });
+    return {
+        prepare: (text) => statements.memo(text),
+        close: () => database.close(),
+        get inTransaction() {
+            return database.inTransaction;
+        },
+    };
+}
+
 class DurableDialect extends SqliteDialect {
-    constructor(private readonly database: Sqlite.Database) {
+    constructor(private readonly database: SqliteDatabase) {
         super({ database });
     }
 
@@ -80,7 +107,7 @@ export function readSqlite(file: string): Kysely<Tables> {
 export function openSqlite(file: string): Storage {
     const lock = file === IN_MEMORY ? null : lockAgainstOtherServers(file);
     try {
-        const db = new Kysely<Tables>({ dialect: new DurableDialect(connect(file)) });
+        const db = new Kysely<Tables>({ dialect: new DurableDialect(reusingStatements(connect(file))) });
         return {
             db,
             fingerprint: async () => (lock ? fingerprintOf(file) : IN_MEMORY),
