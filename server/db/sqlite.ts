@@ -15,6 +15,7 @@ import type { Storage } from './storage';
 import type { Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
+/** The total length of the statements that are kept prepared. */
 const PREPARED_SQL_LENGTH = 100_000;
 
 class ImmediateDriver extends SqliteDriver {
