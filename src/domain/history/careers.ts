@@ -52,15 +52,14 @@ function exceeds(stated: Counts, spells: Spell[]): boolean {
 /** The roles that each player has today or has had before, looking at one phase only if it is given. */
 export function careersOf(past: Past, onlyPhase?: Phase): Career[] {
     const { game } = past.scored;
-    const spellsByRole = groupBy(past.spells, ({ playerId, role }) => roleKey(playerId, role));
+    const spellsByPlayer = groupBy(past.spells, ({ playerId }) => playerId);
     const todayByRole = contributionsByRole(past.scored);
     const competition = competitionOf(game);
     const isInScope = ({ phase }: { phase: Phase }): boolean => !onlyPhase || phase === onlyPhase;
 
     return past.cast.flatMap((member) =>
         STAT_ROLES.flatMap((role) => {
-            const key = roleKey(member.playerId, role);
-            const spells = spellsByRole.get(key) ?? [];
+            const spells = spellsByPlayer.get(member.playerId)?.filter((spell) => spell.role === role) ?? [];
             const stated = past.record.before?.find(({ playerId }) => playerId === member.playerId)?.[role];
             if (!member.roles.has(role) && spells.length === 0 && !Object.values(stated ?? {}).some(Boolean)) return [];
 
@@ -70,7 +69,7 @@ export function careersOf(past: Past, onlyPhase?: Phase): Career[] {
                 member,
                 role,
                 spells: spells.filter(isInScope),
-                today: todayByRole.get(key),
+                today: todayByRole.get(roleKey(member.playerId, role)),
                 stated,
                 isShort: stated !== undefined && exceeds(stated, thisSeason),
                 gaps: past.gaps.filter((gap) => teamIds.has(gap.teamId) && isInScope(gap)),

@@ -2,7 +2,7 @@ import { addCounts, zeroCounts } from '../counts';
 import { RUNNER_SITUATIONS } from '../games';
 import { BATTING_COUNTS, HANDS, PITCHING_COUNTS, type Counts, type Phase, type StatRole, type StatScope } from '../vocabulary';
 import { STAT_ROLES, type Contribution } from './contributions';
-import { NO_GROUP, NO_TURNS, readerOf, sumTurns, ZONE_CELLS, type TurnReader } from './turns';
+import { countTurns, NO_GROUP, NO_TURNS, readerOf, sumTurns, ZONE_CELLS, type TurnReader } from './turns';
 
 /** The scopes that are sums over games. */
 export type SummedScope = Exclude<StatScope, 'game' | 'last5'>;
@@ -72,7 +72,7 @@ const pinchAt = readerOf('isPinch', (isPinch) => (isPinch ? 0 : NO_GROUP));
 const cellAt = readerOf('cell', (cell) => (cell ? ZONE_CELLS.indexOf(cell) : NO_GROUP));
 
 function lacksHand(turns: string): boolean {
-    for (let index = 0; index < turns.length; index++) if (handAt(turns, index) === NO_GROUP) return true;
+    for (let index = 0, count = countTurns(turns); index < count; index++) if (handAt(turns, index) === NO_GROUP) return true;
     return false;
 }
 

@@ -9,3 +9,4 @@ export * from './linesBefore';
 export * from './runningTotals';
 export * from './standings';
 export * from './statLines';
+export { countTurns, sliceTurns } from './turns';

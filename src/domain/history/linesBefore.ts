@@ -4,10 +4,11 @@ import { careersOf, type Career, type Past } from './careers';
 import type { Contribution } from './contributions';
 import { addressOf, FAMILIES, gamesCovered, noCountsOf, type Family, type SummedScope } from './families';
 import { recordOf, runningTotalsOf } from './runningTotals';
+import { countTurns } from './turns';
 
 function hasAllPlays(family: Family, { role, counts, turns, games, gamesWithPlays }: Contribution): boolean {
-    const faced = (role === 'batting' ? counts.pa : counts.bf) ?? turns.length;
-    return gamesWithPlays === games && turns.length === faced && !family.misses?.(turns);
+    const faced = (role === 'batting' ? counts.pa : counts.bf) ?? countTurns(turns);
+    return gamesWithPlays === games && countTurns(turns) === faced && !family.misses?.(turns);
 }
 
 function isPartial(family: Family, { spells, today, gaps, isShort }: Career, past: Past): boolean {
