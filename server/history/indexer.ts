@@ -12,7 +12,7 @@ import {
 import type { ChangedBatch, DerivedDecisions, GameChange } from '../context';
 import { chunksOf, insertRows, selectIn, type Db } from '../db';
 import { deriveDecisions } from './decisions';
-import { columnsOf } from './spells';
+import { columnsOf, rejoinSpells } from './spells';
 import { FOR_EVER, type HistoryGamesTable, type HistoryLinesTable } from './tables';
 
 const LONGEST_DELAY_MS = Math.max(...DELAYS) * 1000;
@@ -128,11 +128,10 @@ export async function indexGames({ db, changes, now }: ChangedBatch): Promise<De
     const outdated = stored.filter(({ digest }) => !newDigests.has(digest));
     const fresh = entries.filter(({ game }) => !storedDigests.has(game.digest));
 
-    await retire(
-        db,
-        outdated.map(({ game_id }) => game_id),
-        now
-    );
+    const idsOf = (games: { game_id: string }[]): string[] => games.map(({ game_id }) => game_id);
+    const changed = [...outdated, ...fresh.map(({ game }) => game)];
+    await retire(db, idsOf(outdated), now);
     await insert(db, fresh, now);
-    return deriveDecisions(db, [...new Set([...outdated, ...fresh.map(({ game }) => game)].map(({ competition }) => competition))]);
+    await rejoinSpells(db, idsOf(changed), now - LONGEST_DELAY_MS);
+    return deriveDecisions(db, [...new Set(changed.map(({ competition }) => competition))]);
 }

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { findClub, type ScoredGame, type StatLine, type StatScope, type Team } from '@/domain';
 import {
     castOf,
@@ -25,15 +24,29 @@ import { countsOfLines, latestLines } from './packedLines';
 import { spellsIn, type Detail, type StoredSpell } from './spells';
 import type { View } from './view';
 
-/** The view, narrowed to some players' games before one game. */
-type Earlier = Pick<View, 'finals' | 'lines'>;
+/** The view, narrowed to the finals before one game and to some players' spells, of which only the games before the sequence `cutoff` count. */
+type Earlier = Pick<View, 'finals' | 'spells'> & { cutoff: number };
 
-function earlierThan(view: View, { record, scored }: GameState, competitions: string[], cast: CastMember[]): Earlier {
+async function earlierThan(
+    view: View,
+    { record, scored }: GameState,
+    competitions: string[],
+    cast: CastMember[]
+): Promise<Earlier> {
     // A replay stands where its original does.
     const game = { ...scored.game, ...record.header.replayOf };
-    const isEarlier = sql<boolean>`competition in (${sql.join(competitions)}) and sequence < ${sequenceOf(game)} and game_id <> ${game.id}`;
+    const sequence = sequenceOf(game);
+    const stored = await view.finals.where('game_id', '=', game.id).select('sequence').executeTakeFirst();
     const playerIds = cast.map(({ playerId }) => playerId);
-    return { finals: view.finals.where(isEarlier), lines: view.lines.where(isEarlier).where('player_id', 'in', playerIds) };
+    return {
+        finals: view.finals
+            .where('competition', 'in', competitions)
+            .where('sequence', '<', sequence)
+            .where('game_id', '<>', game.id),
+        spells: view.spells.where('competition', 'in', competitions).where('player_id', 'in', playerIds),
+        // A game must not count toward itself, even where it is stored with an earlier start.
+        cutoff: Math.min(sequence, stored?.sequence ?? sequence),
+    };
 }
 
 async function listingsById(view: View, gameIds: string[]): Promise<Map<string, Listing>> {
@@ -84,10 +97,11 @@ async function outingsOf(view: View, spells: StoredSpell[]): Promise<Outing[]> {
     const latest = [...groupBy(spells, ({ playerId, role }) => roleKey(playerId, role)).values()].flatMap((his) =>
         his
             .flatMap((spell) =>
-                latestLines(spell.lines, spell.role, RECENT_GAMES).map(({ index, ...packed }) => ({
+                latestLines(spell.lines, spell.role, RECENT_GAMES).map(({ index, sequence, line }) => ({
                     spell,
                     gameId: spell.gameIds[index] ?? '',
-                    ...packed,
+                    sequence,
+                    line,
                 }))
             )
             .sort((a, b) => b.sequence - a.sequence || (a.gameId < b.gameId ? 1 : -1))
@@ -119,9 +133,14 @@ export async function historyOf(view: View, state: GameState, scope: StatScope, 
     if (scope === 'special' && !isSpecialPhase(state.scored.game.phase)) return [];
     const { record, scored } = state;
     const seasons = scope === 'vsPitcher3y' ? headToHeadCompetitions(scored.game) : [[competitionOf(scored.game)]];
-    const earlier = earlierThan(view, state, seasons.flat(), cast);
+    const earlier = await earlierThan(view, state, seasons.flat(), cast);
     const roles = new Set(scope === 'last5' ? STAT_ROLES : FAMILIES[scope].map(({ role }) => role));
-    const spells = await spellsIn(earlier.lines, [...roles], scope === 'last5' ? { gameIds: true } : detailFor(scope, scored));
+    const spells = await spellsIn(
+        earlier.spells,
+        earlier.cutoff,
+        [...roles],
+        scope === 'last5' ? { gameIds: true } : detailFor(scope, scored)
+    );
     const opponents = scope === 'split' ? await opponentsOf(view, earlier, spells) : [];
     const past: Past = {
         record,

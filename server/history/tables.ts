@@ -37,8 +37,16 @@ export interface HistoryLinesTable extends Versioned {
     /** See `packLine` and `packTurn`. */
     line: string;
     turns: string;
-    /** For a pitcher, the batter of each turn, with a space after each. */
+    /** For a pitcher, the batter of each turn, with a comma after each. */
     batter_ids: string;
+}
+
+/** A player's lines in one setting against one opponent, joined ahead by `rejoinSpells`. Requests read these, not the lines. */
+export interface HistorySpellsTable extends Omit<HistoryLinesTable, 'game_id' | 'sequence' | 'line'> {
+    /** With commas between. */
+    game_ids: string;
+    last_sequence: number;
+    lines: string;
 }
 
 /** What was last handed to each game from the running totals, as JSON. */
@@ -57,6 +65,7 @@ interface HistoryHeadTable {
 export interface HistoryTables {
     history_games: HistoryGamesTable;
     history_lines: HistoryLinesTable;
+    history_spells: HistorySpellsTable;
     history_decisions: HistoryDecisionsTable;
     history_head: HistoryHeadTable;
 }

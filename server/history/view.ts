@@ -17,7 +17,7 @@ export interface View {
     /** What arrived after this is held back. */
     moment: number;
     finals: Rows<'history_games'>;
-    lines: Rows<'history_lines'>;
+    spells: Rows<'history_spells'>;
     /** Keeps what `read` gives until a final changes. Whatever else it depends on must be in the key. */
     remember<Value extends object>(key: unknown[], read: () => Promise<Value>): Promise<Value>;
 }
@@ -35,7 +35,7 @@ export function createViews({ db, games, clock }: ServerContext): (delay: Delay)
             delay,
             moment,
             finals: db.selectFrom('history_games').where('valid_from', '<=', moment).where('valid_to', '>', moment),
-            lines: db.selectFrom('history_lines').where('valid_from', '<=', moment).where('valid_to', '>', moment),
+            spells: db.selectFrom('history_spells').where('valid_from', '<=', moment).where('valid_to', '>', moment),
             remember<Value extends object>(key: unknown[], read: () => Promise<Value>) {
                 // While a change is held back, the clock alone can alter the answer.
                 if (head.changed_at > moment) return read();

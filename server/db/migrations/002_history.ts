@@ -1,22 +1,33 @@
-import { sql, SqliteAdapter, type CreateTableBuilder, type Kysely } from 'kysely';
+import { sql, type CreateTableBuilder, type Kysely } from 'kysely';
 import { required } from './columns';
 
 function versionedTable(db: Kysely<unknown>, name: string): CreateTableBuilder<string, string> {
     return db.schema
         .createTable(name)
-        .addColumn('game_id', 'text', required)
         .addColumn('valid_from', 'bigint', required)
         .addColumn('valid_to', 'bigint', required)
-        .addColumn('competition', 'text', required)
-        .addColumn('sequence', 'bigint', required);
+        .addColumn('competition', 'text', required);
 }
 
+function playerTable(db: Kysely<unknown>, name: string): CreateTableBuilder<string, string> {
+    return versionedTable(db, name)
+        .addColumn('player_id', 'text', required)
+        .addColumn('role', 'text', required)
+        .addColumn('setting', 'text', required)
+        .addColumn('opponent_id', 'text', required)
+        .addColumn('turns', 'text', required)
+        .addColumn('batter_ids', 'text', required);
+}
+
+const SPELL_KEY = ['competition', 'player_id', 'role', 'setting', 'opponent_id'];
 const INDEXES: [table: string, purpose: string, columns: string[]][] = [
     ['history_games', 'game', ['game_id']],
     ['history_games', 'competition', ['competition', 'coverage', 'sequence']],
     ['history_games', 'visitor', ['away_id', 'sequence']],
     ['history_games', 'host', ['home_id', 'sequence']],
     ['history_lines', 'game', ['game_id']],
+    ['history_lines', 'player', SPELL_KEY],
+    ['history_spells', 'player', SPELL_KEY],
     ['history_decisions', 'competition', ['competition']],
     ['games', 'visitor', ['away_id', 'date']],
     ['games', 'host', ['home_id', 'date']],
@@ -24,6 +35,8 @@ const INDEXES: [table: string, purpose: string, columns: string[]][] = [
 
 export async function up(db: Kysely<unknown>): Promise<void> {
     await versionedTable(db, 'history_games')
+        .addColumn('game_id', 'text', required)
+        .addColumn('sequence', 'bigint', required)
         .addColumn('season', 'integer', required)
         .addColumn('phase', 'text', required)
         .addColumn('away_id', 'text', required)
@@ -34,14 +47,16 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         .addColumn('pitchers', 'text')
         .execute();
 
-    await versionedTable(db, 'history_lines')
-        .addColumn('player_id', 'text', required)
-        .addColumn('role', 'text', required)
-        .addColumn('setting', 'text', required)
-        .addColumn('opponent_id', 'text', required)
+    await playerTable(db, 'history_lines')
+        .addColumn('game_id', 'text', required)
+        .addColumn('sequence', 'bigint', required)
         .addColumn('line', 'text', required)
-        .addColumn('turns', 'text', required)
-        .addColumn('batter_ids', 'text', required)
+        .execute();
+
+    await playerTable(db, 'history_spells')
+        .addColumn('game_ids', 'text', required)
+        .addColumn('last_sequence', 'bigint', required)
+        .addColumn('lines', 'text', required)
         .execute();
 
     await db.schema
@@ -58,14 +73,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         .execute();
     await sql`insert into history_head (version, changed_at) values (0, 0)`.execute(db);
 
-    // Holding whole rows, it keeps each player's together and halves a read. PostgreSQL limits the size of an index entry.
-    const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter;
-    const covered = isSqlite ? ['valid_from', 'valid_to', 'game_id', 'line', 'turns', 'batter_ids'] : [];
-    await db.schema
-        .createIndex('history_lines_by_player')
-        .on('history_lines')
-        .columns(['competition', 'player_id', 'role', 'setting', 'opponent_id', 'sequence', ...covered])
-        .execute();
     for (const [table, purpose, columns] of INDEXES) {
         await db.schema.createIndex(`${table}_by_${purpose}`).on(table).columns(columns).execute();
     }

@@ -62,6 +62,20 @@ describe('a season line', () => {
         expect((await line('07-10', 'season&delay=30'))?.values.g).toBe(1);
     });
 
+    it('holds back each of two corrections for its own time, and an old one no longer', async () => {
+        const homeRuns = async (delay: number) => (await line('07-10', `season&delay=${delay}`))?.values.hr;
+        await feed(won('07-01'), won('07-02'), won('07-03'), won('07-10'));
+        for (const [id, wait] of [
+            ['07-01', 3_600_000],
+            ['07-02', 20_000],
+            ['07-03', 15_000],
+        ] as const) {
+            await feed(onDay(id).outs(1).homeRuns(1).finish().record());
+            server.current.clock.now += wait;
+        }
+        expect([await homeRuns(0), await homeRuns(30), await homeRuns(60)]).toEqual([1, 2, 3]);
+    });
+
     it("shows a replay the figures of its original's day", async () => {
         const replayOf = { id: '07-02', date: '2027-07-02', startTime: null };
         const replay = onDay('07-10', { id: '07-02-replay', isReplay: true, replayOf }).homeRuns(1).record();
@@ -80,6 +94,14 @@ describe('a season line', () => {
         expect((await line('07-10', 'split', LEAD_OFF, 'batting:hand:R'))?.partial).toEqual({ games: 2 });
         expect((await line('07-10', 'last5', LEAD_OFF, 'batting:07-01'))?.partial).toEqual({ games: 1 });
     });
+});
+
+it('leaves out the plate appearances of later games, in whatever order they arrived', async () => {
+    const twice = (day: string) => onDay(day).homeRuns(10).finish().record();
+    await feed(won('07-02'), twice('07-20'), won('07-01'), twice('07-11'), won('07-10'), won('07-03'));
+    expect((await line('07-10', 'split', LEAD_OFF, 'batting:hand:R'))?.values).toMatchObject({ pa: 16, hr: 4 });
+    expect((await line('07-10', 'vsPitcher3y', LEAD_OFF, 'npb-1-p1'))?.values).toMatchObject({ pa: 16, hr: 4 });
+    expect((await line('07-10', 'last5', LEAD_OFF, 'batting:07-03'))?.values).toMatchObject({ pa: 4, hr: 1 });
 });
 
 it('names the opponents of a split that are not clubs, met at home or away', async () => {

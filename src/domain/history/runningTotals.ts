@@ -11,6 +11,7 @@ export type RunningTotals = Record<'w' | 'l' | 'sv', number>;
 /** Contributions of earlier games, summed. Either all of those games give running totals, or none does. */
 export interface Spell extends Contribution {
     competition: string;
+    /** Only a pitcher's record depends on the order of his games, so a batter's spell does not say. */
     firstSequence: number;
     lastSequence: number;
     /** After its last game. */
