@@ -27,7 +27,7 @@ let due: ReturnType<typeof setTimeout> | undefined;
 let writing = Promise.resolve();
 
 /** Whether a copy shows nothing that a fan watching with this delay is yet to see. */
-export function spoilsNothing(copy: Omit<SavedCopy<unknown>, 'data'>, delay: Delay): boolean {
+function spoilsNothing(copy: Omit<SavedCopy<unknown>, 'data'>, delay: Delay): boolean {
     return copy.delay >= delay || Date.now() - copy.updatedAt >= (delay - copy.delay) * 1000;
 }
 

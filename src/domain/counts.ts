@@ -1,18 +1,15 @@
 import type { Decisions } from './schemas/basics.schema';
 import type { CountName, Counts } from './vocabulary';
 
-function combine(a: Counts, b: Counts, sign: 1 | -1): Counts {
-    const result: Counts = {};
+/** A count that either side lacks stays unknown. */
+export function addCounts(a: Counts, b: Counts): Counts {
+    const sum: Counts = {};
     for (const name of Object.keys(a) as CountName[]) {
         const [left, right] = [a[name], b[name]];
-        if (left !== undefined && right !== undefined) result[name] = left + sign * right;
+        if (left !== undefined && right !== undefined) sum[name] = left + right;
     }
-    return result;
+    return sum;
 }
-
-/** A count that either side lacks stays unknown. */
-export const addCounts = (a: Counts, b: Counts): Counts => combine(a, b, 1);
-export const subtractCounts = (a: Counts, b: Counts): Counts => combine(a, b, -1);
 
 /** The sum of no lines knows no count. */
 export const sumCounts = (lines: Counts[]): Counts => (lines.length > 0 ? lines.reduce(addCounts) : {});

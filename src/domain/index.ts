@@ -20,6 +20,6 @@ export * from './liveMessages';
 export * from './oncePer';
 export * from './outing';
 export * from './records';
-export { battingCountsOf, isComplete, isHit, RESULT_RULES } from './results';
+export { isComplete, isHit, RESULT_RULES } from './results';
 export * from './ruleSets';
 export * from './vocabulary';

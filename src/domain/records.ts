@@ -7,7 +7,7 @@ import type { GameRecord, GameUpdate, Header, RosterEntry } from './schemas/feed
 export type HeadedRecord = GameRecord & { header: Header };
 
 /** The parts of a record that an update replaces whole. The log can also change event by event. */
-export const WHOLE_PARTS = ['header', 'details', 'players', 'report', 'box', 'before'] as const;
+const WHOLE_PARTS = ['header', 'details', 'players', 'report', 'box', 'before'] as const;
 
 export const hasHeader = (record: GameRecord): record is HeadedRecord => record.header !== undefined;
 

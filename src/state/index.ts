@@ -1,17 +1,10 @@
 export type { ApiProblem } from '@/services';
-export { restoreAccount, signIn, signOut } from './account/accountSlice';
+export { signIn, signOut } from './account/accountSlice';
 export * from './api';
 export { deviceChanged } from './device/deviceSlice';
 export { useSendFeedbackMutation } from './feedback/feedbackApi';
 export { launch } from './launch';
-export {
-    delayChosen,
-    favoriteChosen,
-    notifChosen,
-    pinChosen,
-    pushTokenChanged,
-    restorePreferences,
-} from './preferences/preferencesSlice';
+export { delayChosen, favoriteChosen, notifChosen, pinChosen, pushTokenChanged } from './preferences/preferencesSlice';
 export { useDayHistoryQuery, useTeamCalendarQuery, useTeamSummaryQuery } from './scores/historyApi';
 export * from './scores/resources';
 export type { WatchedDocument } from './scores/scoresSlice';

@@ -26,7 +26,7 @@ const WHITE = '#ffffff';
 const AMBER = '#F5A623';
 
 export const space = { xs: 4, sm: 6, md: 8, tight: 10, lg: 12, xl: 16, xxl: 24 } as const;
-export const radius = { tag: 4, smallPill: 6, row: 8, scoreboard: 10, card: 12, sheet: 16, pill: 20 } as const;
+export const radius = { tag: 4, smallPill: 6, row: 8, card: 12, sheet: 16, pill: 20 } as const;
 export const MIN_TARGET = 44;
 export const TABLET_SHORT_SIDE = 600;
 
@@ -73,7 +73,7 @@ const lightPalette = {
         bat: '#c9a36b',
         helmet: '#003451',
     },
-    field: { grass: '#d1f5de', infield: '#b8f3cd', dirt: '#dccba4', line: WHITE, plateRim: '#4db6ac' },
+    field: { grass: '#d1f5de', infield: '#b8f3cd', dirt: '#dccba4', line: WHITE },
     neutral: tint(grey[100], grey[700], grey[200]),
     hit: tint('#dbeafe', '#1d4ed8', '#bfdbfe'),
     info: tint('#eff6ff', '#1d4ed8', '#bfdbfe'),
@@ -110,7 +110,7 @@ const darkPalette: Palette = {
         bat: '#9c7c4e',
         helmet: navy[600],
     },
-    field: { grass: '#1a3d2e', infield: '#1f5138', dirt: '#5a4a33', line: grey[400], plateRim: '#4db6ac' },
+    field: { grass: '#1a3d2e', infield: '#1f5138', dirt: '#5a4a33', line: grey[400] },
     neutral: tint(grey[700], grey[200], grey[600]),
     hit: tint('#1e3a8a', '#dbeafe', '#1d4ed8'),
     info: tint('#172554', '#bfdbfe', '#1e40af'),

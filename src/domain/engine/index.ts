@@ -3,4 +3,4 @@ export { runsIn } from './runners';
 export { scoreGame } from './scoreGame';
 export { Scorer } from './scorer';
 export { batterOf, defense, namedRunners, offense } from './state';
-export type { GameState, Runner, Stint, TeamState } from './state';
+export type { GameState, Runner, TeamState } from './state';
