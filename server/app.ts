@@ -56,7 +56,7 @@ export async function createApp(options: AppOptions): Promise<App> {
         await db.transaction().execute((transaction) => work(transaction).then(() => storage.announce(transaction)));
         await changeFeed.catchUp();
     };
-    const context: ServerContext = { ...identity, db, clock, logger, limits, isDemo, games, changes: changeFeed, publish };
+    const context: ServerContext = { ...identity, db, clock, logger, limits, isDemo, games, publish };
     const features = [...createFeatures(context), ...(options.extend ? [options.extend(context)] : [])];
     await changeFeed.start();
     await storage.listen(() => void changeFeed.catchUp());

@@ -49,16 +49,13 @@ export interface ServerContext {
     secret: KeyObject;
     isDemo: boolean;
     games: GameReader;
-    /** Rises whenever any game changes, through this server or another. It costs nothing to read. */
-    changes: { readonly sequence: number };
     /** A transaction outside the feed's batches. Once it commits, every server looks for what has changed. */
     publish(work: (db: Db) => Promise<void>): Promise<void>;
 }
 
-/** A game with a header that a batch has changed. Records have the roster merged in. */
+/** A game with a header that a batch has changed. */
 export interface GameChange extends GameState {
-    /** Both are null if it had no header before. */
-    previousRecord: HeadedRecord | null;
+    /** Null if it had no header before. */
     previousGame: Game | null;
     /** Those that are new or replaced. */
     events: GameEvent[];
@@ -81,8 +78,8 @@ export interface DerivedDecisions {
 export interface DocumentSource {
     /** The same for all requests that get the same document. */
     key: string;
-    /** It is read again when this game, a game of this day, any game, or the alerts change. */
-    topic: `game:${string}` | `day:${string}` | 'any' | 'alerts';
+    /** It is read again when this game, a game of this day, or the alerts change. */
+    topic: `game:${string}` | `day:${string}` | 'alerts';
     read(): Promise<Timed<Revisioned>>;
 }
 

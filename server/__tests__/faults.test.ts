@@ -30,7 +30,7 @@ describe('a socket that never reads', () => {
             value: { epoch: 'e', revision, filler: String(revision).padEnd(30_000) },
             expiresAt: Infinity,
         });
-        const extend = () => ({ documents: () => ({ key: 'bulky', topic: 'any' as const, read }) });
+        const extend = () => ({ documents: () => ({ key: 'bulky', topic: 'game:tick' as const, read }) });
         const server = await startTestServer({ limits: { sockets: 2 }, extend });
         try {
             const [stalled, reading] = [await openScreen(server.url, '/bulky'), await openScreen(server.url, '/bulky')];

@@ -20,8 +20,8 @@ describe('a feature', () => {
         await server.feed(book.homeRuns(1).record());
 
         expect(batches).toMatchObject([
-            { now: server.clock.now, changes: [{ previousRecord: null, previousGame: null, events: first.events }] },
-            { changes: [{ previousRecord: first, previousGame: { awayScore: 0 }, scored: book.scored(), events: book.take() }] },
+            { now: server.clock.now, changes: [{ previousGame: null, events: first.events }] },
+            { changes: [{ previousGame: { awayScore: 0 }, scored: book.scored(), events: book.take() }] },
         ]);
     });
 
@@ -61,11 +61,13 @@ describe('a feature', () => {
     });
 
     it('can publish a live document, and mount a route behind the feed key', async () => {
-        await startWith(({ epoch, changes }) => ({
+        let revision = 0;
+        await startWith(({ epoch }) => ({
+            onGamesChanged: async () => void revision++,
             router: Router().post('/feed/echo', (request, response) => void response.json(request.body)),
             documents: (path) => {
-                const read = async () => ({ value: { epoch, revision: changes.sequence }, expiresAt: Infinity });
-                return path === '/batches' ? { key: 'batches', topic: 'any', read } : null;
+                const read = async () => ({ value: { epoch, revision }, expiresAt: Infinity });
+                return path === '/batches' ? { key: 'batches', topic: 'game:test-1', read } : null;
             },
         }));
         const screen = await follow<GameDocument>(server.url, '/batches');

@@ -9,7 +9,7 @@ const RETRY_MS = 500;
 /** Finds what has changed since it last looked, whichever server wrote it, and tells its listeners. */
 export class ChangeFeed {
     /** The latest batch seen that changed a game. */
-    sequence = 0;
+    private sequence = 0;
     private alertPosition = 0;
     private readonly listeners: ((topics: ReadonlySet<Topic>) => void)[] = [];
     private running: Promise<void> = Promise.resolve();
@@ -61,7 +61,7 @@ export class ChangeFeed {
         if (position !== this.alertPosition) topics.add('alerts');
         this.alertPosition = position;
         for (const { id, sequence, date } of rows) {
-            topics.add('any').add(`game:${id}`);
+            topics.add(`game:${id}`);
             if (date) topics.add(`day:${date}`);
             this.sequence = Math.max(this.sequence, sequence);
         }

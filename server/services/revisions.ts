@@ -55,7 +55,7 @@ function describeChange(draft: Draft, snapshot: Snapshot): GameChange | null {
     try {
         const previousGame = draft.row?.listing ? (JSON.parse(draft.row.listing) as Listing).game : null;
         const events = draft.change?.put ?? draft.change?.events ?? [];
-        return { revision, record, scored: scoredOf(snapshot, record), previousRecord: draft.stored.record, previousGame, events };
+        return { revision, record, scored: scoredOf(snapshot, record), previousGame, events };
     } catch (error) {
         if (!(error instanceof ImpossiblePlay)) throw error;
         throw new ApiError(422, 'impossible_play', `Game ${record.id}, event ${error.eventId}: ${error.message}`);
