@@ -11,6 +11,7 @@ export const delaySchema = z
     .default('0')
     .transform((text) => Number(text) as Delay);
 
+export const delayQuerySchema = z.object({ delay: delaySchema });
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** Checks a body, a query or a path's parameters, and refuses with a 400 that names the first field at fault. */

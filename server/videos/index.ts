@@ -1,12 +1,9 @@
 import { Router } from 'express';
-import { z } from 'zod';
 import type { Delay, Video } from '@/domain';
 import { videoBatchSchema } from '@/domain/schemas';
 import type { Feature, ServerContext } from '../context';
-import { delaySchema, idParamsSchema, invalid, parseInput, sendJson } from '../http';
+import { delayQuerySchema, idParamsSchema, invalid, parseInput, sendJson } from '../http';
 import { requireGames } from '../services/requireGames';
-
-const querySchema = z.object({ delay: delaySchema });
 
 async function store({ db, clock }: ServerContext, videos: Video[]): Promise<void> {
     await requireGames(db, videos, 'videos');
@@ -58,7 +55,7 @@ export function videosFeature(context: ServerContext): Feature {
         })
         .get('/games/:id/videos', async (request, response) => {
             const { id } = parseInput(idParamsSchema, request.params);
-            const { delay } = parseInput(querySchema, request.query);
+            const { delay } = parseInput(delayQuerySchema, request.query);
             const origin = `${request.protocol}://${request.host}`;
             const videos = (await videosOf(context, id, delay)).map((video) =>
                 video.url.startsWith('/') ? { ...video, url: origin + video.url } : video

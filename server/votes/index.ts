@@ -1,15 +1,12 @@
 import { Router, type Request, type RequestHandler } from 'express';
-import { z } from 'zod';
 import type { Delay, ScoredGame } from '@/domain';
 import { mvpVoteSchema } from '@/domain/schemas';
 import type { Feature, ServerContext } from '../context';
-import { ApiError, delaySchema, idParamsSchema, parseInput } from '../http';
+import { ApiError, delayQuerySchema, idParamsSchema, parseInput } from '../http';
 import { readJson } from '../middleware/body.middleware';
 import { limitPerMinute } from '../middleware/rateLimit.middleware';
 import { userOf } from '../routes/auth.routes';
 import { castVote, noteEnds, readPoll } from './poll';
-
-const querySchema = z.object({ delay: delaySchema });
 
 export function votesFeature(context: ServerContext): Feature {
     async function gameOf(request: Request, delay: Delay): Promise<ScoredGame> {
@@ -29,7 +26,7 @@ export function votesFeature(context: ServerContext): Feature {
     router
         .route('/games/:id/mvp')
         .get(async (request, response) => {
-            const scored = await gameOf(request, parseInput(querySchema, request.query).delay);
+            const scored = await gameOf(request, parseInput(delayQuerySchema, request.query).delay);
             response.set('Cache-Control', 'no-store').json(await readPoll(context, scored, userOf(request, context.secret)));
         })
         .post(requireUser, limitByUser, readJson(context.limits.voteBodyBytes), async (request, response) => {
