@@ -2,11 +2,11 @@ import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Label, LoadFailure, Notice, Placeholder, Screen, TopBar } from '@/components/common';
+import { IconButton, Label, Notice, NotLoaded, Screen, TopBar } from '@/components/common';
 import { CLUBS, findClub, type Team } from '@/domain';
 import { useDelay, useToday } from '@/hooks';
 import { language, names, t } from '@/locales';
-import { KEPT_FRESH, useAppSelector, useTeamCalendarQuery, type ApiProblem } from '@/state';
+import { KEPT_FRESH, useAppSelector, useTeamCalendarQuery } from '@/state';
 import { space } from '@/styles';
 import ClubPicker from './ClubPicker';
 import MonthGrid from './MonthGrid';
@@ -18,11 +18,6 @@ export default function CalendarScreen(): ReactElement {
     const [chosenId, setChosenId] = useState(useAppSelector(({ preferences }) => preferences.favoriteTeamId));
     const club = findClub(chosenId) ?? (CLUBS[0] as Team);
     const { currentData, error, refetch } = useTeamCalendarQuery({ teamId: club.id, month, delay: useDelay() }, KEPT_FRESH);
-
-    const renderMonth = (): ReactElement => {
-        if (currentData) return <MonthGrid month={month} teamId={club.id} calendar={currentData} />;
-        return error ? <LoadFailure error={error as ApiProblem} onRetry={refetch} /> : <Placeholder kind="loading" />;
-    };
 
     return (
         <Screen>
@@ -41,7 +36,11 @@ export default function CalendarScreen(): ReactElement {
                     <IconButton icon="chevronRight" label={t('calendar.nextMonth')} onPress={() => setMonth(addMonths(month, 1))} />
                 </View>
                 {error && currentData && <Notice>{t('common.unreachable')}</Notice>}
-                {renderMonth()}
+                {currentData ? (
+                    <MonthGrid month={month} teamId={club.id} calendar={currentData} />
+                ) : (
+                    <NotLoaded error={error} onRetry={refetch} />
+                )}
             </ScrollView>
         </Screen>
     );

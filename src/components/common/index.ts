@@ -9,6 +9,7 @@ export { default as Label } from './Label';
 export { default as LineScore } from './LineScore';
 export { default as LoadFailure, NothingHere } from './LoadFailure';
 export { default as Notice } from './Notice';
+export { default as NotLoaded } from './NotLoaded';
 export { default as OutcomeMark } from './OutcomeMark';
 export { default as Panel } from './Panel';
 export { default as Placeholder } from './Placeholder';

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { LoadFailure, Placeholder, Screen } from '@/components/common';
+import { NotLoaded, Screen } from '@/components/common';
 import { teamOn, type ScoredGame } from '@/domain';
 import { type LiveDocument } from '@/hooks';
 import { names, t } from '@/locales';
@@ -21,7 +21,7 @@ function GameFrame({ source, tab }: GameFrameProps): ReactElement {
         <Screen>
             <GameBar title={title} isLive={scored?.game.status === 'live' && !isStale} />
             {scored && <GameBoard key={scored.game.id} scored={scored} source={source} tab={tab} />}
-            {!scored && (error ? <LoadFailure error={error} onRetry={refresh} /> : <Placeholder kind="loading" />)}
+            {!scored && <NotLoaded error={error} onRetry={refresh} />}
         </Screen>
     );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { LoadFailure, Placeholder } from '@/components/common';
+import { NotLoaded, Placeholder } from '@/components/common';
 import MenuSection from '@/components/menu/MenuSection';
 import StatsPage from '@/components/statLines/StatsPage';
 import type { ScoredGame } from '@/domain';
@@ -16,8 +16,7 @@ interface MediaTabProps {
 
 export default function MediaTab({ scored: { game } }: MediaTabProps): ReactElement {
     const { currentData, error, refetch } = useVideosQuery({ gameId: game.id, delay: useDelay() }, KEPT_FRESH);
-    if (!currentData)
-        return error && 'kind' in error ? <LoadFailure error={error} onRetry={refetch} /> : <Placeholder kind="loading" />;
+    if (!currentData) return <NotLoaded error={error} onRetry={refetch} />;
 
     // The game is live and the list is not, so a stream that has ended goes at once.
     const videos = currentData.filter(({ kind }) => kind !== 'stream' || game.hasLiveStream);

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { LoadFailure, Placeholder } from '@/components/common';
+import { NotLoaded, Placeholder } from '@/components/common';
 import { MenuPage } from '@/components/menu';
 import { ballotOf, SIDES } from '@/domain';
 import { useDelay, useGame, useToast } from '@/hooks';
@@ -42,9 +42,10 @@ export default function MvpScreen(): ReactElement {
     }
 
     if (!scored || !poll) {
-        const error = game.error ?? (query.error as ApiProblem | undefined);
         return (
-            <MenuPage {...page}>{error ? <LoadFailure error={error} onRetry={retry} /> : <Placeholder kind="loading" />}</MenuPage>
+            <MenuPage {...page}>
+                <NotLoaded error={game.error ?? query.error} onRetry={retry} />
+            </MenuPage>
         );
     }
     if (poll.status === 'not_final' || SIDES.every((side) => ballotOf(scored, side).length === 0)) {

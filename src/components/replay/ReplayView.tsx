@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { LoadFailure, Placeholder, Screen, TopBar } from '@/components/common';
+import { NotLoaded, Screen, TopBar } from '@/components/common';
 import { DelayControl } from '@/components/game';
 import { useDelay, useGameRecord } from '@/hooks';
 import { t } from '@/locales';
@@ -14,7 +14,7 @@ export default function ReplayView(): ReactElement {
         <Screen>
             <TopBar title={t('game.replay.title')} parent={`/game/${id}`} right={useDelay() > 0 && <DelayControl />} />
             {document && <ReplayPlayer key={id} record={document.record} source={source} />}
-            {!document && (error ? <LoadFailure error={error} onRetry={refresh} /> : <Placeholder kind="loading" />)}
+            {!document && <NotLoaded error={error} onRetry={refresh} />}
         </Screen>
     );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { LoadFailure, NothingHere, Placeholder, Screen, TopBar } from '@/components/common';
+import { NothingHere, NotLoaded, Screen, TopBar } from '@/components/common';
 import { titleOf } from '@/components/media';
 import { useDelay } from '@/hooks';
 import { names, t } from '@/locales';
@@ -26,7 +26,7 @@ export default function VideoScreen(): ReactElement {
     function renderBody(): ReactElement {
         if (video) return <Playback key={`${attempt} ${video.url}`} url={video.url} isCovered={!isFocused} onRetry={handleRetry} />;
         if (videos) return <NothingHere />;
-        return error && 'kind' in error ? <LoadFailure error={error} onRetry={refetch} /> : <Placeholder kind="loading" />;
+        return <NotLoaded error={error} onRetry={refetch} />;
     }
 
     return (
