@@ -4,7 +4,7 @@ import { topicsOf } from '@/domain';
 import { t } from '@/locales';
 import { LocalPush, notifier, type PushMessage, type PushTarget } from '@/services';
 import { pushTokenChanged, useAppDispatch, useAppSelector } from '@/state';
-import { useAlertText } from './useAlertText';
+import { alertMessage } from './alertMessage';
 import { useDelay } from './useDelay';
 
 export type { PushMessage };
@@ -17,8 +17,6 @@ export function openAlert({ gameId }: PushTarget): void {
 export function usePush(showBanner: (message: PushMessage) => void): void {
     const [push] = useState(() => new LocalPush());
     const dispatch = useAppDispatch();
-    const channelName = t('menu.notifications');
-    const wordsOf = useAlertText();
     const delay = useDelay();
     const notif = useAppSelector((state) => state.preferences.notif);
     const favoriteTeamId = useAppSelector((state) => state.preferences.favoriteTeamId);
@@ -27,8 +25,13 @@ export function usePush(showBanner: (message: PushMessage) => void): void {
     const hasTopics = topicsOf(notif, favoriteTeamId).length > 0;
 
     useEffect(() => {
-        push.configure({ channelName, delay, isActive, deliver: (alert) => void (notifier.show ?? showBanner)(wordsOf(alert)) });
-    }, [push, channelName, delay, isActive, showBanner, wordsOf]);
+        push.configure({
+            channelName: t('menu.notifications'),
+            delay,
+            isActive,
+            deliver: (alert) => void (notifier.show ?? showBanner)(alertMessage(alert)),
+        });
+    }, [push, delay, isActive, showBanner]);
 
     useEffect(() => push.syncTopics(topicsOf(notif, favoriteTeamId)), [push, notif, favoriteTeamId]);
     useEffect(() => () => push.syncTopics([]), [push]);

@@ -3,13 +3,12 @@ import { isNotifOn, type TeamCalendar } from '@/domain';
 import { dates, t } from '@/locales';
 import { notifier, readUpcomingGames, type Reminder } from '@/services';
 import { useAppSelector } from '@/state';
-import { useAlertText } from './useAlertText';
+import { alertMessage } from './alertMessage';
 
 const LEAD_MS = 3_600_000;
 
 /** Sets the favorite's game reminders on the device, so that they arrive with the app closed. */
 export function useReminders(): void {
-    const wordsOf = useAlertText();
     const isActive = useAppSelector(({ device }) => device.isInForeground && device.isOnline);
     const teamId = useAppSelector(({ preferences: { notif, pushToken, favoriteTeamId } }) =>
         pushToken && isNotifOn(notif, 'fav_schedule') ? favoriteTeamId : null
@@ -28,7 +27,7 @@ export function useReminders(): void {
                 const [away, home] = [awayTeamId, homeTeamId].map((each) => teams.find((team) => team.id === each));
                 const at = startTime ? Date.parse(startTime) - LEAD_MS : 0;
                 if (!away || !home || at <= Date.now()) return [];
-                const message = wordsOf({
+                const message = alertMessage({
                     id,
                     key: 'fav_schedule',
                     teamId,
@@ -44,5 +43,5 @@ export function useReminders(): void {
         return () => {
             isCurrent = false;
         };
-    }, [teamId, isActive, wordsOf]);
+    }, [teamId, isActive]);
 }

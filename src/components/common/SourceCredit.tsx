@@ -8,12 +8,11 @@ import Label from './Label';
 import Tappable from './Tappable';
 
 function SourceCredit({ credit }: { credit: Credit | null }): ReactElement | null {
-    const { wording } = names;
     if (!credit) return null;
     const { url } = credit;
     const text = (
         <Label size={11} muted align="center" style={styles.text}>
-            {wording(credit.text)}
+            {names.wording(credit.text)}
         </Label>
     );
     if (!url) return text;

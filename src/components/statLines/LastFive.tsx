@@ -27,7 +27,6 @@ const COLUMNS = {
 
 export default function LastFive({ scored, playerId, role, aside }: LastFiveProps): ReactElement {
     const terms = termsOf(role);
-    const { shortDay } = dates;
     const { status, linesOf } = useStatLines(scored, 'last5');
     const lines = linesOf(playerId).filter(({ key }) => key.startsWith(role));
     const title = t(`figures.lastFive.${role}`);
@@ -40,10 +39,10 @@ export default function LastFive({ scored, playerId, role, aside }: LastFiveProp
                 {opponent && <TeamBadge team={opponent} />}
                 <Label
                     size={13}
-                    aria-label={[date && shortDay(date), opponent && names.team(opponent)].join(' ')}
+                    aria-label={[date && dates.shortDay(date), opponent && names.team(opponent)].join(' ')}
                     style={styles.date}
                 >
-                    {date && shortDay(date)}
+                    {date && dates.shortDay(date)}
                 </Label>
                 {role === 'pitching' && <DecisionTag counts={values} />}
             </>
