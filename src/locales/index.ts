@@ -2,3 +2,4 @@ export { basesText } from './basesText';
 export { dates } from './dates';
 export { i18n, language, t } from './i18n';
 export { names } from './names';
+export { positionsText } from './positionsText';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import type { Player, Position } from '@/domain';
-import { t } from '@/locales';
+import { positionsText, t } from '@/locales';
 import { space } from '@/styles';
 
 interface BatterHeadingProps {
@@ -14,7 +14,7 @@ interface BatterHeadingProps {
 }
 
 function BatterHeading({ player, order, isSubstitute, positions }: BatterHeadingProps): ReactElement {
-    const played = positions.map((position) => t(`players.position.${position}`)).join(t('boxScore.positionSeparator'));
+    const played = positionsText(positions);
     return (
         <>
             {order !== null && (

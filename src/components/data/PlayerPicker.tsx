@@ -4,7 +4,7 @@ import { Icon, Label, Sheet, Tappable } from '@/components/common';
 import { positionsOf } from '@/components/players';
 import { Columns, Section } from '@/components/statLines';
 import { playerIn, teamOn, type CastMember, type ScoredGame, type Side, type StatRole, otherSide } from '@/domain';
-import { names, t } from '@/locales';
+import { names, positionsText, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import { candidatesFor, type Matchup } from './matchups';
 
@@ -30,9 +30,7 @@ export default function PlayerPicker({ scored, role, matchup, onPick, onClose }:
         const order = role === 'batting' && entries.find((entry) => entry.order !== null)?.order;
         const place = entries.some(({ state }) => state === 'bench')
             ? t('data.bench')
-            : positionsOf(scored, playerId)
-                  .map((position) => t(`players.position.${position}`))
-                  .join(t('boxScore.positionSeparator'));
+            : positionsText(positionsOf(scored, playerId));
         return (
             <Tappable
                 key={playerId}

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label, Tag } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import type { LineupEntry, Player } from '@/domain';
-import { t } from '@/locales';
+import { positionsText, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 
 /** Fixed, so that the names line up: one who has played several positions has them on two lines. */
@@ -43,7 +43,7 @@ function LineupRow({ entry, player, figure, list, isAtBat }: LineupRowProps): Re
                 </View>
             )}
             <Label size={12} weight="semibold" muted style={{ width: POSITION_WIDTH * Math.min(fontScale, 2) }}>
-                {positions.map((position) => t(`players.position.${position}`)).join(t('boxScore.positionSeparator'))}
+                {positionsText(positions)}
             </Label>
             <View style={styles.name}>
                 <PlayerName player={player} role={isPitcher ? 'pitching' : 'batting'} size={isReplaced ? 13 : 15} standalone />

@@ -1,11 +1,11 @@
-import { figureOf, splitInnings, type Counts, type ScoredGame } from '@/domain';
+import { gameLineOf } from '@/components/players';
+import { figureOf, splitInnings, type ScoredGame } from '@/domain';
 import { t } from '@/locales';
 
 /** What a player did in the game, in a few words to vote by. Undefined where he did nothing, or nothing is known. */
-export function dayText({ batting, pitching }: ScoredGame, playerId: string): string | undefined {
-    const [atBat = {}, outing = {}] = [batting, pitching].map(
-        (lines): Counts | undefined => lines.find((line) => line.playerId === playerId)?.values
-    );
+export function dayText(scored: ScoredGame, playerId: string): string | undefined {
+    const atBat = gameLineOf(scored, playerId, 'batting') ?? {};
+    const outing = gameLineOf(scored, playerId, 'pitching') ?? {};
     const { whole, thirds } = splitInnings(outing.outs ?? 0);
     const parts = [
         outing.outs !== undefined &&
