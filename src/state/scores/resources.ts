@@ -9,8 +9,10 @@ export interface Resource<Document> {
 
 export const dayResource = (date: string): Resource<DayDocument> => ({ path: `/games?date=${date}`, paceOf: () => 'open' });
 
+export const gamePath = (id: string): string => `/games/${encodeURIComponent(id)}`;
+
 export const gameResource = (id: string): Resource<GameDocument> => ({
-    path: `/games/${encodeURIComponent(id)}`,
+    path: gamePath(id),
     paceOf({ game }) {
         if (game.status === 'live') return 'live';
         return isUpcoming(game) || game.status === 'suspended' ? 'open' : 'settled';
@@ -20,6 +22,6 @@ export const gameResource = (id: string): Resource<GameDocument> => ({
 export type RecordDocument = Revisioned & { record: HeadedRecord };
 
 export const recordResource = (id: string): Resource<RecordDocument> => ({
-    path: `${gameResource(id).path}/record`,
+    path: `${gamePath(id)}/record`,
     paceOf: () => 'open',
 });

@@ -1,5 +1,6 @@
 import type { Delay, StatLine, StatScope } from '@/domain';
 import { api } from '../api';
+import { gamePath } from '../scores/resources';
 
 interface LinesBeforeQuery {
     path: string;
@@ -8,8 +9,7 @@ interface LinesBeforeQuery {
     edition: string;
 }
 
-export const historyPath = (gameId: string, scope: StatScope): string =>
-    `/games/${encodeURIComponent(gameId)}/history?scope=${scope}`;
+export const historyPath = (gameId: string, scope: StatScope): string => `${gamePath(gameId)}/history?scope=${scope}`;
 
 export const { linesBefore } = api.injectEndpoints({
     endpoints: (build) => ({

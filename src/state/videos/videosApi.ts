@@ -1,6 +1,6 @@
 import type { Delay, Video } from '@/domain';
 import { api } from '../api';
-import { gameResource } from '../scores/resources';
+import { gamePath } from '../scores/resources';
 
 interface VideosQuery {
     gameId: string;
@@ -10,7 +10,7 @@ interface VideosQuery {
 export const { useVideosQuery } = api.injectEndpoints({
     endpoints: (build) => ({
         videos: build.query<Video[], VideosQuery>({
-            query: ({ gameId, delay }) => ({ url: `${gameResource(gameId).path}/videos`, params: { delay } }),
+            query: ({ gameId, delay }) => ({ url: `${gamePath(gameId)}/videos`, params: { delay } }),
         }),
     }),
 });

@@ -2,6 +2,7 @@ import type { Delay, MvpPoll } from '@/domain';
 import { callBackend, type ApiProblem, type Reply } from '@/services';
 import { signIn } from '../account/accountSlice';
 import { api } from '../api';
+import { gamePath } from '../scores/resources';
 import type { AppThunk } from '../store';
 
 interface PollQuery {
@@ -14,7 +15,7 @@ interface PollQuery {
 export const { useMvpPollQuery } = api.injectEndpoints({
     endpoints: (build) => ({
         mvpPoll: build.query<MvpPoll, PollQuery>({
-            query: ({ gameId, delay }) => ({ url: `/games/${gameId}/mvp`, params: { delay } }),
+            query: ({ gameId, delay }) => ({ url: `${gamePath(gameId)}/mvp`, params: { delay } }),
         }),
     }),
 });
@@ -24,7 +25,7 @@ export const voteForMvp =
     (gameId: string, playerId: string): AppThunk<Promise<ApiProblem | undefined>> =>
     async (dispatch) => {
         const send = (): Promise<Reply<MvpPoll>> =>
-            callBackend({ method: 'POST', url: `/games/${gameId}/mvp`, data: { playerId } });
+            callBackend({ method: 'POST', url: `${gamePath(gameId)}/mvp`, data: { playerId } });
         const { error } = await send();
         if (error?.kind !== 'refused' || error.status !== 401) return error;
         return (await dispatch(signIn())) ?? (await send()).error;
