@@ -1,4 +1,4 @@
-import { BASES, battingSide, otherSide, SIDES } from '@/domain';
+import { BASES, battingSide, otherSide, SIDES, slotHeldBy } from '@/domain';
 import type { EventBody, EventOf, GameState, Wording } from '@/domain';
 import type { GameLog } from './gameLog';
 import type { LiveFeed, PlayEvent } from './liveFeed';
@@ -31,14 +31,13 @@ function substitutionOf(state: GameState, event: PlayEvent, playerId: string): E
     const side = SIDES.find((each) => state.header[each].id === state.players.get(playerId)?.teamId) ?? otherSide(batting);
     const team = state.teams[side];
     const position = eventType === 'pitching_substitution' ? 'P' : positionOf(event.position);
-    const slotHeldBy = (id: string | null): number | undefined =>
-        team.order.find((stint) => stint.playerId === id)?.slot ?? undefined;
     const replacedId = idOrNull(event.replacedPlayer);
-    const slot = slotHeldBy(playerId) ?? slotOf(event.battingOrder) ?? (position === 'P' ? undefined : slotHeldBy(replacedId));
+    const slot =
+        slotHeldBy(team, playerId) ?? slotOf(event.battingOrder) ?? (position === 'P' ? undefined : slotHeldBy(team, replacedId));
     const entry = { kind: 'substitution', side, playerId, slot } as const;
 
     if (position === 'P')
-        return team.pitcherId === playerId && slot === slotHeldBy(playerId) ? undefined : { ...entry, role: 'pitcher' };
+        return team.pitcherId === playerId && slot === slotHeldBy(team, playerId) ? undefined : { ...entry, role: 'pitcher' };
     if (position === 'PR') {
         const outgoingId = replacedId ?? team.order[(slot ?? 0) - 1]?.playerId ?? null;
         return { ...entry, role: 'pinch_runner', base: baseHeldBy(state, outgoingId) ?? oneOf(BASES, event.base) };

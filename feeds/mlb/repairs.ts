@@ -1,4 +1,4 @@
-import { BASE_NAMES, BASES, batterOf, battingSide, defense, namedRunners, offense, otherSide } from '@/domain';
+import { BASE_NAMES, BASES, batterOf, battingSide, defense, namedRunners, offense, otherSide, slotHeldBy } from '@/domain';
 import type { Base, EventBody, EventOf, GameState, RunnerMove, Runners } from '@/domain';
 import type { Checkpoint, GameLog } from './gameLog';
 import type { Play, PlayEvent } from './liveFeed';
@@ -36,7 +36,7 @@ export function alignMatchup(log: GameLog, play: Play): void {
         log.add({ kind: 'substitution', side: otherSide(side), role: 'pitcher', playerId: pitcherId });
     }
     if (changes.includes('PH') || batterOf(offense(state)) === batterId) return;
-    const slot = offense(state).order.find(({ playerId }) => playerId === batterId)?.slot;
+    const slot = slotHeldBy(offense(state), batterId);
     if (slot) {
         log.repair(`${batterId} bats out of turn`, { slot });
     } else {

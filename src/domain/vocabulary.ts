@@ -16,6 +16,7 @@ export const HALVES = ['top', 'bottom'] as const;
 export const HANDS = ['R', 'L'] as const;
 export const BASES = [1, 2, 3] as const;
 export const BASE_NAMES = ['first', 'second', 'third'] as const;
+export const UMPIRE_POSTS = ['home', 'first', 'second', 'third', 'left', 'right'] as const;
 export const DELAYS = [0, 15, 30, 60, 120] as const;
 
 /** In the scorer's order: a fielder's number is his index plus one. */

@@ -1,4 +1,4 @@
-import { defense, offense, type Position, type Side, type TeamState } from '@/domain';
+import { defense, offense, slotHeldBy, type Position, type Side } from '@/domain';
 import type { Book } from './book';
 import type { Change, LineOf } from './commentary';
 import { turnsOf } from './lineups';
@@ -11,9 +11,6 @@ interface Posting {
     position: Position;
     slot?: number;
 }
-
-const slotOf = (team: TeamState, playerId: string | undefined): number | undefined =>
-    team.order.find((stint) => stint.playerId === playerId)?.slot ?? undefined;
 
 export function writeChanges(book: Book, line: LineOf<'changes'>): void {
     const row = book.pitchAfter(line)?.row;
@@ -40,7 +37,7 @@ function playerIn(book: Book, side: Side, change: Change, number: number | undef
     const namesakes = book.cast.named(side, change.name);
     const numbered = book.cast.numbered(side, number);
     const fits = (id: string) =>
-        change.role === 'fielder' && change.isMove ? slotOf(team, id) : !team.stints.some(({ playerId }) => playerId === id);
+        change.role === 'fielder' && change.isMove ? slotHeldBy(team, id) : !team.stints.some(({ playerId }) => playerId === id);
     return namesakes.find((id) => id === numbered) ?? namesakes.find(fits) ?? namesakes[0];
 }
 
@@ -52,7 +49,7 @@ function writePinch(book: Book, line: LineOf<'changes'>, change: Extract<Change,
         const base = bases.length === 1 ? bases[0] : change.base;
         book.write(line, { kind: 'substitution', side, role: change.role, playerId, base });
     } else {
-        const slots = leaving.map((id) => slotOf(offense(book.state), id));
+        const slots = leaving.map((id) => slotHeldBy(offense(book.state), id));
         const slot = slots.includes(offense(book.state).slot) ? undefined : slots.find(Boolean);
         book.write(line, { kind: 'substitution', side, role: change.role, playerId, slot });
     }
@@ -72,14 +69,16 @@ function withSlots(book: Book, told: Posting[]): Posting[] {
     const needsPitcher = losesHitter && !told.some(({ position }) => position === 'P');
     const postings: Posting[] = needsPitcher ? [...told, { playerId: team.pitcherId, position: 'P' }] : told;
 
-    const entering = postings.filter(({ playerId, position }) => !slotOf(team, playerId) && (position !== 'P' || pitcherBats));
+    const entering = postings.filter(({ playerId, position }) => !slotHeldBy(team, playerId) && (position !== 'P' || pitcherBats));
     const open = new Set(
         team.order.filter((stint) => stint !== hitter && !hasPosition(stint.playerId)).map(({ slot }) => slot ?? 0)
     );
     const turns = turnsOf(book.ahead, book.fielding, team.slot);
     const nextTurn = ({ playerId }: Posting) => turns.find(({ name }) => name === book.cast.shortNameOf(playerId))?.slot;
     const holderOf = ({ position }: Posting) =>
-        position === 'P' ? team.pitcherSlot : slotOf(team, Object.entries(team.fielders).find(([held]) => held === position)?.[1]);
+        position === 'P'
+            ? team.pitcherSlot
+            : slotHeldBy(team, Object.entries(team.fielders).find(([held]) => held === position)?.[1]);
 
     for (const clue of [nextTurn, holderOf, () => [...open][0]]) {
         for (const posting of entering.filter(({ slot }) => !slot)) {

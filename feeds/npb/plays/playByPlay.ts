@@ -1,4 +1,4 @@
-import { groupBy, numberEvents, SIDES, type BySide, type Details, type GameUpdate, type Header } from '@/domain';
+import { groupBy, numberEvents, SIDES, UMPIRE_POSTS, type BySide, type Details, type GameUpdate, type Header } from '@/domain';
 import { FEED_LIMITS } from '@/domain/schemas';
 import type { FileContents } from '../../source';
 import { headerOf, versionAt } from '../header';
@@ -9,7 +9,7 @@ import { Book } from './book';
 import { Cast } from './cast';
 import { peopleIn, type Person } from './clues';
 import { readLine, type Line } from './commentary';
-import { PLAY_COLUMNS, plainText, UMPIRE_POSTS, type PlayRow } from './rows';
+import { PLAY_COLUMNS, plainText, type PlayRow } from './rows';
 import { writeGame } from './writeGame';
 
 // The longest games have about 700.

@@ -1,4 +1,4 @@
-import { BASES, batterOf, defense, offense, type Base, type BySide, type Runners } from '@/domain';
+import { BASES, batterOf, defense, offense, slotHeldBy, type Base, type BySide, type Runners } from '@/domain';
 import { isSameHalf, type Book } from './book';
 import type { Line, Told } from './commentary';
 import { batterNumber } from './rows';
@@ -71,7 +71,7 @@ export function alignCount(
 export function alignBatter(book: Book, line: Line, playerId: string | undefined, toldSlot?: number): void {
     const team = offense(book.state);
     if (!playerId || playerId === batterOf(team)) return;
-    const ownSlot = team.order.find((stint) => stint.playerId === playerId)?.slot;
+    const ownSlot = slotHeldBy(team, playerId);
     const slot = ownSlot ?? toldSlot ?? team.slot;
     if (slot !== team.slot) book.mend(line, `number ${team.slot} in the order was due up`, { kind: 'checkpoint', slot });
     if (ownSlot) return;

@@ -1,8 +1,7 @@
-import { BASES } from '@/domain';
+import { BASES, UMPIRE_POSTS } from '@/domain';
 import type { Row } from '../table';
 
 export const FIELDER_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9] as const;
-export const UMPIRE_POSTS = ['home', 'first', 'second', 'third', 'left', 'right'] as const;
 
 // prettier-ignore
 export const PLAY_COLUMNS = [

@@ -2,5 +2,5 @@ export { ImpossiblePlay } from './checks';
 export { runsIn } from './runners';
 export { scoreGame } from './scoreGame';
 export { Scorer } from './scorer';
-export { batterOf, defense, namedRunners, offense } from './state';
-export type { GameState, Runner, TeamState } from './state';
+export { batterOf, defense, namedRunners, offense, slotHeldBy } from './state';
+export type { GameState, Runner } from './state';

@@ -140,6 +140,10 @@ export const runnersOn = (bases: Bases): Runner[] => Object.values(bases).filter
 /** Who bats `ahead` places after the one at bat. */
 export const batterOf = (team: TeamState, ahead = 0): string => team.order[(team.slot - 1 + ahead) % 9]?.playerId ?? '';
 
+/** His place in the order, if he bats now. */
+export const slotHeldBy = (team: TeamState, playerId: string | null | undefined): number | undefined =>
+    team.order.find((stint) => stint.playerId === playerId)?.slot ?? undefined;
+
 export const namedRunners = (bases: Bases): Runners => ({
     first: bases[1]?.playerId ?? null,
     second: bases[2]?.playerId ?? null,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { GENRES, PHASES, POSITIONS, STATUSES } from '../vocabulary';
+import { GENRES, PHASES, POSITIONS, STATUSES, UMPIRE_POSTS } from '../vocabulary';
 import {
     baseSchema,
     battingSchema,
@@ -66,9 +66,7 @@ export const headerSchema = z
     .refine((header) => header.away.id !== header.home.id, { path: ['home', 'id'], message: 'must differ from the visitor' })
     .meta({ id: 'Header' });
 
-export const umpireSchema = z
-    .strictObject({ post: z.enum(['home', 'first', 'second', 'third', 'left', 'right']), name: wordingSchema })
-    .meta({ id: 'Umpire' });
+export const umpireSchema = z.strictObject({ post: z.enum(UMPIRE_POSTS), name: wordingSchema }).meta({ id: 'Umpire' });
 
 export const detailsSchema = z
     .strictObject({
