@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { GameUpdate } from '@/domain';
 import type { FeedClient } from '../feeds/feedClient';
 import { describeFailure, openFile } from './files';
-import { chooseGame, replayIdOf, replaySteps } from './replayScript';
+import { chooseGame, replayIdOf, replayScript } from './replayScript';
 import { startProgress, terminal } from './terminal';
 
 export interface ReplayOptions {
@@ -27,7 +27,7 @@ export async function replayGame(
     stop: AbortSignal
 ): Promise<void> {
     const record = chooseGame(await readGames(path), options.game);
-    const [opening, ...pitches] = replaySteps(record, options.every);
+    const [opening, ...pitches] = replayScript(record, options.every);
     const { away, home } = record.header;
     // Asked first, since with no server there may be no key either, and the missing server is the cause to name.
     await client.get('/health');

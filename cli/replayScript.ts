@@ -6,7 +6,7 @@ const UNTIMED_PACE_MS = 20_000;
 const LONGEST_WAIT_MS = 5 * 60_000;
 
 /** A pitch with all that follows from it, or the lineups before the first. */
-export interface ReplayStep {
+export interface ScriptStep {
     waitMs: number;
     updateAt(now: number): GameUpdate;
 }
@@ -64,7 +64,7 @@ function endingOf({ details, report, box }: HeadedRecord, at: string): Omit<Game
 
 export const replayIdOf = (record: GameRecord): string => `${record.id}-replay`;
 
-export function replaySteps(record: HeadedRecord, everyMs?: number): ReplayStep[] {
+export function replayScript(record: HeadedRecord, everyMs?: number): ScriptStep[] {
     const groups = groupByPitch(record.events ?? []);
     return groups.map((group, index) => ({
         waitMs: index === 0 ? 0 : (everyMs ?? realWait(groups[index - 1]?.[0], group[0])),
