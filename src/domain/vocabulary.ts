@@ -95,7 +95,7 @@ export const PITCHING_COUNTS = [
     'g', 'outs', 'bf', 'pitches', 'strikes', 'h', 'hr', 'bb', 'so', 'hbp', 'bk', 'r', 'er', 'w', 'l', 'sv', 'hld',
 ] as const;
 
-/** The spec's scopes, and `zone` for a batter's hot and cold zones. */
+/** `docs/figures.md` says what each counts. */
 export const STAT_SCOPES = ['game', 'season', 'last5', 'vsPitcher3y', 'split', 'pinch', 'special', 'zone'] as const;
 
 /** The strike zone's edges on both axes of the chart, which runs from 0 to 1 as seen from the mound. */

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { language, t } from './i18n';
 
 interface Dates {
-    /** A YYYY-MM-DD date with its weekday, and its year unless that is this one. */
+    /** A date, or an instant's day on the device, with its weekday, and its year unless that is this one. */
     day: (date: string) => string;
     /** A date, or an instant's day on the device. */
     shortDay: (dateOrInstant: string) => string;
