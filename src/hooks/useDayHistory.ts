@@ -3,6 +3,7 @@ import { isTopTeamGame, outcomeFor, type DayDocument, type DayHistory, type Team
 import { KEPT_FRESH, useDayHistoryQuery, useTeamSummaryQuery } from '@/state';
 import { useDelay } from './useDelay';
 import type { LiveDocument } from './useLiveDocument';
+import { useNextFrame } from './useNextFrame';
 import { useSavedCopy } from './useSavedCopy';
 
 /** Changes whenever something happens in the day that the standings or a club's summary would show. */
@@ -17,7 +18,9 @@ export function useDayHistory(
     isCovered: boolean
 ): { history?: DayHistory; summary?: TeamSummary } {
     const delay = useDelay();
-    const query = day.document && !day.isStale && { date, delay, edition: editionOf(day.document) };
+    // The cards get the first frame to themselves.
+    const hasDrawn = useNextFrame(day.document !== undefined, false);
+    const query = hasDrawn && day.document && !day.isStale && { date, delay, edition: editionOf(day.document) };
     // The edition knows nothing of other days, whose games may be imported or corrected meanwhile.
     const options = isCovered ? { ...KEPT_FRESH, pollingInterval: 0 } : KEPT_FRESH;
     const history = useDayHistoryQuery(query || skipToken, options);

@@ -26,7 +26,7 @@ export const i18n = createInstance();
 
 void i18n.init({
     lng: language,
-    resources: { en: { translation: { ...TEXTS.en } }, ja: { translation: { ...TEXTS.ja } } },
+    resources: { en: { translation: en }, ja: { translation: ja } },
     initAsync: false,
     // React draws every string as text.
     interpolation: { escapeValue: false },

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useMemo, type ReactElement } from 'react';
-import { LoadFailure, Placeholder, Screen, SwipeTabs } from '@/components/common';
+import { NotLoaded, Screen, SwipeTabs } from '@/components/common';
 import { findClub, GENRES, type Genre } from '@/domain';
 import { useDay, useDayHistory, useListRoute } from '@/hooks';
 import { t } from '@/locales';
@@ -29,7 +29,7 @@ export default function GameListScreen(): ReactElement {
     }, [dispatch, refresh]);
 
     const renderGenre = (genre: Genre): ReactElement => {
-        if (!latest) return day.error ? <LoadFailure error={day.error} onRetry={day.refresh} /> : <Placeholder kind="loading" />;
+        if (!latest) return <NotLoaded error={day.error} onRetry={day.refresh} />;
         return (
             <GenrePage
                 key={route.date}
