@@ -1,2 +1,3 @@
+export * from './browserHints';
 export * from './contrast';
 export * from './theme';

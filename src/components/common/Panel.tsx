@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { radius, space, useAppTheme } from '@/styles';
+import { radius, SELF_CONTAINED, space, useAppTheme } from '@/styles';
 
 export default function Panel({ style, ...view }: ViewProps): ReactElement {
     const { colors, palette } = useAppTheme();
@@ -13,5 +13,5 @@ export default function Panel({ style, ...view }: ViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    panel: { borderRadius: radius.card, padding: space.lg },
+    panel: { borderRadius: radius.card, padding: space.lg, ...SELF_CONTAINED },
 });

@@ -5,7 +5,7 @@ import { Placeholder, SourceCredit } from '@/components/common';
 import { gameToPin, inListOrder, type Game, type Genre, type Team } from '@/domain';
 import { useIsTablet, useSteady } from '@/hooks';
 import { t } from '@/locales';
-import { space } from '@/styles';
+import { PLAIN_STACK, space } from '@/styles';
 import ListedGame from './ListedGame';
 import { listingOf, type ListedDay } from './listing';
 import PinnedTeam from './pinned/PinnedTeam';
@@ -76,7 +76,7 @@ function GenrePage({ genre, latest, club, onRefresh }: GenrePageProps): ReactEle
                 onScroll={onScroll}
                 refreshing={isRefreshing}
                 onRefresh={handleRefresh}
-                contentContainerStyle={[styles.content, { paddingBottom: space.tight + bottom }]}
+                contentContainerStyle={[styles.content, listed.length > 0 && PLAIN_STACK, { paddingBottom: space.tight + bottom }]}
                 ListHeaderComponent={
                     club && (
                         <View style={styles.cell}>

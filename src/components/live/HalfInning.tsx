@@ -4,8 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { Label, TeamBadge } from '@/components/common';
 import { battingSide, SIDES } from '@/domain';
 import { names, t } from '@/locales';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
-import { NO_ANCHOR, PLAIN_STACK, restingOffScreen } from './browserHints';
+import { MIN_TARGET, NO_ANCHOR, PLAIN_STACK, restingOffScreen, space, useAppTheme } from '@/styles';
 import { halfKey, type LogSection } from './logSections';
 import PlayRow, { type PlayRowProps } from './PlayRow';
 

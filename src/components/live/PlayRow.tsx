@@ -4,7 +4,7 @@ import { Icon, Label, Tappable, type IconName } from '@/components/common';
 import { isHit, type LogEntry, type Team } from '@/domain';
 import type { PlayText } from '@/hooks';
 import { t } from '@/locales';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { MIN_TARGET, SELF_CONTAINED, space, useAppTheme } from '@/styles';
 import { scoreAfter } from './logSections';
 import ScoreTag from './ScoreTag';
 import { turningPointOf } from './turningPoint';
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.tight,
         paddingVertical: space.sm,
         borderTopWidth: StyleSheet.hairlineWidth,
+        ...SELF_CONTAINED,
     },
     play: { minHeight: MIN_TARGET },
     bullet: { width: 14, alignItems: 'center' },

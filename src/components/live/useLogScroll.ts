@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useRef, useState, type RefCallback, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps, View, ViewProps } from 'react-native';
-import { NO_ANCHOR } from './browserHints';
+import { NO_ANCHOR } from '@/styles';
 
 /** Gives the ref by which a line of the log can be scrolled to. */
 export type Landmarks = (key: string) => RefCallback<View>;

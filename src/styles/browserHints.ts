@@ -9,6 +9,9 @@ export const NO_ANCHOR = onWeb({ overflowAnchor: 'none' });
 /** A flex column measures all its children again when one changes, and a plain stack only that one. */
 export const PLAIN_STACK = onWeb({ display: 'block' });
 
+/** Nothing in this view reaches outside it, so it is neither laid out nor painted again when it only moves. */
+export const SELF_CONTAINED = onWeb({ contain: 'content' });
+
 /** To neither lay out nor paint this view while it is far off screen. */
 export const restingOffScreen = (likelyHeight: number): ViewStyle | undefined =>
     onWeb({ contentVisibility: 'auto', containIntrinsicHeight: `auto ${likelyHeight}px` });
