@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEve
 import { battingSide, HALVES, isUnderWay, SIDES, teamIdOf, type Game, type Half, type Team } from '@/domain';
 import { useIsTablet, useOwnSwipes } from '@/hooks';
 import { t } from '@/locales';
-import { MIN_TARGET, radius, useAppTheme } from '@/styles';
+import { MIN_TARGET, PLAIN_STACK, radius, useAppTheme } from '@/styles';
 import Label from './Label';
 import { lineScoreCells } from './lineScoreCells';
 import Tappable from './Tappable';
@@ -78,7 +78,7 @@ export default function LineScore({ game, teams, onPressHalf }: LineScoreProps):
 
     return (
         <View role="group" aria-label={t('common.lineScore.title')} style={styles.table}>
-            <View style={{ minWidth: 28 * scale }}>
+            <View style={[styles.column, { minWidth: 28 * scale }]}>
                 <View style={head} />
                 {SIDES.map((side) => (
                     <View key={side} style={cell}>
@@ -98,14 +98,14 @@ export default function LineScore({ game, teams, onPressHalf }: LineScoreProps):
                 contentContainerStyle={styles.innings}
             >
                 {cells.away.map((_, index) => (
-                    <View key={index} style={[styles.inning, { minWidth: COLUMN_WIDTH * scale }]}>
+                    <View key={index} style={[styles.column, styles.inning, { minWidth: COLUMN_WIDTH * scale }]}>
                         {renderHeading(index + 1)}
                         {HALVES.map((half) => renderHalf(index + 1, half))}
                     </View>
                 ))}
             </ScrollView>
             {TOTALS.map((total) => (
-                <View key={total} style={{ minWidth: totalWidth * scale }}>
+                <View key={total} style={[styles.column, { minWidth: totalWidth * scale }]}>
                     {renderHeading(t(`common.lineScore.${total}`))}
                     {SIDES.map((side) => (
                         <View key={side} style={cell}>
@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
     table: { flexDirection: 'row' },
     scroller: { borderRightWidth: 1 },
     innings: { flexGrow: 1 },
+    column: { ...PLAIN_STACK },
     inning: { flex: 1 },
     cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tag },
 });

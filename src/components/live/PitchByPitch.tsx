@@ -32,7 +32,7 @@ export interface PitchByPitchProps {
 }
 
 /** A play changes every panel. The chart goes first, the log next and these in turn, so that no frame holds up a touch. */
-const TURNS = { matchup: 2, field: 3, summary: 4 };
+const TURNS = { matchup: 2, field: 3, pause: 4 };
 
 export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchProps): ReactElement {
     const isTablet = useIsTablet();
@@ -75,15 +75,13 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
                     onBackToLog={isTablet ? undefined : () => scrollTo(picked?.id)}
                 />
             )}
-            <FramesLater frames={TURNS.summary}>
+            <FramesLater frames={TURNS.pause}>
                 {!isEarlier && isOver && !isReplay && <GameSummary scored={scored} hasJustEnded={!wasOverAtFirst} />}
-            </FramesLater>
-            <FramesLater frames={TURNS.matchup}>
                 {spotlight?.stage === 'ended' && game.isBetweenHalves && game.half && !isReplay && (
                     <DueUp scored={scored} half={game.half} />
                 )}
-                {spotlight && <Matchup scored={scored} spotlight={spotlight} />}
             </FramesLater>
+            <FramesLater frames={TURNS.matchup}>{spotlight && <Matchup scored={scored} spotlight={spotlight} />}</FramesLater>
             {spotlight && <PitchPanel scored={scored} spotlight={spotlight} />}
         </>
     );
