@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
 import { outcomeFor, scoreOf, type Side } from '@/domain';
 import { names, t } from '@/locales';
 import { space } from '@/styles';
 import { standingOf, teamListed, type Listing } from './listing';
+
+// On a narrower screen, ソフトバンク at full size would wrap.
+const ROOM_FOR_NAMES = 350;
 
 interface TeamRowProps {
     listing: Listing;
@@ -12,6 +15,7 @@ interface TeamRowProps {
 }
 
 export default function TeamRow({ listing, side }: TeamRowProps): ReactElement | null {
+    const isNarrow = useWindowDimensions().width < ROOM_FOR_NAMES;
     const { game, history } = listing;
     const team = teamListed(listing, side);
     if (!team) return null;
@@ -19,10 +23,10 @@ export default function TeamRow({ listing, side }: TeamRowProps): ReactElement |
     const score = scoreOf(game, side);
     const hasLost = outcomeFor(game, side) === 'loss';
     return (
-        <View style={styles.row}>
-            <TeamBadge team={team} />
+        <View style={[styles.row, isNarrow && styles.narrow]}>
+            <TeamBadge team={team} size={isNarrow ? 26 : undefined} />
             <View style={styles.name}>
-                <Label size={16} weight={hasLost ? 'regular' : 'semibold'} numberOfLines={2}>
+                <Label size={isNarrow ? 14 : 16} weight={hasLost ? 'regular' : 'semibold'} numberOfLines={2}>
                     {names.team(team)}
                 </Label>
                 {standing && (
@@ -42,5 +46,6 @@ export default function TeamRow({ listing, side }: TeamRowProps): ReactElement |
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 32 },
+    narrow: { gap: space.xs },
     name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
 });

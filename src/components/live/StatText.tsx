@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Label } from '@/components/common';
-import { figureOf, NO_FIGURE, splitInnings, type Counts } from '@/domain';
-import { t } from '@/locales';
+import { figureOf, NO_FIGURE, type Counts } from '@/domain';
+import { inningsText, t } from '@/locales';
 
 const LINES = {
     outing: ['ip', 'h', 'so', 'r'],
@@ -18,11 +18,11 @@ interface StatTextProps {
 
 /** A stat line as running text. An unknown figure is left out, and so are no saves. */
 function StatText({ line, values = {}, muted }: StatTextProps): ReactElement {
-    const { whole, thirds } = splitInnings(values.outs ?? 0);
-    const words = { ...values, whole, fraction: thirds ? `${thirds}/3` : '' };
     const parts = LINES[line]
         .filter((name) => figureOf(name, values) !== NO_FIGURE && !(name === 'sv' && values.sv === 0))
-        .map((name) => t(`live.figure.${name}`, { ...words, value: figureOf(name, values) }));
+        .map((name) =>
+            name === 'ip' ? inningsText(values.outs ?? 0) : t(`live.figure.${name}`, { ...values, value: figureOf(name, values) })
+        );
     return (
         <Label size={12} weight={muted ? 'regular' : 'semibold'} muted={muted}>
             {parts.join(t('live.betweenFigures')) || NO_FIGURE}

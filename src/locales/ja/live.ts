@@ -11,7 +11,8 @@ export default {
         ip: '{{whole}}回{{fraction}}',
         h: '{{value}}安打',
         so: '{{value}}三振',
-        r: '{{value}}失点',
+        // Word joiners: it ends a line that is too long for a narrow phone, and must wrap whole.
+        r: '{{value}}\u2060失\u2060点',
         era: '防御率{{value}}',
         record: '{{w}}勝{{l}}敗',
         sv: '{{value}}S',
