@@ -77,6 +77,7 @@ type LineSums = Pick<Spell, 'games' | 'gamesWithPlays' | 'counts' | 'firstSequen
 export function sumLines(lines: string, role: StatRole): LineSums {
     const width = widthOf(role);
     let [firstSequence, lastSequence, last] = [Infinity, 0, 0];
+    // Only a pitcher's running totals need to know which line came when.
     for (let start = 0; role === 'pitching' && start < lines.length; start += width) {
         const sequence = sequenceAt(lines, start);
         firstSequence = Math.min(firstSequence, sequence);
