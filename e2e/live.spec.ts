@@ -190,6 +190,14 @@ test('every scoring play is one tap away, and a play shows its pitches until "Ba
     await expect(page.getByTestId('pitch-row')).toHaveCount(2);
 });
 
+test("a half-inning's button in the line score is as wide as its column", async ({ page, park }) => {
+    await park.open(inTheSeventh());
+    await page.getByTestId('scoreboard').click();
+    const button = page.getByRole('button', { name: 'Bottom 4th: 0' });
+    const [own, column] = [await button.boundingBox(), await button.locator('..').boundingBox()];
+    expect(own!.width).toBeCloseTo(column!.width, 0);
+});
+
 test('the line score jumps to a half-inning, where new plays do not move the reader', async ({ page, park }) => {
     const book = inTheSeventh();
     await park.open(book);
