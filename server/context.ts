@@ -2,7 +2,7 @@ import type { KeyObject } from 'node:crypto';
 import type { ParsedUrlQuery } from 'node:querystring';
 import type { Router } from 'express';
 import type { Logger } from 'pino';
-import type { Decisions, Delay, Game, GameEvent, HeadedRecord, Player, Revisioned, ScoredGame, Team } from '@/domain';
+import type { Decisions, Delay, Game, GameEvent, GameRecord, HeadedRecord, Player, Revisioned, ScoredGame, Team } from '@/domain';
 import type { Limits } from './config/limits';
 import type { Db } from './db';
 
@@ -55,6 +55,8 @@ export interface ServerContext {
 
 /** A game with a header that a batch has changed. */
 export interface GameChange extends GameState {
+    /** Without the roster and the derived decisions, which `record` has merged in. */
+    fed: GameRecord;
     /** Null if it had no header before. */
     previousGame: Game | null;
     /** Those that are new or replaced. */

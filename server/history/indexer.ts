@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { DELAYS, outcomeFor, type Game } from '@/domain';
+import { DELAYS, outcomeFor, scoreGame, type Game, type ScoredGame } from '@/domain';
 import {
     competitionOf,
     contributionsOf,
@@ -41,6 +41,11 @@ function pitchersOf({ scored }: GameChange, totalsOf: (playerId: string) => Runn
     return pitchers.away.length > 0 && pitchers.home.length > 0 ? pitchers : null;
 }
 
+/** Decisions that were derived before this change are about to be worked out again, so no line may keep them. */
+function withoutDerivedDecisions({ record, scored, fed }: GameChange): ScoredGame {
+    return record.report?.decisions && !fed.report?.decisions ? scoreGame({ ...record, report: fed.report }) : scored;
+}
+
 function entryOf(change: GameChange): Entry {
     const { record, scored } = change;
     const { game } = scored;
@@ -48,11 +53,12 @@ function entryOf(change: GameChange): Entry {
     const boxTotals = new Map(record.box?.lines.filter((line) => line.pitching).map((line) => [line.playerId, line.runningTotals]));
     const totalsOf = (playerId: string): RunningTotals | null => runningTotalsOf(boxTotals.get(playerId));
 
-    const lines = contributionsOf(scored).map((played) => {
+    const pitchers = pitchersOf(change, totalsOf);
+    // A line with running totals keeps no decisions anyway.
+    const lines = contributionsOf(pitchers ? scored : withoutDerivedDecisions(change)).map((played) => {
         const totals = played.role === 'pitching' ? totalsOf(played.playerId) : null;
         return { ...place, ...columnsOf(played, place.sequence, totals) };
     });
-    const pitchers = pitchersOf(change, totalsOf);
     const row = {
         ...place,
         season: game.season,

@@ -50,12 +50,12 @@ export async function openDrafts(db: Db, snapshots: Snapshots, ids: string[]): P
 }
 
 function describeChange(draft: Draft, snapshot: Snapshot): GameChange | null {
-    const { record, revision } = snapshot;
+    const { record, revision, fed } = snapshot;
     if (!record) return null;
     try {
         const previousGame = draft.row?.listing ? (JSON.parse(draft.row.listing) as Listing).game : null;
         const events = draft.change?.put ?? draft.change?.events ?? [];
-        return { revision, record, scored: scoredOf(snapshot, record), previousGame, events };
+        return { revision, record, scored: scoredOf(snapshot, record), fed, previousGame, events };
     } catch (error) {
         if (!(error instanceof ImpossiblePlay)) throw error;
         throw new ApiError(422, 'impossible_play', `Game ${record.id}, event ${error.eventId}: ${error.message}`);

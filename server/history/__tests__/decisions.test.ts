@@ -54,6 +54,15 @@ describe('decisions from running totals', () => {
         expect(await decisionsIn('05-01')).toEqual([null, null, null]);
     });
 
+    it('leave no win behind when a correction takes the running totals away', async () => {
+        const lines = APRIL.box!.lines.map((line) => ({ ...line, runningTotals: undefined }));
+        await server.current.feed(APRIL, JUNE);
+        await server.current.feed({ id: '04-01', box: { ...APRIL.box!, lines } });
+        expect(await decisionsIn('04-01')).toEqual([null, null, null]);
+        const outing = await server.line('06-01', 'last5', 'npb-5-p1', 'pitching:04-01');
+        expect([outing?.values.outs, outing?.values.w]).toEqual([9, undefined]);
+    });
+
     it('start again when a pitcher is traded, and add up over his teams', async () => {
         const traded = JSON.stringify(boxOnly('06-01', { p1: [1, 0, 0] }, { p1: [0, 2, 0] }, { away: SWALLOWS }));
         await server.current.feed(APRIL, JSON.parse(traded.replaceAll('npb-2-p1', 'npb-5-p1')));
