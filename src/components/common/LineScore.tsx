@@ -98,7 +98,7 @@ export default function LineScore({ game, teams, onPressHalf }: LineScoreProps):
                 contentContainerStyle={styles.innings}
             >
                 {cells.away.map((_, index) => (
-                    <View key={index} style={[styles.inning, { minWidth: COLUMN_WIDTH * scale }]}>
+                    <View key={index} style={[styles.inning, !onPressHalf && styles.column, { minWidth: COLUMN_WIDTH * scale }]}>
                         {renderHeading(index + 1)}
                         {HALVES.map((half) => renderHalf(index + 1, half))}
                     </View>
@@ -124,8 +124,8 @@ const styles = StyleSheet.create({
     table: { flexDirection: 'row' },
     scroller: { borderRightWidth: 1 },
     innings: { flexGrow: 1 },
+    // Not around buttons, which a browser would shrink to their figures.
     column: { ...PLAIN_STACK },
-    // No plain stack, in which a browser would shrink each half's button to its figure.
     inning: { flex: 1 },
     cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tag },
 });
