@@ -1,4 +1,4 @@
-import { readFeedback } from '../server/feedback/readFeedback';
+import { readFeedback } from '../server/feedback/feedback.service';
 import { counted, terminal } from './terminal';
 
 export async function showFeedback(storage: Parameters<typeof readFeedback>[0], limit: number): Promise<void> {

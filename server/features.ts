@@ -1,11 +1,11 @@
-import { alertsFeature } from './alerts';
+import { alertsFeature } from './alerts/alerts.routes';
 import type { Feature, ServerContext } from './context';
-import { feedbackFeature } from './feedback';
-import { historyFeature } from './history';
-import { authRoutes } from './routes/auth.routes';
-import { healthRoutes } from './routes/health.routes';
-import { videosFeature } from './videos';
-import { votesFeature } from './votes';
+import { feedbackFeature } from './feedback/feedback.routes';
+import { historyFeature } from './stats/stats.routes';
+import { authRoutes } from './auth/auth.routes';
+import { healthRoutes } from './health/health.routes';
+import { videosFeature } from './videos/videos.routes';
+import { votesFeature } from './votes/votes.routes';
 
 /** Everything beside the feed and the games' own documents. Routes under `/feed` are behind the feed key, with the body read. */
 export function createFeatures(context: ServerContext): Feature[] {

@@ -9,7 +9,7 @@ import { createLogger } from './config/logger';
 import { localUrl, type Settings } from './config/settings';
 import type { Clock } from './context';
 import { openStorage, postgresUrlOf } from './db/openStorage';
-import type { Interceptor } from './routes/documents.routes';
+import type { Interceptor } from './live/documents.routes';
 
 // Longer than a proxy's usual 60 s, so that it never writes to a connection that has just been closed.
 const KEEP_ALIVE_MS = 65_000;

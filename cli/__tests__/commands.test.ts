@@ -11,7 +11,7 @@ import { scorebook } from '@/domain/testing';
 import { createFeedClient } from '../../feeds/feedClient';
 import { madeUpFeed } from '../../feeds/mlb/testing/madeUpFeed';
 import { startServer, type RunningServer } from '../../server';
-import { deliver } from '../delivery';
+import { deliver } from '../../feeds/delivery';
 import { importFiles } from '../importFiles';
 import { replayGame } from '../replayGame';
 import { verifyFiles } from '../verifyFiles';

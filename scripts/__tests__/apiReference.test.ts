@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { scorebook } from '@/domain/testing';
 import type { ServerContext } from '../../server/context';
 import { createFeatures } from '../../server/features';
-import { feedRoutes } from '../../server/routes/feed.routes';
+import { feedRoutes } from '../../server/feed/feed.routes';
 import { fireAlert, startTestServer, type TestServer } from '../../server/testing';
 import { CALLS } from '../apiCalls';
 import { API_PAGE, apiReference } from '../apiReference';

@@ -1,10 +1,10 @@
 import type { Kysely } from 'kysely';
 import type { GameStatus } from '@/domain';
-import type { AlertTables } from '../alerts/tables';
-import type { FeedbackTables } from '../feedback/tables';
-import type { HistoryTables } from '../history/tables';
-import type { VideosTable } from '../videos/tables';
-import type { VoteTables } from '../votes/tables';
+import type { AlertTables } from '../alerts/alerts.tables';
+import type { FeedbackTables } from '../feedback/feedback.tables';
+import type { HistoryTables } from '../stats/stats.tables';
+import type { VideosTable } from '../videos/videos.tables';
+import type { VoteTables } from '../votes/votes.tables';
 
 // One set of queries runs on SQLite and PostgreSQL: dates and JSON are text, times are epoch ms, booleans are 0 or 1.
 

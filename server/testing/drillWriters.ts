@@ -1,6 +1,6 @@
 import type { GameDocument, MvpPoll } from '@/domain';
 import { scorebook } from '@/domain/testing';
-import { readFeedback } from '../feedback/readFeedback';
+import { readFeedback } from '../feedback/feedback.service';
 import type { ServerProcess } from './serverProcess';
 
 /** One kind of write that must survive a kill. */

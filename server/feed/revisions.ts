@@ -1,0 +1,82 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import isEqual from 'fast-deep-equal';
+import { ImpossiblePlay, type Decisions, type GameRecord, type GameUpdate } from '@/domain';
+import type { GameChange, Listing } from '../context';
+import { selectIn, type Db, type Tables } from '../db';
+import { ApiError } from '../http';
+import { storeRevisions } from './revisionRows';
+import { completeSnapshots, scoredOf, unknownGame, type Snapshot, type Snapshots } from '../games/gameStore';
+
+/** A transaction that holds the feed's write lock. */
+export interface Batch {
+    db: Db;
+    sequence: number;
+    now: number;
+}
+
+/** A game as it is stored, and as the batch would have it. */
+export interface Draft {
+    row: Tables['games'] | undefined;
+    stored: Snapshot;
+    fed: GameRecord;
+    change: GameUpdate | null;
+    versions: string;
+    derivedDecisions: Decisions | null;
+}
+
+export interface Revision {
+    draft: Draft;
+    snapshot: Snapshot;
+    /** Null for a game with no header. */
+    listed: GameChange | null;
+}
+
+export async function openDrafts(db: Db, snapshots: Snapshots, ids: string[]): Promise<Draft[]> {
+    const rows = await selectIn(ids, (some) => db.selectFrom('games').selectAll().where('id', 'in', some).execute());
+    const rowsById = new Map(rows.map((row) => [row.id, row]));
+    const known = await snapshots.load(db, rows);
+    return ids.map((id) => {
+        const row = rowsById.get(id);
+        const stored = known.get(id) ?? { ...unknownGame(id), record: null };
+        return {
+            row,
+            stored,
+            fed: stored.fed,
+            change: null,
+            versions: row?.versions ?? '{}',
+            derivedDecisions: stored.derivedDecisions,
+        };
+    });
+}
+
+function describeChange(draft: Draft, snapshot: Snapshot): GameChange | null {
+    const { record, revision, fed } = snapshot;
+    if (!record) return null;
+    try {
+        const previousGame = draft.row?.listing ? (JSON.parse(draft.row.listing) as Listing).game : null;
+        const events = draft.change?.put ?? draft.change?.events ?? [];
+        return { revision, record, scored: scoredOf(snapshot, record), fed, previousGame, events };
+    } catch (error) {
+        if (!(error instanceof ImpossiblePlay)) throw error;
+        throw new ApiError(422, 'impossible_play', `Game ${record.id}, event ${error.eventId}: ${error.message}`);
+    }
+}
+
+const readsAlike = (a: Snapshot, b: Snapshot): boolean => isEqual([a.record, a.derivedDecisions], [b.record, b.derivedDecisions]);
+
+/** Scores and stores a new revision of each draft that differs from what is stored, by its feed, its roster or its decisions. */
+export async function revise(batch: Batch, drafts: Draft[]): Promise<Revision[]> {
+    const next = drafts.map(({ stored: { id, revision }, fed, derivedDecisions }) => {
+        return { id, revision: revision + 1, sequence: batch.sequence, fed, derivedDecisions };
+    });
+    const revisions: Revision[] = [];
+    for (const [index, snapshot] of (await completeSnapshots(batch.db, next)).entries()) {
+        const draft = drafts[index];
+        if (!draft || (!draft.change && readsAlike(snapshot, draft.stored))) continue;
+        // Fans are answered from the cache between the games of a long batch.
+        if (index > 0) await nextTurn();
+        revisions.push({ draft, snapshot, listed: describeChange(draft, snapshot) });
+    }
+    await storeRevisions(batch, revisions);
+    return revisions;
+}

@@ -1,0 +1,106 @@
+import { LRUCache } from 'lru-cache';
+import type { Delay } from '@/domain';
+import type { Clock, GameReader, GameState, Listing, Timed } from '../context';
+import { selectIn, type Db, type Tables } from '../db';
+import { notFound } from '../http';
+import { keyOf, listingOf, scoredOf, type GameRevision, type Snapshots } from './gameStore';
+
+const CACHED_LISTINGS = 3000;
+
+export const HEAD_COLUMNS = ['games.id', 'games.revision', 'games.arrived_at', 'games.first_listed_revision'] as const;
+type Head = Pick<Tables['games'], 'id' | 'revision' | 'arrived_at' | 'first_listed_revision'>;
+
+/** Reads games as they stand, or as they stood some seconds ago. */
+export class GamesService implements GameReader {
+    private readonly cachedListings = new LRUCache<string, Listing>({ max: CACHED_LISTINGS });
+
+    constructor(
+        private readonly db: Db,
+        private readonly clock: Clock,
+        private readonly snapshots: Snapshots
+    ) {}
+
+    async state(id: string, delay: Delay): Promise<Timed<GameState>> {
+        const { value, expiresAt } = await this.visibleRevisions(await this.headsOf([id]), delay);
+        const [state] = await this.statesAt(value);
+        if (!state) throw notFound(`game ${id}`);
+        return { value: state, expiresAt };
+    }
+
+    async listings(ids: string[], delay: Delay): Promise<Timed<Listing[]>> {
+        const { value, expiresAt } = await this.visibleRevisions(await this.headsOf(ids), delay);
+        const byId = await this.listingsAt(value);
+        return { value: ids.flatMap((id) => byId.get(id) ?? []), expiresAt };
+    }
+
+    /** The last revision of each game that has waited out the delay, or else the first that had a header. */
+    async visibleRevisions(heads: Head[], delay: Delay): Promise<Timed<GameRevision[]>> {
+        const delayMs = delay * 1000;
+        const cutoff = Math.floor(this.clock()) - delayMs;
+        const recent = heads.filter((head) => delay > 0 && head.arrived_at > cutoff).map(({ id }) => id);
+        const heldBack = await selectIn(recent, (ids) =>
+            this.db
+                .selectFrom('game_changes as change')
+                .innerJoin('games', 'games.id', 'change.game_id')
+                .select(({ fn }) => [
+                    'games.id',
+                    fn.min('change.revision').as('revision'),
+                    fn.min('change.arrived_at').as('arrivedAt'),
+                ])
+                .where('change.game_id', 'in', ids)
+                .where('change.arrived_at', '>', cutoff)
+                .whereRef('change.revision', '>', 'games.first_listed_revision')
+                .groupBy('games.id')
+                .execute()
+        );
+        const lastVisible = new Map(heldBack.map(({ id, revision }) => [id, revision - 1]));
+        return {
+            value: heads.map(({ id, revision }) => ({ id, revision: lastVisible.get(id) ?? revision })),
+            expiresAt: Math.min(...heldBack.map(({ arrivedAt }) => arrivedAt + delayMs)),
+        };
+    }
+
+    /** By game id. Only a revision that is neither cached nor the latest has to be folded. */
+    async listingsAt(wanted: GameRevision[]): Promise<Map<string, Listing>> {
+        const found = new Map<string, Listing>();
+        const missing = new Map<string, GameRevision>();
+        const take = (game: GameRevision, listing: Listing): void => {
+            this.cachedListings.set(keyOf(game), listing);
+            found.set(game.id, listing);
+            missing.delete(game.id);
+        };
+        for (const game of wanted) {
+            const cached = this.cachedListings.get(keyOf(game));
+            if (cached) found.set(game.id, cached);
+            else missing.set(game.id, game);
+        }
+        const rows = await selectIn([...missing.keys()], (ids) =>
+            this.db.selectFrom('games').select(['id', 'revision', 'listing']).where('id', 'in', ids).execute()
+        );
+        for (const row of rows)
+            if (row.listing && row.revision === missing.get(row.id)?.revision) take(row, JSON.parse(row.listing));
+        for (const { record, revision, scored } of await this.statesAt([...missing.values()])) {
+            take({ id: record.id, revision }, listingOf(scored));
+        }
+        return found;
+    }
+
+    private headsOf(ids: string[]): Promise<Head[]> {
+        return selectIn(ids, (some) =>
+            this.db
+                .selectFrom('games')
+                .select(HEAD_COLUMNS)
+                .where('id', 'in', some)
+                .where('first_listed_revision', 'is not', null)
+                .execute()
+        );
+    }
+
+    private async statesAt(wanted: GameRevision[]): Promise<GameState[]> {
+        return [...(await this.snapshots.load(this.db, wanted)).values()].flatMap((snapshot) => {
+            this.snapshots.keep(snapshot);
+            const { revision, record } = snapshot;
+            return record ? [{ revision, record, scored: scoredOf(snapshot, record) }] : [];
+        });
+    }
+}

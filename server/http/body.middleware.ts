@@ -1,0 +1,20 @@
+import express, { type NextFunction, type RequestHandler } from 'express';
+import { bodyTooLarge } from '.';
+
+/** Reads a JSON body, whatever type it claims. Express alone would take in the whole of an oversized one before refusing it. */
+export function readJson(limit: number): RequestHandler {
+    const parse = express.json({ limit, type: () => true });
+
+    return (request, response, next) => {
+        if (Number(request.headers['content-length']) > limit) return next(bodyTooLarge(limit));
+        let received = 0;
+        let isSettled = false;
+        const settle: NextFunction = (error) => {
+            if (isSettled) return;
+            isSettled = true;
+            next(error);
+        };
+        parse(request, response, settle);
+        request.on('data', (chunk: Buffer) => (received += chunk.length) > limit && settle(bodyTooLarge(limit)));
+    };
+}

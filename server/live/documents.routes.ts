@@ -1,0 +1,41 @@
+import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from 'node:http';
+import { parse as parseQuery } from 'node:querystring';
+import type { Logger } from 'pino';
+import type { DocumentRoute, DocumentSource } from '../context';
+import { sendError, toApiError } from '../http/errors.middleware';
+import type { DocumentCache } from './documentCache';
+
+type FindDocument = (url: string) => DocumentSource | null;
+
+/** A step in front of Express, which either answers or calls `next`. */
+export type Interceptor = (request: IncomingMessage, response: ServerResponse, next: () => void) => void;
+
+export function documentFinder(routes: DocumentRoute[]): FindDocument {
+    return (url) => {
+        const mark = url.includes('?') ? url.indexOf('?') : url.length;
+        const query = parseQuery(url.slice(mark + 1));
+        for (const route of routes) {
+            const source = route(url.slice(0, mark), query);
+            if (source) return source;
+        }
+        return null;
+    };
+}
+
+/** Polls are nearly all of the traffic, and passing through Express would cost several times what answering them does. */
+export function serveDocuments(
+    find: FindDocument,
+    cache: DocumentCache,
+    headers: OutgoingHttpHeaders,
+    logger: Logger
+): Interceptor {
+    return async (request, response, next) => {
+        try {
+            const source = request.method === 'GET' || request.method === 'HEAD' ? find(request.url ?? '') : null;
+            if (!source) return next();
+            (cache.peek(source) ?? (await cache.current(source))).body.send(request, response, headers);
+        } catch (error) {
+            sendError(response, toApiError(error, logger), headers);
+        }
+    };
+}

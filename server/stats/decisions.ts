@@ -1,0 +1,51 @@
+import type { Decisions } from '@/domain';
+import { decisionsFromTotals, type FinishedGame } from '@/domain/history';
+import type { DerivedDecisions } from '../context';
+import { chunksOf, insertRows, selectIn, type Db } from '../db';
+import { FOR_EVER } from './stats.tables';
+
+async function finishedGames(db: Db, competition: string): Promise<FinishedGame[]> {
+    const rows = await db
+        .selectFrom('history_games')
+        .select(['game_id', 'phase', 'away_id', 'home_id', 'winner', 'pitchers'])
+        .where('competition', '=', competition)
+        .where('valid_to', '=', FOR_EVER)
+        .orderBy('sequence')
+        .orderBy('game_id')
+        .execute();
+    return rows.map((row) => ({
+        id: row.game_id,
+        phase: row.phase,
+        teamIds: { away: row.away_id, home: row.home_id },
+        winner: row.winner,
+        pitchers: row.pitchers === null ? null : (JSON.parse(row.pitchers) as FinishedGame['pitchers']),
+    }));
+}
+
+/** Works out whole competitions afresh, which makes the order of arrival irrelevant, and gives the decisions that differ. */
+export async function deriveDecisions(db: Db, competitions: string[]): Promise<DerivedDecisions[]> {
+    const derived = new Map<string, { competition: string; decisions: Decisions }>();
+    for (const competition of competitions) {
+        for (const [gameId, decisions] of decisionsFromTotals(await finishedGames(db, competition))) {
+            if (decisions) derived.set(gameId, { competition, decisions });
+        }
+    }
+    const rows = [...derived].map(([game_id, { competition, decisions }]) => ({
+        game_id,
+        competition,
+        decisions: JSON.stringify(decisions),
+    }));
+    const stored = await selectIn(competitions, (names) =>
+        db.selectFrom('history_decisions').selectAll().where('competition', 'in', names).execute()
+    );
+
+    const textOf = (row: (typeof rows)[number]): string => `${row.game_id} ${row.competition} ${row.decisions}`;
+    const [before, after] = [new Set(stored.map(textOf)), new Set(rows.map(textOf))];
+    const goneIds = stored.filter((row) => !after.has(textOf(row))).map(({ game_id }) => game_id);
+    const added = rows.filter((row) => !before.has(textOf(row)));
+    for (const ids of chunksOf(goneIds)) await db.deleteFrom('history_decisions').where('game_id', 'in', ids).execute();
+    await insertRows(db, 'history_decisions', added);
+
+    const changedIds = new Set([...goneIds, ...added.map(({ game_id }) => game_id)]);
+    return [...changedIds].map((gameId) => ({ gameId, decisions: derived.get(gameId)?.decisions ?? null }));
+}

@@ -1,0 +1,39 @@
+import { Router, type Request, type RequestHandler } from 'express';
+import type { Delay, ScoredGame } from '@/domain';
+import { mvpVoteSchema } from '@/domain/schemas';
+import type { Feature, ServerContext } from '../context';
+import { ApiError, delayQuerySchema, idParamsSchema, parseInput } from '../http';
+import { readJson } from '../http/body.middleware';
+import { limitPerMinute } from '../http/rateLimit.middleware';
+import { userOf } from '../auth/auth.routes';
+import { castVote, noteEnds, readPoll } from './votes.service';
+
+export function votesFeature(context: ServerContext): Feature {
+    async function gameOf(request: Request, delay: Delay): Promise<ScoredGame> {
+        const { value } = await context.games.state(parseInput(idParamsSchema, request.params).id, delay);
+        return value.scored;
+    }
+
+    const requireUser: RequestHandler = (request, response, next) => {
+        response.locals.userId = userOf(request, context.secret);
+        if (response.locals.userId) return next();
+        response.setHeader('WWW-Authenticate', 'Bearer');
+        return next(new ApiError(401, 'sign_in_required', 'The token is missing or not valid.'));
+    };
+    const limitByUser = limitPerMinute(context.limits.votesPerUserPerMinute, (_request, response) => response.locals.userId);
+
+    const router = Router();
+    router
+        .route('/games/:id/mvp')
+        .get(async (request, response) => {
+            const scored = await gameOf(request, parseInput(delayQuerySchema, request.query).delay);
+            response.set('Cache-Control', 'no-store').json(await readPoll(context, scored, userOf(request, context.secret)));
+        })
+        .post(requireUser, limitByUser, readJson(context.limits.voteBodyBytes), async (request, response) => {
+            const { playerId } = parseInput(mvpVoteSchema, request.body);
+            const scored = await gameOf(request, 0);
+            await castVote(context, scored, response.locals.userId, playerId);
+            response.json(await readPoll(context, scored, response.locals.userId));
+        });
+    return { router, onGamesChanged: noteEnds };
+}
