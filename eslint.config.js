@@ -3,30 +3,32 @@ const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier');
 
 const TESTS = ['**/__tests__/**', 'e2e/**'];
-const APP_LAYERS = ['components', 'hooks', 'state', 'services', 'db', 'styles', 'locales', 'utils'].map((name) => `src/${name}`);
+const APP_LAYERS = ['components', 'hooks', 'state', 'services', 'db', 'styles', 'locales'].map((name) => `src/${name}`);
 const OURS = ['app', ...APP_LAYERS, 'server', 'feeds', 'cli', 'bench', 'e2e'];
 
 // What each folder may import besides itself and `src/domain`.
 const MAY_IMPORT = {
     'src/domain': [],
-    'src/utils': [],
     'src/styles': [],
     'src/locales': [],
     'src/db': [],
     'src/services': [],
-    'src/state': ['src/services', 'src/db', 'src/utils'],
-    'src/hooks': ['src/state', 'src/services', 'src/db', 'src/styles', 'src/locales', 'src/utils'],
-    'src/components': ['src/hooks', 'src/state', 'src/styles', 'src/locales', 'src/utils'],
+    'src/state': ['src/services', 'src/db'],
+    'src/hooks': ['src/state', 'src/services', 'src/db', 'src/styles', 'src/locales'],
+    'src/components': ['src/hooks', 'src/state', 'src/styles', 'src/locales'],
     app: APP_LAYERS,
     server: [],
     feeds: [],
     cli: ['server', 'feeds'],
 };
 
-const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
-    target: folder,
-    from: OURS.filter((other) => other !== folder && !allowed.includes(other)),
-}));
+function importsOnly(mayImport) {
+    const zones = Object.entries(mayImport).map(([folder, allowed]) => ({
+        target: folder,
+        from: OURS.filter((other) => other !== folder && !allowed.includes(other)),
+    }));
+    return { 'import/no-restricted-paths': ['error', { zones }] };
+}
 
 const refuse = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
 
@@ -63,8 +65,13 @@ module.exports = defineConfig([
         rules: {
             '@typescript-eslint/no-explicit-any': 'error',
             '@typescript-eslint/explicit-module-boundary-types': 'error',
-            'import/no-restricted-paths': ['error', { zones }],
+            ...importsOnly(MAY_IMPORT),
         },
+    },
+    {
+        // A hook that serves one area lives beside its screens, and may import what any hook may.
+        files: ['src/components/**/use*.ts'],
+        rules: importsOnly({ 'src/components': ['src/hooks', ...MAY_IMPORT['src/hooks']] }),
     },
     {
         files: ['app/**', 'src/**'],

@@ -1,7 +1,7 @@
 import type { BatchReceipt } from '@/domain';
+import { deliver, isFaultOfContent } from '../feeds/delivery';
 import type { FeedClient } from '../feeds/feedClient';
 import type { FileContents } from '../feeds/source';
-import { deliver, isFaultOfContent } from '../feeds/delivery';
 import { describeFailure, describeSkipped, findFiles, openFile } from './files';
 import type { FoundFile } from './files';
 import { counted, startProgress, terminal } from './terminal';

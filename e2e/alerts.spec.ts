@@ -19,13 +19,13 @@ async function listen(page: Page, server: TestServer, settings: object) {
     await isListening;
 }
 
-test("check 1: the favorite team's notifications are disabled on a fresh install", async ({ page, server }) => {
+test("the favorite team's notifications are disabled on a fresh install", async ({ page, server }) => {
     await page.goto(`${server.url}/menu/notifications`);
     await expect(page.getByRole('switch', { name: 'Runs scored', exact: true })).toBeDisabled();
     await expect(page.getByRole('switch', { name: 'Breaking news' })).toBeEnabled();
 });
 
-test('check 9: only the alert that is on arrives, and tapping it opens its game', async ({ page, server }) => {
+test('only the alert that is on arrives, and tapping it opens its game', async ({ page, server }) => {
     await listen(page, server, { notif: { fav_pitching_change: true } });
     await expect(toggle(page, 'fav_runs_scored')).toBeChecked();
     await toggle(page, 'fav_pitching_change').uncheck();
@@ -38,7 +38,7 @@ test('check 9: only the alert that is on arrives, and tapping it opens its game'
     await expect(page).toHaveURL(new RegExp(`/game/${book.id}`));
 });
 
-test('check 10: denied permission shows a banner with a settings link', async ({ page, context, server }) => {
+test('denied permission shows a banner with a settings link', async ({ page, context, server }) => {
     await context.grantPermissions([]);
     await page.goto(`${server.url}/menu/notifications`);
     await expect(page.getByText('Notifications are turned off for this app.')).toBeVisible();

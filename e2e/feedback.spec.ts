@@ -14,7 +14,7 @@ test.beforeEach(async ({ page, server }) => {
     await message(page).fill(TEXT);
 });
 
-test('check 11: feedback sent offline shows the offline message and keeps the draft', async ({ page, context }) => {
+test('feedback sent offline shows the offline message and keeps the draft', async ({ page, context }) => {
     await context.setOffline(true);
     await expect(page.getByText("You're offline.")).toBeVisible();
     await send(page);

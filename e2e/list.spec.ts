@@ -43,7 +43,7 @@ async function openEveryGenre(page: Page, server: TestServer) {
     await page.goto(server.url);
 }
 
-test('check 4: a farm game is listed under Pro, with its label', async ({ page, server }) => {
+test('a farm game is listed under Pro, with its label', async ({ page, server }) => {
     await openEveryGenre(page, server);
     await expect(page.getByRole('tab', { name: 'Pro' })).toHaveAttribute('aria-selected', 'true');
     await expect(card(page, 'farm')).toContainText('Farm');
@@ -57,7 +57,7 @@ for (const [timezoneId, mlbStart] of [
     test.describe(timezoneId, () => {
         test.use({ timezoneId, locale: 'en-US', viewport: { width: 390, height: 844 } });
 
-        test("check 1: a fresh install opens on today's Pro tab, with nothing pinned", async ({ page, server }) => {
+        test("a fresh install opens on today's Pro tab, with nothing pinned", async ({ page, server }) => {
             await openEveryGenre(page, server);
             await expectOrder(page, 'live', 'farm', 'done', 'off');
             await expect(page.getByTestId('pinned')).toHaveCount(0);
@@ -65,7 +65,7 @@ for (const [timezoneId, mlbStart] of [
             await expect(card(page, 'off').getByText('0', { exact: true })).toHaveCount(0);
         });
 
-        test('check 3: MLB shows MLB alone, and High School its own games in order', async ({ page, server }) => {
+        test('MLB shows MLB alone, and High School its own games in order', async ({ page, server }) => {
             await openEveryGenre(page, server);
             await page.getByRole('tab', { name: 'MLB' }).click();
             await expectOrder(page, 'mlb');
@@ -75,7 +75,7 @@ for (const [timezoneId, mlbStart] of [
             await expect(card(page, 'third')).toContainText('TBD');
         });
 
-        test("check 2: the favorite's game leads until it is hidden, and Undo brings it back", async ({ page, server }) => {
+        test("the favorite's game leads until it is hidden, and Undo brings it back", async ({ page, server }) => {
             await feed(server, scorebook({ id: 'ours' }).homeRuns(1).finish(), scorebook({ id: 'live', ...others }).pitches('B'));
             await openAsTigersFan(page, server);
             await expectOrder(page, 'ours', 'live');

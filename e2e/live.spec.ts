@@ -18,10 +18,7 @@ const setVisibility = (page: Page, value: string) =>
     }, value);
 
 for (const isBlocked of [false, true]) {
-    test(`check 5: a new pitch shows ${isBlocked ? 'by the next poll, with the socket blocked' : 'at once'}`, async ({
-        page,
-        park,
-    }) => {
+    test(`a new pitch shows ${isBlocked ? 'by the next poll, with the socket blocked' : 'at once'}`, async ({ page, park }) => {
         if (isBlocked) await pollOnly(page);
         const book = scorebook().pitches('B');
         await park.open(book);
@@ -33,7 +30,7 @@ for (const isBlocked of [false, true]) {
     });
 }
 
-test('check 12: a switch hitter is green', async ({ page, park }) => {
+test('a switch hitter is green', async ({ page, park }) => {
     await park.open(scorebook(), '?tab=lineups');
     await expect(page.getByText('Sano')).toHaveCSS('color', 'rgb(21, 128, 61)');
 });
@@ -71,7 +68,7 @@ test('the screen follows a postponement with no touch', async ({ page, park }) =
     await expect(page.getByText('The starting pitchers have not been announced.')).toBeVisible();
     await park.send(book.status('postponed', { note: { en: 'Typhoon' } }));
     await expect(page.getByTestId('inning')).toHaveText('Postponed');
-    await expect(page.getByTestId('occasion')).toContainText(/This game was postponed.\s*Typhoon/);
+    await expect(page.getByTestId('time-and-place')).toContainText(/This game was postponed.\s*Typhoon/);
     await expect(page.getByTestId('score-home')).toBeHidden();
 });
 

@@ -21,7 +21,7 @@ async function chooseAfterSigningIn(page: Page, server: TestServer) {
     await expect(button(page, 'Submit')).toBeEnabled();
 }
 
-test('check 7: a vote 29 minutes after the end is saved, and results are shown', async ({ page, server }) => {
+test('a vote 29 minutes after the end is saved, and results are shown', async ({ page, server }) => {
     await page.goto(`${server.url}/menu/account`);
     await button(page, 'Sign in anonymously').click();
     await expect(page.getByText('Signed in anonymously')).toBeVisible();
@@ -41,7 +41,7 @@ test('check 7: a vote 29 minutes after the end is saved, and results are shown',
     });
 });
 
-test('check 8: 31 minutes after the end there are results only', async ({ page, server }) => {
+test('31 minutes after the end there are results only', async ({ page, server }) => {
     await chooseAfterSigningIn(page, server);
     await button(page, 'Submit').click();
     await expect(page.getByTestId('mvp-result')).toBeVisible();

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { scorebook } from '@/domain/testing';
 import { onScoreboard, test } from './liveGame';
 
-test('check 6: Replay restores the count and the diamond of each moment', async ({ page, park }) => {
+test('Replay restores the count and the diamond of each moment', async ({ page, park }) => {
     await park.open(scorebook().pitches('C').play('double').pitches('B').homeRuns(1).finish());
     await page.getByRole('button', { name: 'View replay' }).click();
     await page.getByRole('button', { name: 'Next', exact: true }).click();

@@ -7,19 +7,19 @@ import { loadIdentity } from './db/identity';
 import { migrate } from './db/migrations';
 import type { Storage } from './db/storage';
 import { createFeatures } from './features';
+import { feedRoutes } from './feed/feed.routes';
+import { FeedService } from './feed/feed.service';
+import { admitFeeds } from './feed/feedKey.middleware';
+import { gameDocuments } from './games/games.routes';
+import { GamesService } from './games/games.service';
+import { GameStore } from './games/gameStore';
 import { notFound } from './http';
 import { answerErrors } from './http/errors.middleware';
-import { admitFeeds } from './feed/feedKey.middleware';
 import { allowAnyOrigin, commonHeaders } from './http/headers.middleware';
-import { documentFinder, serveDocuments } from './live/documents.routes';
-import { feedRoutes } from './feed/feed.routes';
-import { gameDocuments } from './games/games.routes';
 import { webAppRoutes } from './http/webApp.routes';
 import { ChangeFeed } from './live/changeFeed';
 import { DocumentCache } from './live/documentCache';
-import { FeedService } from './feed/feed.service';
-import { GamesService } from './games/games.service';
-import { Snapshots } from './games/gameStore';
+import { documentFinder, serveDocuments } from './live/documents.routes';
 import { Hub } from './live/hub';
 
 export interface AppOptions {
@@ -49,8 +49,8 @@ export async function createApp(options: AppOptions): Promise<App> {
     await migrate(db);
     const identity = await loadIdentity(storage);
 
-    const snapshots = new Snapshots();
-    const games = new GamesService(db, clock, snapshots);
+    const gameStore = new GameStore();
+    const games = new GamesService(db, clock, gameStore);
     const changeFeed = new ChangeFeed(db, logger);
     const publish: ServerContext['publish'] = async (work) => {
         await db.transaction().execute((transaction) => work(transaction).then(() => storage.announce(transaction)));
@@ -72,7 +72,7 @@ export async function createApp(options: AppOptions): Promise<App> {
         })
         .use(allowAnyOrigin)
         .use('/feed', admitFeeds(options.feedKey, limits))
-        .use(feedRoutes(new FeedService({ context, storage, snapshots, changeFeed, features }), limits));
+        .use(feedRoutes(new FeedService({ context, storage, gameStore, changeFeed, features }), limits));
     for (const { router } of features) if (router) api.use(router);
     if (options.webDir) api.use(webAppRoutes(options.webDir));
     api.use((_request, _response, next) => next(notFound('such address'))).use(answerErrors(logger));

@@ -10,7 +10,7 @@ import type { Db } from './db';
 export type Clock = () => number;
 
 /** A game at one revision. It is shared between readers, so nobody may change it. */
-export interface GameState {
+export interface ScoredRevision {
     revision: number;
     /** With the roster merged in. */
     record: HeadedRecord;
@@ -35,7 +35,7 @@ export interface Timed<Value> {
 /** Cached reads of stored games. Not for use inside a transaction. */
 export interface GameReader {
     /** Throws a 404 for a game that is unknown or has no header. */
-    state(id: string, delay: Delay): Promise<Timed<GameState>>;
+    state(id: string, delay: Delay): Promise<Timed<ScoredRevision>>;
     /** In the order asked for, without the games that are unknown or have no header. */
     listings(ids: string[], delay: Delay): Promise<Timed<Listing[]>>;
 }
@@ -54,7 +54,7 @@ export interface ServerContext {
 }
 
 /** A game with a header that a batch has changed. */
-export interface GameChange extends GameState {
+export interface GameChange extends ScoredRevision {
     /** Without the roster and the derived decisions, which `record` has merged in. */
     fed: GameRecord;
     /** Null if it had no header before. */

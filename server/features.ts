@@ -1,9 +1,9 @@
 import { alertsFeature } from './alerts/alerts.routes';
+import { authRoutes } from './auth/auth.routes';
 import type { Feature, ServerContext } from './context';
 import { feedbackFeature } from './feedback/feedback.routes';
-import { historyFeature } from './stats/stats.routes';
-import { authRoutes } from './auth/auth.routes';
 import { healthRoutes } from './health/health.routes';
+import { historyFeature } from './stats/stats.routes';
 import { videosFeature } from './videos/videos.routes';
 import { votesFeature } from './votes/votes.routes';
 

@@ -37,8 +37,8 @@ function momentsOf(log: GameLog, play: Play): Moment[] {
 }
 
 function isDecisive({ event, delivery }: Moment): boolean {
-    const endsTurn = delivery?.kind === 'pitch' && (delivery.result === 'in_play' || delivery.result === 'hbp');
-    return endsTurn || (delivery !== undefined && (event.count?.balls === 4 || event.count?.strikes === 3));
+    const endsAppearance = delivery?.kind === 'pitch' && (delivery.result === 'in_play' || delivery.result === 'hbp');
+    return endsAppearance || (delivery !== undefined && (event.count?.balls === 4 || event.count?.strikes === 3));
 }
 
 function addDelivery(log: GameLog, play: Play, event: PlayEvent, delivery: Delivery): void {

@@ -47,7 +47,7 @@ export function alignMatchup(log: GameLog, play: Play): void {
 
 export function alignCount(log: GameLog, { count }: PlayEvent): void {
     const [balls, strikes] = [inRange(count?.balls, 0, 4), inRange(count?.strikes, 0, 3)];
-    if (balls === undefined || strikes === undefined || balls + strikes === 0 || log.state.turn?.isDecided) return;
+    if (balls === undefined || strikes === undefined || balls + strikes === 0 || log.state.appearance?.isDecided) return;
     if (balls !== log.state.balls || strikes !== log.state.strikes)
         log.repair(`the count is ${balls}-${strikes}`, { balls, strikes });
 }

@@ -63,8 +63,9 @@ function compareSituation({ liveData: { linescore, plays } }: LiveFeed, { game }
         official: linescore.teams?.[side]?.runs ?? 0,
     }));
     // Between batters and between innings, the line score still shows what has just ended.
-    const isInTurn = plays.allPlays.at(-1)?.about.isComplete === false && ['Top', 'Bottom'].includes(linescore.inningState ?? '');
-    if (!isInTurn || linescore.outs === 3 || !game.matchup) return scores;
+    const isInAppearance =
+        plays.allPlays.at(-1)?.about.isComplete === false && ['Top', 'Bottom'].includes(linescore.inningState ?? '');
+    if (!isInAppearance || linescore.outs === 3 || !game.matchup) return scores;
     return [
         ...scores,
         { subject: 'outs', engine: game.outs, official: linescore.outs },

@@ -40,8 +40,10 @@ function boxOf(rows: BoxRow[]): Box {
     const byPlayer = new Map(rows.map((row) => [row.requiredNumber('player_id'), row]));
     if (byPlayer.size > FEED_LIMITS.playersPerGame)
         rows[0]?.refuse('game_id', `a game of at most ${FEED_LIMITS.playersPerGame} players`);
-    const turnOf = (row: BoxRow) => row.number('pitcher_order_number') ?? 0;
-    const inOrder = [...byPlayer].sort(([a, rowA], [b, rowB]) => turnOf(rowA) - turnOf(rowB) || a - b).map(([, row]) => row);
+    const placeInOrder = (row: BoxRow) => row.number('pitcher_order_number') ?? 0;
+    const inOrder = [...byPlayer]
+        .sort(([a, rowA], [b, rowB]) => placeInOrder(rowA) - placeInOrder(rowB) || a - b)
+        .map(([, row]) => row);
     return { players: inOrder.map(playerIn), lines: inOrder.map(lineIn) };
 }
 

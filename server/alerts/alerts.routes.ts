@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { gameAlertsOf, isTeamItem, type Alert, type Notice } from '@/domain';
 import { noticeBatchSchema } from '@/domain/schemas';
 import type { Feature, ServerContext } from '../context';
-import { delaySchema, parseInput } from '../http';
 import { requireGames } from '../games/requireGames';
+import { delaySchema, parseInput } from '../http';
 import { readAlerts, storeAlerts } from './alerts.service';
 
 const querySchema = z.object({ after: z.coerce.number().int().min(0).default(0), delay: delaySchema });

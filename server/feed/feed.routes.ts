@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { Router } from 'express';
 import { z } from 'zod';
 import type { GameUpdate } from '@/domain';
@@ -35,7 +35,7 @@ function refuseRepeatedIds(update: GameUpdate, field: string): void {
 async function parseBatch(body: unknown, limits: Limits): Promise<GameUpdate[]> {
     const updates: GameUpdate[] = [];
     for (const [index, game] of parseInput(envelopeSchema, body).games.entries()) {
-        if (index > 0) await nextTurn();
+        if (index > 0) await yieldToEventLoop();
         refuseOversized(game, `games[${index}]`, limits.valuesPerUpdate);
         const update = parseInput(gameUpdateSchema, game, ['games', index]);
         refuseRepeatedIds(update, `games[${index}]`);

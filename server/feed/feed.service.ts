@@ -1,15 +1,15 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { changeBetween, isUnderWay, mergeUpdate, type BatchReceipt, type GameUpdate, type RosterEntry } from '@/domain';
 import { FEED_LIMITS } from '@/domain/schemas';
 import type { DerivedDecisions, Feature, ServerContext } from '../context';
 import { chunksOf } from '../db';
 import type { Storage } from '../db/storage';
+import type { StoredGame, GameStore } from '../games/gameStore';
+import { gamesTouchedBy, storeRoster } from '../games/roster.service';
 import { ApiError } from '../http';
 import type { ChangeFeed } from '../live/changeFeed';
 import { siftByVersion } from './partVersions';
 import { openDrafts, revise, type Batch, type Draft } from './revisions';
-import { gamesTouchedBy, storeRoster } from '../games/roster.service';
-import type { Snapshot, Snapshots } from '../games/gameStore';
 
 // A roster can touch thousands of games. They are taken this many at a time, and fans are answered in between.
 const GAMES_IN_HAND = 25;
@@ -19,14 +19,14 @@ type Outcome = BatchReceipt['games'][number]['outcome'];
 interface FeedParts {
     context: ServerContext;
     storage: Storage;
-    snapshots: Snapshots;
+    gameStore: GameStore;
     changeFeed: ChangeFeed;
     features: Feature[];
 }
 
 interface OpenBatch extends Batch {
     /** The games whose next pitch is expected soon. */
-    worthKeeping: Snapshot[];
+    worthKeeping: StoredGame[];
 }
 
 const demoOnly = (): ApiError =>
@@ -65,7 +65,7 @@ export class FeedService {
 
     takeGames(updates: GameUpdate[]): Promise<BatchReceipt> {
         return this.inBatch(async (batch) => {
-            const drafts = await openDrafts(batch.db, this.parts.snapshots, [...new Set(updates.map(({ id }) => id))]);
+            const drafts = await openDrafts(batch.db, this.parts.gameStore, [...new Set(updates.map(({ id }) => id))]);
             const outcomes = new Map<GameUpdate, Outcome>();
             for (const draft of drafts) {
                 for (const update of updates) if (update.id === draft.fed.id) outcomes.set(update, applyUpdate(draft, update));
@@ -102,15 +102,15 @@ export class FeedService {
             const gameIds = await gamesTouchedBy(batch.db, await storeRoster(batch.db, entries, batch.sequence));
             const revised = new Set<string>();
             for (const ids of chunksOf(gameIds, GAMES_IN_HAND)) {
-                await nextTurn();
-                for (const { id } of await this.land(batch, await openDrafts(batch.db, this.parts.snapshots, ids))) revised.add(id);
+                await yieldToEventLoop();
+                for (const { id } of await this.land(batch, await openDrafts(batch.db, this.parts.gameStore, ids))) revised.add(id);
             }
             return revised.size;
         });
     }
 
     /** Stores the drafts, lets the features act on them, then stores the decisions that they hand back. */
-    private async land(batch: OpenBatch, drafts: Draft[]): Promise<Snapshot[]> {
+    private async land(batch: OpenBatch, drafts: Draft[]): Promise<StoredGame[]> {
         const revisions = await revise(batch, drafts);
         const changes = revisions.flatMap(({ listed }) => listed ?? []);
         if (changes.length > 0) {
@@ -120,14 +120,14 @@ export class FeedService {
             }
             revisions.push(...(await revise(batch, await this.draftDecisions(batch, derived))));
         }
-        for (const { snapshot, listed } of revisions)
-            if (listed && isUnderWay(listed.scored.game)) batch.worthKeeping.push(snapshot);
-        return revisions.map(({ snapshot }) => snapshot);
+        for (const { storedGame, listed } of revisions)
+            if (listed && isUnderWay(listed.scored.game)) batch.worthKeeping.push(storedGame);
+        return revisions.map(({ storedGame }) => storedGame);
     }
 
     private async draftDecisions({ db }: Batch, derived: DerivedDecisions[]): Promise<Draft[]> {
         const byGame = new Map(derived.map(({ gameId, decisions }) => [gameId, decisions]));
-        const drafts = await openDrafts(db, this.parts.snapshots, [...byGame.keys()]);
+        const drafts = await openDrafts(db, this.parts.gameStore, [...byGame.keys()]);
         return drafts.filter(({ row }) => row).map((draft) => ({ ...draft, derivedDecisions: byGame.get(draft.fed.id) ?? null }));
     }
 
@@ -139,8 +139,8 @@ export class FeedService {
     }
 
     private async commit<Result>(work: (batch: OpenBatch) => Promise<Result>): Promise<Result> {
-        const { context, storage, snapshots, changeFeed } = this.parts;
-        const worthKeeping: Snapshot[] = [];
+        const { context, storage, gameStore, changeFeed } = this.parts;
+        const worthKeeping: StoredGame[] = [];
         const result = await storage.db.transaction().execute(async (db) => {
             const { sequence } = await db
                 .updateTable('feed_head')
@@ -150,7 +150,7 @@ export class FeedService {
             await storage.announce(db);
             return work({ db, sequence, now: Math.floor(context.clock()), worthKeeping });
         });
-        for (const snapshot of worthKeeping) snapshots.keep(snapshot);
+        for (const storedGame of worthKeeping) gameStore.keep(storedGame);
         await changeFeed.catchUp();
         return result;
     }

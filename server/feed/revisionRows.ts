@@ -1,21 +1,21 @@
 import isEqual from 'fast-deep-equal';
 import type { Game } from '@/domain';
 import { insertRows, rowChunks, type Tables } from '../db';
-import { listedDaysOf } from '../games/listedDays';
-import type { Batch, Revision } from './revisions';
-import { playerIdsOf } from '../games/roster.service';
 import { listingOf } from '../games/gameStore';
+import { listedDaysOf } from '../games/listedDays';
+import { playerIdsOf } from '../games/roster.service';
+import type { Batch, Revision } from './revisions';
 
-function gameRow({ draft, snapshot, listed }: Revision, { sequence, now }: Batch): Tables['games'] {
+function gameRow({ draft, storedGame, listed }: Revision, { sequence, now }: Batch): Tables['games'] {
     const game = listed?.scored.game;
     return {
-        id: snapshot.id,
-        revision: snapshot.revision,
+        id: storedGame.id,
+        revision: storedGame.revision,
         sequence,
         // Servers' clocks differ a little, and a delay relies on revisions arriving in order.
         arrived_at: Math.max(now, draft.row?.arrived_at ?? now),
         versions: draft.versions,
-        first_listed_revision: draft.row?.first_listed_revision ?? (listed && snapshot.revision),
+        first_listed_revision: draft.row?.first_listed_revision ?? (listed && storedGame.revision),
         date: game?.date ?? null,
         season: game?.season ?? null,
         away_id: game?.awayTeamId ?? null,
@@ -33,9 +33,9 @@ function newDayRows({ listed }: Revision): Tables['game_days'][] {
     return isEqual(rows, dayRows(listed?.previousGame)) ? [] : rows;
 }
 
-function newPlayerRows({ draft, snapshot }: Revision): Tables['game_players'][] {
+function newPlayerRows({ draft, storedGame }: Revision): Tables['game_players'][] {
     const known = new Set(playerIdsOf(draft.stored.fed));
-    return playerIdsOf(draft.fed).flatMap((id) => (known.has(id) ? [] : [{ player_id: id, game_id: snapshot.id }]));
+    return playerIdsOf(draft.fed).flatMap((id) => (known.has(id) ? [] : [{ player_id: id, game_id: storedGame.id }]));
 }
 
 /** Writes where each game now stands, the change that took it there, and the days and players that it is found by. */

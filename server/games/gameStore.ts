@@ -23,7 +23,7 @@ interface Folded extends GameRevision {
 }
 
 /** A game at one revision. It never changes, so a cached one is never wrong. */
-export interface Snapshot extends Folded {
+export interface StoredGame extends Folded {
     /** With the roster and the derived decisions merged in; null until it has a header. */
     record: HeadedRecord | null;
     /** Kept here by the first to need it. */
@@ -32,8 +32,8 @@ export interface Snapshot extends Folded {
 
 export const keyOf = ({ id, revision }: GameRevision): string => `${id}@${revision}`;
 
-export function scoredOf(snapshot: Snapshot, record: HeadedRecord): ScoredGame {
-    return (snapshot.scored ??= scoreGame(record));
+export function scoredOf(storedGame: StoredGame, record: HeadedRecord): ScoredGame {
+    return (storedGame.scored ??= scoreGame(record));
 }
 
 export function listingOf({ game, teams, players }: ScoredGame): Listing {
@@ -41,7 +41,7 @@ export function listingOf({ game, teams, players }: ScoredGame): Listing {
     return { game, teams, players: players.filter(({ id }) => named.has(id)) };
 }
 
-export async function completeSnapshots(db: Db, games: Folded[]): Promise<Snapshot[]> {
+export async function withRosters(db: Db, games: Folded[]): Promise<StoredGame[]> {
     const playerIds = games.flatMap(({ fed }) => (fed.header ? playerIdsOf(fed) : []));
     const roster = await RosterHistory.load(db, playerIds);
     return games.map((game) => {
@@ -85,37 +85,37 @@ function advance(from: Folded, rows: Tables['game_changes'][]): Folded {
 export const unknownGame = (id: string): Folded => ({ id, revision: 0, sequence: 0, fed: { id }, derivedDecisions: null });
 
 /** Folds games from their stored changes, starting from a recent revision where one is at hand. */
-export class Snapshots {
-    private readonly cache = new LRUCache<string, Snapshot>({
+export class GameStore {
+    private readonly cache = new LRUCache<string, StoredGame>({
         maxSize: CACHE_SIZE,
         sizeCalculation: ({ fed }) =>
             10 + (fed.events?.length ?? 0) + (fed.players?.length ?? 0) + 2 * (fed.box?.lines.length ?? 0),
     });
 
     /** Only for what is committed: a revision that is rolled back will be made again with other content. */
-    keep(snapshot: Snapshot): void {
-        this.cache.set(keyOf(snapshot), snapshot);
+    keep(storedGame: StoredGame): void {
+        this.cache.set(keyOf(storedGame), storedGame);
         // The one before stays for readers with a delay. Older ones would only crowd out other games.
-        this.cache.delete(keyOf({ id: snapshot.id, revision: snapshot.revision - 2 }));
+        this.cache.delete(keyOf({ id: storedGame.id, revision: storedGame.revision - 2 }));
     }
 
     /** By game id. */
-    async load(db: Db, wanted: GameRevision[]): Promise<Map<string, Snapshot>> {
-        const snapshots = new Map<string, Snapshot>();
+    async load(db: Db, wanted: GameRevision[]): Promise<Map<string, StoredGame>> {
+        const games = new Map<string, StoredGame>();
         const behind: { from: Folded; to: number }[] = [];
         for (const game of wanted) {
             const nearest = this.nearest(game);
-            if (nearest?.revision === game.revision) snapshots.set(game.id, nearest);
+            if (nearest?.revision === game.revision) games.set(game.id, nearest);
             else behind.push({ from: nearest ?? unknownGame(game.id), to: game.revision });
         }
-        for (const snapshot of await completeSnapshots(db, await fold(db, behind))) snapshots.set(snapshot.id, snapshot);
-        return snapshots;
+        for (const storedGame of await withRosters(db, await fold(db, behind))) games.set(storedGame.id, storedGame);
+        return games;
     }
 
-    private nearest({ id, revision }: GameRevision): Snapshot | undefined {
+    private nearest({ id, revision }: GameRevision): StoredGame | undefined {
         for (let earlier = revision; earlier > Math.max(0, revision - LOOK_BACK); earlier--) {
-            const snapshot = this.cache.get(keyOf({ id, revision: earlier }));
-            if (snapshot) return snapshot;
+            const storedGame = this.cache.get(keyOf({ id, revision: earlier }));
+            if (storedGame) return storedGame;
         }
         return undefined;
     }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { japanDate, type Delay, type Revisioned } from '@/domain';
 import { dateSchema, idSchema } from '@/domain/schemas';
-import type { DocumentRoute, DocumentSource, GameState, ServerContext } from '../context';
+import type { DocumentRoute, DocumentSource, ScoredRevision, ServerContext } from '../context';
 import { delaySchema, notFound, parseInput } from '../http';
 import { readDay } from './days.service';
 import type { GamesService } from './games.service';
@@ -19,7 +19,7 @@ export function gameDocuments(context: ServerContext, games: GamesService): Docu
     }
 
     function gameSource(id: string, delay: Delay, isRecord: boolean): DocumentSource {
-        const documentOf = ({ revision, record, scored }: GameState): Revisioned => ({
+        const documentOf = ({ revision, record, scored }: ScoredRevision): Revisioned => ({
             epoch,
             revision,
             ...(isRecord ? { record } : scored),

@@ -1,9 +1,9 @@
 import { LRUCache } from 'lru-cache';
 import type { Delay } from '@/domain';
-import type { Clock, GameReader, GameState, Listing, Timed } from '../context';
+import type { Clock, GameReader, ScoredRevision, Listing, Timed } from '../context';
 import { selectIn, type Db, type Tables } from '../db';
 import { notFound } from '../http';
-import { keyOf, listingOf, scoredOf, type GameRevision, type Snapshots } from './gameStore';
+import { keyOf, listingOf, scoredOf, type GameRevision, type GameStore } from './gameStore';
 
 const CACHED_LISTINGS = 3000;
 
@@ -17,10 +17,10 @@ export class GamesService implements GameReader {
     constructor(
         private readonly db: Db,
         private readonly clock: Clock,
-        private readonly snapshots: Snapshots
+        private readonly gameStore: GameStore
     ) {}
 
-    async state(id: string, delay: Delay): Promise<Timed<GameState>> {
+    async state(id: string, delay: Delay): Promise<Timed<ScoredRevision>> {
         const { value, expiresAt } = await this.visibleRevisions(await this.headsOf([id]), delay);
         const [state] = await this.statesAt(value);
         if (!state) throw notFound(`game ${id}`);
@@ -96,11 +96,11 @@ export class GamesService implements GameReader {
         );
     }
 
-    private async statesAt(wanted: GameRevision[]): Promise<GameState[]> {
-        return [...(await this.snapshots.load(this.db, wanted)).values()].flatMap((snapshot) => {
-            this.snapshots.keep(snapshot);
-            const { revision, record } = snapshot;
-            return record ? [{ revision, record, scored: scoredOf(snapshot, record) }] : [];
+    private async statesAt(wanted: GameRevision[]): Promise<ScoredRevision[]> {
+        return [...(await this.gameStore.load(this.db, wanted)).values()].flatMap((storedGame) => {
+            this.gameStore.keep(storedGame);
+            const { revision, record } = storedGame;
+            return record ? [{ revision, record, scored: scoredOf(storedGame, record) }] : [];
         });
     }
 }

@@ -1,13 +1,13 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { LiveMessage } from '@/domain';
 import type { DocumentSource } from '../context';
-import type { DocumentCache, Edition } from './documentCache';
 import { diffDocuments } from './diff';
+import type { DocumentCache, Edition } from './documentCache';
 import { frameOf } from './frames';
 import type { Watcher } from './watcher';
 
-const SENDS_PER_TURN = 500;
+const SENDS_AT_A_TIME = 500;
 const RETRY_MS = 1000;
 // Past this, a reload is less to download, since that is compressed.
 const LARGEST_PATCH_BYTES = 32 * 1024;
@@ -94,7 +94,7 @@ export class Channel {
         // A copy, since whoever joins from here on is told of this revision on joining.
         for (const [index, watcher] of [...this.watchers].entries()) {
             // Polls are answered in between.
-            if (index > 0 && index % SENDS_PER_TURN === 0) await nextTurn();
+            if (index > 0 && index % SENDS_AT_A_TIME === 0) await yieldToEventLoop();
             watcher.send(frame);
         }
     }

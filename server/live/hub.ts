@@ -5,8 +5,8 @@ import type { DocumentSource, ServerContext } from '../context';
 import { ApiError, invalid, notFound } from '../http';
 import { toApiError } from '../http/errors.middleware';
 import type { Topic } from './changeFeed';
-import type { DocumentCache, Edition } from './documentCache';
 import { Channel } from './channel';
+import type { DocumentCache, Edition } from './documentCache';
 import { Watcher } from './watcher';
 
 // The clock is looked at, not slept on, since it may be set from outside.

@@ -5,7 +5,7 @@ import {
     contributionsOf,
     countsForHistory,
     runningTotalsOf,
-    sequenceOf,
+    gameOrderOf,
     type FinishedGame,
     type RunningTotals,
 } from '@/domain/history';
@@ -49,7 +49,7 @@ function withoutDerivedDecisions({ record, scored, fed }: GameChange): ScoredGam
 function entryOf(change: GameChange): Entry {
     const { record, scored } = change;
     const { game } = scored;
-    const place = { game_id: game.id, competition: competitionOf(game), sequence: sequenceOf(game) };
+    const place = { game_id: game.id, competition: competitionOf(game), sequence: gameOrderOf(game) };
     const boxTotals = new Map(record.box?.lines.filter((line) => line.pitching).map((line) => [line.playerId, line.runningTotals]));
     const totalsOf = (playerId: string): RunningTotals | null => runningTotalsOf(boxTotals.get(playerId));
 

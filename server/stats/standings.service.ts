@@ -1,5 +1,5 @@
 import { isUpcoming, otherSide, SIDES, type DayHistory, type GameOutcome, type Phase } from '@/domain';
-import { castOf, competitionOf, groupBy, sequencesOfDay, standingsOf, tallyOf } from '@/domain/history';
+import { participantsOf, competitionOf, groupBy, gameOrdersOfDay, standingsOf, tallyOf } from '@/domain/history';
 import { historyOf } from './stats.service';
 import type { HistoryGamesTable } from './stats.tables';
 import type { View } from './view';
@@ -22,7 +22,7 @@ const pennantRace = (season: number): string => competitionOf({ season, genre: '
 
 /** The table at the end of a day, in the latest season that had a result by then. */
 export async function tableOf(view: View, date: string): Promise<Omit<DayHistory, 'starters'>> {
-    const played = view.finals.where('sequence', '<=', sequencesOfDay(date).last);
+    const played = view.finals.where('sequence', '<=', gameOrdersOfDay(date).last);
     const latest = await played
         .where((row) => row.between('competition', pennantRace(1000), pennantRace(9999)))
         .select('season')
@@ -49,8 +49,10 @@ export async function startersOf(view: View, date: string): Promise<DayHistory['
         const playerIds = Object.values(game.probableStarters);
         if (!isUpcoming(game) || !playerIds.some(Boolean)) continue;
         const { value: state } = await view.games.state(game.id, view.delay);
-        const cast = castOf(state.scored).filter(({ playerId }) => playerIds.includes(playerId));
-        const lines = await view.remember(['starters', game.id, state.revision], () => historyOf(view, state, 'season', cast));
+        const participants = participantsOf(state.scored).filter(({ playerId }) => playerIds.includes(playerId));
+        const lines = await view.remember(['starters', game.id, state.revision], () =>
+            historyOf(view, state, 'season', participants)
+        );
         for (const { playerId, key, values, partial } of lines) {
             if (key === 'pitching')
                 starters.push({ gameId: game.id, playerId, values: partial?.games === 0 ? {} : values, partial });

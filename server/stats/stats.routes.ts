@@ -5,8 +5,8 @@ import { dateSchema } from '@/domain/schemas';
 import type { Feature, ServerContext } from '../context';
 import { delaySchema, idParamsSchema, JsonBody, parseInput, sendJson } from '../http';
 import { indexGames } from './indexer';
-import { historyOf } from './stats.service';
 import { startersOf, tableOf } from './standings.service';
+import { historyOf } from './stats.service';
 import { calendarOf, summaryOf } from './teams.service';
 import { createViews } from './view';
 

@@ -1,8 +1,8 @@
 import { findClub, type ScoredGame, type StatLine, type StatScope, type Team } from '@/domain';
 import {
-    castOf,
+    participantsOf,
     competitionOf,
-    FAMILIES,
+    BREAKDOWNS,
     groupBy,
     headToHeadCompetitions,
     isSpecialPhase,
@@ -10,16 +10,16 @@ import {
     linesBefore,
     RECENT_GAMES,
     roleKey,
-    sequenceOf,
+    gameOrderOf,
     STAT_ROLES,
-    type CastMember,
+    type Participant,
     type Gap,
     type Outing,
     type Past,
     type Spell,
     type SummedScope,
 } from '@/domain/history';
-import type { GameState, Listing } from '../context';
+import type { ScoredRevision, Listing } from '../context';
 import { countsOfLines, latestLines } from './packedLines';
 import { spellsIn, type Detail, type StoredSpell } from './spells';
 import type { View } from './view';
@@ -29,15 +29,15 @@ type Earlier = Pick<View, 'finals' | 'spells'> & { cutoff: number };
 
 async function earlierThan(
     view: View,
-    { record, scored }: GameState,
+    { record, scored }: ScoredRevision,
     competitions: string[],
-    cast: CastMember[]
+    participants: Participant[]
 ): Promise<Earlier> {
     // A replay stands where its original does.
     const game = { ...scored.game, ...record.header.replayOf };
-    const sequence = sequenceOf(game);
+    const sequence = gameOrderOf(game);
     const stored = await view.finals.where('game_id', '=', game.id).select('sequence').executeTakeFirst();
-    const playerIds = cast.map(({ playerId }) => playerId);
+    const playerIds = participants.map(({ playerId }) => playerId);
     return {
         finals: view.finals
             .where('competition', 'in', competitions)
@@ -55,12 +55,12 @@ async function listingsById(view: View, gameIds: string[]): Promise<Map<string, 
 }
 
 function detailFor(scope: SummedScope, { game }: ScoredGame): Detail {
-    const families = FAMILIES[scope];
+    const breakdowns = BREAKDOWNS[scope];
     return {
         // Running totals start again with each postseason series.
-        byOpponent: game.phase === 'postseason' || families.some(({ namesOpponent }) => namesOpponent),
-        turns: families.some(({ basis }) => basis === 'plays'),
-        batterIds: families.some(({ isFiledUnderGroup }) => isFiledUnderGroup),
+        byOpponent: game.phase === 'postseason' || breakdowns.some(({ namesOpponent }) => namesOpponent),
+        turns: breakdowns.some(({ basis }) => basis === 'plays'),
+        batterIds: breakdowns.some(({ isFiledUnderGroup }) => isFiledUnderGroup),
     };
 }
 
@@ -128,13 +128,18 @@ async function outingsOf(view: View, spells: StoredSpell[]): Promise<Outing[]> {
 }
 
 /** A scope's lines as they stood before a game, for all its players or for some. */
-export async function historyOf(view: View, state: GameState, scope: StatScope, cast = castOf(state.scored)): Promise<StatLine[]> {
-    if (scope === 'game' || cast.length === 0) return [];
+export async function historyOf(
+    view: View,
+    state: ScoredRevision,
+    scope: StatScope,
+    participants = participantsOf(state.scored)
+): Promise<StatLine[]> {
+    if (scope === 'game' || participants.length === 0) return [];
     if (scope === 'special' && !isSpecialPhase(state.scored.game.phase)) return [];
     const { record, scored } = state;
     const seasons = scope === 'vsPitcher3y' ? headToHeadCompetitions(scored.game) : [[competitionOf(scored.game)]];
-    const earlier = await earlierThan(view, state, seasons.flat(), cast);
-    const roles = new Set(scope === 'last5' ? STAT_ROLES : FAMILIES[scope].map(({ role }) => role));
+    const earlier = await earlierThan(view, state, seasons.flat(), participants);
+    const roles = new Set(scope === 'last5' ? STAT_ROLES : BREAKDOWNS[scope].map(({ role }) => role));
     const spells = await spellsIn(
         earlier.spells,
         earlier.cutoff,
@@ -145,7 +150,7 @@ export async function historyOf(view: View, state: GameState, scope: StatScope, 
     const past: Past = {
         record,
         scored,
-        cast,
+        participants,
         spells,
         gaps: await gapsIn(earlier),
         teams: new Map([...opponents, ...scored.teams].filter(({ id }) => !findClub(id)).map((team) => [team.id, team])),

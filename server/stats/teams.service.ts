@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { findClub, isCalledOff, sideOfTeam, type Team, type TeamCalendar, type TeamSummary } from '@/domain';
-import { groupBy, isOfficial, RECENT_GAMES, sequenceOf, sequencesOfDay, tallyOf } from '@/domain/history';
+import { groupBy, isOfficial, RECENT_GAMES, gameOrderOf, gameOrdersOfDay, tallyOf } from '@/domain/history';
 import type { Listing } from '../context';
 import { notFound } from '../http';
 import { outcomesOf } from './standings.service';
@@ -29,7 +29,7 @@ async function gamesOf(view: View, teamId: string, [from, to]: [string, string],
     const { value } = await view.games.listings([...new Set(rows.map(({ id }) => id))].sort(), view.delay);
     return value
         .filter(({ game }) => game.date >= from && game.date <= to && sideOfTeam(game, teamId) && !game.isFarm && !game.isReplay)
-        .sort((a, b) => sequenceOf(a.game) - sequenceOf(b.game));
+        .sort((a, b) => gameOrderOf(a.game) - gameOrderOf(b.game));
 }
 
 function teamsOf(listings: (Listing | undefined)[]): Team[] {
@@ -44,7 +44,7 @@ export async function calendarOf(view: View, teamId: string, month: string): Pro
 
 export async function summaryOf(view: View, teamId: string, date: string): Promise<TeamSummary> {
     await checkKnown(view, teamId);
-    const day = sequencesOfDay(date);
+    const day = gameOrdersOfDay(date);
     const finals = view.finals
         .where(playedBy(teamId))
         .where('competition', 'not like', '%:farm:%')

@@ -2,8 +2,8 @@ import { Router } from 'express';
 import type { Delay, Video } from '@/domain';
 import { videoBatchSchema } from '@/domain/schemas';
 import type { Feature, ServerContext } from '../context';
-import { delayQuerySchema, idParamsSchema, invalid, parseInput, sendJson } from '../http';
 import { requireGames } from '../games/requireGames';
+import { delayQuerySchema, idParamsSchema, invalid, parseInput, sendJson } from '../http';
 
 async function store({ db, clock }: ServerContext, videos: Video[]): Promise<void> {
     await requireGames(db, videos, 'videos');

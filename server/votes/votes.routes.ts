@@ -1,11 +1,11 @@
 import { Router, type Request, type RequestHandler } from 'express';
 import type { Delay, ScoredGame } from '@/domain';
 import { mvpVoteSchema } from '@/domain/schemas';
+import { userOf } from '../auth/auth.routes';
 import type { Feature, ServerContext } from '../context';
 import { ApiError, delayQuerySchema, idParamsSchema, parseInput } from '../http';
 import { readJson } from '../http/body.middleware';
 import { limitPerMinute } from '../http/rateLimit.middleware';
-import { userOf } from '../auth/auth.routes';
 import { castVote, noteEnds, readPoll } from './votes.service';
 
 export function votesFeature(context: ServerContext): Feature {

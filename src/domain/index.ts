@@ -1,16 +1,17 @@
 // Schemas are exported as types only: the app must not bundle zod. Import them from `@/domain/schemas`.
 export type * from './schemas';
 export { gameAlertsOf } from './alerts/gameAlerts';
-export { ALERT_LIFE_MS, isSeenToEnd } from './alerts/happenings';
+export { ALERT_LIFE_MS, isSeenToEnd } from './alerts/alertCauses';
 export * from './alerts/items';
 export * from './ballot';
 export * from './clubs';
 export * from './counts';
 export * from './engine';
 export * from './feedback';
+export * from './fielders';
 export * from './figures';
 export * from './games';
-export { castOf, historyKeyOf, type CastMember } from './history/cast';
+export { participantsOf, historyKeyOf, type Participant } from './history/participants';
 export { STAT_ROLES } from './history/contributions';
 export { groupBy } from './history/groupBy';
 export { splitOpponentOf, statLinesOf } from './history/statLines';

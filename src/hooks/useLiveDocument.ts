@@ -1,14 +1,14 @@
 import { useCallback, useEffect, useMemo } from 'react';
 import type { Revisioned } from '@/domain';
-import type { Snapshot } from '@/services';
+import type { Watched } from '@/services';
 import { refreshDocument, useAppDispatch, useAppSelector, watchDocument, type Resource, type WatchedDocument } from '@/state';
 import { useDelay } from './useDelay';
 
-export interface LiveDocument<Document> extends Snapshot<Document> {
+export interface LiveDocument<Document> extends Watched<Document> {
     refresh: () => Promise<void>;
 }
 
-const NOTHING_YET: Snapshot<never> = { updatedAt: null, isStale: false, error: null };
+const NOTHING_YET: Watched<never> = { updatedAt: null, isStale: false, error: null };
 
 /** Follows a document at the fan's delay. While `isCovered`, it is kept up to date but causes no redraw. */
 export function useLiveDocument<Document extends Revisioned>(

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { LogEntry, Outcome, Player } from '@/domain';
 import { names, t } from '@/locales';
-import { describeEntry, describeOutcome } from '@/utils/playText';
+import { describeEntry, describeOutcome } from '@/locales/playText';
 
 export interface PlayText {
     /** "Wada singles to right. Fujii scores." */

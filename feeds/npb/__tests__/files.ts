@@ -113,11 +113,11 @@ export function quietHalves(count: number, { hasHitter = true } = {}): string[] 
     return Array.from({ length: count }, (_, index) => {
         const inning = Math.floor(index / 2);
         const names = index % 2 === 0 ? SQUADS.away : SQUADS.home;
-        const turns = [0, 1, 2].flatMap((outs) => {
+        const appearances = [0, 1, 2].flatMap((outs) => {
             const slot = (inning * 3 + outs) % 9;
             const name = names[slot === 8 && !hasHitter ? 9 : slot];
             return [`＜${slot + 1}番：${name}＞${'無一二'[outs]}死走者なし`, `1球目:サードゴロ ${outs + 1}アウト`];
         });
-        return [`${inning + 1}回${'表裏'[index % 2]} 巨0-0神`, ...turns];
+        return [`${inning + 1}回${'表裏'[index % 2]} 巨0-0神`, ...appearances];
     }).flat();
 }

@@ -1,6 +1,6 @@
 import { battingSide, otherSide, Scorer, type EventBody, type GameState, type Header, type Side } from '@/domain';
-import type { Cast } from './cast';
 import type { Line, LineOf } from './commentary';
+import type { GameRoster } from './gameRoster';
 
 /** One game's log as it is written, line by line. The engine checks each event, so the log always folds. */
 export class Book {
@@ -11,10 +11,10 @@ export class Book {
 
     constructor(
         header: Header,
-        readonly cast: Cast,
+        readonly roster: GameRoster,
         readonly lines: Line[]
     ) {
-        this.scorer = new Scorer(header, cast.players);
+        this.scorer = new Scorer(header, roster.players);
     }
 
     get state(): Readonly<GameState> {

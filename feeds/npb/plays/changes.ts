@@ -1,7 +1,7 @@
 import { defense, offense, slotHeldBy, type Position, type Side } from '@/domain';
 import type { Book } from './book';
 import type { Change, LineOf } from './commentary';
-import { turnsOf } from './lineups';
+import { appearancesOf } from './lineups';
 import { occupiedBases } from './repairs';
 import { batterNumber } from './rows';
 
@@ -34,8 +34,8 @@ export function writeChanges(book: Book, line: LineOf<'changes'>): void {
 /** Of two with one name: the one whom the next pitch numbers, else one in the order if he moves and a fresh one if he enters. */
 function playerIn(book: Book, side: Side, change: Change, number: number | undefined): string | undefined {
     const team = book.state.teams[side];
-    const namesakes = book.cast.named(side, change.name);
-    const numbered = book.cast.numbered(side, number);
+    const namesakes = book.roster.named(side, change.name);
+    const numbered = book.roster.numbered(side, number);
     const fits = (id: string) =>
         change.role === 'fielder' && change.isMove ? slotHeldBy(team, id) : !team.stints.some(({ playerId }) => playerId === id);
     return namesakes.find((id) => id === numbered) ?? namesakes.find(fits) ?? namesakes[0];
@@ -43,7 +43,7 @@ function playerIn(book: Book, side: Side, change: Change, number: number | undef
 
 function writePinch(book: Book, line: LineOf<'changes'>, change: Extract<Change, { leaving: string }>, playerId: string): void {
     const side = book.batting;
-    const leaving = book.cast.named(side, change.leaving);
+    const leaving = book.roster.named(side, change.leaving);
     if (change.role === 'pinch_runner') {
         const bases = occupiedBases(book).filter((base) => leaving.includes(book.state.bases[base]?.playerId ?? ''));
         const base = bases.length === 1 ? bases[0] : change.base;
@@ -73,17 +73,18 @@ function withSlots(book: Book, told: Posting[]): Posting[] {
     const open = new Set(
         team.order.filter((stint) => stint !== hitter && !hasPosition(stint.playerId)).map(({ slot }) => slot ?? 0)
     );
-    const turns = turnsOf(book.ahead, book.fielding, team.slot);
-    const nextTurn = ({ playerId }: Posting) => turns.find(({ name }) => name === book.cast.shortNameOf(playerId))?.slot;
+    const appearances = appearancesOf(book.ahead, book.fielding, team.slot);
+    const slotOfNextAppearance = ({ playerId }: Posting) =>
+        appearances.find(({ name }) => name === book.roster.shortNameOf(playerId))?.slot;
     const holderOf = ({ position }: Posting) =>
         position === 'P'
             ? team.pitcherSlot
             : slotHeldBy(team, Object.entries(team.fielders).find(([held]) => held === position)?.[1]);
 
-    for (const clue of [nextTurn, holderOf, () => [...open][0]]) {
+    for (const clue of [slotOfNextAppearance, holderOf, () => [...open][0]]) {
         for (const posting of entering.filter(({ slot }) => !slot)) {
             const slot = clue(posting);
-            if (slot && (open.delete(slot) || (clue === nextTurn && slot === hitterSlot))) posting.slot = slot;
+            if (slot && (open.delete(slot) || (clue === slotOfNextAppearance && slot === hitterSlot))) posting.slot = slot;
         }
     }
     return postings;

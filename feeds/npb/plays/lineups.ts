@@ -5,59 +5,59 @@ import { resultsOf } from './outcomes';
 import { batterNumber, FIELDER_NUMBERS } from './rows';
 
 /** A name at a place in the order, and the row's number for the batter. */
-interface Turn {
+interface Appearance {
     slot: number;
     name: string;
     number?: number;
 }
 
 /** A side's turns at bat. A change seldom says where a player bats, but his next turn does. */
-export function turnsOf(lines: Line[], side: Side, firstSlot = 1): Turn[] {
-    const turns: Turn[] = [];
+export function appearancesOf(lines: Line[], side: Side, firstSlot = 1): Appearance[] {
+    const appearances: Appearance[] = [];
     let slot = firstSlot;
     for (const line of lines) {
         if (!line.at || battingSide(line.at.half) !== side) continue;
         if (line.kind === 'half' || line.kind === 'batter') slot = line.slot ?? slot;
-        if (line.kind === 'batter') turns.push({ slot, name: line.name, number: batterNumber(line.row) });
+        if (line.kind === 'batter') appearances.push({ slot, name: line.name, number: batterNumber(line.row) });
         for (const change of line.kind === 'changes' ? line.changes : []) {
-            if (change.role === 'pinch_hitter') turns.push({ slot, name: change.leaving });
+            if (change.role === 'pinch_hitter') appearances.push({ slot, name: change.leaving });
         }
         if ((line.kind === 'pitch' && resultsOf(line).length > 0) || (line.kind === 'action' && line.award)) slot = (slot % 9) + 1;
     }
-    return turns;
+    return appearances;
 }
 
-export function startingLineup({ lines, cast, remarks }: Book, side: Side): EventBody<EventOf<'lineup'>> {
+export function startingLineup({ lines, roster, remarks }: Book, side: Side): EventBody<EventOf<'lineup'>> {
     const announced = lines
         .filter((line) => line.kind === 'lineup')
         .findLast((line) => line.side === side && line.batters.length === 9);
     if (!announced) remarks.push(`the ${side} team's lineup is not given, so it is taken from its first turns at bat`);
-    const turns = turnsOf(lines, side);
+    const appearances = appearancesOf(lines, side);
     const inField = lines.find((line) => line.kind === 'pitch' && line.at && battingSide(line.at.half) !== side)?.row;
     const listedAt = (id: string): Position | undefined =>
         FIELD_POSITIONS[
-            FIELDER_NUMBERS.findIndex((number) => inField && cast.listed(side, inField, `fielder_${number}_name`) === id)
+            FIELDER_NUMBERS.findIndex((number) => inField && roster.listed(side, inField, `fielder_${number}_name`) === id)
         ];
 
     const batters: { playerId: string; position: Position }[] = [];
     for (let slot = 1; slot <= 9; slot++) {
-        const turn = turns.find((each) => each.slot === slot);
-        const { name, position } = announced?.batters[slot - 1] ?? { name: turn?.name };
-        const numbered = cast.numbered(side, turn?.number);
-        const namesakes = cast.named(side, name).sort((a, b) => Number(b === numbered) - Number(a === numbered));
+        const appearance = appearances.find((each) => each.slot === slot);
+        const { name, position } = announced?.batters[slot - 1] ?? { name: appearance?.name };
+        const numbered = roster.numbered(side, appearance?.number);
+        const namesakes = roster.named(side, name).sort((a, b) => Number(b === numbered) - Number(a === numbered));
         const playerId =
-            [...namesakes, ...cast.nameless(side)].find((id) => !batters.some((batter) => batter.playerId === id)) ?? '';
+            [...namesakes, ...roster.nameless(side)].find((id) => !batters.some((batter) => batter.playerId === id)) ?? '';
         batters.push({ playerId, position: position ?? listedAt(playerId) ?? 'DH' });
     }
 
-    const first = cast.numbered(side, inField?.number('pitcher'));
-    const named = cast.named(side, lines.find((line) => line.kind === 'starters')?.names[side]);
+    const first = roster.numbered(side, inField?.number('pitcher'));
+    const named = roster.named(side, lines.find((line) => line.kind === 'starters')?.names[side]);
     const pitcherId =
         batters.find(({ position }) => position === 'P')?.playerId ??
         named.find((id) => id === first) ??
         named[0] ??
         first ??
-        cast.nameless(side).at(-1) ??
+        roster.nameless(side).at(-1) ??
         '';
     return { kind: 'lineup', side, batters, pitcherId };
 }

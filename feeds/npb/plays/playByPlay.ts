@@ -6,9 +6,9 @@ import { npbId } from '../people';
 import { readRows } from '../table';
 import { teamOf } from '../teams';
 import { Book } from './book';
-import { Cast } from './cast';
 import { peopleIn, type Person } from './clues';
 import { readLine, type Line } from './commentary';
+import { GameRoster } from './gameRoster';
 import { PLAY_COLUMNS, plainText, type PlayRow } from './rows';
 import { writeGame } from './writeGame';
 
@@ -77,10 +77,10 @@ function borrowNumbers(games: GameRows[]): void {
 }
 
 function write({ id, first, header, lines, people }: GameRows): { updates: GameUpdate[]; remarks: string[] } {
-    const book = new Book(header, new Cast(id, header, people), lines);
+    const book = new Book(header, new GameRoster(id, header, people), lines);
     writeGame(book);
     const named = new Set(JSON.stringify(book.events).split('"'));
-    const players = book.cast.players.filter((player) => named.has(player.id));
+    const players = book.roster.players.filter((player) => named.has(player.id));
     if (players.length > FEED_LIMITS.playersPerGame || book.events.length > FEED_LIMITS.eventsPerGame) {
         first.refuse('game_id', `a game of at most ${FEED_LIMITS.playersPerGame} players and ${FEED_LIMITS.eventsPerGame} events`);
     }

@@ -41,13 +41,13 @@ interface Mention {
 
 /** What is said of each runner, by where he starts. His name counts first, since a line may call him by a base he has just reached. */
 function mentionsIn(book: Book, words: string): Mention[] {
-    const { state, cast } = book;
+    const { state, roster } = book;
     const runners = occupiedBases(book).map((base) => ({ from: base as From, id: state.bases[base]?.playerId ?? '' }));
     const everyone = [...runners, { from: 0 as const, id: batterOf(offense(state)) }];
     return [...words.matchAll(RUNNER)].map(([, base = '', said = '']) => {
         const [told = 0] = basesIn(base);
         const [name] = said.split(/[:はがも]|戻りきれず/);
-        const namesakes = everyone.filter(({ id }) => cast.shortNameOf(id) === name);
+        const namesakes = everyone.filter(({ id }) => roster.shortNameOf(id) === name);
         return { from: namesakes.length === 1 ? (namesakes[0]?.from ?? told) : told, said };
     });
 }

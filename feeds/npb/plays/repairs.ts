@@ -47,7 +47,7 @@ function runnersOn(book: Book, line: Line, bases: Base[]): Runners {
     const team = offense(book.state);
     const known = occupiedBases(book).flatMap((base) => book.state.bases[base]?.playerId ?? []);
     const row = known.length === bases.length ? undefined : book.pitchAfter(line)?.row;
-    const listed = bases.map((base) => row && book.cast.listed(book.batting, row, `on_${base}b_name`));
+    const listed = bases.map((base) => row && book.roster.listed(book.batting, row, `on_${base}b_name`));
     const latest = [8, 7, 6].map((ahead) => batterOf(team, ahead));
     const likely =
         known.length >= bases.length
@@ -86,12 +86,12 @@ export function alignOpponents(book: Book, line: Line): void {
             (later) =>
                 later.kind === 'changes' &&
                 isSameHalf(later.at, line.at) &&
-                later.changes.some(({ role, name }) => role !== 'fielder' && name === book.cast.shortNameOf(playerId))
+                later.changes.some(({ role, name }) => role !== 'fielder' && name === book.roster.shortNameOf(playerId))
         );
-    const batterId = book.cast.numbered(book.batting, batterNumber(line.row));
+    const batterId = book.roster.numbered(book.batting, batterNumber(line.row));
     if (batterId && batterId !== batterOf(offense(book.state)) && !isDueLater(batterId)) alignBatter(book, line, batterId);
 
-    const playerId = book.cast.numbered(book.fielding, line.row.number('pitcher'));
+    const playerId = book.roster.numbered(book.fielding, line.row.number('pitcher'));
     if (!playerId || playerId === defense(book.state).pitcherId || isDueLater(playerId)) return;
     book.mend(line, 'no line tells of this pitcher coming in', {
         kind: 'substitution',

@@ -51,8 +51,8 @@ function writePlay(book: Book, line: LineOf<'pitch' | 'action'>): void {
 }
 
 function writeBatter(book: Book, line: LineOf<'batter'>): void {
-    const namesakes = book.cast.named(book.batting, line.name);
-    const numbered = book.cast.numbered(book.batting, batterNumber(line.row));
+    const namesakes = book.roster.named(book.batting, line.name);
+    const numbered = book.roster.numbered(book.batting, batterNumber(line.row));
     const playerId = [numbered, batterOf(offense(book.state))].find((id) => id && namesakes.includes(id)) ?? namesakes[0];
     alignBatter(book, line, playerId, line.slot);
     placeRunners(book, line);

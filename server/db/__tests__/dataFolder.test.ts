@@ -3,10 +3,10 @@ import { join } from 'node:path';
 import type { GameDocument } from '@/domain';
 import { scorebook } from '@/domain/testing';
 import { readFeedKey } from '../../config/feedKey';
-import { backUp } from '../backUp';
 import { startServer, type ServerOptions } from '../../server';
 import { startTestServer, type TestServer } from '../../testing';
 import { temporaryFolder } from '../../testing/serverProcess';
+import { backUp } from '../backUp';
 
 let folder: ReturnType<typeof temporaryFolder>;
 let dataDir: string;

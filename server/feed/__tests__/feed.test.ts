@@ -85,34 +85,34 @@ describe('taking games', () => {
 });
 
 describe('source versions', () => {
-    const snapshot = (pitches: string, version: number, id = 'test-1') => ({
+    const storedGame = (pitches: string, version: number, id = 'test-1') => ({
         ...scorebook({ id }).pitches(pitches).record(),
         version,
     });
 
     it('ignores an older version', async () => {
-        await server.feed(snapshot('BB', 2));
-        expect(await outcomeOf(snapshot('B', 1))).toBe('stale');
-        expect(await outcomeOf(snapshot('BB', 2))).toBe('unchanged');
+        await server.feed(storedGame('BB', 2));
+        expect(await outcomeOf(storedGame('B', 1))).toBe('stale');
+        expect(await outcomeOf(storedGame('BB', 2))).toBe('unchanged');
         expect(await game()).toMatchObject({ revision: 1, game: { balls: 2 } });
     });
 
     it('takes only content not seen before on a tie', async () => {
-        await server.feed(snapshot('B', 1));
-        expect(await outcomeOf(snapshot('C', 1))).toBe('updated');
-        expect(await outcomeOf(snapshot('B', 1))).toBe('stale');
+        await server.feed(storedGame('B', 1));
+        expect(await outcomeOf(storedGame('C', 1))).toBe('updated');
+        expect(await outcomeOf(storedGame('B', 1))).toBe('stale');
         expect((await game()).game).toMatchObject({ balls: 0, strikes: 1 });
     });
 
     it('remembers a newer version that changed nothing', async () => {
-        await server.feed(snapshot('B', 1));
-        expect(await outcomeOf(snapshot('B', 3))).toBe('unchanged');
-        expect(await outcomeOf(snapshot('C', 2))).toBe('stale');
+        await server.feed(storedGame('B', 1));
+        expect(await outcomeOf(storedGame('B', 3))).toBe('unchanged');
+        expect(await outcomeOf(storedGame('C', 2))).toBe('stale');
     });
 
     it('weighs each part by its own version', async () => {
-        await server.feed(snapshot('BB', 9));
-        expect(await outcomeOf({ ...snapshot('B', 1), details: { attendance: 41_000 } })).toBe('updated');
+        await server.feed(storedGame('BB', 9));
+        expect(await outcomeOf({ ...storedGame('B', 1), details: { attendance: 41_000 } })).toBe('updated');
         expect((await game()).game).toMatchObject({ balls: 2, attendance: 41_000 });
     });
 
@@ -120,7 +120,7 @@ describe('source versions', () => {
         const logs = ['B', 'CB', 'BBF', 'BSFF'];
         const orders = fc.sample(fc.array(fc.nat(3), { minLength: 1, maxLength: 6 }), { seed: 7, numRuns: 12 });
         for (const [run, order] of orders.entries()) {
-            for (const version of order) await server.feed(snapshot(logs[version]!, version, `run-${run}`));
+            for (const version of order) await server.feed(storedGame(logs[version]!, version, `run-${run}`));
             const newest = scorebook({ id: `run-${run}` }).pitches(logs[Math.max(...order)]!);
             expect(await game(`run-${run}`)).toMatchObject(newest.scored());
         }

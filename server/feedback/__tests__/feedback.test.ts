@@ -1,9 +1,9 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { feedbackLengthOf } from '@/domain';
-import { readFeedback } from '../feedback.service';
 import { createDatabase, startTestServer, type TestServer } from '../../testing';
 import { bundleOf, temporaryFolder } from '../../testing/serverProcess';
+import { readFeedback } from '../feedback.service';
 
 const FAMILY = '👨‍👩‍👧‍👦';
 const message = { id: 'm1', category: 'bug', text: 'The count is wrong.', appVersion: '1.0.0', device: 'Pixel 9' };

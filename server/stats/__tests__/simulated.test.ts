@@ -52,14 +52,14 @@ describe('figures of simulated games', () => {
         }
     });
 
-    it.each(['hand', 'runners', 'opponent'])('has splits by %s that add up to the season line', async (family) => {
+    it.each(['hand', 'runners', 'opponent'])('has splits by %s that add up to the season line', async (breakdown) => {
         const splits = await linesOf('split');
         expect(splits.filter(({ partial }) => partial)).toEqual([]);
         for (const { playerId, key: role, values } of await linesOf('season')) {
-            const parts = splits.filter((line) => line.playerId === playerId && line.key.startsWith(`${role}:${family}:`));
+            const parts = splits.filter((line) => line.playerId === playerId && line.key.startsWith(`${role}:${breakdown}:`));
             const fromPlays = role === 'batting' ? 'pa ab h doubles triples hr rbi bb so hbp sf sh' : 'bf h hr bb so hbp';
-            for (const name of family === 'opponent' ? Object.keys(values) : fromPlays.split(' ')) {
-                const splitName = name === 'bf' && family !== 'opponent' ? 'pa' : name;
+            for (const name of breakdown === 'opponent' ? Object.keys(values) : fromPlays.split(' ')) {
+                const splitName = name === 'bf' && breakdown !== 'opponent' ? 'pa' : name;
                 const sum = parts.reduce((total, part) => total + part.values[splitName as 'g']!, 0);
                 expect([playerId, name, sum]).toEqual([playerId, name, values[name as 'g']]);
             }

@@ -194,7 +194,7 @@ describe('the player sheet', () => {
         await show(BoxScoreTab, book.homeRuns(8).pitches('BC').play('double').halves(1).play('strikeout').scored());
         await press(screen.getByText('Tigers'));
         await press(screen.getByLabelText('Nomura, Bats right'));
-        await press(screen.getByTestId('turn-at-bat'));
+        await press(screen.getByTestId('appearance-row'));
         expect(screen.getAllByTestId('pitch-row')).toHaveLength(3);
 
         await press(screen.getByText('Pitching'));

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from 'react-native-paper';
 import { Notice } from '@/components/common';
-import { useIsOnline, useSending } from '@/hooks';
+import { useIsOnline } from '@/hooks';
 import { t } from '@/locales';
 import type { ApiProblem } from '@/state';
 import { MIN_TARGET, space } from '@/styles';
+import { useSending } from './useSending';
 
 interface SendButtonProps {
     label: string;

@@ -1,9 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Label, Tappable } from '@/components/common';
-import { openAlert, usePush, useReminders, type PushMessage } from '@/hooks';
 import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
+import { openAlert, usePush, type PushMessage } from './usePush';
+import { useReminders } from './useReminders';
 
 const SHOWN_MS = 8000;
 const MOST_SHOWN = 3;

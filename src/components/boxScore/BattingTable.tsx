@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { turnsOf } from '@/components/players';
+import { appearancesOf } from '@/components/players';
 import { cellsOf, Footnote, StatTable, type StatRow } from '@/components/statLines';
 import { figureOf, isUpcoming, playerIn, sumCounts, teamOn, type Counts, type ScoredGame, type Side } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { names, t } from '@/locales';
 import BatterHeading from './BatterHeading';
 import { batterLinesOf, knownColumns, type BatterLine } from './boxLines';
+import ResultCells from './ResultCells';
 import SeasonRateNote from './SeasonRateNote';
-import TurnCells from './TurnCells';
 
 const MAIN = ['ab', 'r', 'h', 'rbi'] as const;
 const MINOR = ['hr', 'bb', 'so', 'hbp', 'sh', 'sf', 'sb', 'e'] as const;
@@ -50,11 +50,11 @@ export default function BattingTable({ scored, side }: { scored: ScoredGame; sid
         ...cellsOf(minor, values),
     ];
     const rows = lines.map((line): StatRow => {
-        const turns = turnsOf(scored, line.playerId).filter(({ result }) => result !== 'cut_short');
+        const appearances = appearancesOf(scored, line.playerId).filter(({ result }) => result !== 'cut_short');
         return {
             ...headed(line),
             cells: cellsFor(line.values, figureOf('avg', seasonOf(line.playerId))),
-            detail: turns.length > 0 && <TurnCells playerId={line.playerId} turns={turns} />,
+            detail: appearances.length > 0 && <ResultCells playerId={line.playerId} appearances={appearances} />,
         };
     });
     const batters = sumCounts(allValues);

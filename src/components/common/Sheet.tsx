@@ -1,10 +1,11 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Easing, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackToClose, useReducedMotion } from '@/hooks';
+import { useReducedMotion } from '@/hooks';
 import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 import IconButton from './IconButton';
+import { useBackToClose } from './useBackToClose';
 
 interface SheetProps {
     /** Names the dialog to a screen reader. */

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Notice } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import { AfterFirstFrame, Columns, LastFive, StatsPage } from '@/components/statLines';
-import { castOf, isUpcoming, playerIn, type ScoredGame } from '@/domain';
+import { participantsOf, isUpcoming, playerIn, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
 import BatterExtras from './BatterExtras';
@@ -17,7 +17,7 @@ export default function DataTab({ scored }: { scored: ScoredGame }): ReactElemen
     const [picks, setPicks] = useState<Picks | null>(null);
     const isLoading = useStatLines(scored, 'split').status === 'loading';
     const { game } = scored;
-    if (castOf(scored).length === 0) {
+    if (participantsOf(scored).length === 0) {
         return (
             <StatsPage testID="data" credit={game.credit}>
                 <Notice tone="neutral">{t(isUpcoming(game) ? 'data.noPlayers.upcoming' : 'data.noPlayers.other')}</Notice>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OutcomeCell, turnsOf } from '@/components/players';
+import { OutcomeCell, appearancesOf } from '@/components/players';
 import { FigureTiles, Footnote, HistoryNote, Section } from '@/components/statLines';
 import { isComplete, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
@@ -17,8 +17,8 @@ export default function HeadToHead({ scored, batterId, pitcherId }: HeadToHeadPr
     const { status, lineOf } = useStatLines(scored, 'vsPitcher3y');
     const line = lineOf(batterId, pitcherId);
     const hasMet = Boolean(line?.values.pa);
-    const today = turnsOf(scored, batterId).filter(
-        (turn) => (turn.chargedPitcherId ?? turn.pitcherId) === pitcherId && isComplete(turn.result)
+    const today = appearancesOf(scored, batterId).filter(
+        (appearance) => (appearance.chargedPitcherId ?? appearance.pitcherId) === pitcherId && isComplete(appearance.result)
     );
     return (
         <Section title={t('data.headToHead.title')} aside={<Footnote>{t('data.headToHead.span')}</Footnote>} testID="head-to-head">
@@ -33,8 +33,8 @@ export default function HeadToHead({ scored, batterId, pitcherId }: HeadToHeadPr
             {today.length > 0 && (
                 <View style={styles.today}>
                     <Footnote>{t('players.today')}</Footnote>
-                    {today.map((turn) => (
-                        <OutcomeCell key={turn.id} plateAppearance={turn} showsInning />
+                    {today.map((appearance) => (
+                        <OutcomeCell key={appearance.id} plateAppearance={appearance} showsInning />
                     ))}
                 </View>
             )}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, Tappable } from '@/components/common';
 import { Footnote, Section } from '@/components/statLines';
-import { STAT_ROLES, type CastMember, type ScoredGame, type StatRole } from '@/domain';
+import { STAT_ROLES, type Participant, type ScoredGame, type StatRole } from '@/domain';
 import { t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import Contender from './Contender';
@@ -20,7 +20,7 @@ export default function MatchupPanel({ scored, matchup, picks, onChange }: Match
     const { accent } = useAppTheme().palette;
     const { phase } = scored.game;
     const [picking, setPicking] = useState<StatRole>();
-    const handlePick = (role: StatRole, member: CastMember): void => {
+    const handlePick = (role: StatRole, member: Participant): void => {
         onChange(withPick(picks, role, member));
         setPicking(undefined);
     };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Label, Sheet, Tappable } from '@/components/common';
 import { positionsOf } from '@/components/players';
 import { Columns, Section } from '@/components/statLines';
-import { playerIn, teamOn, type CastMember, type ScoredGame, type Side, type StatRole, otherSide } from '@/domain';
+import { playerIn, teamOn, type Participant, type ScoredGame, type Side, type StatRole, otherSide } from '@/domain';
 import { names, positionsText, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import { candidatesFor, type Matchup } from './matchups';
@@ -12,7 +12,7 @@ interface PlayerPickerProps {
     scored: ScoredGame;
     role: StatRole;
     matchup: Matchup;
-    onPick: (member: CastMember) => void;
+    onPick: (member: Participant) => void;
     onClose: () => void;
 }
 
@@ -21,7 +21,7 @@ export default function PlayerPicker({ scored, role, matchup, onPick, onClose }:
     const title = t(`data.pick.${role}`);
     const firstSide = role === 'batting' ? matchup.side : otherSide(matchup.side);
 
-    const renderChoice = (member: CastMember): ReactElement => {
+    const renderChoice = (member: Participant): ReactElement => {
         const { playerId } = member;
         const player = playerIn(scored, playerId);
         const hand = role === 'batting' ? player?.bats : player?.throws;

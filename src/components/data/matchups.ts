@@ -1,12 +1,12 @@
 import {
     batSideFacing,
     battingSide,
-    castOf,
+    participantsOf,
     otherSide,
     playerIn,
     runnerSituation,
     teamIdOf,
-    type CastMember,
+    type Participant,
     type ScoredGame,
     type Side,
     type StatRole,
@@ -21,12 +21,12 @@ export interface Matchup extends Picks {
 }
 
 /** Those who can be picked, in the order of the lineups. */
-export function candidatesFor(scored: ScoredGame, role: StatRole, side: Side): CastMember[] {
-    const isBatter = ({ playerId }: CastMember): boolean =>
+export function candidatesFor(scored: ScoredGame, role: StatRole, side: Side): Participant[] {
+    const isBatter = ({ playerId }: Participant): boolean =>
         !scored.pitching.some((line) => line.playerId === playerId) ||
         scored.lineup.some((entry) => entry.playerId === playerId && entry.order !== null) ||
         scored.batting.some((line) => line.playerId === playerId && line.values.pa);
-    return castOf(scored).filter(
+    return participantsOf(scored).filter(
         (member) => member.side === side && member.roles.has(role) && (role === 'pitching' || isBatter(member))
     );
 }
@@ -48,7 +48,7 @@ export function matchupFor(scored: ScoredGame, picks: Picks | null): Matchup {
 }
 
 /** A pick from the other team turns the matchup around, since teammates never meet. */
-export function withPick(picks: Picks | null, role: StatRole, { playerId, side }: Pick<CastMember, 'playerId' | 'side'>): Picks {
+export function withPick(picks: Picks | null, role: StatRole, { playerId, side }: Pick<Participant, 'playerId' | 'side'>): Picks {
     const atBat = role === 'batting' ? side : otherSide(side);
     return { ...(picks?.side === atBat && picks), side: atBat, [role]: playerId };
 }

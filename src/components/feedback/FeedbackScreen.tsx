@@ -4,10 +4,11 @@ import { Button } from 'react-native-paper';
 import { FilterPills, Label, Notice } from '@/components/common';
 import { MenuPage } from '@/components/menu';
 import { FEEDBACK_CATEGORIES, FEEDBACK_LENGTH, feedbackLengthOf } from '@/domain';
-import { useFeedbackForm, useIsOnline } from '@/hooks';
+import { useIsOnline } from '@/hooks';
 import { t } from '@/locales';
 import { MIN_TARGET, space } from '@/styles';
 import Field from './Field';
+import { useFeedbackForm } from './useFeedbackForm';
 
 export default function FeedbackScreen(): ReactElement {
     const isOnline = useIsOnline();

@@ -1,8 +1,8 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { Placeholder, Screen, TopBar } from '@/components/common';
-import { useErrorReport } from '@/hooks';
 import { t } from '@/locales';
 import { api, useAppDispatch } from '@/state';
+import { useErrorReport } from './useErrorReport';
 
 function BrokenScreen({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
     const dispatch = useAppDispatch();

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { LineScore } from '@/components/common';
 import type { Half, ScoredGame } from '@/domain';
-import { useHardwareBack } from '@/hooks';
 import { radius, space, useAppTheme } from '@/styles';
 import OtherGames from './OtherGames';
+import { useHardwareBack } from './useHardwareBack';
 
 interface ScoreDrawerProps {
     scored: ScoredGame;

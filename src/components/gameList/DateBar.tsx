@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton, Label, Tappable } from '@/components/common';
 import { addDays } from '@/domain';
-import { type ListRoute } from '@/hooks';
 import { dates, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { type ListRoute } from './useListRoute';
 
 // On a narrower screen, "Today" beside the date would wrap it.
 const ROOM_FOR_TODAY = 350;

@@ -3,13 +3,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { NotLoaded, Screen, SwipeTabs } from '@/components/common';
 import { findClub, GENRES, type Genre } from '@/domain';
-import { useDay, useDayHistory, useListRoute } from '@/hooks';
+import { useDay } from '@/hooks';
 import { t } from '@/locales';
 import { api, useAppDispatch, useAppSelector } from '@/state';
 import DateBar from './DateBar';
 import GenrePage from './GenrePage';
 import ListNotices from './ListNotices';
 import TitleBar from './TitleBar';
+import { useDayHistory } from './useDayHistory';
+import { useListRoute } from './useListRoute';
 
 const TABS = GENRES.map((key) => ({ key, label: t(`common.genre.${key}`) }));
 

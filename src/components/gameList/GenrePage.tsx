@@ -3,12 +3,13 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Placeholder, SourceCredit } from '@/components/common';
 import { gameToPin, inListOrder, type Game, type Genre, type Team } from '@/domain';
-import { useIsTablet, useSteady } from '@/hooks';
+import { useIsTablet } from '@/hooks';
 import { t } from '@/locales';
 import { PLAIN_STACK, space } from '@/styles';
+import { cardDataOf, type ListedDay } from './cardData';
 import ListedGame from './ListedGame';
-import { listingOf, type ListedDay } from './listing';
 import PinnedTeam from './pinned/PinnedTeam';
+import { useSteady } from './useSteady';
 
 const NARROWEST_CARD = 340;
 // Rough heights, so that the first frame draws only the cards in sight.
@@ -35,7 +36,7 @@ interface CellProps extends Pick<ListedDay, 'day' | 'history'> {
 const Cell = memo(function Cell({ game, day, history, columns }: CellProps): ReactElement {
     return (
         <View style={[styles.cell, { width: `${100 / columns}%` }]}>
-            <ListedGame listing={listingOf(game, day, history)} />
+            <ListedGame card={cardDataOf(game, day, history)} />
         </View>
     );
 });
@@ -83,7 +84,7 @@ function GenrePage({ genre, latest, club, onRefresh }: GenrePageProps): ReactEle
                             <PinnedTeam
                                 club={club}
                                 date={day.date}
-                                listing={pinned && listingOf(pinned, day, history)}
+                                card={pinned && cardDataOf(pinned, day, history)}
                                 history={history}
                                 summary={summary}
                             />

@@ -1,26 +1,26 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Panel, Tappable } from '@/components/common';
-import { isSameListing, openGame, type Listing } from './listing';
+import { isSameCard, openGame, type CardData } from './cardData';
 import Matchup from './Matchup';
 import PeopleLine from './PeopleLine';
 
 interface ListedGameProps {
-    listing: Listing;
+    card: CardData;
 }
 
-function ListedGame({ listing }: ListedGameProps): ReactElement {
+function ListedGame({ card }: ListedGameProps): ReactElement {
     return (
-        <Tappable testID={`game-${listing.game.id}`} onPress={() => openGame(listing.game)} style={styles.fill}>
+        <Tappable testID={`game-${card.game.id}`} onPress={() => openGame(card.game)} style={styles.fill}>
             <Panel style={styles.fill}>
-                <Matchup listing={listing} />
-                <PeopleLine listing={listing} />
+                <Matchup card={card} />
+                <PeopleLine card={card} />
             </Panel>
         </Tappable>
     );
 }
 
-export default memo(ListedGame, (before, now) => isSameListing(before.listing, now.listing));
+export default memo(ListedGame, (before, now) => isSameCard(before.card, now.card));
 
 const styles = StyleSheet.create({
     fill: { flexGrow: 1 },

@@ -3,21 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { Label, Tag } from '@/components/common';
 import { dates, names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
-import GameState from './GameState';
-import type { Listing } from './listing';
+import type { CardData } from './cardData';
+import GameProgress from './GameProgress';
 import TeamRow from './TeamRow';
 
 interface MatchupProps {
-    listing: Listing;
+    card: CardData;
     hasLamps?: boolean;
     /** Goes above the game's state. */
     verdict?: ReactNode;
 }
 
 /** The head of every card: the occasion, the two teams with their runs, and how the game stands. */
-export default function Matchup({ listing, hasLamps, verdict }: MatchupProps): ReactElement {
+export default function Matchup({ card, hasLamps, verdict }: MatchupProps): ReactElement {
     const { colors } = useAppTheme();
-    const { game, date } = listing;
+    const { game, date } = card;
     const occasion = [
         names.wording(game.tournament),
         names.wording(game.round),
@@ -35,13 +35,13 @@ export default function Matchup({ listing, hasLamps, verdict }: MatchupProps): R
             <View style={styles.matchup}>
                 <View style={styles.teams}>
                     {names.sides.map((side) => (
-                        <TeamRow key={side} listing={listing} side={side} />
+                        <TeamRow key={side} card={card} side={side} />
                     ))}
                 </View>
                 <View style={[styles.state, { borderLeftColor: colors.outlineVariant }]}>
                     {game.isFarm && <Tag>{t('common.farm')}</Tag>}
                     {verdict}
-                    <GameState game={game} hasLamps={hasLamps} />
+                    <GameProgress game={game} hasLamps={hasLamps} />
                 </View>
             </View>
         </>

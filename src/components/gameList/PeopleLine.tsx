@@ -3,17 +3,17 @@ import { StyleSheet } from 'react-native';
 import { figureOf, isUpcoming, type Side } from '@/domain';
 import { names, t } from '@/locales';
 import { useAppTheme } from '@/styles';
+import { playerListed, type CardData } from './cardData';
 import CardLine, { Mention } from './CardLine';
-import { playerListed, type Listing } from './listing';
 
 const DECISIONS = ['win', 'loss', 'save'] as const;
 
 interface PeopleLineProps {
-    listing: Listing;
+    card: CardData;
 }
 
-function Starters({ listing }: PeopleLineProps): ReactElement | null {
-    const { game, history } = listing;
+function Starters({ card }: PeopleLineProps): ReactElement | null {
+    const { game, history } = card;
     if (!game.probableStarters.away && !game.probableStarters.home) return null;
 
     const renderStarter = (side: Side, index: number): ReactElement => {
@@ -28,7 +28,7 @@ function Starters({ listing }: PeopleLineProps): ReactElement | null {
             <Mention
                 key={side}
                 lead={index === 0 ? t('gameList.probable') : undefined}
-                name={starterId ? names.player(playerListed(listing, starterId)) : t('common.timeUnknown')}
+                name={starterId ? names.player(playerListed(card, starterId)) : t('common.timeUnknown')}
                 tail={figures && t(wording, figures)}
             />
         );
@@ -36,16 +36,16 @@ function Starters({ listing }: PeopleLineProps): ReactElement | null {
     return <CardLine>{names.sides.map(renderStarter)}</CardLine>;
 }
 
-function Duel({ listing }: PeopleLineProps): ReactElement | null {
+function Duel({ card }: PeopleLineProps): ReactElement | null {
     const { battingSide } = useAppTheme().palette;
-    const { matchup } = listing.game;
+    const { matchup } = card.game;
     if (!matchup) return null;
-    const batter = playerListed(listing, matchup.batterId);
+    const batter = playerListed(card, matchup.batterId);
     return (
         <CardLine>
             <Mention
                 lead={t('gameList.pitcher')}
-                name={names.player(playerListed(listing, matchup.pitcherId))}
+                name={names.player(playerListed(card, matchup.pitcherId))}
                 tail={t('gameList.pitches', { count: matchup.pitchCount })}
             />
             <Mention
@@ -58,8 +58,8 @@ function Duel({ listing }: PeopleLineProps): ReactElement | null {
     );
 }
 
-function Decisions({ listing }: PeopleLineProps): ReactElement | null {
-    const { decisions } = listing.game;
+function Decisions({ card }: PeopleLineProps): ReactElement | null {
+    const { decisions } = card.game;
     if (!decisions?.win) return null;
     return (
         <CardLine style={styles.packed}>
@@ -67,7 +67,7 @@ function Decisions({ listing }: PeopleLineProps): ReactElement | null {
                 <Mention
                     key={decision}
                     lead={t(`gameList.decision.${decision}`)}
-                    name={names.player(playerListed(listing, decisions[decision]))}
+                    name={names.player(playerListed(card, decisions[decision]))}
                 />
             ))}
         </CardLine>
@@ -75,9 +75,9 @@ function Decisions({ listing }: PeopleLineProps): ReactElement | null {
 }
 
 /** Whoever matters now: the probable starters, the pitcher and the batter, or the pitchers of record. */
-export default function PeopleLine({ listing }: PeopleLineProps): ReactElement {
-    if (isUpcoming(listing.game)) return <Starters listing={listing} />;
-    return listing.game.status === 'final' ? <Decisions listing={listing} /> : <Duel listing={listing} />;
+export default function PeopleLine({ card }: PeopleLineProps): ReactElement {
+    if (isUpcoming(card.game)) return <Starters card={card} />;
+    return card.game.status === 'final' ? <Decisions card={card} /> : <Duel card={card} />;
 }
 
 const styles = StyleSheet.create({

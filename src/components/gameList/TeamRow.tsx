@@ -4,20 +4,20 @@ import { Label, TeamBadge } from '@/components/common';
 import { outcomeFor, scoreOf, type Side } from '@/domain';
 import { names, t } from '@/locales';
 import { space } from '@/styles';
-import { standingOf, teamListed, type Listing } from './listing';
+import { standingOf, teamListed, type CardData } from './cardData';
 
 // On a narrower screen, ソフトバンク at full size would wrap.
 const ROOM_FOR_NAMES = 350;
 
 interface TeamRowProps {
-    listing: Listing;
+    card: CardData;
     side: Side;
 }
 
-export default function TeamRow({ listing, side }: TeamRowProps): ReactElement | null {
+export default function TeamRow({ card, side }: TeamRowProps): ReactElement | null {
     const isNarrow = useWindowDimensions().width < ROOM_FOR_NAMES;
-    const { game, history } = listing;
-    const team = teamListed(listing, side);
+    const { game, history } = card;
+    const team = teamListed(card, side);
     if (!team) return null;
     const standing = history?.season === game.season ? standingOf(history, team.id) : undefined;
     const score = scoreOf(game, side);

@@ -19,14 +19,14 @@ export function lineupGroups(scored: ScoredGame, side: Side): LineupGroups {
         ({ playerId }, index) => !starters.has(playerId) && ours.findIndex((each) => each.playerId === playerId) === index
     );
     const { pitcherIds, catcherIds } = batteryOf(scored, side);
-    const inTurn = (position: 'P' | 'C', ids: string[]): LineupEntry[] =>
+    const inOrder = (position: 'P' | 'C', ids: string[]): LineupEntry[] =>
         ours
             .filter(({ positions }) => positions.includes(position))
             .map((entry) => ({ ...entry, position }))
             .sort((a, b) => ids.indexOf(a.playerId) - ids.indexOf(b.playerId));
     return {
         order: hasOrder ? [...batters].reverse().sort((a, b) => (a.order ?? Infinity) - (b.order ?? Infinity)) : batters,
-        battery: [...inTurn('P', pitcherIds), ...inTurn('C', catcherIds)],
+        battery: [...inOrder('P', pitcherIds), ...inOrder('C', catcherIds)],
         bench: hasOrder ? [...reserves].sort((a, b) => Number(a.state !== 'bench') - Number(b.state !== 'bench')) : [],
     };
 }

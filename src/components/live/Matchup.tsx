@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, Panel } from '@/components/common';
-import { gameLineOf, OutcomeCell, turnsOf } from '@/components/players';
+import { gameLineOf, OutcomeCell, appearancesOf } from '@/components/players';
 import { figureOf, playerIn } from '@/domain';
 import { useHasLargeText } from '@/hooks';
 import { t } from '@/locales';
@@ -9,18 +9,18 @@ import { space } from '@/styles';
 import MatchupNotes from './MatchupNotes';
 import MatchupSide from './MatchupSide';
 import SeasonText from './SeasonText';
-import { pitchCountAt, type SpotlightProps } from './spotlight';
+import { pitchCountAt, type ShownAtBatProps } from './shownAtBat';
 import StatText from './StatText';
 
 /** Who pitches to whom. An earlier play shows no running figures, since those would be of now and not of then. */
-export default function Matchup({ scored, spotlight }: SpotlightProps): ReactElement {
+export default function Matchup({ scored, shownAtBat }: ShownAtBatProps): ReactElement {
     const hasLargeText = useHasLargeText();
-    const { plateAppearance, stage } = spotlight;
+    const { plateAppearance, stage } = shownAtBat;
     const { batterId, pitcherId, slot, isPinch } = plateAppearance;
     const hasFigures = stage !== 'earlier';
     const outing = gameLineOf(scored, pitcherId, 'pitching');
     const day = gameLineOf(scored, batterId, 'batting');
-    const turns = turnsOf(scored, batterId).filter(
+    const appearances = appearancesOf(scored, batterId).filter(
         ({ seq, result }) => seq <= plateAppearance.seq && result && result !== 'cut_short'
     );
 
@@ -31,7 +31,7 @@ export default function Matchup({ scored, spotlight }: SpotlightProps): ReactEle
                     player={playerIn(scored, pitcherId)}
                     statRole="pitching"
                     heading={t('live.pitching')}
-                    tally={t('players.pitchCount', { count: pitchCountAt(scored, spotlight) })}
+                    tally={t('players.pitchCount', { count: pitchCountAt(scored, shownAtBat) })}
                 >
                     {hasFigures && (
                         <>
@@ -47,15 +47,15 @@ export default function Matchup({ scored, spotlight }: SpotlightProps): ReactEle
                     tally={hasFigures && day?.ab ? t('live.hitsInAtBats', { h: figureOf('h', day), ab: day.ab }) : undefined}
                 >
                     <View style={styles.today}>
-                        {turns.map((turn) => (
-                            <OutcomeCell key={turn.id} plateAppearance={turn} />
+                        {appearances.map((appearance) => (
+                            <OutcomeCell key={appearance.id} plateAppearance={appearance} />
                         ))}
-                        {turns.length === 0 && <Label size={12}>{t('live.firstTimeUp')}</Label>}
+                        {appearances.length === 0 && <Label size={12}>{t('live.firstTimeUp')}</Label>}
                     </View>
                     {hasFigures && <SeasonText scored={scored} playerId={batterId} statRole="batting" />}
                 </MatchupSide>
             </View>
-            {hasFigures && <MatchupNotes scored={scored} spotlight={spotlight} />}
+            {hasFigures && <MatchupNotes scored={scored} shownAtBat={shownAtBat} />}
         </Panel>
     );
 }

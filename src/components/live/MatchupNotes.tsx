@@ -6,10 +6,10 @@ import { figureOf, NO_FIGURE, playerIn, runnerSituation, type StatLine, type Sta
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
-import type { SpotlightProps } from './spotlight';
+import type { ShownAtBatProps } from './shownAtBat';
 
 /** What a broadcaster would add: their past meetings, his record in this spot, and who comes next. */
-export default function MatchupNotes({ scored, spotlight: { plateAppearance, stage } }: SpotlightProps): ReactElement {
+export default function MatchupNotes({ scored, shownAtBat: { plateAppearance, stage } }: ShownAtBatProps): ReactElement {
     const { colors } = useAppTheme();
     const { game, dueUp } = scored;
     const { batterId, pitcherId } = plateAppearance;

@@ -14,7 +14,7 @@ import PitchPanel from './PitchPanel';
 import PlayLog from './PlayLog';
 import PositionMap from './PositionMap';
 import ReplayButton from './ReplayButton';
-import { spotlightOf } from './spotlight';
+import { shownAtBatOf } from './shownAtBat';
 import { walkOffIdOf } from './turningPoint';
 import { useLogScroll } from './useLogScroll';
 
@@ -58,8 +58,8 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
     );
 
     const { game, players, teams } = scored;
-    const spotlight = spotlightOf(scored, picked?.paId);
-    const isEarlier = spotlight?.stage === 'earlier';
+    const shownAtBat = shownAtBatOf(scored, picked?.paId);
+    const isEarlier = shownAtBat?.stage === 'earlier';
     const isOver = game.status === 'final';
     const [wasOverAtFirst] = useState(isOver);
     const hasReplay = !isReplay && !isOver && scored.pitches.length > 0;
@@ -69,7 +69,7 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
         <>
             {isEarlier && (
                 <EarlierPlayBar
-                    plateAppearance={spotlight.plateAppearance}
+                    plateAppearance={shownAtBat.plateAppearance}
                     isOver={isOver}
                     onLeave={() => setPicked(undefined)}
                     onBackToLog={isTablet ? undefined : () => scrollTo(picked?.id)}
@@ -77,17 +77,17 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
             )}
             <FramesLater frames={TURNS.pause}>
                 {!isEarlier && isOver && !isReplay && <GameSummary scored={scored} hasJustEnded={!wasOverAtFirst} />}
-                {spotlight?.stage === 'ended' && game.isBetweenHalves && game.half && !isReplay && (
+                {shownAtBat?.stage === 'ended' && game.isBetweenHalves && game.half && !isReplay && (
                     <DueUp scored={scored} half={game.half} />
                 )}
             </FramesLater>
-            <FramesLater frames={TURNS.matchup}>{spotlight && <Matchup scored={scored} spotlight={spotlight} />}</FramesLater>
-            {spotlight && <PitchPanel scored={scored} spotlight={spotlight} />}
+            <FramesLater frames={TURNS.matchup}>{shownAtBat && <Matchup scored={scored} shownAtBat={shownAtBat} />}</FramesLater>
+            {shownAtBat && <PitchPanel scored={scored} shownAtBat={shownAtBat} />}
         </>
     );
     const field = (
         <FramesLater frames={TURNS.field}>
-            {spotlight && <PositionMap scored={scored} spotlight={spotlight} />}
+            {shownAtBat && <PositionMap scored={scored} shownAtBat={shownAtBat} />}
             {hasReplay && <ReplayButton gameId={game.id} />}
         </FramesLater>
     );

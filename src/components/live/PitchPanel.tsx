@@ -6,13 +6,13 @@ import { usePlayText } from '@/hooks';
 import { basesText, t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 import ScoreTag from './ScoreTag';
-import { closingPlay, type SpotlightProps } from './spotlight';
+import { closingPlay, type ShownAtBatProps } from './shownAtBat';
 import { turningPointOf, walkOffIdOf } from './turningPoint';
 
 const OUTS = ['none', 'one', 'two'] as const;
 
 /** Every pitch of the plate appearance on show, under a line that gives the situation and then how it ended. */
-export default function PitchPanel({ scored, spotlight: { plateAppearance, stage } }: SpotlightProps): ReactElement {
+export default function PitchPanel({ scored, shownAtBat: { plateAppearance, stage } }: ShownAtBatProps): ReactElement {
     const { palette } = useAppTheme();
     const { describeEntry } = usePlayText(scored.players);
     const { outs, runners } = stage === 'atBat' ? scored.game : plateAppearance.before;

@@ -10,7 +10,7 @@ import { space, useAppTheme } from '@/styles';
 import Ballpark from './Ballpark';
 import { ballSpot, BASE_SPOTS, FIELD, FIELDER_SPOTS, flightPath, RUNNER_SPOTS } from './fieldGeometry';
 import FieldName from './FieldName';
-import { fieldSceneOf, type FieldScene, type SpotlightProps } from './spotlight';
+import { fieldSceneOf, type FieldScene, type ShownAtBatProps } from './shownAtBat';
 
 interface DrawingProps extends FieldScene {
     players: Player[];
@@ -98,8 +98,8 @@ function Drawing({ fielders, runners, lastBall, players }: DrawingProps): ReactE
 // Most pitches change nothing on the field.
 const StillDrawing = memo(Drawing);
 
-export default function PositionMap({ scored, spotlight }: SpotlightProps): ReactElement {
-    return <StillDrawing {...fieldSceneOf(scored, spotlight)} players={scored.players} />;
+export default function PositionMap({ scored, shownAtBat }: ShownAtBatProps): ReactElement {
+    return <StillDrawing {...fieldSceneOf(scored, shownAtBat)} players={scored.players} />;
 }
 
 const styles = StyleSheet.create({

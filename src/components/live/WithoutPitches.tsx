@@ -6,7 +6,7 @@ import { StatsPage } from '@/components/statLines';
 import { isCalledOff, isUpcoming, type ScoredGame } from '@/domain';
 import { t } from '@/locales';
 import GameSummary from './GameSummary';
-import Occasion from './Occasion';
+import TimeAndPlace from './TimeAndPlace';
 
 /** The Live tab before the game, for one called off, and for one whose source gives no plays. */
 export default function WithoutPitches({ scored }: { scored: ScoredGame }): ReactElement {
@@ -14,7 +14,7 @@ export default function WithoutPitches({ scored }: { scored: ScoredGame }): Reac
     const isAhead = isUpcoming(game) || (game.awayScore === null && !isCalledOff(game) && game.status !== 'final');
     return (
         <StatsPage testID="live-tab" credit={game.credit}>
-            <Occasion game={game} />
+            <TimeAndPlace game={game} />
             {!isAhead && !isCalledOff(game) && <GameSummary scored={scored} />}
             {isAhead && (
                 <>

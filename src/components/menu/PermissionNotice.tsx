@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Notice } from '@/components/common';
-import { useIsPushDenied } from '@/hooks';
 import { t } from '@/locales';
+import { useIsPushDenied } from './useIsPushDenied';
 
 export default function PermissionNotice(): ReactElement | null {
     const [isExplaining, setIsExplaining] = useState(false);

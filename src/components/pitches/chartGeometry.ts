@@ -45,8 +45,8 @@ const isOnChart = ({ x, y }: Point): boolean =>
 /** The nearest free place that neither turns a strike into a ball nor a ball into a strike. */
 function freePlaceNear(origin: Point, taken: Point[]): Point {
     for (let ring = 0; ring <= RINGS; ring++) {
-        for (let turn = 0; turn < NUDGES_A_RING; turn++) {
-            const angle = (2 * Math.PI * turn) / NUDGES_A_RING;
+        for (let nudge = 0; nudge < NUDGES_A_RING; nudge++) {
+            const angle = (2 * Math.PI * nudge) / NUDGES_A_RING;
             const place = { x: origin.x + ring * NUDGE_STEP * Math.cos(angle), y: origin.y + ring * NUDGE_STEP * Math.sin(angle) };
             const isFree = taken.every(({ x, y }) => Math.hypot(x - place.x, y - place.y) >= MARKER_GAP);
             if (isFree && isOnChart(place) && isInZone(place) === isInZone(origin)) return place;

@@ -7,13 +7,18 @@ export type PitchStep = MarkedPitch | LogEntry;
 
 export const isPitch = (step: PitchStep): step is MarkedPitch => !('kind' in step);
 
-export function markPitches({ pitches, players }: Pick<ScoredGame, 'pitches' | 'players'>, turn: PlateAppearance): MarkedPitch[] {
+export function markPitches(
+    { pitches, players }: Pick<ScoredGame, 'pitches' | 'players'>,
+    appearance: PlateAppearance
+): MarkedPitch[] {
     return pitches
-        .filter(({ paId }) => paId === turn.id)
+        .filter(({ paId }) => paId === appearance.id)
         .map((pitch) => {
             const hand =
-                pitch.pitcherId === turn.pitcherId ? turn.pitchHand : players.find(({ id }) => id === pitch.pitcherId)?.throws;
-            return { ...pitch, shape: shapeOf(pitch.pitchType, hand ?? null), tone: toneOf(pitch, turn) };
+                pitch.pitcherId === appearance.pitcherId
+                    ? appearance.pitchHand
+                    : players.find(({ id }) => id === pitch.pitcherId)?.throws;
+            return { ...pitch, shape: shapeOf(pitch.pitchType, hand ?? null), tone: toneOf(pitch, appearance) };
         });
 }
 

@@ -1,16 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AfterFirstFrame, Columns, FigureTiles, LastFive } from '@/components/statLines';
+import AppearanceRow from './AppearanceRow';
 import HotZones from './HotZones';
-import { turnsOf } from './playerFacts';
+import { appearancesOf } from './playerFacts';
 import type { PlayerProps } from './roleProps';
 import SeasonLine from './SeasonLine';
 import ThisGame from './ThisGame';
-import TurnAtBat from './TurnAtBat';
 
 function BattingPage({ scored, playerId }: PlayerProps): ReactElement {
     const batter = { scored, playerId, role: 'batting' } as const;
-    const turns = turnsOf(scored, playerId);
+    const appearances = appearancesOf(scored, playerId);
     return (
         <Columns
             left={
@@ -25,10 +25,10 @@ function BattingPage({ scored, playerId }: PlayerProps): ReactElement {
                                     lead={['ab', 'h', 'rbi', 'r']}
                                     rest={['hr', 'bb', 'hbp', 'so', 'sb', 'e']}
                                 />
-                                {turns.length > 0 && (
+                                {appearances.length > 0 && (
                                     <View>
-                                        {turns.map((turn) => (
-                                            <TurnAtBat key={turn.id} scored={scored} plateAppearance={turn} />
+                                        {appearances.map((appearance) => (
+                                            <AppearanceRow key={appearance.id} scored={scored} plateAppearance={appearance} />
                                         ))}
                                     </View>
                                 )}

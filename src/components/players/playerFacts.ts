@@ -1,5 +1,5 @@
 import {
-    castOf,
+    participantsOf,
     isCalledOff,
     isUpcoming,
     type Counts,
@@ -14,12 +14,12 @@ export const gameLineOf = (scored: ScoredGame, playerId: string, role: StatRole)
     scored[role].find((line) => line.playerId === playerId)?.values;
 
 /** Those that go on his record, so a strikeout stays with the batter who left at two strikes. */
-export const turnsOf = ({ plateAppearances }: ScoredGame, playerId: string): PlateAppearance[] =>
+export const appearancesOf = ({ plateAppearances }: ScoredGame, playerId: string): PlateAppearance[] =>
     plateAppearances.filter(({ batterId, chargedBatterId }) => (chargedBatterId ?? batterId) === playerId);
 
 /** Pitching first. A pitcher who only has a fielding line is no batter. */
 export function rolesOf(scored: ScoredGame, playerId: string): StatRole[] {
-    if (!castOf(scored).some((member) => member.playerId === playerId && member.roles.has('pitching'))) return ['batting'];
+    if (!participantsOf(scored).some((member) => member.playerId === playerId && member.roles.has('pitching'))) return ['batting'];
     const isInOrder = scored.lineup.some((entry) => entry.playerId === playerId && entry.order !== null);
     return isInOrder || gameLineOf(scored, playerId, 'batting')?.pa ? ['pitching', 'batting'] : ['pitching'];
 }

@@ -2,9 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { NotLoaded, Screen, TopBar } from '@/components/common';
 import { DelayControl } from '@/components/game';
-import { useDelay, useGameRecord } from '@/hooks';
+import { useDelay } from '@/hooks';
 import { t } from '@/locales';
 import ReplayPlayer from './ReplayPlayer';
+import { useGameRecord } from './useGameRecord';
 
 export default function ReplayView(): ReactElement {
     const { id } = useLocalSearchParams<{ id: string }>();

@@ -25,8 +25,8 @@ const isStop = (event: GameEvent): boolean =>
 export function replaySteps(record: HeadedRecord): ReplayStep[] {
     const events = inOrderOfPlay(record.events ?? []);
     const { plateAppearances, pitches, log } = scoreGame(record);
-    const turns = new Map(plateAppearances.map((turn) => [turn.id, turn]));
-    const pitchTurns = new Map(pitches.map(({ id, paId }) => [id, turns.get(paId)]));
+    const appearances = new Map(plateAppearances.map((appearance) => [appearance.id, appearance]));
+    const appearancesByPitch = new Map(pitches.map(({ id, paId }) => [id, appearances.get(paId)]));
     const entries = new Map(log.map((entry) => [entry.id, entry]));
 
     let last = { ...FIRST_STEP, events: Math.max(0, events.findIndex(isStop)) };
@@ -34,7 +34,7 @@ export function replaySteps(record: HeadedRecord): ReplayStep[] {
     const steps = [last];
     for (const [index, event] of events.entries()) {
         if (!isStop(event)) continue;
-        const [turn, entry] = [pitchTurns.get(event.id), entries.get(event.id)];
+        const [appearance, entry] = [appearancesByPitch.get(event.id), entries.get(event.id)];
         const hasRun = entry !== undefined && 'score' in entry;
         // A result is seen with the pitch that brought it. A declared walk has no such pitch.
         const isOutcome =
@@ -44,12 +44,12 @@ export function replaySteps(record: HeadedRecord): ReplayStep[] {
             Object.assign(last, { events: index + 1, hasRun });
             continue;
         }
-        const { inning, half } = turn ?? entry ?? last;
+        const { inning, half } = appearance ?? entry ?? last;
         last = {
             id: event.id,
             events: index + 1,
             pitches: last.pitches + Number(event.kind === 'pitch'),
-            paId: turn?.id ?? entry?.paId,
+            paId: appearance?.id ?? entry?.paId,
             inning,
             half,
             hasRun,
@@ -68,11 +68,12 @@ export function gameAt(record: HeadedRecord, step: ReplayStep, isLast: boolean):
     return scoreGame({ ...record, report: undefined, box: undefined, events: [...events, ...playBall] });
 }
 
-const startsTurn = (steps: ReplayStep[], index: number): boolean => index > 0 && steps[index]?.paId !== steps[index - 1]?.paId;
+const startsAppearance = (steps: ReplayStep[], index: number): boolean =>
+    index > 0 && steps[index]?.paId !== steps[index - 1]?.paId;
 
 /** The first pitch to the next batter, or the end. */
 export function nextBatter(steps: ReplayStep[], from: number): number {
-    const found = steps.findIndex((_, index) => index > from && startsTurn(steps, index));
+    const found = steps.findIndex((_, index) => index > from && startsAppearance(steps, index));
     return found === -1 ? steps.length - 1 : found;
 }
 
@@ -80,7 +81,7 @@ export function nextBatter(steps: ReplayStep[], from: number): number {
 export const previousBatter = (steps: ReplayStep[], from: number): number =>
     Math.max(
         0,
-        steps.findLastIndex((step, index) => index < from && step.paId !== steps[from]?.paId && startsTurn(steps, index))
+        steps.findLastIndex((step, index) => index < from && step.paId !== steps[from]?.paId && startsAppearance(steps, index))
     );
 
 /** The first step of each half-inning, by its index. */

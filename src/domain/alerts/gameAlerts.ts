@@ -4,11 +4,11 @@ import type { Alert } from '../schemas/alert.schema';
 import type { Player } from '../schemas/basics.schema';
 import type { ScoredGame } from '../schemas/document.schema';
 import { SIDES } from '../vocabulary';
-import { happeningsOf, type GameNews, type Happening } from './happenings';
+import { alertCausesOf, type GameNews, type AlertCause } from './alertCauses';
 import { NOTIF_KEYS } from './items';
 
 /** Who is told, as item names. A name that is no item, such as a farm game's run, is told to nobody. */
-function audiencesOf(scored: ScoredGame, { kind, side }: Happening, players: Player[]): { name: string; teamId: string | null }[] {
+function audiencesOf(scored: ScoredGame, { kind, side }: AlertCause, players: Player[]): { name: string; teamId: string | null }[] {
     const { genre, isFarm } = scored.game;
     if (genre === 'mlb') return players[0]?.isJapanese ? [{ name: `mlb_${kind}`, teamId: null }] : [];
     return (side ? [side] : SIDES).flatMap((each): { name: string; teamId: string | null }[] => {
@@ -25,10 +25,10 @@ export function gameAlertsOf(news: GameNews): Alert[] {
     // A replay keeps its id from one showing to the next.
     const showing = isReplay ? `${gameId}@${startTime}` : gameId;
     const teams = { away: teamOn(scored, 'away'), home: teamOn(scored, 'home') };
-    return [...happeningsOf(news)].flatMap((happening) => {
-        const { mark, score, when, playerIds = [] } = happening;
+    return [...alertCausesOf(news)].flatMap((cause) => {
+        const { mark, score, when, playerIds = [] } = cause;
         const players = playerIds.flatMap((id) => playerIn(scored, id) ?? []);
-        return audiencesOf(scored, happening, players).flatMap(({ name, teamId }) => {
+        return audiencesOf(scored, cause, players).flatMap(({ name, teamId }) => {
             const key = NOTIF_KEYS.find((each) => each === name);
             return key
                 ? [{ id: [showing, key, teamId, mark].join(':'), key, teamId, gameId, scene: { teams, score, when, players } }]

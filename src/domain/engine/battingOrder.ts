@@ -34,7 +34,7 @@ export function takeSlot(state: GameState, team: TeamState, stint: Stint, slot: 
     const { playerId } = stint;
     if (team === offense(state)) {
         // Rule 9.15(b).
-        if (state.turn && slot === team.slot && state.strikes === 2) state.turn.strikeoutOwnerId ??= outgoing.playerId;
+        if (state.appearance && slot === team.slot && state.strikes === 2) state.appearance.strikeoutOwnerId ??= outgoing.playerId;
         const runner = runnersOn(state.bases).find(({ creditTo }) => creditTo === outgoing.playerId);
         if (runner) Object.assign(runner, { playerId, creditTo: playerId });
     }

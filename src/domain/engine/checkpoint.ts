@@ -2,12 +2,12 @@ import { battingSide, otherSide } from '../games';
 import type { Runners } from '../schemas/basics.schema';
 import type { EventOf } from '../schemas/event.schema';
 import { BASE_NAMES, SIDES, type Half, type Side } from '../vocabulary';
+import { closeAppearance } from './appearances';
 import { demand, demandPlayer } from './checks';
 import { changeSides, settleInning } from './innings';
 import { credit, pitchingLine } from './lines';
 import { defense, hasLineups, offense, placeOf, runnersOn, scoreNow, type Bases, type GameState, type Runner } from './state';
 import { beginPlay } from './status';
-import { closeTurn } from './turns';
 
 type Checkpoint = EventOf<'checkpoint'>;
 
@@ -84,11 +84,11 @@ function catchUp(state: GameState, event: Checkpoint): void {
     if (event.runners) state.bases = seatRunners(state, event.runners);
 
     const team = offense(state);
-    if (event.slot && event.slot !== team.slot) closeTurn(state);
+    if (event.slot && event.slot !== team.slot) closeAppearance(state);
     team.slot = event.slot ?? team.slot;
     state.balls = event.balls ?? state.balls;
     state.strikes = event.strikes ?? state.strikes;
-    if (state.turn && (event.balls ?? event.strikes) !== undefined) state.turn.isDecided = false;
+    if (state.appearance && (event.balls ?? event.strikes) !== undefined) state.appearance.isDecided = false;
     settleInning(state, event.at);
 }
 

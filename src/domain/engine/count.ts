@@ -1,11 +1,11 @@
 import type { EventOf } from '../schemas/event.schema';
 import type { PlateAppearance } from '../schemas/play.schema';
 import type { PitchResult } from '../vocabulary';
+import { awaitsResult, batSideAgainst, currentAppearance, situationNow } from './appearances';
 import { demand, demandPlayable } from './checks';
 import { credit, pitchingLine } from './lines';
-import { defense, placeOf, type GameState, type Turn } from './state';
+import { defense, placeOf, type GameState, type OpenAppearance } from './state';
 import { beginPlay } from './status';
-import { awaitsResult, batSideAgainst, currentTurn, situationNow } from './turns';
 
 const STRIKE_KINDS: Partial<Record<PitchResult, PlateAppearance['strikeThree']>> = {
     called_strike: 'called',
@@ -13,19 +13,19 @@ const STRIKE_KINDS: Partial<Record<PitchResult, PlateAppearance['strikeThree']>>
     foul: 'bunt',
 };
 
-function facePitcher(state: GameState, event: EventOf<'pitch' | 'call'>): Turn {
+function facePitcher(state: GameState, event: EventOf<'pitch' | 'call'>): OpenAppearance {
     demandPlayable(state);
     demand(!awaitsResult(state), 'the plate appearance is decided, and its result must come first');
     beginPlay(state, event);
-    const turn = currentTurn(state);
-    turn.record.before = situationNow(state);
-    return turn;
+    const appearance = currentAppearance(state);
+    appearance.record.before = situationNow(state);
+    return appearance;
 }
 
 export function applyPitch(state: GameState, event: EventOf<'pitch'>): void {
     const { result } = event;
-    const turn = facePitcher(state, event);
-    const { record } = turn;
+    const appearance = facePitcher(state, event);
+    const { record } = appearance;
     record.pitchHand = event.pitchHand ?? record.pitchHand;
     record.batSide = event.batSide ?? record.batSide ?? batSideAgainst(state, record.batterId, record.pitchHand);
     if (state.pitches.length === 0) state.firstPitchAt = event.at ?? null;
@@ -34,9 +34,9 @@ export function applyPitch(state: GameState, event: EventOf<'pitch'>): void {
     const isHarmlessFoul = result === 'foul' && state.strikes === 2 && !event.bunt;
     if (isBall) state.balls += 1;
     else if (result !== 'in_play' && !isHarmlessFoul) state.strikes += 1;
-    if (state.strikes === 3) turn.strikeThree = STRIKE_KINDS[result];
-    turn.isDecided = result === 'in_play' || result === 'hbp';
-    turn.pitchCount += 1;
+    if (state.strikes === 3) appearance.strikeThree = STRIKE_KINDS[result];
+    appearance.isDecided = result === 'in_play' || result === 'hbp';
+    appearance.pitchCount += 1;
 
     const line = pitchingLine(defense(state));
     credit(line, 'pitches');
@@ -45,7 +45,7 @@ export function applyPitch(state: GameState, event: EventOf<'pitch'>): void {
     state.pitches.push({
         id: event.id,
         paId: record.id,
-        seq: turn.pitchCount,
+        seq: appearance.pitchCount,
         pitcherId: record.pitcherId,
         number: line.pitches ?? 0,
         speedKmh: event.speedKmh == null ? null : Math.round(event.speedKmh),
@@ -60,9 +60,9 @@ export function applyPitch(state: GameState, event: EventOf<'pitch'>): void {
 
 export function applyCall(state: GameState, event: EventOf<'call'>): void {
     const { call, reason } = event;
-    const turn = facePitcher(state, event);
+    const appearance = facePitcher(state, event);
     if (call === 'ball') state.balls += 1;
     else state.strikes += 1;
-    if (state.strikes === 3) turn.strikeThree = 'no_pitch';
+    if (state.strikes === 3) appearance.strikeThree = 'no_pitch';
     state.log.push({ ...placeOf(state, event.id), kind: 'call', call, reason, balls: state.balls, strikes: state.strikes });
 }

@@ -1,6 +1,6 @@
+import { closeAppearance } from './appearances';
 import { settleDesignatedHitter } from './battingOrder';
 import { emptyBases, offense, runnersOn, type GameState } from './state';
-import { closeTurn } from './turns';
 
 /** Teams agree on an exhibition's length as they go, so only its feed can end it. */
 const endsByRules = (state: GameState): boolean => state.header.phase !== 'exhibition';
@@ -39,7 +39,7 @@ function clearBases(state: GameState): void {
 }
 
 export function changeSides(state: GameState): void {
-    closeTurn(state);
+    closeAppearance(state);
     clearBases(state);
     settleDesignatedHitter(state);
     if (state.lastHalf) state.lastHalf.isOver = true;
@@ -48,7 +48,7 @@ export function changeSides(state: GameState): void {
 }
 
 export function endGame(state: GameState, at: string | undefined): void {
-    closeTurn(state);
+    closeAppearance(state);
     clearBases(state);
     state.status = 'final';
     state.endedAt = at ?? state.endedAt;

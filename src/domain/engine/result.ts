@@ -2,14 +2,14 @@ import { isHit, RESULT_RULES } from '../results';
 import type { EventOf, RunnerMove } from '../schemas/event.schema';
 import type { Outcome } from '../schemas/play.schema';
 import type { Base, PlayResult } from '../vocabulary';
+import { closeAppearance, currentAppearance, situationNow } from './appearances';
 import { demandPlayable } from './checks';
 import { runsToWalkOff, settleInning } from './innings';
 import { battingLine, credit, pitchingLine } from './lines';
 import { checkAgainstCount, checkPlay } from './resultChecks';
 import { carryOut, LEAD_RUNNER_FIRST, planAdvances, runsIn, stopAtWinningRun, type Advance } from './runners';
-import { batterOf, defense, offense, type GameState, type Turn } from './state';
+import { batterOf, defense, offense, type GameState, type OpenAppearance } from './state';
 import { beginPlay } from './status';
-import { closeTurn, currentTurn, situationNow } from './turns';
 
 const isWalk = (result: PlayResult): boolean => RESULT_RULES[result].counts.includes('bb');
 
@@ -21,7 +21,7 @@ function planPlay(state: GameState, { result, moves = [] }: EventOf<'result'>): 
         return isAward && isForced(base) ? ((base + 1) as Base | 4) : base;
     };
     const playerId = batterOf(offense(state));
-    const chargedTo = (isWalk(result) && state.turn?.walkOwnerId) || defense(state).pitcherId;
+    const chargedTo = (isWalk(result) && state.appearance?.walkOwnerId) || defense(state).pitcherId;
     const batter: Advance = {
         ...(moves.find(({ from }) => from === 0) ?? { from: 0, to: batterTo }),
         runner: { playerId, creditTo: playerId, chargedTo, isPlaced: false },
@@ -54,7 +54,7 @@ function runsBattedIn({ result, rbi }: EventOf<'result'>, runs: number): number 
     return goesWithoutSaying ? runs : null;
 }
 
-function creditLines(state: GameState, { record, strikeoutOwnerId, walkOwnerId }: Turn, result: PlayResult): void {
+function creditLines(state: GameState, { record, strikeoutOwnerId, walkOwnerId }: OpenAppearance, result: PlayResult): void {
     if (result === 'strikeout' && strikeoutOwnerId) record.chargedBatterId = strikeoutOwnerId;
     if (isWalk(result) && walkOwnerId) record.chargedPitcherId = walkOwnerId;
     const batter = battingLine(offense(state), record.chargedBatterId ?? record.batterId);
@@ -84,18 +84,24 @@ export function applyResult(state: GameState, event: EventOf<'result'>): void {
     if (RESULT_RULES[result].needsRunner && !wasCaught) advances = passOnResponsibility(advances);
 
     beginPlay(state, event);
-    const turn = currentTurn(state);
+    const appearance = currentAppearance(state);
     const outcome: Outcome = {
         result,
         ...(ball && { ball }),
-        ...(result === 'strikeout' && turn.strikeThree && { strikeThree: turn.strikeThree }),
+        ...(result === 'strikeout' && appearance.strikeThree && { strikeThree: appearance.strikeThree }),
         ...(advances.at(-1)?.to !== 'out' && { reached: true }),
     };
-    Object.assign(turn.record, outcome, { rbi: runsBattedIn(event, runsIn(advances)), before: situationNow(state) });
-    creditLines(state, turn, result);
-    state.log.push({ ...carryOut(state, event, advances), ...outcome, kind: 'result', batterId: turn.record.batterId, result });
+    Object.assign(appearance.record, outcome, { rbi: runsBattedIn(event, runsIn(advances)), before: situationNow(state) });
+    creditLines(state, appearance, result);
+    state.log.push({
+        ...carryOut(state, event, advances),
+        ...outcome,
+        kind: 'result',
+        batterId: appearance.record.batterId,
+        result,
+    });
 
-    closeTurn(state);
+    closeAppearance(state);
     const team = offense(state);
     team.slot = (team.slot % 9) + 1;
     settleInning(state, event.at);

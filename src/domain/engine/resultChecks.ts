@@ -6,15 +6,15 @@ import { checkAdvances, outsIn, runsIn, type Advance } from './runners';
 import { runnersOn, type GameState } from './state';
 
 export function checkAgainstCount(state: GameState, result: PlayResult): void {
-    const { balls, strikes, turn } = state;
-    const wasHit = turn?.isDecided && state.pitches.at(-1)?.result === 'hbp';
+    const { balls, strikes, appearance } = state;
+    const wasHit = appearance?.isDecided && state.pitches.at(-1)?.result === 'hbp';
     // A feed may leave out a plate appearance's pitches altogether, but not some of them.
-    const hasCount = balls + strikes > 0 || turn?.isDecided;
+    const hasCount = balls + strikes > 0 || appearance?.isDecided;
     if (wasHit) demand(result === 'hit_by_pitch', `a batter who was hit cannot have a ${result}`);
     else if (balls === 4) demand(RESULT_RULES[result].isAward, `ball four cannot be a ${result}`);
     else if (strikes === 3) demand(result === 'strikeout' || result === 'interference', `strike three cannot be a ${result}`);
     else if (hasCount) demand(result !== 'walk' && result !== 'strikeout', `a ${result} cannot come at ${balls}-${strikes}`);
-    if (turn?.isDecided && !wasHit)
+    if (appearance?.isDecided && !wasHit)
         demand(!RESULT_RULES[result].isAward || result === 'interference', `a ball in play cannot be a ${result}`);
 }
 

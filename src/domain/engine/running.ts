@@ -1,13 +1,13 @@
 import { battingSide } from '../games';
 import type { EventOf } from '../schemas/event.schema';
 import { BASE_NAMES, type Base } from '../vocabulary';
+import { awaitsResult, currentAppearance } from './appearances';
 import { demand, demandPlayable, demandPlayer } from './checks';
 import { runsToWalkOff, settleInning } from './innings';
 import { credit, pitchingLine } from './lines';
 import { carryOut, checkAdvances, outsIn, planAdvances, runsIn, stopAtWinningRun, type Advance } from './runners';
 import { batterOf, defense, offense, placeOf, runnersOn, type GameState } from './state';
 import { beginPlay } from './status';
-import { awaitsResult, currentTurn } from './turns';
 
 function planPlay(state: GameState, { play, moves }: EventOf<'running'>): Advance[] {
     demand(!moves?.some(({ from }) => from === 0), 'the batter moves only on a result');
@@ -28,7 +28,7 @@ export function applyRunning(state: GameState, event: EventOf<'running'>): void 
     demand(!(endsHalf && awaitsResult(state)), "the plate appearance is decided, so this belongs in its result's moves");
 
     beginPlay(state, event);
-    currentTurn(state);
+    currentAppearance(state);
     if (play === 'balk') credit(pitchingLine(defense(state)), 'bk');
     state.log.push({ ...carryOut(state, event, stopAtWinningRun(state, advances)), kind: 'running', play, ...(base && { base }) });
     settleInning(state, event.at);

@@ -46,7 +46,7 @@ export interface TeamState {
 }
 
 /** The plate appearance that is going on. */
-export interface Turn {
+export interface OpenAppearance {
     record: PlateAppearance;
     pitchCount: number;
     /** Its latest pitch was hit or hit him, so only a result can follow. */
@@ -71,7 +71,7 @@ export interface GameState {
     strikes: number;
     bases: Bases;
     teams: BySide<TeamState>;
-    turn: Turn | null;
+    appearance: OpenAppearance | null;
     /** The latest half in which there was play. */
     lastHalf: { inning: number; half: Half; isOver: boolean } | null;
     endedByRules: boolean;
@@ -118,7 +118,7 @@ export const newGameState = (gameId: string, header: Header, players: Player[]):
     strikes: 0,
     bases: emptyBases(),
     teams: { away: newTeam(), home: newTeam() },
-    turn: null,
+    appearance: null,
     lastHalf: null,
     endedByRules: false,
     firstPitchAt: null,
@@ -153,6 +153,6 @@ export const namedRunners = (bases: Bases): Runners => ({
 /** Where in the game a log entry falls. */
 export function placeOf(state: GameState, id: string): Pick<LogEntry, 'id' | 'inning' | 'half' | 'paId' | 'afterPitch'> {
     const { inning, half } = (state.status === 'final' && state.lastHalf) || state;
-    const inTurn = state.turn && { paId: state.turn.record.id, afterPitch: state.turn.pitchCount };
-    return { id, inning: state.hasStarted ? inning : 0, half, ...inTurn };
+    const inAppearance = state.appearance && { paId: state.appearance.record.id, afterPitch: state.appearance.pitchCount };
+    return { id, inning: state.hasStarted ? inning : 0, half, ...inAppearance };
 }

@@ -1,12 +1,12 @@
 import { battingSide } from '../games';
 import type { EventOf } from '../schemas/event.schema';
 import { FIELD_POSITIONS, type Position } from '../vocabulary';
+import { nameOpponents } from './appearances';
 import { displacedFielder, giveSlotBack, joinGame, placeInOrder, positionOf, takeSlot } from './battingOrder';
 import { demand, demandPlayable, demandPlayer } from './checks';
 import { pitchingLine } from './lines';
 import { isFieldPosition } from './lineups';
 import { batterOf, defense, offense, placeOf, runnersOn, type GameState, type Runner, type Stint, type TeamState } from './state';
-import { nameOpponents } from './turns';
 
 type Substitution = EventOf<'substitution'>;
 
@@ -66,7 +66,7 @@ function takeMound(state: GameState, team: TeamState, stint: Stint): string | nu
     if (relievedId === stint.playerId) return null;
     // Rule 9.16(h).
     const favoursBatter = state.balls >= 2 && state.balls > state.strikes;
-    if (state.turn && team === defense(state) && favoursBatter) state.turn.walkOwnerId ??= relievedId;
+    if (state.appearance && team === defense(state) && favoursBatter) state.appearance.walkOwnerId ??= relievedId;
     for (const other of team.stints) if (other.playerId === relievedId && other.slot === null) other.leftAt ??= state.plays;
     // Until a batter comes up, the only runners are a tie-break's, and they are the new man's.
     const latest = state.plateAppearances.at(-1);
@@ -98,7 +98,7 @@ function enter(state: GameState, event: Substitution, position: Position): strin
     if (event.playerId === team.pitcherId && (position === 'PH' || position === 'PR')) team.pitcherSlot = slot;
     const relieved = position === 'P' ? takeMound(state, team, stint) : null;
     takePosition(team, stint, position);
-    if (state.turn) nameOpponents(state, state.turn.record);
+    if (state.appearance) nameOpponents(state, state.appearance.record);
     return relieved ?? replacedInOrder;
 }
 

@@ -6,9 +6,9 @@ import type { Game, LineScoreRow } from '../schemas/document.schema';
 import type { Details } from '../schemas/feed.schema';
 import type { PlayEntry } from '../schemas/play.schema';
 import type { BySide, Position, Side } from '../vocabulary';
+import { opponentsNow } from './appearances';
 import type { OfficialLine } from './boxScore';
 import { defense, emptyBases, hasLineups, namedRunners, offense, type GameState } from './state';
-import { opponentsNow } from './turns';
 import type { Verdict } from './verdict';
 
 const forBoth = <T>(of: (side: Side) => T): BySide<T> => ({ away: of('away'), home: of('home') });
@@ -18,7 +18,7 @@ export const isInPlay = (state: GameState, verdict: Verdict): boolean =>
     isUnderWay(verdict) && state.hasStarted && hasLineups(state);
 
 function matchupOf(state: GameState): Game['matchup'] {
-    const { batterId, pitcherId, batSide } = state.turn?.record ?? opponentsNow(state);
+    const { batterId, pitcherId, batSide } = state.appearance?.record ?? opponentsNow(state);
     const batter = offense(state).batting.get(batterId);
     return {
         batterId,

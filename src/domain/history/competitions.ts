@@ -20,7 +20,7 @@ export function headToHeadCompetitions(game: Setting): string[][] {
 }
 
 /** Orders a team's games: by date, then game number, then start, with an unfixed start last. */
-export function sequenceOf({ date, gameNumber, startTime }: Pick<Game, 'date' | 'gameNumber' | 'startTime'>): number {
+export function gameOrderOf({ date, gameNumber, startTime }: Pick<Game, 'date' | 'gameNumber' | 'startTime'>): number {
     const minute = startTime ? Math.floor((Date.parse(startTime) - japanMidnight(date)) / MINUTE_MS) : Infinity;
     const day = Number(date.replaceAll('-', ''));
     return (day * 10 + (gameNumber ?? 1)) * 10_000 + Math.min(Math.max(minute, 0), 9999);
@@ -32,9 +32,9 @@ export const countsForHistory = (game: Game): boolean => game.status === 'final'
 /** A club's games that a calendar shows. */
 export const isOfficial = (game: Game): boolean => !game.isFarm && !game.isReplay && game.phase !== 'exhibition';
 
-export function sequencesOfDay(date: string): { first: number; last: number } {
+export function gameOrdersOfDay(date: string): { first: number; last: number } {
     return {
-        first: sequenceOf({ date, gameNumber: 0, startTime: null }),
-        last: sequenceOf({ date, gameNumber: 9, startTime: null }),
+        first: gameOrderOf({ date, gameNumber: 0, startTime: null }),
+        last: gameOrderOf({ date, gameNumber: 9, startTime: null }),
     };
 }

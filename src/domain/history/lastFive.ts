@@ -3,9 +3,9 @@ import type { Team } from '../schemas/basics.schema';
 import type { Game } from '../schemas/document.schema';
 import type { StatLine } from '../schemas/history.schema';
 import type { Counts, StatRole } from '../vocabulary';
-import { careersOf, type Past } from './careers';
 import { roleKey } from './contributions';
 import { groupBy } from './groupBy';
+import { trackRecordsOf, type Past } from './trackRecords';
 
 export const RECENT_GAMES = 5;
 
@@ -28,7 +28,7 @@ function withDecisions({ playerId, role, counts, game }: Outing): Counts {
 /** The lines of each player's outings, which come newest first. They are partial where a missing game could be among them. */
 export function lastFiveLines(past: Past, outings: Outing[]): StatLine[] {
     const byRole = groupBy(outings, ({ playerId, role }) => roleKey(playerId, role));
-    return careersOf(past).flatMap(({ member: { playerId }, role, gaps, isShort }) => {
+    return trackRecordsOf(past).flatMap(({ member: { playerId }, role, gaps, isShort }) => {
         const latest = byRole.get(roleKey(playerId, role)) ?? [];
         const since = latest[RECENT_GAMES - 1]?.sequence ?? 0;
         const isPartial = isShort || gaps.some(({ sequence }) => sequence > since);

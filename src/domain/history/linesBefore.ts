@@ -1,46 +1,46 @@
 import { otherSide, teamIdOf } from '../games';
 import type { StatLine } from '../schemas/history.schema';
-import { careersOf, type Career, type Past } from './careers';
+import { addressOf, BREAKDOWNS, gamesCovered, noCountsOf, type Breakdown, type SummedScope } from './breakdowns';
 import type { Contribution } from './contributions';
-import { addressOf, FAMILIES, gamesCovered, noCountsOf, type Family, type SummedScope } from './families';
 import { recordOf, runningTotalsOf } from './runningTotals';
+import { trackRecordsOf, type TrackRecord, type Past } from './trackRecords';
 import { countTurns } from './turns';
 
-function hasAllPlays(family: Family, { role, counts, turns, games, gamesWithPlays }: Contribution): boolean {
+function hasAllPlays(breakdown: Breakdown, { role, counts, turns, games, gamesWithPlays }: Contribution): boolean {
     const faced = (role === 'batting' ? counts.pa : counts.bf) ?? countTurns(turns);
-    return gamesWithPlays === games && countTurns(turns) === faced && !family.misses?.(turns);
+    return gamesWithPlays === games && countTurns(turns) === faced && !breakdown.misses?.(turns);
 }
 
-function isPartial(family: Family, { spells, today, gaps, isShort }: Career, past: Past): boolean {
+function isPartial(breakdown: Breakdown, { spells, today, gaps, isShort }: TrackRecord, past: Past): boolean {
     if (past.lacksSeason || isShort || gaps.length > 0) return true;
-    return family.basis === 'plays' && ![...spells, ...(today ? [today] : [])].every((each) => hasAllPlays(family, each));
+    return breakdown.basis === 'plays' && ![...spells, ...(today ? [today] : [])].every((each) => hasAllPlays(breakdown, each));
 }
 
-function familyLines(scope: SummedScope, family: Family, career: Career, past: Past): StatLine[] {
+function breakdownLines(scope: SummedScope, breakdown: Breakdown, trackRecord: TrackRecord, past: Past): StatLine[] {
     const { game } = past.scored;
-    const { playerId, side } = career.member;
-    const games = career.spells.reduce((sum, spell) => sum + gamesCovered(family, spell), 0);
-    const partial = isPartial(family, career, past) ? { games } : undefined;
-    const opponents = family.isFiledUnderGroup ? past.cast.filter((other) => other.side !== side) : [];
-    const sums = family.sumByGroup(career.spells, (id) => opponents.some((other) => other.playerId === id));
+    const { playerId, side } = trackRecord.member;
+    const games = trackRecord.spells.reduce((sum, spell) => sum + gamesCovered(breakdown, spell), 0);
+    const partial = isPartial(breakdown, trackRecord, past) ? { games } : undefined;
+    const opponents = breakdown.isFiledUnderGroup ? past.participants.filter((other) => other.side !== side) : [];
+    const sums = breakdown.sumByGroup(trackRecord.spells, (id) => opponents.some((other) => other.playerId === id));
 
     // A line that this game may open has to exist already, to carry the mark.
     if (partial || scope === 'season') {
         const opposingBatterIds = opponents.filter(({ roles }) => roles.has('batting')).map((other) => other.playerId);
-        const occasion = { phase: game.phase, opponentId: teamIdOf(game, otherSide(side)), opposingBatterIds };
-        for (const group of family.groupsOpenIn(occasion)) if (!sums.has(group)) sums.set(group, noCountsOf(family));
+        const opposition = { phase: game.phase, opponentId: teamIdOf(game, otherSide(side)), opposingBatterIds };
+        for (const group of breakdown.groupsOpenIn(opposition)) if (!sums.has(group)) sums.set(group, noCountsOf(breakdown));
     }
     const lines: StatLine[] = [];
     for (const [group, values] of sums) {
-        const address = addressOf(family, playerId, group);
-        const opponent = family.namesOpponent ? past.teams.get(group) : undefined;
+        const address = addressOf(breakdown, playerId, group);
+        const opponent = breakdown.namesOpponent ? past.teams.get(group) : undefined;
         lines.push({ playerId: address.playerId, scope, key: address.key, values, partial, opponent });
     }
     return lines;
 }
 
 /** The line of a whole competition: the feed's where it gives one, and with the official wins, losses and saves. */
-function wholeLine(summed: StatLine, { role, spells, today, stated }: Career, { record }: Past): StatLine {
+function wholeLine(summed: StatLine, { role, spells, today, stated }: TrackRecord, { record }: Past): StatLine {
     const { playerId, scope, key } = summed;
     const line = stated ? { playerId, scope, key, values: stated } : summed;
     if (role === 'batting') return line;
@@ -58,10 +58,11 @@ export function linesBefore(scope: SummedScope, past: Past): StatLine[] {
     const { phase } = past.scored.game;
     const isWhole = scope === 'season' || (scope === 'special' && phase !== 'interleague');
     const lines: StatLine[] = [];
-    for (const career of careersOf(past, scope === 'special' ? phase : undefined)) {
-        for (const family of FAMILIES[scope]) {
-            if (family.role !== career.role) continue;
-            for (const line of familyLines(scope, family, career, past)) lines.push(isWhole ? wholeLine(line, career, past) : line);
+    for (const trackRecord of trackRecordsOf(past, scope === 'special' ? phase : undefined)) {
+        for (const breakdown of BREAKDOWNS[scope]) {
+            if (breakdown.role !== trackRecord.role) continue;
+            for (const line of breakdownLines(scope, breakdown, trackRecord, past))
+                lines.push(isWhole ? wholeLine(line, trackRecord, past) : line);
         }
     }
     return lines;

@@ -4,8 +4,8 @@ import type { Team } from '../schemas/basics.schema';
 import type { ScoredGame } from '../schemas/document.schema';
 import type { StatLine } from '../schemas/history.schema';
 import type { StatScope } from '../vocabulary';
+import { addressOf, BREAKDOWNS, gamesCovered, type Breakdown, type SummedScope } from './breakdowns';
 import { contributionsByRole, roleKey, STAT_ROLES, type Contribution } from './contributions';
-import { addressOf, FAMILIES, gamesCovered, type Family, type SummedScope } from './families';
 
 const lineKey = ({ playerId, key }: Pick<StatLine, 'playerId' | 'key'>): string => `${playerId} ${key}`;
 
@@ -20,13 +20,14 @@ function gameLines(scored: ScoredGame): StatLine[] {
 }
 
 /** Counts this game among those that a partial line rests on, and lets official totals overrule the sum. */
-function settle(line: StatLine, families: Family[], today: Map<string, Contribution>, isFinal: boolean): StatLine {
+function settle(line: StatLine, breakdowns: Breakdown[], today: Map<string, Contribution>, isFinal: boolean): StatLine {
     if (!line.partial && !line.official) return line;
     const { official, ...settled } = line;
     if (line.partial) {
-        const family = families.find(({ prefix }) => line.key.startsWith(prefix));
-        const contribution = family && today.get(roleKey(family.isFiledUnderGroup ? line.key : line.playerId, family.role));
-        settled.partial = { games: line.partial.games + (contribution ? gamesCovered(family, contribution) : 0) };
+        const breakdown = breakdowns.find(({ prefix }) => line.key.startsWith(prefix));
+        const contribution =
+            breakdown && today.get(roleKey(breakdown.isFiledUnderGroup ? line.key : line.playerId, breakdown.role));
+        settled.partial = { games: line.partial.games + (contribution ? gamesCovered(breakdown, contribution) : 0) };
     }
     // With no game to rest on, a zero would only mean that nothing is known.
     return { ...settled, values: settled.partial?.games === 0 ? {} : { ...line.values, ...(isFinal && official) } };
@@ -36,11 +37,11 @@ function withThisGame(scope: SummedScope, before: StatLine[], scored: ScoredGame
     const lines = new Map<string, StatLine>();
     for (const line of before) if (isWanted(line.playerId)) lines.set(lineKey(line), line);
     const today = contributionsByRole(scored);
-    for (const family of FAMILIES[scope]) {
+    for (const breakdown of BREAKDOWNS[scope]) {
         for (const contribution of today.values()) {
-            if (contribution.role !== family.role || !(family.isFiledUnderGroup || isWanted(contribution.playerId))) continue;
-            for (const [group, counts] of family.sumByGroup([contribution], isWanted)) {
-                const address = addressOf(family, contribution.playerId, group);
+            if (contribution.role !== breakdown.role || !(breakdown.isFiledUnderGroup || isWanted(contribution.playerId))) continue;
+            for (const [group, counts] of breakdown.sumByGroup([contribution], isWanted)) {
+                const address = addressOf(breakdown, contribution.playerId, group);
                 const name = lineKey(address);
                 const earlier = lines.get(name);
                 const line: StatLine = earlier
@@ -48,12 +49,12 @@ function withThisGame(scope: SummedScope, before: StatLine[], scored: ScoredGame
                     : { playerId: address.playerId, scope, key: address.key, values: counts };
                 // History has a season line for everyone it knew of, so this player's past has not been read yet.
                 if (!earlier && scope === 'season') line.partial = { games: 0 };
-                if (family.namesOpponent && !findClub(group)) line.opponent = scored.teams.find(({ id }) => id === group);
+                if (breakdown.namesOpponent && !findClub(group)) line.opponent = scored.teams.find(({ id }) => id === group);
                 lines.set(name, line);
             }
         }
     }
-    return [...lines.values()].map((line) => settle(line, FAMILIES[scope], today, scored.game.status === 'final'));
+    return [...lines.values()].map((line) => settle(line, BREAKDOWNS[scope], today, scored.game.status === 'final'));
 }
 
 /** A scope's lines as of a game, everyone's or one player's: those from before it, with the game so far added. */

@@ -20,7 +20,7 @@ export const noticeBatchSchema = z.strictObject({ notices: z.array(noticeSchema)
 
 const alertSchema = z
     .object({
-        id: z.string().describe('The same for the same happening, however often it is sent'),
+        id: z.string().describe('The same for the same occurrence, however often it is sent'),
         position: z.int().describe('Rises with each alert'),
         key: z.enum(NOTIF_KEYS),
         teamId: idSchema.nullable(),

@@ -110,7 +110,7 @@ export class Scorebook {
 
     /** Ends the plate appearance, throwing whatever pitches that still takes. Every run is batted in unless told otherwise. */
     play(result: PlayResult, notation = '', extras: Extras<'result'> = {}): this {
-        const { balls, strikes, turn, bases } = this.state;
+        const { balls, strikes, appearance, bases } = this.state;
         const needed: Partial<Record<PlayResult, string>> = {
             walk: 'B'.repeat(4 - balls),
             strikeout: 'S'.repeat(3 - strikes),
@@ -121,7 +121,7 @@ export class Scorebook {
         const everyoneHome = ['B', ...([1, 2, 3] as const).filter((base) => bases[base])].map((from) => `${from}-H`).join(' ');
         const moves = parseMoves(notation || (result === 'home_run' ? everyoneHome : ''));
         const runs = moves.filter(({ to }) => to === 4).length;
-        if (!turn?.isDecided) this.pitches(needed[result] ?? 'X');
+        if (!appearance?.isDecided) this.pitches(needed[result] ?? 'X');
         return this.add({ kind: 'result', result, moves, ...(runs > 0 && { rbi: runs }), ...extras });
     }
 

@@ -12,7 +12,7 @@ const MISSES_UNTIL_STALE = 2;
 /** `live` is polled every 10 s. `open` is checked every 30 s while the socket is down. `settled` leaves it to the socket. */
 export type Pace = 'live' | 'open' | 'settled';
 
-export interface Snapshot<Document> {
+export interface Watched<Document> {
     document?: Document;
     /** When the backend last vouched for the document, in epoch milliseconds. */
     updatedAt: number | null;
@@ -25,12 +25,12 @@ interface WatchOptions<Document> {
     url: string;
     transport: Transport;
     paceOf: (document: Document) => Pace;
-    onChange: (snapshot: Snapshot<Document>) => void;
+    onChange: (watched: Watched<Document>) => void;
 }
 
 /** Keeps one document equal to the backend's, by socket and by poll, with one request in flight at most. */
 export class DocumentWatcher<Document extends Revisioned> {
-    private snapshot: Snapshot<Document> = { updatedAt: null, isStale: false, error: null };
+    private watched: Watched<Document> = { updatedAt: null, isStale: false, error: null };
     /** The backend's own document. A saved copy is only ever shown: nothing is patched onto it or compared with it. */
     private held?: Document;
     /** Where the socket says that the document stands. Unset while the socket is down. */
@@ -45,13 +45,13 @@ export class DocumentWatcher<Document extends Revisioned> {
 
     /** Shows a copy from earlier, marked stale, unless the backend has answered already. */
     showSaved(document: Document, updatedAt: number): void {
-        if (!this.snapshot.document) this.publish({ document, updatedAt, isStale: true });
+        if (!this.watched.document) this.publish({ document, updatedAt, isStale: true });
     }
 
     /** Starts afresh. Whatever is on screen counts as stale until the backend vouches for it. */
     start(): void {
         this.stop();
-        if (this.snapshot.document) this.publish({ isStale: true });
+        if (this.watched.document) this.publish({ isStale: true });
         this.ticker = setInterval(() => this.tick(), TICK_MS);
         void this.refresh();
         this.closeSocket = keepSocket(this.options.transport, this.options.url, {
@@ -99,7 +99,7 @@ export class DocumentWatcher<Document extends Revisioned> {
         if (error) this.miss(error);
         // A proxy's own JSON is no document, and must be neither drawn nor saved.
         else if (data && typeof data.epoch !== 'string') this.miss({ kind: 'unreachable' });
-        else if (data && !this.hasReached(data)) this.accept(copyWithStructuralSharing(this.snapshot.document, data));
+        else if (data && !this.hasReached(data)) this.accept(copyWithStructuralSharing(this.watched.document, data));
         else if (this.held) this.accept(this.held);
 
         if (isOvertaken && (error || this.isBehind())) void this.refresh();
@@ -134,12 +134,12 @@ export class DocumentWatcher<Document extends Revisioned> {
     }
 
     private miss(error: ApiProblem): void {
-        const isOld = ++this.misses >= MISSES_UNTIL_STALE && this.snapshot.document !== undefined;
-        this.publish({ error, isStale: this.snapshot.isStale || isOld });
+        const isOld = ++this.misses >= MISSES_UNTIL_STALE && this.watched.document !== undefined;
+        this.publish({ error, isStale: this.watched.isStale || isOld });
     }
 
-    private publish(change: Partial<Snapshot<Document>>): void {
-        this.snapshot = { ...this.snapshot, ...change };
-        this.options.onChange(this.snapshot);
+    private publish(change: Partial<Watched<Document>>): void {
+        this.watched = { ...this.watched, ...change };
+        this.options.onChange(this.watched);
     }
 }

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Delay, Revisioned } from '@/domain';
-import type { Snapshot } from '@/services';
+import type { Watched } from '@/services';
 
-export interface WatchedDocument<Document = Revisioned> extends Snapshot<Document> {
+export interface WatchedDocument<Document = Revisioned> extends Watched<Document> {
     path: string;
     delay: Delay;
 }

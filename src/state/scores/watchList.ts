@@ -52,9 +52,9 @@ export class WatchList {
             url: urlOf(path, delay),
             transport: this.transport,
             paceOf,
-            onChange: (snapshot) => {
-                const { document, updatedAt, isStale } = snapshot;
-                this.dispatch(documentChanged({ ...snapshot, path, delay }));
+            onChange: (watched) => {
+                const { document, updatedAt, isStale } = watched;
+                this.dispatch(documentChanged({ ...watched, path, delay }));
                 if (document && updatedAt && !isStale) saveCopy(path, { data: document, delay, updatedAt });
             },
         });

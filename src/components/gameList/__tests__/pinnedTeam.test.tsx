@@ -24,7 +24,7 @@ it.each([
     ],
     ['on a day off', undefined, /No game/],
 ])('has a face %s', (_, book, text) => {
-    const listing = book && { ...book.scored(), date };
-    renderInApp(<PinnedTeam club={findClub('npb-5')!} date={date} listing={listing} />);
+    const card = book && { ...book.scored(), date };
+    renderInApp(<PinnedTeam club={findClub('npb-5')!} date={date} card={card} />);
     expect(screen.getByTestId('pinned')).toHaveTextContent(text);
 });

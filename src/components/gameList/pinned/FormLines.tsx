@@ -4,8 +4,8 @@ import { Icon, Label, OutcomeMark, Tappable } from '@/components/common';
 import { otherSide, outcomeFor, scoreOf, sideOfTeam, type Game, type Team, type TeamSummary } from '@/domain';
 import { dates, names, t } from '@/locales';
 import { MIN_TARGET, space } from '@/styles';
+import { openGame, teamListed } from '../cardData';
 import CardLine, { Mention } from '../CardLine';
-import { openGame, teamListed } from '../listing';
 
 interface OtherGameProps {
     club: Team;

@@ -15,8 +15,8 @@ import {
 import { usePlayText } from '@/hooks';
 import { names, t } from '@/locales';
 import { space } from '@/styles';
+import { openGame, playerListed, type CardData } from '../cardData';
 import CardLine, { Mention } from '../CardLine';
-import { openGame, playerListed, type Listing } from '../listing';
 import Matchup from '../Matchup';
 import PeopleLine from '../PeopleLine';
 import StartingNine from './StartingNine';
@@ -25,13 +25,13 @@ const VERDICT_TONES = { win: 'success', loss: 'neutral', tie: 'neutral' } as con
 
 interface PinnedGameProps {
     club: Team;
-    listing: Listing;
+    card: CardData;
     summary?: TeamSummary;
 }
 
-function LastScoringPlay({ listing }: Pick<PinnedGameProps, 'listing'>): ReactElement | null {
-    const { describeEntry } = usePlayText(listing.players);
-    const play = listing.game.lastScoringPlay;
+function LastScoringPlay({ card }: Pick<PinnedGameProps, 'card'>): ReactElement | null {
+    const { describeEntry } = usePlayText(card.players);
+    const play = card.game.lastScoringPlay;
     if (!play) return null;
     return (
         <CardLine style={styles.sentence}>
@@ -43,15 +43,15 @@ function LastScoringPlay({ listing }: Pick<PinnedGameProps, 'listing'>): ReactEl
     );
 }
 
-function HomeRunLine({ listing }: Pick<PinnedGameProps, 'listing'>): ReactElement | null {
-    const { game, teams } = listing;
+function HomeRunLine({ card }: Pick<PinnedGameProps, 'card'>): ReactElement | null {
+    const { game, teams } = card;
     if (game.homeRuns.length === 0) return null;
     return (
         <CardLine>
             {names.sides.map((side) => {
                 const hitters = game.homeRuns
                     .filter((homeRun) => homeRun.side === side)
-                    .map(({ playerId, inning }) => ({ name: names.player(playerListed(listing, playerId)), inning }))
+                    .map(({ playerId, inning }) => ({ name: names.player(playerListed(card, playerId)), inning }))
                     .map((homeRun) => (homeRun.inning ? t('gameList.pinned.homeRun', homeRun) : homeRun.name));
                 const team = teams.find(({ id }) => id === teamIdOf(game, side));
                 const lead = t('gameList.pinned.homeRuns', { team: team && names.team(team) });
@@ -62,8 +62,8 @@ function HomeRunLine({ listing }: Pick<PinnedGameProps, 'listing'>): ReactElemen
 }
 
 /** The pinned card's face for each state of the day's game. */
-export default function PinnedGame({ club, listing, summary }: PinnedGameProps): ReactElement {
-    const { game, teams } = listing;
+export default function PinnedGame({ club, card, summary }: PinnedGameProps): ReactElement {
+    const { game, teams } = card;
     const side = sideOfTeam(game, club.id) ?? 'home';
     const outcome = outcomeFor(game, side);
     const series = summary?.series.find(({ opponentId }) => opponentId === teamIdOf(game, otherSide(side)));
@@ -75,7 +75,7 @@ export default function PinnedGame({ club, listing, summary }: PinnedGameProps):
         <Tappable testID={`game-${game.id}`} role="none" accessible={false} tabIndex={-1} onPress={handleOpen} style={styles.face}>
             <Tappable onPress={handleOpen}>
                 <Matchup
-                    listing={listing}
+                    card={card}
                     hasLamps
                     verdict={
                         outcome && (
@@ -96,15 +96,15 @@ export default function PinnedGame({ club, listing, summary }: PinnedGameProps):
                     <LineScore game={game} teams={teams} />
                 </CardLine>
             )}
-            <PeopleLine listing={listing} />
+            <PeopleLine card={card} />
             {isUpcoming(game) && series && (
                 <CardLine>
                     <Mention lead={t('gameList.pinned.series')} name={t('gameList.record', { replace: series })} />
                 </CardLine>
             )}
-            {isUpcoming(game) && <StartingNine listing={listing} side={side} />}
-            {isUnderWay(game) && <LastScoringPlay listing={listing} />}
-            {game.status === 'final' && <HomeRunLine listing={listing} />}
+            {isUpcoming(game) && <StartingNine card={card} side={side} />}
+            {isUnderWay(game) && <LastScoringPlay card={card} />}
+            {game.status === 'final' && <HomeRunLine card={card} />}
         </Tappable>
     );
 }

@@ -5,7 +5,7 @@ import { isUpcoming, type DayHistory, type Team, type TeamSummary } from '@/doma
 import { useIsTablet } from '@/hooks';
 import { t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
-import { standingOf, type Listing } from '../listing';
+import { standingOf, type CardData } from '../cardData';
 import FormLines from './FormLines';
 import PinnedGame from './PinnedGame';
 import PinnedHeading from './PinnedHeading';
@@ -16,12 +16,12 @@ interface PinnedTeamProps {
     club: Team;
     date: string;
     /** None on a day off. */
-    listing?: Listing;
+    card?: CardData;
     history?: DayHistory;
     summary?: TeamSummary;
 }
 
-export default function PinnedTeam({ club, date, listing, history, summary }: PinnedTeamProps): ReactElement {
+export default function PinnedTeam({ club, date, card, history, summary }: PinnedTeamProps): ReactElement {
     const { palette } = useAppTheme();
     const isTablet = useIsTablet();
     const [isTableOpen, setIsTableOpen] = useState(false);
@@ -33,19 +33,15 @@ export default function PinnedTeam({ club, date, listing, history, summary }: Pi
         <View style={styles.row}>
             <Panel testID="pinned" style={[styles.card, { borderColor: palette.emphasis }]}>
                 <PinnedHeading club={club} standing={standing} onOpenTable={() => setIsTableOpen(true)} />
-                {listing ? (
-                    <PinnedGame club={club} listing={listing} summary={summary} />
-                ) : (
-                    <RestDay club={club} standing={standing} />
-                )}
+                {card ? <PinnedGame club={club} card={card} summary={summary} /> : <RestDay club={club} standing={standing} />}
                 <FormLines
                     club={club}
                     summary={summary}
-                    showsPrevious={!listing || isUpcoming(listing.game)}
-                    showsNext={!listing || !isUpcoming(listing.game)}
+                    showsPrevious={!card || isUpcoming(card.game)}
+                    showsNext={!card || !isUpcoming(card.game)}
                 />
             </Panel>
-            {isTablet && listing && table && (
+            {isTablet && card && table && (
                 <Panel style={styles.beside}>
                     <Eyebrow>{league}</Eyebrow>
                     {table}

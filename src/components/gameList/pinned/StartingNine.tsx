@@ -5,19 +5,19 @@ import { PlayerName } from '@/components/players';
 import type { Side } from '@/domain';
 import { t } from '@/locales';
 import { space } from '@/styles';
+import { playerListed, type CardData } from '../cardData';
 import CardLine from '../CardLine';
-import { playerListed, type Listing } from '../listing';
 
 const SLOT_WIDTH = 108;
 
 interface StartingNineProps {
-    listing: Listing;
+    card: CardData;
     side: Side;
 }
 
-export default function StartingNine({ listing, side }: StartingNineProps): ReactElement | null {
+export default function StartingNine({ card, side }: StartingNineProps): ReactElement | null {
     const minWidth = SLOT_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
-    const nine = listing.game.startingNine?.[side];
+    const nine = card.game.startingNine?.[side];
     if (!nine?.length) return null;
     return (
         <CardLine style={styles.grid}>
@@ -28,7 +28,7 @@ export default function StartingNine({ listing, side }: StartingNineProps): Reac
                         {`${index + 1} ${t(`players.position.${position}`)}`}
                     </Label>
                     <View style={styles.name}>
-                        <PlayerName player={playerListed(listing, playerId)} size={13} />
+                        <PlayerName player={playerListed(card, playerId)} size={13} />
                     </View>
                 </View>
             ))}

@@ -1,7 +1,7 @@
 import { FIELD_POSITIONS } from '@/domain';
 import { scorebook } from '@/domain/testing';
 import { ballSpot, FIELD, FIELDER_SPOTS, HOME, REACH, spotAt } from '../fieldGeometry';
-import { fieldSceneOf, spotlightOf } from '../spotlight';
+import { fieldSceneOf, shownAtBatOf } from '../shownAtBat';
 
 it('draws a ball beyond the fence only for a home run', () => {
     const fence = spotAt(0, REACH.fence).y;
@@ -22,7 +22,7 @@ it('claims no place for a ball of which only the fielder is known', () => {
 it("shows an earlier play with that moment's pitcher and runners", () => {
     const book = scorebook().play('double').substitute('home', 'pitcher', 'p2').homeRuns(1).pitches('B');
     const scored = book.scored();
-    const { fielders, runners } = fieldSceneOf(scored, spotlightOf(scored, scored.plateAppearances[0]!.id)!);
+    const { fielders, runners } = fieldSceneOf(scored, shownAtBatOf(scored, scored.plateAppearances[0]!.id)!);
     expect(fielders).toMatchObject({ P: book.player('home', 'p1'), CF: book.player('home', 'b1') });
     expect(runners).toEqual({ first: null, second: book.player('away', 'b1'), third: null });
 });
@@ -30,7 +30,7 @@ it("shows an earlier play with that moment's pitcher and runners", () => {
 it('names a fielder of an earlier play who has since left the game', () => {
     const book = scorebook().halves(1).substitute('home', 'pinch_hitter', 's1').pitches('B');
     const scored = book.scored();
-    const { fielders } = fieldSceneOf(scored, spotlightOf(scored, scored.plateAppearances[0]!.id)!);
+    const { fielders } = fieldSceneOf(scored, shownAtBatOf(scored, scored.plateAppearances[0]!.id)!);
     expect(fielders.CF).toBe(book.player('home', 'b1'));
 });
 
@@ -41,7 +41,8 @@ it('names fielders where they stood for an earlier play, before and after they s
     const otherPost = FIELD_POSITIONS.find((position) => atFirst[position] === other)!;
     book.substitute('home', 'fielder', 'b1', { position: otherPost }).substitute('home', 'fielder', 'b2', { position: 'CF' });
     const scored = book.homeRuns(2).pitches('B').scored();
-    const during = (turn: number) => fieldSceneOf(scored, spotlightOf(scored, scored.plateAppearances[turn]!.id)!).fielders;
+    const during = (appearance: number) =>
+        fieldSceneOf(scored, shownAtBatOf(scored, scored.plateAppearances[appearance]!.id)!).fielders;
     expect(during(0)).toEqual(atFirst);
     expect(during(1)).toEqual({ ...atFirst, CF: other, [otherPost]: center });
 });

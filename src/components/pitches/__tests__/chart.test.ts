@@ -51,7 +51,7 @@ it('colours a ball in play by what became of it', () => {
 
 it('lists a steal between the pitches that it fell between, newest first', () => {
     const scored = scorebook().play('single').pitches('B').run('steal', '1-2').pitches('C').scored();
-    const turn = scored.plateAppearances.at(-1)!;
-    const steps = pitchSteps(markPitches(scored, turn), scored.log, turn.id);
+    const appearance = scored.plateAppearances.at(-1)!;
+    const steps = pitchSteps(markPitches(scored, appearance), scored.log, appearance.id);
     expect(steps.map((step) => (isPitch(step) ? step.result : step.kind))).toEqual(['called_strike', 'running', 'ball']);
 });

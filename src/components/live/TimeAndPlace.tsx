@@ -6,13 +6,13 @@ import { dates, names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 
 /** When and where a game is, or was to be. */
-export default function Occasion({ game }: { game: Game }): ReactElement {
+export default function TimeAndPlace({ game }: { game: Game }): ReactElement {
     const { colors } = useAppTheme();
     const { status, startTime } = game;
     const event = [names.wording(game.tournament), names.wording(game.round)].filter(Boolean).join(' · ');
     const isOff = status === 'postponed' || status === 'cancelled';
     return (
-        <Panel testID="occasion" style={styles.panel}>
+        <Panel testID="time-and-place" style={styles.panel}>
             {event !== '' && <Eyebrow align="center">{event}</Eyebrow>}
             {isOff && (
                 <>

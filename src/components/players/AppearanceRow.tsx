@@ -8,13 +8,13 @@ import { names, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import OutcomeCell from './OutcomeCell';
 
-interface TurnAtBatProps {
+interface AppearanceRowProps {
     scored: ScoredGame;
     plateAppearance: PlateAppearance;
 }
 
 /** One plate appearance in words. It opens to its pitches. */
-export default function TurnAtBat({ scored, plateAppearance }: TurnAtBatProps): ReactElement {
+export default function AppearanceRow({ scored, plateAppearance }: AppearanceRowProps): ReactElement {
     const { colors } = useAppTheme();
     const { describeOutcome } = usePlayText(scored.players);
     const [isOpen, setIsOpen] = useState(false);
@@ -22,8 +22,8 @@ export default function TurnAtBat({ scored, plateAppearance }: TurnAtBatProps): 
     const pitcher = names.player(playerIn(scored, pitcherId));
     const count = scored.pitches.filter(({ paId }) => paId === id).length;
     return (
-        <View style={[styles.turn, { borderColor: colors.outlineVariant }]}>
-            <Tappable testID="turn-at-bat" aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.summary}>
+        <View style={[styles.appearance, { borderColor: colors.outlineVariant }]}>
+            <Tappable testID="appearance-row" aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.summary}>
                 <Label size={12} weight="bold" muted style={styles.inning}>
                     {t('players.inning', { inning })}
                 </Label>
@@ -46,7 +46,7 @@ export default function TurnAtBat({ scored, plateAppearance }: TurnAtBatProps): 
 }
 
 const styles = StyleSheet.create({
-    turn: { borderTopWidth: StyleSheet.hairlineWidth },
+    appearance: { borderTopWidth: StyleSheet.hairlineWidth },
     summary: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: MIN_TARGET, paddingVertical: space.md },
     inning: { minWidth: 28 },
     words: { flex: 1 },

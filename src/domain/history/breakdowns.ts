@@ -8,14 +8,14 @@ import { countTurns, NO_GROUP, NO_TURNS, readerOf, sumTurns, ZONE_CELLS, type Tu
 export type SummedScope = Exclude<StatScope, 'game' | 'last5'>;
 
 /** What a player is up against in a game. */
-interface Occasion {
+interface Opposition {
     phase: Phase;
     opponentId: string;
     opposingBatterIds: string[];
 }
 
 /** Lines that divide one player's record in one way. A line's key is the prefix and its group. */
-export interface Family {
+export interface Breakdown {
     role: StatRole;
     prefix: string;
     /** Game lines are known for box scores too; plate appearances only for games with plays. */
@@ -26,23 +26,27 @@ export interface Family {
     /** Whether it has no group for one of these turns, though it should count them all. */
     misses?(turns: string): boolean;
     /** The groups that a game can add to. */
-    groupsOpenIn(occasion: Occasion): readonly string[];
+    groupsOpenIn(opposition: Opposition): readonly string[];
     /** Where lines are filed under their groups, only the wanted players' are summed. */
     sumByGroup(contributions: Contribution[], isWanted: (playerId: string) => boolean): Map<string, Counts>;
 }
 
 export const NO_GAMES: Record<StatRole, Counts> = { batting: zeroCounts(BATTING_COUNTS), pitching: zeroCounts(PITCHING_COUNTS) };
 
-export const noCountsOf = ({ basis, role }: Family): Counts => (basis === 'lines' ? NO_GAMES[role] : NO_TURNS);
+export const noCountsOf = ({ basis, role }: Breakdown): Counts => (basis === 'lines' ? NO_GAMES[role] : NO_TURNS);
 
 const turnsOf = (contributions: Contribution[]): string => contributions.map(({ turns }) => turns).join('');
 
-function ofLines(role: StatRole, suffix: string, groupOf: (game: Omit<Occasion, 'opposingBatterIds'>) => string | null): Family {
+function ofLines(
+    role: StatRole,
+    suffix: string,
+    groupOf: (game: Omit<Opposition, 'opposingBatterIds'>) => string | null
+): Breakdown {
     return {
         role,
         prefix: role + suffix,
         basis: 'lines',
-        groupsOpenIn: (occasion) => [groupOf(occasion)].filter((group) => group !== null),
+        groupsOpenIn: (opposition) => [groupOf(opposition)].filter((group) => group !== null),
         sumByGroup(all) {
             const sums = new Map<string, Counts>();
             for (const contribution of all) {
@@ -56,7 +60,7 @@ function ofLines(role: StatRole, suffix: string, groupOf: (game: Omit<Occasion, 
     };
 }
 
-function ofPlays(role: StatRole, suffix: string, groups: readonly string[], groupAt: TurnReader): Family {
+function ofPlays(role: StatRole, suffix: string, groups: readonly string[], groupAt: TurnReader): Breakdown {
     return {
         role,
         prefix: role + suffix,
@@ -85,7 +89,7 @@ function sumByBatter(all: Contribution[], isWanted: (batterId: string) => boolea
 
 export const isSpecialPhase = (phase: Phase): boolean => phase !== 'regular' && phase !== 'exhibition';
 
-export const FAMILIES: Record<SummedScope, Family[]> = {
+export const BREAKDOWNS: Record<SummedScope, Breakdown[]> = {
     season: STAT_ROLES.map((role) => ofLines(role, '', () => '')),
     special: STAT_ROLES.map((role) => ofLines(role, ':', ({ phase }) => (isSpecialPhase(phase) ? phase : null))),
     split: STAT_ROLES.flatMap((role) => [
@@ -107,9 +111,9 @@ export const FAMILIES: Record<SummedScope, Family[]> = {
     ],
 };
 
-export function addressOf(family: Family, playerId: string, group: string): { playerId: string; key: string } {
-    return family.isFiledUnderGroup ? { playerId: group, key: playerId } : { playerId, key: family.prefix + group };
+export function addressOf(breakdown: Breakdown, playerId: string, group: string): { playerId: string; key: string } {
+    return breakdown.isFiledUnderGroup ? { playerId: group, key: playerId } : { playerId, key: breakdown.prefix + group };
 }
 
-export const gamesCovered = (family: Family, contribution: Contribution): number =>
-    family.basis === 'lines' ? contribution.games : contribution.gamesWithPlays;
+export const gamesCovered = (breakdown: Breakdown, contribution: Contribution): number =>
+    breakdown.basis === 'lines' ? contribution.games : contribution.gamesWithPlays;

@@ -12,7 +12,7 @@ export interface ListedDay {
 }
 
 /** All that one card draws, and no more: another game's pitch leaves it the same. */
-export interface Listing {
+export interface CardData {
     game: Game;
     /** The list's date, which may be later than the game's. */
     date: string;
@@ -27,7 +27,7 @@ const indexOf = oncePer(({ teams, players }: DayDocument) => ({
     players: new Map(players.map((player) => [player.id, player])),
 }));
 
-export function listingOf(game: Game, day: DayDocument, history?: DayHistory): Listing {
+export function cardDataOf(game: Game, day: DayDocument, history?: DayHistory): CardData {
     const { teams, players } = indexOf(day);
     return {
         game,
@@ -38,17 +38,17 @@ export function listingOf(game: Game, day: DayDocument, history?: DayHistory): L
     };
 }
 
-export const isSameListing = (a: Listing, b: Listing): boolean =>
+export const isSameCard = (a: CardData, b: CardData): boolean =>
     a.game === b.game &&
     a.date === b.date &&
     a.history === b.history &&
     shallowEqual(a.teams, b.teams) &&
     shallowEqual(a.players, b.players);
 
-export const teamListed = ({ game, teams }: Pick<Listing, 'game' | 'teams'>, side: Side): Team | undefined =>
+export const teamListed = ({ game, teams }: Pick<CardData, 'game' | 'teams'>, side: Side): Team | undefined =>
     teams.find(({ id }) => id === teamIdOf(game, side));
 
-export const playerListed = ({ players }: Listing, playerId: string | null): Player | undefined =>
+export const playerListed = ({ players }: CardData, playerId: string | null): Player | undefined =>
     players.find(({ id }) => id === playerId);
 
 /** None until the club has a result. */

@@ -1,6 +1,6 @@
 import type { Alert, AlertScene } from '@/domain';
 import { names, t } from '@/locales';
-import type { PushMessage } from '@/services';
+import type { PushMessage } from './usePush';
 
 function describeScene({ teams, score, when, players }: AlertScene): string {
     const [first, second] = names.sides;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { useIsOnline } from '@/hooks';
 import type { ApiProblem } from '@/state';
-import { useIsOnline } from './useIsOnline';
 
 export interface Sending {
     isSending: boolean;

@@ -6,13 +6,13 @@ import { isCalledOff, isUnderWay, isUpcoming, type Game } from '@/domain';
 import { dates, names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 
-interface GameStateProps {
+interface GameProgressProps {
     game: Game;
     /** Lamps for the whole count, in place of the outs in words. */
     hasLamps?: boolean;
 }
 
-function Start({ game }: GameStateProps): ReactElement {
+function Start({ game }: GameProgressProps): ReactElement {
     const park = names.wording(game.park);
     // The list's day is Japan's, and abroad the start can fall on another.
     const otherDay = game.startTime && !dayjs(game.startTime).isSame(game.date, 'day') && dates.shortDay(game.startTime);
@@ -31,7 +31,7 @@ function Start({ game }: GameStateProps): ReactElement {
     );
 }
 
-function Progress({ game, hasLamps }: GameStateProps): ReactElement {
+function Progress({ game, hasLamps }: GameProgressProps): ReactElement {
     const { palette } = useAppTheme();
     const { inning, half, balls, strikes, outs } = game;
     if (inning === null || half === null) return <StatusTag game={game} />;
@@ -58,7 +58,7 @@ function Progress({ game, hasLamps }: GameStateProps): ReactElement {
     );
 }
 
-function Ending({ game }: GameStateProps): ReactElement {
+function Ending({ game }: GameProgressProps): ReactElement {
     return (
         <>
             <Label weight="bold" align="center">
@@ -73,7 +73,7 @@ function Ending({ game }: GameStateProps): ReactElement {
     );
 }
 
-export default function GameState({ game, hasLamps }: GameStateProps): ReactElement {
+export default function GameProgress({ game, hasLamps }: GameProgressProps): ReactElement {
     if (isUpcoming(game)) return <Start game={game} />;
     if (isUnderWay(game)) return <Progress game={game} hasLamps={hasLamps} />;
     return isCalledOff(game) ? <StatusTag game={game} /> : <Ending game={game} />;

@@ -1,7 +1,7 @@
 import { createInstance } from 'i18next';
 import { scorebook, type Scorebook } from '@/domain/testing';
-import * as en from '@/locales/en';
-import * as ja from '@/locales/ja';
+import * as en from '../en';
+import * as ja from '../ja';
 import { describeEntry } from '../playText';
 
 const i18n = createInstance();

@@ -18,7 +18,7 @@ export interface GameNews {
     now: number;
 }
 
-export interface Happening extends Pick<AlertScene, 'score' | 'when'> {
+export interface AlertCause extends Pick<AlertScene, 'score' | 'when'> {
     kind:
         | 'game_start'
         | 'game_result'
@@ -43,7 +43,7 @@ const isRecent = (instant: string, now: number): boolean => now - Date.parse(ins
 const startOf = (game: Game): number => (game.startTime ? Date.parse(game.startTime) : japanMidnight(game.date) + CURRENT_MS);
 const isCurrent = (game: Game, now: number): boolean =>
     Math.abs(now - startOf(game)) <= CURRENT_MS || game.resumeDates.includes(japanDate(now));
-const scoreNow = ({ awayScore: away, homeScore: home }: Game): Happening['score'] =>
+const scoreNow = ({ awayScore: away, homeScore: home }: Game): AlertCause['score'] =>
     away === null || home === null ? undefined : { away, home };
 
 /** An event with no time is news only in a game of today that was already being followed, and has not come whole. */
@@ -52,7 +52,7 @@ function freshEvents({ scored: { game }, previousGame, events, now }: GameNews):
     return events.filter(({ at }) => (at ? isRecent(at, now) : isFollowed));
 }
 
-function* beforePlay({ scored: { game }, previousGame, now }: GameNews, fresh: GameEvent[]): Generator<Happening> {
+function* beforePlay({ scored: { game }, previousGame, now }: GameNews, fresh: GameEvent[]): Generator<AlertCause> {
     const probables = SIDES.flatMap((side) => game.probableStarters[side] ?? []);
     const isNamed = SIDES.some(
         (side) => game.probableStarters[side] && game.probableStarters[side] !== previousGame?.probableStarters[side]
@@ -67,7 +67,7 @@ function* beforePlay({ scored: { game }, previousGame, now }: GameNews, fresh: G
     }
 }
 
-function* plays({ scored: { log, plateAppearances } }: GameNews, freshIds: Set<string>): Generator<Happening> {
+function* plays({ scored: { log, plateAppearances } }: GameNews, freshIds: Set<string>): Generator<AlertCause> {
     for (const entry of log.filter(({ id }) => freshIds.has(id))) {
         const when = { inning: entry.inning, half: entry.half };
         if (entry.kind === 'substitution' && entry.role === 'pitcher') {
@@ -90,7 +90,7 @@ function* plays({ scored: { log, plateAppearances } }: GameNews, freshIds: Set<s
 }
 
 /** These invite the fan to watch, so they are told only while they still hold. */
-function* situation({ scored: { game, plateAppearances }, previousGame }: GameNews): Generator<Happening> {
+function* situation({ scored: { game, plateAppearances }, previousGame }: GameNews): Generator<AlertCause> {
     const { inning, half, matchup } = game;
     if (game.status !== 'live' || !inning || !half || !matchup) return;
     const moment = { when: { inning, half }, score: scoreNow(game) };
@@ -101,8 +101,8 @@ function* situation({ scored: { game, plateAppearances }, previousGame }: GameNe
     const atBat = { ...moment, playerIds: [matchup.batterId] };
     if (runnerSituation(game.runners) === 'scoring')
         yield { ...atBat, kind: 'chance', mark: `${half}${inning}`, side: battingSide(half) };
-    const turns = plateAppearances.filter(({ batterId, result }) => batterId === matchup.batterId && isComplete(result));
-    yield { ...atBat, kind: 'jp_at_bat', mark: `${matchup.batterId}.${turns.length}` };
+    const appearances = plateAppearances.filter(({ batterId, result }) => batterId === matchup.batterId && isComplete(result));
+    yield { ...atBat, kind: 'jp_at_bat', mark: `${matchup.batterId}.${appearances.length}` };
 }
 
 /** Whether this change ends a game of today that was being followed. Where the feed gives no time, that is when it ended. */
@@ -110,7 +110,7 @@ export const isSeenToEnd = ({ scored: { game }, previousGame, now }: GameNews): 
     game.status === 'final' && previousGame !== null && previousGame.status !== 'final' && isCurrent(game, now);
 
 /** What a change to a game is worth telling. An old game gives nothing. */
-export function* happeningsOf(news: GameNews): Generator<Happening> {
+export function* alertCausesOf(news: GameNews): Generator<AlertCause> {
     const { scored, previousGame, now } = news;
     const { game, pitches } = scored;
     const fresh = freshEvents(news);

@@ -5,18 +5,18 @@ import { SIDES, type Side, type StatRole } from '../vocabulary';
 import { STAT_ROLES } from './contributions';
 
 /** Someone whom a game names, and the roles that he is expected to have in it. */
-export interface CastMember {
+export interface Participant {
     playerId: string;
     side: Side;
     roles: Set<StatRole>;
 }
 
 /** Everyone in the lineups, on the benches, in the box score or named as a probable starter. */
-export function castOf(scored: ScoredGame): CastMember[] {
-    const cast = new Map<string, CastMember>();
+export function participantsOf(scored: ScoredGame): Participant[] {
+    const participants = new Map<string, Participant>();
     const enter = (playerId: string, side: Side, role: StatRole): void => {
-        const member = cast.get(playerId) ?? { playerId, side, roles: new Set() };
-        cast.set(playerId, member);
+        const member = participants.get(playerId) ?? { playerId, side, roles: new Set() };
+        participants.set(playerId, member);
         member.roles.add(role);
     };
 
@@ -31,14 +31,14 @@ export function castOf(scored: ScoredGame): CastMember[] {
     }
     for (const { id, teamId, position } of scored.players) {
         const side = sideOfTeam(scored.game, teamId);
-        if (side && !cast.has(id)) enter(id, side, position === 'P' ? 'pitching' : 'batting');
+        if (side && !participants.has(id)) enter(id, side, position === 'P' ? 'pitching' : 'batting');
     }
-    return [...cast.values()];
+    return [...participants.values()];
 }
 
 /** Changes when a game's own progress calls for its history to be read again. A pitch does not. */
 export const historyKeyOf = oncePer((scored: ScoredGame): string => {
     const { status, coverage, decisions } = scored.game;
-    const roles = castOf(scored).reduce((count, member) => count + member.roles.size, 0);
+    const roles = participantsOf(scored).reduce((count, member) => count + member.roles.size, 0);
     return [status, coverage, roles, decisions?.win, decisions?.loss, decisions?.save].join(':');
 });

@@ -6,24 +6,24 @@ import { OutcomeCell, useOpenPlayer } from '@/components/players';
 import type { PlateAppearance } from '@/domain';
 import { space } from '@/styles';
 
-interface TurnCellsProps {
+interface ResultCellsProps {
     playerId: string;
-    turns: PlateAppearance[];
+    appearances: PlateAppearance[];
 }
 
 /** A batter's results in turn. A tap opens his sheet, where each is spelled out. */
-function TurnCells({ playerId, turns }: TurnCellsProps): ReactElement {
+function ResultCells({ playerId, appearances }: ResultCellsProps): ReactElement {
     const openPlayer = useOpenPlayer();
     return (
         <Tappable onPress={() => openPlayer?.(playerId, 'batting')} style={styles.cells}>
-            {turns.map((turn) => (
-                <OutcomeCell key={turn.id} plateAppearance={turn} showsInning />
+            {appearances.map((appearance) => (
+                <OutcomeCell key={appearance.id} plateAppearance={appearance} showsInning />
             ))}
         </Tappable>
     );
 }
 
-export default memo(TurnCells, (a, b) => a.playerId === b.playerId && shallowEqual(a.turns, b.turns));
+export default memo(ResultCells, (a, b) => a.playerId === b.playerId && shallowEqual(a.appearances, b.appearances));
 
 const styles = StyleSheet.create({
     cells: {

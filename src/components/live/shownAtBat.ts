@@ -1,9 +1,7 @@
 import {
-    battingSide,
-    FIELD_POSITIONS,
-    otherSide,
+    fieldersDuring,
     type EntryOf,
-    type FieldPosition,
+    type Fielders,
     type Game,
     type PlateAppearance,
     type Runners,
@@ -11,7 +9,7 @@ import {
 } from '@/domain';
 
 /** The plate appearance on show, which every panel of the Live tab describes. */
-export interface Spotlight {
+export interface ShownAtBat {
     plateAppearance: PlateAppearance;
     /** `ended` lasts until the next one's first pitch; `earlier` is one that the fan picked from the log. */
     stage: 'atBat' | 'ended' | 'earlier';
@@ -32,7 +30,7 @@ function leadOff({ game, players }: ScoredGame): PlateAppearance | undefined {
     return { ...matchup, ...blank, inning, half, pitchHand, before: { outs, runners } };
 }
 
-export function spotlightOf(scored: ScoredGame, pickedId?: string): Spotlight | null {
+export function shownAtBatOf(scored: ScoredGame, pickedId?: string): ShownAtBat | null {
     const { plateAppearances, game } = scored;
     const [last, beforeLast] = [plateAppearances.at(-1), plateAppearances.at(-2)];
     const latest = last && !hasBegun(scored, last) ? (beforeLast ?? last) : (last ?? leadOff(scored));
@@ -49,40 +47,20 @@ export function closingPlay({ log }: ScoredGame, { id, result }: PlateAppearance
 }
 
 /** The pitcher's running count when the plate appearance ended, or now. */
-export function pitchCountAt({ game, pitches, plateAppearances }: ScoredGame, { plateAppearance, stage }: Spotlight): number {
+export function pitchCountAt({ game, pitches, plateAppearances }: ScoredGame, { plateAppearance, stage }: ShownAtBat): number {
     if (stage === 'atBat' && game.matchup) return game.matchup.pitchCount;
     const later = new Set(plateAppearances.filter(({ seq }) => seq > plateAppearance.seq).map(({ id }) => id));
     return pitches.findLast(({ pitcherId, paId }) => pitcherId === plateAppearance.pitcherId && !later.has(paId))?.number ?? 0;
 }
 
 export interface FieldScene {
-    /** A position is left out where its fielder is unknown. */
-    fielders: Partial<Record<FieldPosition, string>>;
+    fielders: Fielders;
     runners: Runners;
     /** The half-inning's latest plate appearance, up to the one on show, that put a ball in play. */
     lastBall?: PlateAppearance;
 }
 
-/** The starters' positions, carried through the changes made up to the end of a plate appearance. */
-function fieldersDuring({ lineup, log }: ScoredGame, { id, half, pitcherId }: PlateAppearance): FieldScene['fielders'] {
-    const side = otherSide(battingSide(half));
-    const starters = lineup.filter((entry) => entry.side === side && entry.isStarter);
-    const posts = new Map(starters.map(({ positions, playerId }) => [positions[0], playerId]));
-    const end = log.findLastIndex(({ paId }) => paId === id);
-    for (const entry of end === -1 ? log : log.slice(0, end + 1)) {
-        if (entry.kind !== 'substitution' || entry.side !== side || entry.role === 'temporary_runner') continue;
-        for (const [position, playerId] of posts) {
-            // A source may leave unsaid that a pinch hitter stays in for the man whom he replaced.
-            if (playerId === entry.replacedId && entry.role !== 'pitcher') posts.set(position, entry.playerId);
-        }
-        if (entry.position === 'PH' || entry.position === 'PR') continue;
-        for (const [position, playerId] of posts) if (playerId === entry.playerId) posts.delete(position);
-        posts.set(entry.position, entry.playerId);
-    }
-    return { ...Object.fromEntries(FIELD_POSITIONS.map((position) => [position, posts.get(position)])), P: pitcherId };
-}
-
-export function fieldSceneOf(scored: ScoredGame, { plateAppearance, stage }: Spotlight): FieldScene {
+export function fieldSceneOf(scored: ScoredGame, { plateAppearance, stage }: ShownAtBat): FieldScene {
     const { game, plateAppearances } = scored;
     const lastBall = plateAppearances.findLast(
         (each) => each.ball && each.seq <= plateAppearance.seq && isSameHalf(each, plateAppearance)
@@ -97,7 +75,7 @@ export function fieldSceneOf(scored: ScoredGame, { plateAppearance, stage }: Spo
     };
 }
 
-export interface SpotlightProps {
+export interface ShownAtBatProps {
     scored: ScoredGame;
-    spotlight: Spotlight;
+    shownAtBat: ShownAtBat;
 }

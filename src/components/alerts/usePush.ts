@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { topicsOf } from '@/domain';
+import { useDelay } from '@/hooks';
 import { t } from '@/locales';
 import { LocalPush, notifier, type PushMessage, type PushTarget } from '@/services';
 import { pushTokenChanged, useAppDispatch, useAppSelector } from '@/state';
 import { alertMessage } from './alertMessage';
-import { useDelay } from './useDelay';
 
 export type { PushMessage };
 

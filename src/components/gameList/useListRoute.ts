@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { GENRES, isDate, type Genre } from '@/domain';
-import { useToday } from './useToday';
+import { useToday } from '@/hooks';
 
 export interface ListRoute {
     date: string;

@@ -1,7 +1,7 @@
 import { batSideFacing } from '../games';
 import type { PlateAppearance } from '../schemas/play.schema';
 import type { Hand } from '../vocabulary';
-import { batterOf, defense, emptyBases, namedRunners, offense, type GameState, type Turn } from './state';
+import { batterOf, defense, emptyBases, namedRunners, offense, type GameState, type OpenAppearance } from './state';
 
 export function batSideAgainst(state: GameState, batterId: string, pitchHand: Hand | null): Hand | null {
     return batSideFacing(state.players.get(batterId)?.bats ?? null, pitchHand);
@@ -33,8 +33,8 @@ export const situationNow = (state: GameState): PlateAppearance['before'] => ({
 });
 
 /** The plate appearance that is going on, begun if there is none. */
-export function currentTurn(state: GameState): Turn {
-    if (state.turn) return state.turn;
+export function currentAppearance(state: GameState): OpenAppearance {
+    if (state.appearance) return state.appearance;
     const seq = state.plateAppearances.length + 1;
     const record: PlateAppearance = {
         id: `pa${seq}`,
@@ -51,24 +51,25 @@ export function currentTurn(state: GameState): Turn {
     };
     nameOpponents(state, record);
     state.plateAppearances.push(record);
-    state.turn = { record, pitchCount: 0, isDecided: false };
-    return state.turn;
+    state.appearance = { record, pitchCount: 0, isDecided: false };
+    return state.appearance;
 }
 
 /** Ends the plate appearance. One with no result was cut short, and its batter starts afresh. */
-export function closeTurn(state: GameState): void {
+export function closeAppearance(state: GameState): void {
     state.balls = 0;
     state.strikes = 0;
-    if (!state.turn) return;
+    if (!state.appearance) return;
     const { outs, bases, teams } = state;
-    state.turn.record.result ??= 'cut_short';
-    state.turn.record.after = {
+    state.appearance.record.result ??= 'cut_short';
+    state.appearance.record.after = {
         outs,
         runners: namedRunners(outs < 3 ? bases : emptyBases()),
         awayScore: teams.away.runs,
         homeScore: teams.home.runs,
     };
-    state.turn = null;
+    state.appearance = null;
 }
 
-export const awaitsResult = (state: GameState): boolean => state.balls === 4 || state.strikes === 3 || !!state.turn?.isDecided;
+export const awaitsResult = (state: GameState): boolean =>
+    state.balls === 4 || state.strikes === 3 || !!state.appearance?.isDecided;

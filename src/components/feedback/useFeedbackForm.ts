@@ -2,11 +2,10 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { discardFeedbackDraft, readFeedbackDraft, writeFeedbackDraft, type FeedbackDraft } from '@/db';
 import { isFeedbackText, isReplyAddress } from '@/domain';
+import { useIsOnline, useToast } from '@/hooks';
 import { t } from '@/locales';
 import { APP_DETAILS } from '@/services/appDetails';
 import { useSendFeedbackMutation } from '@/state';
-import { useIsOnline } from './useIsOnline';
-import { useToast } from './useToast';
 
 interface FeedbackForm {
     /** Null until the stored one is read. */

@@ -12,7 +12,7 @@ interface Member extends Person {
 const NAMELESS: Person[] = Array.from({ length: 10 }, () => ({}));
 
 /** Finds a game's players by what the commentary or the columns call them. */
-export class Cast {
+export class GameRoster {
     private readonly members: Member[] = [];
 
     constructor(gameId: string, header: Header, people: BySide<Person[]>) {

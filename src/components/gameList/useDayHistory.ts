@@ -1,10 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { isTopTeamGame, outcomeFor, type DayDocument, type DayHistory, type TeamSummary } from '@/domain';
+import { useDelay, type LiveDocument, useNextFrame, useSavedCopy } from '@/hooks';
 import { KEPT_FRESH, useDayHistoryQuery, useTeamSummaryQuery } from '@/state';
-import { useDelay } from './useDelay';
-import type { LiveDocument } from './useLiveDocument';
-import { useNextFrame } from './useNextFrame';
-import { useSavedCopy } from './useSavedCopy';
 
 /** Changes whenever something happens in the day that the standings or a club's summary would show. */
 const editionOf = ({ epoch, games }: DayDocument): string =>

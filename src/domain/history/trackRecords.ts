@@ -4,10 +4,10 @@ import type { Team } from '../schemas/basics.schema';
 import type { ScoredGame } from '../schemas/document.schema';
 import type { GameRecord } from '../schemas/feed.schema';
 import type { Counts, Phase, StatRole } from '../vocabulary';
-import type { CastMember } from './cast';
 import { competitionOf } from './competitions';
 import { contributionsByRole, roleKey, STAT_ROLES, type Contribution } from './contributions';
 import { groupBy } from './groupBy';
+import type { Participant } from './participants';
 import type { Spell } from './runningTotals';
 
 /** A team's final of which only the score is known. */
@@ -21,7 +21,7 @@ export interface Gap {
 export interface Past {
     record: GameRecord;
     scored: ScoredGame;
-    cast: CastMember[];
+    participants: Participant[];
     spells: Spell[];
     gaps: Gap[];
     /** By id: the game's own, and those that its players have met. The clubs are left out, since every reader knows them. */
@@ -31,8 +31,8 @@ export interface Past {
 }
 
 /** One player's past in one role. */
-export interface Career {
-    member: CastMember;
+export interface TrackRecord {
+    member: Participant;
     role: StatRole;
     spells: Spell[];
     today: Contribution | undefined;
@@ -50,14 +50,14 @@ function exceeds(stated: Counts, spells: Spell[]): boolean {
 }
 
 /** The roles that each player has today or has had before, looking at one phase only if it is given. */
-export function careersOf(past: Past, onlyPhase?: Phase): Career[] {
+export function trackRecordsOf(past: Past, onlyPhase?: Phase): TrackRecord[] {
     const { game } = past.scored;
     const spellsByPlayer = groupBy(past.spells, ({ playerId }) => playerId);
     const todayByRole = contributionsByRole(past.scored);
     const competition = competitionOf(game);
     const isInScope = ({ phase }: { phase: Phase }): boolean => !onlyPhase || phase === onlyPhase;
 
-    return past.cast.flatMap((member) =>
+    return past.participants.flatMap((member) =>
         STAT_ROLES.flatMap((role) => {
             const spells = spellsByPlayer.get(member.playerId)?.filter((spell) => spell.role === role) ?? [];
             const stated = past.record.before?.find(({ playerId }) => playerId === member.playerId)?.[role];
