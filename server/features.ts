@@ -3,6 +3,7 @@ import { authRoutes } from './auth/auth.routes';
 import type { Feature, ServerContext } from './context';
 import { feedbackFeature } from './feedback/feedback.routes';
 import { healthRoutes } from './health/health.routes';
+import { standingsFeature } from './standings/standings.routes';
 import { historyFeature } from './stats/stats.routes';
 import { videosFeature } from './videos/videos.routes';
 import { votesFeature } from './votes/votes.routes';
@@ -12,6 +13,7 @@ export function createFeatures(context: ServerContext): Feature[] {
     return [
         { router: healthRoutes(context) },
         historyFeature(context),
+        standingsFeature(context),
         videosFeature(context),
         feedbackFeature(context),
         alertsFeature(context),

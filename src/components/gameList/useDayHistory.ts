@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { isTopTeamGame, outcomeFor, type DayDocument, type DayHistory, type TeamSummary } from '@/domain';
-import { useDelay, type LiveDocument, useNextFrame, useSavedCopy } from '@/hooks';
+import { useDelay, type LiveDocument, useSavedCopy } from '@/hooks';
 import { KEPT_FRESH, useDayHistoryQuery, useTeamSummaryQuery } from '@/state';
 
 /** Changes whenever something happens in the day that the standings or a club's summary would show. */
@@ -15,9 +15,7 @@ export function useDayHistory(
     isCovered: boolean
 ): { history?: DayHistory; summary?: TeamSummary } {
     const delay = useDelay();
-    // The cards get the first frame to themselves.
-    const hasDrawn = useNextFrame(day.document !== undefined, false);
-    const query = hasDrawn && day.document && !day.isStale && { date, delay, edition: editionOf(day.document) };
+    const query = day.document && !day.isStale && { date, delay, edition: editionOf(day.document) };
     // The edition knows nothing of other days, whose games may be imported or corrected meanwhile.
     const options = isCovered ? { ...KEPT_FRESH, pollingInterval: 0 } : KEPT_FRESH;
     const history = useDayHistoryQuery(query || skipToken, options);

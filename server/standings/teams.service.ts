@@ -3,8 +3,8 @@ import { findClub, isCalledOff, sideOfTeam, type Team, type TeamCalendar, type T
 import { groupBy, isOfficial, RECENT_GAMES, gameOrderOf, gameOrdersOfDay, tallyOf } from '@/domain/history';
 import type { Listing } from '../context';
 import { notFound } from '../http';
+import type { View } from '../stats/view';
 import { outcomesOf } from './standings.service';
-import type { View } from './view';
 
 const LAST_DATE = '9999-12-31';
 // Enough to look past a spell of rain and a day of replays.

@@ -1,5 +1,5 @@
 import type { DayHistory, TeamCalendar, TeamSummary } from '@/domain';
-import { BAYSTARS, DRAGONS, onDay, scoreOnly, serverPerTest, SWALLOWS, won } from './games';
+import { BAYSTARS, DRAGONS, onDay, scoreOnly, serverPerTest, SWALLOWS, won } from '../../stats/__tests__/games';
 
 const server = serverPerTest();
 const feed: typeof server.current.feed = (...games) => server.current.feed(...games);

@@ -1,8 +1,8 @@
 import { isUpcoming, otherSide, SIDES, type DayHistory, type GameOutcome, type Phase } from '@/domain';
 import { participantsOf, competitionOf, groupBy, gameOrdersOfDay, standingsOf, tallyOf } from '@/domain/history';
-import { historyOf } from './stats.service';
-import type { HistoryGamesTable } from './stats.tables';
-import type { View } from './view';
+import { historyOf } from '../stats/stats.service';
+import type { HistoryGamesTable } from '../stats/stats.tables';
+import type { View } from '../stats/view';
 
 type Result = Pick<HistoryGamesTable, 'away_id' | 'home_id' | 'winner' | 'phase'>;
 
