@@ -40,9 +40,15 @@ export function playerLines(state: GameState, verdict: Verdict, official: Offici
     });
 }
 
-function stintOf({ playerId, slot, position, pitching, isStarter }: OfficialLine): Stint {
+function stintOf({ playerId, slot, position, laterPositions = [], pitching, isStarter }: OfficialLine): Stint {
     const known: Position | undefined = position ?? (pitching && 'P');
-    return { playerId, slot: slot ?? null, positions: known ? [known] : [], isStarter: isStarter ?? false, leftAt: null };
+    return {
+        playerId,
+        slot: slot ?? null,
+        positions: known ? [known, ...laterPositions] : [],
+        isStarter: isStarter ?? false,
+        leftAt: null,
+    };
 }
 
 export function lineupOf(state: GameState, official: OfficialLine[]): LineupEntry[] {

@@ -52,6 +52,7 @@ export function applyPitch(state: GameState, event: EventOf<'pitch'>): void {
         pitchType: event.pitchType ?? null,
         zoneX: event.zoneX ?? null,
         zoneY: event.zoneY ?? null,
+        ...(event.tracking && { tracking: event.tracking }),
         result,
         balls: state.balls,
         strikes: state.strikes,

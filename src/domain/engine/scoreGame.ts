@@ -32,5 +32,6 @@ export function scoreGame(record: HeadedRecord): ScoredGame {
         fielders: isPlaying ? defense(state).fielders : {},
         dueUp: isPlaying ? [0, 1, 2].map((ahead) => batterOf(offense(state), ahead)) : [],
         umpires: record.details?.umpires ?? [],
+        ...(record.details?.weather && { weather: record.details.weather }),
     };
 }

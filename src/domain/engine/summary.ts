@@ -159,6 +159,7 @@ export function summarise(state: GameState, verdict: Verdict, official: Official
         park: header.park ?? null,
         tournament: header.tournament ?? null,
         round: header.round ?? null,
+        ...(details.recordsBefore && { recordsBefore: details.recordsBefore }),
         attendance: details.attendance ?? null,
         durationMin: details.durationMin ?? null,
         umpires: details.umpires?.map(({ name }) => inEnglish(name)) ?? [],

@@ -13,7 +13,7 @@ import {
     teamSchema,
     wordingSchema,
 } from './basics.schema';
-import { creditSchema, umpireSchema } from './feed.schema';
+import { creditSchema, teamRecordSchema, umpireSchema, weatherSchema } from './feed.schema';
 import { logEntrySchema, pitchRecordSchema, plateAppearanceSchema, playEntrySchema } from './play.schema';
 
 const knownInt = z.int().nullable();
@@ -81,6 +81,9 @@ export const gameSchema = z
         park: wordingSchema.nullable(),
         tournament: wordingSchema.nullable(),
         round: wordingSchema.nullable(),
+        recordsBefore: bySide(teamRecordSchema)
+            .optional()
+            .describe("Each club's record without this game, where the feed gives it"),
         attendance: knownInt,
         durationMin: knownInt,
         umpires: z.array(z.string()),
@@ -130,6 +133,7 @@ const scoredGameSchema = z.object({
     fielders: z.partialRecord(z.enum(FIELD_POSITIONS), idSchema).describe('The side in the field'),
     dueUp: z.array(idSchema).describe('The batter, the man on deck and the one after him'),
     umpires: z.array(umpireSchema),
+    weather: weatherSchema.optional(),
 });
 
 export const gameDocumentSchema = scoredGameSchema.extend(revisionFields).meta({ id: 'GameDocument' });

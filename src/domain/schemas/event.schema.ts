@@ -57,9 +57,37 @@ export const battedBallSchema = z
         position: z.enum(FIELD_POSITIONS).optional().describe('The fielder it went to'),
         path: z.enum(['ground', 'line', 'fly', 'bunt']).optional(),
         angle: z.number().min(-180).max(180).optional().describe('Degrees from straight centre; -45 is the left-field line'),
-        meters: z.number().min(0).max(200).optional().describe('From home plate'),
+        meters: z
+            .number()
+            .min(0)
+            .max(200)
+            .optional()
+            .describe('From home plate to where it was fielded, or landed if it left the park'),
+        speedKmh: z.number().min(0).max(250).optional().describe('Off the bat'),
+        launchDegrees: z.number().min(-90).max(90).optional().describe('Above the horizontal'),
+        carryMeters: z.number().min(0).max(200).optional().describe('The tracked distance to its first bounce'),
+        fielders: z.array(z.enum(FIELD_POSITIONS)).min(1).max(12).optional().describe('Who made the outs, in order: 6-4-3'),
+        place: z
+            .enum(['left_line', 'left_center', 'right_center', 'right_line', 'third_short', 'up_the_middle', 'first_second'])
+            .optional()
+            .describe('Where the source names a line or a gap'),
+        manner: z.enum(['bloop', 'dribbler', 'off_wall', 'ground_rule', 'inside_the_park']).optional(),
+        misplay: z
+            .enum(['throw', 'fumble', 'drop', 'through'])
+            .optional()
+            .describe('The kind of error on which the batter reached'),
     })
     .meta({ id: 'BattedBall' });
+
+const breakSchema = z.number().min(-200).max(200).optional();
+
+export const pitchTrackingSchema = z
+    .strictObject({
+        spinRpm: z.number().min(0).max(5000).optional(),
+        breakRightCm: breakSchema.describe('Sideways, as seen from the mound; negative is to the left'),
+        breakUpCm: breakSchema.describe('Against a ball with no spin; negative is a drop'),
+    })
+    .meta({ id: 'PitchTracking' });
 
 const lineupSchema = z
     .strictObject({
@@ -82,6 +110,7 @@ const pitchSchema = z
         speedKmh: z.number().min(10).max(200).nullish(),
         zoneX: fractionSchema.nullish(),
         zoneY: fractionSchema.nullish(),
+        tracking: pitchTrackingSchema.optional(),
         batSide: z.enum(HANDS).optional().describe("Left out, it follows from the players' records"),
         pitchHand: z.enum(HANDS).optional(),
     })
@@ -207,4 +236,5 @@ export type EventOf<Kind extends GameEvent['kind']> = Extract<GameEvent, { kind:
 /** An event before a feed gives it an id and a place. */
 export type EventBody<Event = GameEvent> = Event extends GameEvent ? Omit<Event, 'id' | 'order'> : never;
 export type RunnerMove = z.infer<typeof moveSchema>;
+export type PitchTracking = z.infer<typeof pitchTrackingSchema>;
 export type BattedBall = z.infer<typeof battedBallSchema>;

@@ -68,6 +68,22 @@ export const headerSchema = z
 
 export const umpireSchema = z.strictObject({ post: z.enum(UMPIRE_POSTS), name: wordingSchema }).meta({ id: 'Umpire' });
 
+export const weatherSchema = z
+    .strictObject({
+        sky: z.enum(['clear', 'partly_cloudy', 'cloudy', 'drizzle', 'rain', 'snow', 'indoors']).optional(),
+        celsius: z.number().min(-30).max(60).optional(),
+        windMps: z.number().min(0).max(60).optional().describe('Metres a second'),
+        windDegrees: z
+            .number()
+            .min(-180)
+            .max(180)
+            .optional()
+            .describe('Where it blows to: 0 is out to centre, -45 out to left, 90 from left to right, 180 in from centre'),
+    })
+    .meta({ id: 'Weather' });
+
+export const teamRecordSchema = z.strictObject({ wins: scoreSchema, losses: scoreSchema }).meta({ id: 'RecordBefore' });
+
 export const detailsSchema = z
     .strictObject({
         probableStarters: bySide(idSchema.nullable()).optional(),
@@ -75,6 +91,10 @@ export const detailsSchema = z
         attendance: z.int().min(0).max(999_999).optional(),
         durationMin: countSchema.optional(),
         hasLiveStream: z.boolean().optional(),
+        weather: weatherSchema.optional(),
+        recordsBefore: bySide(teamRecordSchema)
+            .optional()
+            .describe("Each club's record in this phase of the season, without this game"),
     })
     .meta({ id: 'Details' });
 
@@ -99,7 +119,8 @@ const boxSchema = z
                 z.strictObject({
                     ...playerLineFields,
                     slot: slotSchema.optional(),
-                    position: z.enum(POSITIONS).optional(),
+                    position: z.enum(POSITIONS).optional().describe('How he came into the game'),
+                    laterPositions: z.array(z.enum(POSITIONS)).max(12).optional().describe('Those that he moved to, in order'),
                     isStarter: z.boolean().optional(),
                     runningTotals: pitchingSchema
                         .optional()
@@ -157,6 +178,7 @@ export const rosterBatchSchema = z.strictObject({
 export type RuleSet = z.infer<typeof rulesSchema>;
 export type Credit = z.infer<typeof creditSchema>;
 export type Header = z.infer<typeof headerSchema>;
+export type Weather = z.infer<typeof weatherSchema>;
 export type Details = z.infer<typeof detailsSchema>;
 export type Report = z.infer<typeof reportSchema>;
 export type Box = z.infer<typeof boxSchema>;

@@ -13,7 +13,7 @@ import {
     SUBSTITUTION_ROLES,
 } from '../vocabulary';
 import { baseSchema, idSchema, runnersSchema, wordingSchema } from './basics.schema';
-import { battedBallSchema, callFields, fromSchema, noteFields, toSchema } from './event.schema';
+import { battedBallSchema, callFields, fromSchema, noteFields, pitchTrackingSchema, toSchema } from './event.schema';
 
 const outcomeFields = {
     ball: battedBallSchema.optional(),
@@ -58,6 +58,7 @@ export const pitchRecordSchema = z
         pitchType: z.enum(PITCH_TYPES).nullable(),
         zoneX: z.number().nullable(),
         zoneY: z.number().nullable(),
+        tracking: pitchTrackingSchema.optional(),
         result: z.enum(PITCH_RESULTS),
         balls: z.int().describe('After the pitch, up to 4'),
         strikes: z.int().describe('After the pitch, up to 3'),
