@@ -49,7 +49,7 @@ export function playersNamedBy(game: Game): string[] {
     const named = [
         ...Object.values(game.probableStarters),
         ...[matchup?.batterId, matchup?.pitcherId, decisions?.win, decisions?.loss, decisions?.save],
-        ...[...game.homeRuns, ...(lastScoringPlay?.moves ?? []), ...Object.values(startingNine ?? {}).flat()].map(
+        ...[...game.homeRuns, ...game.moments, ...(lastScoringPlay?.moves ?? []), ...Object.values(startingNine ?? {}).flat()].map(
             ({ playerId }) => playerId
         ),
     ];

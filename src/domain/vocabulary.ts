@@ -71,6 +71,7 @@ export const PLAY_RESULTS = [
     'sacrifice_bunt',
     'sacrifice_fly',
 ] as const;
+export const HIT_KINDS = ['single', 'double', 'triple', 'home_run'] as const;
 export const RUNNING_PLAYS = [
     'steal',
     'caught_stealing',

@@ -8,6 +8,7 @@ export { default as IconButton } from './IconButton';
 export { default as Label } from './Label';
 export { default as LineScore } from './LineScore';
 export { default as LoadFailure, NothingHere } from './LoadFailure';
+export { default as MomentTag } from './MomentTag';
 export { default as Notice } from './Notice';
 export { default as NotLoaded } from './NotLoaded';
 export { default as OutcomeMark } from './OutcomeMark';

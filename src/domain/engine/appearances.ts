@@ -1,6 +1,7 @@
 import { batSideFacing } from '../games';
 import type { PlateAppearance } from '../schemas/play.schema';
 import type { Hand } from '../vocabulary';
+import { winChanceAfterPlay } from './chances';
 import { batterOf, defense, emptyBases, namedRunners, offense, type GameState, type OpenAppearance } from './state';
 
 export function batSideAgainst(state: GameState, batterId: string, pitchHand: Hand | null): Hand | null {
@@ -67,6 +68,7 @@ export function closeAppearance(state: GameState): void {
         runners: namedRunners(outs < 3 ? bases : emptyBases()),
         awayScore: teams.away.runs,
         homeScore: teams.home.runs,
+        winChance: winChanceAfterPlay(state),
     };
     state.appearance = null;
 }

@@ -2,7 +2,9 @@ import { battingSide, otherSide } from '../games';
 import type { Runners } from '../schemas/basics.schema';
 import type { EventOf } from '../schemas/event.schema';
 import { BASE_NAMES, SIDES, type Half, type Side } from '../vocabulary';
+import { certainFor } from '../winChance/winChance';
 import { closeAppearance } from './appearances';
+import { winChanceNow } from './chances';
 import { demand, demandPlayer } from './checks';
 import { changeSides, settleInning } from './innings';
 import { credit, pitchingLine } from './lines';
@@ -43,6 +45,7 @@ function seatRunners(state: GameState, runners: Runners): Bases {
     const seat = (playerId: string | null): Runner | null => {
         if (playerId === null) return null;
         const known = runnersOn(state.bases).find((runner) => runner.playerId === playerId);
+        if (!known) state.hasMissedPlays = true;
         return known ?? { playerId, creditTo: playerId, chargedTo: defense(state).pitcherId, isPlaced: false };
     };
     return { 1: seat(runners.first), 2: seat(runners.second), 3: seat(runners.third) };
@@ -84,7 +87,10 @@ function catchUp(state: GameState, event: Checkpoint): void {
     if (event.runners) state.bases = seatRunners(state, event.runners);
 
     const team = offense(state);
-    if (event.slot && event.slot !== team.slot) closeAppearance(state);
+    if (event.slot && event.slot !== team.slot) {
+        closeAppearance(state);
+        state.hasMissedPlays = true;
+    }
     team.slot = event.slot ?? team.slot;
     state.balls = event.balls ?? state.balls;
     state.strikes = event.strikes ?? state.strikes;
@@ -108,6 +114,8 @@ export function applyCheckpoint(state: GameState, event: Checkpoint): void {
     const score = scoreNow(state);
     const scoreMoved = SIDES.some((side) => score[side] !== before[side]);
     if (scoreMoved || state.outs !== before.outs || halfNumber(state) !== before.half) {
-        state.log.push({ ...place, kind: 'gap', ...(scoreMoved && { score }) });
+        state.hasMissedPlays = true;
+        const winChance = state.status === 'final' ? certainFor(score.home - score.away) : winChanceNow(state);
+        state.log.push({ ...place, kind: 'gap', ...(scoreMoved && { score }), winChance });
     }
 }

@@ -1,3 +1,4 @@
+import { winningLead } from '../ruleSets';
 import { closeAppearance } from './appearances';
 import { settleDesignatedHitter } from './battingOrder';
 import { emptyBases, offense, runnersOn, type GameState } from './state';
@@ -5,25 +6,19 @@ import { emptyBases, offense, runnersOn, type GameState } from './state';
 /** Teams agree on an exhibition's length as they go, so only its feed can end it. */
 const endsByRules = (state: GameState): boolean => state.header.phase !== 'exhibition';
 
-/** The lead that wins the game once the trailing team has had its turn in this inning. */
-function winningLead(state: GameState): number {
-    if (!endsByRules(state)) return Infinity;
-    const { innings, mercy } = state.header.rules;
-    const leads = [{ runs: 1, afterInning: innings }, ...mercy].filter(({ afterInning }) => state.inning >= afterInning);
-    return Math.min(...leads.map(({ runs }) => runs));
-}
+const leadToWin = (state: GameState): number => (endsByRules(state) ? winningLead(state.header.rules, state.inning) : Infinity);
 
 /** How many more runs end the game on the spot. */
 export function runsToWalkOff(state: GameState): number {
     const { away, home } = state.teams;
-    return state.half === 'bottom' ? away.runs + winningLead(state) - home.runs : Infinity;
+    return state.half === 'bottom' ? away.runs + leadToWin(state) - home.runs : Infinity;
 }
 
 function isDecidedAtThirdOut(state: GameState): boolean {
     const homeLead = state.teams.home.runs - state.teams.away.runs;
-    if (state.half === 'top') return homeLead >= winningLead(state);
+    if (state.half === 'top') return homeLead >= leadToWin(state);
     const isLastInning = endsByRules(state) && state.inning >= (state.header.rules.maxInnings ?? Infinity);
-    return isLastInning || Math.abs(homeLead) >= winningLead(state);
+    return isLastInning || Math.abs(homeLead) >= leadToWin(state);
 }
 
 /** Notes that there is play in this half. */

@@ -1,6 +1,7 @@
 import type { EventOf, RunnerMove } from '../schemas/event.schema';
 import type { PlayEntry } from '../schemas/play.schema';
 import { BASE_NAMES, type Base } from '../vocabulary';
+import { winChanceAfterPlay } from './chances';
 import { demand } from './checks';
 import { runsToWalkOff } from './innings';
 import { battingLine, credit, pitchingLine } from './lines';
@@ -13,7 +14,10 @@ export interface Advance extends RunnerMove {
     runner: Runner;
 }
 
-type PlayFields = Pick<PlayEntry, 'id' | 'inning' | 'half' | 'paId' | 'afterPitch' | 'moves' | 'errors' | 'outs' | 'score'>;
+type PlayFields = Pick<
+    PlayEntry,
+    'id' | 'inning' | 'half' | 'paId' | 'afterPitch' | 'moves' | 'errors' | 'outs' | 'score' | 'winChance'
+>;
 
 export const outsIn = (advances: RunnerMove[]): number => advances.filter(({ to }) => to === 'out').length;
 export const runsIn = (advances: RunnerMove[]): number => advances.filter(({ to }) => to === 4).length;
@@ -93,5 +97,6 @@ export function carryOut(state: GameState, event: EventOf<'result' | 'running'>,
         outs: state.outs,
         ...(!!event.errors?.length && { errors: event.errors }),
         ...(runsIn(advances) > 0 && { score: scoreNow(state) }),
+        winChance: winChanceAfterPlay(state),
     };
 }

@@ -1,6 +1,7 @@
 import { inOrderOfPlay, type HeadedRecord } from '../records';
 import type { ScoredGame } from '../schemas/document.schema';
 import { lineupOf, officialLines, playerLines } from './boxScore';
+import { openingWinChance } from './chances';
 import { playersOf } from './players';
 import { Scorer } from './scorer';
 import { batterOf, defense, offense } from './state';
@@ -26,6 +27,7 @@ export function scoreGame(record: HeadedRecord): ScoredGame {
         plateAppearances: state.plateAppearances,
         pitches: state.pitches,
         log: state.log,
+        openingWinChance: openingWinChance(state),
         batting: playerLines(state, verdict, official, 'batting'),
         pitching: playerLines(state, verdict, official, 'pitching'),
         leftOnBase: state.plays > 0 ? { away: state.teams.away.leftOnBase, home: state.teams.home.leftOnBase } : null,

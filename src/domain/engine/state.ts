@@ -64,6 +64,8 @@ export interface GameState {
     hasStarted: boolean;
     /** How many pitches, calls and plays there have been. */
     plays: number;
+    /** A checkpoint has passed over a play, so the log does not tell all that happened. */
+    hasMissedPlays: boolean;
     inning: number;
     half: Half;
     outs: number;
@@ -111,6 +113,7 @@ export const newGameState = (gameId: string, header: Header, players: Player[]):
     status: 'scheduled',
     hasStarted: false,
     plays: 0,
+    hasMissedPlays: false,
     inning: 1,
     half: 'top',
     outs: 0,

@@ -8,6 +8,8 @@ import type { PlayEntry } from '../schemas/play.schema';
 import type { BySide, Position, Side } from '../vocabulary';
 import { opponentsNow } from './appearances';
 import type { OfficialLine } from './boxScore';
+import { gameWinChance } from './chances';
+import { momentsOf } from './moments';
 import { defense, emptyBases, hasLineups, namedRunners, offense, type GameState } from './state';
 import type { Verdict } from './verdict';
 
@@ -124,6 +126,7 @@ export function summarise(state: GameState, verdict: Verdict, official: Official
     const start = header.startTime ?? state.firstPitchAt;
     const date = start ? japanDate(start) : header.date;
     const situation = situationOf(state, verdict);
+    const lineScore = forBoth((side) => lineScoreRow(state, verdict, official, side, situation.inning ?? 0));
     const isVoid = isCalledOff(verdict);
     const awaitsFirstPitch = state.plays === 0 && !isVoid && verdict.status !== 'final';
     const listedStarter = (side: Side): string | null =>
@@ -147,7 +150,9 @@ export function summarise(state: GameState, verdict: Verdict, official: Official
         coverage: coverageOf(state, verdict, official),
         scheduledInnings: header.rules.innings,
         ...situation,
-        lineScore: forBoth((side) => lineScoreRow(state, verdict, official, side, situation.inning ?? 0)),
+        winChance: gameWinChance(state, verdict, isInPlay(state, verdict)),
+        moments: momentsOf(state, verdict, lineScore),
+        lineScore,
         stoppageNote: verdict.stoppage && inEnglish(verdict.stoppage),
         lastScoringPlay: isVoid ? null : lastScoringPlay(state),
         homeRuns: isVoid ? [] : homeRunsOf(state, official),

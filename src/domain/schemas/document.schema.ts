@@ -14,7 +14,8 @@ import {
     wordingSchema,
 } from './basics.schema';
 import { creditSchema, teamRecordSchema, umpireSchema, weatherSchema } from './feed.schema';
-import { logEntrySchema, pitchRecordSchema, plateAppearanceSchema, playEntrySchema } from './play.schema';
+import { momentSchema } from './moment.schema';
+import { logEntrySchema, pitchRecordSchema, plateAppearanceSchema, playEntrySchema, winChanceSchema } from './play.schema';
 
 const knownInt = z.int().nullable();
 
@@ -64,6 +65,8 @@ export const gameSchema = z
             })
             .nullable()
             .describe('While live or suspended'),
+        winChance: winChanceSchema.nullable().describe('Null before the game, and while it goes on with no plays known'),
+        moments: z.array(momentSchema).describe('The most notable first'),
         lineScore: bySide(lineScoreRowSchema),
         ending: z.enum(['walk_off', 'home_half_not_needed']).nullable().describe("Gives the line score's x or X"),
         isCalled: z.boolean().describe('Final, but ended early by weather or a mercy rule'),
@@ -125,6 +128,7 @@ const scoredGameSchema = z.object({
     plateAppearances: z.array(plateAppearanceSchema),
     pitches: z.array(pitchRecordSchema),
     log: z.array(logEntrySchema).describe('Everything but pitches, in order of play'),
+    openingWinChance: winChanceSchema.describe('Before the first pitch'),
     batting: z.array(z.object({ playerId: idSchema, side: z.enum(SIDES), values: battingSchema })),
     pitching: z
         .array(z.object({ playerId: idSchema, side: z.enum(SIDES), values: pitchingSchema }))

@@ -5,6 +5,7 @@ export * from './event.schema';
 export * from './feed.schema';
 export * from './feedback.schema';
 export * from './history.schema';
+export * from './moment.schema';
 export * from './play.schema';
 export * from './video.schema';
 export * from './vote.schema';

@@ -12,8 +12,13 @@ import {
     STATUSES,
     SUBSTITUTION_ROLES,
 } from '../vocabulary';
-import { baseSchema, idSchema, runnersSchema, wordingSchema } from './basics.schema';
+import { baseSchema, bySide, fractionSchema, idSchema, runnersSchema, wordingSchema } from './basics.schema';
 import { battedBallSchema, callFields, fromSchema, noteFields, pitchTrackingSchema, toSchema } from './event.schema';
+
+export const winChanceSchema = bySide(fractionSchema).meta({
+    id: 'WinChance',
+    description: 'An estimate that ignores who is playing. The rest is the chance of a tie.',
+});
 
 const outcomeFields = {
     ball: battedBallSchema.optional(),
@@ -43,7 +48,9 @@ export const plateAppearanceSchema = z
         ...outcomeFields,
         rbi: z.int().nullable(),
         before: z.object({ outs: z.int(), runners: runnersSchema }).describe('As things stood for its latest pitch or its result'),
-        after: z.object({ outs: z.int(), runners: runnersSchema, awayScore: z.int(), homeScore: z.int() }).nullable(),
+        after: z
+            .object({ outs: z.int(), runners: runnersSchema, awayScore: z.int(), homeScore: z.int(), winChance: winChanceSchema })
+            .nullable(),
     })
     .meta({ id: 'PlateAppearance' });
 
@@ -79,6 +86,7 @@ const playFields = {
     errors: z.array(z.enum(FIELD_POSITIONS).nullable()).optional(),
     outs: z.int().describe('After the play'),
     score: z.object({ away: z.int(), home: z.int() }).optional().describe('After the play, on scoring plays only'),
+    winChance: winChanceSchema.describe('After the play'),
 };
 
 export const playEntrySchema = z
@@ -104,10 +112,13 @@ export const logEntrySchema = z
         z.object({ ...place, kind: z.literal('placed_runner'), playerId: idSchema, base: baseSchema }),
         z.object({ ...place, kind: z.literal('status'), status: z.enum(STATUSES), note: wordingSchema.optional() }),
         z.object({ ...place, kind: z.literal('note'), ...noteFields }),
-        z.object({ ...place, kind: z.literal('gap'), score: playFields.score }).describe('The source skipped a run or an out here'),
+        z
+            .object({ ...place, kind: z.literal('gap'), score: playFields.score, winChance: playFields.winChance })
+            .describe('The source skipped a run or an out here'),
     ])
     .meta({ id: 'LogEntry' });
 
+export type WinChance = z.infer<typeof winChanceSchema>;
 export type PlateAppearance = z.infer<typeof plateAppearanceSchema>;
 export type Pitch = z.infer<typeof pitchRecordSchema>;
 export type PlayEntry = z.infer<typeof playEntrySchema>;

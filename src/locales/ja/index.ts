@@ -11,6 +11,7 @@ export { default as gameList } from './gameList';
 export { default as live } from './live';
 export { default as media } from './media';
 export { default as menu } from './menu';
+export { default as moments } from './moments';
 export { default as mvp } from './mvp';
 export { default as pitches } from './pitches';
 export { default as players } from './players';
