@@ -5,7 +5,6 @@ export * from './useHasLargeText';
 export * from './useIsOnline';
 export * from './useIsTablet';
 export * from './useLiveDocument';
-export * from './useNextFrame';
 export * from './useOwnSwipes';
 export * from './usePlayText';
 export * from './useReducedMotion';

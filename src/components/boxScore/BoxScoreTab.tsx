@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FramesLater, Notice } from '@/components/common';
+import { Notice } from '@/components/common';
 import { AfterFirstFrame, Columns, StatsPage } from '@/components/statLines';
 import { isCalledOff, isUpcoming, type Game, type ScoredGame } from '@/domain';
 import { useIsTablet } from '@/hooks';
@@ -17,37 +17,22 @@ function reasonForNoLines(game: Game): 'upcoming' | 'calledOff' | 'scoreOnly' | 
     return game.coverage === 'score' ? 'scoreOnly' : null;
 }
 
-/** A pitch changes every table. Each is redrawn in a frame of its own, so that none holds up a touch. */
-const TURNS = { batting: 1, mound: 2, pitching: 3 };
-
 export default function BoxScoreTab({ scored }: { scored: ScoredGame }): ReactElement {
     const isTablet = useIsTablet();
     const { game } = scored;
     const reason = reasonForNoLines(game);
     const [left, right] = names.sides.map((side) => <PitchingTable key={side} scored={scored} side={side} />);
-    const mound = game.matchup && (
-        <FramesLater frames={TURNS.mound}>
-            <OnTheMound scored={scored} pitcherId={game.matchup.pitcherId} />
-        </FramesLater>
-    );
+    const mound = game.matchup && <OnTheMound scored={scored} pitcherId={game.matchup.pitcherId} />;
     const facts = <GameFacts scored={scored} />;
     return (
         <StatsPage testID="box-score" credit={game.credit}>
             {game.awayScore !== null && <Score scored={scored} />}
             {reason && <Notice tone="neutral">{t(`boxScore.${reason}`)}</Notice>}
             {reason === 'upcoming' && <Starters scored={scored} />}
-            {(!reason || game.startingNine) && (
-                <FramesLater frames={TURNS.batting}>
-                    <Batting scored={scored} />
-                </FramesLater>
-            )}
+            {(!reason || game.startingNine) && <Batting scored={scored} />}
             <AfterFirstFrame>
                 {!isTablet && mound}
-                {!reason && (
-                    <FramesLater frames={TURNS.pitching}>
-                        <Columns left={left} right={right} />
-                    </FramesLater>
-                )}
+                {!reason && <Columns left={left} right={right} />}
                 {isTablet && mound ? <Columns left={mound} right={facts} /> : facts}
             </AfterFirstFrame>
         </StatsPage>

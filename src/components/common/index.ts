@@ -2,7 +2,6 @@ export { default as Bases } from './Bases';
 export { default as CountLamps } from './CountLamps';
 export { default as Eyebrow } from './Eyebrow';
 export { default as FilterPills } from './FilterPills';
-export { default as FramesLater } from './FramesLater';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as Label } from './Label';

@@ -6,7 +6,6 @@ import { Label, LineScore, Panel } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import { DecisionTag } from '@/components/statLines';
 import { outcomeFor, playerIn, type ScoredGame } from '@/domain';
-import { useNextFrame } from '@/hooks';
 import { t } from '@/locales';
 import { space } from '@/styles';
 import ActionButton from './ActionButton';
@@ -20,25 +19,17 @@ const DECISIONS = [
     ['save', { sv: 1 }],
 ] as const;
 
-interface GameSummaryProps {
-    scored: ScoredGame;
-    /** The game ended on screen, so this is drawn a part to a frame. */
-    hasJustEnded?: boolean;
-}
-
 /** How a game went, as far as its source tells: the line score, the pitchers of record and the home runs. */
-export default function GameSummary({ scored, hasJustEnded }: GameSummaryProps): ReactElement {
+export default function GameSummary({ scored }: { scored: ScoredGame }): ReactElement {
     const { game, teams, pitches } = scored;
-    const hasNames = useNextFrame(true, !hasJustEnded);
-    const hasScore = useNextFrame(hasNames);
     const score = game.lineScore.away.innings.length > 0 ? <LineScore game={game} teams={teams} /> : <BareScore scored={scored} />;
     return (
         <Panel testID="game-summary" style={styles.panel}>
-            {hasScore && score}
+            {score}
             {outcomeFor(game, 'home') === 'tie' && <Label weight="semibold">{t('live.tie')}</Label>}
             {DECISIONS.map(([decision, counts]) => {
                 const playerId = game.decisions?.[decision];
-                if (!playerId || !hasNames) return null;
+                if (!playerId) return null;
                 return (
                     <View key={decision} style={styles.decision}>
                         <View style={styles.tag}>
@@ -51,7 +42,7 @@ export default function GameSummary({ scored, hasJustEnded }: GameSummaryProps):
                     </View>
                 );
             })}
-            {hasNames && <HomeRuns scored={scored} />}
+            <HomeRuns scored={scored} />
             {game.coverage !== 'pitches' && (
                 <Label size={13} muted>
                     {t(game.coverage === 'box' ? 'live.boxOnly' : 'live.scoreOnly')}

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FramesLater, SourceCredit } from '@/components/common';
+import { SourceCredit } from '@/components/common';
 import type { Half, LogEntry, ScoredGame } from '@/domain';
 import { useIsTablet } from '@/hooks';
 import { PLAIN_STACK, space } from '@/styles';
@@ -14,7 +14,7 @@ import PitchPanel from './PitchPanel';
 import PlayLog from './PlayLog';
 import PositionMap from './PositionMap';
 import ReplayButton from './ReplayButton';
-import { shownAtBatOf } from './shownAtBat';
+import { fieldSceneOf, shownAtBatOf } from './shownAtBat';
 import { walkOffIdOf } from './turningPoint';
 import { useLogScroll } from './useLogScroll';
 
@@ -30,9 +30,6 @@ export interface PitchByPitchProps {
     /** Replay has its own way through the game, and offers no replay. */
     isReplay?: boolean;
 }
-
-/** A play changes every panel. The chart goes first, the log next and these in turn, so that no frame holds up a touch. */
-const TURNS = { matchup: 2, field: 3, pause: 4 };
 
 export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchProps): ReactElement {
     const isTablet = useIsTablet();
@@ -61,7 +58,6 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
     const shownAtBat = shownAtBatOf(scored, picked?.paId);
     const isEarlier = shownAtBat?.stage === 'earlier';
     const isOver = game.status === 'final';
-    const [wasOverAtFirst] = useState(isOver);
     const hasReplay = !isReplay && !isOver && scored.pitches.length > 0;
     const page = [styles.page, { paddingBottom: isReplay ? space.tight : bottom + space.xl }];
 
@@ -75,21 +71,21 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
                     onBackToLog={isTablet ? undefined : () => scrollTo(picked?.id)}
                 />
             )}
-            <FramesLater frames={TURNS.pause}>
-                {!isEarlier && isOver && !isReplay && <GameSummary scored={scored} hasJustEnded={!wasOverAtFirst} />}
-                {shownAtBat?.stage === 'ended' && game.isBetweenHalves && game.half && !isReplay && (
-                    <DueUp scored={scored} half={game.half} />
-                )}
-            </FramesLater>
-            <FramesLater frames={TURNS.matchup}>{shownAtBat && <Matchup scored={scored} shownAtBat={shownAtBat} />}</FramesLater>
+
+            {!isEarlier && isOver && !isReplay && <GameSummary scored={scored} />}
+            {shownAtBat?.stage === 'ended' && game.isBetweenHalves && game.half && !isReplay && (
+                <DueUp scored={scored} half={game.half} />
+            )}
+
+            {shownAtBat && <Matchup scored={scored} shownAtBat={shownAtBat} />}
             {shownAtBat && <PitchPanel scored={scored} shownAtBat={shownAtBat} />}
         </>
     );
     const field = (
-        <FramesLater frames={TURNS.field}>
-            {shownAtBat && <PositionMap scored={scored} shownAtBat={shownAtBat} />}
+        <>
+            {shownAtBat && <PositionMap {...fieldSceneOf(scored, shownAtBat)} players={players} />}
             {hasReplay && <ReplayButton gameId={game.id} />}
-        </FramesLater>
+        </>
     );
 
     return (

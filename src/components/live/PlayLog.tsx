@@ -1,8 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, FilterPills, Label } from '@/components/common';
 import type { LogEntry, ScoredGame } from '@/domain';
-import { useNextFrame, usePlayText } from '@/hooks';
+import { usePlayText } from '@/hooks';
 import { t } from '@/locales';
 import { NO_ANCHOR, radius, space, useAppTheme } from '@/styles';
 import HalfInning from './HalfInning';
@@ -27,7 +27,7 @@ function PlayLog(props: PlayLogProps): ReactElement {
     const { colors } = useAppTheme();
     const { describeEntry } = usePlayText(players);
     // The pitch is drawn first, and the long log after it.
-    const drawn = useNextFrame<LogEntry[] | null>(log, null);
+    const drawn = useDeferredValue<LogEntry[] | null>(log, null);
     const sections = logSections(drawn ?? (isWantedNow ? log : []), filter);
     const card = { backgroundColor: colors.surface };
 

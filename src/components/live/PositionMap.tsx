@@ -10,13 +10,13 @@ import { space, useAppTheme } from '@/styles';
 import Ballpark from './Ballpark';
 import { ballSpot, BASE_SPOTS, FIELD, FIELDER_SPOTS, flightPath, RUNNER_SPOTS } from './fieldGeometry';
 import FieldName from './FieldName';
-import { fieldSceneOf, type FieldScene, type ShownAtBatProps } from './shownAtBat';
+import type { FieldScene } from './shownAtBat';
 
-interface DrawingProps extends FieldScene {
+interface PositionMapProps extends FieldScene {
     players: Player[];
 }
 
-function Drawing({ fielders, runners, lastBall, players }: DrawingProps): ReactElement {
+function PositionMap({ fielders, runners, lastBall, players }: PositionMapProps): ReactElement {
     const { palette } = useAppTheme();
     const { describeOutcome } = usePlayText(players);
     const nameOf = (playerId: string): string => names.player(players.find(({ id }) => id === playerId));
@@ -95,15 +95,10 @@ function Drawing({ fielders, runners, lastBall, players }: DrawingProps): ReactE
     );
 }
 
-// Most pitches change nothing on the field.
-const StillDrawing = memo(Drawing);
-
-export default function PositionMap({ scored, shownAtBat }: ShownAtBatProps): ReactElement {
-    return <StillDrawing {...fieldSceneOf(scored, shownAtBat)} players={scored.players} />;
-}
-
 const styles = StyleSheet.create({
     panel: { paddingHorizontal: space.tight, paddingVertical: space.xs },
     field: { width: '100%', maxWidth: 480, alignSelf: 'center', aspectRatio: FIELD.width / FIELD.height },
     caption: { paddingBottom: 2 },
 });
+
+export default memo(PositionMap);

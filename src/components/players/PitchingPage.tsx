@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { FramesLater } from '@/components/common';
 import { AfterFirstFrame, Columns, LastFive } from '@/components/statLines';
 import { outingOf } from '@/domain';
 import InningBars from './InningBars';
@@ -23,7 +22,7 @@ function PitchingPage({ scored, playerId }: PlayerProps): ReactElement {
             }
             right={
                 <AfterFirstFrame>
-                    <FramesLater frames={1}>{outing.length > 0 && <OutingCharts outing={outing} />}</FramesLater>
+                    {outing.length > 0 && <OutingCharts outing={outing} />}
                     <LastFive {...pitcher} />
                 </AfterFirstFrame>
             }

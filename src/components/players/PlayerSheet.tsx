@@ -1,14 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { FilterPills, FramesLater, Sheet } from '@/components/common';
+import { FilterPills, Sheet } from '@/components/common';
 import type { Player, ScoredGame, StatRole } from '@/domain';
 import { names, t } from '@/locales';
 import BattingPage from './BattingPage';
 import PitchingPage from './PitchingPage';
 import { rolesOf } from './playerFacts';
 import PlayerHeading from './PlayerHeading';
-
-/** A pitch redraws the page after the tab under the sheet, so that the two never share a frame and hold up a scroll. */
-const PAGE_TURN = 4;
 
 interface PlayerSheetProps {
     scored: ScoredGame;
@@ -34,9 +31,7 @@ export default function PlayerSheet({ scored, player, firstRole, onClose }: Play
                     onChange={setPicked}
                 />
             )}
-            <FramesLater key={role} frames={PAGE_TURN}>
-                <Page scored={scored} playerId={player.id} />
-            </FramesLater>
+            <Page key={role} scored={scored} playerId={player.id} />
         </Sheet>
     );
 }
