@@ -23,6 +23,7 @@ export default {
         adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
     },
     web: { output: 'single', favicon: './assets/favicon.png' },
+    experiments: { typedRoutes: true },
     extra: { hasFirebase },
     plugins: [
         ['expo-router', { sitemap: false }],

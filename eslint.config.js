@@ -43,6 +43,7 @@ module.exports = defineConfig([
             'no-console': ['error', { allow: ['warn', 'error'] }],
             'no-debugger': 'error',
             'prefer-const': 'error',
+            'import/no-cycle': ['error', { ignoreExternal: true }],
             'import/order': [
                 'error',
                 {
