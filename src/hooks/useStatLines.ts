@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
-import { historyKeyOf, statLinesOf, type ScoredGame, type StatLine, type StatScope } from '@/domain';
+import { statLinesOf, type ScoredGame, type StatLine, type StatScope } from '@/domain';
 import { historyPath, linesBefore, useAppSelector } from '@/state';
-import { useDelay } from './useDelay';
 import { useSavedCopy } from './useSavedCopy';
 
 /** How soon a correction to an earlier game reaches an open screen. */
@@ -42,17 +41,14 @@ const outcomeOf = ({ currentData, error }: { currentData?: StatLine[]; error?: u
 
 /** A scope's lines as of this moment of a game. The earlier games are fetched; this one is added here, play by play. */
 export function useStatLines(scored: ScoredGame, scope: Exclude<StatScope, 'game'>): StatLines {
-    const path = historyPath(scored.game.id, scope);
-    const delay = useDelay();
-    const edition = historyKeyOf(scored);
-    const query = useMemo(() => ({ path, delay, edition }), [path, delay, edition]);
+    const query = { gameId: scored.game.id, scope };
     const isInForeground = useAppSelector(({ device }) => device.isInForeground);
     const { fresh, hasFailed } = linesBefore.useQueryState(query, { selectFromResult: outcomeOf });
     linesBefore.useQuerySubscription(query, {
         pollingInterval: isInForeground ? (hasFailed ? RETRY_SECONDS : REFRESH_SECONDS) * 1000 : 0,
         refetchOnMountOrArgChange: REFRESH_SECONDS,
     });
-    const before = useSavedCopy(path, fresh);
+    const before = useSavedCopy(historyPath(scored.game.id, scope), fresh);
     const lines = useMemo(() => before && linesOnDemand(scope, before, scored), [scope, before, scored]);
     return lines ?? (hasFailed ? FAILED : LOADING);
 }

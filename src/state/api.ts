@@ -1,15 +1,35 @@
-import { createApi } from '@reduxjs/toolkit/query/react';
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
-import { callBackend } from '@/services';
+import type { Settings } from '@/db';
+import { callBackend, type ApiProblem } from '@/services';
 
-/** Each topic adds its calls with `injectEndpoints`. A query is an axios request, and its error an `ApiProblem`. */
+/**
+ * Every query is read at the fan's delay, unless its own `params` name one. The store empties the cache when the delay changes,
+ * so screens read a query's `currentData`: its `data` would keep the reply from before.
+ */
+const baseQuery: BaseQueryFn<AxiosRequestConfig, unknown, ApiProblem> = (request, { type, signal, getState }) => {
+    const { delay } = (getState() as { preferences: Settings }).preferences;
+    return callBackend({ ...request, signal, params: type === 'query' ? { delay, ...request.params } : request.params });
+};
+
+/** Each topic adds its calls with `injectEndpoints`. A call is an axios request, and its error an `ApiProblem`. */
 export const api = createApi({
-    baseQuery: (request: AxiosRequestConfig, { signal }) => callBackend<unknown>({ ...request, signal }),
+    baseQuery,
     refetchOnFocus: true,
     keepUnusedDataFor: 10,
-    tagTypes: ['Standings'],
+    tagTypes: [
+        // Worked out from many games. Invalidated when a day on screen gets a result or a starter.
+        'Results',
+        // About one game, by its id. Invalidated when its status or decisions change, or it names a new player.
+        'Game',
+        // Differs from user to user. Invalidated on signing in and out.
+        'User',
+        'Vote',
+    ],
     endpoints: () => ({}),
 });
+
+export type CacheTag = Parameters<typeof api.util.invalidateTags>[0][number];
 
 /** Options for a query that no socket keeps current. The next poll also mends a failure. */
 export const KEPT_FRESH = { refetchOnMountOrArgChange: true, pollingInterval: 30_000, skipPollingIfUnfocused: true };

@@ -42,6 +42,15 @@ export function createAppStore(transport: Transport = backendTransport): AppStor
         },
     });
     listeners.startListening({
+        // A reply that was read at a shorter delay would spoil the game, so it may not even stand in until the next one.
+        predicate: (_, now, before) => now.preferences.delay !== before.preferences.delay,
+        effect: (_, { dispatch }) => void dispatch(api.util.resetApiState()),
+    });
+    listeners.startListening({
+        actionCreator: accountSlice.actions.tokenChanged,
+        effect: (_, { dispatch }) => void dispatch(api.util.invalidateTags(['User'])),
+    });
+    listeners.startListening({
         predicate: (_, { device: now }, { device: before }) =>
             now.isInForeground !== before.isInForeground || now.isOnline !== before.isOnline,
         effect(_, { dispatch, getState }) {

@@ -4,9 +4,9 @@ import { Button } from 'react-native-paper';
 import { Label, Panel } from '@/components/common';
 import { MenuPage } from '@/components/menu';
 import { t } from '@/locales';
-import { signIn, signOut, useAppDispatch, useAppSelector } from '@/state';
+import { signOut, useAppDispatch, useAppSelector } from '@/state';
 import { MIN_TARGET, space } from '@/styles';
-import SendButton from './SendButton';
+import SignInButton from './SignInButton';
 
 export default function AccountScreen(): ReactElement {
     const dispatch = useAppDispatch();
@@ -24,7 +24,7 @@ export default function AccountScreen(): ReactElement {
                     {t('account.signOut')}
                 </Button>
             ) : (
-                <SendButton label={t('account.signIn')} failure={t('account.failed')} onSend={() => dispatch(signIn())} />
+                <SignInButton label={t('account.signIn')} />
             )}
         </MenuPage>
     );

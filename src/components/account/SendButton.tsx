@@ -4,25 +4,33 @@ import { Button } from 'react-native-paper';
 import { Notice } from '@/components/common';
 import { useIsOnline } from '@/hooks';
 import { t } from '@/locales';
-import type { ApiProblem } from '@/state';
 import { MIN_TARGET, space } from '@/styles';
-import { useSending } from './useSending';
 
 interface SendButtonProps {
     label: string;
-    /** Shown when `onSend` resolves to a problem. */
+    /** Shown when the mutation has failed. */
     failure: string;
+    mutation: { isLoading: boolean; isError: boolean };
     disabled?: boolean;
-    onSend: () => Promise<ApiProblem | undefined>;
+    /** Not called offline, nor while the mutation is under way. */
+    onSend: () => void;
 }
 
-export default function SendButton({ label, failure, disabled, onSend }: SendButtonProps): ReactElement {
+export default function SendButton({ label, failure, mutation, disabled, onSend }: SendButtonProps): ReactElement {
     const isOnline = useIsOnline();
-    const { isSending, hasFailed, send } = useSending(onSend);
+    const handlePress = (): void => {
+        if (isOnline && !mutation.isLoading) onSend();
+    };
     return (
         <View style={styles.stack}>
-            {(!isOnline || hasFailed) && <Notice icon="alert">{isOnline ? failure : t('common.offline')}</Notice>}
-            <Button mode="contained" disabled={disabled} loading={isSending} onPress={send} contentStyle={styles.button}>
+            {(!isOnline || mutation.isError) && <Notice icon="alert">{isOnline ? failure : t('common.offline')}</Notice>}
+            <Button
+                mode="contained"
+                disabled={disabled}
+                loading={mutation.isLoading}
+                onPress={handlePress}
+                contentStyle={styles.button}
+            >
                 {label}
             </Button>
         </View>

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Label, Notice, NotLoaded, Screen, TopBar } from '@/components/common';
 import { CLUBS, findClub, type Team } from '@/domain';
-import { useDelay, useToday } from '@/hooks';
+import { useToday } from '@/hooks';
 import { language, names, t } from '@/locales';
 import { KEPT_FRESH, useAppSelector, useTeamCalendarQuery } from '@/state';
 import { space } from '@/styles';
@@ -17,7 +17,7 @@ export default function CalendarScreen(): ReactElement {
     const [month, setMonth] = useState(useToday().slice(0, 7));
     const [chosenId, setChosenId] = useState(useAppSelector(({ preferences }) => preferences.favoriteTeamId));
     const club = findClub(chosenId) ?? (CLUBS[0] as Team);
-    const { currentData, error, refetch } = useTeamCalendarQuery({ teamId: club.id, month, delay: useDelay() }, KEPT_FRESH);
+    const { currentData, error, refetch } = useTeamCalendarQuery({ teamId: club.id, month }, KEPT_FRESH);
 
     return (
         <Screen>

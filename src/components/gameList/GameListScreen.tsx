@@ -26,7 +26,7 @@ export default function GameListScreen(): ReactElement {
 
     const { refresh } = day;
     const handleRefresh = useCallback(() => {
-        dispatch(api.util.invalidateTags(['Standings']));
+        dispatch(api.util.invalidateTags(['Results']));
         return refresh();
     }, [dispatch, refresh]);
 

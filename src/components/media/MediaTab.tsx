@@ -3,7 +3,6 @@ import { NotLoaded, Placeholder } from '@/components/common';
 import MenuSection from '@/components/menu/MenuSection';
 import StatsPage from '@/components/statLines/StatsPage';
 import type { ScoredGame } from '@/domain';
-import { useDelay } from '@/hooks';
 import { t } from '@/locales';
 import { KEPT_FRESH, useVideosQuery } from '@/state';
 import VideoRow from './VideoRow';
@@ -15,7 +14,7 @@ interface MediaTabProps {
 }
 
 export default function MediaTab({ scored: { game } }: MediaTabProps): ReactElement {
-    const { currentData, error, refetch } = useVideosQuery({ gameId: game.id, delay: useDelay() }, KEPT_FRESH);
+    const { currentData, error, refetch } = useVideosQuery(game.id, KEPT_FRESH);
     if (!currentData) return <NotLoaded error={error} onRetry={refetch} />;
 
     // The game is live and the list is not, so a stream that has ended goes at once.

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { NotLoaded, Placeholder } from '@/components/common';
 import { MenuPage } from '@/components/menu';
 import { ballotOf, SIDES } from '@/domain';
-import { useDelay, useGame, useToast } from '@/hooks';
+import { useGame } from '@/hooks';
 import { t } from '@/locales';
-import { KEPT_FRESH, useAppDispatch, useAppSelector, useMvpPollQuery, voteForMvp, type ApiProblem } from '@/state';
+import { KEPT_FRESH, useMvpPollQuery } from '@/state';
 import Ballot from './Ballot';
 import Results from './Results';
 import VoteButton from './VoteButton';
@@ -14,31 +14,18 @@ const REFRESH = { ...KEPT_FRESH, pollingInterval: 15_000 };
 
 export default function MvpScreen(): ReactElement {
     const { id } = useLocalSearchParams<{ id: string }>();
-    const dispatch = useAppDispatch();
-    const toast = useToast();
     const game = useGame(id);
-    const token = useAppSelector((state) => state.account.token);
-    const query = useMvpPollQuery({ gameId: id, delay: useDelay(), token }, REFRESH);
+    const query = useMvpPollQuery(id, REFRESH);
     // The selection on the ballot. Setting it after a vote brings the ballot back.
     const [choice, setChoice] = useState<string | null>(null);
 
     const { document: scored } = game;
-    const { data: poll } = query;
+    const { currentData: poll } = query;
     const page = { title: t('mvp.title'), parent: `/game/${id}` } as const;
 
     function retry(): void {
         game.refresh();
         void query.refetch();
-    }
-
-    async function submit(playerId: string): Promise<ApiProblem | undefined> {
-        const problem = await dispatch(voteForMvp(id, playerId));
-        // Also after a refusal, which may mean that the vote has closed.
-        if (!problem || problem.kind === 'refused') await query.refetch();
-        if (problem) return problem;
-        setChoice(null);
-        toast({ message: t('mvp.saved') });
-        return undefined;
     }
 
     if (!scored || !poll) {
@@ -63,7 +50,7 @@ export default function MvpScreen(): ReactElement {
         );
     }
     return (
-        <MenuPage {...page} footer={<VoteButton choice={choice} onSubmit={submit} />}>
+        <MenuPage {...page} footer={<VoteButton gameId={id} choice={choice} onVoted={() => setChoice(null)} />}>
             <Ballot scored={scored} choice={choice} onChoose={setChoice} />
         </MenuPage>
     );

@@ -1,24 +1,29 @@
 import type { ReactElement } from 'react';
-import { SendButton } from '@/components/account';
+import { SendButton, SignInButton } from '@/components/account';
+import { useToast } from '@/hooks';
 import { t } from '@/locales';
-import { signIn, useAppDispatch, useAppSelector, type ApiProblem } from '@/state';
+import { useAppSelector, useVoteForMvpMutation } from '@/state';
 
 interface VoteButtonProps {
+    gameId: string;
     choice: string | null;
-    onSubmit: (playerId: string) => Promise<ApiProblem | undefined>;
+    onVoted: () => void;
 }
 
 /** Offers sign-in first, in the place of Submit. */
-export default function VoteButton({ choice, onSubmit }: VoteButtonProps): ReactElement {
-    const dispatch = useAppDispatch();
+export default function VoteButton({ gameId, choice, onVoted }: VoteButtonProps): ReactElement {
+    const toast = useToast();
     const isSignedIn = useAppSelector((state) => state.account.token !== null);
-    if (!isSignedIn) return <SendButton label={t('mvp.signIn')} failure={t('account.failed')} onSend={() => dispatch(signIn())} />;
+    const [vote, mutation] = useVoteForMvpMutation();
+
+    async function handleSend(): Promise<void> {
+        if (!choice || (await vote({ gameId, playerId: choice })).error) return;
+        onVoted();
+        toast({ message: t('mvp.saved') });
+    }
+
+    if (!isSignedIn) return <SignInButton label={t('mvp.signIn')} />;
     return (
-        <SendButton
-            label={t('mvp.submit')}
-            failure={t('mvp.failed')}
-            disabled={!choice}
-            onSend={async () => (choice ? onSubmit(choice) : undefined)}
-        />
+        <SendButton label={t('mvp.submit')} failure={t('mvp.failed')} mutation={mutation} disabled={!choice} onSend={handleSend} />
     );
 }

@@ -2,7 +2,6 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { NothingHere, NotLoaded, Screen, TopBar } from '@/components/common';
 import { titleOf } from '@/components/media';
-import { useDelay } from '@/hooks';
 import { names, t } from '@/locales';
 import { KEPT_FRESH, useVideosQuery } from '@/state';
 import Playback from './Playback';
@@ -11,7 +10,7 @@ import { useLandscape } from './useLandscape';
 /** The route names a video and never a URL, so a link plays only what the feed has sent. */
 export default function VideoScreen(): ReactElement {
     const { id, videoId } = useLocalSearchParams<{ id: string; videoId: string }>();
-    const { currentData: videos, error, refetch } = useVideosQuery({ gameId: id, delay: useDelay() }, KEPT_FRESH);
+    const { currentData: videos, error, refetch } = useVideosQuery(id, KEPT_FRESH);
     const [attempt, setAttempt] = useState(0);
     const video = videos?.find((each) => each.id === videoId);
     // A tapped alert opens its game over the player, which stays mounted.

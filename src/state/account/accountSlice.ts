@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { readInstallId, readToken, writeToken } from '@/db';
-import { callBackend, setBearerToken, type ApiProblem } from '@/services';
+import { readToken, writeToken } from '@/db';
+import { setBearerToken } from '@/services';
 import { deviceChanged } from '../device/deviceSlice';
 import type { AppThunk } from '../store';
 
@@ -21,7 +21,7 @@ const adoptToken =
         dispatch(accountSlice.actions.tokenChanged(token));
     };
 
-const keepToken =
+export const keepToken =
     (token: string | null): AppThunk<Promise<void>> =>
     async (dispatch) => {
         if (!(await writeToken(token))) dispatch(deviceChanged({ isStorageFailing: true }));
@@ -31,11 +31,3 @@ const keepToken =
 export const restoreAccount = (): AppThunk<Promise<void>> => async (dispatch) => dispatch(adoptToken(await readToken()));
 
 export const signOut = (): AppThunk<Promise<void>> => keepToken(null);
-
-/** Resolves to what went wrong, if anything did. */
-export const signIn = (): AppThunk<Promise<ApiProblem | undefined>> => async (dispatch) => {
-    const installId = await readInstallId();
-    const { data, error } = await callBackend<{ token: string }>({ method: 'POST', url: '/auth/anonymous', data: { installId } });
-    if (data) await dispatch(keepToken(data.token));
-    return error;
-};

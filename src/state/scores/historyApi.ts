@@ -1,25 +1,21 @@
-import type { DayHistory, Delay, TeamCalendar, TeamSummary } from '@/domain';
+import type { DayHistory, TeamCalendar, TeamSummary } from '@/domain';
 import { api } from '../api';
 
-interface DayQuery {
-    date: string;
-    delay: Delay;
-    /** Never sent. It changes when a result does, which makes the query a new one. */
-    edition: string;
-}
-
-export const { useDayHistoryQuery, useTeamCalendarQuery, useTeamSummaryQuery } = api.injectEndpoints({
+export const historyApi = api.injectEndpoints({
     endpoints: (build) => ({
-        dayHistory: build.query<DayHistory, DayQuery>({
-            query: ({ date, delay }) => ({ url: '/standings', params: { date, delay } }),
-            providesTags: ['Standings'],
+        dayHistory: build.query<DayHistory, { date: string }>({
+            query: (params) => ({ url: '/standings', params }),
+            providesTags: ['Results'],
         }),
-        teamCalendar: build.query<TeamCalendar, { teamId: string; month: string; delay: Delay }>({
+        teamCalendar: build.query<TeamCalendar, { teamId: string; month: string }>({
             query: ({ teamId, ...params }) => ({ url: `/teams/${teamId}/calendar`, params }),
+            providesTags: ['Results'],
         }),
-        teamSummary: build.query<TeamSummary, DayQuery & { teamId: string }>({
-            query: ({ teamId, date, delay }) => ({ url: `/teams/${teamId}/summary`, params: { date, delay } }),
-            providesTags: ['Standings'],
+        teamSummary: build.query<TeamSummary, { teamId: string; date: string }>({
+            query: ({ teamId, ...params }) => ({ url: `/teams/${teamId}/summary`, params }),
+            providesTags: ['Results'],
         }),
     }),
 });
+
+export const { useDayHistoryQuery, useTeamCalendarQuery, useTeamSummaryQuery } = historyApi;

@@ -1,13 +1,33 @@
-import { isUpcoming, type DayDocument, type GameDocument, type HeadedRecord, type Revisioned } from '@/domain';
+import {
+    historyKeyOf,
+    isTopTeamGame,
+    isUpcoming,
+    outcomeFor,
+    type DayDocument,
+    type GameDocument,
+    type HeadedRecord,
+    type Revisioned,
+} from '@/domain';
 import type { Pace } from '@/services';
+import type { CacheTag } from '../api';
 
 /** A document that the backend keeps live. */
 export interface Resource<Document> {
     path: string;
     paceOf: (document: Document) => Pace;
+    /** The queries with this tag are read again whenever the document's key changes. */
+    invalidates?: { tag: CacheTag; keyOf: (document: Document) => string };
 }
 
-export const dayResource = (date: string): Resource<DayDocument> => ({ path: `/games?date=${date}`, paceOf: () => 'open' });
+/** What the standings and a club's summary take from a day. */
+const resultsOf = ({ epoch, games }: DayDocument): string =>
+    JSON.stringify([epoch, games.filter(isTopTeamGame).map((game) => [game.id, outcomeFor(game, 'home'), game.probableStarters])]);
+
+export const dayResource = (date: string): Resource<DayDocument> => ({
+    path: `/games?date=${date}`,
+    paceOf: () => 'open',
+    invalidates: { tag: 'Results', keyOf: resultsOf },
+});
 
 export const gamePath = (id: string): string => `/games/${encodeURIComponent(id)}`;
 
@@ -17,6 +37,7 @@ export const gameResource = (id: string): Resource<GameDocument> => ({
         if (game.status === 'live') return 'live';
         return isUpcoming(game) || game.status === 'suspended' ? 'open' : 'settled';
     },
+    invalidates: { tag: { type: 'Game', id }, keyOf: historyKeyOf },
 });
 
 export type RecordDocument = Revisioned & { record: HeadedRecord };

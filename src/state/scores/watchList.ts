@@ -2,6 +2,7 @@ import type { Dispatch } from '@reduxjs/toolkit';
 import { flushCopies, readCopy, saveCopy } from '@/db';
 import type { Delay, Revisioned } from '@/domain';
 import { DocumentWatcher, type Transport } from '@/services';
+import { api } from '../api';
 import type { Resource } from './resources';
 import { documentChanged, documentReleased } from './scoresSlice';
 
@@ -47,7 +48,8 @@ export class WatchList {
         void flushCopies();
     }
 
-    private open<Document extends Revisioned>({ path, paceOf }: Resource<Document>, delay: Delay): void {
+    private open<Document extends Revisioned>({ path, paceOf, invalidates }: Resource<Document>, delay: Delay): void {
+        let lastKey: string | undefined;
         const watcher = new DocumentWatcher<Document>({
             url: urlOf(path, delay),
             transport: this.transport,
@@ -56,6 +58,9 @@ export class WatchList {
                 const { document, updatedAt, isStale } = watched;
                 this.dispatch(documentChanged({ ...watched, path, delay }));
                 if (document && updatedAt && !isStale) saveCopy(path, { data: document, delay, updatedAt });
+                const key = document && invalidates?.keyOf(document);
+                if (key !== lastKey) this.dispatch(api.util.invalidateTags([invalidates?.tag]));
+                lastKey = key;
             },
         });
         this.watches.get(path)?.watcher.stop();

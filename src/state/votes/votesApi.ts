@@ -1,32 +1,35 @@
-import type { Delay, MvpPoll } from '@/domain';
-import { callBackend, type ApiProblem, type Reply } from '@/services';
-import { signIn } from '../account/accountSlice';
+import type { MvpPoll } from '@/domain';
+import { accountApi } from '../account/accountApi';
 import { api } from '../api';
 import { gamePath } from '../scores/resources';
-import type { AppThunk } from '../store';
 
-interface PollQuery {
-    gameId: string;
-    delay: Delay;
-    /** Sent as a header, like every token. It is here so that each user's poll is cached apart. */
-    token: string | null;
-}
-
-export const { useMvpPollQuery } = api.injectEndpoints({
+const pollApi = api.injectEndpoints({
     endpoints: (build) => ({
-        mvpPoll: build.query<MvpPoll, PollQuery>({
-            query: ({ gameId, delay }) => ({ url: `${gamePath(gameId)}/mvp`, params: { delay } }),
+        mvpPoll: build.query<MvpPoll, string>({
+            query: (gameId) => ({ url: `${gamePath(gameId)}/mvp` }),
+            providesTags: ['Vote', 'User'],
         }),
     }),
 });
 
-/** Resolves to what went wrong, if anything did. A token that the server no longer accepts is replaced, once. */
-export const voteForMvp =
-    (gameId: string, playerId: string): AppThunk<Promise<ApiProblem | undefined>> =>
-    async (dispatch) => {
-        const send = (): Promise<Reply<MvpPoll>> =>
-            callBackend({ method: 'POST', url: `${gamePath(gameId)}/mvp`, data: { playerId } });
-        const { error } = await send();
-        if (error?.kind !== 'refused' || error.status !== 401) return error;
-        return (await dispatch(signIn())) ?? (await send()).error;
-    };
+export const { useMvpPollQuery, useVoteForMvpMutation } = pollApi.injectEndpoints({
+    endpoints: (build) => ({
+        voteForMvp: build.mutation<null, { gameId: string; playerId: string }>({
+            async queryFn({ gameId, playerId }, { dispatch }, _options, send) {
+                const request = { method: 'POST', url: `${gamePath(gameId)}/mvp`, data: { playerId } };
+                let reply = await send(request);
+                // A token that the server no longer accepts is replaced, once.
+                if (reply.error?.kind === 'refused' && reply.error.status === 401) {
+                    const { error } = await dispatch(accountApi.endpoints.signIn.initiate(undefined, { track: false }));
+                    if (!error) reply = await send(request);
+                }
+                if (reply.error) return { error: reply.error };
+                // The reply is the new poll, so the results show without waiting for another request.
+                dispatch(pollApi.util.updateQueryData('mvpPoll', gameId, () => reply.data as MvpPoll));
+                return { data: null };
+            },
+            // Also after a refusal, which may mean that the vote has closed.
+            invalidatesTags: ['Vote'],
+        }),
+    }),
+});

@@ -1,0 +1,22 @@
+import { readInstallId } from '@/db';
+import { api } from '../api';
+import { keepToken } from './accountSlice';
+
+export const accountApi = api.injectEndpoints({
+    endpoints: (build) => ({
+        signIn: build.mutation<null, void>({
+            async queryFn(_, { dispatch }, _options, send) {
+                const { data, error } = await send({
+                    method: 'POST',
+                    url: '/auth/anonymous',
+                    data: { installId: await readInstallId() },
+                });
+                if (error) return { error };
+                await dispatch(keepToken((data as { token: string }).token));
+                return { data: null };
+            },
+        }),
+    }),
+});
+
+export const { useSignInMutation } = accountApi;
