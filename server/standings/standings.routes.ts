@@ -5,7 +5,8 @@ import { dateSchema } from '@/domain/schemas';
 import type { Feature, ServerContext } from '../context';
 import { delaySchema, idParamsSchema, parseInput, sendJson } from '../http';
 import { createViews } from '../stats/view';
-import { startersOf, tableOf } from './standings.service';
+import { dayPlayersOf } from './dayPlayers.service';
+import { tableOf } from './standings.service';
 import { calendarOf, summaryOf } from './teams.service';
 
 const dateQuerySchema = z.object({ date: dateSchema.optional(), delay: delaySchema });
@@ -18,19 +19,23 @@ const monthQuerySchema = z.object({
 export function standingsFeature(context: ServerContext): Feature {
     const viewAt = createViews(context);
     const today = (): string => japanDate(context.clock());
+    const dayFields = (date: string) => ({ epoch: context.epoch, revision: 0, date });
     const router = Router();
 
     router.get('/standings', async (request, response) => {
         const { date = today(), delay } = parseInput(dateQuerySchema, request.query);
         const view = await viewAt(delay);
-        const table = await view.remember(['table', date], () => tableOf(view, date));
-        sendJson(request, response, { ...table, starters: await startersOf(view, date) } satisfies DayHistory);
+        sendJson(request, response, {
+            ...dayFields(date),
+            ...(await tableOf(view, date)),
+            ...(await dayPlayersOf(view, date)),
+        } satisfies DayHistory);
     });
 
     router.get('/teams/:id/summary', async (request, response) => {
         const { id } = parseInput(idParamsSchema, request.params);
         const { date = today(), delay } = parseInput(dateQuerySchema, request.query);
-        sendJson(request, response, await summaryOf(await viewAt(delay), id, date));
+        sendJson(request, response, { ...dayFields(date), ...(await summaryOf(await viewAt(delay), id, date)) });
     });
 
     router.get('/teams/:id/calendar', async (request, response) => {

@@ -1,12 +1,14 @@
 import { sql, type RawBuilder } from 'kysely';
-import { findClub, isCalledOff, sideOfTeam, type Team, type TeamCalendar, type TeamSummary } from '@/domain';
-import { groupBy, isOfficial, RECENT_GAMES, gameOrderOf, gameOrdersOfDay, tallyOf } from '@/domain/history';
+import { addDays, findClub, isCalledOff, outcomesOf, postseasonSeriesOf, recordsByOpponent, sideOfTeam } from '@/domain';
+import type { Revisioned, Team, TeamCalendar, TeamSummary } from '@/domain';
+import { gameOrderOf, gameOrdersOfDay, isOfficial, RECENT_GAMES } from '@/domain/history';
 import type { Listing } from '../context';
 import { notFound } from '../http';
 import type { View } from '../stats/view';
-import { outcomesOf } from './standings.service';
+import { finalsThrough, LAST_DATE, resultsOf, tableOf } from './standings.service';
 
-const LAST_DATE = '9999-12-31';
+// From the first day of a postseason to the end of the winter.
+const POSTSEASON_LOOK_BACK_DAYS = 180;
 // Enough to look past a spell of rain and a day of replays.
 const GAMES_AHEAD = 40;
 
@@ -42,41 +44,44 @@ export async function calendarOf(view: View, teamId: string, month: string): Pro
     return { games: listings.map(({ game }) => game), teams: teamsOf(listings) };
 }
 
-export async function summaryOf(view: View, teamId: string, date: string): Promise<TeamSummary> {
+async function postseasonOf(view: View, teamId: string, season: number, date: string): Promise<TeamSummary['postseason']> {
+    const recent = await gamesOf(view, teamId, [addDays(date, -POSTSEASON_LOOK_BACK_DAYS), date]);
+    const games = recent.map(({ game }) => game).filter((game) => game.phase === 'postseason' && game.season === season);
+    if (games.length === 0 || !findClub(teamId)) return null;
+    const table = await tableOf(view, date);
+    return postseasonSeriesOf(teamId, games, table.season === season ? table.standings : []);
+}
+
+export async function summaryOf(view: View, teamId: string, date: string): Promise<Omit<TeamSummary, keyof Revisioned | 'date'>> {
     await checkKnown(view, teamId);
-    const day = gameOrdersOfDay(date);
-    const finals = view.finals
-        .where(playedBy(teamId))
-        .where('competition', 'not like', '%:farm:%')
-        .where('sequence', '<=', day.last);
+    const finals = finalsThrough(view, date).where(playedBy(teamId)).where('competition', 'not like', '%:farm:%');
     const latestFirst = finals.orderBy('sequence', 'desc').orderBy('game_id', 'desc');
-    const official = latestFirst.where('phase', '!=', 'exhibition');
 
     const ahead = await gamesOf(view, teamId, [date, LAST_DATE], GAMES_AHEAD);
     const next = ahead.find(({ game }) => game.date > date && !isCalledOff(game));
-    const lastFinal = await latestFirst.where('sequence', '<', day.first).select('game_id').limit(1).execute();
-    const [previous] = (
-        await view.games.listings(
-            lastFinal.map(({ game_id }) => game_id),
-            view.delay
-        )
-    ).value;
+    const lastFinal = await latestFirst
+        .where('sequence', '<', gameOrdersOfDay(date).first)
+        .select('game_id')
+        .limit(1)
+        .executeTakeFirst();
+    const [previous] = (await view.games.listings(lastFinal ? [lastFinal.game_id] : [], view.delay)).value;
 
     // On opening day the season is the new one, though it has no result yet.
     const today = ahead.find(({ game }) => game.date === date && isOfficial(game));
-    const { season = 0 } = today?.game ?? (await official.select('season').limit(1).executeTakeFirst()) ?? {};
-    const results = await official.where('season', '=', season).select(['away_id', 'home_id', 'winner', 'phase']).execute();
-    const outcomes = results.flatMap(outcomesOf).filter((outcome) => outcome.teamId === teamId);
-    const series = groupBy(outcomes, ({ opponentId, phase }) => (phase === 'postseason' ? null : opponentId));
+    const latest =
+        today?.game ?? (await latestFirst.where('phase', '!=', 'exhibition').select('season').limit(1).executeTakeFirst());
+    const season = latest?.season ?? 0;
+    const official = finals.where('phase', '!=', 'exhibition').where('season', '=', season);
+    const series = recordsByOpponent(await resultsOf(official.where('phase', '!=', 'postseason')), teamId);
 
     return {
-        lastFive: outcomes
-            .slice(0, RECENT_GAMES)
-            .map(({ outcome }) => outcome)
-            .reverse(),
+        lastFive: outcomesOf(await resultsOf(official), teamId)
+            .slice(-RECENT_GAMES)
+            .map(({ outcome }) => outcome),
         previous: previous?.game ?? null,
         next: next?.game ?? null,
-        series: [...series].map(([opponentId, games]) => ({ opponentId, ...tallyOf(games.map(({ outcome }) => outcome)) })),
+        series: Object.entries(series).map(([opponentId, record]) => ({ opponentId, ...record })),
+        postseason: await postseasonOf(view, teamId, season, date),
         teams: teamsOf([previous, next]),
     };
 }

@@ -49,9 +49,13 @@ export function playersNamedBy(game: Game): string[] {
     const named = [
         ...Object.values(game.probableStarters),
         ...[matchup?.batterId, matchup?.pitcherId, decisions?.win, decisions?.loss, decisions?.save],
-        ...[...game.homeRuns, ...game.moments, ...(lastScoringPlay?.moves ?? []), ...Object.values(startingNine ?? {}).flat()].map(
-            ({ playerId }) => playerId
-        ),
+        ...[
+            ...game.homeRuns,
+            ...(game.japanesePlayers ?? []),
+            ...game.moments,
+            ...(lastScoringPlay?.moves ?? []),
+            ...Object.values(startingNine ?? {}).flat(),
+        ].map(({ playerId }) => playerId),
     ];
     return [...new Set(named.filter((id) => typeof id === 'string'))];
 }

@@ -20,6 +20,7 @@ export * from './listOrder';
 export * from './liveMessages';
 export * from './oncePer';
 export * from './outing';
+export * from './race';
 export * from './records';
 export { isComplete, isHit, RESULT_RULES } from './results';
 export * from './ruleSets';

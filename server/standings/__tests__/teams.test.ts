@@ -10,7 +10,7 @@ const UNOFFICIAL = [{ isFarm: true }, { phase: 'exhibition' }, { isReplay: true 
 const unofficialWins = () => UNOFFICIAL.map((options, index) => scoreOnly('07-04', 9, 0, { id: `other-${index}`, ...options }));
 
 describe('standings', () => {
-    it('places clubs by winning percentage without ties, sharing a place, as of the day', async () => {
+    it('places clubs by winning percentage without ties, and then by wins, as of the day', async () => {
         await feed(
             scoreOnly('07-01', 2, 1),
             scoreOnly('07-02', 3, 3),
@@ -24,7 +24,7 @@ describe('standings', () => {
         const rows = (await standings('2027-07-05')).standings.slice(0, 6);
         expect(rows.map((row) => [row.teamId, row.wins, row.losses, row.ties, row.place, row.gamesBehind])).toEqual([
             ['npb-5', 2, 0, 1, 1, 0],
-            ['npb-2', 1, 0, 0, 1, 0.5],
+            ['npb-2', 1, 0, 0, 2, 0.5],
             ['npb-3', 1, 1, 0, 3, 1],
             ['npb-6', 0, 0, 0, 4, 1],
             ['npb-4', 0, 1, 0, 4, 1.5],

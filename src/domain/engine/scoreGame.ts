@@ -2,6 +2,7 @@ import { inOrderOfPlay, type HeadedRecord } from '../records';
 import type { ScoredGame } from '../schemas/document.schema';
 import { lineupOf, officialLines, playerLines } from './boxScore';
 import { openingWinChance } from './chances';
+import { japanesePlayersOf } from './japanesePlayers';
 import { playersOf } from './players';
 import { Scorer } from './scorer';
 import { batterOf, defense, offense } from './state';
@@ -19,7 +20,7 @@ export function scoreGame(record: HeadedRecord): ScoredGame {
     const verdict = verdictOf(state, record.report);
     const official = officialLines(state, verdict, record.box);
     const isPlaying = isInPlay(state, verdict);
-    return {
+    const scored: ScoredGame = {
         game: summarise(state, verdict, official, record.details),
         teams: [header.away, header.home],
         players,
@@ -36,4 +37,6 @@ export function scoreGame(record: HeadedRecord): ScoredGame {
         umpires: record.details?.umpires ?? [],
         ...(record.details?.weather && { weather: record.details.weather }),
     };
+    if (header.genre === 'mlb') scored.game.japanesePlayers = japanesePlayersOf(scored);
+    return scored;
 }

@@ -7,6 +7,5 @@ export * from './groupBy';
 export * from './lastFive';
 export * from './linesBefore';
 export * from './runningTotals';
-export * from './standings';
 export * from './statLines';
 export { countTurns, sliceTurns } from './turns';

@@ -28,6 +28,10 @@ const lineScoreRowSchema = z
     })
     .meta({ id: 'LineScoreRow' });
 
+const japanesePlayerSchema = z
+    .object({ playerId: idSchema, side: z.enum(SIDES), batting: battingSchema.optional(), pitching: pitchingSchema.optional() })
+    .meta({ id: 'JapanesePlayer', description: 'The main counts of each role that he has played, or is announced for.' });
+
 export const gameSchema = z
     .object({
         id: idSchema,
@@ -87,6 +91,7 @@ export const gameSchema = z
         recordsBefore: bySide(teamRecordSchema)
             .optional()
             .describe("Each club's record without this game, where the feed gives it"),
+        japanesePlayers: z.array(japanesePlayerSchema).optional().describe('In MLB games'),
         attendance: knownInt,
         durationMin: knownInt,
         umpires: z.array(z.string()),
@@ -153,6 +158,7 @@ export const dayDocumentSchema = z
     .meta({ id: 'DayDocument' });
 
 export type Game = z.infer<typeof gameSchema>;
+export type JapanesePlayer = z.infer<typeof japanesePlayerSchema>;
 export type LineScoreRow = z.infer<typeof lineScoreRowSchema>;
 export type LineupEntry = z.infer<typeof lineupEntrySchema>;
 /** What the engine makes of a game's record. */

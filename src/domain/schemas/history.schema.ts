@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { BATTING_COUNTS, LEAGUES, PITCHING_COUNTS, STAT_SCOPES } from '../vocabulary';
+import { BATTING_COUNTS, PITCHING_COUNTS, STAT_SCOPES } from '../vocabulary';
 import { dateSchema, idSchema, pitchingSchema, teamSchema } from './basics.schema';
-import { gameSchema } from './document.schema';
 
 const KEYS = [
     '`game`, `season`, `pinch`: `batting` or `pitching`.',
@@ -13,7 +12,7 @@ const KEYS = [
     '`zone`: `batting:<row>:<column>`, 0 to 2 from the top left as seen from the mound.',
 ];
 
-const partialSchema = z
+export const partialSchema = z
     .object({ games: z.int() })
     .optional()
     .describe('Set where history is incomplete: how many games it rests on');
@@ -31,42 +30,4 @@ export const statLineSchema = z
     })
     .meta({ id: 'StatLine' });
 
-const tallyFields = { wins: z.int(), losses: z.int(), ties: z.int() };
-
-const standingSchema = z
-    .object({
-        teamId: idSchema,
-        league: z.enum(LEAGUES),
-        ...tallyFields,
-        place: z.int().describe('By winning percentage, which leaves out ties'),
-        gamesBehind: z.number().describe('Behind the leader'),
-    })
-    .meta({ id: 'Standing' });
-
-export const dayHistorySchema = z
-    .object({
-        season: z.int().nullable().describe('The season of the standings; null with no regular-season result stored'),
-        standings: z.array(standingSchema).describe("The 12 clubs by league and place, that day's finals included"),
-        starters: z
-            .array(z.object({ gameId: idSchema, playerId: idSchema, values: pitchingSchema, partial: partialSchema }))
-            .describe("Probable starters' seasons, for games that have not begun"),
-    })
-    .meta({ id: 'DayHistory' });
-
-export const teamSummarySchema = z
-    .object({
-        lastFive: z.array(z.enum(['win', 'loss', 'tie'])).describe('Oldest first, up to and including that day'),
-        previous: gameSchema.nullable().describe('The last final before that day'),
-        next: gameSchema.nullable().describe('The first game after that day'),
-        series: z.array(z.object({ opponentId: idSchema, ...tallyFields })).describe('This season, by opponent'),
-        teams: z.array(teamSchema),
-    })
-    .meta({ id: 'TeamSummary' });
-
-export const calendarSchema = z.object({ games: z.array(gameSchema), teams: z.array(teamSchema) }).meta({ id: 'Calendar' });
-
 export type StatLine = z.infer<typeof statLineSchema>;
-export type Standing = z.infer<typeof standingSchema>;
-export type DayHistory = z.infer<typeof dayHistorySchema>;
-export type TeamSummary = z.infer<typeof teamSummarySchema>;
-export type TeamCalendar = z.infer<typeof calendarSchema>;

@@ -7,5 +7,6 @@ export * from './feedback.schema';
 export * from './history.schema';
 export * from './moment.schema';
 export * from './play.schema';
+export * from './standings.schema';
 export * from './video.schema';
 export * from './vote.schema';

@@ -1,0 +1,4 @@
+export { clubsOfLeague, gamesIn, outcomesOf, recordsByOpponent, withOutcome, type Result } from './clubSeason';
+export * from './postseason';
+export { climaxPlaces } from './seasonRules';
+export * from './standings';
