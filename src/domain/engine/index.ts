@@ -4,3 +4,4 @@ export { scoreGame } from './scoreGame';
 export { Scorer } from './scorer';
 export { batterOf, defense, namedRunners, offense, slotHeldBy } from './state';
 export type { GameState, Runner } from './state';
+export { profilesOf } from './players';

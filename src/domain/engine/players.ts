@@ -26,12 +26,20 @@ function tellApart(players: Player[], short: 'shortName' | 'shortNameJa', full: 
     return lengthen(lengthen(players, withLetterMore), (name) => name);
 }
 
-/** Everyone in the log and the box, each with a short name that no other has. */
-export function playersOf(record: GameRecord): Player[] {
+/** Everyone in the log and the box, with all that the record says of him. */
+export function profilesOf(record: GameRecord): Player[] {
     const byId = new Map<string, Player>();
     for (const player of [...(record.players ?? []), ...(record.box?.players ?? [])]) {
         const known = byId.get(player.id);
         byId.set(player.id, known ? fillPlayer(known, player) : player);
     }
-    return tellApart(tellApart([...byId.values()], 'shortName', 'name'), 'shortNameJa', 'nameJa');
+    return [...byId.values()];
+}
+
+/** The same for the game's document: each with a short name that no other has, and without what only his own page shows. */
+export function playersOf(record: GameRecord): Player[] {
+    const players = profilesOf(record).map(
+        ({ nameKana: _kana, birthDate: _born, hometown: _town, school: _school, ...rest }) => rest
+    );
+    return tellApart(tellApart(players, 'shortName', 'name'), 'shortNameJa', 'nameJa');
 }

@@ -59,6 +59,10 @@ export const playerSchema = z
         throws: z.enum(HANDS).nullable(),
         position: z.enum(POSITIONS).optional().describe('His usual position'),
         isJapanese: z.boolean(),
+        nameKana: nameSchema.optional().describe("How his name is read. This and the rest are left out of a game's document"),
+        birthDate: dateSchema.optional(),
+        hometown: wordingSchema.optional(),
+        school: wordingSchema.optional(),
     })
     .meta({ id: 'Player' });
 
