@@ -3,7 +3,7 @@ import type { EventBody, GameState, GameUpdate, HeadedRecord, Header, Player, Sc
 import { gameUpdateSchema } from '@/domain/schemas';
 import { UnreadableFile } from '../source';
 import { GameLog } from './gameLog';
-import { detailsOf, headerOf } from './header';
+import { detailsOf, headerOfFeed } from './header';
 import { checked } from './liveFeed';
 import type { LiveFeed, Play } from './liveFeed';
 import { boxPlayersOf, lineupOf, playersOf } from './players';
@@ -52,18 +52,20 @@ function decisionsOf(feed: LiveFeed, state: GameState): EventBody {
 
 function addClosing(log: GameLog, feed: LiveFeed): void {
     const { state } = log;
-    const change = currentStatus(feed);
+    const change = currentStatus(feed.gameData.status);
     const lastPlayAt = instantOf(feed.liveData.plays.allPlays.at(-1)?.about.endTime);
     const version = versionOf(feed);
     log.beginSection('end-', CLOSING_PLACE);
-    log.time = isFinished(feed) || version === 0 ? lastPlayAt : new Date(version).toISOString();
+    log.time = isFinished(feed.gameData.status) || version === 0 ? lastPlayAt : new Date(version).toISOString();
     if (!change) {
         log.reportUnknown(`status "${feed.gameData.status.codedGameState}"`);
         return;
     }
     const isThere = change.status === (state.status === 'lineup_set' ? 'scheduled' : state.status);
-    if (!isThere || (change.note && change.note.en !== state.stoppage?.en)) log.add(change);
-    if (isFinished(feed) && state.plays > 0) log.add(decisionsOf(feed, state));
+    if (!isThere || (change.note && change.note.en !== state.stoppage?.en)) {
+        log.add({ kind: 'status', ...change, resumesAt: change.status === 'suspended' ? resumptionOf(feed) : undefined });
+    }
+    if (isFinished(feed.gameData.status) && state.plays > 0) log.add(decisionsOf(feed, state));
 }
 
 /** Null if the rules end the game while the file still has plays. */
@@ -104,7 +106,7 @@ function logOf(feed: LiveFeed, header: Header, players: Player[]): GameLog | nul
 /** The engine works out every count of the game; the box score gives only who played, and the seasons so far. */
 export function importGame(feed: LiveFeed): ImportedGame {
     const players = playersOf(feed);
-    let header = headerOf(feed);
+    let header = headerOfFeed(feed);
     let log = logOf(feed, header, players);
     if (!log) {
         const innings = Math.max(...feed.liveData.plays.allPlays.map(({ about }) => about.inning), 9);

@@ -40,6 +40,7 @@ const playEvent = z.object({
             strikeZoneTop: number,
             strikeZoneBottom: number,
             coordinates: z.object({ pX: number, pZ: number }).nullish(),
+            breaks: z.object({ spinRate: number, breakHorizontal: number, breakVerticalInduced: number }).nullish(),
         })
         .nullish(),
     hitData: z
@@ -47,6 +48,8 @@ const playEvent = z.object({
             trajectory: text,
             location: text,
             totalDistance: number,
+            launchSpeed: number,
+            launchAngle: number,
             coordinates: z.object({ coordX: number, coordY: number }).nullish(),
         })
         .nullish(),
@@ -59,7 +62,7 @@ const playEvent = z.object({
 });
 
 const runnerRow = z.object({
-    movement: z.object({ start: text, end: text, isOut: flag }),
+    movement: z.object({ start: text, end: text, isOut: flag, outNumber: number }),
     details: z.object({
         runner: person,
         playIndex: z.int(),
@@ -95,6 +98,8 @@ const play = z.object({
     reviewDetails: review,
 });
 
+const winsAndLosses = z.object({ wins: number, losses: number }).nullish();
+
 const team = z.object({
     id,
     name: z.string(),
@@ -102,6 +107,7 @@ const team = z.object({
     abbreviation: text,
     league: z.object({ id: number }).nullish(),
     sport: z.object({ id: number }).nullish(),
+    record: winsAndLosses,
 });
 
 const player = person.extend({
@@ -138,6 +144,11 @@ const boxTeam = z.object({
 const totals = z.object({ runs: number, hits: number, errors: number }).nullish();
 const maybePerson = person.nullish();
 
+const status = z.object({ codedGameState: z.string(), detailedState: text, reason: text, startTimeTBD: flag });
+
+/** What a schedule's games have in common with a live feed. */
+export const sharedFields = { text, number, id, person, team, status, stats, totals, winsAndLosses, bothSides };
+
 const liveFeedSchema = z.object({
     gamePk: id,
     metaData: z.object({ timeStamp: text }).nullish(),
@@ -150,10 +161,11 @@ const liveFeedSchema = z.object({
             resumeDateTime: text,
             resumedFromDateTime: text,
         }),
-        status: z.object({ codedGameState: z.string(), detailedState: text, reason: text, startTimeTBD: flag }),
+        status,
         teams: bothSides(team),
         players: z.record(z.string(), player).default({}),
         venue: z.object({ name: text }).nullish(),
+        weather: z.object({ condition: text, temp: z.coerce.string().nullish(), wind: text }).nullish(),
         gameInfo: z.object({ attendance: number, gameDurationMinutes: number }).nullish(),
         probablePitchers: bothSides(maybePerson).nullish(),
     }),
@@ -181,6 +193,7 @@ const liveFeedSchema = z.object({
 });
 
 export type LiveFeed = z.infer<typeof liveFeedSchema>;
+export type FeedStatus = z.infer<typeof status>;
 export type Play = z.infer<typeof play>;
 export type PlayEvent = z.infer<typeof playEvent>;
 export type RunnerRow = z.infer<typeof runnerRow>;

@@ -1,5 +1,5 @@
 import { FIELD_POSITIONS } from '@/domain';
-import type { BattedBall, EventBody, EventOf, PitchResult, PitchType } from '@/domain';
+import type { BattedBall, EventBody, EventOf, PitchResult, PitchTracking, PitchType } from '@/domain';
 import { onChart } from '../chart';
 import type { PlayEvent } from './liveFeed';
 import { codeTable, inRange } from './values';
@@ -8,6 +8,7 @@ export type Delivery = EventBody<EventOf<'pitch' | 'call'>>;
 
 const KMH_PER_MPH = 1.609344;
 const METERS_PER_FOOT = 0.3048;
+const CM_PER_INCH = 2.54;
 const ZONE_WIDTH_FEET = 1.66;
 /** Hit coordinates are points on a drawing of the park, with y growing toward the plate. */
 const SPRAY_CHART = { plateX: 125.42, plateY: 198.27, feetPerPoint: 2.5 };
@@ -79,6 +80,8 @@ const pathOf = codeTable<BattedBall['path']>({
     bunt_popup: 'bunt',
 });
 
+const gapOf = codeTable<BattedBall['place']>({ 78: 'left_center', 89: 'right_center' });
+
 export const callCodeOf = ({ details }: PlayEvent): string | undefined => details.call?.code ?? details.code ?? undefined;
 
 /** An unknown call still says, in its flags and its words, which way it moved the count. */
@@ -101,6 +104,23 @@ function locationOf({ pitchData }: PlayEvent): { zoneX: number; zoneY: number } 
     return onChart(0.5 - pX / ZONE_WIDTH_FEET, (top - pZ) / (top - bottom));
 }
 
+/** In our unit, as a whole number. Undefined where the file has no figure, or an impossible one. */
+function measured(value: number | null | undefined, perUnit: number, least: number, most: number): number | undefined {
+    // Adding 0 turns -0 into 0.
+    return value == null ? undefined : inRange(Math.round(value * perUnit) + 0, least, most);
+}
+
+/** Unlike its locations, the file's sideways break is as the pitcher sees it. */
+function trackingOf({ pitchData }: PlayEvent): PitchTracking | undefined {
+    const { spinRate, breakHorizontal, breakVerticalInduced } = pitchData?.breaks ?? {};
+    const tracking = {
+        spinRpm: measured(spinRate, 1, 1, 5000),
+        breakRightCm: measured(breakHorizontal, CM_PER_INCH, -200, 200),
+        breakUpCm: measured(breakVerticalInduced, CM_PER_INCH, -200, 200),
+    };
+    return Object.values(tracking).some((value) => value !== undefined) ? tracking : undefined;
+}
+
 /** The pitch, or the call with no pitch, that an event is. */
 export function deliveryOf(event: PlayEvent, reportUnknown: (what: string) => void): Delivery | undefined {
     if (!event.isPitch && event.type !== 'no_pitch') return undefined;
@@ -113,15 +133,22 @@ export function deliveryOf(event: PlayEvent, reportUnknown: (what: string) => vo
     const typeCode = event.details.type?.code;
     const pitchType = pitchTypeOf(typeCode);
     if (typeCode && pitchType === undefined) reportUnknown(`pitch type "${typeCode}"`);
-    const speedKmh = inRange(Math.round((event.pitchData?.startSpeed ?? 0) * KMH_PER_MPH), 10, 200);
-    return { ...delivery, pitchType: pitchType ?? undefined, speedKmh, ...locationOf(event) };
+    const speedKmh = measured(event.pitchData?.startSpeed, KMH_PER_MPH, 10, 200);
+    return { ...delivery, pitchType: pitchType ?? undefined, speedKmh, ...locationOf(event), tracking: trackingOf(event) };
 }
 
 export function battedBallOf({ hitData }: PlayEvent, isHomeRun: boolean): BattedBall | undefined {
     if (!hitData) return undefined;
     // "78" and "89" are the gaps, which go to the corner's side.
     const fielder = Number(hitData.location?.replace('78', '7').replace('89', '9'));
-    const ball = { position: FIELD_POSITIONS[fielder - 1], path: pathOf(hitData.trajectory) };
+    const ball = {
+        position: FIELD_POSITIONS[fielder - 1],
+        path: pathOf(hitData.trajectory),
+        place: gapOf(hitData.location),
+        speedKmh: measured(hitData.launchSpeed, KMH_PER_MPH, 1, 250),
+        launchDegrees: measured(hitData.launchAngle, 1, -90, 90),
+        carryMeters: measured(hitData.totalDistance || undefined, METERS_PER_FOOT, 0, 200),
+    };
     const { coordX, coordY } = hitData.coordinates ?? {};
     if (!coordX || !coordY) return ball;
     const across = coordX - SPRAY_CHART.plateX;
@@ -131,6 +158,6 @@ export function battedBallOf({ hitData }: PlayEvent, isHomeRun: boolean): Batted
     return {
         ...ball,
         angle: Math.round((Math.atan2(across, out) * 180) / Math.PI),
-        meters: inRange(Math.round(feet * METERS_PER_FOOT), 0, 200),
+        meters: measured(feet, METERS_PER_FOOT, 0, 200),
     };
 }

@@ -6,8 +6,8 @@ import type { LiveFeed, Play, PlayEvent, RunnerRow } from './liveFeed';
 import { battedBallOf, callCodeOf, deliveryOf } from './pitches';
 import type { Delivery } from './pitches';
 import { addResult, alignCount, alignMatchup, isInHalfOf, movesOf } from './repairs';
-import { inferredResultOf, isKnownResult, namedResultOf, runningPlayOf } from './results';
-import { errorsOf, fielderBlamedBy, tripsOf } from './runners';
+import { inferredResultOf, isKnownResult, mannerOf, namedResultOf, runningPlayOf } from './results';
+import { errorsOf, fielderBlamedBy, fieldersOf, misplayOf, tripsOf } from './runners';
 import { idOf, inRange, instantOf, oneOf } from './values';
 
 /** One of a play's events, with the runner rows that happened on it. */
@@ -108,13 +108,19 @@ function resultOf(
     const result = named ?? inferredResultOf(play, lastPitch, batterTo ?? 'out', errors.length > 0);
     if (result === 'interference' && errors.length === 0) errors.push(play.result.eventType === 'catcher_interf' ? 'C' : null);
     alignMatchup(log, play);
+    const ball = lastPitch && battedBallOf(lastPitch, result === 'home_run');
     return {
         kind: 'result',
         at: instantOf(play.about.endTime) ?? log.time,
         result,
         moves: plainly(movesOf(log, trips)),
         rbi: inRange(play.result.rbi, 0, 4),
-        ball: lastPitch && battedBallOf(lastPitch, result === 'home_run'),
+        ball: ball && {
+            ...ball,
+            fielders: unlessEmpty(fieldersOf(rows), 12),
+            manner: mannerOf(play),
+            misplay: result === 'error' ? misplayOf(rows) : undefined,
+        },
         errors: unlessEmpty(errors, 9),
     };
 }

@@ -1,4 +1,4 @@
-import type { PlayResult, RunnerMove, RunningPlay } from '@/domain';
+import type { BattedBall, PlayResult, RunnerMove, RunningPlay } from '@/domain';
 import type { Play, PlayEvent } from './liveFeed';
 import { codeTable } from './values';
 
@@ -63,6 +63,11 @@ export const runningPlayOf = (code: string | null | undefined): RunningPlay | un
 
 export const isKnownResult = (code: string): boolean =>
     Boolean(resultOfCode(code) ?? runningPlayOf(code)) || OPEN_RESULTS.test(code);
+
+export function mannerOf({ result }: Play): BattedBall['manner'] {
+    if (result.description?.includes('ground-rule')) return 'ground_rule';
+    return result.description?.includes('inside-the-park') ? 'inside_the_park' : undefined;
+}
 
 /** How the plate appearance ended, as far as its code or its name says. */
 export function namedResultOf({ result }: Play): PlayResult | undefined {

@@ -1,5 +1,5 @@
 import { FIELD_POSITIONS } from '@/domain';
-import type { Base, FieldPosition, RunnerMove } from '@/domain';
+import type { Base, BattedBall, FieldPosition, RunnerMove } from '@/domain';
 import type { PlayEvent, RunnerRow } from './liveFeed';
 import { codeTable, idOf, idOrNull, oneOf } from './values';
 
@@ -14,6 +14,11 @@ const destinationOf = codeTable<Base | 4>({ '1B': 1, '2B': 2, '3B': 3, '4B': 4, 
 
 // Catcher's interference and obstruction are errors too.
 const ERROR_CREDIT = /error|^c_catcher_interf$|^f_interference$/;
+
+const misplayOfCredit = codeTable<BattedBall['misplay']>({
+    f_throwing_error: 'throw',
+    f_error_dropped_ball: 'drop',
+});
 
 const FIELDER_NAMES = [
     'pitcher',
@@ -57,6 +62,23 @@ export function errorsOf(rows: RunnerRow[]): (FieldPosition | null)[] {
     const credits = rows.flatMap((row) => row.credits ?? []).filter(({ credit }) => ERROR_CREDIT.test(credit ?? ''));
     const distinct = new Map(credits.map(({ credit, position }) => [`${credit} ${position?.abbreviation}`, position]));
     return [...distinct.values()].map((position) => oneOf(FIELD_POSITIONS, position?.abbreviation) ?? null);
+}
+
+/** Who handled the ball on a play's outs, in order. Each out has its own credits, so a double play's pivot is listed twice. */
+export function fieldersOf(rows: RunnerRow[]): FieldPosition[] {
+    return rows
+        .filter(({ movement }) => movement.isOut)
+        .sort((a, b) => (a.movement.outNumber ?? 0) - (b.movement.outNumber ?? 0))
+        .flatMap(({ credits }) => credits ?? [])
+        .filter(({ credit }) => credit === 'f_assist' || credit === 'f_putout')
+        .flatMap(({ position }) => oneOf(FIELD_POSITIONS, position?.abbreviation) ?? [])
+        .filter((position, index, all) => position !== all[index - 1]);
+}
+
+/** The kind of error on which the batter reached. A plain fielding error could be any of several. */
+export function misplayOf(rows: RunnerRow[]): BattedBall['misplay'] {
+    const credits = rows.find(({ movement }) => !movement.start && movement.end)?.credits ?? [];
+    return misplayOfCredit(credits.find(({ credit }) => ERROR_CREDIT.test(credit ?? ''))?.credit);
 }
 
 /** A dropped foul fly moves nobody, so it has no row: its fielder is named only by the event. */

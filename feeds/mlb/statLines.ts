@@ -1,5 +1,5 @@
-import { SIDES } from '@/domain';
-import type { CountName, Counts, GameRecord, ScoredGame, StatRole } from '@/domain';
+import { SIDES, STAT_ROLES, sumCounts } from '@/domain';
+import type { CountName, Counts, GameRecord, ScoredGame, Side, StatRole } from '@/domain';
 import type { BoxPlayer, LiveFeed } from './liveFeed';
 import { boxPlayersOf } from './players';
 import { idOf } from './values';
@@ -57,14 +57,25 @@ function less(season: Counts, game: Counts): Counts | undefined {
     return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }
 
+const hasPlayed = ({ seasonStats }: BoxPlayer): boolean => STAT_ROLES.some((role) => countsOf(seasonStats, role).g);
+
+/** Until shortly before the game, a file may have real season lines for the probable starters only, and zeros for the rest. */
+function withRealLines(feed: LiveFeed, side: Side): BoxPlayer[] {
+    const players = boxPlayersOf(feed, side);
+    const played = players.filter(hasPlayed);
+    return played.some(({ person }) => person.id !== feed.gameData.probablePitchers?.[side]?.id) ? players : played;
+}
+
 /** The file's season lines include this game, so the engine's lines for it are taken off. */
 export function linesBefore(feed: LiveFeed, scored: ScoredGame): NonNullable<GameRecord['before']> {
-    const roster = new Map(SIDES.flatMap((side) => boxPlayersOf(feed, side)).map((entry) => [idOf(entry.person), entry]));
+    const roster = new Map(SIDES.flatMap((side) => withRealLines(feed, side)).map((entry) => [idOf(entry.person), entry]));
     return scored.players.flatMap(({ id: playerId }) => {
-        const seasonStats = roster.get(playerId)?.seasonStats;
-        const [batting, pitching] = (['batting', 'pitching'] as const).map((role) =>
-            less(countsOf(seasonStats, role), scored[role].find((line) => line.playerId === playerId)?.values ?? {})
-        );
+        const { stats, seasonStats } = roster.get(playerId) ?? {};
+        const [batting, pitching] = STAT_ROLES.map((role) => {
+            const lines = scored[role].filter((line) => line.playerId === playerId).map(({ values }) => values);
+            // The file counts a starter's game from when the lineups are posted, and the engine from when he plays.
+            return less(countsOf(seasonStats, role), lines.length > 0 ? sumCounts(lines) : { g: countsOf(stats, role).g });
+        });
         return batting || pitching ? [{ playerId, batting, pitching }] : [];
     });
 }

@@ -1,5 +1,5 @@
 import type { EventBody, EventOf, Wording } from '@/domain';
-import type { LiveFeed } from './liveFeed';
+import type { FeedStatus, LiveFeed } from './liveFeed';
 import { codeTable, instantOf, tidy } from './values';
 
 export type StatusChange = EventBody<EventOf<'status'>>;
@@ -21,55 +21,64 @@ const statusOfCode = codeTable<StatusChange['status']>({
     C: 'cancelled',
 });
 
-const reasonInJapanese = codeTable({
-    'air quality': '大気汚染',
-    ceremony: 'セレモニー',
-    cold: '低温',
-    'covid-19': '新型コロナウイルス',
-    darkness: '日没',
-    emergency: '緊急事態',
-    fog: '濃霧',
-    'inclement weather': '悪天候',
-    lightning: '雷',
-    mercy: '点差',
-    power: '停電',
-    rain: '降雨',
-    snow: '降雪',
-    venue: '球場の事情',
-    'wet grounds': 'グラウンド不良',
-    wind: '強風',
+const reasonOf = codeTable<Required<Wording>>({
+    'air quality': { en: 'poor air', ja: '大気汚染' },
+    ceremony: { en: 'a ceremony', ja: 'セレモニー' },
+    cold: { en: 'cold', ja: '低温' },
+    'covid-19': { en: 'COVID-19', ja: '新型コロナウイルス' },
+    darkness: { en: 'darkness', ja: '日没' },
+    emergency: { en: 'an emergency', ja: '緊急事態' },
+    fog: { en: 'fog', ja: '濃霧' },
+    'inclement weather': { en: 'bad weather', ja: '悪天候' },
+    lightning: { en: 'lightning', ja: '雷' },
+    mercy: { en: 'the mercy rule', ja: '点差' },
+    power: { en: 'a power failure', ja: '停電' },
+    rain: { en: 'rain', ja: '降雨' },
+    snow: { en: 'snow', ja: '降雪' },
+    venue: { en: 'a problem at the park', ja: '球場の事情' },
+    'wet grounds': { en: 'wet grounds', ja: 'グラウンド不良' },
+    wind: { en: 'wind', ja: '強風' },
 });
 
-const stateInJapanese = codeTable({
-    Cancelled: '中止',
-    'Completed Early': 'コールドゲーム',
-    Delayed: '中断',
-    'Delayed Start': '試合開始遅延',
-    Forfeit: '没収試合',
-    Postponed: '中止',
-    Suspended: 'サスペンデッドゲーム',
+const stoppageNamed = codeTable<Required<Wording>>({
+    Cancelled: { en: 'Cancelled', ja: '中止' },
+    'Completed Early': { en: 'Ended early', ja: 'コールドゲーム' },
+    Delayed: { en: 'Delayed', ja: '中断' },
+    'Delayed Start': { en: 'Start delayed', ja: '試合開始遅延' },
+    Forfeit: { en: 'Forfeited', ja: '没収試合' },
+    Postponed: { en: 'Postponed', ja: '中止' },
+    Suspended: { en: 'Suspended', ja: 'サスペンデッドゲーム' },
 });
 
-/** Words a state such as "Delayed: Rain". One that is no stoppage has no wording. */
+/** Words a state such as "Delayed: Rain" as a whole phrase. One that is no stoppage has no wording. */
 function stoppageOf(state: string): Wording | undefined {
     const [name, reason] = state.split(': ');
-    const what = stateInJapanese(name);
-    const why = reasonInJapanese(reason?.toLowerCase());
-    return what ? { en: tidy(state), ja: why ? `${why}のため${what}` : what } : undefined;
+    const what = stoppageNamed(name);
+    if (!what || !reason) return what;
+    const why = reasonOf(reason.toLowerCase());
+    return why
+        ? { en: `${what.en} by ${why.en}`, ja: `${why.ja}のため${what.ja}` }
+        : { ...what, en: tidy(`${what.en} (${reason})`) };
 }
 
-export const isFinished = (feed: LiveFeed): boolean => statusOfCode(feed.gameData.status.codedGameState) === 'final';
+export const isFinished = (status: FeedStatus): boolean => statusOfCode(status.codedGameState) === 'final';
 export const resumptionOf = (feed: LiveFeed): string | undefined => instantOf(feed.gameData.datetime.resumeDateTime);
 
 /** How the game stands now; undefined for an unknown code. */
-export function currentStatus(feed: LiveFeed): StatusChange | undefined {
-    const { codedGameState, detailedState, reason } = feed.gameData.status;
+export function currentStatus({
+    codedGameState,
+    detailedState,
+    reason,
+}: FeedStatus): Pick<StatusChange, 'status' | 'note'> | undefined {
     const status = statusOfCode(codedGameState);
     if (!status) return undefined;
     const state = detailedState ?? '';
-    const note = stoppageOf(reason && !state.includes(':') ? `${state}: ${reason}` : state);
-    if (status === 'suspended') return { kind: 'status', status, note, resumesAt: resumptionOf(feed) };
-    return { kind: 'status', status: status === 'live' && state.startsWith('Delayed') ? 'suspended' : status, note };
+    const isDelayed = state.startsWith('Delayed');
+    const isWaitingToStart = state.startsWith('Delayed Start') || (isDelayed && status === 'scheduled');
+    const [name, why = reason] = state.split(': ');
+    const note = stoppageOf(`${isWaitingToStart ? 'Delayed Start' : name}: ${why ?? ''}`);
+    if (isWaitingToStart) return { status: 'scheduled', note };
+    return { status: isDelayed && status === 'live' ? 'suspended' : status, note };
 }
 
 /** What a "Status Change - …" advisory among the plays says. How the game ends is left to `currentStatus`. */

@@ -87,7 +87,7 @@ export function createVerifier(): Verifier {
             const { scored, remarks } = importGame(feed);
             // A repair takes figures from the file, so agreement after one proves less.
             findings.remarks.push(...remarks.map((remark) => `${scored.game.id}: ${remark}`));
-            const comparisons = isFinished(feed)
+            const comparisons = isFinished(feed.gameData.status)
                 ? [
                       ...compareLines(feed, scored, 'batting'),
                       ...compareLines(feed, scored, 'pitching'),

@@ -27,6 +27,7 @@ type BoxColumn = (typeof BOX_COLUMNS)[number];
 type BoxRow = Row<BoxColumn>;
 
 const LARGEST_COUNT = 999;
+const MOST_MOVES = 12;
 
 export function readBoxLines(text: string): FileContents {
     // A no-game can have a row that names nobody.
@@ -55,10 +56,12 @@ function playerIn(row: BoxRow): Player {
 
 function lineIn(row: BoxRow): Box['lines'][number] {
     const pitching = countsIn(row, PITCHING);
+    // A letter for each of his positions in order: 打捕 pinch-hit, then caught.
+    const [position, ...later] = [...row.text('position')].flatMap((letter) => POSITION_BY_LETTER[letter] ?? []);
     return {
         playerId: npbId(row.requiredNumber('player_id')),
-        // The cell lists his positions in turn; the first is how he came into the game.
-        position: POSITION_BY_LETTER[row.text('position').charAt(0)] ?? (pitching && 'P'),
+        position: position ?? (pitching && 'P'),
+        laterPositions: later.length > 0 ? later.slice(0, MOST_MOVES) : undefined,
         isStarter: row.number('batting_GS') === 1 || row.number('pitcher_order_number') === 1,
         batting: countsIn(row, BATTING),
         pitching: pitching && { ...pitching, ...outsIn(row) },

@@ -1,15 +1,6 @@
-import {
-    japanDate,
-    japanMidnight,
-    RULE_SETS,
-    type Credit,
-    type Header,
-    type Phase,
-    type RuleSet,
-    type Team,
-    type Wording,
-} from '@/domain';
+import { japanDate, japanMidnight, RULE_SETS, type Credit, type Header, type Phase, type RuleSet, type Wording } from '@/domain';
 import { parkNamed } from './parks';
+import { teamOf, type ListedTeam } from './teams';
 
 interface Competition {
     phase: Phase;
@@ -52,20 +43,21 @@ export interface Fixture {
     round: number | undefined;
     /** In epoch milliseconds. */
     start: number;
-    away: Team;
-    home: Team;
+    away: ListedTeam;
+    home: ListedTeam;
     park: string;
 }
 
 export const isKnownKind = (kind: number): boolean => kind in COMPETITIONS;
 
 export function headerOf(fixture: Fixture): Header {
-    const { kind, round, start, away, home, park } = fixture;
+    const { kind, round, start, park } = fixture;
     // A game of an unknown kind must not count toward a season.
     const competition = COMPETITIONS[kind] ?? { phase: 'exhibition' };
     const { phase, tournament, isSeries, isFarm } = competition;
     const date = japanDate(start);
     const season = Number(date.slice(0, 4));
+    const [away, home] = [teamOf(fixture.away, season), teamOf(fixture.home, season)];
     return {
         genre: 'pro',
         isFarm: isFarm ?? [away, home].every(({ league }) => league.startsWith('farm')),

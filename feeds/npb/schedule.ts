@@ -3,7 +3,6 @@ import type { FileContents } from '../source';
 import { headerOf, isKnownKind, versionAt } from './header';
 import { npbId } from './people';
 import { readRows, type Row } from './table';
-import { teamOf } from './teams';
 
 // prettier-ignore
 export const SCHEDULE_COLUMNS = [
@@ -44,8 +43,8 @@ function gameOf(row: ScheduleRow, remarks: string[]): GameUpdate | undefined {
         kind,
         round: row.number('round'),
         start: row.instant('game_date') ?? row.refuse('game_date', 'the start'),
-        away: teamOf(away, row.text('away_team_short_name')),
-        home: teamOf(home, row.text('home_team_short_name')),
+        away: { number: away, name: row.text('away_team_short_name') },
+        home: { number: home, name: row.text('home_team_short_name') },
         park: row.text('stadium_name_short'),
     });
 

@@ -1,4 +1,5 @@
 import { CLUBS, findClub, type League, type Team } from '@/domain';
+import { farmDistrictOf } from '../farm';
 import { npbId } from './people';
 
 type SelectRow = [number: number, league: League, name: string, nameJa: string, letter: string, color: string];
@@ -9,11 +10,16 @@ const ALL_STARS: SelectRow[] = [
     [18, 'farm_west', 'All Western', '全ウ', 'WL', '#B3402E'],
     [19, 'farm_east', 'All Eastern', '全イ', 'EL', '#2E5AB3'],
 ];
-const WESTERN_FARMS = ['npb-4', 'npb-5', 'npb-6', 'npb-11', 'npb-12'];
 const NEUTRAL_COLOR = '#64748B';
 
+/** A team as a file's row gives it. */
+export interface ListedTeam {
+    number: number;
+    name: string;
+}
+
 /** Goes by the number first, since some rows call a known team "undecided". */
-export function teamOf(number: number, sourceName: string): Team {
+export function teamOf({ number, name: sourceName }: ListedTeam, season: number): Team {
     const id = npbId(number);
     const club = findClub(id);
     if (club) return club;
@@ -27,6 +33,7 @@ export function teamOf(number: number, sourceName: string): Team {
     // A farm team has its club's name and a number of its own.
     const name = sourceName.normalize('NFKC').trim().slice(0, 100) || id;
     const parent = CLUBS.find(({ shortNameJa }) => shortNameJa === name);
-    if (parent) return { ...parent, id, league: WESTERN_FARMS.includes(parent.id) ? 'farm_west' : 'farm_east', clubId: parent.id };
-    return { id, league: 'farm_east', name, shortName: name, letter: [...name].slice(0, 1).join(''), colorHex: NEUTRAL_COLOR };
+    const league = farmDistrictOf(name, season);
+    if (parent) return { ...parent, id, league, clubId: parent.id };
+    return { id, league, name, shortName: name, letter: [...name].slice(0, 1).join(''), colorHex: NEUTRAL_COLOR };
 }

@@ -49,15 +49,16 @@ export function fillPlayer(player: Player, other: Partial<Player>): Player {
     return { ...other, ...Object.fromEntries(known) } as Player;
 }
 
-/** Fills in players from the roster: the game's own record comes first, then its season's entry, then the one for all seasons. */
+/** Fills in players from the roster: the game's own log and box come first, then its season's entry, then the one for all seasons. */
 export function withRoster<Record extends GameRecord>(record: Record, roster: RosterEntry[]): Record {
+    const withBox = (player: Player): Player => fillPlayer(player, record.box?.players.find(({ id }) => id === player.id) ?? {});
     const fill = (player: Player): Player =>
         [record.header?.season, undefined]
             .flatMap((season) => roster.filter((entry) => entry.id === player.id && entry.season === season))
             .reduce((filled: Player, { season: _season, ...entry }) => fillPlayer(filled, entry), player);
     return {
         ...record,
-        ...(record.players && { players: record.players.map(fill) }),
+        ...(record.players && { players: record.players.map(withBox).map(fill) }),
         ...(record.box && { box: { ...record.box, players: record.box.players.map(fill) } }),
     };
 }

@@ -22,6 +22,16 @@ describe('status', () => {
         expect([game.status, game.stoppage?.ja]).toEqual([status, ja]);
     });
 
+    it.each([
+        ['P', 'Delayed Start: Rain', 'lineup_set', 'Start delayed by rain'],
+        ['P', 'Delayed: Rain', 'lineup_set', 'Start delayed by rain'],
+        ['I', 'Delayed Start: Bees', 'lineup_set', 'Start delayed (Bees)'],
+        ['I', 'Delayed: Rain', 'suspended', 'Delayed by rain'],
+    ])('words %s, %s, as a whole phrase', (code, state, status, en) => {
+        const { game } = readCleanly(madeUpFeed().status(code, state));
+        expect([game.status, game.stoppage?.en]).toEqual([status, en]);
+    });
+
     it('lists a suspended game on the day that it resumes, and keeps its own date', () => {
         const book = madeUpFeed().single().pitch('B').status('U', 'Suspended: Rain');
         const { datetime } = book.feed.gameData;
@@ -73,18 +83,99 @@ describe('the header', () => {
         expect([game.genre, teams[1]?.nameJa, update.header?.rules.mercy.length]).toEqual(['national', '日本', 2]);
         expect(teams[1]?.isJapan).toBe(true);
     });
+
+    it.each([
+        ['D', 2],
+        ['L', 0],
+    ])("keeps the Classic's mercy rule through its quarterfinals: round %s", (type, rules) => {
+        const book = madeUpFeed();
+        book.feed.gameData.game.type = type;
+        book.feed.gameData.teams.home = { id: 843, name: 'Japan' };
+        expect(readCleanly(book).update.header?.rules.mercy).toHaveLength(rules);
+    });
+
+    it('files a minor-league game under the farm, unless a major-league club plays in it', () => {
+        const book = madeUpFeed();
+        book.feed.gameData.teams.away = { id: 400, name: 'Harbor Gulls', sport: { id: 11 } };
+        expect(readCleanly(book).game.isFarm).toBe(false);
+        book.feed.gameData.teams.home = { id: 401, name: 'Valley Owls', sport: { id: 11 } };
+        expect(readCleanly(book).game).toMatchObject({ genre: 'mlb', isFarm: true });
+    });
+
+    it("gives the park in Japanese, the weather in metric units, and the clubs' records without this game", () => {
+        const book = madeUpFeed().wholeGame();
+        const { gameData, liveData } = book.feed;
+        Object.assign(gameData, {
+            venue: { name: 'Fenway Park' },
+            weather: { condition: 'Sunny', temp: '77', wind: '9 mph, R To L' },
+        });
+        gameData.teams.away.record = { wins: 10, losses: 4 };
+        gameData.teams.home.record = { wins: 7, losses: 7 };
+        liveData.linescore.teams = { away: { runs: 1 }, home: { runs: 0 } };
+        expect(readCleanly(book).update).toMatchObject({
+            header: { park: { ja: 'フェンウェイ・パーク' } },
+            details: {
+                weather: { sky: 'clear', celsius: 25, windMps: 4, windDegrees: -90 },
+                recordsBefore: { away: { wins: 9, losses: 4 }, home: { wins: 7, losses: 6 } },
+            },
+        });
+    });
+});
+
+describe('tracking', () => {
+    it('is in metric units, and absent where the file has none', () => {
+        const pitchData = { breaks: { spinRate: 2400, breakHorizontal: -5, breakVerticalInduced: 18 } };
+        const hitData = { launchSpeed: 100, launchAngle: 30, totalDistance: 400 };
+        const read = readCleanly(madeUpFeed().pitch('B').pitch('E', { pitchData, hitData }).end('home_run', 'B-H', { rbi: 1 }));
+        expect(read.pitches.map(({ tracking }) => tracking)).toEqual([
+            undefined,
+            { spinRpm: 2400, breakRightCm: -13, breakUpCm: 46 },
+        ]);
+        expect(read.plateAppearances[0]?.ball).toEqual({ speedKmh: 161, launchDegrees: 30, carryMeters: 122 });
+    });
+
+    it("lists a double play's fielders once each, in order", () => {
+        const book = madeUpFeed()
+            .single()
+            .pitch('X', { hitData: { location: '6' } })
+            .end('grounded_into_double_play', 'B-x 1-x');
+        const credits = (from: string, to: string) => [
+            { credit: 'f_assist', position: { abbreviation: from } },
+            { credit: 'f_putout', position: { abbreviation: to } },
+        ];
+        const [batter, runner] = book.feed.liveData.plays.allPlays[1]!.runners;
+        Object.assign(batter!, { credits: credits('2B', '1B'), movement: { ...batter!.movement, outNumber: 2 } });
+        Object.assign(runner!, { credits: credits('SS', '2B'), movement: { ...runner!.movement, outNumber: 1 } });
+        expect(readCleanly(book).plateAppearances[1]?.ball?.fielders).toEqual(['SS', '2B', '1B']);
+    });
 });
 
 describe('season lines before the game', () => {
     it("are the file's less the engine's, never below zero, with absent counts left out", () => {
         const book = madeUpFeed().wholeGame();
         const { players } = book.feed.liveData.boxscore.teams.away;
-        players.ID101!.seasonStats = { batting: { atBats: 104, hits: 31, homeRuns: 0 } };
+        players.ID101!.seasonStats = { batting: { gamesPlayed: 30, atBats: 104, hits: 31, homeRuns: 0 } };
         players.ID110!.seasonStats = { pitching: { inningsPitched: '30.2', wins: 3, gamesPlayed: 5 } };
         expect(readCleanly(book).update.before).toEqual([
-            { playerId: 'mlb-101', batting: { ab: 100, h: 30, hr: 0 } },
+            { playerId: 'mlb-101', batting: { g: 29, ab: 100, h: 30, hr: 0 } },
             { playerId: 'mlb-110', pitching: { outs: 65, w: 2, g: 4 } },
         ]);
+    });
+
+    it('leave out the zeros of a file that has lines for the probable starters only', () => {
+        const book = madeUpFeed().status('S', 'Scheduled');
+        const { players } = book.feed.liveData.boxscore.teams.away;
+        book.feed.gameData.probablePitchers = { away: { id: 110 }, home: null };
+        players.ID113!.seasonStats = { batting: { gamesPlayed: 0, homeRuns: 0 } };
+        players.ID110!.seasonStats = { pitching: { gamesPlayed: 5 } };
+        expect(readCleanly(book).update.before).toEqual([{ playerId: 'mlb-110', pitching: { g: 5 } }]);
+    });
+
+    it('do not count this game for a starter who has yet to play in it', () => {
+        const book = madeUpFeed().status('P', 'Pre-Game');
+        const lines = { stats: { batting: { gamesPlayed: 1 } }, seasonStats: { batting: { gamesPlayed: 8 } } };
+        Object.assign(book.feed.liveData.boxscore.teams.away.players.ID101!, lines);
+        expect(readCleanly(book).update.before).toEqual([{ playerId: 'mlb-101', batting: { g: 7 } }]);
     });
 });
 

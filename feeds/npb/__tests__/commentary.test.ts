@@ -289,7 +289,7 @@ describe('a game', () => {
     });
 
     test.each([
-        [['－降雨のため試合中断－'], { status: 'suspended', stoppageNote: 'Rain' }],
+        [['－降雨のため試合中断－'], { status: 'suspended', stoppageNote: 'Delayed by rain' }],
         [['－降雨のため試合中断－', '－試合再開－', '試合終了'], { status: 'final', isCalled: true }],
         [['降雨コールド'], { status: 'final', isCalled: true }],
         [['降雨ノーゲーム', '試合終了'], { status: 'cancelled', homeScore: null }],
@@ -343,5 +343,27 @@ describe('rows that skip something', () => {
         ]);
         expect(last?.pitcherId).toBe('npb-299');
         expect(remarks).toHaveLength(1);
+    });
+});
+
+describe('what the words add', () => {
+    const start = ['1回表 巨0-0神', '＜1番：赤井＞無死走者なし'];
+
+    test.each([
+        [['1球目:左中間へのツーベース 二塁'], { place: 'left_center' }],
+        [['1球目:ライトへポテンヒットを放つ 一塁'], { manner: 'bloop' }],
+        [['1球目:秋野(遊)の悪送球により出塁する 一塁'], { misplay: 'throw' }],
+        [
+            ['1球目:ライトへのヒット 一塁', '＜2番：青井＞無死一塁', '1球目:6-4-3のダブルプレー 2アウト'],
+            { fielders: ['SS', '2B', '1B'] },
+        ],
+    ])('is kept with the ball: %j', (lines, ball) => {
+        expect(follow([...start, ...lines]).last?.ball).toMatchObject(ball);
+    });
+
+    test('a start that rain delays is shown until play begins', () => {
+        const delay = '試合開始が雨のため遅れています';
+        expect(follow([delay]).game).toMatchObject({ status: 'lineup_set', stoppage: { en: 'Start delayed by rain' } });
+        expect(follow([delay, ...start, '1球目:ホームラン 巨0-1神']).game.stoppage?.en).not.toBe('Start delayed by rain');
     });
 });

@@ -47,8 +47,22 @@ describe('a schedule', () => {
         expect(game.isFarm).toBe(true);
         expect(teams).toMatchObject([
             { id: 'npb-18', name: 'All Western' },
-            { id: 'npb-26', clubId: 'npb-1', league: 'farm_east' },
+            { id: 'npb-26', clubId: 'npb-1', league: 'farm_central' },
         ]);
+    });
+
+    test.each([
+        [2025, '中日', 'farm_west'],
+        [2026, '中日', 'farm_central'],
+        [2025, '西武', 'farm_east'],
+        [2026, '西武', 'farm_central'],
+        [2025, 'くふうハヤテ', 'farm_west'],
+        [2026, 'ハヤテ', 'farm_central'],
+        [2026, 'オイシックス', 'farm_east'],
+        [2026, 'オリックス', 'farm_west'],
+    ])("puts %d's %s farm team in %s", (year, name, league) => {
+        const cells = { game_date: `${year}-05-04 13:00`, home_team_id: 26, home_team_short_name: name };
+        expect(read(schedule(cells)).games[0]?.header?.home.league).toBe(league);
     });
 
     test('gives a shortened season its own limit on innings', () => {
@@ -102,7 +116,7 @@ describe('box lines', () => {
         const batter = { player_id: 3, player_name_jap: '赤井　一', player_jersey_number: '00', position: '打左', batting_H: 0 };
         expect(read(boxLines(batter, { batting_G: 1 })).games[0]?.box).toEqual({
             players: [expect.objectContaining({ name: '赤井 一', shortName: '赤井', number: '00', bats: null })],
-            lines: [{ playerId: 'npb-3', position: 'PH', isStarter: false, batting: { h: 0 } }],
+            lines: [{ playerId: 'npb-3', position: 'PH', laterPositions: ['LF'], isStarter: false, batting: { h: 0 } }],
         });
     });
 });

@@ -25,7 +25,7 @@ type Said =
     | { kind: 'throw'; base: Base }
     | { kind: 'action'; words: string; told?: Told; award?: PlayResult }
     | { kind: 'note'; topic: EventOf<'note'>['topic']; en?: string }
-    | { kind: 'status'; status: 'live' | 'suspended' | 'final' | 'cancelled' };
+    | { kind: 'status'; status: 'scheduled' | 'live' | 'suspended' | 'final' | 'cancelled' };
 
 /** One row's commentary, understood. `at` is missing before the game. */
 export type Line = Said & { row: PlayRow; text: string; at?: { inning: number; half: Half } };
@@ -66,12 +66,18 @@ const AWARDS: [RegExp, PlayResult][] = [
     [/敬遠|故意四球/, 'intentional_walk'],
     [/打撃妨害/, 'interference'],
 ];
+const START_DELAYED = /開始.{0,6}(遅[れら延]|見合わせ)/;
 const STATUSES: [RegExp, LineOf<'status'>['status']][] = [
     [/ノーゲーム|試合中止|中止$/, 'cancelled'],
     [/試合終了|コールド|ゲームセット/, 'final'],
+    [START_DELAYED, 'scheduled'],
     [/再開/, 'live'],
     [/中断|サスペンデッド/, 'suspended'],
 ];
+
+/** The meaning of the first pattern that the words match. */
+export const meaningOf = <Meaning>(words: string, patterns: [RegExp, Meaning][]): Meaning | undefined =>
+    patterns.find(([pattern]) => pattern.test(words))?.[1];
 
 export function readLine(row: PlayRow): Line {
     const text = plainText(row, 'description_jap').slice(0, LONGEST_LINE).trim();
@@ -111,7 +117,7 @@ function batterIn(text: string): Said | undefined {
 }
 
 function halfIn(text: string): Said | undefined {
-    if (!/^(試合開始|\d+回[表裏] )/.test(text)) return undefined;
+    if (!/^(試合開始|\d+回[表裏] )/.test(text) || START_DELAYED.test(text)) return undefined;
     const [, slot] = /は([1-9])番.+からの攻撃/.exec(text) ?? [];
     return { kind: 'half', score: scoreIn(SCORE.exec(text)), slot: slot ? Number(slot) : undefined };
 }
@@ -164,11 +170,11 @@ function restIn(text: string): Said {
     const { words, told } = splitState(text);
     const [base] = basesIn(/([123一二三])塁けん制:.*(?:帰塁|スタート)$/.exec(text)?.[1] ?? '');
     if (base) return { kind: 'throw', base };
-    const [, status] = STATUSES.find(([pattern]) => pattern.test(text)) ?? [];
+    const status = meaningOf(text, STATUSES);
     if (status) return { kind: 'status', status };
     const [, topic, en] = NOTES.find(([pattern]) => pattern.test(text)) ?? [];
     if (topic && !told) return { kind: 'note', topic, en };
-    return { kind: 'action', words, told, award: AWARDS.find(([pattern]) => pattern.test(words))?.[1] };
+    return { kind: 'action', words, told, award: meaningOf(words, AWARDS) };
 }
 
 function splitState(text: string): { words: string; told?: Told } {

@@ -9,7 +9,7 @@ import {
     type RunningPlay,
 } from '@/domain';
 import { POSITION_BY_LETTER } from '../people';
-import type { LineOf } from './commentary';
+import { meaningOf, type LineOf } from './commentary';
 
 /** The first that matches counts. A hit is not a ヒットエンドラン, and a ball that was nearly one (ヒット性) is not one. */
 const RESULTS_BY_WORDS: [RegExp, PlayResult][] = [
@@ -51,7 +51,7 @@ const CALLED_THIRD_STRIKE = 131;
 /** What a pitch may have ended in, likeliest first: the words follow the scorer's later changes, and the code does not. */
 export function resultsOf({ words, row, count }: LineOf<'pitch'>): PlayResult[] {
     if (count) return [];
-    const said = RESULTS_BY_WORDS.find(([pattern]) => pattern.test(words))?.[1];
+    const said = meaningOf(words, RESULTS_BY_WORDS);
     return [...new Set([said, RESULTS_BY_CODE[row.number('presult') ?? 0]])].filter((result) => result !== undefined);
 }
 
@@ -89,7 +89,7 @@ const RUNNING_PLAYS_BY_WORDS: [RegExp, RunningPlay][] = [
 ];
 
 export function runningPlayIn(words: string): RunningPlay | undefined {
-    const said = RUNNING_PLAYS_BY_WORDS.find(([pattern]) => pattern.test(words))?.[1];
+    const said = meaningOf(words, RUNNING_PLAYS_BY_WORDS);
     return said ?? (errorsIn(words).length > 0 ? 'error' : undefined);
 }
 

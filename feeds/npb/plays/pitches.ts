@@ -8,7 +8,7 @@ import {
     type PitchType,
 } from '@/domain';
 import { onChart } from '../../chart';
-import { POSITION_BY_WORD, type LineOf } from './commentary';
+import { meaningOf, POSITION_BY_WORD, type LineOf } from './commentary';
 import type { PlayRow } from './rows';
 
 // prettier-ignore
@@ -38,7 +38,7 @@ const CALLS_BY_CODE: Record<number, PitchResult | undefined> = {
 
 /** The call on a pitch that does not end the plate appearance. Where the words and the code differ, the words are the later. */
 export function callOf({ words, row }: LineOf<'pitch'>): PitchResult | undefined {
-    const said = CALLS_BY_WORDS.find(([pattern]) => pattern.test(words))?.[1];
+    const said = meaningOf(words, CALLS_BY_WORDS);
     return said ?? CALLS_BY_CODE[row.number('presult') ?? 0] ?? (words.endsWith('ストライク') ? 'called_strike' : undefined);
 }
 
@@ -75,17 +75,52 @@ const DISTANCES = [
 const LAST_HIT_CODE = 27;
 const HOME_RUN_FIELDS: Record<number, number | undefined> = { 208: 7, 209: 7, 210: 8, 211: 9, 212: 9 };
 
+const PLACES: [RegExp, BattedBall['place']][] = [
+    [/左中間/, 'left_center'],
+    [/右中間/, 'right_center'],
+    [/レフト線|[三3]塁線/, 'left_line'],
+    [/ライト線|[一1]塁線/, 'right_line'],
+    [/三遊間/, 'third_short'],
+    [/二遊間|センター返し/, 'up_the_middle'],
+    [/(一二|1,2)塁間を/, 'first_second'],
+];
+const MANNERS: [RegExp, BattedBall['manner']][] = [
+    [/ポテン/, 'bloop'],
+    [/ボテボテ/, 'dribbler'],
+    [/フェンス直撃/, 'off_wall'],
+    [/エンタイトル/, 'ground_rule'],
+    [/ランニング(ホームラン|本塁打)/, 'inside_the_park'],
+];
+const MISPLAYS: [RegExp, BattedBall['misplay']][] = [
+    [/(悪送球|送球ミス)により出塁/, 'throw'],
+    [/ファンブルにより出塁/, 'fumble'],
+    [/落球により出塁/, 'drop'],
+    [/(後逸|トンネル)により出塁/, 'through'],
+];
+
+/** What the commentary says of a ball beyond its fielder. */
+function describedIn(words: string): BattedBall {
+    const [relay] = /[1-9](?:-[1-9]){1,8}(?=の(?:ダブル|トリプル)プレー)/.exec(words) ?? [];
+    return {
+        place: meaningOf(words, PLACES),
+        manner: meaningOf(words, MANNERS),
+        misplay: meaningOf(words, MISPLAYS),
+        fielders: relay?.split('-').flatMap((number) => FIELD_POSITIONS[Number(number) - 1] ?? []),
+    };
+}
+
 export function battedBallOf({ row, words }: LineOf<'pitch'>, path: BattedBall['path']): BattedBall {
     const code = row.number('bresult') ?? 0;
     const fielder =
         code >= 1 && code <= LAST_HIT_CODE ? ((code - 1) % 9) + 1 : (HOME_RUN_FIELDS[code] ?? row.number('hit_location'));
     const position = FIELD_POSITIONS[(fielder ?? 0) - 1] ?? fielderIn(words);
     const [x, y] = [row.number('hc_x'), row.number('hc_y')];
-    if (x === undefined || y === undefined) return { position, path };
+    const ball = { position, path, ...describedIn(words) };
+    if (x === undefined || y === undefined) return ball;
 
     const [right, up] = [x - HOME_PLATE.x, HOME_PLATE.y - y];
     const angle = Math.round((Math.atan2(right - up, right + up) * 180) / Math.PI);
-    return { position, path, angle: angle || 0, meters: Math.round(metersOf(Math.hypot(right, up))) };
+    return { ...ball, angle: angle || 0, meters: Math.round(metersOf(Math.hypot(right, up))) };
 }
 
 function fielderIn(words: string): BattedBall['position'] {

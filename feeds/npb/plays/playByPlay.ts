@@ -4,7 +4,6 @@ import type { FileContents } from '../../source';
 import { headerOf, versionAt } from '../header';
 import { npbId } from '../people';
 import { readRows } from '../table';
-import { teamOf } from '../teams';
 import { Book } from './book';
 import { peopleIn, type Person } from './clues';
 import { readLine, type Line } from './commentary';
@@ -40,7 +39,10 @@ function gameRowsOf(id: string, all: PlayRow[]): GameRows | undefined {
     if (!first) return undefined;
     if (rows.length > MOST_LINES) first.refuse('game_id', `a game of at most ${MOST_LINES} lines`);
 
-    const teamOn = (side: 'away' | 'home') => teamOf(first.requiredNumber(`${side}_team_id`), first.text(`${side}_team_name`));
+    const teamOn = (side: 'away' | 'home') => ({
+        number: first.requiredNumber(`${side}_team_id`),
+        name: first.text(`${side}_team_name`),
+    });
     const header = headerOf({
         kind: first.requiredNumber('game_type_id'),
         round: first.number('game_round'),

@@ -78,11 +78,19 @@ function writeNote(book: Book, line: LineOf<'note'>): void {
     book.write(line, { kind: 'note', topic: line.topic, text, overturned });
 }
 
+const STOPPAGES = {
+    scheduled: 'Start delayed',
+    suspended: 'Delayed',
+    postponed: 'Postponed',
+    cancelled: 'Called off',
+    final: 'Ended early',
+};
+
 function writeStatus(book: Book, line: LineOf<'status'>): void {
     // Called off before the first pitch is rained off, not a no-game.
     const status = line.status === 'cancelled' && book.state.plays === 0 ? 'postponed' : line.status;
     if (status === 'final' && (book.state.status === 'final' || isCalledOff(book.state))) return;
-    const hasReason = status !== 'live' && line.text !== '試合終了';
-    const en = /雨/.test(line.text) ? 'Rain' : undefined;
-    book.write(line, { kind: 'status', status, note: hasReason ? { en, ja: wordsOf(line) } : undefined });
+    if (status === 'live' || line.text === '試合終了') return void book.write(line, { kind: 'status', status });
+    const en = /雨/.test(line.text) ? `${STOPPAGES[status]} by rain` : undefined;
+    book.write(line, { kind: 'status', status, note: { en, ja: wordsOf(line) } });
 }

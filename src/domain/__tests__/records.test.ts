@@ -26,6 +26,13 @@ describe('changeBetween', () => {
 });
 
 describe('withRoster', () => {
+    it("keeps the shirt that a player wore in the game's own box score", () => {
+        const record = scorebook().record();
+        const player = { ...record.players![0]!, number: null };
+        const box = { players: [{ ...player, number: '17' }], lines: [] };
+        expect(withRoster({ ...record, players: [player], box }, [{ id: player.id, number: '74' }]).players[0]?.number).toBe('17');
+    });
+
     it("prefers the game's own record, then its season's entry, then the one for all seasons", () => {
         const record = scorebook().record();
         const player = { ...record.players[0], number: null, bats: null };
