@@ -37,13 +37,7 @@ export default function Placeholder({ kind = 'empty', title, detail, icon, actio
                 </Label>
             )}
             {action && (
-                <Button
-                    mode="contained"
-                    buttonColor={colors.primary}
-                    textColor={colors.onPrimary}
-                    onPress={action.onPress}
-                    contentStyle={styles.button}
-                >
+                <Button mode="contained" onPress={action.onPress} contentStyle={styles.button}>
                     {action.label}
                 </Button>
             )}

@@ -1,9 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { DefaultTheme, PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
+import { Icon, type IconName } from '@/components/common';
 import type { AppStore } from '@/state';
 import { darkTheme, lightTheme, ThemeContext } from '@/styles';
 import ToastHost from './ToastHost';
+
+// Paper's `icon` props take the names of our own SVG icons.
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+    icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
+};
 
 interface AppProvidersProps {
     store: AppStore;
@@ -12,10 +19,15 @@ interface AppProvidersProps {
 
 export default function AppProviders({ store, children }: AppProvidersProps): ReactElement {
     const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+    const paperTheme = useMemo(() => ({ dark: theme.dark, colors: { ...DefaultTheme.colors, ...theme.colors } }), [theme]);
     return (
         <Provider store={store}>
             <ThemeContext value={theme}>
-                <ToastHost>{children}</ToastHost>
+                <ToastHost>
+                    <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+                        {children}
+                    </PaperProvider>
+                </ToastHost>
             </ThemeContext>
         </Provider>
     );

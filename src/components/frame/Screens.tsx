@@ -7,13 +7,9 @@ import { useReducedMotion } from '@/hooks';
 import { language } from '@/locales';
 import { useAppSelector } from '@/state';
 import { useAppTheme } from '@/styles';
-import PaperScope from './PaperScope';
 import ScreenBoundary from './ScreenBoundary';
 
-/** The list opens the app, and does without Paper so as not to wait for it. */
-const layOutScreen = ({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement => (
-    <ScreenBoundary>{route.name === 'index' ? children : <PaperScope>{children}</PaperScope>}</ScreenBoundary>
-);
+const layOutScreen = ({ children }: { children: ReactElement }): ReactElement => <ScreenBoundary>{children}</ScreenBoundary>;
 
 /** Alerts start a frame after the first screen, which would otherwise wait for their code. */
 function LateAlerts(): ReactElement | null {
