@@ -1,17 +1,34 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { Card } from 'react-native-paper';
 import { radius, SELF_CONTAINED, space, useAppTheme } from '@/styles';
 
-export default function Panel({ style, ...view }: ViewProps): ReactElement {
+/** The styles that arrange a view's children, and so belong to a card's inner view. */
+const ARRANGING = /^(padding|gap|rowGap|columnGap|flexDirection|flexWrap|alignItems|justifyContent)/;
+
+/** A card gives each of its children props of its own, such as `index`. This keeps them from ours. */
+const Contents = ({ children }: PropsWithChildren): ReactNode => children;
+
+/** Paper's card, styled like a plain view. To fill its row's height on iOS it needs `flex`: `flexGrow` does not reach inside. */
+export default function Panel({ style, children, ...view }: ViewProps): ReactElement {
     const { colors, palette } = useAppTheme();
+    const rules = Object.entries(StyleSheet.flatten(style) ?? {});
+    const inner = Object.fromEntries(rules.filter(([name]) => ARRANGING.test(name)));
+    const outer = Object.fromEntries(rules.filter(([name]) => !ARRANGING.test(name)));
     return (
-        <View
-            style={[styles.panel, { backgroundColor: colors.surface, boxShadow: `0 1px 4px ${palette.shadow}` }, style]}
+        <Card
+            mode="contained"
+            container={false}
+            style={[styles.card, { backgroundColor: colors.surface, boxShadow: `0 1px 4px ${palette.shadow}` }, outer]}
+            contentStyle={[styles.content, inner]}
             {...view}
-        />
+        >
+            <Contents>{children}</Contents>
+        </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    panel: { borderRadius: radius.card, padding: space.lg, ...SELF_CONTAINED },
+    card: { borderRadius: radius.card, ...SELF_CONTAINED },
+    content: { flexGrow: 1, padding: space.lg },
 });
