@@ -4,7 +4,7 @@ import type { Router } from 'express';
 import type { Logger } from 'pino';
 import type { Decisions, Delay, Game, GameEvent, GameRecord, HeadedRecord, Player, Revisioned, ScoredGame, Team } from '@/domain';
 import type { Limits } from './config/limits';
-import type { Db } from './db';
+import type { Db, TableName, TimeColumn } from './db';
 
 /** Gives the time in epoch milliseconds. */
 export type Clock = () => number;
@@ -66,7 +66,10 @@ export interface GameChange extends ScoredRevision {
 export interface ChangedBatch {
     /** The batch's transaction, in which the games are already written. No other batch runs meanwhile, on any server. */
     db: Db;
+    /** A removed game comes with nothing but its header. */
     changes: GameChange[];
+    /** The batch's number, which only rises. */
+    sequence: number;
     now: number;
 }
 
@@ -76,12 +79,15 @@ export interface DerivedDecisions {
     decisions: Decisions | null;
 }
 
+/** A game, any game of a day, or what one of a feature's `counters` stands for. */
+export type Topic = `game:${string}` | `day:${string}` | 'alerts' | 'season';
+
 /** One live document: it is cached, served with an ETag, and patched over a socket on the same URL. */
 export interface DocumentSource {
     /** The same for all requests that get the same document. */
     key: string;
-    /** It is read again when this game, a game of this day, or the alerts change. */
-    topic: `game:${string}` | `day:${string}` | 'alerts';
+    /** It is read again when this changes. */
+    topic: Topic;
     read(): Promise<Timed<Revisioned>>;
 }
 
@@ -94,4 +100,12 @@ export interface Feature {
     documents?: DocumentRoute;
     /** Runs inside each batch's transaction, so what it writes lands with the games or not at all. */
     onGamesChanged?(batch: ChangedBatch): Promise<DerivedDecisions[] | void>;
+    /** What `onGamesChanged` fills from the games alone. A rebuild empties these, and passes it every game again. */
+    derivedTables?: TableName[];
+    /** Tables with a `game_id`, whose rows go when their game is removed. */
+    gameTables?: TableName[];
+    /** The columns that a delay compares with the clock. Times in them that lie ahead of it are pulled back. */
+    arrivalTimes?: TimeColumn[];
+    /** For each topic of its own, a number that moves whenever the topic's documents may have. */
+    counters?: [Topic, (db: Db) => Promise<number>][];
 }

@@ -29,6 +29,8 @@ export function alertsFeature(context: ServerContext): Feature {
             const { after, delay } = parseInput(querySchema, query);
             return { key: `alerts ${after} ${delay}`, topic: 'alerts', read: () => readAlerts(context, after, delay) };
         },
+        arrivalTimes: [['alerts', 'created_at']],
+        counters: [['alerts', async (db) => (await db.selectFrom('alerts_head').selectAll().executeTakeFirstOrThrow()).position]],
         onGamesChanged({ db, changes, now }) {
             const alerts = changes.flatMap((change) => gameAlertsOf({ ...change, now }));
             return storeAlerts(db, alerts, now);

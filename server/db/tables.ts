@@ -1,10 +1,5 @@
 import type { Kysely } from 'kysely';
 import type { GameStatus } from '@/domain';
-import type { AlertTables } from '../alerts/alerts.tables';
-import type { FeedbackTables } from '../feedback/feedback.tables';
-import type { HistoryTables } from '../stats/stats.tables';
-import type { VideosTable } from '../videos/videos.tables';
-import type { VoteTables } from '../votes/votes.tables';
 
 // One set of queries runs on SQLite and PostgreSQL: dates and JSON are text, times are epoch ms, booleans are 0 or 1.
 
@@ -74,7 +69,8 @@ interface RosterTable {
     entry: string;
 }
 
-export interface Tables extends AlertTables, FeedbackTables, HistoryTables, VoteTables {
+/** Each feature adds its own tables to this interface, in its `.tables.ts`. */
+export interface Tables {
     settings: SettingsTable;
     feed_head: FeedHeadTable;
     games: GamesTable;
@@ -82,8 +78,10 @@ export interface Tables extends AlertTables, FeedbackTables, HistoryTables, Vote
     game_days: GameDaysTable;
     game_players: GamePlayersTable;
     roster: RosterTable;
-    videos: VideosTable;
 }
+
+export type TableName = keyof Tables;
+export type TimeColumn = { [Name in TableName]: [table: Name, column: keyof Tables[Name] & string] }[TableName];
 
 /** The database or a transaction on it. Inside a transaction use only its own handle: on SQLite the outer one waits for ever. */
 export type Db = Kysely<Tables>;

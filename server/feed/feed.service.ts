@@ -116,7 +116,9 @@ export class FeedService {
         if (changes.length > 0) {
             const derived: DerivedDecisions[] = [];
             for (const feature of this.parts.features) {
-                derived.push(...((await feature.onGamesChanged?.({ db: batch.db, changes, now: batch.now })) ?? []));
+                derived.push(
+                    ...((await feature.onGamesChanged?.({ db: batch.db, changes, sequence: batch.sequence, now: batch.now })) ?? [])
+                );
             }
             revisions.push(...(await revise(batch, await this.draftDecisions(batch, derived))));
         }

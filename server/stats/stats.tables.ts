@@ -62,10 +62,12 @@ interface HistoryHeadTable {
     changed_at: number;
 }
 
-export interface HistoryTables {
-    history_games: HistoryGamesTable;
-    history_lines: HistoryLinesTable;
-    history_spells: HistorySpellsTable;
-    history_decisions: HistoryDecisionsTable;
-    history_head: HistoryHeadTable;
+declare module '../db/tables' {
+    interface Tables {
+        history_games: HistoryGamesTable;
+        history_lines: HistoryLinesTable;
+        history_spells: HistorySpellsTable;
+        history_decisions: HistoryDecisionsTable;
+        history_head: HistoryHeadTable;
+    }
 }

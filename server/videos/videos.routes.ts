@@ -62,5 +62,5 @@ export function videosFeature(context: ServerContext): Feature {
             );
             sendJson(request, response, videos);
         });
-    return { router };
+    return { router, gameTables: ['videos'], arrivalTimes: [['videos', 'arrived_at']] };
 }

@@ -7,3 +7,9 @@ export interface VideosTable {
     /** A `Video` as JSON. */
     video: string;
 }
+
+declare module '../db/tables' {
+    interface Tables {
+        videos: VideosTable;
+    }
+}

@@ -35,5 +35,5 @@ export function votesFeature(context: ServerContext): Feature {
             await castVote(context, scored, response.locals.userId, playerId);
             response.json(await readPoll(context, scored, response.locals.userId));
         });
-    return { router, onGamesChanged: noteEnds };
+    return { router, onGamesChanged: noteEnds, gameTables: ['mvp_votes', 'mvp_tallies', 'seen_ends'] };
 }

@@ -10,6 +10,11 @@ export function demand(condition: unknown, reason: string): asserts condition {
     if (!condition) throw new ImpossiblePlay(reason);
 }
 
+/** For a rule that a released engine did not have. It refuses a new event, while a stored one is still scored as it was. */
+export function objectUnless(state: GameState, condition: unknown, reason: string): void {
+    demand(condition || state.isLenient, reason);
+}
+
 export function demandPlayer(state: GameState, side: Side, playerId: string): void {
     const player = state.players.get(playerId);
     demand(player, `${playerId} is not among the game's players`);

@@ -1,6 +1,6 @@
 export { ImpossiblePlay } from './checks';
 export { runsIn } from './runners';
-export { scoreGame } from './scoreGame';
+export { scoreGame, scoreStoredGame } from './scoreGame';
 export { Scorer } from './scorer';
 export { batterOf, defense, namedRunners, offense, slotHeldBy } from './state';
 export type { GameState, Runner } from './state';

@@ -2,6 +2,7 @@ import { inOrderOfPlay, type HeadedRecord } from '../records';
 import type { ScoredGame } from '../schemas/document.schema';
 import { lineupOf, officialLines, playerLines } from './boxScore';
 import { openingWinChance } from './chances';
+import type { ImpossiblePlay } from './checks';
 import { japanesePlayersOf } from './japanesePlayers';
 import { playersOf } from './players';
 import { Scorer } from './scorer';
@@ -9,12 +10,22 @@ import { batterOf, defense, offense } from './state';
 import { isInPlay, summarise } from './summary';
 import { verdictOf } from './verdict';
 
-/** Folds a game's record into everything that a fan sees. Throws `ImpossiblePlay`. */
-export function scoreGame(record: HeadedRecord): ScoredGame {
+function refuse(fault: ImpossiblePlay): void {
+    throw fault;
+}
+
+/** For a record that a server has accepted, perhaps with an earlier and less strict engine. It always scores. */
+export const scoreStoredGame = (record: HeadedRecord): ScoredGame => scoreGame(record, () => {});
+
+/** Folds a game's record into everything that a fan sees. Throws `ImpossiblePlay`, unless `onFault` lets the event pass. */
+export function scoreGame(record: HeadedRecord, onFault: (fault: ImpossiblePlay) => void = refuse): ScoredGame {
     const { header } = record;
     const players = playersOf(record);
     const scorer = new Scorer(header, players, record.id);
-    for (const event of inOrderOfPlay(record.events ?? [])) scorer.apply(event);
+    for (const event of inOrderOfPlay(record.events ?? [])) {
+        const fault = scorer.applyStored(event);
+        if (fault) onFault(fault);
+    }
 
     const { state } = scorer;
     const verdict = verdictOf(state, record.report);

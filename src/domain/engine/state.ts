@@ -57,6 +57,8 @@ export interface OpenAppearance {
 }
 
 export interface GameState {
+    /** Set while a stored event is applied in spite of `objectUnless`. */
+    isLenient?: boolean;
     gameId: string;
     header: Header;
     players: ReadonlyMap<string, Player>;

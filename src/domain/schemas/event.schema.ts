@@ -89,7 +89,7 @@ export const pitchTrackingSchema = z
     })
     .meta({ id: 'PitchTracking' });
 
-const lineupSchema = z
+export const lineupSchema = z
     .strictObject({
         ...stamp,
         kind: z.literal('lineup'),

@@ -16,6 +16,7 @@ import {
     scoreSchema,
     slotSchema,
     teamSchema,
+    textSchema,
     wordingSchema,
 } from './basics.schema';
 import { eventSchema } from './event.schema';
@@ -159,11 +160,19 @@ export const gameUpdateSchema = gameRecordSchema
     })
     .meta({ id: 'GameUpdate', description: 'Any parts of one game. Each part sent replaces the stored one.' });
 
-export const gameBatchSchema = z.strictObject({ games: z.array(gameUpdateSchema).min(1).max(FEED_LIMITS.gamesPerBatch) });
-
-export const batchReceiptSchema = z.object({
-    games: z.array(z.object({ id: idSchema, outcome: z.enum(['created', 'updated', 'unchanged', 'stale']), revision: z.int() })),
+export const gameBatchSchema = z.strictObject({
+    games: z.array(gameUpdateSchema).min(1).max(FEED_LIMITS.gamesPerBatch),
+    writer: textSchema(100).optional().describe('Names the sender. All that give no name count as one writer'),
+    takeOver: z.boolean().optional().describe('Takes these games from the writer that holds them'),
 });
+
+export const gameReceiptSchema = z.object({
+    id: idSchema,
+    outcome: z.enum(['created', 'updated', 'unchanged', 'stale']),
+    revision: z.int(),
+});
+
+export const batchReceiptSchema = z.object({ games: z.array(gameReceiptSchema) });
 
 const rosterEntrySchema = playerSchema
     .omit({ teamId: true, isJapanese: true })
@@ -185,5 +194,7 @@ export type Box = z.infer<typeof boxSchema>;
 /** Everything that the feeds have said of one game. */
 export type GameRecord = z.infer<typeof gameRecordSchema>;
 export type GameUpdate = z.infer<typeof gameUpdateSchema>;
+export type GameBatch = z.infer<typeof gameBatchSchema>;
+export type GameReceipt = z.infer<typeof gameReceiptSchema>;
 export type BatchReceipt = z.infer<typeof batchReceiptSchema>;
 export type RosterEntry = z.infer<typeof rosterEntrySchema>;

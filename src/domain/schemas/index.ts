@@ -8,5 +8,6 @@ export * from './history.schema';
 export * from './moment.schema';
 export * from './play.schema';
 export * from './standings.schema';
+export * from './scorer.schema';
 export * from './video.schema';
 export * from './vote.schema';
