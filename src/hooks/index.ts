@@ -1,3 +1,4 @@
+export * from './useAwake';
 export * from './useDay';
 export * from './useDelay';
 export * from './useGame';

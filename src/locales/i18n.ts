@@ -19,8 +19,10 @@ function ordinal(number: number): string {
     return `${number}${(!isTeen && ORDINAL_ENDINGS[number % 10]) || 'th'}`;
 }
 
-/** The device's, as the app starts. It never changes meanwhile, so no component has to subscribe to it. */
-export const language = deviceLanguages().find((each) => each && each in TEXTS) ?? 'en';
+export const wantedLanguage = (): string => deviceLanguages().find((each) => each && each in TEXTS) ?? 'en';
+
+/** Fixed for a run of the app, so no component has to subscribe to it. The app reloads when the device's changes. */
+export const language = wantedLanguage();
 
 export const i18n = createInstance();
 

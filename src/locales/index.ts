@@ -1,6 +1,6 @@
 export { basesText } from './basesText';
 export { dates } from './dates';
-export { i18n, language, t } from './i18n';
+export { i18n, language, t, wantedLanguage } from './i18n';
 export { inningsText } from './inningsText';
 export { names } from './names';
 export { positionsText } from './positionsText';

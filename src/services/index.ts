@@ -7,4 +7,3 @@ export * from './live/transport';
 export { LocalPush } from './push/localPush';
 export { notifier } from './push/notifier';
 export type * from './push/types';
-export { readUpcomingGames } from './push/upcomingGames';

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle, type ViewProps } from 'react-native';
 import { useAppTheme } from '@/styles';
 
 const WEIGHTS = { regular: '400', medium: '500', semibold: '600', bold: '700' } as const;
 
 export interface LabelProps extends TextProps {
+    'aria-live'?: ViewProps['aria-live'];
     size?: number;
     weight?: keyof typeof WEIGHTS;
     muted?: boolean;
@@ -22,7 +23,9 @@ export default function Label({ size = 14, weight = 'regular', muted, color, ali
         color: color ?? (muted ? colors.onSurfaceVariant : colors.onSurface),
         textAlign: align,
     };
-    return <Text maxFontSizeMultiplier={2} style={[styles.text, look, style]} {...text} />;
+    // On a phone, only a `View` turns `aria-live` into this.
+    const liveRegion = text['aria-live'] === 'off' ? 'none' : text['aria-live'];
+    return <Text maxFontSizeMultiplier={2} accessibilityLiveRegion={liveRegion} style={[styles.text, look, style]} {...text} />;
 }
 
 const styles = StyleSheet.create({

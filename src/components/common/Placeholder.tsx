@@ -22,7 +22,7 @@ export default function Placeholder({ kind = 'empty', title, detail, icon, actio
     return (
         <View style={styles.placeholder}>
             {kind === 'loading' ? (
-                <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
+                <ActivityIndicator size="large" color={colors.primary} accessibilityLabel={t('common.loading')} />
             ) : (
                 <Icon name={icon ?? (isError ? 'alert' : 'ball')} size={56} color={isError ? colors.error : colors.outline} />
             )}

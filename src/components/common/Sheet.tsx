@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Easing, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@/hooks';
 import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 import IconButton from './IconButton';
 import { useBackToClose } from './useBackToClose';
+import { useCloseOnBlur } from './useCloseOnBlur';
 
 interface SheetProps {
     /** Names the dialog to a screen reader. */
@@ -29,6 +30,7 @@ export default function Sheet({ label, header, children, onClose, testID, fitsCo
     const isStill = useReducedMotion();
     const [rise] = useState(() => new Animated.Value(RISE));
     useBackToClose(onClose);
+    useCloseOnBlur(onClose);
     useEffect(() => {
         const timing = { toValue: 0, duration: isStill ? 0 : RISE_MS, easing: Easing.out(Easing.cubic) };
         const animation = Animated.timing(rise, { ...timing, useNativeDriver: Platform.OS !== 'web' });
@@ -46,14 +48,14 @@ export default function Sheet({ label, header, children, onClose, testID, fitsCo
             aria-label={label}
             onRequestClose={onClose}
         >
-            <View style={[styles.frame, margins, { backgroundColor: colors.backdrop }]}>
+            <KeyboardAvoidingView behavior="padding" style={[styles.frame, margins, { backgroundColor: colors.backdrop }]}>
                 <Animated.View
                     testID={testID}
                     accessibilityViewIsModal
                     onAccessibilityEscape={onClose}
                     style={[
                         styles.sheet,
-                        fitsContent && styles.fitted,
+                        !fitsContent && styles.tall,
                         { backgroundColor: colors.background, transform: [{ translateY: rise }] },
                     ]}
                 >
@@ -61,21 +63,24 @@ export default function Sheet({ label, header, children, onClose, testID, fitsCo
                         <View style={styles.title}>{header}</View>
                         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
                     </View>
-                    <ScrollView tabIndex={0} contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + space.xl }]}>
+                    <ScrollView
+                        tabIndex={0}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + space.xl }]}
+                    >
                         {children}
                     </ScrollView>
                 </Animated.View>
                 <Pressable testID="sheet-backdrop" aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-            </View>
+            </KeyboardAvoidingView>
         </Modal>
     );
 }
 
 const styles = StyleSheet.create({
-    fitted: { flexGrow: 0, flexShrink: 1, flexBasis: 'auto', marginTop: 'auto' },
     frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
     sheet: {
-        flex: 1,
+        flexShrink: 1,
         zIndex: 1,
         width: '100%',
         maxWidth: 840,
@@ -84,6 +89,7 @@ const styles = StyleSheet.create({
         borderTopLeftRadius: radius.sheet,
         borderTopRightRadius: radius.sheet,
     },
+    tall: { flex: 1 },
     head: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, paddingLeft: space.xl, paddingRight: space.xs },
     title: { flex: 1, paddingVertical: space.lg },
     body: { padding: space.tight, gap: space.md },

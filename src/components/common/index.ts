@@ -24,3 +24,4 @@ export { default as Tappable } from './Tappable';
 export { default as TeamBadge } from './TeamBadge';
 export { default as TopBar } from './TopBar';
 export type { IconName } from './iconPaths';
+export { useCloseOnBlur } from './useCloseOnBlur';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
-import { FilterPills, Icon, Label, Tappable } from '@/components/common';
+import { FilterPills, Icon, Label, Tappable, useCloseOnBlur } from '@/components/common';
 import { DELAYS, type Delay } from '@/domain';
 import { useDelay } from '@/hooks';
 import { t } from '@/locales';
@@ -14,6 +14,7 @@ export default function DelayControl(): ReactElement {
     const dispatch = useAppDispatch();
     const delay = useDelay();
     const [isOpen, setIsOpen] = useState(false);
+    useCloseOnBlur(() => setIsOpen(false));
     const { fill, text, border } = palette.warning;
     const options = DELAYS.map((value) => ({
         value,

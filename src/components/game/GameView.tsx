@@ -1,9 +1,8 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, type ReactElement } from 'react';
-import { useGame } from '@/hooks';
+import { useAwake, useGame } from '@/hooks';
 import GameFrame from './GameFrame';
 import { GAME_TABS } from './GameTabs';
-import { useAwake } from './useAwake';
 
 /** Game Detail. */
 export default function GameView(): ReactElement {

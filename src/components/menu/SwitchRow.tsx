@@ -24,7 +24,15 @@ export default function SwitchRow({ title, detail, value, disabled, onChange }: 
             disabled={disabled}
             // In a browser, a click on the switch reaches the row too, and asks for the same value.
             onPress={() => onChange(!value)}
-            right={<Switch aria-label={title} color={palette.accent} value={value} disabled={disabled} onValueChange={onChange} />}
+            right={
+                <Switch
+                    accessibilityLabel={title}
+                    color={palette.accent}
+                    value={value}
+                    disabled={disabled}
+                    onValueChange={onChange}
+                />
+            }
         />
     );
 }

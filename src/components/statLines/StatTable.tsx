@@ -38,7 +38,7 @@ export default function StatTable(props: StatTableProps): ReactElement {
     const [explained, setExplained] = useState<TermName>();
     const scroller = useRef<ScrollView>(null);
     useOwnSwipes(scroller);
-    const { pinned, onScroll, currentOffset } = usePinnedColumn();
+    const { pinned, scrollHandlers, currentOffset } = usePinnedColumn();
     const allTerms = termsOf(role);
     const terms = columns.map((name) => allTerms[name]);
     const content = {
@@ -63,7 +63,7 @@ export default function StatTable(props: StatTableProps): ReactElement {
             snapToOffsets={layout.stops}
             showsHorizontalScrollIndicator={false}
             scrollEventThrottle={1}
-            onScroll={onScroll}
+            {...scrollHandlers}
             onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
             style={[styles.scroller, webSnapping(layout.headingWidth)]}
         >

@@ -6,7 +6,7 @@ export type PinnedStyle = Animated.WithAnimatedValue<ViewStyle>;
 
 interface PinnedColumn {
     pinned: PinnedStyle;
-    onScroll: (event: ScrollEvent) => void;
+    scrollHandlers: Record<'onScroll' | 'onMomentumScrollEnd', (event: ScrollEvent) => void>;
     currentOffset: () => number;
 }
 
@@ -22,13 +22,20 @@ export const webSnapping = (pinnedWidth: number): ViewStyle =>
 /** Holds part of each row still while the row scrolls sideways. A row stays one view, so its parts align at any text size. */
 export function usePinnedColumn(): PinnedColumn {
     const [offset] = useState(() => new Animated.Value(0));
-    return useMemo(() => {
+    const [, setRestingAt] = useState(0);
+    const scrolling = useMemo(() => {
         const latest = { x: 0 };
         const listener = ({ nativeEvent }: ScrollEvent): void => void Object.assign(latest, nativeEvent.contentOffset);
-        return {
-            pinned: IS_WEB ? STICKY : { transform: [{ translateX: offset }] },
-            onScroll: Animated.event([{ nativeEvent: { contentOffset: { x: offset } } }], { useNativeDriver: !IS_WEB, listener }),
-            currentOffset: () => latest.x,
+        const onScroll = Animated.event([{ nativeEvent: { contentOffset: { x: offset } } }], {
+            useNativeDriver: !IS_WEB,
+            listener,
+        });
+        // Taps are matched to where React last drew a view. After a scroll from code, as by "More", iOS does not ask for a redraw.
+        const onMomentumScrollEnd = ({ nativeEvent: { contentOffset } }: ScrollEvent): void => {
+            offset.setValue(contentOffset.x);
+            setRestingAt(contentOffset.x);
         };
+        return { scrollHandlers: { onScroll, onMomentumScrollEnd }, currentOffset: () => latest.x };
     }, [offset]);
+    return { ...scrolling, pinned: IS_WEB ? STICKY : { transform: [{ translateX: offset }] } };
 }

@@ -12,7 +12,8 @@ const requestOf = ({ id, title, body, gameId, key }: PushMessage): Omit<Notifica
     content: { title, body, data: { gameId, key } },
 });
 
-let hasAsked = false;
+/** The system's prompt, once it has been shown. That is once a run at most, since the prompt itself leaves the app and returns. */
+let prompt: Promise<Notifications.NotificationPermissionsStatus> | undefined;
 let settingReminders: Promise<unknown> = Promise.resolve();
 
 async function replaceReminders(reminders: Reminder[]): Promise<void> {
@@ -26,7 +27,12 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
 }
 
 export const notifier: Notifier = {
-    isDenied: async () => (await system().getPermissionsAsync()).status === 'denied',
+    async isDenied() {
+        await prompt;
+        const { status, canAskAgain } = await system().getPermissionsAsync();
+        // From Android 13 the status is `denied` before anyone has been asked.
+        return status === 'denied' && (!canAskAgain || prompt !== undefined);
+    },
 
     async requestPermission(name) {
         system().setNotificationHandler({
@@ -37,13 +43,14 @@ export const notifier: Notifier = {
                 shouldSetBadge: false,
             }),
         });
-        // Android shows its prompt only once a channel exists.
-        await system().setNotificationChannelAsync(channelId, { name, importance: system().AndroidImportance.HIGH });
-        // From Android 13 the status is `denied` before anyone has been asked. Once a run, since the prompt itself leaves the app.
+        // Android shows its prompt only once a channel exists. Expo Go refuses to make one, and delivers on a channel of its own.
+        await system()
+            .setNotificationChannelAsync(channelId, { name, importance: system().AndroidImportance.HIGH })
+            .catch(reportNonFatal);
         const { granted, canAskAgain } = await system().getPermissionsAsync();
-        if (granted || !canAskAgain || hasAsked) return granted;
-        hasAsked = true;
-        return (await system().requestPermissionsAsync()).granted;
+        if (granted || !canAskAgain || prompt) return granted;
+        prompt = system().requestPermissionsAsync();
+        return (await prompt).granted;
     },
 
     show: (message) => system().scheduleNotificationAsync({ ...requestOf(message), trigger: { channelId } }),

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { AppState, Linking, Platform } from 'react-native';
 import { scorebook } from '@/domain/testing';
 import '@/locales';
+import { notifier } from '@/services';
 import { callBackend } from '@/services/http';
 import { backendTransport } from '@/services/live/transport';
 import { createAppStore, deviceChanged, favoriteChosen, notifChosen } from '@/state';
@@ -17,7 +18,7 @@ jest.mock('expo-notifications', () => ({
     AndroidImportance: {},
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationHandler: jest.fn(),
-    setNotificationChannelAsync: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => null),
     getPermissionsAsync: jest.fn(),
     requestPermissionsAsync: jest.fn(),
     scheduleNotificationAsync: jest.fn(),
@@ -85,7 +86,7 @@ test("the banner appears as soon as the system's prompt is refused", async () =>
     expect(screen.getByText('Open settings')).toBeTruthy();
 });
 
-test("the favorite's game is set on the device an hour ahead, opens on a tap, and goes with the favorite", async () => {
+test("the favorite's game is set on the device an hour ahead, or two on Android, opens on a tap, and goes with the favorite", async () => {
     permit(true);
     jest.mocked(callBackend).mockResolvedValue({ data: { games: [game], teams } });
     const navigate = jest.spyOn(router, 'navigate').mockReturnValue();
@@ -94,7 +95,11 @@ test("the favorite's game is set on the device an hour ahead, opens on a tap, an
 
     await waitFor(() => expect(system.scheduleNotificationAsync).toHaveBeenCalled());
     const request = system.scheduleNotificationAsync.mock.lastCall?.[0];
-    expect(request).toMatchObject({ content: { title: 'Game schedule' }, trigger: { date: Date.parse('2027-07-10T08:00:00Z') } });
+    expect(request).toMatchObject({
+        content: { title: 'Game schedule', body: expect.stringMatching(/starts at \d+:00/) },
+        trigger: { date: Date.parse(Platform.OS === 'android' ? '2027-07-10T07:00:00Z' : '2027-07-10T08:00:00Z') },
+    });
+    expect(system.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
 
     system.addNotificationResponseReceivedListener.mock.lastCall?.[0]({ notification: { request } } as never);
     expect(navigate).toHaveBeenCalledWith(`/game/${game.id}`);
@@ -146,11 +151,23 @@ test('the tap that started the app opens its game', async () => {
     expect(navigate.mock.calls).toEqual([[`/game/${game.id}`]]);
 });
 
-test('permission is asked for with the first topic, and not again on each return', async () => {
+test('alerts arrive where no channel can be made, as in Expo Go on Android', async () => {
+    permit(true);
+    system.setNotificationChannelAsync.mockRejectedValueOnce(new Error('No channel provider'));
+    await startAsTigersFan();
+    sendRun(1, 'npb-5');
+    expect(system.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test('permission is asked for once, with the first topic, and counts as denied only after that', async () => {
     const status = Platform.OS === 'android' ? 'denied' : 'undetermined';
     system.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true, status } as never);
     system.requestPermissionsAsync.mockResolvedValue({ granted: false } as never);
+    expect(await notifier.isDenied()).toBe(false);
+
     const store = await startAsTigersFan();
     for (const isInForeground of [false, true]) await act(async () => store.dispatch(deviceChanged({ isInForeground })));
     expect(system.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+    system.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true, status: 'denied' } as never);
+    expect(await notifier.isDenied()).toBe(true);
 });
