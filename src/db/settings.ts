@@ -7,17 +7,27 @@ const VERSION = 1;
 export interface Settings {
     favoriteTeamId: string | null;
     pinFavorite: boolean;
+    /** She has waved away the list's line that leads to choosing a team. */
+    isPinHintDismissed: boolean;
     delay: Delay;
     /** Only the items that the fan has touched. */
     notif: NotifChoices;
     pushToken: string | null;
 }
 
-export const DEFAULT_SETTINGS: Settings = { favoriteTeamId: null, pinFavorite: true, delay: 0, notif: {}, pushToken: null };
+export const DEFAULT_SETTINGS: Settings = {
+    favoriteTeamId: null,
+    pinFavorite: true,
+    isPinHintDismissed: false,
+    delay: 0,
+    notif: {},
+    pushToken: null,
+};
 
 const IS_VALID: Record<keyof Settings, (value: unknown) => boolean> = {
     favoriteTeamId: (value) => typeof value === 'string' && findClub(value) !== undefined,
     pinFavorite: (value) => typeof value === 'boolean',
+    isPinHintDismissed: (value) => typeof value === 'boolean',
     delay: (value) => DELAYS.some((delay) => delay === value),
     notif: (value) => value instanceof Object && Object.values(value).every((isOn) => typeof isOn === 'boolean'),
     pushToken: (value) => typeof value === 'string',

@@ -3,7 +3,7 @@ import type { DayDocument } from '@/domain';
 import { dayResource } from '@/state';
 import { useLiveDocument, type LiveDocument } from './useLiveDocument';
 
-export function useDay(date: string, isCovered?: boolean): LiveDocument<DayDocument> {
-    const resource = useMemo(() => dayResource(date), [date]);
+export function useDay(date: string | null, isCovered?: boolean): LiveDocument<DayDocument> {
+    const resource = useMemo(() => (date ? dayResource(date) : null), [date]);
     return useLiveDocument(resource, isCovered);
 }

@@ -10,24 +10,27 @@ export interface LiveDocument<Document> extends Watched<Document> {
 
 const NOTHING_YET: Watched<never> = { updatedAt: null, isStale: false, error: null };
 
-/** Follows a document at the fan's delay. While `isCovered`, it is kept up to date but causes no redraw. */
+/** Follows a document, if there is one to follow, at the fan's delay. While `isCovered`, it is kept up to date but causes no redraw. */
 export function useLiveDocument<Document extends Revisioned>(
-    resource: Resource<Document>,
+    resource: Resource<Document> | null,
     isCovered = false
 ): LiveDocument<Document> {
     const dispatch = useAppDispatch();
     const delay = useDelay();
-    useEffect(() => dispatch(watchDocument(resource, delay)), [dispatch, resource, delay]);
+    useEffect(() => (resource ? dispatch(watchDocument(resource, delay)) : undefined), [dispatch, resource, delay]);
 
     const watched = useAppSelector(
         ({ scores }) => {
-            const found = scores[resource.path] as WatchedDocument<Document> | undefined;
+            const found = resource ? (scores[resource.path] as WatchedDocument<Document> | undefined) : undefined;
             // One read at a shorter delay would spoil the game.
             return found && found.delay >= delay ? found : undefined;
         },
         (shown, next) => shown === next || (isCovered && shown?.document !== undefined && shown.path === next?.path)
     );
-    const refresh = useCallback(() => dispatch(refreshDocument(resource.path)), [dispatch, resource]);
+    const refresh = useCallback(
+        async () => (resource ? dispatch(refreshDocument(resource.path)) : undefined),
+        [dispatch, resource]
+    );
     return useMemo(() => {
         const { document, updatedAt, isStale, error } = watched ?? NOTHING_YET;
         return { document, updatedAt, isStale, error, refresh };

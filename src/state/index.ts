@@ -5,11 +5,19 @@ export * from './api';
 export { deviceChanged } from './device/deviceSlice';
 export { useSendFeedbackMutation } from './feedback/feedbackApi';
 export { launch } from './launch';
-export { delayChosen, favoriteChosen, notifChosen, pinChosen, pushTokenChanged } from './preferences/preferencesSlice';
+export {
+    delayChosen,
+    favoriteChosen,
+    notifChosen,
+    pinChosen,
+    pinHintDismissed,
+    pushTokenChanged,
+} from './preferences/preferencesSlice';
 export * from './scores/historyApi';
 export * from './scores/resources';
 export type { WatchedDocument } from './scores/scoresSlice';
 export * from './scores/watching';
+export * from './standings/standingsResources';
 export { historyPath, linesBefore } from './stats/statsApi';
 export * from './store';
 export { useVideosQuery } from './videos/videosApi';

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { batteryOf } from '@/components/lineups';
 import { PlayerName } from '@/components/players';
 import { Fact, Section } from '@/components/statLines';
-import { playerIn, teamOn, type ScoredGame, type Side, type StatRole } from '@/domain';
+import { isUpcoming, playerIn, teamOn, type ScoredGame, type Side, type StatRole } from '@/domain';
 import { dates, language, names, t } from '@/locales';
 import HomeRuns from './HomeRuns';
 import TeamLine from './TeamLine';
@@ -41,7 +41,9 @@ export default function GameFacts({ scored }: { scored: ScoredGame }): ReactElem
             <Fact name={t('boxScore.facts.tournament')}>{listed([names.wording(game.tournament), names.wording(game.round)])}</Fact>
             <Fact name={t('boxScore.facts.park')}>{names.wording(game.park)}</Fact>
             <Fact name={t('boxScore.facts.start')}>
-                {`${dates.day(game.startTime ?? game.date)} ${dates.time(game.startTime)}`}
+                {game.startTime || isUpcoming(game)
+                    ? `${dates.day(game.startTime ?? game.date)} ${dates.time(game.startTime)}`
+                    : dates.day(game.date)}
             </Fact>
             <Fact name={t('boxScore.facts.umpires')}>
                 {listed(umpires.map(({ post, name }) => `${t(`boxScore.post.${post}`)}\u00a0${names.wording(name)}`))}

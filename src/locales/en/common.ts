@@ -15,7 +15,13 @@ export default {
     demoData: 'Demo data',
     farm: 'Farm',
     timeUnknown: 'TBD',
-    formats: { day: 'ddd, MMM D', dayWithYear: 'ddd, MMM D, YYYY', shortDay: 'MMM D', time: 'HH:mm' },
+    formats: {
+        day: 'ddd, MMM D',
+        dayWithYear: 'ddd, MMM D, YYYY',
+        shortDay: 'MMM D',
+        shortDayWithYear: 'MMM D, YYYY',
+        time: 'HH:mm',
+    },
     genre: { pro: 'Pro', mlb: 'MLB', highschool: 'High School', national: 'National Team' },
     league: { pro_central: 'Central League', pro_pacific: 'Pacific League' },
     status: {

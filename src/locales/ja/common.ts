@@ -17,7 +17,7 @@ export default {
     demoData: 'デモデータ',
     farm: 'ファーム',
     timeUnknown: '未定',
-    formats: { day: 'M月D日(ddd)', dayWithYear: 'YYYY年M月D日(ddd)', shortDay: 'M/D', time: 'HH:mm' },
+    formats: { day: 'M月D日(ddd)', dayWithYear: 'YYYY年M月D日(ddd)', shortDay: 'M/D', shortDayWithYear: 'YYYY/M/D', time: 'HH:mm' },
     genre: { pro: 'プロ野球', mlb: 'MLB', highschool: '高校野球', national: '日本代表' },
     league: { pro_central: 'セ・リーグ', pro_pacific: 'パ・リーグ' },
     status: {

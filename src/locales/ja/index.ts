@@ -16,3 +16,4 @@ export { default as mvp } from './mvp';
 export { default as pitches } from './pitches';
 export { default as players } from './players';
 export { default as plays } from './plays';
+export { default as standings } from './standings';

@@ -14,6 +14,9 @@ export const preferencesSlice = createSlice({
         pinChosen(state, { payload }: PayloadAction<boolean>) {
             state.pinFavorite = payload;
         },
+        pinHintDismissed(state) {
+            state.isPinHintDismissed = true;
+        },
         delayChosen(state, { payload }: PayloadAction<Delay>) {
             state.delay = payload;
         },
@@ -27,4 +30,4 @@ export const preferencesSlice = createSlice({
     extraReducers: (builder) => builder.addCase(restorePreferences.fulfilled, (_, { payload }) => payload),
 });
 
-export const { favoriteChosen, pinChosen, delayChosen, notifChosen, pushTokenChanged } = preferencesSlice.actions;
+export const { favoriteChosen, pinChosen, pinHintDismissed, delayChosen, notifChosen, pushTokenChanged } = preferencesSlice.actions;
