@@ -50,7 +50,7 @@ export class GameLog {
         const ordinal = (this.kindCounts.get(body.kind) ?? 0) + 1;
         const event = { id: this.section + ID_LETTERS[body.kind] + ordinal, order: this.order, at: this.time, ...body };
         const objection = this.scorer.offer(event);
-        if (objection) return objection;
+        if (objection) return objection.message;
         this.kindCounts.set(body.kind, ordinal);
         this.order += 1;
         this.events.push(event);

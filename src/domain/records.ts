@@ -18,6 +18,15 @@ export const inOrderOfPlay = (events: GameEvent[]): GameEvent[] =>
 export const numberEvents = (bodies: EventBody[]): GameEvent[] =>
     bodies.map((body, index) => ({ id: `e${index + 1}`, order: index + 1, ...body }));
 
+const resumesPlay = (event: GameEvent): boolean =>
+    event.kind === 'status' ? event.status === 'live' : ['pitch', 'call', 'result', 'running'].includes(event.kind);
+
+/** Whether the log has gone on from where it was, and not merely been corrected or sent for the first time. */
+function hasPlayedOn(before: GameEvent[] = [], after: GameEvent[] = []): boolean {
+    const [last, latest] = [before.findLast(resumesPlay), after.findLast(resumesPlay)];
+    return !!last && !!latest && latest.order > last.order && !before.some(({ id }) => id === latest.id);
+}
+
 export function mergeUpdate(record: GameRecord, update: GameUpdate): GameRecord {
     const merged = { ...record };
     for (const part of WHOLE_PARTS) if (update[part]) Object.assign(merged, { [part]: update[part] });
@@ -26,6 +35,11 @@ export function mergeUpdate(record: GameRecord, update: GameUpdate): GameRecord 
         const byId = new Map(sent.map((event) => [event.id, event]));
         for (const id of update.withdraw ?? []) byId.delete(id);
         merged.events = inOrderOfPlay([...byId.values()]);
+    }
+    // A report has no place in the log, so only here is it known that play came after its suspension.
+    if (!update.report && record.report?.status === 'suspended' && hasPlayedOn(record.events, merged.events)) {
+        const { note: _note, ...report } = record.report;
+        merged.report = { ...report, status: 'live' };
     }
     return merged;
 }
@@ -40,6 +54,8 @@ export function changeBetween(before: GameRecord, after: GameRecord): GameUpdate
     for (const { id } of after.events ?? []) gone.delete(id);
     if (put.length > 0) change.put = put;
     if (gone.size > 0) change.withdraw = [...gone.keys()];
+    // Said again, or the new plays would lift it.
+    if (change.put && after.report?.status === 'suspended') change.report = after.report;
     return Object.keys(change).length > 1 ? change : null;
 }
 

@@ -52,7 +52,7 @@ export class Book {
     offer(event: EventBody): string | null {
         const objection = this.scorer.offer({ ...event, id: 'next', order: this.events.length });
         if (!objection) this.events.push(event);
-        return objection;
+        return objection?.message ?? null;
     }
 
     write(line: Line, event: EventBody): boolean {

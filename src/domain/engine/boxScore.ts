@@ -1,8 +1,9 @@
 import { decisionCountsOf } from '../counts';
-import { isCalledOff, isUpcoming } from '../games';
+import { battingSide, isCalledOff, isUpcoming } from '../games';
 import type { LineupEntry, ScoredGame } from '../schemas/document.schema';
 import type { Box } from '../schemas/feed.schema';
 import { SIDES, type Counts, type Position, type Side, type StatRole } from '../vocabulary';
+import { pitchersOf } from './lines';
 import type { GameState, Stint } from './state';
 import type { Verdict } from './verdict';
 
@@ -13,7 +14,7 @@ type PlayerLines = ScoredGame[StatRole];
 export function officialLines(state: GameState, verdict: Verdict, box: Box | undefined): OfficialLine[] {
     if (isCalledOff(verdict) || isUpcoming(verdict) || (verdict.status !== 'final' && state.plays > 0)) return [];
     return (box?.lines ?? []).flatMap((line) => {
-        const side = SIDES.find((each) => state.header[each].id === state.players.get(line.playerId)?.teamId);
+        const side = line.side ?? SIDES.find((each) => state.header[each].id === state.players.get(line.playerId)?.teamId);
         return side ? [{ ...line, side }] : [];
     });
 }
@@ -25,18 +26,37 @@ function withDecisions(playerId: string, line: Counts, { status, score, decision
     return { ...values, ...decisionCountsOf(decisions, playerId, score?.away === score?.home) };
 }
 
+/** The engine's own count of what the feed has left to judgment. A run that a checkpoint skipped counts as earned. */
+function withProvisional(state: GameState, role: StatRole, line: PlayerLines[number]): PlayerLines[number] {
+    const { playerId, side } = line;
+    const { rbi, er, r }: Counts = line.values;
+    if (role === 'pitching') {
+        if (er !== undefined) return line;
+        const runs = state.runs.filter(({ pitcherId }) => pitcherId === playerId);
+        const unearned = runs.filter(({ isEarned }) => !isEarned).length;
+        return { ...line, provisional: { er: Math.max((r ?? runs.length) - unearned, 0) } };
+    }
+    if (rbi !== undefined) return line;
+    const plays = state.log.flatMap((entry) =>
+        entry.kind === 'result' && entry.batterId === playerId && battingSide(entry.half) === side ? entry : []
+    );
+    return { ...line, provisional: { rbi: plays.reduce((total, play) => total + (play.rbi ?? 0), 0) } };
+}
+
 export function playerLines(state: GameState, verdict: Verdict, official: OfficialLine[], role: StatRole): PlayerLines {
     const hasOwnLines = !isCalledOff(verdict) && (state.plays > 0 || (state.hasStarted && verdict.status !== 'final'));
     return SIDES.flatMap((side) => {
-        const lines = new Map(hasOwnLines ? state.teams[side][role] : []);
+        const team = state.teams[side];
+        const own = role === 'batting' ? team.batting : pitchersOf(team, verdict.status === 'final');
+        const lines = new Map(hasOwnLines ? own : []);
         for (const line of official) {
             if (line.side === side && line[role]) lines.set(line.playerId, { g: 1, ...lines.get(line.playerId), ...line[role] });
         }
-        return [...lines].map(([playerId, values]) => ({
-            playerId,
-            side,
-            values: role === 'pitching' ? withDecisions(playerId, values, verdict) : values,
-        }));
+        return [...lines].map(([playerId, counts]) => {
+            const line = { playerId, side, values: role === 'pitching' ? withDecisions(playerId, counts, verdict) : counts };
+            const hasEveryPlay = own.has(playerId) && hasOwnLines && !verdict.isLogShort;
+            return hasEveryPlay ? withProvisional(state, role, line) : line;
+        });
     });
 }
 

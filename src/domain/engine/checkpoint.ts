@@ -5,10 +5,10 @@ import { BASE_NAMES, SIDES, type Half, type Side } from '../vocabulary';
 import { certainFor } from '../winChance/winChance';
 import { closeAppearance } from './appearances';
 import { winChanceNow } from './chances';
-import { demand, demandPlayer } from './checks';
+import { demand, demandLineups, demandPlayer, repeatedIn } from './checks';
 import { changeSides, settleInning } from './innings';
 import { credit, pitchingLine } from './lines';
-import { defense, hasLineups, offense, placeOf, runnersOn, scoreNow, type Bases, type GameState, type Runner } from './state';
+import { defense, offense, placeOf, runnersOn, scoreNow, type Bases, type GameState, type Runner } from './state';
 import { beginPlay } from './status';
 
 type Checkpoint = EventOf<'checkpoint'>;
@@ -100,9 +100,10 @@ function catchUp(state: GameState, event: Checkpoint): void {
 
 export function applyCheckpoint(state: GameState, event: Checkpoint): void {
     const runnerIds = BASE_NAMES.flatMap((base) => event.runners?.[base] ?? []);
-    demand(hasLineups(state), 'both lineups must come first');
+    demandLineups(state);
     for (const playerId of runnerIds) demandPlayer(state, battingSide(event.half ?? state.half), playerId);
-    demand(new Set(runnerIds).size === runnerIds.length, 'a runner is on two bases');
+    const doubled = repeatedIn(runnerIds);
+    demand(doubled.length === 0, 'on_two_bases', 'a runner is on two bases', ...doubled);
 
     const before = { ...scoreNow(state), outs: state.outs, half: halfNumber(state) };
     const place = placeOf(state, event.id);

@@ -4,6 +4,7 @@ import type { PitchResult } from '../vocabulary';
 import { awaitsResult, batSideAgainst, currentAppearance, situationNow } from './appearances';
 import { demand, demandPlayable } from './checks';
 import { credit, pitchingLine } from './lines';
+import { MISCOUNT } from './resultChecks';
 import { defense, placeOf, type GameState, type OpenAppearance } from './state';
 import { beginPlay } from './status';
 
@@ -15,7 +16,8 @@ const STRIKE_KINDS: Partial<Record<PitchResult, PlateAppearance['strikeThree']>>
 
 function facePitcher(state: GameState, event: EventOf<'pitch' | 'call'>): OpenAppearance {
     demandPlayable(state);
-    demand(!awaitsResult(state), 'the plate appearance is decided, and its result must come first');
+    const wayOut = state.appearance?.isDecided ? '' : `. ${MISCOUNT} the \`balls\` and \`strikes\` that he had`;
+    demand(!awaitsResult(state), 'result_due', `the plate appearance is decided, and its result must come first${wayOut}`);
     beginPlay(state, event);
     const appearance = currentAppearance(state);
     appearance.record.before = situationNow(state);

@@ -1,7 +1,9 @@
-export { ImpossiblePlay } from './checks';
-export { runsIn } from './runners';
+export { runsIn } from './advances';
+export { awaitsResult } from './appearances';
+export { ImpossiblePlay, type RefusalCode } from './checks';
+export { withJudgments } from './judgments';
 export { scoreGame, scoreStoredGame } from './scoreGame';
 export { Scorer } from './scorer';
-export { batterOf, defense, namedRunners, offense, slotHeldBy } from './state';
-export type { GameState, Runner } from './state';
+export { batterOf, defense, hasLineups, namedRunners, offense, runnersOn, slotHeldBy } from './state';
+export type { GameState, Run, Runner, TeamState } from './state';
 export { profilesOf } from './players';

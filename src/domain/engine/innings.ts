@@ -30,6 +30,7 @@ export function enterHalf(state: GameState): void {
 function clearBases(state: GameState): void {
     offense(state).leftOnBase += runnersOn(state.bases).length;
     state.bases = emptyBases();
+    state.shadows = [];
     state.outs = 0;
 }
 

@@ -16,6 +16,12 @@ export const battingLine = (team: TeamState, playerId: string): Counts => lineIn
 export const pitchingLine = (team: TeamState, playerId = team.pitcherId): Counts =>
     lineIn(team.pitching, playerId, FIRST_PITCHING_LINE);
 
+/** Those who have pitched, in order. One who was named but threw nothing is among them only while he is still to pitch. */
+export function pitchersOf(team: TeamState, isOver: boolean): Map<string, Counts> {
+    const hasWork = (line: Counts): boolean => Object.entries(line).some(([name, count]) => name !== 'g' && count > 0);
+    return new Map([...team.pitching].filter(([playerId, line]) => hasWork(line) || (!isOver && playerId === team.pitcherId)));
+}
+
 /** Adds to a count. An unknown amount makes the count unknown for good. */
 export function credit(line: Counts, name: CountName, amount: number | null = 1): void {
     const count = line[name];

@@ -1,6 +1,6 @@
 import type { EventOf } from '../schemas/event.schema';
 import { FIELD_POSITIONS, type FieldPosition, type Position } from '../vocabulary';
-import { demand, demandPlayer } from './checks';
+import { demand, demandPlayer, repeatedIn } from './checks';
 import { battingLine, pitchingLine } from './lines';
 import { hasLineups, type GameState, type Stint } from './state';
 
@@ -19,10 +19,14 @@ const starter = (playerId: string, slot: number | null, position: Position): Sti
 export function applyLineup(state: GameState, { side, batters, pitcherId, bench = [] }: EventOf<'lineup'>): void {
     const ids = batters.map(({ playerId }) => playerId);
     const positions = batters.map(({ position }) => position);
-    demand(state.plays === 0, 'a lineup cannot change after the first pitch, except by substitution');
+    demand(state.plays === 0, 'lineup_too_late', 'a lineup cannot change after the first pitch, except by substitution');
     for (const playerId of [...ids, pitcherId, ...bench]) demandPlayer(state, side, playerId);
-    demand(new Set(ids).size === 9, 'a player bats twice in the order');
-    demand(state.header.rules.designatedHitter || !positions.includes('DH'), 'the rules allow no designated hitter');
+    demand(new Set(ids).size === 9, 'bats_twice', 'a player bats twice in the order', ...repeatedIn(ids));
+    demand(
+        state.header.rules.designatedHitter || !positions.includes('DH'),
+        'no_designated_hitter',
+        'the rules allow no designated hitter'
+    );
 
     const team = state.teams[side];
     team.order = batters.map(({ playerId, position }, index) => starter(playerId, index + 1, position));

@@ -5,6 +5,7 @@ import type { Moment } from '../schemas/moment.schema';
 import type { PlateAppearance } from '../schemas/play.schema';
 import { HIT_KINDS, SIDES, type Side } from '../vocabulary';
 import { runsToWalkOff } from './innings';
+import { pitchersOf } from './lines';
 import { runnersOn, slotHeldBy, type GameState } from './state';
 import type { Verdict } from './verdict';
 
@@ -23,7 +24,7 @@ function pitchingMoment(state: GameState, verdict: Verdict, lineScore: Game['lin
     const { innings } = state.header.rules;
     const isFinal = verdict.status === 'final';
     const { hits, runs } = lineScore[otherSide(side)];
-    const [starterId = null, ...relievers] = state.teams[side].pitching.keys();
+    const [starterId = null, ...relievers] = pitchersOf(state.teams[side], isFinal).keys();
     const playerId = relievers.length === 0 ? starterId : null;
 
     const outs = [...state.teams[side].pitching.values()].reduce((total, line) => total + (line.outs ?? 0), 0);

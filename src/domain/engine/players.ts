@@ -1,6 +1,8 @@
 import { fillPlayer } from '../records';
 import type { Player } from '../schemas/basics.schema';
 import type { GameRecord } from '../schemas/feed.schema';
+import type { PlateAppearance } from '../schemas/play.schema';
+import { HANDS, type Hand } from '../vocabulary';
 
 /** 田中 将大 becomes 田中将, Shota Tanaka becomes S. Tanaka, and ウーゴ・ソト becomes H.ソト, by his name in English. */
 function withLetterMore(name: string, shortName: string, player: Player): string {
@@ -42,4 +44,16 @@ export function playersOf(record: GameRecord): Player[] {
         ({ nameKana: _kana, birthDate: _born, hometown: _town, school: _school, ...rest }) => rest
     );
     return tellApart(tellApart(players, 'shortName', 'name'), 'shortNameJa', 'nameJa');
+}
+
+/** A player whose hands no record gives has those that he has been seen to use. */
+export function withSeenHands(players: Player[], appearances: PlateAppearance[]): Player[] {
+    const seen = (hands: (Hand | null)[]): Hand[] => HANDS.filter((hand) => hands.includes(hand));
+    return players.map((player) => {
+        if (player.bats && player.throws) return player;
+        const sides = seen(appearances.map(({ batterId, batSide }) => (batterId === player.id ? batSide : null)));
+        const arms = seen(appearances.map(({ pitcherId, pitchHand }) => (pitcherId === player.id ? pitchHand : null)));
+        const bats = sides.length > 1 ? 'S' : sides[0];
+        return { ...player, bats: player.bats ?? bats ?? null, throws: player.throws ?? arms[0] ?? null };
+    });
 }

@@ -2,12 +2,14 @@ import { isHit, RESULT_RULES } from '../results';
 import type { EventOf, RunnerMove } from '../schemas/event.schema';
 import type { Outcome } from '../schemas/play.schema';
 import type { Base, PlayResult } from '../vocabulary';
+import { isForced, LEAD_RUNNER_FIRST, planAdvances, runsIn, stopAtWinningRun, type Advance } from './advances';
 import { closeAppearance, currentAppearance, situationNow } from './appearances';
 import { demandPlayable } from './checks';
 import { runsToWalkOff, settleInning } from './innings';
 import { battingLine, credit, pitchingLine } from './lines';
 import { checkAgainstCount, checkPlay } from './resultChecks';
-import { carryOut, LEAD_RUNNER_FIRST, planAdvances, runsIn, stopAtWinningRun, type Advance } from './runners';
+import { carryOut } from './runners';
+import { judgedRbi, statedRbi } from './runsBattedIn';
 import { batterOf, defense, offense, type GameState, type OpenAppearance } from './state';
 import { beginPlay } from './status';
 
@@ -15,10 +17,10 @@ const isWalk = (result: PlayResult): boolean => RESULT_RULES[result].counts.incl
 
 function planPlay(state: GameState, { result, moves = [] }: EventOf<'result'>): Advance[] {
     const { batterTo, isAward } = RESULT_RULES[result];
-    const isForced = (base: Base): boolean => LEAD_RUNNER_FIRST.every((behind) => behind >= base || state.bases[behind]);
+    const isPushed = (base: Base): boolean => LEAD_RUNNER_FIRST.every((behind) => behind >= base || state.bases[behind]);
     const usualEnd = (base: Base): RunnerMove['to'] => {
         if (result === 'home_run') return 4;
-        return isAward && isForced(base) ? ((base + 1) as Base | 4) : base;
+        return isAward && isPushed(base) ? ((base + 1) as Base | 4) : base;
     };
     const playerId = batterOf(offense(state));
     const chargedTo = (isWalk(result) && state.appearance?.walkOwnerId) || defense(state).pitcherId;
@@ -27,6 +29,13 @@ function planPlay(state: GameState, { result, moves = [] }: EventOf<'result'>): 
         runner: { playerId, creditTo: playerId, chargedTo, isPlaced: false },
     };
     return [...planAdvances(state, moves, usualEnd), batter];
+}
+
+/** A runner doubled off, or thrown out with no need to run while the batter is out too, was not cut down in the batter's place. */
+function isFieldersChoice({ result, ball }: EventOf<'result'>, advances: Advance[]): boolean {
+    const wasCaught = result === 'sacrifice_fly' || ball?.path === 'line' || ball?.path === 'fly';
+    const isForceOut = (advance: Advance): boolean => advance.from > 0 && advance.to === 'out' && isForced(advance, advances);
+    return !!RESULT_RULES[result].needsRunner && !wasCaught && (advances.at(-1)?.to !== 'out' || advances.some(isForceOut));
 }
 
 /** Rule 9.16(g): a pitcher whose runner is cut down by a fielder's choice answers for the next one instead. */
@@ -47,12 +56,6 @@ function creditedResult(state: GameState, result: PlayResult, advances: Advance[
 
 const holdBatterTo = (advance: Advance, hit: PlayResult): Advance =>
     advance.from === 0 && advance.to !== 'out' ? { ...advance, to: RESULT_RULES[hit].batterTo } : advance;
-
-function runsBattedIn({ result, rbi }: EventOf<'result'>, runs: number): number | null {
-    if (rbi !== undefined) return Math.min(rbi, runs);
-    const goesWithoutSaying = runs === 0 || result === 'home_run' || (RESULT_RULES[result].isAward && runs === 1);
-    return goesWithoutSaying ? runs : null;
-}
 
 function creditLines(state: GameState, { record, strikeoutOwnerId, walkOwnerId }: OpenAppearance, result: PlayResult): void {
     if (result === 'strikeout' && strikeoutOwnerId) record.chargedBatterId = strikeoutOwnerId;
@@ -80,8 +83,7 @@ export function applyResult(state: GameState, event: EventOf<'result'>): void {
     const result = creditedResult(state, event.result, advances);
     if (result !== event.result) advances = advances.map((advance) => holdBatterTo(advance, result));
     if (result !== 'home_run') advances = stopAtWinningRun(state, advances);
-    const wasCaught = result === 'sacrifice_fly' || ball?.path === 'line' || ball?.path === 'fly';
-    if (RESULT_RULES[result].needsRunner && !wasCaught) advances = passOnResponsibility(advances);
+    if (isFieldersChoice(event, advances)) advances = passOnResponsibility(advances);
 
     beginPlay(state, event);
     const appearance = currentAppearance(state);
@@ -91,7 +93,9 @@ export function applyResult(state: GameState, event: EventOf<'result'>): void {
         ...(result === 'strikeout' && appearance.strikeThree && { strikeThree: appearance.strikeThree }),
         ...(advances.at(-1)?.to !== 'out' && { reached: true }),
     };
-    Object.assign(appearance.record, outcome, { rbi: runsBattedIn(event, runsIn(advances)), before: situationNow(state) });
+    const rbi = statedRbi(event, advances);
+    const bestRbi = rbi ?? judgedRbi(event, advances, state.outs);
+    Object.assign(appearance.record, outcome, { rbi, before: situationNow(state) });
     creditLines(state, appearance, result);
     state.log.push({
         ...carryOut(state, event, advances),
@@ -99,6 +103,7 @@ export function applyResult(state: GameState, event: EventOf<'result'>): void {
         kind: 'result',
         batterId: appearance.record.batterId,
         result,
+        ...(runsIn(advances) > 0 && { rbi: bestRbi }),
     });
 
     closeAppearance(state);

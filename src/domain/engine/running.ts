@@ -1,16 +1,17 @@
 import { battingSide } from '../games';
 import type { EventOf } from '../schemas/event.schema';
 import { BASE_NAMES, type Base } from '../vocabulary';
+import { checkAdvances, outsIn, planAdvances, runsIn, stopAtWinningRun, type Advance } from './advances';
 import { awaitsResult, currentAppearance } from './appearances';
-import { demand, demandPlayable, demandPlayer } from './checks';
+import { demand, demandIdle, demandPlayable, demandPlayer } from './checks';
 import { runsToWalkOff, settleInning } from './innings';
 import { credit, pitchingLine } from './lines';
-import { carryOut, checkAdvances, outsIn, planAdvances, runsIn, stopAtWinningRun, type Advance } from './runners';
-import { batterOf, defense, offense, placeOf, runnersOn, type GameState } from './state';
+import { carryOut } from './runners';
+import { defense, placeOf, type GameState } from './state';
 import { beginPlay } from './status';
 
 function planPlay(state: GameState, { play, moves }: EventOf<'running'>): Advance[] {
-    demand(!moves?.some(({ from }) => from === 0), 'the batter moves only on a result');
+    demand(!moves?.some(({ from }) => from === 0), 'batter_moves_early', 'the batter moves only on a result');
     const everyoneMovesUp = play === 'balk' && !moves;
     return planAdvances(state, moves ?? [], (base) => (everyoneMovesUp ? ((base + 1) as Base | 4) : base)).map((advance) => ({
         ...advance,
@@ -25,7 +26,11 @@ export function applyRunning(state: GameState, event: EventOf<'running'>): void 
     const advances = planPlay(state, event);
     checkAdvances(state, advances);
     const endsHalf = state.outs + outsIn(advances) === 3 || runsIn(advances) >= runsToWalkOff(state);
-    demand(!(endsHalf && awaitsResult(state)), "the plate appearance is decided, so this belongs in its result's moves");
+    demand(
+        !(endsHalf && awaitsResult(state)),
+        'result_due',
+        "the plate appearance is decided, so this belongs in its result's moves"
+    );
 
     beginPlay(state, event);
     currentAppearance(state);
@@ -37,13 +42,11 @@ export function applyRunning(state: GameState, event: EventOf<'running'>): void 
 export function applyPlacedRunner(state: GameState, event: EventOf<'placed_runner'>): void {
     const { playerId, base } = event;
     const { tieBreak } = state.header.rules;
-    const team = offense(state);
     demandPlayable(state);
     demandPlayer(state, battingSide(state.half), playerId);
-    demand(tieBreak && state.inning >= tieBreak.fromInning, `the rules place no runner in inning ${state.inning}`);
-    demand(!state.bases[base], `${BASE_NAMES[base - 1]} is taken`);
-    demand(playerId !== batterOf(team), `${playerId} is at bat`);
-    demand(!runnersOn(state.bases).some((runner) => runner.playerId === playerId), `${playerId} is on base already`);
+    demand(tieBreak && state.inning >= tieBreak.fromInning, 'no_tie_break', `the rules place no runner in inning ${state.inning}`);
+    demand(!state.bases[base], 'base_taken', `${BASE_NAMES[base - 1]} is taken`, state.bases[base]?.playerId ?? '');
+    demandIdle(state, playerId);
 
     beginPlay(state, event);
     state.bases[base] = { playerId, creditTo: playerId, chargedTo: defense(state).pitcherId, isPlaced: true };

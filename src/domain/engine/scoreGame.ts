@@ -4,7 +4,7 @@ import { lineupOf, officialLines, playerLines } from './boxScore';
 import { openingWinChance } from './chances';
 import type { ImpossiblePlay } from './checks';
 import { japanesePlayersOf } from './japanesePlayers';
-import { playersOf } from './players';
+import { playersOf, withSeenHands } from './players';
 import { Scorer } from './scorer';
 import { batterOf, defense, offense } from './state';
 import { isInPlay, summarise } from './summary';
@@ -21,7 +21,8 @@ export const scoreStoredGame = (record: HeadedRecord): ScoredGame => scoreGame(r
 export function scoreGame(record: HeadedRecord, onFault: (fault: ImpossiblePlay) => void = refuse): ScoredGame {
     const { header } = record;
     const players = playersOf(record);
-    const scorer = new Scorer(header, players, record.id);
+    // The record's own list comes too, since it has a man who plays for both sides once for each.
+    const scorer = new Scorer(header, [...(record.players ?? []), ...players], record.id);
     for (const event of inOrderOfPlay(record.events ?? [])) {
         const fault = scorer.applyStored(event);
         if (fault) onFault(fault);
@@ -34,7 +35,7 @@ export function scoreGame(record: HeadedRecord, onFault: (fault: ImpossiblePlay)
     const scored: ScoredGame = {
         game: summarise(state, verdict, official, record.details),
         teams: [header.away, header.home],
-        players,
+        players: withSeenHands(players, state.plateAppearances),
         lineup: lineupOf(state, official),
         plateAppearances: state.plateAppearances,
         pitches: state.pitches,

@@ -1,9 +1,8 @@
 import type { Player } from '../schemas/basics.schema';
 import type { EventOf, GameEvent } from '../schemas/event.schema';
 import type { Header } from '../schemas/feed.schema';
-import { SIDES } from '../vocabulary';
 import { applyCheckpoint } from './checkpoint';
-import { demand, ImpossiblePlay } from './checks';
+import { demandHasPitched, demandKnown, ImpossiblePlay } from './checks';
 import { applyCall, applyPitch } from './count';
 import { applyLineup } from './lineups';
 import { applyResult } from './result';
@@ -14,13 +13,13 @@ import { applySubstitution } from './substitution';
 
 function applyDecisions(state: GameState, { win, loss, save, holds }: EventOf<'decisions'>): void {
     for (const playerId of [win, loss, save, ...(holds ?? [])]) {
-        demand(playerId === null || SIDES.some((side) => state.teams[side].pitching.has(playerId)), `${playerId} has not pitched`);
+        if (playerId !== null) demandHasPitched(Object.values(state.teams), playerId);
     }
     state.decisions = { win, loss, save, holds };
 }
 
 function applyNote(state: GameState, { id, order: _order, at: _at, ...note }: EventOf<'note'>): void {
-    demand(!note.playerId || state.players.has(note.playerId), `${note.playerId} is not among the game's players`);
+    if (note.playerId) demandKnown(state, note.playerId);
     state.log.push({ ...placeOf(state, id), ...note });
 }
 
@@ -70,13 +69,13 @@ export class Scorer {
         }
     }
 
-    /** Applies a possible event. Of an impossible one it gives the reason instead. */
-    offer(event: GameEvent): string | null {
+    /** Applies a possible event. Of an impossible one it gives the refusal instead. */
+    offer(event: GameEvent): ImpossiblePlay | null {
         try {
             this.apply(event);
             return null;
         } catch (error) {
-            if (error instanceof ImpossiblePlay) return error.message;
+            if (error instanceof ImpossiblePlay) return error;
             throw error;
         }
     }

@@ -13,6 +13,30 @@ export interface Runner {
     isPlaced: boolean;
 }
 
+/** A run that was scored on a play. */
+export interface Run {
+    eventId: string;
+    /** The base that he scored from; 0 is the batter. */
+    from: 0 | Base;
+    playerId: string;
+    pitcherId: string;
+    /** The engine's own judgment can still turn to earned until the half ends. */
+    isEarned: boolean;
+    /** The feed or the rules have settled `isEarned`. */
+    isStated: boolean;
+}
+
+/** A runner as he would stand had there been no error or passed ball in this half. */
+export interface Shadow {
+    /** Where he really is: 0 at bat, 4 once he has scored. */
+    realBase: number;
+    /** Null if he would not be on base at all. */
+    base: number | null;
+    /** The pitchers for whom he counts as an out. */
+    isOutFor: string[];
+    run?: Run;
+}
+
 export type Bases = Record<Base, Runner | null>;
 
 /** One player's time in one role. A two-way starter has two, and either can end alone. */
@@ -30,6 +54,8 @@ export interface TeamState {
     order: Stint[];
     stints: Stint[];
     bench: string[];
+    /** All who may play for the team. */
+    roster: ReadonlySet<string>;
     pitcherId: string;
     /** Where the pitcher last batted; null while a designated hitter bats for him. */
     pitcherSlot: number | null;
@@ -74,6 +100,9 @@ export interface GameState {
     balls: number;
     strikes: number;
     bases: Bases;
+    /** Lead runner first. */
+    shadows: Shadow[];
+    runs: Run[];
     teams: BySide<TeamState>;
     appearance: OpenAppearance | null;
     /** The latest half in which there was play. */
@@ -91,10 +120,11 @@ export interface GameState {
 
 export const emptyBases = (): Bases => ({ 1: null, 2: null, 3: null });
 
-const newTeam = (): TeamState => ({
+const newTeam = (teamId: string, players: Player[]): TeamState => ({
     order: [],
     stints: [],
     bench: [],
+    roster: new Set(players.filter((player) => player.teamId === teamId).map(({ id }) => id)),
     pitcherId: '',
     pitcherSlot: null,
     fielders: {},
@@ -122,7 +152,9 @@ export const newGameState = (gameId: string, header: Header, players: Player[]):
     balls: 0,
     strikes: 0,
     bases: emptyBases(),
-    teams: { away: newTeam(), home: newTeam() },
+    shadows: [],
+    runs: [],
+    teams: { away: newTeam(header.away.id, players), home: newTeam(header.home.id, players) },
     appearance: null,
     lastHalf: null,
     endedByRules: false,

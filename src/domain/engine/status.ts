@@ -20,7 +20,7 @@ export function beginPlay(state: GameState, event: GameEvent): void {
 
 export function applyStatus(state: GameState, event: EventOf<'status'>): void {
     const { status, note, at } = event;
-    demand(status !== 'scheduled' || state.plays === 0, 'a game with plays cannot be scheduled again');
+    demand(status !== 'scheduled' || state.plays === 0, 'already_started', 'a game with plays cannot be scheduled again');
     if (state.endedByRules && status !== 'final' && status !== 'cancelled') return;
 
     // The first pitch tells of the start, so `live` in the log always means that play resumes.

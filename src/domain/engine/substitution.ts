@@ -3,10 +3,10 @@ import type { EventOf } from '../schemas/event.schema';
 import { FIELD_POSITIONS, type Position } from '../vocabulary';
 import { nameOpponents } from './appearances';
 import { displacedFielder, giveSlotBack, joinGame, placeInOrder, positionOf, takeSlot } from './battingOrder';
-import { demand, demandPlayable, demandPlayer } from './checks';
+import { demand, demandIdle, demandPlayable, demandPlayer } from './checks';
 import { pitchingLine } from './lines';
 import { isFieldPosition } from './lineups';
-import { batterOf, defense, offense, placeOf, runnersOn, type GameState, type Runner, type Stint, type TeamState } from './state';
+import { defense, placeOf, runnersOn, type GameState, type Runner, type Stint, type TeamState } from './state';
 
 type Substitution = EventOf<'substitution'>;
 
@@ -19,7 +19,7 @@ const ROLE_POSITIONS: Partial<Record<Substitution['role'], Position>> = {
 
 function runnerToReplace(state: GameState, { side, base }: Substitution): Runner {
     const runner = base && side === battingSide(state.half) && state.bases[base];
-    demand(runner, 'there is no such runner to replace');
+    demand(runner, 'no_such_runner', 'there is no such runner to replace');
     return runner;
 }
 
@@ -42,7 +42,7 @@ function usualSlot(state: GameState, event: Substitution, position: Position): n
             : (placeInOrder(team, isFieldPosition(position) ? team.fielders[position] : undefined) ??
               team.order.find((stint) => positionOf(stint) === position) ??
               displacedFielder(team));
-    demand(outgoing, 'it is not clear whom he replaces, so give his slot');
+    demand(outgoing, 'slot_unclear', 'it is not clear whom he replaces, so give his slot', event.playerId);
     return outgoing.slot;
 }
 
@@ -51,12 +51,19 @@ function checkEntry(state: GameState, { side, playerId, slot }: Substitution, po
     const own = placeInOrder(team, playerId);
     demand(
         !own || (position !== 'PH' && position !== 'PR' && (slot ?? own.slot) === own.slot),
-        `${playerId} already bats ${own?.slot}`
+        'already_in_order',
+        `${playerId} already bats ${own?.slot}`,
+        playerId
     );
     // Changes made in one break are made together, whatever their order in the feed.
     const stints = team.stints.filter((stint) => stint.playerId === playerId);
     const hasLeft = stints.length > 0 && stints.every(({ leftAt }) => leftAt !== null && leftAt < state.plays);
-    demand(!hasLeft || ['exhibition', 'allstar'].includes(state.header.phase), `${playerId} has left the game`);
+    demand(
+        !hasLeft || ['exhibition', 'allstar'].includes(state.header.phase),
+        'has_left',
+        `${playerId} has left the game`,
+        playerId
+    );
 }
 
 /** Returns the pitcher who is relieved. */
@@ -105,8 +112,7 @@ function enter(state: GameState, event: Substitution, position: Position): strin
 /** The hurt player stays in the game, and whatever his stand-in does on the bases is his. */
 function standIn(state: GameState, event: Substitution): string {
     const runner = runnerToReplace(state, event);
-    const busy = [batterOf(offense(state)), ...runnersOn(state.bases).map(({ playerId }) => playerId)];
-    demand(!busy.includes(event.playerId), `${event.playerId} is at bat or on base`);
+    demandIdle(state, event.playerId);
     runner.playerId = event.playerId;
     return runner.creditTo;
 }
@@ -116,7 +122,7 @@ export function applySubstitution(state: GameState, event: Substitution): void {
     const position = ROLE_POSITIONS[role] ?? event.position;
     demandPlayable(state);
     demandPlayer(state, side, playerId);
-    demand(position, 'a fielder needs a position');
+    demand(position, 'needs_position', 'a fielder needs a position', playerId);
     const replacedId = role === 'temporary_runner' ? standIn(state, event) : enter(state, event, position);
     state.log.push({ ...placeOf(state, event.id), kind: 'substitution', side, role, playerId, replacedId, position });
 }

@@ -9,6 +9,7 @@ import type { BySide, Position, Side } from '../vocabulary';
 import { opponentsNow } from './appearances';
 import type { OfficialLine } from './boxScore';
 import { gameWinChance } from './chances';
+import { pitchersOf } from './lines';
 import { momentsOf } from './moments';
 import { defense, emptyBases, hasLineups, namedRunners, offense, type GameState } from './state';
 import type { Verdict } from './verdict';
@@ -37,7 +38,7 @@ type Situation = Pick<Game, 'inning' | 'half' | 'isBetweenHalves' | 'outs' | 'ba
 
 function situationOf(state: GameState, verdict: Verdict): Situation {
     if (!isInPlay(state, verdict)) {
-        const last = verdict.status === 'final' ? state.lastHalf : null;
+        const last = verdict.reported?.lastHalf ?? (verdict.status === 'final' ? state.lastHalf : null);
         const atRest = {
             isBetweenHalves: false,
             outs: 0,
@@ -62,21 +63,24 @@ function situationOf(state: GameState, verdict: Verdict): Situation {
 
 function lineScoreRow(state: GameState, verdict: Verdict, official: OfficialLine[], side: Side, innings: number): LineScoreRow {
     const team = state.teams[side];
-    const logged = innings > 0 && !verdict.isLogShort ? team : null;
+    const { reported } = verdict;
+    const logged = innings > 0 && !verdict.isLogShort && !reported ? team : null;
+    const given = reported?.lineScore?.[side];
     const ours = official.filter((line) => line.side === side);
     // A half that was called off before it ended has no zero: the side never had its full turn.
     const { lastHalf } = state;
     const isCutShort = verdict.status === 'final' && lastHalf && !lastHalf.isOver && battingSide(lastHalf.half) === side;
     const runsIn = (index: number): number | null => {
+        if (given) return given.innings[index] ?? null;
         const runs = team.innings[index] ?? null;
         return runs === 0 && isCutShort && index === lastHalf.inning - 1 ? null : runs;
     };
     return {
         innings: Array.from({ length: innings }, (_, index) => runsIn(index)),
         runs: verdict.score?.[side] ?? null,
-        hits: sumCounts(ours.flatMap((line) => line.batting ?? [])).h ?? logged?.hits ?? null,
+        hits: sumCounts(ours.flatMap((line) => line.batting ?? [])).h ?? given?.hits ?? logged?.hits ?? null,
         // A pitcher with no batting line may have made an error that the box does not show.
-        errors: sumCounts(ours.map((line) => line.batting ?? {})).e ?? logged?.errors ?? null,
+        errors: sumCounts(ours.map((line) => line.batting ?? {})).e ?? given?.errors ?? logged?.errors ?? null,
     };
 }
 
@@ -122,15 +126,16 @@ function coverageOf(state: GameState, verdict: Verdict, official: OfficialLine[]
 /** The `Game` record: all that a card in the list shows. */
 export function summarise(state: GameState, verdict: Verdict, official: OfficialLine[], details: Details = {}): Game {
     const { header, teams } = state;
-    const { score, isLogShort: _isLogShort, ...standing } = verdict;
+    const { score, isLogShort: _isLogShort, reported: _reported, ...standing } = verdict;
     const start = header.startTime ?? state.firstPitchAt;
     const date = start ? japanDate(start) : header.date;
     const situation = situationOf(state, verdict);
-    const lineScore = forBoth((side) => lineScoreRow(state, verdict, official, side, situation.inning ?? 0));
+    const inningsShown = state.plays === 0 && verdict.reported && !verdict.reported.lineScore ? 0 : (situation.inning ?? 0);
+    const lineScore = forBoth((side) => lineScoreRow(state, verdict, official, side, inningsShown));
     const isVoid = isCalledOff(verdict);
     const awaitsFirstPitch = state.plays === 0 && !isVoid && verdict.status !== 'final';
     const listedStarter = (side: Side): string | null =>
-        teams[side].pitching.keys().next().value ?? details.probableStarters?.[side] ?? null;
+        pitchersOf(teams[side], false).keys().next().value ?? details.probableStarters?.[side] ?? null;
 
     return {
         id: state.gameId,

@@ -3,6 +3,7 @@ import type { Decisions, Wording } from '../schemas/basics.schema';
 import type { Game } from '../schemas/document.schema';
 import type { Report } from '../schemas/feed.schema';
 import { SIDES, type BySide, type GameStatus } from '../vocabulary';
+import { reportedProgress, reportedScore, type Progress } from './reportedInnings';
 import { scoreNow, type GameState } from './state';
 
 /** How the game stands, once the log and the official report are weighed together. */
@@ -13,24 +14,25 @@ export interface Verdict extends Pick<Game, 'ending' | 'isCalled' | 'endedAt'> {
     decisions: Decisions | null;
     /** The report ends a game whose log stops short, so the log's totals are not the game's. */
     isLogShort: boolean;
+    /** What the report says of the innings, where the log does not tell them. */
+    reported: (Progress & Pick<Report, 'lineScore'>) | null;
 }
 
-function endingOf(state: GameState, score: BySide<number>): Game['ending'] {
-    const { lastHalf, endedByRules, header } = state;
+function endingOf({ lastHalf, endedByRules }: Progress, { header }: GameState, score: BySide<number>): Game['ending'] {
     if (!lastHalf || score.home <= score.away) return null;
     if (lastHalf.half === 'top') return lastHalf.isOver ? 'home_half_not_needed' : null;
     return !lastHalf.isOver && (endedByRules || lastHalf.inning >= header.rules.innings) ? 'walk_off' : null;
 }
 
-function endedEarly({ lastHalf, status, endedByRules, header }: GameState): boolean {
-    if (!lastHalf || status !== 'final') return false;
+function endedEarly({ lastHalf, endedByRules }: Progress, { header }: GameState): boolean {
+    if (!lastHalf) return false;
     return lastHalf.inning < header.rules.innings || (!endedByRules && header.phase !== 'exhibition');
 }
 
 function stopsShort(state: GameState, official: Report | undefined): boolean {
     const { lastHalf, header, teams } = state;
     if (!official || !lastHalf || state.status === 'final') return false;
-    const hasItsScore = SIDES.every((side) => (official.score?.[side] ?? teams[side].runs) === teams[side].runs);
+    const hasItsScore = SIDES.every((side) => (reportedScore(official)?.[side] ?? teams[side].runs) === teams[side].runs);
     return !hasItsScore || (!official.called && lastHalf.inning < header.rules.innings);
 }
 
@@ -39,21 +41,32 @@ function decisionsOf(given: Decisions | null, score: BySide<number> | null): Dec
     return isTie ? { win: null, loss: null, save: null, holds: given?.holds ?? null } : given;
 }
 
+function reportedInnings(official: Report, { header }: GameState): Verdict['reported'] {
+    const progress = reportedProgress(official, header.rules);
+    return progress.lastHalf && !isCalledOff(official) ? { ...progress, lineScore: official.lineScore } : null;
+}
+
 export function verdictOf(state: GameState, report: Report | undefined): Verdict {
     const logIsSilent = state.plays === 0 && isUpcoming(state);
     const overrules = report && (['final', 'cancelled'].includes(report.status) || (logIsSilent && !isUpcoming(report)));
     const official = overrules ? report : undefined;
-    const status = official?.status ?? state.status;
+    // The log still has the score and the situation in which play stopped.
+    const suspension = report?.status === 'suspended' && state.status === 'live' ? report : undefined;
+    const { status } = official ?? suspension ?? state;
 
     const loggedScore = state.plays > 0 || (state.hasStarted && status !== 'final') ? scoreNow(state) : null;
-    const score = isCalledOff({ status }) ? null : (official?.score ?? loggedScore);
-    const stoppage = official?.note ?? (status === state.status ? state.stoppage : null);
-    const standing = { status, score, stoppage, isLogShort: stopsShort(state, official) };
+    const score = isCalledOff({ status }) ? null : ((official && reportedScore(official)) ?? loggedScore);
+    const stoppage = (official ?? suspension)?.note ?? (status === state.status ? state.stoppage : null);
+    const isLogShort = stopsShort(state, official);
+    const reported = official && (state.plays === 0 || isLogShort) ? reportedInnings(official, state) : null;
+    const standing = { status, score, stoppage, isLogShort, reported };
     if (status !== 'final') return { ...standing, ending: null, isCalled: false, endedAt: null, decisions: null };
+
+    const knowsLastHalf = reported ? !!reported.lineScore : !isLogShort;
     return {
         ...standing,
-        ending: score && !standing.isLogShort ? endingOf(state, score) : null,
-        isCalled: official?.called ?? endedEarly(state),
+        ending: score && knowsLastHalf ? endingOf(reported ?? state, state, score) : null,
+        isCalled: official?.called ?? ((!!reported || state.status === 'final') && endedEarly(reported ?? state, state)),
         endedAt: state.endedAt ?? official?.endedAt ?? null,
         decisions: decisionsOf(state.decisions ?? report?.decisions ?? null, score),
     };

@@ -50,7 +50,7 @@ export const gameSchema = z
         status: z.enum(STATUSES),
         coverage: z.enum(['score', 'box', 'pitches']),
         scheduledInnings: z.int(),
-        inning: knownInt.describe('Null before the game and with no plays known'),
+        inning: knownInt.describe('Null before the game, and where neither plays nor a report give it'),
         half: z.enum(HALVES).nullable(),
         isBetweenHalves: z.boolean().describe('The half shown has not begun'),
         outs: z.int().min(0).max(2),
@@ -125,6 +125,11 @@ export const revisionFields = {
     revision: z.int().describe('Rises with each change, within an epoch'),
 };
 
+const provisionalSchema = z
+    .object({ rbi: z.int().optional(), er: z.int().optional() })
+    .optional()
+    .describe("The engine's own count from the plays, where `values` lacks it");
+
 const scoredGameSchema = z.object({
     game: gameSchema,
     teams: z.array(teamSchema).describe('The visitor, then the home team'),
@@ -134,9 +139,9 @@ const scoredGameSchema = z.object({
     pitches: z.array(pitchRecordSchema),
     log: z.array(logEntrySchema).describe('Everything but pitches, in order of play'),
     openingWinChance: winChanceSchema.describe('Before the first pitch'),
-    batting: z.array(z.object({ playerId: idSchema, side: z.enum(SIDES), values: battingSchema })),
+    batting: z.array(z.object({ playerId: idSchema, side: z.enum(SIDES), values: battingSchema, provisional: provisionalSchema })),
     pitching: z
-        .array(z.object({ playerId: idSchema, side: z.enum(SIDES), values: pitchingSchema }))
+        .array(z.object({ playerId: idSchema, side: z.enum(SIDES), values: pitchingSchema, provisional: provisionalSchema }))
         .describe('In the order that they pitched'),
     leftOnBase: bySide(z.int()).nullable().describe('In the halves that have ended'),
     fielders: z.partialRecord(z.enum(FIELD_POSITIONS), idSchema).describe('The side in the field'),

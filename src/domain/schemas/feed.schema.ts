@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { GENRES, PHASES, POSITIONS, STATUSES, UMPIRE_POSTS } from '../vocabulary';
+import { GENRES, HALVES, PHASES, POSITIONS, SIDES, STATUSES, UMPIRE_POSTS } from '../vocabulary';
 import {
     baseSchema,
     battingSchema,
@@ -99,16 +99,40 @@ export const detailsSchema = z
     })
     .meta({ id: 'Details' });
 
+const reportedRowSchema = z.strictObject({
+    innings: z.array(scoreSchema.nullable()).max(99).describe('Runs in each inning so far; null for an unplayed half'),
+    hits: scoreSchema.optional(),
+    errors: scoreSchema.optional(),
+});
+
+const addsUpTo = (runs: number, { innings }: z.infer<typeof reportedRowSchema>): boolean =>
+    innings.reduce((total: number, scored) => total + (scored ?? 0), 0) === runs;
+
 const reportSchema = z
     .strictObject({
         status: z.enum(STATUSES),
-        score: bySide(scoreSchema).optional(),
+        score: bySide(scoreSchema).optional().describe('Left out, it is the sum of `lineScore`'),
+        inning: inningSchema.optional().describe('Left out, it is the last in `lineScore`'),
+        half: z.enum(HALVES).optional(),
+        lineScore: bySide(reportedRowSchema).optional().describe('For a game whose plays are not sent'),
         called: z.boolean().optional().describe('Ended early'),
         note: wordingSchema.optional(),
         endedAt: instantSchema.optional(),
         decisions: decisionsSchema.optional().describe('Used where the log has none'),
     })
-    .meta({ id: 'Report', description: 'The official state and score. A final or a no-game here overrules the log.' });
+    .refine(({ score, lineScore }) => !score || !lineScore || SIDES.every((side) => addsUpTo(score[side], lineScore[side])), {
+        path: ['score'],
+        message: 'must be the sum of the line score',
+    })
+    .refine(({ inning, half }) => inning !== undefined || half === undefined, {
+        path: ['inning'],
+        message: 'is needed with a half',
+    })
+    .meta({
+        id: 'Report',
+        description:
+            'The official state and score. A final or a no-game here overrules the log; a suspension does until play goes on.',
+    });
 
 const playerLineFields = { playerId: idSchema, batting: battingSchema.optional(), pitching: pitchingSchema.optional() };
 
@@ -119,6 +143,7 @@ const boxSchema = z
             .array(
                 z.strictObject({
                     ...playerLineFields,
+                    side: z.enum(SIDES).optional().describe('Needed only for a man who plays for both'),
                     slot: slotSchema.optional(),
                     position: z.enum(POSITIONS).optional().describe('How he came into the game'),
                     laterPositions: z.array(z.enum(POSITIONS)).max(12).optional().describe('Those that he moved to, in order'),
@@ -137,7 +162,9 @@ export const gameRecordSchema = z.strictObject({
     id: idSchema,
     header: headerSchema.optional(),
     details: detailsSchema.optional(),
-    players: playersSchema.optional().describe('Everyone whom the log or the details name'),
+    players: playersSchema
+        .optional()
+        .describe('Everyone whom the log or the details name. A man who plays for both sides is listed for each'),
     report: reportSchema.optional(),
     box: boxSchema.optional(),
     before: z

@@ -91,7 +91,14 @@ const playFields = {
 
 export const playEntrySchema = z
     .discriminatedUnion('kind', [
-        z.object({ ...playFields, kind: z.literal('result'), batterId: idSchema, result: z.enum(PLAY_RESULTS), ...outcomeFields }),
+        z.object({
+            ...playFields,
+            kind: z.literal('result'),
+            batterId: idSchema,
+            result: z.enum(PLAY_RESULTS),
+            ...outcomeFields,
+            rbi: z.int().optional().describe("On a scoring play: the feed's count, else the engine's own"),
+        }),
         z.object({ ...playFields, kind: z.literal('running'), play: z.enum(RUNNING_PLAYS), base: baseSchema.optional() }),
     ])
     .meta({ id: 'PlayEntry' });

@@ -1,1 +1,2 @@
 export * from './scorebook';
+export { withoutJudgments } from './withoutJudgments';

@@ -118,6 +118,8 @@ describe('an impossible play', () => {
     it.each([
         ['nobody is on second', (book) => book.pitches('X'), result('single', [{ from: 2, to: 3 }])],
         ['passes or joins', (book) => book.play('single').pitches('X'), result('single')],
+        ['`checkpoint` event with `balls: 4`', (book) => book.pitches('CSBBB'), result('walk')],
+        ['`checkpoint` event with `strikes: 2`', (book) => book.pitches('SSS'), result('single')],
         ['4 outs', (book) => book.outs(2).play('single'), result('double_play', [{ from: 1, to: 'out' }])],
         ['its result must come first', (book) => book.pitches('BBBB'), { kind: 'pitch', result: 'ball' }],
         ['cannot come at 1-0', (book) => book.pitches('B'), result('walk')],
@@ -149,6 +151,17 @@ describe('an impossible play', () => {
         const before = structuredClone(book.state);
         expect(() => book.add(event)).toThrow(reason);
         expect(structuredClone(book.state)).toEqual(before);
+    });
+
+    it('carries a code and the players whom it concerns', () => {
+        const book = scorebook().play('single').pitches('X');
+        const playerIds = [book.player('away', 'b2'), book.player('away', 'b1')];
+        expect(() => book.add(result('single'))).toThrow(expect.objectContaining({ code: 'runner_passes', playerIds }));
+    });
+
+    it("is accepted after the checkpoint that an umpire's miscount needs", () => {
+        const book = scorebook().pitches('CSBBB').add({ kind: 'checkpoint', balls: 4 }).add(result('walk'));
+        expect(book.line('pitching', 'home', 'p1')).toMatchObject({ bb: 1, pitches: 5 });
     });
 
     it('names its event', () => {
