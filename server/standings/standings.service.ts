@@ -7,13 +7,17 @@ export const LAST_DATE = '9999-12-31';
 const pennantRace = (season: number): string => competitionOf({ season, genre: 'pro', isFarm: false, phase: 'regular' });
 
 export const finalsThrough = (view: View, date: string): View['finals'] =>
-    view.finals.where('sequence', '<=', gameOrdersOfDay(date).last);
+    view.finals.where('game_order', '<=', gameOrdersOfDay(date).last);
 
 /** In order of play, and without a final whose score is unknown. */
 export async function resultsOf(finals: View['finals']): Promise<Result[]> {
-    const rows = await finals.select(['sequence', 'away_id', 'home_id', 'winner']).orderBy('sequence').orderBy('game_id').execute();
-    return rows.flatMap(({ sequence, away_id, home_id, winner }) =>
-        winner ? { date: String(sequence).replace(/(....)(..)(..).*/, '$1-$2-$3'), awayId: away_id, homeId: home_id, winner } : []
+    const rows = await finals
+        .select(['game_order', 'away_id', 'home_id', 'winner'])
+        .orderBy('game_order')
+        .orderBy('game_id')
+        .execute();
+    return rows.flatMap(({ game_order, away_id, home_id, winner }) =>
+        winner ? { date: String(game_order).replace(/(....)(..)(..).*/, '$1-$2-$3'), awayId: away_id, homeId: home_id, winner } : []
     );
 }
 

@@ -55,12 +55,12 @@ async function postseasonOf(view: View, teamId: string, season: number, date: st
 export async function summaryOf(view: View, teamId: string, date: string): Promise<Omit<TeamSummary, keyof Revisioned | 'date'>> {
     await checkKnown(view, teamId);
     const finals = finalsThrough(view, date).where(playedBy(teamId)).where('competition', 'not like', '%:farm:%');
-    const latestFirst = finals.orderBy('sequence', 'desc').orderBy('game_id', 'desc');
+    const latestFirst = finals.orderBy('game_order', 'desc').orderBy('game_id', 'desc');
 
     const ahead = await gamesOf(view, teamId, [date, LAST_DATE], GAMES_AHEAD);
     const next = ahead.find(({ game }) => game.date > date && !isCalledOff(game));
     const lastFinal = await latestFirst
-        .where('sequence', '<', gameOrdersOfDay(date).first)
+        .where('game_order', '<', gameOrdersOfDay(date).first)
         .select('game_id')
         .limit(1)
         .executeTakeFirst();

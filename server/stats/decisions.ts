@@ -10,7 +10,7 @@ async function finishedGames(db: Db, competition: string): Promise<FinishedGame[
         .select(['game_id', 'phase', 'away_id', 'home_id', 'winner', 'pitchers'])
         .where('competition', '=', competition)
         .where('valid_to', '=', FOR_EVER)
-        .orderBy('sequence')
+        .orderBy('game_order')
         .orderBy('game_id')
         .execute();
     return rows.map((row) => ({

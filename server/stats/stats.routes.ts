@@ -2,9 +2,11 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { STAT_SCOPES, statLinesOf } from '@/domain';
 import type { Feature, ServerContext } from '../context';
+import type { TimeColumn } from '../db';
 import { delaySchema, idParamsSchema, JsonBody, parseInput } from '../http';
 import { indexGames } from './indexer';
 import { historyOf } from './stats.service';
+import { FINALS_TABLES } from './stats.tables';
 import { createViews } from './view';
 
 // The usual level takes an eighth of the time of a season's splits.
@@ -33,5 +35,16 @@ export function historyFeature(context: ServerContext): Feature {
         });
     }
 
-    return { router, onGamesChanged: indexGames };
+    return {
+        router,
+        onGamesChanged: indexGames,
+        derivedTables: [...FINALS_TABLES, 'history_players', 'history_decisions'],
+        arrivalTimes: [
+            ...FINALS_TABLES.flatMap((table): TimeColumn[] => [
+                [table, 'valid_from'],
+                [table, 'valid_to'],
+            ]),
+            ['history_head', 'changed_at'],
+        ],
+    };
 }

@@ -1,52 +1,99 @@
-import type { Game, Phase, StatRole } from '@/domain';
-import type { FinishedGame } from '@/domain/history';
+import type { CountName, Game, Hand, League, Phase, PitchType, RunnerSituation, StatRole } from '@/domain';
+import type { AppearanceCount, FinishedGame, ZoneCell } from '@/domain/history';
 
 /** The `valid_to` of a current row. */
 export const FOR_EVER = Number.MAX_SAFE_INTEGER;
 
+/** A column for each count, null where it is unknown. */
+export type CountColumns<Name extends string = CountName> = Record<Name, number | null>;
+
 /** A row is never changed: a correction closes it and adds another, so that a reader with a delay still finds the old one. */
-interface Versioned {
+export interface GameRow {
     game_id: string;
     valid_from: number;
     valid_to: number;
     competition: string;
-    sequence: number;
+    /** See `gameOrderOf`. */
+    game_order: number;
 }
 
 /** The finals that count toward later figures. */
-export interface HistoryGamesTable extends Versioned {
+export interface HistoryGamesTable extends GameRow {
     season: number;
     phase: Phase;
     away_id: string;
     home_id: string;
+    away_league: League;
+    home_league: League;
+    /** How many games each team had played before this one, where the feed shows it. */
+    away_played: number | null;
+    home_played: number | null;
+    /** Its number in a series. */
+    series_game: number | null;
     winner: FinishedGame['winner'];
     coverage: Game['coverage'];
     /** `FinishedGame['pitchers']` as JSON. */
     pitchers: string | null;
-    /** Of this row and its lines, to leave them alone when a change moves no figure. */
+    /** Of all the game's rows, to leave them alone when a change moves no figure. */
     digest: string;
 }
 
-/** A player's contribution to one of those games. */
-export interface HistoryLinesTable extends Versioned {
+/** A player's line in one role, for one team, in one of those games. */
+export interface HistoryLinesTable extends GameRow, CountColumns {
     player_id: string;
     role: StatRole;
-    /** The phase, his team, and whether the game gives running totals. The rows that share one are summed. */
-    setting: string;
+    team_id: string;
     opponent_id: string;
-    /** See `packLine` and `packTurn`. */
-    line: string;
-    turns: string;
-    /** For a pitcher, the batter of each turn, with a comma after each. */
-    batter_ids: string;
+    phase: Phase;
+    is_starter: number;
+    /** How many rows he has in `history_appearances`; null for a game with no plays. */
+    plays: number | null;
+    provisional_rbi: number | null;
+    provisional_er: number | null;
+    /** His totals after the game, where the box score prints them. The ERA is in hundredths. */
+    running_w: number | null;
+    running_l: number | null;
+    running_sv: number | null;
+    running_era: number | null;
+    /** His season after the game as JSON, where the feed gave his line before it. */
+    season_line: string | null;
 }
 
-/** A player's lines in one setting against one opponent, joined ahead by `rejoinSpells`. Requests read these, not the lines. */
-export interface HistorySpellsTable extends Omit<HistoryLinesTable, 'game_id' | 'sequence' | 'line'> {
-    /** With commas between. */
-    game_ids: string;
-    last_sequence: number;
-    lines: string;
+/** A finished plate appearance, under the two players who are charged with it. */
+export interface HistoryAppearancesTable extends GameRow, CountColumns<AppearanceCount> {
+    batter_id: string;
+    pitcher_id: string;
+    bat_side: Hand | null;
+    pitch_hand: Hand | null;
+    runners: RunnerSituation;
+    cell: ZoneCell | null;
+    is_pinch: number;
+}
+
+/** A pitcher's pitches of one type in one game. */
+export interface HistoryPitchTypesTable extends GameRow {
+    pitcher_id: string;
+    pitch_type: PitchType | null;
+    thrown: number;
+    whiffs: number;
+    /** How many have a speed, the sum of those speeds, and the highest. */
+    timed: number;
+    speed_sum: number;
+    top_speed: number | null;
+}
+
+/** Each player as his latest game names him. Within a season, a game for his club outranks any other. */
+export interface HistoryPlayersTable {
+    player_id: string;
+    /** See `searchTextOf`. */
+    search_text: string;
+    number: string | null;
+    season: number;
+    is_club_game: number;
+    game_order: number;
+    /** A `Player` and his `Team` as JSON. */
+    player: string;
+    team: string;
 }
 
 /** What was last handed to each game from the running totals, as JSON. */
@@ -62,11 +109,16 @@ interface HistoryHeadTable {
     changed_at: number;
 }
 
+/** The tables that hold a final's rows. */
+export const FINALS_TABLES = ['history_games', 'history_lines', 'history_appearances', 'history_pitch_types'] as const;
+
 declare module '../db/tables' {
     interface Tables {
         history_games: HistoryGamesTable;
         history_lines: HistoryLinesTable;
-        history_spells: HistorySpellsTable;
+        history_appearances: HistoryAppearancesTable;
+        history_pitch_types: HistoryPitchTypesTable;
+        history_players: HistoryPlayersTable;
         history_decisions: HistoryDecisionsTable;
         history_head: HistoryHeadTable;
     }

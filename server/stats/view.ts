@@ -1,7 +1,7 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Delay } from '@/domain';
-import type { GameReader, ServerContext } from '../context';
+import type { GameReader, Listing, ServerContext } from '../context';
 import type { Db, Tables } from '../db';
 import { FOR_EVER } from './stats.tables';
 
@@ -9,17 +9,45 @@ const REMEMBERED_READS = 400;
 
 type Rows<Table extends keyof Tables> = SelectQueryBuilder<Tables, Table, object>;
 
+/** Queries on the finals' rows, to be narrowed further. */
+export interface History {
+    finals: Rows<'history_games'>;
+    lines: Rows<'history_lines'>;
+    appearances: Rows<'history_appearances'>;
+    pitchTypes: Rows<'history_pitch_types'>;
+}
+
+/** The games of some competitions; if it is given, those before a place in `gameOrderOf`'s order, and without one game. */
+interface Span {
+    competitions: string[];
+    before?: number;
+    without?: string;
+}
+
 /** The stored games as a reader with a delay may see them. */
-export interface View {
+export interface View extends History {
     db: Db;
     games: GameReader;
     delay: Delay;
     /** What arrived after this is held back. */
     moment: number;
-    finals: Rows<'history_games'>;
-    spells: Rows<'history_spells'>;
+    narrowed(span: Span): History;
     /** Keeps what `read` gives until a final changes. Whatever else it depends on must be in the key. */
     remember<Value extends object>(key: unknown[], read: () => Promise<Value>): Promise<Value>;
+}
+
+function historyWhere(db: Db, condition: RawBuilder<boolean>): History {
+    return {
+        finals: db.selectFrom('history_games').where(condition),
+        lines: db.selectFrom('history_lines').where(condition),
+        appearances: db.selectFrom('history_appearances').where(condition),
+        pitchTypes: db.selectFrom('history_pitch_types').where(condition),
+    };
+}
+
+export async function listingsById(view: View, gameIds: string[]): Promise<Map<string, Listing>> {
+    const { value } = await view.games.listings([...new Set(gameIds)], view.delay);
+    return new Map(value.map((listing) => [listing.game.id, listing]));
 }
 
 export function createViews({ db, games, clock }: ServerContext): (delay: Delay) => Promise<View> {
@@ -29,13 +57,18 @@ export function createViews({ db, games, clock }: ServerContext): (delay: Delay)
     return async (delay) => {
         const moment = delay === 0 ? FOR_EVER - 1 : clock() - delay * 1000;
         const head = await db.selectFrom('history_head').selectAll().executeTakeFirstOrThrow();
+        const isVisible = sql<boolean>`valid_from <= ${moment} and valid_to > ${moment}`;
         return {
             db,
             games,
             delay,
             moment,
-            finals: db.selectFrom('history_games').where('valid_from', '<=', moment).where('valid_to', '>', moment),
-            spells: db.selectFrom('history_spells').where('valid_from', '<=', moment).where('valid_to', '>', moment),
+            ...historyWhere(db, isVisible),
+            narrowed: ({ competitions, before = FOR_EVER, without = '' }) =>
+                historyWhere(
+                    db,
+                    sql`${isVisible} and competition in (${sql.join(competitions)}) and game_order < ${before} and game_id <> ${without}`
+                ),
             remember<Value extends object>(key: unknown[], read: () => Promise<Value>) {
                 // While a change is held back, the clock alone can alter the answer.
                 if (head.changed_at > moment) return read();

@@ -6,6 +6,7 @@ import * as votes from './003_votes';
 import * as feedback from './004_feedback';
 import * as videos from './005_videos';
 import * as alerts from './006_alerts';
+import * as historyColumns from './008_history_columns';
 
 const MIGRATIONS: Record<string, Migration> = {
     '001_games': games,
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, Migration> = {
     '004_feedback': feedback,
     '005_videos': videos,
     '006_alerts': alerts,
+    '008_history_columns': historyColumns,
 };
 
 /** Applies what is missing, all or nothing. Servers that start together take turns. */

@@ -1,8 +1,8 @@
 import { addCounts, zeroCounts } from '../counts';
 import { RUNNER_SITUATIONS } from '../games';
 import { BATTING_COUNTS, HANDS, PITCHING_COUNTS, type Counts, type Phase, type StatRole, type StatScope } from '../vocabulary';
+import { NO_APPEARANCES, ZONE_CELLS, type AppearanceSum, type Circumstances } from './appearances';
 import { STAT_ROLES, type Contribution } from './contributions';
-import { countTurns, NO_GROUP, NO_TURNS, readerOf, sumTurns, ZONE_CELLS, type TurnReader } from './turns';
 
 /** The scopes that are sums over games. */
 export type SummedScope = Exclude<StatScope, 'game' | 'last5'>;
@@ -10,103 +10,113 @@ export type SummedScope = Exclude<StatScope, 'game' | 'last5'>;
 /** What a player is up against in a game. */
 interface Opposition {
     phase: Phase;
-    opponentId: string;
+    opponentId?: string;
     opposingBatterIds: string[];
+}
+
+/** What a player did in one role: his game lines, and the plate appearances of the games that have plays. */
+export interface Played {
+    lines: Contribution[];
+    appearances: AppearanceSum[];
 }
 
 /** Lines that divide one player's record in one way. A line's key is the prefix and its group. */
 export interface Breakdown {
     role: StatRole;
     prefix: string;
-    /** Game lines are known for box scores too; plate appearances only for games with plays. */
-    basis: 'lines' | 'plays';
+    /** Set where it divides plate appearances, and not game lines. */
+    circumstance?: keyof Circumstances;
     /** Head-to-head is counted for the pitcher, and filed under the batter. */
     isFiledUnderGroup?: boolean;
     namesOpponent?: boolean;
-    /** Whether it has no group for one of these turns, though it should count them all. */
-    misses?(turns: string): boolean;
+    /** Whether it has no group for this plate appearance, though it should count them all. */
+    misses?(appearance: AppearanceSum): boolean;
     /** The groups that a game can add to. */
     groupsOpenIn(opposition: Opposition): readonly string[];
-    /** Where lines are filed under their groups, only the wanted players' are summed. */
-    sumByGroup(contributions: Contribution[], isWanted: (playerId: string) => boolean): Map<string, Counts>;
+    sumByGroup(played: Played): Map<string, Counts>;
 }
 
-export const NO_GAMES: Record<StatRole, Counts> = { batting: zeroCounts(BATTING_COUNTS), pitching: zeroCounts(PITCHING_COUNTS) };
+export const COUNT_NAMES = { batting: BATTING_COUNTS, pitching: PITCHING_COUNTS };
 
-export const noCountsOf = ({ basis, role }: Breakdown): Counts => (basis === 'lines' ? NO_GAMES[role] : NO_TURNS);
+export const noCountsOf = ({ circumstance, role }: Breakdown): Counts =>
+    circumstance ? NO_APPEARANCES : zeroCounts(COUNT_NAMES[role]);
 
-const turnsOf = (contributions: Contribution[]): string => contributions.map(({ turns }) => turns).join('');
+/** Leaves out the items that have no group. */
+function sumsOf<Item extends { counts: Counts }>(
+    items: Item[],
+    groupOf: (item: Item) => string | null | undefined
+): Map<string, Counts> {
+    const sums = new Map<string, Counts>();
+    for (const item of items) {
+        const group = groupOf(item);
+        if (group == null) continue;
+        const sum = sums.get(group);
+        sums.set(group, sum ? addCounts(sum, item.counts) : item.counts);
+    }
+    return sums;
+}
 
 function ofLines(
     role: StatRole,
     suffix: string,
-    groupOf: (game: Omit<Opposition, 'opposingBatterIds'>) => string | null
+    groupOf: (game: Pick<Opposition, 'phase' | 'opponentId'>) => string | undefined
 ): Breakdown {
     return {
         role,
         prefix: role + suffix,
-        basis: 'lines',
-        groupsOpenIn: (opposition) => [groupOf(opposition)].filter((group) => group !== null),
-        sumByGroup(all) {
-            const sums = new Map<string, Counts>();
-            for (const contribution of all) {
-                const group = groupOf(contribution);
-                if (group === null) continue;
-                const sum = sums.get(group);
-                sums.set(group, sum ? addCounts(sum, contribution.counts) : contribution.counts);
-            }
-            return sums;
-        },
+        groupsOpenIn: (opposition) => [groupOf(opposition)].filter((group) => group !== undefined),
+        sumByGroup: ({ lines }) => sumsOf(lines, groupOf),
     };
 }
 
-function ofPlays(role: StatRole, suffix: string, groups: readonly string[], groupAt: TurnReader): Breakdown {
+function ofPlays(
+    role: StatRole,
+    suffix: string,
+    circumstance: Exclude<keyof Circumstances, 'isPinch'>,
+    groups: readonly string[]
+): Breakdown {
     return {
         role,
         prefix: role + suffix,
-        basis: 'plays',
+        circumstance,
         groupsOpenIn: () => groups,
-        sumByGroup: (all) => sumTurns(turnsOf(all), groups, groupAt),
+        sumByGroup: ({ appearances }) => sumsOf(appearances, (appearance) => appearance[circumstance]),
     };
 }
 
-const handAt = readerOf('hand', (hand) => (hand ? HANDS.indexOf(hand) : NO_GROUP));
-const runnersAt = readerOf('runners', (runners) => RUNNER_SITUATIONS.indexOf(runners));
-const pinchAt = readerOf('isPinch', (isPinch) => (isPinch ? 0 : NO_GROUP));
-const cellAt = readerOf('cell', (cell) => (cell ? ZONE_CELLS.indexOf(cell) : NO_GROUP));
-
-function lacksHand(turns: string): boolean {
-    for (let index = 0, count = countTurns(turns); index < count; index++) if (handAt(turns, index) === NO_GROUP) return true;
-    return false;
+function byHand(role: StatRole): Breakdown {
+    const otherHand = role === 'batting' ? 'pitchHand' : 'batSide';
+    return { ...ofPlays(role, ':hand:', otherHand, HANDS), misses: (appearance) => !appearance[otherHand] };
 }
 
-function sumByBatter(all: Contribution[], isWanted: (batterId: string) => boolean): Map<string, Counts> {
-    const batterIds = ([] as string[]).concat(...all.map((contribution) => contribution.batterIds));
-    const wantedIds = [...new Set(batterIds)].filter(isWanted);
-    const places = new Map(wantedIds.map((id, place) => [id, place]));
-    return sumTurns(turnsOf(all), wantedIds, (_, index) => places.get(batterIds[index] as string) ?? NO_GROUP);
-}
+export const byZone = (role: StatRole): Breakdown => ofPlays(role, ':', 'cell', ZONE_CELLS);
 
 export const isSpecialPhase = (phase: Phase): boolean => phase !== 'regular' && phase !== 'exhibition';
 
 export const BREAKDOWNS: Record<SummedScope, Breakdown[]> = {
     season: STAT_ROLES.map((role) => ofLines(role, '', () => '')),
-    special: STAT_ROLES.map((role) => ofLines(role, ':', ({ phase }) => (isSpecialPhase(phase) ? phase : null))),
+    special: STAT_ROLES.map((role) => ofLines(role, ':', ({ phase }) => (isSpecialPhase(phase) ? phase : undefined))),
     split: STAT_ROLES.flatMap((role) => [
-        { ...ofPlays(role, ':hand:', HANDS, handAt), misses: lacksHand },
-        ofPlays(role, ':runners:', RUNNER_SITUATIONS, runnersAt),
+        byHand(role),
+        ofPlays(role, ':runners:', 'runners', RUNNER_SITUATIONS),
         { ...ofLines(role, ':opponent:', ({ opponentId }) => opponentId), namesOpponent: true },
     ]),
-    pinch: [ofPlays('batting', '', [''], pinchAt)],
-    zone: [ofPlays('batting', ':', ZONE_CELLS, cellAt)],
+    pinch: [
+        {
+            role: 'batting',
+            prefix: 'batting',
+            circumstance: 'isPinch',
+            groupsOpenIn: () => [''],
+            sumByGroup: ({ appearances }) => sumsOf(appearances, ({ isPinch }) => (isPinch ? '' : null)),
+        },
+    ],
+    zone: [byZone('batting')],
     vsPitcher3y: [
         {
-            role: 'pitching',
+            ...ofPlays('pitching', '', 'batterId', []),
             prefix: '',
-            basis: 'plays',
             isFiledUnderGroup: true,
             groupsOpenIn: ({ opposingBatterIds }) => opposingBatterIds,
-            sumByGroup: sumByBatter,
         },
     ],
 };
@@ -115,5 +125,13 @@ export function addressOf(breakdown: Breakdown, playerId: string, group: string)
     return breakdown.isFiledUnderGroup ? { playerId: group, key: playerId } : { playerId, key: breakdown.prefix + group };
 }
 
-export const gamesCovered = (breakdown: Breakdown, contribution: Contribution): number =>
-    breakdown.basis === 'lines' ? contribution.games : contribution.gamesWithPlays;
+/** How many of these games a breakdown can count: game lines are known for box scores too, plate appearances only with plays. */
+export const gamesCovered = ({ circumstance }: Breakdown, lines: Contribution[]): number =>
+    lines.reduce((sum, { games, gamesWithPlays }) => sum + (circumstance ? gamesWithPlays : games), 0);
+
+/** Whether a breakdown of plate appearances lacks some that the game lines count. */
+export function lacksPlays({ circumstance, role, misses }: Breakdown, { lines, appearances }: Played): boolean {
+    const isShort = ({ counts, games, gamesWithPlays, plays }: Contribution): boolean =>
+        gamesWithPlays < games || plays !== ((role === 'batting' ? counts.pa : counts.bf) ?? plays);
+    return circumstance !== undefined && (lines.some(isShort) || appearances.some((appearance) => misses?.(appearance)));
+}

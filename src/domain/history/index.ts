@@ -1,3 +1,4 @@
+export * from './appearances';
 export * from './trackRecords';
 export * from './participants';
 export * from './competitions';
@@ -7,5 +8,5 @@ export * from './groupBy';
 export * from './lastFive';
 export * from './linesBefore';
 export * from './runningTotals';
+export * from './schedule';
 export * from './statLines';
-export { countTurns, sliceTurns } from './turns';

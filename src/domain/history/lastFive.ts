@@ -13,7 +13,7 @@ export const RECENT_GAMES = 5;
 export interface Outing {
     playerId: string;
     role: StatRole;
-    sequence: number;
+    gameOrder: number;
     counts: Counts;
     game: Game;
     opponent: Team | undefined;
@@ -30,8 +30,8 @@ export function lastFiveLines(past: Past, outings: Outing[]): StatLine[] {
     const byRole = groupBy(outings, ({ playerId, role }) => roleKey(playerId, role));
     return trackRecordsOf(past).flatMap(({ member: { playerId }, role, gaps, isShort }) => {
         const latest = byRole.get(roleKey(playerId, role)) ?? [];
-        const since = latest[RECENT_GAMES - 1]?.sequence ?? 0;
-        const isPartial = isShort || gaps.some(({ sequence }) => sequence > since);
+        const since = latest[RECENT_GAMES - 1]?.gameOrder ?? 0;
+        const isPartial = isShort || gaps.some(({ gameOrder }) => gameOrder > since);
         return latest.map((outing) => ({
             playerId,
             scope: 'last5' as const,

@@ -1,28 +1,21 @@
 import { otherSide, teamIdOf } from '../games';
 import type { StatLine } from '../schemas/history.schema';
-import { addressOf, BREAKDOWNS, gamesCovered, noCountsOf, type Breakdown, type SummedScope } from './breakdowns';
-import type { Contribution } from './contributions';
+import { addressOf, BREAKDOWNS, gamesCovered, lacksPlays, noCountsOf, type Breakdown, type SummedScope } from './breakdowns';
 import { recordOf, runningTotalsOf } from './runningTotals';
 import { trackRecordsOf, type TrackRecord, type Past } from './trackRecords';
-import { countTurns } from './turns';
 
-function hasAllPlays(breakdown: Breakdown, { role, counts, turns, games, gamesWithPlays }: Contribution): boolean {
-    const faced = (role === 'batting' ? counts.pa : counts.bf) ?? countTurns(turns);
-    return gamesWithPlays === games && countTurns(turns) === faced && !breakdown.misses?.(turns);
-}
-
-function isPartial(breakdown: Breakdown, { spells, today, gaps, isShort }: TrackRecord, past: Past): boolean {
-    if (past.lacksSeason || isShort || gaps.length > 0) return true;
-    return breakdown.basis === 'plays' && ![...spells, ...(today ? [today] : [])].every((each) => hasAllPlays(breakdown, each));
+function isPartial(breakdown: Breakdown, trackRecord: TrackRecord, past: Past): boolean {
+    const { today, gaps, isShort } = trackRecord;
+    if (past.lacksSeason || isShort || gaps.length > 0 || lacksPlays(breakdown, trackRecord)) return true;
+    return today.some((line) => lacksPlays(breakdown, { lines: [line], appearances: line.appearances }));
 }
 
 function breakdownLines(scope: SummedScope, breakdown: Breakdown, trackRecord: TrackRecord, past: Past): StatLine[] {
     const { game } = past.scored;
     const { playerId, side } = trackRecord.member;
-    const games = trackRecord.spells.reduce((sum, spell) => sum + gamesCovered(breakdown, spell), 0);
-    const partial = isPartial(breakdown, trackRecord, past) ? { games } : undefined;
+    const partial = isPartial(breakdown, trackRecord, past) ? { games: gamesCovered(breakdown, trackRecord.lines) } : undefined;
     const opponents = breakdown.isFiledUnderGroup ? past.participants.filter((other) => other.side !== side) : [];
-    const sums = breakdown.sumByGroup(trackRecord.spells, (id) => opponents.some((other) => other.playerId === id));
+    const sums = breakdown.sumByGroup(trackRecord);
 
     // A line that this game may open has to exist already, to carry the mark.
     if (partial || scope === 'season') {
@@ -32,6 +25,7 @@ function breakdownLines(scope: SummedScope, breakdown: Breakdown, trackRecord: T
     }
     const lines: StatLine[] = [];
     for (const [group, values] of sums) {
+        if (breakdown.isFiledUnderGroup && !opponents.some((other) => other.playerId === group)) continue;
         const address = addressOf(breakdown, playerId, group);
         const opponent = breakdown.namesOpponent ? past.teams.get(group) : undefined;
         lines.push({ playerId: address.playerId, scope, key: address.key, values, partial, opponent });
@@ -40,16 +34,17 @@ function breakdownLines(scope: SummedScope, breakdown: Breakdown, trackRecord: T
 }
 
 /** The line of a whole competition: the feed's where it gives one, and with the official wins, losses and saves. */
-function wholeLine(summed: StatLine, { role, spells, today, stated }: TrackRecord, { record }: Past): StatLine {
+function wholeLine(summed: StatLine, { role, today, stated }: TrackRecord, { record, pitchedGames }: Past): StatLine {
     const { playerId, scope, key } = summed;
     const line = stated ? { playerId, scope, key, values: stated } : summed;
     if (role === 'batting') return line;
 
     const totals = runningTotalsOf(record.box?.lines.find((boxLine) => boxLine.playerId === playerId)?.runningTotals);
+    const earlier = pitchedGames.filter((game) => game.playerId === playerId);
     return {
         ...line,
-        values: stated ?? { ...summed.values, ...recordOf(spells) },
-        ...(today && totals && { official: recordOf(spells, { game: today, totals }) }),
+        values: stated ?? { ...summed.values, ...recordOf(earlier) },
+        ...(today[0] && totals && { official: recordOf([...earlier, { ...today[0], totals }]) }),
     };
 }
 

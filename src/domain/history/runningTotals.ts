@@ -1,20 +1,18 @@
-import { sumCounts } from '../counts';
+import { addCounts, sumCounts } from '../counts';
 import { otherSide } from '../games';
 import type { Decisions } from '../schemas/basics.schema';
 import { SIDES, type BySide, type Counts, type Phase, type Side } from '../vocabulary';
-import type { Contribution } from './contributions';
-import { groupBy } from './groupBy';
 
 /** A pitcher's wins, losses and saves after a game, as a box score prints them. */
 export type RunningTotals = Record<'w' | 'l' | 'sv', number>;
 
-/** Contributions of earlier games, summed. Either all of those games give running totals, or none does. */
-export interface Spell extends Contribution {
-    competition: string;
-    /** Only a pitcher's record depends on the order of his games, so a batter's spell does not say. */
-    firstSequence: number;
-    lastSequence: number;
-    /** After its last game. */
+/** What one of a pitcher's games says of his record: its decisions, or his running totals after it. */
+export interface PitchedGame {
+    playerId: string;
+    teamId: string;
+    opponentId: string;
+    phase: Phase;
+    counts: Counts;
     totals: RunningTotals | null;
 }
 
@@ -36,21 +34,13 @@ export function runningTotalsOf(counts: Counts | undefined): RunningTotals | nul
 }
 
 /** Running totals start again with a new team, and in a postseason with each series. */
-const runOf = ({ teamId, opponentId, phase }: Pick<Contribution, 'teamId' | 'opponentId' | 'phase'>): string =>
+const runOf = ({ teamId, opponentId, phase }: Pick<PitchedGame, 'teamId' | 'opponentId' | 'phase'>): string =>
     phase === 'postseason' ? `${teamId} ${opponentId}` : teamId;
 
-function recordOfRun(spells: Spell[]): Counts {
-    const [stated] = spells.filter(({ totals }) => totals).sort((a, b) => b.lastSequence - a.lastSequence);
-    const statedAt = stated?.lastSequence ?? 0;
-    const later = spells.filter(({ lastSequence }) => lastSequence > statedAt);
-    if (later.some(({ firstSequence }) => firstSequence < statedAt)) return {};
-    return sumCounts([stated?.totals ?? NONE, ...later.map(({ counts }) => counts)]);
-}
-
-/** A pitcher's wins, losses and saves over his spells, and then after a game that states its totals. */
-export function recordOf(spells: Spell[], after?: { game: Contribution; totals: RunningTotals }): Counts {
-    const records = new Map([...groupBy(spells, runOf)].map(([run, alike]) => [run, recordOfRun(alike)]));
-    if (after) records.set(runOf(after.game), after.totals);
+/** A pitcher's wins, losses and saves over his games, which come in order of play. */
+export function recordOf(games: PitchedGame[]): Counts {
+    const records = new Map<string, Counts>();
+    for (const game of games) records.set(runOf(game), game.totals ?? addCounts(records.get(runOf(game)) ?? NONE, game.counts));
     return runningTotalsOf(sumCounts([NONE, ...records.values()])) ?? {};
 }
 

@@ -20,14 +20,13 @@ function gameLines(scored: ScoredGame): StatLine[] {
 }
 
 /** Counts this game among those that a partial line rests on, and lets official totals overrule the sum. */
-function settle(line: StatLine, breakdowns: Breakdown[], today: Map<string, Contribution>, isFinal: boolean): StatLine {
+function settle(line: StatLine, breakdowns: Breakdown[], today: Map<string, Contribution[]>, isFinal: boolean): StatLine {
     if (!line.partial && !line.official) return line;
     const { official, ...settled } = line;
     if (line.partial) {
         const breakdown = breakdowns.find(({ prefix }) => line.key.startsWith(prefix));
-        const contribution =
-            breakdown && today.get(roleKey(breakdown.isFiledUnderGroup ? line.key : line.playerId, breakdown.role));
-        settled.partial = { games: line.partial.games + (contribution ? gamesCovered(breakdown, contribution) : 0) };
+        const played = breakdown && today.get(roleKey(breakdown.isFiledUnderGroup ? line.key : line.playerId, breakdown.role));
+        settled.partial = { games: line.partial.games + (played ? gamesCovered(breakdown, played) : 0) };
     }
     // With no game to rest on, a zero would only mean that nothing is known.
     return { ...settled, values: settled.partial?.games === 0 ? {} : { ...line.values, ...(isFinal && official) } };
@@ -38,10 +37,11 @@ function withThisGame(scope: SummedScope, before: StatLine[], scored: ScoredGame
     for (const line of before) if (isWanted(line.playerId)) lines.set(lineKey(line), line);
     const today = contributionsByRole(scored);
     for (const breakdown of BREAKDOWNS[scope]) {
-        for (const contribution of today.values()) {
+        for (const contribution of [...today.values()].flat()) {
             if (contribution.role !== breakdown.role || !(breakdown.isFiledUnderGroup || isWanted(contribution.playerId))) continue;
-            for (const [group, counts] of breakdown.sumByGroup([contribution], isWanted)) {
+            for (const [group, counts] of breakdown.sumByGroup({ lines: [contribution], appearances: contribution.appearances })) {
                 const address = addressOf(breakdown, contribution.playerId, group);
+                if (!isWanted(address.playerId)) continue;
                 const name = lineKey(address);
                 const earlier = lines.get(name);
                 const line: StatLine = earlier
