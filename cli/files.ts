@@ -1,17 +1,22 @@
 import { readdir, realpath, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { addressesAt, isAddress, labelOf, Site } from '../feeds/address';
 import { mlbSource } from '../feeds/mlb';
 import { npbSource } from '../feeds/npb';
 import { readSourceFile } from '../feeds/readSourceFile';
+import { retry } from '../feeds/retry';
 import { parseJson, UnreadableFile } from '../feeds/source';
 import type { Source, SourceFile } from '../feeds/source';
 
 const SOURCES: Source[] = [mlbSource, npbSource];
-const DATA_FILE = /\.(json|csv)(\.gz)?$/i;
+const DATA_FILE = /\.(json|csv|tsv)(\.gz)?$/i;
 const JSON_FILE = /\.json(\.gz)?$/i;
+const DOWNLOAD_RETRIES = { tries: 3, waitMs: 1000 };
 
 export interface FoundFile {
+    /** For an address, the part that may be printed. */
     path: string;
+    address?: URL;
     /** Named on the command line, not merely found in a folder. */
     isNamed: boolean;
     /** Changes whenever the file is written or replaced. */
@@ -46,7 +51,12 @@ export async function findFiles(paths: string[]): Promise<FoundFile[]> {
         }
     }
 
-    for (const path of paths) await visit(path, true);
+    for (const path of paths) {
+        if (!isAddress(path)) await visit(path, true);
+        else
+            for (const address of addressesAt(path, Date.now()))
+                found.set(address.href, { path: labelOf(address), address, isNamed: true, stamp: '' });
+    }
     return [...found.values()];
 }
 
@@ -57,16 +67,28 @@ function refuseIfDamaged({ path, text }: SourceFile): void {
 }
 
 /** Null for another kind of file that merely lies in a folder. Throws an `UnreadableFile`. */
-export async function openFile({ path, isNamed }: Omit<FoundFile, 'stamp'>): Promise<OpenedFile | null> {
-    const file = await readSourceFile(path).catch((error: unknown) => {
-        if (isNamed || DATA_FILE.test(path)) throw error;
-    });
-    if (!file) return null;
+export function recognise(file: SourceFile, isNamed: boolean): OpenedFile | null {
     const source = SOURCES.find((candidate) => candidate.claims(file));
     if (source) return { source, file };
     refuseIfDamaged(file);
     if (isNamed) throw new UnreadableFile(`it is no kind of ${SOURCES.map(({ name }) => name).join(' or ')} file that can be read`);
     return null;
+}
+
+async function download(address: URL, signal: AbortSignal): Promise<SourceFile | undefined> {
+    const site = new Site(address);
+    return (await retry(() => site.get(address, undefined, signal), { ...DOWNLOAD_RETRIES, signal }))?.file;
+}
+
+/** Reads a file from its path or address, and recognises it. */
+export async function openFile(
+    { path, address, isNamed }: Omit<FoundFile, 'stamp'>,
+    stop = new AbortController().signal
+): Promise<OpenedFile | null> {
+    const file = await (address ? download(address, stop) : readSourceFile(path)).catch((error: unknown) => {
+        if (isNamed || DATA_FILE.test(path)) throw error;
+    });
+    return file ? recognise(file, isNamed) : null;
 }
 
 export const describeSkipped = (path: string): string => `${path}: skipped, as it holds no games or players`;

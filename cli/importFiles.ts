@@ -1,31 +1,21 @@
-import type { BatchReceipt } from '@/domain';
-import { deliver, isFaultOfContent } from '../feeds/delivery';
 import type { FeedClient } from '../feeds/feedClient';
+import { retry } from '../feeds/retry';
 import type { FileContents } from '../feeds/source';
 import { describeFailure, describeSkipped, findFiles, openFile } from './files';
 import type { FoundFile } from './files';
+import { checkServer, sendFile } from './sendFile';
+import type { FileOutcome } from './sendFile';
 import { counted, startProgress, terminal } from './terminal';
 import type { Output } from './terminal';
 
-export type FileOutcome = 'imported' | 'skipped' | 'failed';
+// Enough to outlast a 503 or a quick restart of the server.
+const RETRIES = { tries: 4, waitMs: 1000 };
+
 type Reading = { contents: FileContents | null } | { error: unknown };
 
-/** In order of precedence, for a game that a file updates several times. */
-const OUTCOME_WORDS = { created: 'added', updated: 'updated', unchanged: 'unchanged', stale: 'stale (a newer version is stored)' };
-
-function describeGames(accepted: BatchReceipt['games']): string[] {
-    const told = new Set<string>();
-    return Object.entries(OUTCOME_WORDS).flatMap(([outcome, words]) => {
-        const ids = new Set(accepted.filter((game) => game.outcome === outcome && !told.has(game.id)).map(({ id }) => id));
-        for (const id of ids) told.add(id);
-        if (ids.size === 0) return [];
-        return [`${ids.size === 1 ? [...ids].join() : counted(ids.size, 'game')} ${words}`];
-    });
-}
-
-async function read(found: FoundFile): Promise<Reading> {
+async function read(found: FoundFile, stop: AbortSignal): Promise<Reading> {
     try {
-        const opened = await openFile(found);
+        const opened = await openFile(found, stop);
         return { contents: opened && opened.source.read(opened.file) };
     } catch (error) {
         return { error };
@@ -37,48 +27,26 @@ async function send(client: FeedClient, path: string, reading: Reading, output: 
         output.warn(describeFailure(path, reading.error));
         return 'failed';
     }
-    if (!reading.contents) {
-        output.say(describeSkipped(path));
-        return 'skipped';
-    }
-    const { games, roster, remarks } = reading.contents;
-    for (const remark of remarks) output.say(`${path}: ${remark}`);
-
-    const { accepted, refused } = await deliver(client, games);
-    const done = describeGames(accepted);
-    try {
-        await client.sendRoster(roster);
-        if (roster.length > 0) done.push(`${counted(roster.length, 'player')} sent`);
-    } catch (error) {
-        if (!isFaultOfContent(error)) throw error;
-        refused.push({ id: 'the roster', reason: error.message });
-    }
-    if (done.length > 0 || refused.length === 0) output.say(`${path}: ${done.join(', ') || 'nothing to send'}`);
-    for (const { id, reason } of refused) output.warn(`${path}: ${id} was refused: ${reason}`);
-    return refused.length > 0 ? 'failed' : 'imported';
+    if (reading.contents) return sendFile(client, path, reading.contents, output);
+    output.say(describeSkipped(path));
+    return 'skipped';
 }
 
 /** Holds two files at most: the next is read while the server stores this one. Throws when the server takes nothing. */
 export async function* importEach(
     client: FeedClient,
     files: FoundFile[],
-    output: Output
+    output: Output,
+    stop: AbortSignal
 ): AsyncGenerator<[FoundFile, FileOutcome]> {
     let ahead: Promise<Reading> | undefined;
     for (const [index, found] of files.entries()) {
-        const reading = await (ahead ?? read(found));
+        const reading = await (ahead ?? read(found, stop));
+        stop.throwIfAborted();
         const next = files[index + 1];
-        ahead = next && read(next);
-        yield [found, await send(client, found.path, reading, output)];
+        ahead = next && read(next, stop);
+        yield [found, await retry(() => send(client, found.path, reading, output), { ...RETRIES, signal: stop })];
     }
-}
-
-/** Gives the server's epoch, once it is known to be one that takes imports. */
-export async function checkServer(client: FeedClient): Promise<string> {
-    const { epoch, isDemo } = await client.get<{ epoch: string; isDemo: boolean }>('/health');
-    if (isDemo)
-        throw new Error('This server runs the demo league, which takes no imports. Stop it and run "serve" without --demo.');
-    return epoch;
 }
 
 /** Any order gives the same result, but a roster that comes late has the server score all its players' games again. */
@@ -87,21 +55,21 @@ function rostersFirst(files: FoundFile[]): FoundFile[] {
     return [...files].sort((a, b) => isRoster(b) - isRoster(a));
 }
 
-/** Whether every file went in. */
+/** Whether there was something to import, and all of it went in. */
 export async function importFiles(client: FeedClient, paths: string[], stop: AbortSignal): Promise<boolean> {
     await checkServer(client);
     const files = rostersFirst(await findFiles(paths));
     const progress = startProgress(files.length, 'files');
     const tally = { imported: 0, skipped: 0, failed: 0 };
     try {
-        for await (const [, outcome] of importEach(client, files, progress)) {
+        for await (const [, outcome] of importEach(client, files, progress, stop)) {
             tally[outcome] += 1;
             progress.advance();
-            stop.throwIfAborted();
         }
     } finally {
         progress.stop();
     }
     terminal.say(`${counted(tally.imported, 'file')} imported, ${tally.skipped} skipped, ${tally.failed} failed`);
-    return tally.failed === 0;
+    if (tally.imported + tally.failed === 0) terminal.warn('No games or players were found to import.');
+    return tally.imported > 0 && tally.failed === 0;
 }

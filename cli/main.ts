@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { Command, InvalidArgumentError } from 'commander';
 import { createFeedClient } from '../feeds/feedClient';
-import type { FeedClient } from '../feeds/feedClient';
+import type { FeedClient, WriterOptions } from '../feeds/feedClient';
 import { readFeedKey } from '../server/config/feedKey';
 import { localUrl, readSettings } from '../server/config/settings';
 import { importFiles } from './importFiles';
+import { asTyped } from './paths';
 import { replayGame } from './replayGame';
 import type { ReplayOptions } from './replayGame';
 import { printable, terminal } from './terminal';
@@ -36,11 +38,17 @@ function apiUrl(): string {
     return localUrl(host, port);
 }
 
-const connect = (): FeedClient => createFeedClient({ url: apiUrl(), key: () => readFeedKey(readSettings(process.env)) });
+const connect = (writing?: WriterOptions): FeedClient =>
+    createFeedClient({ ...writing, url: apiUrl(), key: () => readFeedKey(readSettings(process.env)) });
 
 function parsePace(text: string): number {
     if (/^\d+$/.test(text) && Number(text) <= MAX_PACE_MS) return Number(text);
     throw new InvalidArgumentError(`Give a whole number of milliseconds, up to ${MAX_PACE_MS}.`);
+}
+
+function parseInterval(text: string): number {
+    if (parsePace(text) > 0) return Number(text);
+    throw new InvalidArgumentError('Give at least 1 millisecond.');
 }
 
 function parseCount(text: string): number {
@@ -67,33 +75,41 @@ program
 program
     .command('import')
     .description('send MLB and NPB files to a running server')
-    .argument('<paths...>', 'files or folders, plain or .gz, in any order')
-    .option('--watch', 'keep sending files as they appear or change')
-    .action(async (paths: string[], { watch }: { watch?: boolean }) => {
-        if (watch) await watchFiles(connect(), paths, stop);
-        else if (!(await importFiles(connect(), paths, stop))) process.exitCode = 1;
+    .argument('<paths...>', 'files, folders or http(s) addresses, plain or .gz, in any order; an address may hold {date}')
+    .option('--watch', "keep sending files as they appear or change, and follow the games of an address's schedule")
+    .option('--every <ms>', 'with --watch, the time between requests to an address (default: 5000)', parseInterval)
+    .option('--writer <name>', 'the name under which games are held against other writers')
+    .option('--take-over', 'take games that another writer holds')
+    .action(async (typed: string[], { watch, every, ...writing }: WriterOptions & { watch?: boolean; every?: number }) => {
+        const [client, paths] = [connect(writing), typed.map(asTyped)];
+        if (watch) await watchFiles(client, paths, stop, every);
+        else if (!(await importFiles(client, paths, stop))) process.exitCode = 1;
     });
 
 program
     .command('replay')
     .description('play a game from a file as live, today, under the id <id>-replay')
-    .argument('<file>', 'a file with pitches')
+    .argument('<file>', 'a file with pitches', asTyped)
     .option('--game <id>', 'which game, in a file of several (default: the last with plays)')
     .option('--every <ms>', 'the time between pitches (default: the real pace, else 20 s)', parsePace)
-    .action((file: string, options: ReplayOptions) => replayGame(connect(), apiUrl(), file, options, stop));
+    .action((file: string, options: ReplayOptions) => {
+        // A name of its own, so that a later replay of the same game ends this one.
+        const client = connect({ writer: `replay ${randomUUID().slice(0, 8)}`, takeOver: true });
+        return replayGame(client, apiUrl(), file, options, stop);
+    });
 
 program
     .command('verify')
     .description("compare the engine's totals with the files' official ones, with no server")
     .argument('<paths...>', 'files or folders')
     .action(async (paths: string[]) => {
-        if (!(await verifyFiles(paths, stop))) process.exitCode = 1;
+        if (!(await verifyFiles(paths.map(asTyped), stop))) process.exitCode = 1;
     });
 
 program
     .command('backup')
     .description('copy the SQLite database to a new file, also while it is being served')
-    .argument('<file>', 'the file to write')
+    .argument('<file>', 'the file to write', asTyped)
     .action(async (file: string) => {
         const { backUp } = await import('../server/db/backUp');
         const { dataDir, databaseUrl } = readSettings(process.env);

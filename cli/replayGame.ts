@@ -1,8 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { GameUpdate } from '@/domain';
+import { mergeUpdate } from '@/domain';
+import type { GameRecord, GameUpdate } from '@/domain';
+import { isAddress } from '../feeds/address';
 import type { FeedClient } from '../feeds/feedClient';
-import { describeFailure, openFile } from './files';
+import { retry } from '../feeds/retry';
+import { describeFailure, findFiles, openFile } from './files';
 import { chooseGame, replayIdOf, replayScript } from './replayScript';
+import type { ScriptStep } from './replayScript';
 import { startProgress, terminal } from './terminal';
 
 export interface ReplayOptions {
@@ -10,9 +14,12 @@ export interface ReplayOptions {
     every?: number;
 }
 
-async function readGames(path: string): Promise<GameUpdate[]> {
+const RETRIES = { tries: 6, waitMs: 1000 };
+
+async function readGames(typed: string, stop: AbortSignal): Promise<GameUpdate[]> {
+    const [{ path, address } = { path: typed }] = isAddress(typed) ? await findFiles([typed]) : [];
     try {
-        const opened = await openFile({ path, isNamed: true });
+        const opened = await openFile({ path, address, isNamed: true }, stop);
         return opened?.source.read(opened.file).games ?? [];
     } catch (error) {
         throw new Error(describeFailure(path, error), { cause: error });
@@ -26,12 +33,19 @@ export async function replayGame(
     options: ReplayOptions,
     stop: AbortSignal
 ): Promise<void> {
-    const record = chooseGame(await readGames(path), options.game);
+    const record = chooseGame(await readGames(path, stop), options.game);
     const [opening, ...pitches] = replayScript(record, options.every);
     const { away, home } = record.header;
     // Asked first, since with no server there may be no key either, and the missing server is the cause to name.
     await client.get('/health');
-    if (opening) await client.sendGames([opening.updateAt(Date.now())]);
+
+    let soFar: GameRecord = { id: replayIdOf(record) };
+    // The whole game goes each time, so that the replay survives a restart or a restore of the server.
+    async function send(step: ScriptStep): Promise<void> {
+        soFar = mergeUpdate(soFar, step.updateAt(Date.now()));
+        await retry(() => client.sendGames([soFar]), { ...RETRIES, signal: stop });
+    }
+    if (opening) await send(opening);
     terminal.say(`Replaying ${away.name} at ${home.name}: ${url}/game/${replayIdOf(record)}`);
 
     const progress = startProgress(pitches.length, 'pitches');
@@ -41,7 +55,7 @@ export async function replayGame(
             // Timed from the last pitch's due time, so that sending adds nothing to the pace.
             due = Math.max(due + step.waitMs, Date.now());
             await sleep(Math.max(0, due - Date.now()), undefined, { signal: stop });
-            await client.sendGames([step.updateAt(Date.now())]);
+            await send(step);
             progress.advance();
         }
     } finally {

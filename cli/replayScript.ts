@@ -4,8 +4,10 @@ import type { GameEvent, GameRecord, GameUpdate, HeadedRecord } from '@/domain';
 const UNTIMED_PACE_MS = 20_000;
 // Nobody wants to sit through the rain delay again.
 const LONGEST_WAIT_MS = 5 * 60_000;
+// A file's times can be equal or out of order.
+const SHORTEST_WAIT_MS = 3000;
 
-/** A pitch with all that follows from it, or the lineups before the first. */
+/** A pitch with all that follows from it, a play that needs no pitch, or the lineups before the first. */
 export interface ScriptStep {
     waitMs: number;
     updateAt(now: number): GameUpdate;
@@ -35,10 +37,30 @@ export function groupByPitch(events: GameEvent[]): GameEvent[][] {
     return groups;
 }
 
-function realWait(previous: GameEvent | undefined, pitch: GameEvent | undefined): number {
-    if (previous?.kind !== 'pitch') return 0;
-    if (!previous.at || !pitch?.at) return UNTIMED_PACE_MS;
-    return Math.min(LONGEST_WAIT_MS, Math.max(0, Date.parse(pitch.at) - Date.parse(previous.at)));
+/** A play that needs no pitch gets a step of its own. Sent with the pitch before it, it would replace that pitch on screen at once. */
+function stepsOf(record: HeadedRecord): GameEvent[][] {
+    const fourthBalls = new Set(scoreGame(record).pitches.flatMap(({ id, balls }) => (balls === 4 ? id : [])));
+    function needsNoPitch(event: GameEvent, previous: GameEvent): boolean {
+        if (event.kind === 'running') return event.play === 'pickoff' || event.play === 'balk';
+        if (event.kind === 'call') return previous.kind !== 'call';
+        const isWalk = event.kind === 'result' && event.result === 'intentional_walk';
+        return isWalk && previous.kind !== 'call' && !fourthBalls.has(previous.id);
+    }
+    return groupByPitch(record.events ?? []).flatMap((group) => {
+        const steps: GameEvent[][] = [[]];
+        for (const [index, event] of group.entries()) {
+            const previous = group[index - 1];
+            if (previous && needsNoPitch(event, previous)) steps.push([]);
+            steps.at(-1)?.push(event);
+        }
+        return steps;
+    });
+}
+
+function realWait(previous: GameEvent | undefined, next: GameEvent | undefined): number {
+    if (!previous || previous.kind === 'lineup') return 0;
+    if (!previous.at || !next?.at) return UNTIMED_PACE_MS;
+    return Math.min(LONGEST_WAIT_MS, Math.max(SHORTEST_WAIT_MS, Date.parse(next.at) - Date.parse(previous.at)));
 }
 
 function restamp(event: GameEvent, at: string): GameEvent {
@@ -65,7 +87,7 @@ function endingOf({ details, report, box }: HeadedRecord, at: string): Omit<Game
 export const replayIdOf = (record: GameRecord): string => `${record.id}-replay`;
 
 export function replayScript(record: HeadedRecord, everyMs?: number): ScriptStep[] {
-    const groups = groupByPitch(record.events ?? []);
+    const groups = stepsOf(record);
     return groups.map((group, index) => ({
         waitMs: index === 0 ? 0 : (everyMs ?? realWait(groups[index - 1]?.[0], group[0])),
         updateAt(now) {

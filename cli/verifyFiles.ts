@@ -5,7 +5,7 @@ import { counted, startProgress, terminal } from './terminal';
 const describe = ({ gameId, subject, engine, official }: Difference): string =>
     `${gameId}: ${subject}: engine ${engine ?? 'none'}, official ${official ?? 'none'}`;
 
-/** Whether every file could be read and every total agrees. */
+/** Whether every file could be read, and there were totals to compare, and all agree. */
 export async function verifyFiles(paths: string[], stop: AbortSignal): Promise<boolean> {
     const files = await findFiles(paths);
     const progress = startProgress(files.length, 'files');
@@ -14,7 +14,7 @@ export async function verifyFiles(paths: string[], stop: AbortSignal): Promise<b
     for (const found of files) {
         if (stop.aborted) break;
         try {
-            const opened = await openFile(found);
+            const opened = await openFile(found, stop);
             if (opened) {
                 const verifier = verifiers.get(opened.source) ?? opened.source.createVerifier();
                 verifiers.set(opened.source, verifier);
@@ -31,7 +31,7 @@ export async function verifyFiles(paths: string[], stop: AbortSignal): Promise<b
     progress.stop();
     stop.throwIfAborted();
 
-    let agrees = true;
+    let [agrees, compared] = [true, 0];
     for (const [{ name }, verifier] of verifiers) {
         const { games, checks, differences, remarks } = verifier.finish();
         for (const remark of remarks) terminal.say(`${name}: ${remark}`);
@@ -39,9 +39,10 @@ export async function verifyFiles(paths: string[], stop: AbortSignal): Promise<b
         terminal.say(
             `${name}: ${counted(games, 'game')}, ${counted(checks, 'total')} compared, ${counted(differences.length, 'difference')}`
         );
+        compared += checks;
         agrees &&= differences.length === 0;
     }
     if (unreadable > 0) terminal.warn(`${counted(unreadable, 'file')} could not be read`);
-    else if (verifiers.size === 0) terminal.warn('No games were found to verify.');
-    return agrees && unreadable === 0 && verifiers.size > 0;
+    else if (compared === 0) terminal.warn('Nothing was found to verify.');
+    return agrees && unreadable === 0 && compared > 0;
 }

@@ -6,15 +6,16 @@ import type { FeedClient } from './feedClient';
 // Small enough that a batch does not hold up the server's live games for long.
 const BATCH_CHARACTERS = 1_000_000;
 const FAULTS_OF_CONTENT = [400, 413, 422];
+const CONFLICTS_OF_ONE_GAME = ['other_writer', 'whole_log_needed'];
 
 export interface Delivered {
     accepted: BatchReceipt['games'];
-    refused: { id: string; reason: string }[];
+    refused: { id: string; refusal: FeedRefusal }[];
 }
 
 /** Any other refusal, such as a wrong key, would meet everything else that is sent too. */
 export const isFaultOfContent = (error: unknown): error is FeedRefusal =>
-    error instanceof FeedRefusal && FAULTS_OF_CONTENT.includes(error.status);
+    error instanceof FeedRefusal && (FAULTS_OF_CONTENT.includes(error.status) || CONFLICTS_OF_ONE_GAME.includes(error.code ?? ''));
 
 function* batchesOf(updates: GameUpdate[]): Generator<GameUpdate[]> {
     let batch: GameUpdate[] = [];
@@ -30,6 +31,7 @@ function* batchesOf(updates: GameUpdate[]): Generator<GameUpdate[]> {
     if (batch.length > 0) yield batch;
 }
 
+/** Sends any number of updates in batches. A game that is refused keeps out no other. */
 export async function deliver(client: FeedClient, updates: GameUpdate[]): Promise<Delivered> {
     const delivered: Delivered = { accepted: [], refused: [] };
 
@@ -40,7 +42,7 @@ export async function deliver(client: FeedClient, updates: GameUpdate[]): Promis
         } catch (error) {
             if (!isFaultOfContent(error)) throw error;
             if (batch.length === 1) {
-                delivered.refused.push(...batch.map(({ id }) => ({ id, reason: error.message })));
+                delivered.refused.push(...batch.map(({ id }) => ({ id, refusal: error })));
                 return;
             }
             const middle = Math.ceil(batch.length / 2);

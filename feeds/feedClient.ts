@@ -1,34 +1,48 @@
 import { FEED_LIMITS } from '@/domain/schemas';
 import type { BatchReceipt, GameUpdate, RosterEntry } from '@/domain/schemas';
+import { PassingFault } from './retry';
 
 const TIMEOUT_MS = 120_000;
 
+/** Each call throws a `PassingFault` where the same call may work later, and a `FeedRefusal` where it will not. */
 export interface FeedClient {
     /** One batch of at most `FEED_LIMITS.gamesPerBatch` updates, which lands whole or not at all. */
     sendGames(updates: GameUpdate[]): Promise<BatchReceipt>;
     /** Any number of entries; they go in as many batches as it takes. */
     sendRoster(entries: RosterEntry[]): Promise<void>;
+    removeGame(id: string): Promise<void>;
     post<Reply = unknown>(path: string, body: unknown): Promise<Reply>;
     get<Reply = unknown>(path: string): Promise<Reply>;
+}
+
+export interface WriterOptions {
+    /** The name under which it holds its games against other writers. */
+    writer?: string;
+    /** Takes a game that another writer holds, unless it has had that game itself: two writers must not take turns for ever. */
+    takeOver?: boolean;
+}
+
+interface ClientOptions extends WriterOptions {
+    url: string;
+    /** A function is asked at each write, so that a server with a new key can be fed too. */
+    key: string | (() => string);
 }
 
 /** The server answered, and said no. */
 export class FeedRefusal extends Error {
     constructor(
         readonly status: number,
-        message: string
+        message: string,
+        readonly code?: string
     ) {
         super(message);
     }
 }
 
-export class ServerUnreachable extends Error {
-    constructor(url: string, cause: unknown) {
-        super(`No server answers at ${url}. Start one with "serve", or set API_URL.`, { cause });
-    }
-}
+export const isOtherWriter = (error: unknown): error is FeedRefusal =>
+    error instanceof FeedRefusal && error.code === 'other_writer';
 
-function parseReply(text: string): { error?: { message?: string } } | undefined {
+function parseReply(text: string): { error?: { code?: string; message?: string } } | undefined {
     try {
         return JSON.parse(text || '{}');
     } catch {
@@ -36,9 +50,9 @@ function parseReply(text: string): { error?: { message?: string } } | undefined 
     }
 }
 
-/** A key given as a function is asked for at each write, so that a server with a new one can be fed too. */
-export function createFeedClient({ url, key }: { url: string; key: string | (() => string) }): FeedClient {
+export function createFeedClient({ url, key, writer, takeOver }: ClientOptions): FeedClient {
     const root = url.replace(/\/+$/, '');
+    const ownGameIds = new Set<string>();
 
     async function exchange(path: string, request: RequestInit): Promise<{ status: number; ok: boolean; text: string }> {
         try {
@@ -46,7 +60,7 @@ export function createFeedClient({ url, key }: { url: string; key: string | (() 
             const response = await fetch(root + path, { ...request, redirect: 'manual', signal: AbortSignal.timeout(TIMEOUT_MS) });
             return { status: response.status, ok: response.ok, text: await response.text() };
         } catch (cause) {
-            throw new ServerUnreachable(root, cause);
+            throw new PassingFault(`No server answers at ${root}. Start one with "serve", or set API_URL.`, { cause });
         }
     }
 
@@ -54,20 +68,30 @@ export function createFeedClient({ url, key }: { url: string; key: string | (() 
         const { status, ok, text } = await exchange(path, request);
         const reply = parseReply(text);
         if (ok && reply) return reply as Reply;
-        throw new FeedRefusal(status, reply?.error?.message ?? `${root + path} answered ${status}, but not as the feed API does`);
+        const message = reply?.error?.message ?? `${root + path} answered ${status}, but not as the feed API does`;
+        throw status >= 500 || status === 429 ? new PassingFault(message) : new FeedRefusal(status, message, reply?.error?.code);
     }
 
-    const post = async <Reply>(path: string, body: unknown): Promise<Reply> =>
+    const callWithKey = async <Reply>(method: string, path: string, body?: unknown): Promise<Reply> =>
         call(path, {
-            method: 'POST',
+            method,
             headers: { authorization: `Bearer ${typeof key === 'string' ? key : key()}`, 'content-type': 'application/json' },
             body: JSON.stringify(body),
         });
+    const post = <Reply>(path: string, body: unknown): Promise<Reply> => callWithKey('POST', path, body);
 
     return {
         post,
-        get: (path) => call(path, {}),
-        sendGames: (games) => post('/feed/games', { games }),
+        get: (path) => (path.startsWith('/feed/') ? callWithKey('GET', path) : call(path, {})),
+        removeGame: (id) => callWithKey('DELETE', `/feed/games/${encodeURIComponent(id)}`),
+        async sendGames(games) {
+            const receipt = await post<BatchReceipt>('/feed/games', { games, writer }).catch((error: unknown) => {
+                if (!takeOver || !isOtherWriter(error) || games.some(({ id }) => ownGameIds.has(id))) throw error;
+                return post<BatchReceipt>('/feed/games', { games, writer, takeOver });
+            });
+            for (const { id, events } of games) if (takeOver && events) ownGameIds.add(id);
+            return receipt;
+        },
         async sendRoster(entries) {
             for (let start = 0; start < entries.length; start += FEED_LIMITS.rosterEntriesPerBatch) {
                 await post('/feed/players', { players: entries.slice(start, start + FEED_LIMITS.rosterEntriesPerBatch) });

@@ -7,12 +7,27 @@ export interface FileContents {
     roster: RosterEntry[];
     /** What was unknown or had to be repaired, for the operator. */
     remarks: string[];
+    /** A schedule's links to its games' own files. */
+    links?: GameLink[];
+    /** For one game's file: it is over or called off, so only corrections can follow. */
+    isSettled?: boolean;
+}
+
+export interface GameLink {
+    gameId: string;
+    /** Relative to the schedule's address. */
+    href: string;
+    /** In epoch milliseconds. With no fixed start, the earliest that is likely. */
+    startsAt: number;
+    stage: 'upcoming' | 'under_way' | 'over';
 }
 
 export interface SourceFile {
     path: string;
     /** Unzipped and decoded, with no byte-order mark. */
     text: string;
+    /** When it was last written, in epoch milliseconds. It orders files that do not say how new they are. */
+    writtenAt?: number;
 }
 
 /** One total of the engine's that differs from the official one. */

@@ -1,7 +1,8 @@
 import { BASES, battingSide, otherSide, SIDES, slotHeldBy } from '@/domain';
-import type { EventBody, EventOf, GameState, Wording } from '@/domain';
+import type { EventBody, EventOf, GameState, Side, Wording } from '@/domain';
 import type { GameLog } from './gameLog';
 import type { LiveFeed, PlayEvent } from './liveFeed';
+import { appearedFor } from './players';
 import { baseHeldBy } from './repairs';
 import { runningPlayOf } from './results';
 import { announcedStatus } from './status';
@@ -25,10 +26,21 @@ const delayOf = codeTable<Wording>({
     'On-field Delay.': { en: 'On-field delay', ja: 'グラウンド上の事情で中断' },
 });
 
-function substitutionOf(state: GameState, event: PlayEvent, playerId: string): EventBody<EventOf<'substitution'>> | undefined {
-    const { eventType } = event.details;
+/** His own side. A man who plays for both comes in for the side that the kind of change belongs to. */
+function sideOf(state: GameState, { details }: PlayEvent, playerId: string, feed: LiveFeed): Side {
     const batting = battingSide(state.half);
-    const side = SIDES.find((each) => state.header[each].id === state.players.get(playerId)?.teamId) ?? otherSide(batting);
+    const isOnBoth = SIDES.every((side) => appearedFor(feed, side).some(({ person }) => idOf(person) === playerId));
+    const own = SIDES.find((side) => !isOnBoth && state.header[side].id === state.players.get(playerId)?.teamId);
+    return own ?? (details.eventType === 'offensive_substitution' ? batting : otherSide(batting));
+}
+
+function substitutionOf(
+    state: GameState,
+    event: PlayEvent,
+    playerId: string,
+    side: Side
+): EventBody<EventOf<'substitution'>> | undefined {
+    const { eventType } = event.details;
     const team = state.teams[side];
     const position = eventType === 'pitching_substitution' ? 'P' : positionOf(event.position);
     const replacedId = idOrNull(event.replacedPlayer);
@@ -62,7 +74,10 @@ export function actionOf(log: GameLog, event: PlayEvent, feed: LiveFeed): EventB
     const description = tidy(event.details.description, 500) ?? '';
     if (!eventType || UNTOLD.includes(eventType) || runningPlayOf(eventType)) return undefined;
     if (eventType === 'game_advisory') return advisoryOf(description, feed);
-    if (event.player && SUBSTITUTION.test(eventType)) return substitutionOf(log.state, event, idOf(event.player));
+    if (event.player && SUBSTITUTION.test(eventType)) {
+        const playerId = idOf(event.player);
+        return substitutionOf(log.state, event, playerId, sideOf(log.state, event, playerId, feed));
+    }
     if (event.player && eventType === 'runner_placed') {
         return { kind: 'placed_runner', playerId: idOf(event.player), base: oneOf(BASES, event.base) ?? 2 };
     }

@@ -12,6 +12,7 @@ import { alignAfterPlay, alignHalf, isInHalfOf } from './repairs';
 import { linesBefore } from './statLines';
 import { currentStatus, isFinished, resumptionOf } from './status';
 import { idOf, idOrNull, instantOf } from './values';
+import { liveFeedVersion } from './versions';
 
 export interface ImportedGame {
     update: GameUpdate;
@@ -26,7 +27,7 @@ const RESUMPTION_LEAD_MS = 6 * 3_600_000;
 const hasAction = (play: Play): boolean => play.runners.length > 0 || play.playEvents.some(({ isPitch }) => isPitch);
 
 /** When the file was made, in epoch milliseconds. One that does not say is as new as its latest event. */
-function versionOf({ metaData, liveData }: LiveFeed): number {
+function madeAtOf({ metaData, liveData }: LiveFeed): number {
     const stamp = metaData?.timeStamp?.replace(/^(\d{4})(\d\d)(\d\d)_(\d\d)(\d\d)(\d\d)$/, '$1-$2-$3T$4:$5:$6Z');
     const eventTimes = (): (string | null | undefined)[] =>
         liveData.plays.allPlays.flatMap(({ about, playEvents }) => [about.endTime, ...playEvents.map(({ endTime }) => endTime)]);
@@ -54,9 +55,9 @@ function addClosing(log: GameLog, feed: LiveFeed): void {
     const { state } = log;
     const change = currentStatus(feed.gameData.status);
     const lastPlayAt = instantOf(feed.liveData.plays.allPlays.at(-1)?.about.endTime);
-    const version = versionOf(feed);
+    const madeAt = madeAtOf(feed);
     log.beginSection('end-', CLOSING_PLACE);
-    log.time = isFinished(feed.gameData.status) || version === 0 ? lastPlayAt : new Date(version).toISOString();
+    log.time = isFinished(feed.gameData.status) || madeAt === 0 ? lastPlayAt : new Date(madeAt).toISOString();
     if (!change) {
         log.reportUnknown(`status "${feed.gameData.status.codedGameState}"`);
         return;
@@ -118,6 +119,13 @@ export function importGame(feed: LiveFeed): ImportedGame {
 
     const record: HeadedRecord = { id: idOf({ id: feed.gamePk }), header, details: detailsOf(feed), players, events: log.events };
     const scored = scoreGame(record);
-    const update = checked(gameUpdateSchema, { ...record, before: linesBefore(feed, scored), version: versionOf(feed) });
+    // The log tells how the game stands. This report, which says nothing, takes the place of a schedule's.
+    const report = { status: 'scheduled' };
+    const update = checked(gameUpdateSchema, {
+        ...record,
+        report,
+        before: linesBefore(feed, scored),
+        version: liveFeedVersion(madeAtOf(feed)),
+    });
     return { update, scored, remarks: [...log.remarks] };
 }

@@ -114,6 +114,9 @@ const player = person.extend({
     lastName: text,
     useLastName: text,
     primaryNumber: text,
+    birthDate: z.iso.date().optional().catch(undefined),
+    birthCity: text,
+    birthStateProvince: text,
     birthCountry: text,
     primaryPosition: coded,
     batSide: coded,
@@ -198,6 +201,7 @@ export type Play = z.infer<typeof play>;
 export type PlayEvent = z.infer<typeof playEvent>;
 export type RunnerRow = z.infer<typeof runnerRow>;
 export type FeedTeam = z.infer<typeof team>;
+export type FeedPlayer = z.infer<typeof player>;
 export type BoxPlayer = z.infer<typeof boxPlayer>;
 
 export function checked<T>(schema: z.ZodType<T>, value: unknown): T {
@@ -206,5 +210,7 @@ export function checked<T>(schema: z.ZodType<T>, value: unknown): T {
     const [issue] = parsed.error.issues;
     throw new UnreadableFile(`${issue?.path.join('.')}: ${issue?.message}`);
 }
+
+export const isLiveFeed = (json: string): boolean => /^\s*\{/.test(json) && /"(gameData|liveData)"\s*:/.test(json);
 
 export const parseLiveFeed = (json: string): LiveFeed => checked(liveFeedSchema, parseJson(json));

@@ -1,57 +1,64 @@
 import { HANDS, SIDES } from '@/domain';
 import type { EventBody, EventOf, Header, Player, Side } from '@/domain';
-import type { BoxPlayer, LiveFeed } from './liveFeed';
+import type { BoxPlayer, FeedPlayer, FeedTeam, LiveFeed } from './liveFeed';
 import { codeTable, idOf, oneOf, positionOf, slotOf, tidy } from './values';
 
 const FIRST_TWO_WAY_SEASON = 2022;
 const MAX_BENCH = 80;
 const MAX_RESERVES = 60;
 
-const nameInJapanese = codeTable({
-    'Hirokazu Sawamura': '澤村 拓一',
-    'Kazuma Okamoto': '岡本 和真',
-    'Kenta Maeda': '前田 健太',
-    'Kodai Senga': '千賀 滉大',
-    'Kohei Arihara': '有原 航平',
-    'Masahiro Tanaka': '田中 将大',
-    'Masataka Yoshida': '吉田 正尚',
-    'Munetaka Murakami': '村上 宗隆',
-    'Roki Sasaki': '佐々木 朗希',
-    'Seiya Suzuki': '鈴木 誠也',
-    'Shinnosuke Ogasawara': '小笠原 慎之介',
-    'Shintaro Fujinami': '藤浪 晋太郎',
-    'Shogo Akiyama': '秋山 翔吾',
-    'Shohei Ohtani': '大谷 翔平',
-    'Shota Imanaga': '今永 昇太',
-    'Tatsuya Imai': '今井 達也',
-    'Tomoyuki Sugano': '菅野 智之',
-    'Yoshi Tsutsugo': '筒香 嘉智',
-    'Yoshihisa Hirano': '平野 佳寿',
-    'Yoshinobu Yamamoto': '山本 由伸',
-    'Yu Darvish': 'ダルビッシュ 有',
-    'Yuki Matsui': '松井 裕樹',
-    'Yusei Kikuchi': '菊池 雄星',
+const nameInJapanese = codeTable<[name: string, kana: string]>({
+    'Hirokazu Sawamura': ['澤村 拓一', 'サワムラ ヒロカズ'],
+    'Kazuma Okamoto': ['岡本 和真', 'オカモト カズマ'],
+    'Kenta Maeda': ['前田 健太', 'マエダ ケンタ'],
+    'Kodai Senga': ['千賀 滉大', 'センガ コウダイ'],
+    'Kohei Arihara': ['有原 航平', 'アリハラ コウヘイ'],
+    'Masahiro Tanaka': ['田中 将大', 'タナカ マサヒロ'],
+    'Masataka Yoshida': ['吉田 正尚', 'ヨシダ マサタカ'],
+    'Munetaka Murakami': ['村上 宗隆', 'ムラカミ ムネタカ'],
+    'Roki Sasaki': ['佐々木 朗希', 'ササキ ロウキ'],
+    'Seiya Suzuki': ['鈴木 誠也', 'スズキ セイヤ'],
+    'Shinnosuke Ogasawara': ['小笠原 慎之介', 'オガサワラ シンノスケ'],
+    'Shintaro Fujinami': ['藤浪 晋太郎', 'フジナミ シンタロウ'],
+    'Shogo Akiyama': ['秋山 翔吾', 'アキヤマ ショウゴ'],
+    'Shohei Ohtani': ['大谷 翔平', 'オオタニ ショウヘイ'],
+    'Shota Imanaga': ['今永 昇太', 'イマナガ ショウタ'],
+    'Tatsuya Imai': ['今井 達也', 'イマイ タツヤ'],
+    'Tomoyuki Sugano': ['菅野 智之', 'スガノ トモユキ'],
+    'Yoshi Tsutsugo': ['筒香 嘉智', 'ツツゴウ ヨシトモ'],
+    'Yoshihisa Hirano': ['平野 佳寿', 'ヒラノ ヨシヒサ'],
+    'Yoshinobu Yamamoto': ['山本 由伸', 'ヤマモト ヨシノブ'],
+    'Yu Darvish': ['ダルビッシュ 有', 'ダルビッシュ ユウ'],
+    'Yuki Matsui': ['松井 裕樹', 'マツイ ユウキ'],
+    'Yusei Kikuchi': ['菊池 雄星', 'キクチ ユウセイ'],
 });
 
 export const boxPlayersOf = (feed: LiveFeed, side: Side): BoxPlayer[] => Object.values(feed.liveData.boxscore.teams[side].players);
 
-function playerOf(feed: LiveFeed, side: Side, { person, jerseyNumber }: BoxPlayer): Player {
-    const record = feed.gameData.players[`ID${person.id}`];
-    const name = tidy(record?.fullName ?? person.fullName) ?? `#${person.id}`;
-    const nameJa = nameInJapanese(name);
+/** Everything after the first name, as in De La Cruz, but without a Jr. */
+const surnameIn = (name: string): string => name.replace(/^\S+ (\p{Lu}\. )?| (Jr\.?|Sr\.?|II|III|IV)$/gu, '');
+
+/** A schedule gives only a player's number and name. */
+export function playerOf(record: FeedPlayer, team: FeedTeam, jerseyNumber?: string | null): Player {
+    const name = tidy(record.fullName) ?? `#${record.id}`;
+    const [nameJa, nameKana] = nameInJapanese(name) ?? [];
+    const hometown = tidy([record.birthCity, record.birthStateProvince, record.birthCountry].filter(Boolean).join(', '));
     return {
-        id: idOf(person),
-        teamId: idOf(feed.gameData.teams[side]),
+        id: idOf(record),
+        teamId: idOf(team),
         name,
-        shortName: tidy(record?.useLastName ?? record?.lastName) ?? name,
+        shortName: tidy(record.useLastName ?? record.lastName) ?? surnameIn(name),
         nameJa,
         shortNameJa: nameJa?.split(' ')[0],
         // `primaryNumber` is the one that he wore when the file was fetched, perhaps for another club.
-        number: tidy(jerseyNumber, 4) ?? tidy(record?.primaryNumber, 4) ?? null,
-        bats: oneOf([...HANDS, 'S'] as const, record?.batSide?.code) ?? null,
-        throws: oneOf(HANDS, record?.pitchHand?.code) ?? null,
-        position: positionOf(record?.primaryPosition),
-        isJapanese: record?.birthCountry === 'Japan',
+        number: tidy(jerseyNumber, 4) ?? tidy(record.primaryNumber, 4) ?? null,
+        bats: oneOf([...HANDS, 'S'] as const, record.batSide?.code) ?? null,
+        throws: oneOf(HANDS, record.pitchHand?.code) ?? null,
+        position: positionOf(record.primaryPosition),
+        isJapanese: record.birthCountry === 'Japan' || nameJa !== undefined,
+        nameKana,
+        birthDate: record.birthDate,
+        hometown: hometown ? { en: hometown } : undefined,
     };
 }
 
@@ -71,7 +78,7 @@ function namedElsewhere({ gameData, liveData }: LiveFeed, side: Side): BoxPlayer
     return [gameData.probablePitchers?.[side], ...named, ...entering].flatMap((person) => (person ? [{ person }] : []));
 }
 
-function appearedFor(feed: LiveFeed, side: Side): BoxPlayer[] {
+export function appearedFor(feed: LiveFeed, side: Side): BoxPlayer[] {
     const { pitchers } = feed.liveData.boxscore.teams[side];
     return boxPlayersOf(feed, side).filter(({ person, battingOrder }) => battingOrder || pitchers.includes(person.id));
 }
@@ -84,17 +91,23 @@ function reservesOf(feed: LiveFeed, side: Side): BoxPlayer[] {
         .slice(0, MAX_RESERVES);
 }
 
-/** One who is on both rosters, lent in spring or traded during a suspension, goes with the side that he played for. */
+/**
+ * One who is on both rosters, lent in spring or traded during a suspension, goes with the side that he played for.
+ * One who played for both is listed for each.
+ */
 export function playersOf(feed: LiveFeed): Player[] {
-    const players = new Map<number, Player>();
+    const { players: records, teams } = feed.gameData;
+    const listed: { number: number; player: Player }[] = [];
     for (const listOf of [appearedFor, reservesOf, namedElsewhere]) {
         for (const side of SIDES) {
-            for (const entry of listOf(feed, side)) {
-                if (!players.has(entry.person.id)) players.set(entry.person.id, playerOf(feed, side, entry));
+            for (const { person, jerseyNumber } of listOf(feed, side)) {
+                if (listOf !== appearedFor && listed.some(({ number }) => number === person.id)) continue;
+                const player = playerOf({ ...person, ...records[`ID${person.id}`] }, teams[side], jerseyNumber);
+                listed.push({ number: person.id, player });
             }
         }
     }
-    return [...players].sort(([a], [b]) => a - b).map(([, player]) => player);
+    return listed.sort((a, b) => a.number - b.number).map(({ player }) => player);
 }
 
 /** Undefined until the side has named its nine and its pitcher. */

@@ -62,6 +62,8 @@ function stoppageOf(state: string): Wording | undefined {
 }
 
 export const isFinished = (status: FeedStatus): boolean => statusOfCode(status.codedGameState) === 'final';
+export const isSettled = (status: FeedStatus): boolean =>
+    ['final', 'postponed', 'cancelled'].includes(statusOfCode(status.codedGameState) ?? '');
 export const resumptionOf = (feed: LiveFeed): string | undefined => instantOf(feed.gameData.datetime.resumeDateTime);
 
 /** How the game stands now; undefined for an unknown code. */

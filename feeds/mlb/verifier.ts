@@ -2,7 +2,7 @@ import { BASE_NAMES, scoreOf, SIDES } from '@/domain';
 import type { CountName, Counts, ScoredGame, StatRole } from '@/domain';
 import type { Difference, Findings, Verifier } from '../source';
 import { importGame } from './game';
-import { parseLiveFeed } from './liveFeed';
+import { isLiveFeed, parseLiveFeed } from './liveFeed';
 import type { LiveFeed } from './liveFeed';
 import { boxPlayersOf } from './players';
 import { countsOf } from './statLines';
@@ -82,7 +82,8 @@ function compareSituation({ liveData: { linescore, plays } }: LiveFeed, { game }
 export function createVerifier(): Verifier {
     const findings: Findings = { games: 0, checks: 0, differences: [], remarks: [] };
     return {
-        add({ text }) {
+        add({ path, text }) {
+            if (!isLiveFeed(text)) return void findings.remarks.push(`${path} is a schedule, which has no plays to compare`);
             const feed = parseLiveFeed(text);
             const { scored, remarks } = importGame(feed);
             // A repair takes figures from the file, so agreement after one proves less.

@@ -1,6 +1,7 @@
+import isEqual from 'fast-deep-equal';
 import { groupBy, type Box, type CountName, type Counts, type Player } from '@/domain';
 import { FEED_LIMITS } from '@/domain/schemas';
-import type { FileContents } from '../source';
+import { UnreadableFile, type FileContents, type SourceFile } from '../source';
 import { npbId, playerOf, POSITION_BY_LETTER } from './people';
 import { readRows, type Row } from './table';
 
@@ -24,21 +25,33 @@ export const BOX_COLUMNS = [
     ...Object.values(BATTING), ...Object.values(PITCHING), ...Object.values(RUNNING_TOTALS),
 ] as const;
 type BoxColumn = (typeof BOX_COLUMNS)[number];
-type BoxRow = Row<BoxColumn>;
+type BoxRow = Row<BoxColumn | 'pitching_ERA'>;
 
 const LARGEST_COUNT = 999;
 const MOST_MOVES = 12;
 
-export function readBoxLines(text: string): FileContents {
+export function readBoxLines({ text, writtenAt }: SourceFile): FileContents {
     // A no-game can have a row that names nobody.
-    const rows = readRows(text, BOX_COLUMNS).filter((row) => row.text('player_id') || row.text('player_name_jap'));
+    const rows = readRows(text, BOX_COLUMNS, ['pitching_ERA']).filter(
+        (row) => row.text('player_id') || row.text('player_name_jap')
+    );
     const byGame = groupBy(rows, (row) => row.requiredNumber('game_id'));
-    const games = [...byGame].map(([number, gameRows]) => ({ id: npbId(number), box: boxOf(gameRows) }));
+    // A game's rows may be spread over files. They carry no time, so of two that disagree, the one written later counts.
+    const games = [...byGame].map(([number, gameRows]) => ({ id: npbId(number), version: writtenAt, putBox: boxOf(gameRows) }));
     return { games, roster: [], remarks: [] };
 }
 
 function boxOf(rows: BoxRow[]): Box {
-    const byPlayer = new Map(rows.map((row) => [row.requiredNumber('player_id'), row]));
+    const byPlayer = new Map<number, BoxRow>();
+    for (const row of rows) {
+        const earlier = byPlayer.get(row.requiredNumber('player_id'));
+        if (earlier && !isEqual(lineIn(earlier), lineIn(row))) {
+            throw new UnreadableFile(
+                `lines ${earlier.line} and ${row.line} differ, but are for one player in one game; remove the wrong one`
+            );
+        }
+        byPlayer.set(row.requiredNumber('player_id'), row);
+    }
     if (byPlayer.size > FEED_LIMITS.playersPerGame)
         rows[0]?.refuse('game_id', `a game of at most ${FEED_LIMITS.playersPerGame} players`);
     const placeInOrder = (row: BoxRow) => row.number('pitcher_order_number') ?? 0;
@@ -63,10 +76,19 @@ function lineIn(row: BoxRow): Box['lines'][number] {
         position: position ?? (pitching && 'P'),
         laterPositions: later.length > 0 ? later.slice(0, MOST_MOVES) : undefined,
         isStarter: row.number('batting_GS') === 1 || row.number('pitcher_order_number') === 1,
+        pitchingOrder: row.number('pitcher_order_number', 99) || undefined,
         batting: countsIn(row, BATTING),
         pitching: pitching && { ...pitching, ...outsIn(row) },
         runningTotals: countsIn(row, RUNNING_TOTALS),
+        runningEra: eraIn(row),
     };
+}
+
+/** A pitcher with no outs yet has a dash. */
+function eraIn(row: BoxRow): number | undefined {
+    const text = row.decimal('pitching_ERA');
+    if (/^[-.]*$/.test(text)) return undefined;
+    return /^\d{0,3}(\.\d+)?$/.test(text) ? Number(text) : row.refuse('pitching_ERA', 'an ERA such as 3.24');
 }
 
 function countsIn(row: BoxRow, columns: Partial<Record<CountName, BoxColumn>>): Counts | undefined {
@@ -78,7 +100,7 @@ function countsIn(row: BoxRow, columns: Partial<Record<CountName, BoxColumn>>): 
 
 /** Innings count in thirds: 5.2 is 17 outs. */
 function outsIn(row: BoxRow): Counts {
-    const text = row.text('pitching_IP_str');
+    const text = row.decimal('pitching_IP_str');
     if (!text) return {};
     const [, innings, thirds = 0] = /^(\d\d?)(?:\.([012])0*)?$/.exec(text) ?? row.refuse('pitching_IP_str', 'innings such as 5.2');
     return { outs: Number(innings) * 3 + Number(thirds) };

@@ -4,9 +4,9 @@ import { readPlayByPlay } from './plays/playByPlay';
 import { PLAY_COLUMNS } from './plays/rows';
 import { isDirectory, readDirectory, readRoster, ROSTER_COLUMNS } from './rosters';
 import { readSchedule, SCHEDULE_COLUMNS } from './schedule';
-import { topLines } from './table';
+import { headingLineOf } from './table';
 
-type Reader = (text: string) => FileContents;
+type Reader = (file: SourceFile) => FileContents;
 
 const TABLES: { columns: readonly string[]; read: Reader }[] = [
     { columns: SCHEDULE_COLUMNS, read: readSchedule },
@@ -18,14 +18,11 @@ const TABLES: { columns: readonly string[]; read: Reader }[] = [
 /** A table is known by most of its columns, not by its name, so one that lacks a column is told so. */
 export function readerFor({ text }: SourceFile): Reader | undefined {
     if (isDirectory(text)) return readDirectory;
-    const isHeading = (words: Set<string>, columns: readonly string[]): boolean =>
-        columns.filter((column) => words.has(column.toLowerCase())).length > columns.length * 0.6;
-    const lines = topLines(text);
-    return TABLES.find(({ columns }) => lines.some((words) => isHeading(words, columns)))?.read;
+    return TABLES.find(({ columns }) => headingLineOf(text, columns) !== undefined)?.read;
 }
 
 export function readFile(file: SourceFile): FileContents {
     const read = readerFor(file);
     if (!read) throw new UnreadableFile('it is not a schedule, box lines, a roster or pitch-by-pitch rows');
-    return read(file.text);
+    return read(file);
 }

@@ -88,5 +88,9 @@ function rulesOf({ kind, round = 1 }: Fixture, { phase, isFarm }: Competition, s
     return { ...RULE_SETS.npb, maxInnings: SHORT_SEASONS[season] ?? RULE_SETS.npb.maxInnings };
 }
 
-/** A time as the version of what was known then. Version 0 is kept for what anything else overrules. */
-export const versionAt = (instant: number | undefined): number => Math.max(1, Math.floor((instant ?? 0) / 1000));
+/** Versions below any time, so that a header without a start never replaces one with it. */
+export const HEADER_VERSIONS = { noStart: 0, fromPlays: 1 };
+
+/** A time as the version of what was known then. */
+export const versionAt = (instant: number | undefined): number =>
+    Math.max(HEADER_VERSIONS.fromPlays + 1, Math.floor((instant ?? 0) / 1000));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Hand, Position, RosterEntry } from '@/domain';
-import { parseJson, UnreadableFile, type FileContents } from '../source';
+import { dateSchema } from '@/domain/schemas';
+import { oneLine, parseJson, UnreadableFile, type FileContents, type SourceFile } from '../source';
 import { npbId } from './people';
 import { readRows } from './table';
 
@@ -18,8 +19,15 @@ const PLAYING_STAFF = [4, 5];
 const USUAL_POSITIONS: Record<number, Position | undefined> = { 1: 'P', 2: 'C', 3: 'IF', 4: 'OF' };
 const HANDS_BY_CODE: Record<number, Hand | undefined> = { 1: 'L', 2: 'R' };
 const SWITCH_HITTER = 3;
+// A career lists schools, companies and clubs. 高知, 高島 and 大阪 are places.
+const SCHOOL = /校$|[^・][高大](?![知島阪])/;
 
 const code = z.coerce.number().int().nullable();
+const optionalText = z
+    .string()
+    .transform((value) => oneLine(value).slice(0, 100) || undefined)
+    .optional()
+    .catch(undefined);
 const directorySchema = z.array(
     z.object({
         PersonInfoID: z.coerce.number().int().positive(),
@@ -27,43 +35,66 @@ const directorySchema = z.array(
         PitchingArm: code,
         StaffKind: code,
         PositionType: code,
+        PlayerNameK: optionalText,
+        Birthday: optionalText,
+        Hometown: optionalText,
+        Career: optionalText,
         BackNumber: z.coerce.string().max(4).nullable(),
         UpdatedAt: z.iso.datetime({ offset: true }),
     })
 );
 
-/** A game's own files name its players, so a roster adds their shirts and usual positions. */
-export function readRoster(text: string): FileContents {
-    const entries = readRows(text, ROSTER_COLUMNS)
+/** A game's own files name its players, so a roster adds their shirts, usual positions and readings. */
+export function readRoster({ text }: SourceFile): FileContents {
+    const rows = readRows(text, ROSTER_COLUMNS, ['player_name_kanji'])
         .filter((row) => PLAYING_STAFF.includes(row.number('staff_kind_id') ?? 0))
         // A player who moved has several rows, of which the latest counts.
-        .sort((a, b) => a.text('announce_date').localeCompare(b.text('announce_date'), 'en', { numeric: true }))
-        .map((row) => {
-            const season = row.number('season', 2200) ?? 0;
-            if (season < 1936) row.refuse('season', 'a year');
-            return seasonEntry(
-                row.requiredNumber('person_id'),
-                season,
-                row.digits('player_jersey_number'),
-                row.number('position_type_id')
-            );
-        });
-    return rosterOf(entries);
+        .sort((a, b) => a.text('announce_date').localeCompare(b.text('announce_date'), 'en', { numeric: true }));
+    // The source files today's roster under past seasons too. Its latest move shows which year the shirts are from.
+    const latestMove = Number(/^20\d\d/.exec(rows.at(-1)?.text('announce_date') ?? '')?.[0] ?? 0);
+    const remarks = new Set<string>();
+    const entries = rows.flatMap((row): RosterEntry[] => {
+        const season = row.number('season', 2200) ?? 0;
+        if (season < 1936) row.refuse('season', 'a year');
+        const entry = seasonEntry(
+            row.requiredNumber('person_id'),
+            season,
+            row.digits('player_jersey_number'),
+            row.number('position_type_id')
+        );
+        // Despite its name, this column is in kana.
+        const nameKana = row.text('player_name_kanji').slice(0, 100) || undefined;
+        if (latestMove <= season) return [{ ...entry, nameKana }];
+        remarks.add(`it lists moves of ${latestMove}, so its shirt numbers are not used for ${season}`);
+        return [
+            { ...entry, nameKana, number: undefined },
+            { ...entry, season: latestMove },
+        ];
+    });
+    return { ...rosterOf(entries), remarks: [...remarks] };
 }
 
 export const isDirectory = (text: string): boolean => /^\s*\[/.test(text) && text.slice(0, 20_000).includes('"PersonInfoID"');
 
-/** Hands hold for every season; a shirt only for the year in which the directory was made. */
-export function readDirectory(text: string): FileContents {
+/** Hands and background hold for every season; a shirt only for the year in which the directory was made. */
+export function readDirectory({ text }: SourceFile): FileContents {
     const entries = parseDirectory(text).flatMap((person): RosterEntry[] => {
-        const hands: RosterEntry = {
+        const schools = person.Career?.replace(/（.*?）/g, '')
+            .split('－')
+            .filter((stop) => SCHOOL.test(stop))
+            .join('－');
+        const lasting: RosterEntry = {
             id: npbId(person.PersonInfoID),
             bats: person.BattingType === SWITCH_HITTER ? 'S' : HANDS_BY_CODE[person.BattingType ?? 0],
             throws: HANDS_BY_CODE[person.PitchingArm ?? 0],
+            nameKana: person.PlayerNameK,
+            birthDate: dateSchema.safeParse(person.Birthday?.replace(/^(\d{4})(\d\d)/, '$1-$2-')).data,
+            hometown: person.Hometown ? { ja: person.Hometown } : undefined,
+            school: schools ? { ja: schools } : undefined,
         };
-        if (!PLAYING_STAFF.includes(person.StaffKind ?? 0)) return [hands];
+        if (!PLAYING_STAFF.includes(person.StaffKind ?? 0)) return [lasting];
         return [
-            hands,
+            lasting,
             seasonEntry(
                 person.PersonInfoID,
                 Number(person.UpdatedAt.slice(0, 4)),

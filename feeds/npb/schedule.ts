@@ -1,6 +1,6 @@
-import type { GameUpdate, Report } from '@/domain';
-import type { FileContents } from '../source';
-import { headerOf, isKnownKind, versionAt } from './header';
+import { japanDate, japanMidnight, type GameUpdate, type Report } from '@/domain';
+import type { FileContents, SourceFile } from '../source';
+import { HEADER_VERSIONS, headerOf, isKnownKind, versionAt } from './header';
 import { npbId } from './people';
 import { readRows, type Row } from './table';
 
@@ -9,7 +9,7 @@ export const SCHEDULE_COLUMNS = [
     'game_id', 'game_kind_id', 'game_date', 'round', 'game_state', 'stadium_name_short', 'last_updated',
     'home_team_id', 'home_team_short_name', 'home_score', 'away_team_id', 'away_team_short_name', 'away_score',
 ] as const;
-type ScheduleRow = Row<(typeof SCHEDULE_COLUMNS)[number]>;
+type ScheduleRow = Row<(typeof SCHEDULE_COLUMNS)[number] | 'time_jpn'>;
 
 /** By `game_state`. */
 const REPORTS: Record<number, Report | undefined> = {
@@ -23,18 +23,28 @@ const REPORTS: Record<number, Report | undefined> = {
 };
 const MOST_RUNS = 999;
 
-export function readSchedule(text: string): FileContents {
+export function readSchedule({ text }: SourceFile): FileContents {
     const remarks: string[] = [];
-    const games = readRows(text, SCHEDULE_COLUMNS).flatMap((row) => gameOf(row, remarks) ?? []);
+    const games = readRows(text, SCHEDULE_COLUMNS, ['time_jpn']).flatMap((row) => updatesOf(row, remarks));
+    const untimed = games.filter(({ header }) => header?.startTime === null).length;
+    if (untimed > 0) remarks.push(`it gives no start time for ${untimed} of its games; any that is stored stays`);
     return { games, roster: [], remarks };
 }
 
-function gameOf(row: ScheduleRow, remarks: string[]): GameUpdate | undefined {
+/** A spreadsheet may cut `game_date` to its day. The clock time is also in `time_jpn`, as 1800. */
+function startIn(row: ScheduleRow): number {
+    const start = row.instant('game_date') ?? row.refuse('game_date', 'the start');
+    const [, hours, minutes] = /^([01]?\d|2[0-3]):?([0-5]\d)(?:\.0+)?$/.exec(row.text('time_jpn')) ?? [];
+    const isCut = start === japanMidnight(japanDate(start));
+    return isCut && hours ? start + (Number(hours) * 60 + Number(minutes)) * 60_000 : start;
+}
+
+function updatesOf(row: ScheduleRow, remarks: string[]): GameUpdate[] {
     const id = npbId(row.requiredNumber('game_id'));
     const [away, home] = [row.number('away_team_id'), row.number('home_team_id')];
     if (!away || !home || away === home) {
         remarks.push(`${id}: left out until its teams are decided`);
-        return undefined;
+        return [];
     }
 
     const kind = row.requiredNumber('game_kind_id');
@@ -42,7 +52,7 @@ function gameOf(row: ScheduleRow, remarks: string[]): GameUpdate | undefined {
     const header = headerOf({
         kind,
         round: row.number('round'),
-        start: row.instant('game_date') ?? row.refuse('game_date', 'the start'),
+        start: startIn(row),
         away: { number: away, name: row.text('away_team_short_name') },
         home: { number: home, name: row.text('home_team_short_name') },
         park: row.text('stadium_name_short'),
@@ -52,7 +62,8 @@ function gameOf(row: ScheduleRow, remarks: string[]): GameUpdate | undefined {
     if (!REPORTS[state]) remarks.push(`${id}: game_state ${state} is unknown, so it is listed with no result`);
     const report = REPORTS[state] ?? { status: 'scheduled' };
     const score = report.status === 'final' ? scoreIn(row) : undefined;
-    return { id, version: versionAt(row.instant('last_updated')), header, report: { ...report, score } };
+    const result = { id, version: versionAt(row.instant('last_updated')), report: { ...report, score } };
+    return header.startTime ? [{ ...result, header }] : [{ id, version: HEADER_VERSIONS.noStart, header }, result];
 }
 
 function scoreIn(row: ScheduleRow): Report['score'] {

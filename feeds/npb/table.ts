@@ -18,8 +18,15 @@ export class Row<Column extends string> {
         return oneLine(this.cells[this.places.get(column) ?? -1] ?? '');
     }
 
+    /** A number as text, with plain digits and a point: a spreadsheet may have saved a decimal comma. */
+    decimal(column: Column): string {
+        return this.text(column)
+            .normalize('NFKC')
+            .replace(/,(\d\d?)$/, '.$1');
+    }
+
     number(column: Column, most = Number.MAX_SAFE_INTEGER): number | undefined {
-        const text = this.text(column);
+        const text = this.decimal(column);
         if (!text) return undefined;
         const value = Number(WHOLE_NUMBER.exec(text)?.[1]);
         if (Number.isNaN(value)) this.refuse(column, 'a whole number');
@@ -32,7 +39,7 @@ export class Row<Column extends string> {
 
     /** Digits kept as written, since 0 and 00 are different shirts. */
     digits(column: Column): string | undefined {
-        return this.number(column, 999) === undefined ? undefined : this.text(column).replace(/\..*/, '').slice(-4);
+        return this.number(column, 999) === undefined ? undefined : this.decimal(column).replace(/\..*/, '').slice(-4);
     }
 
     /** In epoch milliseconds. */
@@ -55,21 +62,34 @@ export class Row<Column extends string> {
     }
 }
 
-/** The words of each line at the top of a file. It never fails, so a file that is damaged or has a title is still known. */
-export function topLines(text: string): Set<string>[] {
-    const lines = text.slice(0, 5000).match(/[^\s,].*/g) ?? [];
-    return lines.slice(0, 8).map((line) => new Set(line.toLowerCase().split(/\W+/)));
+const LINE_BREAK = /\r\n|\n|\r/;
+const MOST_LINES_ABOVE = 20;
+
+/** The line that names most of the columns, counted from 0. A title, notes or Excel's `sep=` may stand above it. */
+export function headingLineOf(text: string, columns: readonly string[]): number | undefined {
+    const index = topLines(text).findIndex((line) => {
+        const words = new Set(line.toLowerCase().split(/\W+/));
+        return columns.filter((column) => words.has(column.toLowerCase())).length > columns.length * 0.6;
+    });
+    return index === -1 ? undefined : index;
 }
 
-export function readRows<Column extends string>(text: string, columns: readonly Column[]): Row<Column>[] {
-    const [heading, ...records] = parseRecords(text);
+const topLines = (text: string): string[] => text.slice(0, 20_000).split(LINE_BREAK, MOST_LINES_ABOVE);
+
+/** An optional column that the file lacks reads as empty. */
+export function readRows<Column extends string>(
+    text: string,
+    columns: readonly Column[],
+    optional: readonly Column[] = []
+): Row<Column>[] {
+    const [heading, ...records] = parseRecords(text, headingLineOf(text, columns) ?? 0);
     const names = heading?.cells.map((name) => name.trim().toLowerCase()) ?? [];
-    const places = new Map(columns.map((column) => [column, names.indexOf(column.toLowerCase())]));
+    const places = new Map([...columns, ...optional].map((column) => [column, names.indexOf(column.toLowerCase())]));
     const missing = columns.filter((column) => places.get(column) === -1);
     if (missing.length > 0) {
-        const problem =
-            missing.length === columns.length ? 'must name the columns' : `lacks the column${missing.length > 1 ? 's' : ''}`;
-        throw new UnreadableFile(`the first line ${problem} ${missing.join(', ')}`);
+        throw new UnreadableFile(
+            `line ${heading?.line ?? 1} lacks the column${missing.length > 1 ? 's' : ''} ${missing.join(', ')}`
+        );
     }
     return records.map(({ cells, line }) => {
         if (cells.length < names.length || cells.slice(names.length).some(Boolean)) {
@@ -79,14 +99,15 @@ export function readRows<Column extends string>(text: string, columns: readonly 
     });
 }
 
-function parseRecords(text: string): { cells: string[]; line: number }[] {
+function parseRecords(text: string, headingLine: number): { cells: string[]; line: number }[] {
+    const heading = topLines(text)[headingLine] ?? '';
     try {
-        return parse(text, {
-            delimiter: /[,;\t]/.exec(text)?.[0],
+        return parse(text.slice(text.indexOf(heading)), {
+            delimiter: /[,;\t|]/.exec(heading)?.[0],
             relax_column_count: true,
             record_delimiter: ['\r\n', '\n', '\r'],
         })
-            .map((cells, index) => ({ cells, line: index + 1 }))
+            .map((cells, index) => ({ cells, line: headingLine + index + 1 }))
             .filter(({ cells }) => cells.some((cell) => cell.trim()));
     } catch (error) {
         if (error instanceof CsvError) throw new UnreadableFile(`it is not valid CSV: ${oneLine(error.message).slice(0, 200)}`);

@@ -6,6 +6,7 @@ import {
     type CountName,
     type Counts,
     type GameRecord,
+    type GameUpdate,
     type HeadedRecord,
     type StatRole,
 } from '@/domain';
@@ -20,15 +21,17 @@ const COMPARED: Record<StatRole, CountName[]> = {
 
 /** Compares what the plays alone give with the schedules' scores and the box lines, from whichever files hold them. */
 export function createVerifier(): Verifier {
-    const records = new Map<string, GameRecord>();
+    const updates: GameUpdate[][] = [];
     return {
         add(file) {
-            for (const update of readFile(file).games) {
-                const record = records.get(update.id) ?? { id: update.id };
-                if (update.version !== 0 || !record.header) records.set(update.id, mergeUpdate(record, update));
-            }
+            updates.push(readFile(file).games);
         },
         finish() {
+            const records = new Map<string, GameRecord>();
+            // The newest last, so that files give the same result in any order, as they do on the server.
+            for (const update of updates.flat().sort((a, b) => (a.version ?? 0) - (b.version ?? 0))) {
+                records.set(update.id, mergeUpdate(records.get(update.id) ?? { id: update.id }, update));
+            }
             const played = [...records.values()].filter(hasHeader).filter(({ events }) => events);
             const compared = played.map(compare).filter((totals) => totals.length > 0);
             const totals = compared.flat();

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { Player } from './schemas/basics.schema';
 import type { EventBody, GameEvent } from './schemas/event.schema';
-import type { GameRecord, GameUpdate, Header, RosterEntry } from './schemas/feed.schema';
+import type { Box, GameRecord, GameUpdate, Header, RosterEntry } from './schemas/feed.schema';
 
 /** A record that can be scored and listed. */
 export type HeadedRecord = GameRecord & { header: Header };
@@ -27,9 +27,20 @@ function hasPlayedOn(before: GameEvent[] = [], after: GameEvent[] = []): boolean
     return !!last && !!latest && latest.order > last.order && !before.some(({ id }) => id === latest.id);
 }
 
+/** Lines that are added replace those of the same players, and the rest stay. */
+function mergeBoxes(stored: Box | undefined, added: Box): Box {
+    const lines = new Map([...(stored?.lines ?? []), ...added.lines].map((line) => [`${line.playerId} ${line.side}`, line]));
+    const players = new Map([...(stored?.players ?? []), ...added.players].map((player) => [player.id, player]));
+    return {
+        players: [...players.values()],
+        lines: [...lines.values()].sort((a, b) => (a.pitchingOrder ?? 0) - (b.pitchingOrder ?? 0)),
+    };
+}
+
 export function mergeUpdate(record: GameRecord, update: GameUpdate): GameRecord {
     const merged = { ...record };
     for (const part of WHOLE_PARTS) if (update[part]) Object.assign(merged, { [part]: update[part] });
+    if (update.putBox) merged.box = mergeBoxes(merged.box, update.putBox);
     if (update.events ?? update.put ?? update.withdraw) {
         const sent = [...(update.events ?? record.events ?? []), ...(update.put ?? [])];
         const byId = new Map(sent.map((event) => [event.id, event]));

@@ -122,6 +122,25 @@ describe('the header', () => {
     });
 });
 
+describe('a man who is traded while a game is suspended', () => {
+    it('has a line for each side, and a season line without either', () => {
+        const book = madeUpFeed().single().substitute('offensive_substitution', 113, 'PR', 1).strikeouts(3);
+        book.substitute('offensive_substitution', 101, 'PH', 1, 'home')
+            .strikeouts(3)
+            .substitute('defensive_switch', 101, 'CF', 1, 'home')
+            .pitch('B');
+        const { away, home } = book.feed.liveData.boxscore.teams;
+        away.players.ID101!.seasonStats = { batting: { gamesPlayed: 50, atBats: 100 } };
+        home.players.ID101 = { ...away.players.ID101!, battingOrder: '101' };
+        const { batting, update } = readCleanly(book);
+        expect(batting.filter(({ playerId }) => playerId === 'mlb-101')).toMatchObject([
+            { side: 'away', values: { ab: 1, h: 1 } },
+            { side: 'home', values: { ab: 1, so: 1 } },
+        ]);
+        expect(update.before).toMatchObject([{ playerId: 'mlb-101', batting: { ab: 98 } }]);
+    });
+});
+
 describe('tracking', () => {
     it('is in metric units, and absent where the file has none', () => {
         const pitchData = { breaks: { spinRate: 2400, breakHorizontal: -5, breakVerticalInduced: 18 } };

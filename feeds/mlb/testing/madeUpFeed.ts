@@ -133,8 +133,7 @@ export class MadeUpFeed {
         return this.event({ details: { eventType, description } }).rows(eventType, notation);
     }
 
-    substitute(eventType: string, id: number, abbreviation: string, slot?: number): this {
-        const side = id < 200 ? 'away' : 'home';
+    substitute(eventType: string, id: number, abbreviation: string, slot?: number, side: Side = id < 200 ? 'away' : 'home'): this {
         const outgoing = this.orders[side][(slot ?? 0) - 1];
         for (const [base, runner] of Object.entries(this.bases)) if (runner === outgoing) this.bases[base] = id;
         if (slot) this.orders[side][slot - 1] = id;

@@ -1,7 +1,17 @@
-import { groupBy, numberEvents, SIDES, UMPIRE_POSTS, type BySide, type Details, type GameUpdate, type Header } from '@/domain';
+import {
+    groupBy,
+    isCalledOff,
+    numberEvents,
+    SIDES,
+    UMPIRE_POSTS,
+    type BySide,
+    type Details,
+    type GameUpdate,
+    type Header,
+} from '@/domain';
 import { FEED_LIMITS } from '@/domain/schemas';
-import type { FileContents } from '../../source';
-import { headerOf, versionAt } from '../header';
+import type { FileContents, SourceFile } from '../../source';
+import { HEADER_VERSIONS, headerOf, versionAt } from '../header';
 import { npbId } from '../people';
 import { readRows } from '../table';
 import { Book } from './book';
@@ -22,7 +32,7 @@ interface GameRows {
     people: BySide<Person[]>;
 }
 
-export function readPlayByPlay(text: string): FileContents {
+export function readPlayByPlay({ text }: SourceFile): FileContents {
     const byGame = groupBy(readRows(text, PLAY_COLUMNS), (row) => row.requiredNumber('game_id'));
     const games = [...byGame].flatMap(([number, rows]) => gameRowsOf(npbId(number), rows) ?? []);
     borrowNumbers(games);
@@ -78,6 +88,15 @@ function borrowNumbers(games: GameRows[]): void {
     }
 }
 
+/**
+ * A file that was cut short has the same `UpdatedAt` as the whole one. So rows that reach the game's end outrank any that do not,
+ * then later ones, then more of them.
+ */
+function versionOf({ state, lines }: Book, first: PlayRow): number {
+    const isOver = state.status === 'final' || isCalledOff(state);
+    return (isOver ? versionAt(first.instant('UpdatedAt')) * (MOST_LINES + 1) : 0) + lines.length;
+}
+
 function write({ id, first, header, lines, people }: GameRows): { updates: GameUpdate[]; remarks: string[] } {
     const book = new Book(header, new GameRoster(id, header, people), lines);
     writeGame(book);
@@ -87,12 +106,11 @@ function write({ id, first, header, lines, people }: GameRows): { updates: GameU
         first.refuse('game_id', `a game of at most ${FEED_LIMITS.playersPerGame} players and ${FEED_LIMITS.eventsPerGame} events`);
     }
 
-    const version = versionAt(first.instant('UpdatedAt'));
     return {
         // The schedule's header is the better one, whichever comes first.
         updates: [
-            { id, version: 0, header },
-            { id, version, details: detailsIn(first), players, events: numberEvents(book.events) },
+            { id, version: header.startTime ? HEADER_VERSIONS.fromPlays : HEADER_VERSIONS.noStart, header },
+            { id, version: versionOf(book, first), details: detailsIn(first), players, events: numberEvents(book.events) },
         ],
         remarks: book.remarks.map((remark) => `${id}: ${remark}`),
     };

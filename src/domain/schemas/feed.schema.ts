@@ -148,6 +148,8 @@ const boxSchema = z
                     position: z.enum(POSITIONS).optional().describe('How he came into the game'),
                     laterPositions: z.array(z.enum(POSITIONS)).max(12).optional().describe('Those that he moved to, in order'),
                     isStarter: z.boolean().optional(),
+                    pitchingOrder: z.int().min(1).max(99).optional().describe('1 for the starter. It keeps the order in `putBox`'),
+                    runningEra: z.number().min(0).max(9999).optional().describe('His official ERA after this game'),
                     runningTotals: pitchingSchema
                         .optional()
                         .describe('His w, l and sv for this team after this game (in a postseason, in this series)'),
@@ -184,6 +186,7 @@ export const gameUpdateSchema = gameRecordSchema
             .describe("The source's version of the parts sent. Older than a stored part's, it is ignored"),
         put: eventsSchema.optional().describe('Events to add, or to replace by id'),
         withdraw: z.array(idSchema).max(FEED_LIMITS.eventsPerGame).optional().describe('Ids of events to take back'),
+        putBox: boxSchema.optional().describe('Box lines to add, or to replace by player. With an older version, it only adds'),
     })
     .meta({ id: 'GameUpdate', description: 'Any parts of one game. Each part sent replaces the stored one.' });
 
@@ -197,6 +200,14 @@ export const gameReceiptSchema = z.object({
     id: idSchema,
     outcome: z.enum(['created', 'updated', 'unchanged', 'stale']),
     revision: z.int(),
+    boxLines: z
+        .object({
+            replaced: z.array(idSchema).describe('Players whose stored counts were changed'),
+            kept: z.array(idSchema).describe('Players whose stored counts differ, and are newer'),
+            lacking: z.array(idSchema).describe('Players of the same teams who are stored, but were not sent'),
+        })
+        .optional()
+        .describe('Where a `putBox` disagrees with the stored box'),
 });
 
 export const batchReceiptSchema = z.object({ games: z.array(gameReceiptSchema) });
