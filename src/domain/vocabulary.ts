@@ -84,6 +84,8 @@ export const RUNNING_PLAYS = [
     'error',
     'other',
 ] as const;
+/** What a run does to the lead. */
+export const SWINGS = ['opening', 'tying', 'go_ahead', 'comeback', 'walk_off', 'comeback_walk_off'] as const;
 export const SUBSTITUTION_ROLES = ['pitcher', 'pinch_hitter', 'pinch_runner', 'temporary_runner', 'fielder'] as const;
 export const NOTE_TOPICS = ['stoppage', 'ceremony', 'milestone', 'review', 'mound_visit', 'injury', 'ejection', 'other'] as const;
 
@@ -116,6 +118,7 @@ export type PitchType = (typeof PITCH_TYPES)[number];
 export type PitchResult = (typeof PITCH_RESULTS)[number];
 export type PlayResult = (typeof PLAY_RESULTS)[number];
 export type RunningPlay = (typeof RUNNING_PLAYS)[number];
+export type Swing = (typeof SWINGS)[number];
 export type StatScope = (typeof STAT_SCOPES)[number];
 export type StatRole = 'batting' | 'pitching';
 export type CountName = (typeof BATTING_COUNTS)[number] | (typeof PITCHING_COUNTS)[number];

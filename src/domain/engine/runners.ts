@@ -1,14 +1,17 @@
+import { battingSide } from '../games';
 import type { PlayEntry } from '../schemas/play.schema';
-import { outsIn, runsIn, type Advance } from './advances';
+import { swingOf } from '../swings';
+import { outsIn, type Advance } from './advances';
 import { winChanceAfterPlay } from './chances';
 import { rebuildPlay } from './earnedRuns';
 import type { Play } from './errorlessPlay';
+import { runsToWalkOff } from './innings';
 import { battingLine, credit, pitchingLine } from './lines';
 import { defense, emptyBases, offense, placeOf, scoreNow, type GameState, type Run } from './state';
 
 type PlayFields = Pick<
     PlayEntry,
-    'id' | 'inning' | 'half' | 'paId' | 'afterPitch' | 'moves' | 'errors' | 'outs' | 'score' | 'winChance'
+    'id' | 'inning' | 'half' | 'paId' | 'afterPitch' | 'moves' | 'errors' | 'outs' | 'score' | 'swing' | 'winChance'
 >;
 
 function scoreRun(state: GameState, eventId: string, { runner, from, earned, chargedTo }: Advance): Run {
@@ -55,6 +58,8 @@ export function carryOut(state: GameState, event: Play, advances: Advance[]): Pl
     credit(pitchingLine(defense(state)), 'outs', outsIn(advances));
     chargeErrors(state, event.errors ?? []);
 
+    const swing =
+        scorers.length > 0 && swingOf(scoreNow(state), battingSide(state.half), scorers.length, runsToWalkOff(state) <= 0);
     return {
         ...placeOf(state, event.id),
         moves: advances
@@ -62,7 +67,8 @@ export function carryOut(state: GameState, event: Play, advances: Advance[]): Pl
             .map(({ runner, from, to }) => ({ playerId: runner.playerId, from, to })),
         outs: state.outs,
         ...(!!event.errors?.length && { errors: event.errors }),
-        ...(runsIn(advances) > 0 && { score: scoreNow(state) }),
+        ...(scorers.length > 0 && { score: scoreNow(state) }),
+        ...(swing && { swing }),
         winChance: winChanceAfterPlay(state),
     };
 }

@@ -11,6 +11,7 @@ import {
     SIDES,
     STATUSES,
     SUBSTITUTION_ROLES,
+    SWINGS,
 } from '../vocabulary';
 import { baseSchema, bySide, fractionSchema, idSchema, runnersSchema, wordingSchema } from './basics.schema';
 import { battedBallSchema, callFields, fromSchema, noteFields, pitchTrackingSchema, toSchema } from './event.schema';
@@ -86,6 +87,7 @@ const playFields = {
     errors: z.array(z.enum(FIELD_POSITIONS).nullable()).optional(),
     outs: z.int().describe('After the play'),
     score: z.object({ away: z.int(), home: z.int() }).optional().describe('After the play, on scoring plays only'),
+    swing: z.enum(SWINGS).optional().describe('What its runs did to the lead, if anything'),
     winChance: winChanceSchema.describe('After the play'),
 };
 

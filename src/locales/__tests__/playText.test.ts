@@ -22,35 +22,57 @@ function told(book: Scorebook, language: 'en' | 'ja') {
 
 const onFirst = () => scorebook().play('single');
 const loaded = () => onFirst().play('single', 'B-1 1-2').play('single', 'B-1 1-2 2-3');
-const to = (position: 'LF' | 'RF' | 'SS') => ({ ball: { position, path: 'ground' as const } });
+const to = (position: 'LF' | 'RF' | 'SS', more = {}) => ({ ball: { position, path: 'ground' as const, ...more } });
+const trailing = () => scorebook().homeRuns(1).halves(1);
 
 it.each<[string, string, Scorebook]>([
-    ['Fujii singles to right.', '藤井、ライトへのヒット。', scorebook().play('single', '', to('RF'))],
-    ['Fujii reaches on an infield single to short.', '藤井、ショートへの内野安打。', scorebook().play('single', '', to('SS'))],
-    ['Fujii strikes out looking.', '藤井、見逃し三振。', scorebook().pitches('CCC').play('strikeout')],
+    ['Fujii singles to right.', '藤井、右前へヒット', scorebook().play('single', '', to('RF'))],
+    ['Fujii bloops a single to right.', '藤井、右前へポテンヒット', scorebook().play('single', '', to('RF', { manner: 'bloop' }))],
+    ['Fujii doubles to left-center.', '藤井、左中間へ二塁打', scorebook().play('double', '', to('LF', { place: 'left_center' }))],
+    ['Fujii beats out an infield single to short.', '藤井、ショートへ内野安打', scorebook().play('single', '', to('SS'))],
+    ['Fujii strikes out looking.', '藤井、見逃し三振', scorebook().pitches('CCC').play('strikeout')],
     [
-        'Sano doubles to left. Fujii scores.',
-        '佐野、レフトへのタイムリーツーベース。藤井が生還。',
-        onFirst().play('double', 'B-2 1-H', to('LF')),
+        'Fujii reaches on a throwing error by the shortstop.',
+        '藤井、ショートの悪送球で出塁',
+        scorebook().play('error', '', { errors: ['SS'], ...to('SS', { misplay: 'throw' }) }),
+    ],
+    ['Sano singles to right. Fujii to third.', '佐野、右前へヒット。藤井は三塁へ', onFirst().play('single', '1-3', to('RF'))],
+    [
+        'Nagai triples to left. Kubo and Ishii score for the lead.',
+        '永井、左へ逆転2点タイムリー三塁打！',
+        trailing().play('walk').play('walk').play('triple', '2-H 1-H', to('LF')),
     ],
     [
-        'Sano grounds into a double play to short. Fujii is out.',
-        '佐野、ショートゴロ併殺打。藤井はアウト。',
-        onFirst().play('double_play', 'B-x 1-x', to('SS')),
+        'Ishii grounds out to short. Kubo scores to tie the game.',
+        '石井、ショートゴロ。久保が生還して同点！',
+        trailing().play('triple').play('ground_out', '3-H', to('SS')),
     ],
     [
-        'Morioka hits a grand slam to left. Fujii, Sano and Wada score.',
-        '森岡、レフトへの満塁ホームラン。藤井、佐野、和田が生還。',
-        loaded().homeRuns(1),
+        'Morioka singles to left. Fujii scores. Error by the left fielder. Sano scores.',
+        '森岡、左前へタイムリー！レフトがエラー。佐野が生還！',
+        scorebook()
+            .homeRuns(9)
+            .play('walk')
+            .play('walk')
+            .play('walk')
+            .play('single', '3-H 2-U 1-2', { rbi: 1, errors: ['LF'], ...to('LF') }),
     ],
+    ['Sano grounds into a double play to short.', '佐野、ショートゴロ併殺打', onFirst().play('double_play', 'B-x 1-x', to('SS'))],
     [
-        'Morioka walks with the bases loaded. Fujii scores, Sano to third, Wada to second.',
-        '森岡、押し出しのフォアボール。藤井が生還、佐野は三塁へ、和田は二塁へ。',
-        loaded().play('walk', 'B-1 1-2 2-3 3-H'),
+        'Sano grounds into a force out to short. Fujii is out at second.',
+        '佐野、ショートゴロ。藤井は二塁でアウト',
+        onFirst().play('force_out', '1-x', to('SS')),
     ],
-    ['Fujii is caught stealing.', '藤井は盗塁失敗。', onFirst().run('caught_stealing', '1-x')],
+    ['Morioka hits a grand slam to left.', '森岡、左へ先制満塁ホームラン！', loaded().homeRuns(1)],
+    [
+        'Mikami hits a walk-off two-run homer to left.',
+        '三上、左へ逆転サヨナラ2ラン！',
+        trailing().halves(16).outs(1).play('walk').homeRuns(1),
+    ],
+    ['Morioka walks with the bases loaded. Fujii scores.', '森岡、先制押し出し四球！', loaded().play('walk', 'B-1 1-2 2-3 3-H')],
+    ['Fujii is caught stealing.', '藤井は盗塁失敗', onFirst().run('caught_stealing', '1-x')],
     ['Pitching change: Koga replaces Kitano', '投手交代：北野 → 古賀', onFirst().substitute('home', 'pitcher', 'p2')],
-    ['Play is suspended (Rain)', '試合中断（雨）', onFirst().status('suspended', { note: { en: 'Rain', ja: '雨' } })],
+    ['Rain delay', '降雨のため中断', onFirst().status('suspended', { note: { en: 'Rain delay', ja: '降雨のため中断' } })],
 ])('tells "%s" in both languages', (english, japanese, book) => {
     expect([told(book, 'en').at(-1), told(book, 'ja').at(-1)]).toEqual([english, japanese]);
 });
