@@ -20,3 +20,13 @@ test('Replay grows with a game in progress, and keeps its place', async ({ page,
     await park.send(book.pitches('F'));
     await expect(page.getByText('Pitch 1 of 3')).toBeVisible();
 });
+
+test('a play tapped in the log takes the whole of Replay back to it, and Next goes on from there', async ({ page, park }) => {
+    await park.open(scorebook().play('double').pitches('BC').homeRuns(1).halves(1).pitches('F'), '/replay');
+    await page.getByRole('radio', { name: 'Bottom 1st' }).click();
+    await page.getByTestId('log-play').filter({ hasText: 'doubles' }).click();
+    await expect(onScoreboard(page, 'Runner on second')).toBeVisible();
+    await page.getByRole('button', { name: 'Next', exact: true }).click();
+    await expect(onScoreboard(page, 'Count 1 and 0, 0 out')).toBeVisible();
+    await expect(page.getByTestId('pitch-row')).toHaveText(/Ball/);
+});

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './bookmarks';
 export * from './feedbackDraft';
 export * from './savedCopies';
 export * from './settings';

@@ -7,7 +7,10 @@ import { FIELD_POSITIONS, type FieldPosition } from './vocabulary';
 export type Fielders = Partial<Record<FieldPosition, string>>;
 
 /** The starters' positions, carried through the changes made up to the end of a plate appearance. */
-export function fieldersDuring({ lineup, log }: ScoredGame, { id, half, pitcherId }: PlateAppearance): Fielders {
+export function fieldersDuring(
+    { lineup, log }: Pick<ScoredGame, 'lineup' | 'log'>,
+    { id, half, pitcherId }: PlateAppearance
+): Fielders {
     const side = otherSide(battingSide(half));
     const starters = lineup.filter((entry) => entry.side === side && entry.isStarter);
     const posts = new Map(starters.map(({ positions, playerId }) => [positions[0], playerId]));

@@ -26,4 +26,5 @@ export * from './records';
 export { isComplete, isHit, RESULT_RULES } from './results';
 export * from './ruleSets';
 export * from './scorerCodes';
+export * from './story';
 export * from './vocabulary';

@@ -4,3 +4,4 @@ export { i18n, language, t, wantedLanguage } from './i18n';
 export { inningsText } from './inningsText';
 export { names } from './names';
 export { positionsText } from './positionsText';
+export { battedBallText, pitchTrackingTexts, weatherText } from './trackingText';

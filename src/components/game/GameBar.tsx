@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { StatusTag, TopBar } from '@/components/common';
+import type { GameStatus } from '@/domain';
 import { useDelay } from '@/hooks';
 import DelayControl from './DelayControl';
 
@@ -9,16 +10,16 @@ const ROOM_FOR_TAG = 360;
 
 interface GameBarProps {
     title: string;
-    /** Play goes on, and the screen is keeping up with it. */
-    isLive: boolean;
+    /** Left out while the screen is not keeping up with the game. */
+    status?: GameStatus;
 }
 
-function GameBar({ title, isLive }: GameBarProps): ReactElement {
+function GameBar({ title, status }: GameBarProps): ReactElement {
     const { width, fontScale } = useWindowDimensions();
-    const hasTag = useDelay() === 0 && isLive && width / fontScale >= ROOM_FOR_TAG;
+    const hasTag = useDelay() === 0 && (status === 'live' || status === 'suspended') && width / fontScale >= ROOM_FOR_TAG;
     const controls = (
         <>
-            {hasTag && <StatusTag game={{ status: 'live', isCalled: false }} />}
+            {hasTag && <StatusTag game={{ status, isCalled: false }} />}
             <DelayControl />
         </>
     );

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LogJump } from '@/components/live';
 import { PlayerSheetHost } from '@/components/players';
-import type { Half, ScoredGame } from '@/domain';
+import type { Absence, Half, ScoredGame } from '@/domain';
 import type { LiveDocument } from '@/hooks';
 import GameNotices from './GameNotices';
 import GameTabs, { type GameTab } from './GameTabs';
@@ -14,12 +14,13 @@ interface GameBoardProps {
     scored: ScoredGame;
     source: LiveDocument<unknown>;
     tab: GameTab;
+    absence?: Absence;
 }
 
 const showTab = (tab: GameTab): void => router.setParams({ tab });
 
 /** The scoreboard, its drawer, and the five tabs under them. */
-export default function GameBoard({ scored, source, tab }: GameBoardProps): ReactElement {
+export default function GameBoard({ scored, source, tab, absence }: GameBoardProps): ReactElement {
     const [isOpen, setIsOpen] = useState(false);
     const [jump, setJump] = useState<LogJump>();
     const handlePressHalf = (inning: number, half: Half): void => {
@@ -32,7 +33,7 @@ export default function GameBoard({ scored, source, tab }: GameBoardProps): Reac
             <Scoreboard scored={scored} drawer={{ isOpen, onToggle: () => setIsOpen(!isOpen) }} />
             <GameNotices game={scored.game} source={source} />
             <View style={styles.body}>
-                <GameTabs scored={scored} jump={jump} tab={tab} onTab={showTab} />
+                <GameTabs scored={scored} jump={jump} absence={absence} tab={tab} onTab={showTab} />
                 {isOpen && <ScoreDrawer scored={scored} onPressHalf={handlePressHalf} onClose={() => setIsOpen(false)} />}
             </View>
         </PlayerSheetHost>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Notice, StaleNotice } from '@/components/common';
-import type { Game } from '@/domain';
+import { isUpcoming, type Game } from '@/domain';
 import { type LiveDocument } from '@/hooks';
 import { names, t } from '@/locales';
 
@@ -10,14 +10,14 @@ interface GameNoticesProps {
     source: LiveDocument<unknown>;
 }
 
-/** Why nothing is happening: play has stopped, or the network has. */
+/** Why nothing is happening: the start is delayed, play has stopped, or the network has. */
 export default function GameNotices({ game, source }: GameNoticesProps): ReactElement {
-    const note = names.wording(game.stoppage);
+    const isHeldUp = game.status === 'suspended' || (isUpcoming(game) && game.stoppage);
     return (
         <>
-            {game.status === 'suspended' && (
+            {isHeldUp && (
                 <Notice icon="alert" style={styles.banner}>
-                    {note ? t('game.suspendedFor', { note }) : t('game.suspended')}
+                    {names.wording(game.stoppage) || t('game.suspended')}
                 </Notice>
             )}
             <StaleNotice {...source} style={styles.banner} />

@@ -5,7 +5,7 @@ import { DataTab } from '@/components/data';
 import { LineupsTab } from '@/components/lineups';
 import { LiveTab, type LogJump } from '@/components/live';
 import { MediaTab } from '@/components/media';
-import type { ScoredGame } from '@/domain';
+import type { Absence, ScoredGame } from '@/domain';
 import { t } from '@/locales';
 
 export const GAME_TABS = ['live', 'box', 'lineups', 'data', 'media'] as const;
@@ -16,6 +16,7 @@ interface PageProps {
     tab: GameTab;
     scored: ScoredGame;
     jump?: LogJump;
+    absence?: Absence;
 }
 
 const PAGES: Record<GameTab, (props: Omit<PageProps, 'tab'>) => ReactElement> = {
@@ -27,12 +28,14 @@ const PAGES: Record<GameTab, (props: Omit<PageProps, 'tab'>) => ReactElement> = 
 };
 
 /** A page out of sight keeps the game as it last drew it, so that a pitch costs only the page on show. */
-function Page({ tab, scored, jump, isShown }: PageProps & { isShown: boolean }): ReactElement {
+function Page({ tab, scored, jump, absence, isShown }: PageProps & { isShown: boolean }): ReactElement {
     const [drawn, setDrawn] = useState(scored);
     if (isShown && drawn !== scored) setDrawn(scored);
     const Content = PAGES[tab];
     // A page that comes back into sight slides in at once, and catches up in slices.
-    return useDeferredValue(useMemo(() => <Content scored={drawn} jump={jump} />, [Content, drawn, jump]));
+    return useDeferredValue(
+        useMemo(() => <Content scored={drawn} jump={jump} absence={absence} />, [Content, drawn, jump, absence])
+    );
 }
 
 interface GameTabsProps extends PageProps {

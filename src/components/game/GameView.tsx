@@ -1,8 +1,10 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useAwake, useGame } from '@/hooks';
+import { useAppSelector } from '@/state';
 import GameFrame from './GameFrame';
 import { GAME_TABS } from './GameTabs';
+import { useAbsence } from './useAbsence';
 
 /** Game Detail. */
 export default function GameView(): ReactElement {
@@ -10,7 +12,15 @@ export default function GameView(): ReactElement {
     const isFocused = useIsFocused();
     const latest = useGame(id, !isFocused);
     useAwake(latest.document?.game.status === 'live' && isFocused);
+    const isInForeground = useAppSelector(({ device }) => device.isInForeground);
+    const absence = useAbsence(latest.document, isFocused && isInForeground && !latest.isStale);
     // The store's news is drawn in one go, which would hold up a touch. Deferred, a pitch is drawn in slices.
     const source = useDeferredValue(latest);
-    return <GameFrame source={source.document ? source : latest} tab={GAME_TABS.find((key) => key === tab) ?? 'live'} />;
+    return (
+        <GameFrame
+            absence={absence}
+            source={source.document ? source : latest}
+            tab={GAME_TABS.find((key) => key === tab) ?? 'live'}
+        />
+    );
 }

@@ -31,7 +31,7 @@ function ScoreboardTeam({ side, team, runs, isBatting, hasLost, isMirrored }: Sc
                         weight={hasLost ? 'regular' : 'bold'}
                         color={scoreboard.text}
                         align="center"
-                        maxFontSizeMultiplier={1}
+                        allowFontScaling={false}
                         style={styles.runs}
                     >
                         {runs}

@@ -1,25 +1,47 @@
-import { memo, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { Label, TeamBadge } from '@/components/common';
-import { battingSide, SIDES } from '@/domain';
+import { battingSide, SIDES, type LogEntry, type Play } from '@/domain';
 import { names, t } from '@/locales';
-import { MIN_TARGET, NO_ANCHOR, PLAIN_STACK, restingOffScreen, space, useAppTheme } from '@/styles';
+import { NO_ANCHOR, PLAIN_STACK, restingOffScreen, space, useAppTheme } from '@/styles';
 import { halfKey, type LogSection } from './logSections';
-import PlayRow, { type PlayRowProps } from './PlayRow';
+import NoteRow from './NoteRow';
+import PlayRow from './PlayRow';
+import type { Landmarks } from './useLogScroll';
+import type { Narrator } from './useNarrator';
 
-interface HalfInningProps extends Omit<LogSection, 'key'>, Omit<PlayRowProps, 'entry' | 'isPicked'> {
+const USUAL_ROW_HEIGHT = 60;
+
+interface HalfInningProps extends Omit<LogSection, 'key'> {
+    playsById: Map<string, Play>;
+    narrator: Narrator;
     pickedId?: string;
+    /** The last play that the fan saw before he left. */
+    lastSeenId?: string;
+    onPick: (play: Play) => void;
+    landmarks: Landmarks;
 }
 
 /** On a phone its wrapper has no style and so no native view: each line is the scroll view's own child, which can be held still. */
-function HalfInning({ inning, half, entries, pickedId, ...row }: HalfInningProps): ReactElement {
-    const { colors } = useAppTheme();
-    const team = inning > 0 ? row.teams[SIDES.indexOf(battingSide(half))] : undefined;
+export default function HalfInning(props: HalfInningProps): ReactElement {
+    const { inning, half, entries, playsById, narrator, pickedId, lastSeenId, onPick, landmarks } = props;
+    const { colors, palette } = useAppTheme();
+    const team = inning > 0 ? narrator.teams[SIDES.indexOf(battingSide(half))] : undefined;
+
+    const renderEntry = (entry: LogEntry): ReactElement => {
+        const play = playsById.get(entry.id);
+        if (!play || entry.kind === 'gap') return <NoteRow entry={entry} narrator={narrator} />;
+        return (
+            <View ref={entry.id === pickedId ? landmarks('picked') : undefined} collapsable={false}>
+                <PlayRow testID="log-play" play={play} narrator={narrator} isPicked={entry.id === pickedId} onPick={onPick} />
+            </View>
+        );
+    };
+
     return (
-        <View style={[PLAIN_STACK, restingOffScreen((entries.length + 1) * MIN_TARGET)]}>
+        <View style={[PLAIN_STACK, restingOffScreen((entries.length + 0.5) * USUAL_ROW_HEIGHT)]}>
             <View
-                ref={row.landmarks(halfKey(inning, half))}
+                ref={landmarks(halfKey(inning, half))}
                 style={[styles.half, NO_ANCHOR, { backgroundColor: colors.surfaceVariant }]}
             >
                 <Label role="heading" aria-level={3} size={13} weight="bold">
@@ -33,7 +55,21 @@ function HalfInning({ inning, half, entries, pickedId, ...row }: HalfInningProps
                 {team && <TeamBadge team={team} size={team.letter.length > 1 ? 26 : 20} />}
             </View>
             {entries.map((entry) => (
-                <PlayRow key={entry.id} entry={entry} isPicked={entry.id === pickedId} {...row} />
+                <Fragment key={entry.id}>
+                    {entry.id === lastSeenId && (
+                        <Label
+                            testID="left-here"
+                            size={12}
+                            weight="bold"
+                            align="center"
+                            color={palette.info.text}
+                            style={[styles.leftHere, { backgroundColor: palette.info.fill }]}
+                        >
+                            {t('live.catchUp.leftHere')}
+                        </Label>
+                    )}
+                    {renderEntry(entry)}
+                </Fragment>
             ))}
         </View>
     );
@@ -42,10 +78,5 @@ function HalfInning({ inning, half, entries, pickedId, ...row }: HalfInningProps
 const styles = StyleSheet.create({
     half: { minHeight: 32, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.tight },
     grow: { flex: 1 },
+    leftHere: { padding: space.xs },
 });
-
-// The log is cut into new lists at each play, and all but one hold what they held.
-export default memo(
-    HalfInning,
-    ({ entries: before, ...was }, { entries, ...now }) => shallowEqual(before, entries) && shallowEqual(was, now)
-);

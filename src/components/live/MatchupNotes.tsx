@@ -26,7 +26,7 @@ export default function MatchupNotes({ scored, shownAtBat: { plateAppearance, st
             <Label size={12} weight="semibold">
                 {figure}
             </Label>
-            {line?.partial && t('live.partial', { games: line.partial.games })}
+            {line?.partial && ` ${t('live.partial', { games: line.partial.games })}`}
         </Label>
     );
     const renderPlayer = (title: string, playerId: string, role: StatRole): ReactElement => (

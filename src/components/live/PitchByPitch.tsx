@@ -1,22 +1,28 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SourceCredit } from '@/components/common';
-import type { Half, LogEntry, ScoredGame } from '@/domain';
+import { missedDuring, playsOf, type Absence, type Half, type Play, type ScoredGame } from '@/domain';
 import { useIsTablet } from '@/hooks';
 import { PLAIN_STACK, space } from '@/styles';
+import AtBat from './AtBat';
+import CatchUpLine from './CatchUpLine';
+import { isWorthTelling } from './catchUpText';
+import ChancePanel from './chance/ChancePanel';
 import DueUp from './DueUp';
 import EarlierPlayBar from './EarlierPlayBar';
-import GameSummary from './GameSummary';
 import { halfKey, type LogFilter } from './logSections';
-import Matchup from './Matchup';
-import PitchPanel from './PitchPanel';
 import PlayLog from './PlayLog';
 import PositionMap from './PositionMap';
+import GameActions from './recap/GameActions';
+import GameSummary from './recap/GameSummary';
+import HowItWasWon from './recap/HowItWasWon';
+import ScoringPlays from './recap/ScoringPlays';
+import Standouts from './recap/Standouts';
 import ReplayButton from './ReplayButton';
 import { fieldSceneOf, shownAtBatOf } from './shownAtBat';
-import { walkOffIdOf } from './turningPoint';
 import { useLogScroll } from './useLogScroll';
+import { useNarrator } from './useNarrator';
 
 /** Each new object is a request to show that half-inning in the play log. */
 export interface LogJump {
@@ -27,16 +33,27 @@ export interface LogJump {
 export interface PitchByPitchProps {
     scored: ScoredGame;
     jump?: LogJump;
-    /** Replay has its own way through the game, and offers no replay. */
-    isReplay?: boolean;
+    absence?: Absence;
+    /** Given in Replay, where picking a play takes the whole game back to it. */
+    onSeek?: (entryId: string) => void;
 }
 
-export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchProps): ReactElement {
+export default function PitchByPitch({ scored, jump, absence, onSeek }: PitchByPitchProps): ReactElement {
+    const { game, players, teams, log, plateAppearances, lineup, openingWinChance } = scored;
+    const { status, inning, half, scheduledInnings } = game;
     const isTablet = useIsTablet();
     const { bottom } = useSafeAreaInsets();
     const { scroller, above, landmarks, scrollTo } = useLogScroll();
-    const [picked, setPicked] = useState<LogEntry>();
+    const narrator = useNarrator(scored);
+    const plays = useMemo(
+        () => playsOf({ log, plateAppearances, lineup, openingWinChance }),
+        [log, plateAppearances, lineup, openingWinChance]
+    );
+    const missed = useMemo(() => absence && missedDuring(plays, absence), [plays, absence]);
+
+    const [pickedId, setPickedId] = useState<string>();
     const [filter, setFilter] = useState<LogFilter>('all');
+    const [toldAbsence, setToldAbsence] = useState<Absence>();
     const [lastJump, setLastJump] = useState(jump);
     if (jump !== lastJump) {
         setLastJump(jump);
@@ -47,84 +64,123 @@ export default function PitchByPitch({ scored, jump, isReplay }: PitchByPitchPro
     }, [jump, scrollTo]);
 
     const handlePick = useCallback(
-        (entry: LogEntry) => {
-            setPicked(entry);
+        ({ entry, appearance }: Play) => {
+            // A play in the plate appearance that is going on is on show already.
+            if (onSeek) onSeek(entry.id);
+            else setPickedId(appearance?.result ? entry.id : undefined);
             if (!isTablet) scrollTo();
         },
-        [isTablet, scrollTo]
+        [onSeek, isTablet, scrollTo]
     );
+    const handleCatchUp = (): void => {
+        setFilter(missed?.lastSeen ? 'missed' : 'scoring');
+        scrollTo('log');
+    };
+    const handleLeave = (): void => {
+        setPickedId(undefined);
+        scrollTo();
+    };
 
-    const { game, players, teams } = scored;
-    const shownAtBat = shownAtBatOf(scored, picked?.paId);
-    const isEarlier = shownAtBat?.stage === 'earlier';
-    const isOver = game.status === 'final';
-    const hasReplay = !isReplay && !isOver && scored.pitches.length > 0;
+    // By the play's id and not its plate appearance's, which a correction renumbers.
+    const picked = plays.find(({ entry, appearance }) => entry.id === pickedId && appearance?.result);
+    const isReplay = onSeek !== undefined;
+    const isOver = status === 'final';
+    const [wasOverAtFirst] = useState(isOver);
+    // One who watched it end keeps the last pitch, above the recap.
+    const sawTheEnd = !wasOverAtFirst && missed?.playsSince !== 0;
+    const hasRecap = isOver && !isReplay && !picked;
+    const shownAtBat = hasRecap && !sawTheEnd ? null : shownAtBatOf(scored, picked?.appearance);
+    const hasNews = missed && absence !== toldAbsence && !picked && isWorthTelling(missed) && (missed.lastSeen || !isOver);
     const page = [styles.page, { paddingBottom: isReplay ? space.tight : bottom + space.xl }];
+    const story = { plays, narrator, onPick: handlePick };
 
-    const atBat = (
+    const outcome = shownAtBat && (
         <>
-            {isEarlier && (
-                <EarlierPlayBar
-                    plateAppearance={shownAtBat.plateAppearance}
-                    isOver={isOver}
-                    onLeave={() => setPicked(undefined)}
-                    onBackToLog={isTablet ? undefined : () => scrollTo(picked?.id)}
-                />
-            )}
-
-            {!isEarlier && isOver && !isReplay && <GameSummary scored={scored} />}
-            {shownAtBat?.stage === 'ended' && game.isBetweenHalves && game.half && !isReplay && (
-                <DueUp scored={scored} half={game.half} />
-            )}
-
-            {shownAtBat && <Matchup scored={scored} shownAtBat={shownAtBat} />}
-            {shownAtBat && <PitchPanel scored={scored} shownAtBat={shownAtBat} />}
+            <ChancePanel
+                {...{ status, inning, half, scheduledInnings, picked, ...story }}
+                opening={openingWinChance}
+                now={game.winChance}
+            />
+            {shownAtBat.stage === 'ended' && game.isBetweenHalves && half && <DueUp scored={scored} half={half} />}
         </>
     );
-    const field = (
+    const first = (
         <>
-            {shownAtBat && <PositionMap {...fieldSceneOf(scored, shownAtBat)} players={players} />}
-            {hasReplay && <ReplayButton gameId={game.id} />}
+            {hasNews && (
+                <CatchUpLine missed={missed} teams={teams} onOpen={handleCatchUp} onClose={() => setToldAbsence(absence)} />
+            )}
+            {shownAtBat && (
+                <AtBat scored={scored} shownAtBat={shownAtBat}>
+                    {!isTablet && outcome}
+                </AtBat>
+            )}
+            {hasRecap && (
+                <>
+                    <GameSummary scored={scored} />
+                    <HowItWasWon scored={scored} {...story} />
+                    <GameActions scored={scored} />
+                </>
+            )}
+        </>
+    );
+    const second = hasRecap ? (
+        <>
+            <Standouts scored={scored} plays={plays} />
+            <ScoringPlays {...story} />
+        </>
+    ) : (
+        <>
+            {shownAtBat && <PositionMap {...fieldSceneOf(scored, shownAtBat)} players={players} weather={scored.weather} />}
+            {!isReplay && scored.pitches.length > 0 && <ReplayButton gameId={game.id} />}
         </>
     );
 
     return (
-        <View testID="live-tab" style={styles.columns}>
-            {isTablet && (
-                <ScrollView tabIndex={0} style={styles.first} contentContainerStyle={[page, styles.stack, styles.firstPage]}>
-                    {atBat}
-                </ScrollView>
-            )}
-            <ScrollView
-                testID="live-scroll"
-                tabIndex={0}
-                style={styles.second}
-                contentContainerStyle={[page, PLAIN_STACK]}
-                {...scroller}
-            >
-                <View {...above} style={[styles.stack, styles.above, above.style]}>
-                    {!isTablet && atBat}
-                    {field}
-                </View>
-                <PlayLog
-                    log={scored.log}
-                    walkOffId={walkOffIdOf(scored)}
-                    isWantedNow={jump !== undefined}
-                    players={players}
-                    teams={teams}
-                    filter={filter}
-                    onFilter={setFilter}
-                    pickedId={isEarlier ? picked?.id : undefined}
-                    onPick={handlePick}
-                    landmarks={landmarks}
+        <View testID="live-tab" style={styles.tab}>
+            {picked && (
+                <EarlierPlayBar
+                    entry={picked.entry}
+                    isOver={isOver}
+                    onLeave={handleLeave}
+                    onBackToLog={isTablet ? undefined : () => scrollTo('picked')}
                 />
-                <SourceCredit credit={game.credit} />
-            </ScrollView>
+            )}
+            <View style={styles.columns}>
+                {isTablet && (
+                    <ScrollView tabIndex={0} style={styles.first} contentContainerStyle={[page, styles.stack, styles.firstPage]}>
+                        {first}
+                    </ScrollView>
+                )}
+                <ScrollView
+                    testID="live-scroll"
+                    tabIndex={0}
+                    style={styles.second}
+                    contentContainerStyle={[page, PLAIN_STACK]}
+                    {...scroller}
+                >
+                    <View {...above} style={[styles.stack, styles.above, above.style]}>
+                        {isTablet ? outcome : first}
+                        {second}
+                    </View>
+                    <PlayLog
+                        {...story}
+                        log={log}
+                        missed={missed?.lastSeen && missed}
+                        isWantedNow={jump !== undefined}
+                        filter={filter}
+                        onFilter={setFilter}
+                        pickedId={picked?.entry.id}
+                        landmarks={landmarks}
+                    />
+                    <SourceCredit credit={game.credit} />
+                </ScrollView>
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
+    tab: { flex: 1 },
     columns: { flex: 1, flexDirection: 'row' },
     first: { flex: 1, flexGrow: 1.1 },
     second: { flex: 1 },

@@ -1,63 +1,57 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, FilterPills, Label } from '@/components/common';
-import type { LogEntry, ScoredGame } from '@/domain';
-import { usePlayText } from '@/hooks';
+import type { LogEntry, MissedPlays, Play } from '@/domain';
 import { t } from '@/locales';
 import { NO_ANCHOR, radius, space, useAppTheme } from '@/styles';
 import HalfInning from './HalfInning';
 import { logSections, type LogFilter } from './logSections';
 import type { Landmarks } from './useLogScroll';
+import type { Narrator } from './useNarrator';
 
-const FILTERS = ['all', 'scoring'] as const;
+const FILTERS = ['all', 'scoring', 'missed'] as const;
 
-interface PlayLogProps extends Pick<ScoredGame, 'log' | 'players' | 'teams'> {
+interface PlayLogProps {
+    log: LogEntry[];
+    plays: Play[];
+    narrator: Narrator;
+    missed?: MissedPlays;
     /** Something is about to scroll to one of its lines. */
     isWantedNow: boolean;
-    walkOffId?: string;
     filter: LogFilter;
     onFilter: (filter: LogFilter) => void;
     pickedId?: string;
-    onPick: (entry: LogEntry) => void;
+    onPick: (play: Play) => void;
     landmarks: Landmarks;
 }
 
-function PlayLog(props: PlayLogProps): ReactElement {
-    const { log, walkOffId, isWantedNow, players, teams, filter, onFilter, pickedId, onPick, landmarks } = props;
+function PlayLog({ log, plays, missed, isWantedNow, filter, onFilter, ...rows }: PlayLogProps): ReactElement {
     const { colors } = useAppTheme();
-    const { describeEntry } = usePlayText(players);
-    // The pitch is drawn first, and the long log after it.
-    const drawn = useDeferredValue<LogEntry[] | null>(log, null);
-    const sections = logSections(drawn ?? (isWantedNow ? log : []), filter);
+    // As the screen opens, the pitch is drawn first and the long log after it.
+    const isDrawn = useDeferredValue(true, false) || isWantedNow;
+    const sections = isDrawn ? logSections(log, filter, missed?.plays) : [];
+    const playsById = new Map(plays.map((play) => [play.entry.id, play]));
+    const filters = FILTERS.filter((each) => each !== 'missed' || missed);
     const card = { backgroundColor: colors.surface };
 
     return (
         <>
-            <View style={[styles.title, NO_ANCHOR, card]}>
+            <View ref={rows.landmarks('log')} style={[styles.title, NO_ANCHOR, card]}>
                 <Eyebrow role="heading" aria-level={2}>
                     {t('live.log.title')}
                 </Eyebrow>
                 <FilterPills
                     label={t('live.log.title')}
-                    options={FILTERS.map((value) => ({ value, label: t(`live.log.filter.${value}`) }))}
+                    options={filters.map((value) => ({ value, label: t(`live.log.filter.${value}`) }))}
                     value={filter}
                     onChange={onFilter}
                 />
             </View>
             {sections.map(({ key, ...section }) => (
-                <HalfInning
-                    key={key}
-                    {...section}
-                    teams={teams}
-                    walkOffId={walkOffId}
-                    describe={describeEntry}
-                    pickedId={section.entries.find(({ id }) => id === pickedId)?.id}
-                    onPick={onPick}
-                    landmarks={landmarks}
-                />
+                <HalfInning key={key} {...section} {...rows} playsById={playsById} lastSeenId={missed?.lastSeen?.entry.id} />
             ))}
             <View style={[styles.foot, card]}>
-                {drawn && sections.length === 0 && (
+                {isDrawn && sections.length === 0 && (
                     <Label size={13} muted align="center">
                         {t(`live.log.empty.${filter}`)}
                     </Label>

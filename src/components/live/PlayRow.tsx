@@ -1,73 +1,38 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Label, Tappable, type IconName } from '@/components/common';
-import { isHit, type LogEntry, type Team } from '@/domain';
-import type { PlayText } from '@/hooks';
+import { shallowEqual } from 'react-redux';
+import { Tappable } from '@/components/common';
+import { isHit, type Play } from '@/domain';
 import { t } from '@/locales';
 import { MIN_TARGET, SELF_CONTAINED, space, useAppTheme } from '@/styles';
-import { scoreAfter } from './logSections';
-import ScoreTag from './ScoreTag';
-import { turningPointOf } from './turningPoint';
-import type { Landmarks } from './useLogScroll';
+import PlayStory from './PlayStory';
+import type { Narrator } from './useNarrator';
 
-const ICONS: Partial<Record<LogEntry['kind'], IconName>> = {
-    substitution: 'swap',
-    placed_runner: 'swap',
-    status: 'clock',
-    gap: 'alert',
-};
-
-export interface PlayRowProps {
-    entry: LogEntry;
-    teams: Team[];
-    describe: PlayText['describeEntry'];
-    walkOffId?: string;
-    isPicked: boolean;
-    onPick: (entry: LogEntry) => void;
-    landmarks: Landmarks;
+interface PlayRowProps {
+    play: Play;
+    narrator: Narrator;
+    onPick: (play: Play) => void;
+    testID: string;
+    isPicked?: boolean;
+    showsInning?: boolean;
+    /** In place of the dot that tells a hit. */
+    marker?: ReactNode;
 }
 
-function PlayRow({ entry, teams, describe, walkOffId, isPicked, onPick, landmarks }: PlayRowProps): ReactElement {
+/** A play in a list. It opens to its pitches. */
+function PlayRow({ play, narrator, onPick, testID, isPicked, showsInning, marker }: PlayRowProps): ReactElement {
     const { colors, palette } = useAppTheme();
-    const score = scoreAfter(entry);
-    const ground = { backgroundColor: isPicked ? colors.primaryContainer : colors.surface, borderTopColor: colors.outlineVariant };
-    const scoreTag = score && <ScoreTag score={score} teams={teams} />;
-
-    if (entry.kind !== 'result' && entry.kind !== 'running') {
-        return (
-            <View testID="log-note" style={[styles.row, ground]}>
-                <Icon name={ICONS[entry.kind] ?? 'message'} size={14} />
-                <Label size={12} muted style={styles.words}>
-                    {describe(entry)}
-                </Label>
-                {scoreTag}
-            </View>
-        );
-    }
-    const isSafeHit = entry.kind === 'result' && isHit(entry.result);
-    const hasOut = entry.moves.some(({ to }) => to === 'out');
+    const isSafeHit = play.entry.kind === 'result' && isHit(play.entry.result);
     return (
-        <View ref={landmarks(entry.id)} style={ground}>
+        <View style={{ backgroundColor: isPicked ? colors.primaryContainer : colors.surface }}>
             <Tappable
-                testID="log-play"
+                testID={testID}
                 accessibilityHint={t('live.log.hint')}
-                onPress={() => onPick(entry)}
-                style={[styles.row, styles.play, { borderTopColor: colors.outlineVariant }]}
+                onPress={() => onPick(play)}
+                style={[styles.row, { borderTopColor: colors.outlineVariant }]}
             >
-                <View style={styles.bullet}>
-                    <View style={[styles.dot, { backgroundColor: isSafeHit ? palette.accent : palette.lamps.unlit }]} />
-                </View>
-                <Label weight={score ? 'semibold' : 'regular'} style={styles.words}>
-                    {t(`live.turningPoint.${turningPointOf(entry, walkOffId)}`, { play: describe(entry) })}
-                </Label>
-                <View style={styles.after}>
-                    {scoreTag}
-                    {hasOut && (
-                        <Label size={12} muted>
-                            {t('live.log.outs', { outs: entry.outs })}
-                        </Label>
-                    )}
-                </View>
+                {marker ?? <View style={[styles.dot, { backgroundColor: isSafeHit ? palette.accent : palette.lamps.unlit }]} />}
+                <PlayStory play={play} narrator={narrator} showsInning={showsInning} />
             </Tappable>
         </View>
     );
@@ -75,19 +40,20 @@ function PlayRow({ entry, teams, describe, walkOffId, isPicked, onPick, landmark
 
 const styles = StyleSheet.create({
     row: {
+        minHeight: MIN_TARGET,
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.md,
         paddingHorizontal: space.tight,
-        paddingVertical: space.sm,
+        paddingVertical: space.md,
         borderTopWidth: StyleSheet.hairlineWidth,
         ...SELF_CONTAINED,
     },
-    play: { minHeight: MIN_TARGET },
-    bullet: { width: 14, alignItems: 'center' },
-    dot: { width: 8, height: 8, borderRadius: 4 },
-    words: { flex: 1 },
-    after: { alignItems: 'flex-end', gap: 2 },
+    dot: { width: 8, height: 8, margin: 3, borderRadius: 4 },
 });
 
-export default memo(PlayRow);
+const isSamePlay = ({ fielderIds, ...was }: Play, { fielderIds: fielderIdsNow, ...now }: Play): boolean =>
+    shallowEqual(was, now) && shallowEqual(fielderIds, fielderIdsNow);
+
+// The plays are put together anew for each batter, from parts that have not changed.
+export default memo(PlayRow, ({ play, ...was }, { play: playNow, ...now }) => isSamePlay(play, playNow) && shallowEqual(was, now));

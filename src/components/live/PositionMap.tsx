@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Label, Panel } from '@/components/common';
 import { toneOf } from '@/components/pitches';
-import { BASE_NAMES, FIELD_POSITIONS, type Player } from '@/domain';
+import { BASE_NAMES, FIELD_POSITIONS, type Player, type Weather } from '@/domain';
 import { usePlayText } from '@/hooks';
-import { names, t } from '@/locales';
+import { names, t, weatherText } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 import Ballpark from './Ballpark';
 import { ballSpot, BASE_SPOTS, FIELD, FIELDER_SPOTS, flightPath, RUNNER_SPOTS } from './fieldGeometry';
@@ -14,9 +14,10 @@ import type { FieldScene } from './shownAtBat';
 
 interface PositionMapProps extends FieldScene {
     players: Player[];
+    weather?: Weather;
 }
 
-function PositionMap({ fielders, runners, lastBall, players }: PositionMapProps): ReactElement {
+function PositionMap({ fielders, runners, lastBall, players, weather }: PositionMapProps): ReactElement {
     const { palette } = useAppTheme();
     const { describeOutcome } = usePlayText(players);
     const nameOf = (playerId: string): string => names.player(players.find(({ id }) => id === playerId));
@@ -38,58 +39,62 @@ function PositionMap({ fielders, runners, lastBall, players }: PositionMapProps)
 
     return (
         <Panel testID="position-map" style={styles.panel}>
-            <View style={styles.field}>
-                <View accessible role="img" aria-label={summary.join(' ')} style={StyleSheet.absoluteFill}>
-                    <Svg width="100%" height="100%" viewBox={`0 0 ${FIELD.width} ${FIELD.height}`}>
-                        <Ballpark />
-                        {BASE_NAMES.map((base) => (
-                            <Path
-                                key={base}
-                                d={`M${BASE_SPOTS[base].x - 8} ${BASE_SPOTS[base].y}l8-7 8 7-8 7Z`}
-                                fill={runners[base] ? palette.occupiedBase : palette.field.line}
-                                stroke={palette.field.line}
-                                strokeWidth={runners[base] ? 1.5 : 0}
-                            />
-                        ))}
-                        {ball && (
-                            <Path
-                                d={flightPath(ball, lastBall.ball?.path)}
-                                fill="none"
-                                stroke={ballColor}
-                                strokeWidth={2}
-                                strokeLinecap="round"
-                                strokeDasharray={lastBall.ball?.path === 'ground' ? '1 5' : undefined}
-                            />
-                        )}
-                        {ball?.isExact && (
-                            <Circle
-                                testID="batted-ball"
-                                cx={ball.x}
-                                cy={ball.y}
-                                r={4}
-                                fill={ballColor}
-                                stroke={palette.field.line}
-                                strokeWidth={1.5}
-                            />
-                        )}
-                    </Svg>
+            <View style={styles.frame}>
+                <View style={styles.field}>
+                    <View accessible role="img" aria-label={summary.join(' ')} style={StyleSheet.absoluteFill}>
+                        <Svg width="100%" height="100%" viewBox={`0 0 ${FIELD.width} ${FIELD.height}`}>
+                            <Ballpark />
+                            {BASE_NAMES.map((base) => (
+                                <Path
+                                    key={base}
+                                    d={`M${BASE_SPOTS[base].x - 8} ${BASE_SPOTS[base].y}l8-7 8 7-8 7Z`}
+                                    fill={runners[base] ? palette.occupiedBase : palette.field.line}
+                                    stroke={palette.field.line}
+                                    strokeWidth={runners[base] ? 1.5 : 0}
+                                />
+                            ))}
+                            {ball && (
+                                <Path
+                                    d={flightPath(ball, lastBall.ball?.path)}
+                                    fill="none"
+                                    stroke={ballColor}
+                                    strokeWidth={2}
+                                    strokeLinecap="round"
+                                    strokeDasharray={lastBall.ball?.path === 'ground' ? '1 5' : undefined}
+                                />
+                            )}
+                            {ball?.isExact && (
+                                <Circle
+                                    testID="batted-ball"
+                                    cx={ball.x}
+                                    cy={ball.y}
+                                    r={4}
+                                    fill={ballColor}
+                                    stroke={palette.field.line}
+                                    strokeWidth={1.5}
+                                />
+                            )}
+                        </Svg>
+                    </View>
+                    {FIELD_POSITIONS.map((position) => (
+                        <FieldName
+                            key={position}
+                            {...FIELDER_SPOTS[position]}
+                            text={fielders[position] ? nameOf(fielders[position]) : t(`players.position.${position}`)}
+                            playerId={fielders[position]}
+                            statRole={position === 'P' ? 'pitching' : 'batting'}
+                            ringColor={
+                                position === lastBall?.ball?.position && lastBall.result !== 'home_run' ? ballColor : undefined
+                            }
+                        />
+                    ))}
+                    {onBase.map(({ base, playerId }) => (
+                        <FieldName key={base} {...RUNNER_SPOTS[base]} text={nameOf(playerId)} playerId={playerId} isRunner />
+                    ))}
                 </View>
-                {FIELD_POSITIONS.map((position) => (
-                    <FieldName
-                        key={position}
-                        {...FIELDER_SPOTS[position]}
-                        text={fielders[position] ? nameOf(fielders[position]) : t(`players.position.${position}`)}
-                        playerId={fielders[position]}
-                        statRole={position === 'P' ? 'pitching' : 'batting'}
-                        ringColor={position === lastBall?.ball?.position && lastBall.result !== 'home_run' ? ballColor : undefined}
-                    />
-                ))}
-                {onBase.map(({ base, playerId }) => (
-                    <FieldName key={base} {...RUNNER_SPOTS[base]} text={nameOf(playerId)} playerId={playerId} isRunner />
-                ))}
             </View>
             <Label size={11} muted align="center" style={styles.caption}>
-                {caption || ' '}
+                {[caption, weatherText(weather)].filter(Boolean).join('\n') || ' '}
             </Label>
         </Panel>
     );
@@ -97,7 +102,9 @@ function PositionMap({ fielders, runners, lastBall, players }: PositionMapProps)
 
 const styles = StyleSheet.create({
     panel: { paddingHorizontal: space.tight, paddingVertical: space.xs },
-    field: { width: '100%', maxWidth: 480, alignSelf: 'center', aspectRatio: FIELD.width / FIELD.height },
+    // Yoga applies an aspect ratio before a largest width, so the two are on different views.
+    frame: { width: '100%', maxWidth: 480, alignSelf: 'center' },
+    field: { width: '100%', aspectRatio: FIELD.width / FIELD.height },
     caption: { paddingBottom: 2 },
 });
 

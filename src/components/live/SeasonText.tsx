@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
-import type { ScoredGame, StatRole } from '@/domain';
+import type { ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
+import { t } from '@/locales';
 import StatText from './StatText';
 
 interface SeasonTextProps {
     scored: ScoredGame;
     playerId: string;
-    statRole: StatRole;
+    line: 'batting' | 'pitching' | 'record' | 'saves';
 }
 
 /** It asks for the history itself, so that nothing else is redrawn when that arrives. */
-export default function SeasonText({ scored, playerId, statRole }: SeasonTextProps): ReactElement {
-    const values = useStatLines(scored, 'season').lineOf(playerId, statRole)?.values;
-    return <StatText line={statRole} values={values} muted />;
+export default function SeasonText({ scored, playerId, line }: SeasonTextProps): ReactElement {
+    const season = useStatLines(scored, 'season').lineOf(playerId, line === 'batting' ? 'batting' : 'pitching');
+    const note = season?.partial && t('live.partial', { games: season.partial.games });
+    return <StatText line={line} values={season?.values} note={note} muted />;
 }

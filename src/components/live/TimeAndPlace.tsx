@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Eyebrow, Icon, Label, Panel } from '@/components/common';
-import { isUpcoming, type Game } from '@/domain';
-import { dates, names, t } from '@/locales';
+import { isUpcoming, type Game, type Weather } from '@/domain';
+import { dates, names, t, weatherText } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 
 /** When and where a game is, or was to be. */
-export default function TimeAndPlace({ game }: { game: Game }): ReactElement {
+export default function TimeAndPlace({ game, weather }: { game: Game; weather?: Weather }): ReactElement {
     const { colors } = useAppTheme();
     const { status, startTime } = game;
     const event = [names.wording(game.tournament), names.wording(game.round)].filter(Boolean).join(' · ');
@@ -25,12 +25,20 @@ export default function TimeAndPlace({ game }: { game: Game }): ReactElement {
             )}
             {isUpcoming(game) && (
                 <Label size={28} weight="bold">
-                    {dates.time(startTime)}
+                    {game.stoppage ? t('game.startDelayed') : dates.time(startTime)}
                 </Label>
+            )}
+            {isUpcoming(game) && game.stoppage && startTime && (
+                <Label muted>{t('live.wasToStart', { time: dates.time(startTime) })}</Label>
             )}
             <Label muted align="center">
                 {[dates.day(startTime ?? game.date), names.wording(game.park)].filter(Boolean).join(' · ')}
             </Label>
+            {weatherText(weather) !== '' && (
+                <Label size={13} muted align="center">
+                    {weatherText(weather)}
+                </Label>
+            )}
         </Panel>
     );
 }

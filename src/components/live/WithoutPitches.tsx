@@ -5,7 +5,9 @@ import { TeamLists } from '@/components/lineups';
 import { StatsPage } from '@/components/statLines';
 import { isCalledOff, isUpcoming, type ScoredGame } from '@/domain';
 import { t } from '@/locales';
-import GameSummary from './GameSummary';
+import GameActions from './recap/GameActions';
+import GameSummary from './recap/GameSummary';
+import Standouts from './recap/Standouts';
 import TimeAndPlace from './TimeAndPlace';
 
 /** The Live tab before the game, for one called off, and for one whose source gives no plays. */
@@ -14,8 +16,14 @@ export default function WithoutPitches({ scored }: { scored: ScoredGame }): Reac
     const isAhead = isUpcoming(game) || (game.awayScore === null && !isCalledOff(game) && game.status !== 'final');
     return (
         <StatsPage testID="live-tab" credit={game.credit}>
-            <TimeAndPlace game={game} />
-            {!isAhead && !isCalledOff(game) && <GameSummary scored={scored} />}
+            <TimeAndPlace game={game} weather={scored.weather} />
+            {!isAhead && !isCalledOff(game) && (
+                <>
+                    <GameSummary scored={scored} />
+                    <GameActions scored={scored} />
+                    {game.status === 'final' && <Standouts scored={scored} />}
+                </>
+            )}
             {isAhead && (
                 <>
                     <Starters scored={scored} />

@@ -1,6 +1,6 @@
-import type { Half, LogEntry } from '@/domain';
+import type { Half, LogEntry, Play } from '@/domain';
 
-export type LogFilter = 'all' | 'scoring';
+export type LogFilter = 'all' | 'scoring' | 'missed';
 
 export interface LogSection {
     key: string;
@@ -22,10 +22,14 @@ export const scoreAfter = (entry: LogEntry): { away: number; home: number } | un
     'score' in entry ? entry.score : undefined;
 
 /** The log by half-inning, newest first throughout. */
-export function logSections(log: LogEntry[], filter: LogFilter): LogSection[] {
+export function logSections(log: LogEntry[], filter: LogFilter, missed: Play[] = []): LogSection[] {
+    const isWanted: Record<LogFilter, (entry: LogEntry) => boolean> = {
+        all: (entry) => !isDetail(entry),
+        scoring: (entry) => scoreAfter(entry) !== undefined,
+        missed: ({ id }) => missed.some(({ entry }) => entry.id === id),
+    };
     const sections = new Map<string, LogSection>();
-    for (const entry of [...log].reverse()) {
-        if (filter === 'scoring' ? !scoreAfter(entry) : isDetail(entry)) continue;
+    for (const entry of log.filter(isWanted[filter]).reverse()) {
         const { inning, half } = entry;
         const key = halfKey(inning, half);
         const section = sections.get(key) ?? { key, inning, half, entries: [] };

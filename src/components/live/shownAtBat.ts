@@ -1,17 +1,9 @@
-import {
-    fieldersDuring,
-    type EntryOf,
-    type Fielders,
-    type Game,
-    type PlateAppearance,
-    type Runners,
-    type ScoredGame,
-} from '@/domain';
+import { fieldersDuring, type Fielders, type Game, type PlateAppearance, type Runners, type ScoredGame } from '@/domain';
 
 /** The plate appearance on show, which every panel of the Live tab describes. */
 export interface ShownAtBat {
     plateAppearance: PlateAppearance;
-    /** `ended` lasts until the next one's first pitch; `earlier` is one that the fan picked from the log. */
+    /** `ended` lasts until the next one's first pitch; `earlier` is one that the fan picked. */
     stage: 'atBat' | 'ended' | 'earlier';
 }
 
@@ -21,29 +13,28 @@ function hasBegun({ pitches, log }: ScoredGame, { id, result }: PlateAppearance)
     return result !== null || pitches.at(-1)?.paId === id || log.some(({ kind, paId }) => kind === 'call' && paId === id);
 }
 
-/** The game's first batter, who has no plate appearance on record until something happens to him. */
-function leadOff({ game, players }: ScoredGame): PlateAppearance | undefined {
+/** A half's first batter, who has no plate appearance on record until something happens to him. */
+function leadOff({ game, players, plateAppearances }: ScoredGame): PlateAppearance | undefined {
     const { matchup, inning, half, outs, runners } = game;
     if (!matchup || !inning || !half) return undefined;
     const pitchHand = players.find(({ id }) => id === matchup.pitcherId)?.throws ?? null;
-    const blank = { id: '', gameId: game.id, seq: 0, result: null, rbi: null, after: null };
+    const blank = { id: '', gameId: game.id, seq: plateAppearances.length + 1, result: null, rbi: null, after: null };
     return { ...matchup, ...blank, inning, half, pitchHand, before: { outs, runners } };
 }
 
-export function shownAtBatOf(scored: ScoredGame, pickedId?: string): ShownAtBat | null {
+/** The last one to have begun, unless a new half is under way without a pitch, as when a tie-break runner is placed. */
+function latestAtBat(scored: ScoredGame): PlateAppearance | undefined {
     const { plateAppearances, game } = scored;
-    const [last, beforeLast] = [plateAppearances.at(-1), plateAppearances.at(-2)];
-    const latest = last && !hasBegun(scored, last) ? (beforeLast ?? last) : (last ?? leadOff(scored));
-    const picked = plateAppearances.find(({ id }) => id === pickedId);
-    if (picked && picked !== latest) return { plateAppearance: picked, stage: 'earlier' };
-    if (!latest) return null;
-    return { plateAppearance: latest, stage: latest.result === null && game.matchup ? 'atBat' : 'ended' };
+    const begun = plateAppearances.findLast((appearance) => hasBegun(scored, appearance));
+    if (begun && (!game.matchup || game.isBetweenHalves || isSameHalf(game, begun))) return begun;
+    return plateAppearances.find(({ result }) => result === null) ?? leadOff(scored);
 }
 
-/** The play that ended it: its result, or the out on the bases that cut it short. */
-export function closingPlay({ log }: ScoredGame, { id, result }: PlateAppearance): EntryOf<'result' | 'running'> | undefined {
-    if (result === null) return undefined;
-    return log.filter((entry) => entry.kind === 'result' || entry.kind === 'running').findLast(({ paId }) => paId === id);
+export function shownAtBatOf(scored: ScoredGame, picked?: PlateAppearance): ShownAtBat | null {
+    if (picked?.result) return { plateAppearance: picked, stage: 'earlier' };
+    const latest = latestAtBat(scored);
+    if (!latest) return null;
+    return { plateAppearance: latest, stage: latest.result === null && scored.game.matchup ? 'atBat' : 'ended' };
 }
 
 /** The pitcher's running count when the plate appearance ended, or now. */
@@ -62,12 +53,12 @@ export interface FieldScene {
 
 export function fieldSceneOf(scored: ScoredGame, { plateAppearance, stage }: ShownAtBat): FieldScene {
     const { game, plateAppearances } = scored;
+    // Once the sides have changed, the field is the new half's.
+    const isNow = stage !== 'earlier' && game.matchup;
     const lastBall = plateAppearances.findLast(
-        (each) => each.ball && each.seq <= plateAppearance.seq && isSameHalf(each, plateAppearance)
+        (each) => each.ball && each.seq <= plateAppearance.seq && isSameHalf(isNow ? game : plateAppearance, each)
     );
-    if (stage !== 'earlier' && game.matchup && isSameHalf(game, plateAppearance)) {
-        return { fielders: scored.fielders, runners: game.runners, lastBall };
-    }
+    if (isNow) return { fielders: scored.fielders, runners: game.runners, lastBall };
     return {
         fielders: fieldersDuring(scored, plateAppearance),
         runners: (plateAppearance.after ?? plateAppearance.before).runners,

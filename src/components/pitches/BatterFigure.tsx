@@ -21,7 +21,7 @@ const PARTS: Record<string, [ink: keyof Palette['chart'], outline: string]> = {
     face: ['figureLight', 'M20.5 49a10.5 12.5 0 1 0 21 0 10.5 12.5 0 1 0-21 0Z'],
 };
 const HELMET = 'M18.5 42Q19 29 32 29t13 15l-.5 9Q42 59 37 57l-1-11q-12-2-23 2-1-2 5.5-6Z';
-const STANCE = 147;
+const STANCE = 155;
 
 interface BatterFigureProps {
     side: Hand;

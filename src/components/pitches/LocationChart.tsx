@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Label } from '@/components/common';
@@ -21,10 +21,22 @@ interface LocationChartProps {
     batSide: Hand | null;
     helmetColor?: string;
     selected?: MarkedPitch;
+    /** Above the drawing; false leaves it no room. */
+    reading: ReactNode;
+    /** The tracking of the ball that was hit, or empty. It takes the viewpoint's place, so that the zone stays put. */
+    offTheBat: string;
     onSelect: (pitchId: string) => void;
 }
 
-export default function LocationChart({ pitches, batSide, helmetColor, selected, onSelect }: LocationChartProps): ReactElement {
+export default function LocationChart({
+    pitches,
+    batSide,
+    helmetColor,
+    selected,
+    reading,
+    offTheBat,
+    onSelect,
+}: LocationChartProps): ReactElement {
     const { colors, palette } = useAppTheme();
     const places = placeMarkers(pitches);
     const plotted = pitches.flatMap((pitch) => {
@@ -40,34 +52,17 @@ export default function LocationChart({ pitches, batSide, helmetColor, selected,
     ];
 
     return (
-        <View
-            accessible
-            role="img"
-            aria-label={summary.filter(Boolean).join(' ')}
-            style={[styles.chart, { backgroundColor: palette.chart.ground }]}
-        >
-            <View style={styles.reading}>
-                {selected && (
-                    <>
-                        {selected.speedKmh !== null && (
-                            <Label size={15} weight="bold">
-                                {t('pitches.speed', { speed: selected.speedKmh })}
-                            </Label>
-                        )}
-                        <Label size={12} weight="semibold" muted>
-                            {t(`pitches.type.${selected.pitchType ?? 'other'}`)}
-                        </Label>
-                    </>
-                )}
-            </View>
-            <View style={styles.drawing}>
+        <View style={[styles.chart, { backgroundColor: palette.chart.ground }]}>
+            {reading !== false && <View style={styles.reading}>{reading}</View>}
+            <View accessible role="img" aria-label={summary.filter(Boolean).join(' ')} style={styles.drawing}>
                 <Label
                     size={11}
-                    muted
+                    muted={!offTheBat}
+                    weight={offTheBat ? 'bold' : 'regular'}
                     allowFontScaling={false}
                     style={[styles.viewpoint, batSide === 'L' ? styles.right : styles.left]}
                 >
-                    {t('pitches.chart.viewpoint')}
+                    {offTheBat ? t('tracking.offTheBat', { figures: offTheBat }) : t('pitches.chart.viewpoint')}
                 </Label>
                 <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`} style={StyleSheet.absoluteFill}>
                     <ChartBackdrop batSide={batSide} helmetColor={helmetColor} />
@@ -113,17 +108,9 @@ export default function LocationChart({ pitches, batSide, helmetColor, selected,
 
 const styles = StyleSheet.create({
     chart: { flexGrow: 1, justifyContent: 'space-between', borderRadius: radius.row, overflow: 'hidden' },
-    reading: {
-        minHeight: 26,
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'baseline',
-        columnGap: space.sm,
-        paddingHorizontal: space.md,
-        paddingTop: space.sm,
-    },
+    reading: { minHeight: 26, paddingHorizontal: space.md, paddingTop: space.sm },
     drawing: { width: '100%', aspectRatio: CANVAS.width / CANVAS.height },
-    viewpoint: { position: 'absolute', top: 0 },
+    viewpoint: { position: 'absolute', top: 2 },
     left: { left: space.md },
     right: { right: space.md },
 });

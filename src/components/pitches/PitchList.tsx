@@ -5,10 +5,10 @@ import type { Outcome, Player } from '@/domain';
 import { usePlayText } from '@/hooks';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 import PitchRow from './PitchRow';
-import { isPitch, type PitchStep } from './pitchSteps';
+import { isDeciding, isPitch, type PitchStep } from './pitchSteps';
 
 /** On a narrower phone, a pitch's type and its speed with a unit would take two lines. */
-const ROOM_FOR_UNIT = 375;
+const ROOM_FOR_UNIT = 390;
 
 interface PitchListProps {
     steps: PitchStep[];
@@ -24,7 +24,7 @@ export default function PitchList({ steps, outcome, players, columns = 1, select
     const { neutral } = useAppTheme().palette;
     const isNarrow = useWindowDimensions().width < ROOM_FOR_UNIT;
     // The row has no room for the direction, which the play's sentence gives.
-    const inPlay = describeOutcome({ result: outcome.result });
+    const ending = describeOutcome({ result: outcome.result, strikeThree: outcome.strikeThree, reached: outcome.reached });
     return (
         <View style={styles.list}>
             {steps.map((step) => (
@@ -32,7 +32,7 @@ export default function PitchList({ steps, outcome, players, columns = 1, select
                     {isPitch(step) ? (
                         <PitchRow
                             {...step}
-                            outcome={step.result === 'in_play' ? inPlay : undefined}
+                            outcome={isDeciding(step) ? ending : undefined}
                             isNarrow={isNarrow}
                             isSelected={step.id === selectedId}
                             onSelect={onSelect}

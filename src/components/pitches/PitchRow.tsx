@@ -8,7 +8,7 @@ import PitchMarker from './PitchMarker';
 import type { MarkedPitch } from './pitchSteps';
 
 interface PitchRowProps extends MarkedPitch {
-    /** What became of a ball in play, once that is known. */
+    /** On the pitch that ends the plate appearance: what came of it, or empty until that is known. */
     outcome?: string;
     /** Leaves the speed's unit to the chart. */
     isNarrow: boolean;
@@ -25,7 +25,15 @@ function PitchRow({ outcome, isNarrow, isSelected, onSelect, ...pitch }: PitchRo
     return (
         <Tappable
             testID="pitch-row"
-            aria-label={t('pitches.spoken', { seq, number, balls, strikes, result, type, speed })}
+            aria-label={t(outcome === undefined ? 'pitches.spoken' : 'pitches.spokenLast', {
+                seq,
+                number,
+                balls,
+                strikes,
+                result,
+                type,
+                speed,
+            })}
             {...pressedState(isSelected)}
             onPress={() => onSelect(pitch.id)}
             style={[styles.row, isSelected && { backgroundColor: colors.primaryContainer }]}
@@ -41,7 +49,7 @@ function PitchRow({ outcome, isNarrow, isSelected, onSelect, ...pitch }: PitchRo
                     <Label size={13} weight="semibold" style={styles.result}>
                         {result}
                     </Label>
-                    <Label size={12} muted>{`${balls}-${strikes}`}</Label>
+                    {outcome === undefined && <Label size={12} muted>{`${balls}-${strikes}`}</Label>}
                 </View>
                 <View style={styles.details}>
                     {/* Kana are wide: a size down keeps チェンジアップ and its speed on one line. */}

@@ -7,10 +7,12 @@ export interface Point {
 
 /** The drawing's own units. It is seen from the mound, so a right-handed batter stands on the right. */
 export const CANVAS = { width: 210, height: 264 } as const;
-export const ZONE = { left: 57, top: 74, width: 96, height: 118 } as const;
+export const ZONE = { left: 44, top: 64, width: 122, height: 140 } as const;
+/** The narrowest that the chart is drawn, which makes the zone 110 wide. */
+export const LEAST_CHART_WIDTH = Math.ceil((110 * CANVAS.width) / ZONE.width);
 
 /** How far a marker's centre may stray from the zone on each side and still be drawn whole. */
-const ROOM = { left: 41, right: 41, above: 56, below: 54 };
+const ROOM = { left: 26, right: 26, above: 46, below: 44 };
 /** Two markers this far apart both show their numbers. */
 export const MARKER_GAP = 22;
 const NUDGE_STEP = 3;

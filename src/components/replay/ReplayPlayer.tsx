@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Placeholder } from '@/components/common';
 import { GameNotices, Scoreboard } from '@/components/game';
@@ -10,7 +10,9 @@ import { t } from '@/locales';
 import { useAppTheme } from '@/styles';
 import InningPicker from './InningPicker';
 import ReplayControls from './ReplayControls';
-import { FIRST_STEP, gameAt, replaySteps } from './replaySteps';
+import { FIRST_STEP, gameAt, replaySteps, stepShowing, type ReplayStep } from './replaySteps';
+
+const heldTo = (steps: ReplayStep[], index: number): number => Math.max(0, Math.min(steps.length - 1, index));
 
 interface ReplayPlayerProps {
     record: HeadedRecord;
@@ -21,15 +23,21 @@ export default function ReplayPlayer({ record, source }: ReplayPlayerProps): Rea
     const { colors } = useAppTheme();
     const steps = useMemo(() => replaySteps(record), [record]);
     const [place, setPlace] = useState({ id: FIRST_STEP.id, index: 0 });
-    const held = (index: number): number => Math.max(0, Math.min(steps.length - 1, index));
     const found = steps.findIndex(({ id }) => id === place.id);
     // The feed may have withdrawn the very pitch on show.
-    const index = found === -1 ? held(place.index) : found;
+    const index = found === -1 ? heldTo(steps, place.index) : found;
     // The thumb follows the finger at once, and the game as fast as it can be drawn.
     const drawn = useDeferredValue(index);
     const scored = useMemo(() => gameAt(record, steps[drawn] ?? FIRST_STEP, drawn >= steps.length - 1), [record, steps, drawn]);
-    const handleSeek = (to: number): void => setPlace({ id: steps[held(to)]?.id ?? FIRST_STEP.id, index: held(to) });
-    const page = useMemo(() => <LiveTab scored={scored} isReplay />, [scored]);
+    const handleSeek = useCallback(
+        (to: number): void => setPlace({ id: steps[heldTo(steps, to)]?.id ?? FIRST_STEP.id, index: heldTo(steps, to) }),
+        [steps]
+    );
+    const handlePick = useCallback(
+        (entryId: string) => handleSeek(stepShowing(record, steps, entryId)),
+        [record, steps, handleSeek]
+    );
+    const page = useMemo(() => <LiveTab scored={scored} onSeek={handlePick} />, [scored, handlePick]);
 
     if (steps.length === 1) return <Placeholder title={t('game.replay.nothing')} />;
     return (

@@ -1,4 +1,4 @@
-import { inOrderOfPlay, scoreGame, type GameEvent, type Half, type HeadedRecord, type ScoredGame } from '@/domain';
+import { inOrderOfPlay, scoreStoredGame, type GameEvent, type Half, type HeadedRecord, type ScoredGame } from '@/domain';
 
 /** A moment that Replay stops at: before the game, and after each pitch or play. */
 export interface ReplayStep {
@@ -24,7 +24,7 @@ const isStop = (event: GameEvent): boolean =>
 
 export function replaySteps(record: HeadedRecord): ReplayStep[] {
     const events = inOrderOfPlay(record.events ?? []);
-    const { plateAppearances, pitches, log } = scoreGame(record);
+    const { plateAppearances, pitches, log } = scoreStoredGame(record);
     const appearances = new Map(plateAppearances.map((appearance) => [appearance.id, appearance]));
     const appearancesByPitch = new Map(pitches.map(({ id, paId }) => [id, appearances.get(paId)]));
     const entries = new Map(log.map((entry) => [entry.id, entry]));
@@ -61,11 +61,11 @@ export function replaySteps(record: HeadedRecord): ReplayStep[] {
 
 /** The game as it stood at a step. The official report and box belong to the end alone. */
 export function gameAt(record: HeadedRecord, step: ReplayStep, isLast: boolean): ScoredGame {
-    if (isLast) return scoreGame(record);
+    if (isLast) return scoreStoredGame(record);
     const events = inOrderOfPlay(record.events ?? []).slice(0, step.events);
     const playBall: GameEvent[] =
         step.id === FIRST_STEP.id ? [{ id: 'play-ball', order: Number.MAX_VALUE, kind: 'status', status: 'live' }] : [];
-    return scoreGame({ ...record, report: undefined, box: undefined, events: [...events, ...playBall] });
+    return scoreStoredGame({ ...record, report: undefined, box: undefined, events: [...events, ...playBall] });
 }
 
 const startsAppearance = (steps: ReplayStep[], index: number): boolean =>
@@ -90,3 +90,10 @@ export const halfStarts = (steps: ReplayStep[]): [number, ReplayStep][] =>
         ([index, { half, inning }]) =>
             index === 1 || (index > 1 && (half !== steps[index - 1]?.half || inning !== steps[index - 1]?.inning))
     );
+
+/** The step at which an event has just happened. */
+export function stepShowing(record: HeadedRecord, steps: ReplayStep[], eventId: string): number {
+    const place = inOrderOfPlay(record.events ?? []).findIndex(({ id }) => id === eventId);
+    const found = steps.findIndex(({ events }) => events > place);
+    return found === -1 ? steps.length - 1 : found;
+}

@@ -4,7 +4,7 @@ export default {
     scoreboardHint: 'Shows the line score and the other games',
     otherGames: 'Other games',
     suspended: 'Play is suspended',
-    suspendedFor: 'Play is suspended: {{note}}',
+    startDelayed: 'Delayed',
     noVideos: 'No videos for this game.',
     delay: {
         title: 'Match my TV',

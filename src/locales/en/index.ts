@@ -17,3 +17,5 @@ export { default as pitches } from './pitches';
 export { default as players } from './players';
 export { default as plays } from './plays';
 export { default as standings } from './standings';
+export { default as recap } from './recap';
+export { default as tracking } from './tracking';

@@ -34,6 +34,7 @@ export default {
     speed: '{{speed}} km/h',
     runningNumber: '#{{number}}',
     spoken: 'Pitch {{seq}}: {{result}}, {{type}}, {{speed}}. Count {{balls}}-{{strikes}}. His pitch number {{number}}.',
+    spokenLast: 'Pitch {{seq}}: {{result}}, {{type}}, {{speed}}. His pitch number {{number}}.',
     noneYet: 'Waiting for the first pitch',
     noneThrown: 'No pitch was thrown',
     chart: {

@@ -6,7 +6,7 @@ export default {
     scoreboardHint: 'イニングスコアと他の試合を表示します',
     otherGames: '他の試合',
     suspended: '試合中断',
-    suspendedFor: '試合中断：{{note}}',
+    startDelayed: '開始遅延',
     noVideos: 'この試合の動画はありません。',
     delay: {
         title: 'テレビに合わせる',

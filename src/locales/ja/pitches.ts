@@ -36,6 +36,7 @@ export default {
     speed: '{{speed}}km/h',
     runningNumber: '{{number}}球',
     spoken: '{{seq}}球目、{{result}}、{{type}}、{{speed}}。カウント{{balls}}-{{strikes}}。投球数{{number}}。',
+    spokenLast: '{{seq}}球目、{{result}}、{{type}}、{{speed}}。投球数{{number}}。',
     noneYet: '初球を待っています',
     noneThrown: '投球なし',
     chart: {

@@ -1,4 +1,4 @@
-import { FIELD_POSITIONS } from '@/domain';
+import { FIELD_POSITIONS, RULE_SETS } from '@/domain';
 import { scorebook } from '@/domain/testing';
 import { ballSpot, FIELD, FIELDER_SPOTS, HOME, REACH, spotAt } from '../fieldGeometry';
 import { fieldSceneOf, shownAtBatOf } from '../shownAtBat';
@@ -22,7 +22,7 @@ it('claims no place for a ball of which only the fielder is known', () => {
 it("shows an earlier play with that moment's pitcher and runners", () => {
     const book = scorebook().play('double').substitute('home', 'pitcher', 'p2').homeRuns(1).pitches('B');
     const scored = book.scored();
-    const { fielders, runners } = fieldSceneOf(scored, shownAtBatOf(scored, scored.plateAppearances[0]!.id)!);
+    const { fielders, runners } = fieldSceneOf(scored, shownAtBatOf(scored, scored.plateAppearances[0])!);
     expect(fielders).toMatchObject({ P: book.player('home', 'p1'), CF: book.player('home', 'b1') });
     expect(runners).toEqual({ first: null, second: book.player('away', 'b1'), third: null });
 });
@@ -30,7 +30,7 @@ it("shows an earlier play with that moment's pitcher and runners", () => {
 it('names a fielder of an earlier play who has since left the game', () => {
     const book = scorebook().halves(1).substitute('home', 'pinch_hitter', 's1').pitches('B');
     const scored = book.scored();
-    const { fielders } = fieldSceneOf(scored, shownAtBatOf(scored, scored.plateAppearances[0]!.id)!);
+    const { fielders } = fieldSceneOf(scored, shownAtBatOf(scored, scored.plateAppearances[0])!);
     expect(fielders.CF).toBe(book.player('home', 'b1'));
 });
 
@@ -42,7 +42,20 @@ it('names fielders where they stood for an earlier play, before and after they s
     book.substitute('home', 'fielder', 'b1', { position: otherPost }).substitute('home', 'fielder', 'b2', { position: 'CF' });
     const scored = book.homeRuns(2).pitches('B').scored();
     const during = (appearance: number) =>
-        fieldSceneOf(scored, shownAtBatOf(scored, scored.plateAppearances[appearance]!.id)!).fielders;
+        fieldSceneOf(scored, shownAtBatOf(scored, scored.plateAppearances[appearance])!).fielders;
     expect(during(0)).toEqual(atFirst);
     expect(during(1)).toEqual({ ...atFirst, CF: other, [otherPost]: center });
+});
+
+it('shows the side that is in the field before an extra inning, with the runner once he is placed', () => {
+    const book = scorebook({ rules: RULE_SETS.mlb }).halves(18);
+    const sceneNow = () => fieldSceneOf(book.scored(), shownAtBatOf(book.scored())!);
+    expect(sceneNow().fielders.P).toBe(book.player('home', 'p1'));
+
+    book.add({ kind: 'placed_runner', playerId: book.player('away', 'b9'), base: 2 });
+    expect(sceneNow()).toMatchObject({
+        fielders: { P: book.player('home', 'p1') },
+        runners: { second: book.player('away', 'b9') },
+    });
+    expect(shownAtBatOf(book.scored())!.plateAppearance).toMatchObject({ inning: 10, batterId: book.player('away', 'b1') });
 });

@@ -1,0 +1,47 @@
+import { battingSide, groupBy, SIDES, type MissedPlays, type Side, type Team } from '@/domain';
+import { names, t } from '@/locales';
+
+/** Away for fewer plays, with no run among them, he has missed nothing that the screen does not show. */
+const FEWEST_QUIET_PLAYS = 3;
+/** By then he has caught up by watching. */
+const SHOWN_FOR_PLAYS = 6;
+
+export const isWorthTelling = ({ lastSeen, plays, runs, playsSince }: MissedPlays): boolean =>
+    playsSince < SHOWN_FOR_PLAYS && (runs.away + runs.home > 0 || (lastSeen !== undefined && plays.length >= FEWEST_QUIET_PLAYS));
+
+/** "1 in the 4th, 6 in the 8th" */
+function runsByInning({ plays }: MissedPlays, side: Side): string {
+    const scoring = plays.filter(({ entry }) => entry.score && battingSide(entry.half) === side);
+    const totals = [...groupBy(scoring, ({ entry }) => entry.inning)].map(([inning, ofInning]) => ({
+        inning,
+        total: ofInning.at(-1)?.entry.score?.[side] ?? 0,
+    }));
+    return totals
+        .map(({ inning, total }, index) => t('live.catchUp.runsIn', { inning, runs: total - (totals[index - 1]?.total ?? 0) }))
+        .join(t('live.catchUp.and'));
+}
+
+/** What happened since he left, or on a first visit how the score came about. */
+export function catchUpText(missed: MissedPlays, teams: Team[]): { since: string; news: string } {
+    const { lastSeen, plays, runs, newLeader } = missed;
+    const nameOf = (side: Side): string => names.team(teams[SIDES.indexOf(side)] as Team);
+    const scorers = names.sides.filter((side) => runs[side] > 0);
+    if (!lastSeen) {
+        const bySide = scorers.map((side) =>
+            t('live.catchUp.teamRuns', { team: nameOf(side), innings: runsByInning(missed, side) })
+        );
+        return { since: t('live.catchUp.soFar'), news: bySide.join(t('live.catchUp.betweenTeams')) };
+    }
+
+    const since = t('live.catchUp.since', { inning: lastSeen.entry.inning });
+    if (scorers.length === 0) return { since, news: t('live.catchUp.quiet', { plays: plays.length }) };
+    const scored = scorers
+        .map((side) => t('live.catchUp.scored', { team: nameOf(side), runs: runs[side] }))
+        .join(t('live.catchUp.and'));
+    if (!newLeader) return { since, news: scored };
+    if (newLeader === 'level') return { since, news: t('live.catchUp.level', { scored }) };
+    return {
+        since,
+        news: t(scorers.length === 1 ? 'live.catchUp.tookLead' : 'live.catchUp.newLeader', { scored, team: nameOf(newLeader) }),
+    };
+}

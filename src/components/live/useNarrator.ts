@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+import { BASE_NAMES, gainOf, SIDES, type LogEntry, type Play, type ScoredGame, type Team } from '@/domain';
+import { usePlayText } from '@/hooks';
+import { battedBallText, names, t } from '@/locales';
+import { turningPointOf, walkOffIdOf } from './turningPoint';
+
+const OUTS = ['none', 'one', 'two'] as const;
+const BASES = ['empty', 'first', 'second', 'firstSecond', 'third', 'firstThird', 'secondThird', 'loaded'] as const;
+/** A smaller change in the chance to win would only clutter the log. */
+const NOTABLE_GAIN = 0.05;
+
+/** Puts one game's plays into words. It outlives a pitch, so rows that take it are not redrawn. */
+export interface Narrator {
+    teams: Team[];
+    /** "Batting 3rd · one out, second and third". Empty for a play between pitches. */
+    setting: (play: Play) => string;
+    sentence: (entry: LogEntry) => string;
+    /** The batted ball's tracking, who made the outs, and what it did to the chance to win. */
+    details: (play: Play) => string;
+}
+
+export function useNarrator(scored: ScoredGame): Narrator {
+    const { players, teams } = scored;
+    const { describeEntry } = usePlayText(players);
+    const walkOffId = walkOffIdOf(scored);
+    return useMemo(() => {
+        const nameOf = (playerId: string | undefined): string => names.player(players.find(({ id }) => id === playerId));
+
+        const setting: Narrator['setting'] = ({ entry, appearance }) => {
+            if (entry.kind !== 'result' || !appearance) return '';
+            const { slot, isPinch, before } = appearance;
+            const occupied = BASE_NAMES.reduce((bits, base, index) => bits + (before.runners[base] ? 2 ** index : 0), 0);
+            return t(isPinch ? 'live.setting.pinch' : 'live.setting.slot', {
+                slot,
+                batter: nameOf(entry.batterId),
+                outs: t(`live.setting.outs.${OUTS[before.outs] ?? 'two'}`),
+                bases: t(`live.setting.bases.${BASES[occupied] ?? 'empty'}`),
+            });
+        };
+
+        const details: Narrator['details'] = (play) => {
+            const ball = play.entry.kind === 'result' ? play.entry.ball : undefined;
+            const fielders = (play.fielderIds.length > 0 ? (ball?.fielders ?? []) : []).map(
+                (position, index) => `${t(`players.position.${position}`)}\u00a0${nameOf(play.fielderIds[index])}`
+            );
+            const { side, gain } = gainOf(play);
+            const team = teams[SIDES.indexOf(side)];
+            const swing =
+                team && gain >= NOTABLE_GAIN && t('live.chance.gain', { team: names.team(team), points: Math.round(100 * gain) });
+            return [battedBallText(ball), fielders.join(' → '), swing].filter(Boolean).join(' · ');
+        };
+
+        const sentence: Narrator['sentence'] = (entry) =>
+            t(`live.turningPoint.${turningPointOf(entry, walkOffId)}`, { play: describeEntry(entry) });
+        return { teams, setting, sentence, details };
+    }, [players, teams, describeEntry, walkOffId]);
+}

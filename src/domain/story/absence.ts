@@ -1,0 +1,56 @@
+import type { LogEntry } from '../schemas/play.schema';
+import { SIDES, type BySide, type Side } from '../vocabulary';
+import { isPlay, type Play } from './plays';
+
+/** How far a fan has followed a game. The id outlasts corrections to other plays, and the count outlasts the play's withdrawal. */
+export interface Bookmark {
+    playId?: string;
+    plays: number;
+}
+
+/** The stretch of a game that a fan was not watching. On his first visit it has no `leftAt`. */
+export interface Absence {
+    leftAt?: Bookmark;
+    backAt: Bookmark;
+}
+
+export interface MissedPlays {
+    /** Undefined where he saw none. */
+    lastSeen?: Play;
+    plays: Play[];
+    runs: BySide<number>;
+    /** Set where the lead changed hands or was lost meanwhile. */
+    newLeader?: Side | 'level';
+    /** How many he has watched since. */
+    playsSince: number;
+}
+
+export function bookmarkOf(log: LogEntry[]): Bookmark {
+    const plays = log.filter(isPlay);
+    return { playId: plays.at(-1)?.id, plays: plays.length };
+}
+
+function playsUpTo(plays: Play[], bookmark: Bookmark | undefined): Play[] {
+    const found = plays.findIndex(({ entry }) => entry.id === bookmark?.playId);
+    return plays.slice(0, found === -1 ? (bookmark?.plays ?? 0) : found + 1);
+}
+
+const scoreAfter = (plays: Play[]): BySide<number> =>
+    plays.findLast(({ entry }) => entry.score)?.entry.score ?? { away: 0, home: 0 };
+
+const leaderOf = (score: BySide<number>): Side | 'level' =>
+    SIDES.find((side) => 2 * score[side] > score.away + score.home) ?? 'level';
+
+/** Null where he missed nothing. */
+export function missedDuring(plays: Play[], { leftAt, backAt }: Absence): MissedPlays | null {
+    const [seen, played] = [playsUpTo(plays, leftAt), playsUpTo(plays, backAt)];
+    if (played.length <= seen.length) return null;
+    const [then, now] = [scoreAfter(seen), scoreAfter(played)];
+    return {
+        lastSeen: seen.at(-1),
+        plays: played.slice(seen.length),
+        runs: { away: Math.max(0, now.away - then.away), home: Math.max(0, now.home - then.home) },
+        newLeader: leaderOf(now) === leaderOf(then) ? undefined : leaderOf(now),
+        playsSince: plays.length - played.length,
+    };
+}

@@ -1,0 +1,4 @@
+export * from './absence';
+export * from './bestPlayers';
+export * from './countMix';
+export * from './plays';

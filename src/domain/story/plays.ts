@@ -1,0 +1,65 @@
+import { fieldersDuring } from '../fielders';
+import type { ScoredGame } from '../schemas/document.schema';
+import type { EntryOf, LogEntry, PlateAppearance, WinChance } from '../schemas/play.schema';
+import type { Side } from '../vocabulary';
+
+/** An entry of the log that moved the game on, with what it takes to tell of it. */
+export interface Play {
+    entry: EntryOf<'result' | 'running' | 'gap'>;
+    appearance?: PlateAppearance;
+    chanceBefore: WinChance;
+    /** Those who made its outs, in order. Empty unless all are known. */
+    fielderIds: string[];
+}
+
+export type PlaySource = Pick<ScoredGame, 'log' | 'plateAppearances' | 'lineup' | 'openingWinChance'>;
+
+/** A throw to a base that nobody left is no play. */
+export const isPlay = (entry: LogEntry): entry is Play['entry'] =>
+    'winChance' in entry && !(entry.kind === 'running' && entry.play === 'pickoff_throw' && entry.moves.length === 0);
+
+function fielderIdsOf(source: PlaySource, entry: Play['entry'], appearance: PlateAppearance | undefined): string[] {
+    const positions = entry.kind === 'result' && entry.ball?.fielders;
+    if (!positions || !appearance) return [];
+    const fielders = fieldersDuring(source, appearance);
+    const ids = positions.flatMap((position) => fielders[position] ?? []);
+    return ids.length === positions.length ? ids : [];
+}
+
+export function playsOf(source: PlaySource): Play[] {
+    const appearances = new Map(source.plateAppearances.map((appearance) => [appearance.id, appearance]));
+    return source.log.filter(isPlay).map((entry, index, entries) => {
+        const appearance = appearances.get(entry.paId ?? '');
+        const chanceBefore = entries[index - 1]?.winChance ?? source.openingWinChance;
+        return { entry, appearance, chanceBefore, fielderIds: fielderIdsOf(source, entry, appearance) };
+    });
+}
+
+/** The home team's share of the game, from 0 to 1, with a tie counted as half. */
+export const homeShareOf = ({ away, home }: WinChance): number => (1 + home - away) / 2;
+
+/** How far a play moved the game toward the home team. */
+export const homeSwingOf = ({ entry, chanceBefore }: Play): number => homeShareOf(entry.winChance) - homeShareOf(chanceBefore);
+
+/** The side that a play helped, and how much it added to that side's chance to win. */
+export function gainOf(play: Play): { side: Side; gain: number } {
+    const side = homeSwingOf(play) > 0 ? 'home' : 'away';
+    return { side, gain: play.entry.winChance[side] - play.chanceBefore[side] };
+}
+
+/** The plays that moved the game most, the biggest first. A gap stands for plays that nobody can tell of. */
+export const biggestPlays = (plays: Play[], count: number): Play[] =>
+    plays
+        .filter(({ entry }) => entry.kind !== 'gap')
+        .sort((a, b) => Math.abs(homeSwingOf(b)) - Math.abs(homeSwingOf(a)))
+        .slice(0, count);
+
+/** Whether the plays tell the whole of a final: none is skipped, and they reach its end. */
+export function tellsWholeGame({ game, log }: Pick<ScoredGame, 'game' | 'log'>): boolean {
+    const entries = log.filter(isPlay);
+    const score = entries.findLast((entry) => entry.score)?.score ?? { away: 0, home: 0 };
+    const reachesEnd = game.isCalled || (entries.at(-1)?.inning ?? 0) >= game.scheduledInnings;
+    return (
+        reachesEnd && score.away === game.awayScore && score.home === game.homeScore && entries.every(({ kind }) => kind !== 'gap')
+    );
+}
