@@ -24,6 +24,7 @@ export const CALLS: Call[] = [
     },
     { call: 'GET /games/{id}/stats?scope=', gives: statLines, note: 'This game included' },
     { call: 'GET /games/{id}/history?scope=', gives: statLines, note: 'Before this game' },
+    { call: 'GET /games/{id}/preview', gives: schemas.previewSchema, note: 'Before this game' },
     { call: 'GET /standings?date=', gives: schemas.dayHistorySchema },
     { call: 'GET /teams/{id}/summary?date=', gives: schemas.teamSummarySchema },
     { call: 'GET /teams/{id}/calendar?month=', gives: schemas.calendarSchema, note: "The top team's official games in `YYYY-MM`" },

@@ -3,6 +3,7 @@ import { authRoutes } from './auth/auth.routes';
 import type { Feature, ServerContext } from './context';
 import { feedbackFeature } from './feedback/feedback.routes';
 import { healthRoutes } from './health/health.routes';
+import { previewsFeature } from './previews/previews.routes';
 import { standingsFeature } from './standings/standings.routes';
 import { historyFeature } from './stats/stats.routes';
 import { videosFeature } from './videos/videos.routes';
@@ -14,6 +15,7 @@ export function createFeatures(context: ServerContext): Feature[] {
         { router: healthRoutes(context) },
         historyFeature(context),
         standingsFeature(context),
+        previewsFeature(context),
         videosFeature(context),
         feedbackFeature(context),
         alertsFeature(context),

@@ -13,6 +13,7 @@ export {
     pinHintDismissed,
     pushTokenChanged,
 } from './preferences/preferencesSlice';
+export { previewPath, usePreviewQuery } from './previews/previewsApi';
 export * from './scores/historyApi';
 export * from './scores/resources';
 export type { WatchedDocument } from './scores/scoresSlice';

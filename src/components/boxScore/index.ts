@@ -1,3 +1,2 @@
 export { default as BoxScoreTab } from './BoxScoreTab';
 export { default as HomeRuns } from './HomeRuns';
-export { default as Starters } from './Starters';

@@ -7,7 +7,7 @@ import StatText from './StatText';
 interface SeasonTextProps {
     scored: ScoredGame;
     playerId: string;
-    line: 'batting' | 'pitching' | 'record' | 'saves';
+    line: 'batting' | 'pitching' | 'starter' | 'record' | 'saves';
 }
 
 /** It asks for the history itself, so that nothing else is redrawn when that arrives. */

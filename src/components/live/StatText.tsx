@@ -12,6 +12,12 @@ const LINES = {
     day: [['hitsInAtBats'], ['doubles', 'triples', 'hr', 'rbi', 'walks', 'sb']],
     pitching: [['era', 'record'], ['sv']],
     batting: [['avg', 'hr', 'rbi'], []],
+    starter: [['g', 'record', 'era', 'so'], []],
+    versus: [['g', 'record', 'era'], []],
+    form: [
+        ['avg', 'hitsInAtBats'],
+        ['hr', 'rbi'],
+    ],
     record: [['record'], []],
     saves: [[], ['sv']],
 } as const;

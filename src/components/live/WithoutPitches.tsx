@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { Starters } from '@/components/boxScore';
-import { Label } from '@/components/common';
-import { TeamLists } from '@/components/lineups';
 import { StatsPage } from '@/components/statLines';
 import { isCalledOff, isUpcoming, type ScoredGame } from '@/domain';
-import { t } from '@/locales';
+import GamePreview from './preview/GamePreview';
 import GameActions from './recap/GameActions';
 import GameSummary from './recap/GameSummary';
 import Standouts from './recap/Standouts';
@@ -24,22 +21,7 @@ export default function WithoutPitches({ scored }: { scored: ScoredGame }): Reac
                     {game.status === 'final' && <Standouts scored={scored} />}
                 </>
             )}
-            {isAhead && (
-                <>
-                    <Starters scored={scored} />
-                    {!game.probableStarters.away && !game.probableStarters.home && (
-                        <Label size={13} muted align="center">
-                            {t('live.noStarters')}
-                        </Label>
-                    )}
-                    <TeamLists scored={scored} kind="order" />
-                    {isUpcoming(game) && scored.lineup.length === 0 && (
-                        <Label size={13} muted align="center">
-                            {t('game.lineups.notYet')}
-                        </Label>
-                    )}
-                </>
-            )}
+            {isAhead && <GamePreview scored={scored} />}
         </StatsPage>
     );
 }

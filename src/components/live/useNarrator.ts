@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { BASE_NAMES, gainOf, SIDES, type LogEntry, type Play, type ScoredGame, type Team } from '@/domain';
 import { usePlayText } from '@/hooks';
 import { battedBallText, names, t } from '@/locales';
-import { turningPointOf, walkOffIdOf } from './turningPoint';
 
 const OUTS = ['none', 'one', 'two'] as const;
 const BASES = ['empty', 'first', 'second', 'firstSecond', 'third', 'firstThird', 'secondThird', 'loaded'] as const;
@@ -19,10 +18,8 @@ export interface Narrator {
     details: (play: Play) => string;
 }
 
-export function useNarrator(scored: ScoredGame): Narrator {
-    const { players, teams } = scored;
+export function useNarrator({ players, teams }: ScoredGame): Narrator {
     const { describeEntry } = usePlayText(players);
-    const walkOffId = walkOffIdOf(scored);
     return useMemo(() => {
         const nameOf = (playerId: string | undefined): string => names.player(players.find(({ id }) => id === playerId));
 
@@ -50,8 +47,8 @@ export function useNarrator(scored: ScoredGame): Narrator {
             return [battedBallText(ball), fielders.join(' → '), swing].filter(Boolean).join(' · ');
         };
 
-        const sentence: Narrator['sentence'] = (entry) =>
-            t(`live.turningPoint.${turningPointOf(entry, walkOffId)}`, { play: describeEntry(entry) });
+        // The setting above it has named the batter.
+        const sentence: Narrator['sentence'] = (entry) => describeEntry(entry, { omitBatter: true });
         return { teams, setting, sentence, details };
-    }, [players, teams, describeEntry, walkOffId]);
+    }, [players, teams, describeEntry]);
 }

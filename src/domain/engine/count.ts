@@ -44,20 +44,21 @@ export function applyPitch(state: GameState, event: EventOf<'pitch'>): void {
     credit(line, 'pitches');
     if (!isBall) credit(line, 'strikes');
 
+    // Fields that repeat from pitch to pitch stand together, which compresses better.
     state.pitches.push({
-        id: event.id,
         paId: record.id,
-        seq: appearance.pitchCount,
         pitcherId: record.pitcherId,
         number: line.pitches ?? 0,
+        id: event.id,
+        seq: appearance.pitchCount,
+        balls: state.balls,
+        strikes: state.strikes,
+        result,
         speedKmh: event.speedKmh == null ? null : Math.round(event.speedKmh),
         pitchType: event.pitchType ?? null,
         zoneX: event.zoneX ?? null,
         zoneY: event.zoneY ?? null,
         ...(event.tracking && { tracking: event.tracking }),
-        result,
-        balls: state.balls,
-        strikes: state.strikes,
     });
 }
 

@@ -2,7 +2,6 @@ import { battingSide } from '../games';
 import type { PlayEntry } from '../schemas/play.schema';
 import { swingOf } from '../swings';
 import { outsIn, type Advance } from './advances';
-import { winChanceAfterPlay } from './chances';
 import { rebuildPlay } from './earnedRuns';
 import type { Play } from './errorlessPlay';
 import { runsToWalkOff } from './innings';
@@ -11,7 +10,7 @@ import { defense, emptyBases, offense, placeOf, scoreNow, type GameState, type R
 
 type PlayFields = Pick<
     PlayEntry,
-    'id' | 'inning' | 'half' | 'paId' | 'afterPitch' | 'moves' | 'errors' | 'outs' | 'score' | 'swing' | 'winChance'
+    'id' | 'inning' | 'half' | 'paId' | 'afterPitch' | 'moves' | 'errors' | 'outs' | 'score' | 'swing'
 >;
 
 function scoreRun(state: GameState, eventId: string, { runner, from, earned, chargedTo }: Advance): Run {
@@ -69,6 +68,5 @@ export function carryOut(state: GameState, event: Play, advances: Advance[]): Pl
         ...(!!event.errors?.length && { errors: event.errors }),
         ...(scorers.length > 0 && { score: scoreNow(state) }),
         ...(swing && { swing }),
-        winChance: winChanceAfterPlay(state),
     };
 }

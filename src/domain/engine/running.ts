@@ -3,6 +3,7 @@ import type { EventOf } from '../schemas/event.schema';
 import { BASE_NAMES, type Base } from '../vocabulary';
 import { checkAdvances, outsIn, planAdvances, runsIn, stopAtWinningRun, type Advance } from './advances';
 import { awaitsResult, currentAppearance } from './appearances';
+import { winChanceAfterPlay } from './chances';
 import { demand, demandIdle, demandPlayable, demandPlayer } from './checks';
 import { runsToWalkOff, settleInning } from './innings';
 import { credit, pitchingLine } from './lines';
@@ -35,7 +36,8 @@ export function applyRunning(state: GameState, event: EventOf<'running'>): void 
     beginPlay(state, event);
     currentAppearance(state);
     if (play === 'balk') credit(pitchingLine(defense(state)), 'bk');
-    state.log.push({ ...carryOut(state, event, stopAtWinningRun(state, advances)), kind: 'running', play, ...(base && { base }) });
+    const played = carryOut(state, event, stopAtWinningRun(state, advances));
+    state.log.push({ ...played, kind: 'running', play, ...(base && { base }), winChance: winChanceAfterPlay(state) });
     settleInning(state, event.at);
 }
 

@@ -7,6 +7,7 @@ export * from './feedback.schema';
 export * from './history.schema';
 export * from './moment.schema';
 export * from './play.schema';
+export * from './preview.schema';
 export * from './standings.schema';
 export * from './scorer.schema';
 export * from './video.schema';

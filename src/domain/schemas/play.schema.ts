@@ -81,6 +81,8 @@ const place = {
     afterPitch: z.int().optional().describe('How many pitches of that plate appearance came before it'),
 };
 
+const chanceAfter = winChanceSchema.describe("After the play. A result's is in its plate appearance's `after`");
+
 const playFields = {
     ...place,
     moves: z.array(z.object({ playerId: idSchema, from: fromSchema, to: toSchema })).describe('Lead runner first'),
@@ -88,7 +90,6 @@ const playFields = {
     outs: z.int().describe('After the play'),
     score: z.object({ away: z.int(), home: z.int() }).optional().describe('After the play, on scoring plays only'),
     swing: z.enum(SWINGS).optional().describe('What its runs did to the lead, if anything'),
-    winChance: winChanceSchema.describe('After the play'),
 };
 
 export const playEntrySchema = z
@@ -101,7 +102,13 @@ export const playEntrySchema = z
             ...outcomeFields,
             rbi: z.int().optional().describe("On a scoring play: the feed's count, else the engine's own"),
         }),
-        z.object({ ...playFields, kind: z.literal('running'), play: z.enum(RUNNING_PLAYS), base: baseSchema.optional() }),
+        z.object({
+            ...playFields,
+            kind: z.literal('running'),
+            play: z.enum(RUNNING_PLAYS),
+            base: baseSchema.optional(),
+            winChance: chanceAfter,
+        }),
     ])
     .meta({ id: 'PlayEntry' });
 
@@ -122,7 +129,7 @@ export const logEntrySchema = z
         z.object({ ...place, kind: z.literal('status'), status: z.enum(STATUSES), note: wordingSchema.optional() }),
         z.object({ ...place, kind: z.literal('note'), ...noteFields }),
         z
-            .object({ ...place, kind: z.literal('gap'), score: playFields.score, winChance: playFields.winChance })
+            .object({ ...place, kind: z.literal('gap'), score: playFields.score, winChance: chanceAfter })
             .describe('The source skipped a run or an out here'),
     ])
     .meta({ id: 'LogEntry' });

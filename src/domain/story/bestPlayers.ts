@@ -16,6 +16,7 @@ const POINTS: Record<StatRole, Counts> = {
 };
 /** What turning a certain loss into a certain win would be worth: a hit counts for more when the game hangs on it. */
 const POINTS_FOR_THE_GAME = 8;
+const FEWEST_AT_BATS = 8;
 
 function swingBy({ playerId, side, role }: Performance, plays: Play[]): number {
     const own = plays.filter(
@@ -25,7 +26,7 @@ function swingBy({ playerId, side, role }: Performance, plays: Play[]): number {
     return own.reduce((sum, play) => sum + homeSwingOf(play), 0) * (side === 'home' ? 1 : -1);
 }
 
-export const pointsOf = (role: StatRole, values: Counts): number =>
+const pointsOf = (role: StatRole, values: Counts): number =>
     Object.entries(POINTS[role]).reduce((sum, [name, points]) => sum + points * (values[name as CountName] ?? 0), 0);
 
 /** The best games of either side, the best first. It takes only box lines, and weighs the plays where they are known. */
@@ -38,3 +39,13 @@ export function bestPlayers(scored: Pick<ScoredGame, 'batting' | 'pitching'>, pl
         .slice(0, count)
         .map(({ line }) => line);
 }
+
+/** A batter is hot at .300 or with two home runs, over enough at-bats to mean it. */
+const isHot = ({ ab = 0, h = 0, hr = 0 }: Counts): boolean => ab >= FEWEST_AT_BATS && (h / ab >= 0.3 || hr >= 2);
+
+/** The hottest of some batters' lines over the same few games. */
+export const hottestOf = <Line extends { counts: Counts }>(lines: Line[], count: number): Line[] =>
+    lines
+        .filter(({ counts }) => isHot(counts))
+        .sort((a, b) => pointsOf('batting', b.counts) - pointsOf('batting', a.counts))
+        .slice(0, count);

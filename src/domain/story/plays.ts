@@ -8,6 +8,7 @@ export interface Play {
     entry: EntryOf<'result' | 'running' | 'gap'>;
     appearance?: PlateAppearance;
     chanceBefore: WinChance;
+    chanceAfter: WinChance;
     /** Those who made its outs, in order. Empty unless all are known. */
     fielderIds: string[];
 }
@@ -16,7 +17,9 @@ export type PlaySource = Pick<ScoredGame, 'log' | 'plateAppearances' | 'lineup' 
 
 /** A throw to a base that nobody left is no play. */
 export const isPlay = (entry: LogEntry): entry is Play['entry'] =>
-    'winChance' in entry && !(entry.kind === 'running' && entry.play === 'pickoff_throw' && entry.moves.length === 0);
+    entry.kind === 'running'
+        ? entry.play !== 'pickoff_throw' || entry.moves.length > 0
+        : entry.kind === 'result' || entry.kind === 'gap';
 
 function fielderIdsOf(source: PlaySource, entry: Play['entry'], appearance: PlateAppearance | undefined): string[] {
     const positions = entry.kind === 'result' && entry.ball?.fielders;
@@ -28,23 +31,26 @@ function fielderIdsOf(source: PlaySource, entry: Play['entry'], appearance: Plat
 
 export function playsOf(source: PlaySource): Play[] {
     const appearances = new Map(source.plateAppearances.map((appearance) => [appearance.id, appearance]));
-    return source.log.filter(isPlay).map((entry, index, entries) => {
+    const plays: Play[] = [];
+    for (const entry of source.log.filter(isPlay)) {
         const appearance = appearances.get(entry.paId ?? '');
-        const chanceBefore = entries[index - 1]?.winChance ?? source.openingWinChance;
-        return { entry, appearance, chanceBefore, fielderIds: fielderIdsOf(source, entry, appearance) };
-    });
+        const chanceBefore = plays.at(-1)?.chanceAfter ?? source.openingWinChance;
+        const chanceAfter = entry.kind === 'result' ? (appearance?.after?.winChance ?? chanceBefore) : entry.winChance;
+        plays.push({ entry, appearance, chanceBefore, chanceAfter, fielderIds: fielderIdsOf(source, entry, appearance) });
+    }
+    return plays;
 }
 
 /** The home team's share of the game, from 0 to 1, with a tie counted as half. */
 export const homeShareOf = ({ away, home }: WinChance): number => (1 + home - away) / 2;
 
 /** How far a play moved the game toward the home team. */
-export const homeSwingOf = ({ entry, chanceBefore }: Play): number => homeShareOf(entry.winChance) - homeShareOf(chanceBefore);
+export const homeSwingOf = ({ chanceBefore, chanceAfter }: Play): number => homeShareOf(chanceAfter) - homeShareOf(chanceBefore);
 
 /** The side that a play helped, and how much it added to that side's chance to win. */
 export function gainOf(play: Play): { side: Side; gain: number } {
     const side = homeSwingOf(play) > 0 ? 'home' : 'away';
-    return { side, gain: play.entry.winChance[side] - play.chanceBefore[side] };
+    return { side, gain: play.chanceAfter[side] - play.chanceBefore[side] };
 }
 
 /** The plays that moved the game most, the biggest first. A gap stands for plays that nobody can tell of. */

@@ -9,6 +9,7 @@ export default {
         thirds: '{{value}}\u00a0IP',
         ip: '{{value}}\u00a0IP',
         h: '{{value}}\u00a0H',
+        g: '{{value}}\u00a0G',
         pitches: '{{value}}\u00a0pitches',
         bb: '{{value}}\u00a0BB',
         walks: '{{value}}\u00a0BB',
@@ -78,15 +79,6 @@ export default {
         betweenTeams: '; ',
         leftHere: '↑ Since you left',
         hint: 'Shows those plays',
-    },
-    /** English has no call for the first run. */
-    turningPoint: {
-        none: '{{play}}',
-        firstRun: '{{play}}',
-        tie: 'Tie game! {{play}}',
-        goAhead: 'Into the lead! {{play}}',
-        comeback: 'Lead change! {{play}}',
-        walkOff: 'Walk-off! {{play}}',
     },
     dueUp: 'Due up · {{half}}',
     earlier: 'Earlier play · {{half}}',

@@ -17,5 +17,6 @@ export { default as pitches } from './pitches';
 export { default as players } from './players';
 export { default as plays } from './plays';
 export { default as standings } from './standings';
+export { default as preview } from './preview';
 export { default as recap } from './recap';
 export { default as tracking } from './tracking';

@@ -26,7 +26,7 @@ function ChancePanel({ opening, now, plays, picked, narrator, onPick, ...game }:
     const { teams } = narrator;
     const play = picked ?? plays.at(-1);
     const isOver = game.status === 'final' && play === plays.at(-1);
-    const [likeliest, next] = chanceTexts(picked?.entry.winChance ?? now ?? opening, teams, isOver);
+    const [likeliest, next] = chanceTexts(picked?.chanceAfter ?? now ?? opening, teams, isOver);
 
     const renderStep = (from: Play, step: -1 | 1): ReactElement => {
         const to = plays[plays.indexOf(from) + step];

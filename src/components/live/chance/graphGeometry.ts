@@ -28,7 +28,7 @@ export function graphPoints(game: GraphedGame, opening: WinChance, plays: Play[]
         const room = isGoingOn ? Math.max(ofHalf.length + 1, USUAL_PLAYS_IN_HALF) : ofHalf.length;
         return ofHalf.map((play, index) => ({
             x: Math.min(100, (halfIndex + (index + 1) / room) * halfWidth),
-            y: 100 * homeShareOf(play.entry.winChance),
+            y: 100 * homeShareOf(play.chanceAfter),
             play,
         }));
     });

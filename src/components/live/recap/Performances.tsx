@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { TeamBadge } from '@/components/common';
-import { PlayerName } from '@/components/players';
 import { DecisionTag, Section } from '@/components/statLines';
 import { playerIn, teamOn, type Performance, type ScoredGame } from '@/domain';
-import { space } from '@/styles';
+import PlayerLine from '../PlayerLine';
 import StatText from '../StatText';
 
 interface PerformancesProps {
@@ -14,29 +11,22 @@ interface PerformancesProps {
     lines: Performance[];
 }
 
-/** A few players, each with a line in words. */
+/** A few players, each with his line in words. */
 export default function Performances({ scored, title, testID, lines }: PerformancesProps): ReactElement | null {
     if (lines.length === 0) return null;
     return (
         <Section title={title} testID={testID}>
             {lines.map(({ playerId, side, role, values }) => (
-                <View key={`${role} ${side} ${playerId}`} style={styles.row}>
-                    <TeamBadge team={teamOn(scored, side)} />
-                    <View style={styles.words}>
-                        <View style={styles.name}>
-                            <PlayerName player={playerIn(scored, playerId)} role={role} standalone />
-                            {role === 'pitching' && <DecisionTag counts={values} />}
-                        </View>
-                        <StatText line={role === 'pitching' ? 'wholeOuting' : 'day'} values={values} muted />
-                    </View>
-                </View>
+                <PlayerLine
+                    key={`${role} ${side} ${playerId}`}
+                    team={teamOn(scored, side)}
+                    player={playerIn(scored, playerId)}
+                    statRole={role}
+                    tag={<DecisionTag counts={values} />}
+                >
+                    <StatText line={role === 'pitching' ? 'wholeOuting' : 'day'} values={values} muted />
+                </PlayerLine>
             ))}
         </Section>
     );
 }
-
-const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
-    words: { flex: 1 },
-    name: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-});
