@@ -1,11 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Delay } from '@/domain';
+import { DERIVED_VERSION, type Delay } from '@/domain';
 import { readJson, writeJson } from './storage';
 
 const PREFIX = 'cache:';
 const INDEX_KEY = 'cache-index';
-/** Raise it when a document changes shape: copies of another format then fail their checksum. */
-const FORMAT = 1;
 const MOST_COPIES = 60;
 // Browsers give a site 5 million bytes at two a character, and Android reads no row over 2 MB.
 const MOST_CHARACTERS = 1_800_000;
@@ -32,7 +30,7 @@ function spoilsNothing(copy: Omit<SavedCopy<unknown>, 'data'>, delay: Delay): bo
 }
 
 function checksum(text: string): string {
-    let sum = FORMAT;
+    let sum = 0;
     for (let index = 0; index < text.length; index++) sum = (Math.imul(sum, 31) + text.charCodeAt(index)) | 0;
     return (sum >>> 0).toString(16).padStart(8, '0');
 }
@@ -41,12 +39,13 @@ async function readStored(key: string): Promise<SavedCopy<unknown> | undefined> 
     const stored = await AsyncStorage.getItem(key);
     if (stored === null) return undefined;
     const json = stored.slice(8);
-    if (stored.startsWith(checksum(json))) return JSON.parse(json) as SavedCopy<unknown>;
+    const copy = stored.startsWith(checksum(json)) && (JSON.parse(json) as SavedCopy<unknown> & { version: number });
+    if (copy && copy.version === DERIVED_VERSION) return copy;
     await AsyncStorage.removeItem(key);
     return undefined;
 }
 
-/** Undefined where there is none, or where it would spoil the game. A damaged copy is dropped. */
+/** Undefined where there is none, or where it would spoil the game. A copy that is damaged, or of another version, is dropped. */
 export async function readCopy<Data>(path: string, delay: Delay): Promise<SavedCopy<Data> | undefined> {
     const copy = unwritten.get(PREFIX + path) ?? (await readStored(PREFIX + path).catch(() => undefined));
     return copy && spoilsNothing(copy, delay) ? (copy as SavedCopy<Data>) : undefined;
@@ -70,7 +69,7 @@ export function flushCopies(): Promise<void> {
 async function writeUnwritten(): Promise<void> {
     for (const [key, copy] of [...unwritten]) {
         tried.add(key);
-        const json = JSON.stringify(copy);
+        const json = JSON.stringify({ ...copy, version: DERIVED_VERSION });
         if (json.length <= MOST_CHARACTERS) {
             await makeRoom([key, json.length]);
             await AsyncStorage.setItem(key, checksum(json) + json);

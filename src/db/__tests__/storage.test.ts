@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as derived from '@/domain/derivedVersion';
 import { flushCopies, readCopy, readSettings, saveCopy, writeSettings } from '..';
 
 async function save(path: string, age = 0) {
@@ -13,6 +14,14 @@ it('drops a damaged copy', async () => {
     await AsyncStorage.setItem('cache:/a', (await AsyncStorage.getItem('cache:/a'))!.replace('runs', 'hits'));
     expect(await readCopy('/a', 0)).toBeUndefined();
     expect(await AsyncStorage.getItem('cache:/a')).toBeNull();
+});
+
+it('drops a copy that was saved under another version of derived data', async () => {
+    await save('/a');
+    expect(await readCopy('/a', 0)).toBeDefined();
+    const upgrade = jest.replaceProperty(derived, 'DERIVED_VERSION', (derived.DERIVED_VERSION + 1) as never);
+    expect(await readCopy('/a', 0)).toBeUndefined();
+    upgrade.restore();
 });
 
 it('keeps the newest 60 copies', async () => {
