@@ -4,8 +4,5 @@ const { join } = require('node:path');
 
 const present = (file) => (existsSync(join(__dirname, file)) ? file : undefined);
 
-const androidFile = present('./google-services.json');
-const iosFile = present('./GoogleService-Info.plist');
-
-// Firebase's plugins and native code fail without its files, so a build that has none leaves Firebase out.
-module.exports = { androidFile, iosFile, hasFirebase: Boolean(androidFile || iosFile) };
+// Firebase's plugins and native code fail without its file, so a platform that has none leaves Firebase out.
+module.exports = { firebaseFiles: { android: present('./google-services.json'), ios: present('./GoogleService-Info.plist') } };

@@ -1,7 +1,8 @@
-const { hasFirebase } = require('./firebase.config');
+const { firebaseFiles } = require('./firebase.config');
 
-const UNLINKED = { platforms: { android: null, ios: null } };
+// A platform that is set to null is not linked.
+const platforms = { ...(!firebaseFiles.android && { android: null }), ...(!firebaseFiles.ios && { ios: null }) };
 
 module.exports = {
-    dependencies: hasFirebase ? {} : { '@react-native-firebase/app': UNLINKED, '@react-native-firebase/crashlytics': UNLINKED },
+    dependencies: { '@react-native-firebase/app': { platforms }, '@react-native-firebase/crashlytics': { platforms } },
 };

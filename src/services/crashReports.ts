@@ -1,9 +1,10 @@
 import type * as Crashlytics from '@react-native-firebase/crashlytics';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 function withCrashlytics(act: (sdk: typeof Crashlytics) => void): void {
-    if (!Constants.expoConfig?.extra?.hasFirebase || isRunningInExpoGo()) return;
+    if (!Constants.expoConfig?.extra?.hasFirebase[Platform.OS] || isRunningInExpoGo()) return;
     try {
         // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loading it throws in a build without its native code.
         act(require('@react-native-firebase/crashlytics'));

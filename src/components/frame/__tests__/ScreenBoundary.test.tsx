@@ -13,7 +13,7 @@ jest.mock('expo-constants', () => ({
     ...jest.requireActual('expo-constants'),
     default: {
         get expoConfig() {
-            return { extra: { hasFirebase: mockHasFirebase } };
+            return { extra: { hasFirebase: { android: mockHasFirebase, ios: mockHasFirebase } } };
         },
     },
 }));
