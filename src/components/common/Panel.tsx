@@ -15,12 +15,13 @@ export default function Panel({ style, children, ...view }: ViewProps): ReactEle
     const rules = Object.entries(StyleSheet.flatten(style) ?? {});
     const inner = Object.fromEntries(rules.filter(([name]) => ARRANGING.test(name)));
     const outer = Object.fromEntries(rules.filter(([name]) => !ARRANGING.test(name)));
+    const grows = Boolean(outer.flex ?? outer.flexGrow);
     return (
         <Card
             mode="contained"
             container={false}
             style={[styles.card, { backgroundColor: colors.surface, boxShadow: `0 1px 4px ${palette.shadow}` }, outer]}
-            contentStyle={[styles.content, inner]}
+            contentStyle={[styles.content, grows && styles.filling, inner]}
             {...view}
         >
             <Contents>{children}</Contents>
@@ -30,5 +31,7 @@ export default function Panel({ style, children, ...view }: ViewProps): ReactEle
 
 const styles = StyleSheet.create({
     card: { borderRadius: radius.card, ...SELF_CONTAINED },
-    content: { flexGrow: 1, padding: space.lg },
+    content: { padding: space.lg },
+    // Only for a card that grows itself: Yoga would make any other as tall as the room around it.
+    filling: { flexGrow: 1 },
 });

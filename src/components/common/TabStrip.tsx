@@ -41,7 +41,12 @@ export default function TabStrip<Key extends string>({ tabs, value, onChange }: 
                         onPress={() => onChange(key)}
                         style={[styles.tab, isTablet && styles.roomyTab, key === value && { borderBottomColor: palette.accent }]}
                     >
-                        <Label weight="semibold" color={key === value ? palette.accent : colors.onSurfaceVariant}>
+                        <Label
+                            weight="semibold"
+                            align="center"
+                            style={styles.label}
+                            color={key === value ? palette.accent : colors.onSurfaceVariant}
+                        >
                             {label}
                         </Label>
                     </Tappable>
@@ -57,12 +62,12 @@ const styles = StyleSheet.create({
     tab: {
         flexGrow: 1,
         minHeight: MIN_TARGET,
-        minWidth: MIN_TARGET,
         alignItems: 'center',
         justifyContent: 'center',
         paddingHorizontal: space.sm,
         borderBottomWidth: 2,
         borderBottomColor: 'transparent',
     },
+    label: { minWidth: MIN_TARGET - 2 * space.sm },
     roomyTab: { flexGrow: 0, paddingHorizontal: space.xxl },
 });

@@ -42,7 +42,9 @@ export default function TopBar({ title, right, parent = '/' }: TopBarProps): Rea
                 >
                     {title}
                 </Label>
-                <View style={[styles.side, styles.right]}>{right}</View>
+                <View style={[styles.side, styles.right]}>
+                    <View style={styles.actions}>{right}</View>
+                </View>
             </View>
         </View>
     );
@@ -50,7 +52,9 @@ export default function TopBar({ title, right, parent = '/' }: TopBarProps): Rea
 
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', minHeight: 48, paddingHorizontal: space.xs },
-    side: { flexGrow: 1, flexBasis: MIN_TARGET, flexDirection: 'row', alignItems: 'center' },
-    right: { flexBasis: 'auto', minWidth: MIN_TARGET, justifyContent: 'flex-end', gap: space.xs, paddingHorizontal: space.sm },
+    side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+    right: { justifyContent: 'flex-end' },
+    // At least as wide as the arrow, so that the title is centred.
+    actions: { flexDirection: 'row', alignItems: 'center', minWidth: MIN_TARGET, gap: space.xs, paddingHorizontal: space.sm },
     title: { flexShrink: 1 },
 });

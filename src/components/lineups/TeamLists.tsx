@@ -75,7 +75,7 @@ export default function TeamLists({ scored, kind }: TeamListsProps): ReactElemen
 
 const styles = StyleSheet.create({
     teams: { gap: space.md },
-    sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+    sideBySide: { flexDirection: 'row' },
     half: { flex: 1 },
     panel: { paddingVertical: space.xs },
     heading: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },

@@ -33,7 +33,7 @@ export default function InningPicker({ steps, index, onSeek }: InningPickerProps
             ref={strip}
             horizontal
             role="radiogroup"
-            aria-label={t('game.replay.innings')}
+            accessibilityLabel={t('game.replay.innings')}
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={styles.strip}
         >
