@@ -3,6 +3,10 @@ import { CHROMIUM } from './e2e/chromium';
 
 export default defineConfig({
     testDir: 'e2e',
+    projects: [
+        { name: 'web', testIgnore: 'e2e/phone/*' },
+        { name: 'phone', testDir: 'e2e/phone' },
+    ],
     fullyParallel: true,
     forbidOnly: true,
     workers: 2,

@@ -1,0 +1,38 @@
+import { expect } from '@playwright/test';
+import { buildSync } from 'esbuild';
+import { NOW, STORED, test } from './league';
+import { SCREENS, titleOf } from './screens';
+
+const WINDOWS = {
+    upright: { width: 390, height: 844 },
+    sideways: { width: 844, height: 390 },
+    tablet: { width: 1194, height: 834 },
+};
+const [inPage] = buildSync({
+    entryPoints: ['e2e/phone/yogaLayout.ts'],
+    bundle: true,
+    globalName: 'yoga',
+    write: false,
+    logLevel: 'error',
+}).outputFiles;
+
+// Yoga is WebAssembly, which the app's own policy refuses.
+test.use({ bypassCSP: true, reducedMotion: 'reduce' });
+
+for (const screen of SCREENS) {
+    test(`Yoga lays out ${titleOf(screen)} as Chromium does`, async ({ page, league }) => {
+        await page.clock.setSystemTime(NOW);
+        await page.addInitScript((stored) => Object.assign(localStorage, stored), STORED);
+        await page.goto(league.url + screen.path);
+        for (const name of screen.presses ?? [])
+            await page.getByRole('button', { name }).or(page.getByRole('radio', { name })).last().click();
+        await expect(page.locator('body')).toContainText(screen.shows);
+        await page.waitForLoadState('networkidle');
+        await page.addScriptTag({ content: inPage.text });
+
+        for (const [name, size] of Object.entries(WINDOWS)) {
+            await page.setViewportSize(size);
+            expect.soft(await page.evaluate('yoga.findDifferences()'), name).toEqual([]);
+        }
+    });
+}
