@@ -19,7 +19,7 @@ test('a fan who leaves and comes back is told what he missed, and the graph open
     const { width, height } = (await graph.boundingBox())!;
     // The first of five plays in the eighth of 18 halves.
     await graph.click({ position: { x: (width * 7.2) / 18, y: height / 2 } });
-    await expect(page.getByTestId('last-play')).toContainText(/home run.*Giants \+\d+%/);
+    await expect(page.getByTestId('last-play')).toContainText(/home run.*Giants\s\+\d+%/);
     await page.getByTestId('log-play').last().scrollIntoViewIfNeeded();
     await expect(page.getByRole('button', { name: 'Back to live' })).toBeInViewport();
 });
