@@ -9,7 +9,7 @@ const MOST_COPIES = 60;
 const MOST_CHARACTERS = 1_800_000;
 const SETTLE_MS = 300;
 
-/** What the backend said of a path, kept for the next start and for when it can't be reached. */
+/** The backend's last reply for a path, kept for the next start and for when the backend is unreachable. */
 export interface SavedCopy<Data> {
     data: Data;
     delay: Delay;
@@ -19,7 +19,7 @@ export interface SavedCopy<Data> {
 type IndexEntry = [key: string, characters: number];
 
 const unwritten = new Map<string, SavedCopy<unknown>>();
-/** Written in this run, or found too large or refused. */
+/** The keys that this run has already tried to write. */
 const tried = new Set<string>();
 let due: ReturnType<typeof setTimeout> | undefined;
 let writing = Promise.resolve();
@@ -51,7 +51,7 @@ export async function readCopy<Data>(path: string, delay: Delay): Promise<SavedC
     return copy && spoilsNothing(copy, delay) ? (copy as SavedCopy<Data>) : undefined;
 }
 
-/** A path that is new is written in a moment. Its changes wait for `flushCopies`, since a write would stall the screen that shows them. */
+/** A path's first copy is written soon. Later ones wait for `flushCopies`, since a write on each pitch would stall the screen. */
 export function saveCopy(path: string, copy: SavedCopy<unknown>): void {
     unwritten.set(PREFIX + path, copy);
     if (!tried.has(PREFIX + path)) due ??= setTimeout(flushCopies, SETTLE_MS);
@@ -78,7 +78,7 @@ async function writeUnwritten(): Promise<void> {
     }
 }
 
-/** Puts an entry first in the index, and removes the oldest copies and any that the index has lost. */
+/** Puts an entry first in the index, and removes the oldest copies and any that the index does not list. */
 async function makeRoom(newest: IndexEntry): Promise<void> {
     const stored = await readJson(INDEX_KEY);
     const older = Array.isArray(stored)

@@ -3,7 +3,7 @@ import { readCopy, saveCopy } from '@/db';
 import type { Delay } from '@/domain';
 import { useDelay } from './useDelay';
 
-/** `fresh` where there is one, else what it last was for this path, also in an earlier run of the app. */
+/** Saves `fresh` under a path, and gives the saved copy while there is no fresh one. */
 export function useSavedCopy<Data>(path: string | null, fresh: Data | undefined): Data | undefined {
     const delay = useDelay();
     const [last, setLast] = useState<{ path: string | null; delay: Delay; data: Data }>();

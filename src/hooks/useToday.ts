@@ -4,7 +4,7 @@ import { japanDate } from '@/domain';
 
 const MINUTE_MS = 60_000;
 
-// Looks on each minute rather than once at midnight, since timers stand still while a device sleeps.
+// Checks each minute rather than once at midnight, since timers stop while a device sleeps.
 function subscribe(notify: () => void): () => void {
     let timer: ReturnType<typeof setTimeout>;
     const awaitNextMinute = (): void => {

@@ -16,5 +16,5 @@ function withCrashlytics(act: (sdk: typeof Crashlytics) => void): void {
 /** From here on Crashlytics also catches uncaught errors and unhandled rejections. */
 export const startCrashReports = (): void => withCrashlytics((sdk) => sdk.getCrashlytics());
 
-/** For an error that the app outlives. */
+/** For an error that does not crash the app. */
 export const reportNonFatal = (error: Error): void => withCrashlytics((sdk) => sdk.recordError(sdk.getCrashlytics(), error));

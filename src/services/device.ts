@@ -10,7 +10,7 @@ export interface DeviceState {
     isInForeground: boolean;
 }
 
-/** Reports the network and the app's place as they stand and as they change. */
+/** Reports whether the device is online and the app in the foreground, now and on each change. */
 export function observeDevice(report: (change: Partial<DeviceState>) => void): void {
     const reportPlace = (state: string): void => report({ isInForeground: state !== 'background' });
     reportPlace(AppState.currentState);

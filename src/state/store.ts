@@ -42,7 +42,7 @@ export function createAppStore(transport: Transport = backendTransport): AppStor
         },
     });
     listeners.startListening({
-        // A reply that was read at a shorter delay would spoil the game, so it may not even stand in until the next one.
+        // A reply that was read at a shorter delay would spoil the game, so it is dropped at once.
         predicate: (_, now, before) => now.preferences.delay !== before.preferences.delay,
         effect: (_, { dispatch }) => void dispatch(api.util.resetApiState()),
     });
@@ -62,7 +62,7 @@ export function createAppStore(transport: Transport = backendTransport): AppStor
 
     const store: AppStore = configureStore({
         reducer,
-        // The two checks would walk every document at each pitch.
+        // Redux's two development checks would walk every document at each pitch.
         middleware: (defaults) =>
             defaults({ thunk: { extraArgument: { watchList } }, immutableCheck: false, serializableCheck: false })
                 .prepend(listeners.middleware)

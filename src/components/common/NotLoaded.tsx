@@ -10,7 +10,7 @@ interface NotLoadedProps {
     onRetry: () => void;
 }
 
-/** Stands in for a page until its data comes: a spinner, or why it has not. */
+/** Stands in for a page until its data comes: a spinner, or the error. */
 export default function NotLoaded({ error, onRetry }: NotLoadedProps): ReactElement {
     if (!error) return <Placeholder kind="loading" />;
     return <LoadFailure error={'kind' in error ? error : { kind: 'unreachable' }} onRetry={onRetry} />;

@@ -7,7 +7,7 @@ interface ScreenProps {
     children: ReactNode;
 }
 
-/** A screen's ground, clear of a notch at either side. Its bar minds the top, and whatever scrolls minds the bottom. */
+/** A screen's background, padded for a notch at either side. The top bar adds the top inset, and the scroll view the bottom one. */
 export default function Screen({ children }: ScreenProps): ReactElement {
     const { colors } = useAppTheme();
     const { left, right } = useSafeAreaInsets();

@@ -13,7 +13,7 @@ interface SwipeTabsProps<Key extends string> extends TabStripProps<Key> {
 
 const GLIDE_MS = 700;
 
-// A browser lets the keyboard into a page that is off screen.
+// Keeps a browser's Tab key out of the pages that are off screen.
 const OFF_SCREEN = Platform.OS === 'web' ? { inert: true } : {};
 
 export default function SwipeTabs<Key extends string>({

@@ -17,7 +17,7 @@ export default function TabStrip<Key extends string>({ tabs, value, onChange }: 
     const hasLargeText = useHasLargeText();
     const scroller = useRef<ScrollView>(null);
     const isInLastHalf = tabs.findIndex(({ key }) => key === value) >= tabs.length / 2;
-    // Large text runs off the screen, and a swipe may choose a tab out there.
+    // With large text the strip is wider than the screen, so it scrolls to the chosen tab.
     useEffect(() => {
         if (!hasLargeText) return;
         if (isInLastHalf) scroller.current?.scrollToEnd({ animated: false });

@@ -48,7 +48,7 @@ export function useFeedbackForm(): FeedbackForm {
             void writeFeedbackDraft(edited).then((isStored) => setIsUnsaved(!isStored));
         },
         async send() {
-            // It would cover the toast.
+            // The keyboard would cover the toast.
             Keyboard.dismiss();
             setHasTried(true);
             if (!draft || !isOnline || isTextWrong || isAddressWrong) return;

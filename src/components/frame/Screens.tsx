@@ -33,7 +33,7 @@ export default function Screens(): ReactElement | null {
                 screenOptions={{
                     headerShown: false,
                     animation,
-                    // From iOS 26 a swipe anywhere goes back, which would take it from the tabs and Replay's scrubber.
+                    // From iOS 26 a swipe anywhere goes back, which would stop swipes on the tabs and Replay's scrubber.
                     fullScreenGestureEnabled: false,
                     contentStyle: { backgroundColor: colors.background },
                 }}

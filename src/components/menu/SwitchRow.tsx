@@ -11,7 +11,7 @@ interface SwitchRowProps {
     onChange: (value: boolean) => void;
 }
 
-/** The whole row takes a tap. A screen reader and a keyboard meet only the switch. */
+/** The whole row takes a tap. A screen reader and a keyboard reach only the switch. */
 export default function SwitchRow({ title, detail, value, disabled, onChange }: SwitchRowProps): ReactElement {
     const { palette } = useAppTheme();
     return (

@@ -57,10 +57,10 @@ export class LocalPush implements PushService {
         watcher.start();
     }
 
-    /** The first list, and the first from another database, only says where to start. */
+    /** Delivers the alerts that are new. The first list, also after a change of epoch, only sets the cursor. */
     private take({ epoch, cursor, alerts }: AlertList): void {
         const after = this.place?.epoch === epoch ? this.place.cursor : cursor;
-        // A longer delay takes the list back in time.
+        // A longer delay lowers the cursor, which must not deliver the same alerts again.
         this.place = { epoch, cursor: Math.max(after, cursor) };
         for (const alert of alerts) {
             if (alert.position > after && this.topics.has(topicOf(alert.key, alert.teamId))) this.options?.deliver(alert);

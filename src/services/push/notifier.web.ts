@@ -2,7 +2,7 @@ import type { Notifier } from './types';
 
 const isDenied = async (): Promise<boolean> => (await navigator.permissions?.query({ name: 'notifications' }))?.state === 'denied';
 
-/** The app draws its own banner, which needs no prompt. A fan who has blocked the site is still left in peace. */
+/** The app draws its own banner, which needs no prompt. It shows none if the fan has blocked the site's notifications. */
 export const notifier: Notifier = {
     isDenied,
     requestPermission: async () => !(await isDenied()),

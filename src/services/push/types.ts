@@ -16,7 +16,7 @@ export interface Reminder extends PushMessage {
     at: number;
 }
 
-/** The seam for a push gateway. */
+/** What a push gateway would implement. */
 export interface PushService {
     /** Gives the token, or null where permission is refused. */
     register(): Promise<string | null>;

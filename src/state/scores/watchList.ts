@@ -29,7 +29,7 @@ export class WatchList {
         const { path } = resource;
         this.viewers.set(path, (this.viewers.get(path) ?? 0) + 1);
         if (this.watches.get(path)?.delay !== delay) this.open(resource, delay);
-        // Put off, so that a screen which takes another's place inherits its document.
+        // Released a moment later, so that a screen that replaces this one can keep the document.
         return () => void setTimeout(() => this.release(path));
     }
 
