@@ -23,6 +23,7 @@ export const SCREENS: Screen[] = [
     { file: 'app/game/[id]/index.tsx', path: '/game/live?tab=lineups', shows: /Battery/ },
     { file: 'app/game/[id]/index.tsx', path: '/game/live?tab=data', shows: /Bases empty/ },
     { file: 'app/game/[id]/index.tsx', path: '/game/final', shows: /MVP Vote/ },
+    { file: 'app/game/[id]/index.tsx', path: '/game/final', presses: [/Batting \d/], shows: /Back to the recap/ },
     { file: 'app/game/[id]/index.tsx', path: '/game/final?tab=media', shows: /Walk-off/ },
     { file: 'app/game/[id]/index.tsx', path: '/game/upcoming', shows: /Lineups/ },
     { file: 'app/game/[id]/replay.tsx', path: '/game/final/replay', presses: [/^Next batter/], shows: /Pitch \d+ of/ },

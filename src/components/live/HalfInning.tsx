@@ -57,16 +57,11 @@ export default function HalfInning(props: HalfInningProps): ReactElement {
             {entries.map((entry) => (
                 <Fragment key={entry.id}>
                     {entry.id === lastSeenId && (
-                        <Label
-                            testID="left-here"
-                            size={12}
-                            weight="bold"
-                            align="center"
-                            color={palette.info.text}
-                            style={[styles.leftHere, { backgroundColor: palette.info.fill }]}
-                        >
-                            {t('live.catchUp.leftHere')}
-                        </Label>
+                        <View testID="left-here" style={[styles.leftHere, { backgroundColor: palette.info.fill }]}>
+                            <Label size={12} weight="bold" align="center" color={palette.info.text}>
+                                {t('live.catchUp.leftHere')}
+                            </Label>
+                        </View>
                     )}
                     {renderEntry(entry)}
                 </Fragment>

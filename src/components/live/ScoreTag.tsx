@@ -1,15 +1,23 @@
 import type { ReactElement } from 'react';
 import { Tag } from '@/components/common';
-import { SIDES, type BySide, type Team } from '@/domain';
+import type { BySide, Team } from '@/domain';
 import { names } from '@/locales';
+import { scoreText } from '@/locales/scoreText';
 
 interface ScoreTagProps {
     score: BySide<number>;
     teams: Team[];
 }
 
-export default function ScoreTag({ score, teams }: ScoreTagProps): ReactElement {
+/** 神3-2オ, or by the badges' letters where a team has no such mark. */
+export default function ScoreTag({ score, teams: [away, home] }: ScoreTagProps): ReactElement | null {
+    if (!away || !home) return null;
     const [left, right] = names.sides;
-    const letters = { away: teams[SIDES.indexOf('away')]?.letter, home: teams[SIDES.indexOf('home')]?.letter };
-    return <Tag tone="warning" size={12}>{`${letters[left]} ${score[left]}–${score[right]} ${letters[right]}`}</Tag>;
+    const teams = { away, home };
+    const byLetters = `${teams[left].letter} ${score[left]}–${score[right]} ${teams[right].letter}`;
+    return (
+        <Tag tone="warning" size={12}>
+            {names.mark(away) && names.mark(home) ? scoreText(teams, score) : byLetters}
+        </Tag>
+    );
 }

@@ -12,7 +12,7 @@ const LINES = {
     day: [['hitsInAtBats'], ['doubles', 'triples', 'hr', 'rbi', 'walks', 'sb']],
     pitching: [['era', 'record'], ['sv']],
     batting: [['avg', 'hr', 'rbi'], []],
-    starter: [['g', 'record', 'era', 'so'], []],
+    starter: [['record', 'era', 'so'], []],
     versus: [['g', 'record', 'era'], []],
     form: [
         ['avg', 'hitsInAtBats'],
@@ -61,7 +61,7 @@ function StatText({ line, values = {}, title, note, muted }: StatTextProps): Rea
 }
 
 const styles = StyleSheet.create({
-    line: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
+    line: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
 });
 
 // A season's line is worked out anew at each pitch, and seldom differs.

@@ -23,7 +23,7 @@ function runsByInning({ plays }: MissedPlays, side: Side): string {
 
 /** What happened since he left, or on a first visit how the score came about. */
 export function catchUpText(missed: MissedPlays, teams: Team[]): { since: string; news: string } {
-    const { lastSeen, plays, runs, newLeader } = missed;
+    const { lastSeen, plays, runs, leader } = missed;
     const nameOf = (side: Side): string => names.team(teams[SIDES.indexOf(side)] as Team);
     const scorers = names.sides.filter((side) => runs[side] > 0);
     if (!lastSeen) {
@@ -38,10 +38,11 @@ export function catchUpText(missed: MissedPlays, teams: Team[]): { since: string
     const scored = scorers
         .map((side) => t('live.catchUp.scored', { team: nameOf(side), runs: runs[side] }))
         .join(t('live.catchUp.and'));
-    if (!newLeader) return { since, news: scored };
-    if (newLeader === 'level') return { since, news: t('live.catchUp.level', { scored }) };
+    if (leader.now === leader.before) return { since, news: scored };
+    if (!leader.now) return { since, news: t('live.catchUp.level', { scored }) };
+    const how = leader.before ? 'comeback' : 'goAhead';
     return {
         since,
-        news: t(scorers.length === 1 ? 'live.catchUp.tookLead' : 'live.catchUp.newLeader', { scored, team: nameOf(newLeader) }),
+        news: t(`live.catchUp.${how}.${scorers.length === 1 ? 'alone' : 'named'}`, { scored, team: nameOf(leader.now) }),
     };
 }

@@ -4,7 +4,7 @@ import { Icon, Label, Tappable } from '@/components/common';
 import { PitchSequence } from '@/components/pitches';
 import { playerIn, type PlateAppearance, type ScoredGame } from '@/domain';
 import { usePlayText } from '@/hooks';
-import { names, t } from '@/locales';
+import { battedBallText, names, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import OutcomeCell from './OutcomeCell';
 
@@ -20,6 +20,7 @@ export default function AppearanceRow({ scored, plateAppearance }: AppearanceRow
     const [isOpen, setIsOpen] = useState(false);
     const { id, inning, pitcherId, result } = plateAppearance;
     const pitcher = names.player(playerIn(scored, pitcherId));
+    const offTheBat = battedBallText(plateAppearance.ball);
     const count = scored.pitches.filter(({ paId }) => paId === id).length;
     return (
         <View style={[styles.appearance, { borderColor: colors.outlineVariant }]}>
@@ -32,6 +33,11 @@ export default function AppearanceRow({ scored, plateAppearance }: AppearanceRow
                     <Label size={12} muted>
                         {t('players.versus', { name: pitcher })} · {t('players.pitchCount', { count })}
                     </Label>
+                    {offTheBat !== '' && (
+                        <Label size={12} muted>
+                            {offTheBat}
+                        </Label>
+                    )}
                 </View>
                 {result && <OutcomeCell plateAppearance={plateAppearance} />}
                 <Icon name={isOpen ? 'chevronUp' : 'chevronDown'} size={18} />

@@ -1,5 +1,5 @@
 import type { LogEntry } from '../schemas/play.schema';
-import { SIDES, type BySide, type Side } from '../vocabulary';
+import type { BySide, Side } from '../vocabulary';
 import { isPlay, type Play } from './plays';
 
 /** How far a fan has followed a game. The id outlasts corrections to other plays, and the count outlasts the play's withdrawal. */
@@ -19,8 +19,7 @@ export interface MissedPlays {
     lastSeen?: Play;
     plays: Play[];
     runs: BySide<number>;
-    /** Set where the lead changed hands or was lost meanwhile. */
-    newLeader?: Side | 'level';
+    leader: { before: Side | null; now: Side | null };
     /** How many he has watched since. */
     playsSince: number;
 }
@@ -38,8 +37,8 @@ function playsUpTo(plays: Play[], bookmark: Bookmark | undefined): Play[] {
 const scoreAfter = (plays: Play[]): BySide<number> =>
     plays.findLast(({ entry }) => entry.score)?.entry.score ?? { away: 0, home: 0 };
 
-const leaderOf = (score: BySide<number>): Side | 'level' =>
-    SIDES.find((side) => 2 * score[side] > score.away + score.home) ?? 'level';
+/** Null while it is level. */
+export const leaderOf = ({ away, home }: BySide<number>): Side | null => (away === home ? null : away > home ? 'away' : 'home');
 
 /** Null where he missed nothing. */
 export function missedDuring(plays: Play[], { leftAt, backAt }: Absence): MissedPlays | null {
@@ -50,7 +49,7 @@ export function missedDuring(plays: Play[], { leftAt, backAt }: Absence): Missed
         lastSeen: seen.at(-1),
         plays: played.slice(seen.length),
         runs: { away: Math.max(0, now.away - then.away), home: Math.max(0, now.home - then.home) },
-        newLeader: leaderOf(now) === leaderOf(then) ? undefined : leaderOf(now),
+        leader: { before: leaderOf(then), now: leaderOf(now) },
         playsSince: plays.length - played.length,
     };
 }

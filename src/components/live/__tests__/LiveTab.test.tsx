@@ -73,7 +73,7 @@ it('tells a fan who comes back what he missed, opens those plays, and marks wher
     const backAt = bookmarkOf(book.homeRuns(3).outs(1).scored().log);
     show(book, { absence: { leftAt, backAt } });
     const line = await screen.findByTestId('catch-up');
-    expect(line).toHaveTextContent('Since you left in the 4th: Giants scored 3 and took the lead');
+    expect(line).toHaveTextContent('Since you left in the 4th: Giants scored 3 and came from behind');
     expect(await screen.findByTestId('left-here')).toBeOnTheScreen();
     fireEvent.press(line);
     expect(screen.getAllByTestId('log-play')).toHaveLength(4);

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Label } from '@/components/common';
 import type { Play, Team, WinChance } from '@/domain';
-import { t } from '@/locales';
+import { names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 import { areaPath, EVEN, graphPoints, inningsOf, linePath, playNearest, type GraphedGame, type GraphPoint } from './graphGeometry';
 import RankMark from './RankMark';
@@ -59,7 +59,7 @@ export default function ChanceGraph({
             <View aria-hidden style={[styles.sides, { height }]}>
                 {teams.map((team) => (
                     <Label key={team.id} size={11} weight="bold" muted allowFontScaling={false}>
-                        {team.letter}
+                        {names.mark(team) ?? team.letter}
                     </Label>
                 ))}
             </View>

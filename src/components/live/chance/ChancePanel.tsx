@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     play: { flexDirection: 'row', borderBottomWidth: 1, paddingBottom: space.md },
     chance: { flexDirection: 'row', gap: space.md },
     figures: { width: '39%' },
-    graph: { flex: 1, gap: 2 },
+    graph: { flex: 1, gap: space.xs },
     steps: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -space.md },
     step: { minHeight: MIN_TARGET, flexDirection: 'row', alignItems: 'center', gap: 2 },
     forward: { flexDirection: 'row-reverse' },

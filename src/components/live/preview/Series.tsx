@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, Tappable, TeamBadge } from '@/components/common';
 import { Footnote, Section } from '@/components/statLines';
-import { SIDES, teamOn, type Preview, type ScoredGame, type Side } from '@/domain';
+import { leaderOf, teamOn, type Preview, type ScoredGame, type Side } from '@/domain';
 import { dates, names, t } from '@/locales';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 
@@ -24,7 +24,7 @@ export default function Series({ scored, series }: { scored: ScoredGame; series:
         </View>
     );
     const renderMeeting = ({ gameId, date, score }: (typeof latest)[number]): ReactElement => {
-        const winner = SIDES.find((side) => 2 * score[side] > score.away + score.home);
+        const winner = leaderOf(score);
         return (
             <Tappable
                 key={gameId}
@@ -37,7 +37,9 @@ export default function Series({ scored, series }: { scored: ScoredGame; series:
                 </Label>
                 <Label size={13} weight="bold">{`${score[left]}–${score[right]}`}</Label>
                 <Label size={11} weight="semibold" muted>
-                    {winner ? t('preview.wonBy', { team: teamOn(scored, winner).letter }) : t('common.outcome.tie')}
+                    {winner
+                        ? t('preview.wonBy', { team: names.mark(teamOn(scored, winner)) ?? teamOn(scored, winner).letter })
+                        : t('common.outcome.tie')}
                 </Label>
             </Tappable>
         );

@@ -52,7 +52,7 @@ describe('catching up', () => {
     it('counts the runs between leaving and coming back, and none that he has watched since', () => {
         const { book, absence } = leaveAndReturn();
         const missed = missedDuring(playsOf(book.scored()), absence);
-        expect(missed).toMatchObject({ runs: { away: 0, home: 3 }, newLeader: 'home', playsSince: 1 });
+        expect(missed).toMatchObject({ runs: { away: 0, home: 3 }, leader: { before: 'away', now: 'home' }, playsSince: 1 });
         expect(missed.plays).toHaveLength(4);
     });
 
