@@ -40,7 +40,7 @@ export interface PitchByPitchProps {
 
 export default function PitchByPitch({ scored, jump, absence, onSeek }: PitchByPitchProps): ReactElement {
     const { game, players, teams, log, plateAppearances, lineup, openingWinChance } = scored;
-    const { status, inning, half, scheduledInnings } = game;
+    const { status, inning, half, scheduledInnings, winChance } = game;
     const isTablet = useIsTablet();
     const { bottom } = useSafeAreaInsets();
     const { scroller, above, landmarks, scrollTo } = useLogScroll();
@@ -96,11 +96,7 @@ export default function PitchByPitch({ scored, jump, absence, onSeek }: PitchByP
 
     const outcome = shownAtBat && (
         <>
-            <ChancePanel
-                {...{ status, inning, half, scheduledInnings, picked, ...story }}
-                opening={openingWinChance}
-                now={game.winChance}
-            />
+            <ChancePanel {...{ status, inning, half, scheduledInnings, winChance, picked, ...story }} opening={openingWinChance} />
             {shownAtBat.stage === 'ended' && game.isBetweenHalves && half && <DueUp scored={scored} half={half} />}
         </>
     );

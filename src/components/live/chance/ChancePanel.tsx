@@ -12,7 +12,6 @@ import type { GraphedGame } from './graphGeometry';
 
 interface ChancePanelProps extends GraphedGame {
     opening: WinChance;
-    now: WinChance | null;
     plays: Play[];
     /** By default it tells of the latest. */
     picked?: Play;
@@ -21,12 +20,12 @@ interface ChancePanelProps extends GraphedGame {
 }
 
 /** The last play, and where it left the chance to win. */
-function ChancePanel({ opening, now, plays, picked, narrator, onPick, ...game }: ChancePanelProps): ReactElement {
+function ChancePanel({ opening, plays, picked, narrator, onPick, ...game }: ChancePanelProps): ReactElement {
     const { colors, palette } = useAppTheme();
     const { teams } = narrator;
     const play = picked ?? plays.at(-1);
     const isOver = game.status === 'final' && play === plays.at(-1);
-    const [likeliest, next] = chanceTexts(picked?.chanceAfter ?? now ?? opening, teams, isOver);
+    const [likeliest, next] = chanceTexts(picked?.chanceAfter ?? game.winChance ?? opening, teams, isOver);
 
     const renderStep = (from: Play, step: -1 | 1): ReactElement => {
         const to = plays[plays.indexOf(from) + step];

@@ -7,7 +7,7 @@ export interface GraphPoint {
     play?: Play;
 }
 
-export type GraphedGame = Pick<Game, 'status' | 'inning' | 'half' | 'scheduledInnings'>;
+export type GraphedGame = Pick<Game, 'status' | 'inning' | 'half' | 'scheduledInnings' | 'winChance'>;
 
 export const EVEN = 50;
 /** A half that is still going leaves room for at least this many plays, so that its line does not jump ahead. */
@@ -32,7 +32,10 @@ export function graphPoints(game: GraphedGame, opening: WinChance, plays: Play[]
             play,
         }));
     });
-    return [{ x: 0, y: 100 * homeShareOf(opening) }, ...points];
+    // A game that is called ends on no play.
+    const end =
+        game.status === 'final' && game.winChance ? [{ x: points.at(-1)?.x ?? 0, y: 100 * homeShareOf(game.winChance) }] : [];
+    return [{ x: 0, y: 100 * homeShareOf(opening) }, ...points, ...end];
 }
 
 export const linePath = (points: GraphPoint[]): string =>

@@ -14,13 +14,13 @@ const GRAPH_HEIGHT = 104;
 
 export default function HowItWasWon({ scored, plays, ...row }: PlaysProps & { scored: ScoredGame }): ReactElement {
     const { game, teams, openingWinChance } = scored;
-    const { status, inning, half, scheduledInnings } = game;
+    const { status, inning, half, scheduledInnings, winChance } = game;
     const biggest = biggestPlays(plays, PLAYS_SHOWN);
     return (
         <PlayList testID="how-it-was-won" title={t(outcomeFor(game, 'home') === 'tie' ? 'recap.howItWent' : 'recap.howItWasWon')}>
             <View style={styles.graph}>
                 <ChanceGraph
-                    {...{ status, inning, half, scheduledInnings, teams, plays }}
+                    {...{ status, inning, half, scheduledInnings, winChance, teams, plays }}
                     opening={openingWinChance}
                     ranked={biggest}
                     height={GRAPH_HEIGHT}
