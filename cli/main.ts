@@ -5,6 +5,7 @@ import type { FeedClient, WriterOptions } from '../feeds/feedClient';
 import { readFeedKey } from '../server/config/feedKey';
 import { localUrl, readSettings } from '../server/config/settings';
 import { importFiles } from './importFiles';
+import { addOperatorCommands } from './operatorCommands';
 import { asTyped } from './paths';
 import { replayGame } from './replayGame';
 import type { ReplayOptions } from './replayGame';
@@ -19,7 +20,7 @@ Settings, from the environment:
   DATA_DIR       the SQLite files and the feed key (.data)
   DATABASE_URL   PostgreSQL, in place of SQLite
   FEED_KEY       the key for writing (else the one made in DATA_DIR)
-  API_URL        the server that import and replay write to (else HOST and PORT)`;
+  API_URL        the server that import, replay, remove and scorers call (else HOST and PORT)`;
 
 const stopping = new AbortController();
 const stop = stopping.signal;
@@ -106,17 +107,7 @@ program
         if (!(await verifyFiles(paths.map(asTyped), stop))) process.exitCode = 1;
     });
 
-program
-    .command('backup')
-    .description('copy the SQLite database to a new file, also while it is being served')
-    .argument('<file>', 'the file to write', asTyped)
-    .action(async (file: string) => {
-        const { backUp } = await import('../server/db/backUp');
-        const { dataDir, databaseUrl } = readSettings(process.env);
-        if (databaseUrl) throw new Error('DATABASE_URL is set, so the games are in PostgreSQL: back them up with pg_dump.');
-        await backUp(dataDir, file);
-        terminal.say(`Backed up to ${file}`);
-    });
+addOperatorCommands(program, connect);
 
 program
     .command('feedback')

@@ -49,6 +49,8 @@ export interface ServerContext {
     secret: KeyObject;
     isDemo: boolean;
     games: GameReader;
+    /** Throws unless the database is there and sound. */
+    checkStorage(): Promise<void>;
     /** A transaction outside the feed's batches. Once it commits, every server looks for what has changed. */
     publish(work: (db: Db) => Promise<void>): Promise<void>;
 }
@@ -100,7 +102,10 @@ export interface Feature {
     documents?: DocumentRoute;
     /** Runs inside each batch's transaction, so what it writes lands with the games or not at all. */
     onGamesChanged?(batch: ChangedBatch): Promise<DerivedDecisions[] | void>;
-    /** What `onGamesChanged` fills from the games alone. A rebuild empties these, and passes it every game again. */
+    /**
+     * What `onGamesChanged` fills from the games alone. A rebuild empties these, and passes it every game again. It gets the
+     * games of a long batch a few at a time, in the batches that follow.
+     */
     derivedTables?: TableName[];
     /** Tables with a `game_id`, whose rows go when their game is removed. */
     gameTables?: TableName[];

@@ -134,6 +134,17 @@ describe('a server process', () => {
         for (const writer of writers) expect(await writer.countLost(server, folder.path)).toBe(0);
     });
 
+    (hasPrlimit ? it : it.skip)('starts after a kill on a full disk, serves reads, and writes once there is room', async () => {
+        const book = scorebook().pitches('B');
+        await server.feed(book.record());
+        await killAndStart(['prlimit', '--fsize=4096:']);
+        expect(await server.get('/games/test-1')).toMatchObject({ game: { balls: 1 } });
+        expect((await server.post('/feed/games', { games: [book.pitches('B').record()] })).status).toBe(503);
+
+        execFileSync('prlimit', [`--pid=${server.pid}`, '--fsize=unlimited:']);
+        expect(await server.feed(book.record())).toMatchObject([{ outcome: 'updated' }]);
+    });
+
     it('finishes the write under way on SIGTERM, closes its sockets and exits with 0', async () => {
         const closed = once(await openSocket(`${server.url}/games`), 'close');
         const headers = { authorization: `Bearer ${TEST_FEED_KEY}`, expect: '100-continue' };

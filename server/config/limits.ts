@@ -9,6 +9,10 @@ export const LIMITS = {
     feedBodyBytes: 32 * MB,
     /** JSON values in one game's update, or in any other body under `/feed`. */
     valuesPerUpdate: 200_000,
+    /** As `isTooDense` weighs them, before the body is parsed. */
+    valuesPerFeedBody: 5_000_000,
+    scorerBodyBytes: 2 * MB,
+    scorerCallsPerMinute: 600,
     signInBodyBytes: 1 * KB,
     voteBodyBytes: 1 * KB,
     /** Room for the longest text in the longest emoji. */

@@ -19,7 +19,7 @@ export const postgresUrlOf = ({ databaseUrl, isDemo }: StorageOptions): string |
 export function openStorage(options: StorageOptions, logger: Logger): Storage {
     const url = postgresUrlOf(options);
     if (url) return openPostgres(url, logger);
-    if (!options.dataDir) return openSqlite(IN_MEMORY);
+    if (!options.dataDir) return openSqlite(IN_MEMORY, logger);
     mkdirSync(options.dataDir, { recursive: true, mode: 0o700 });
-    return openSqlite(sqliteFile(options.dataDir, options.isDemo));
+    return openSqlite(sqliteFile(options.dataDir, options.isDemo), logger);
 }

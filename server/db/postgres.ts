@@ -1,15 +1,23 @@
+import { Socket } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import { Client, Pool, TypeOverrides, types, type ClientConfig } from 'pg';
 import type { Logger } from 'pino';
-import type { Storage } from './storage';
+import { StorageFailure, type Storage } from './storage';
 import type { Tables } from './tables';
 
 const CHANNEL = 'feed_batches';
 const RECONNECT_MS = 250;
-// A connection can die without a word, so a server also looks for news by itself.
+// A notification can be lost, so a server also looks for news by itself.
 const SAFETY_POLL_MS = 5000;
+/** A connection in use that carries nothing for this long is taken for dead. */
+const SILENCE_MS = 8000;
+const CHECK_MS = 3000;
+const CLOSE_MS = 1000;
 
-function connectionSettings(connectionString: string): ClientConfig {
+const after = (ms: number): Promise<void> => sleep(ms, undefined, { ref: false });
+
+function connectionSettings(connectionString: string, sockets: Set<Socket>): ClientConfig {
     // Times, counts and sums all fit a double; `pg` would give them as strings.
     const numbers = new TypeOverrides();
     numbers.setTypeParser(types.builtins.INT8, Number);
@@ -20,9 +28,20 @@ function connectionSettings(connectionString: string): ClientConfig {
         keepAlive: true,
         keepAliveInitialDelayMillis: 10_000,
         connectionTimeoutMillis: 5000,
-        // A server that froze in the middle of a batch would otherwise hold up every other writer.
-        idle_in_transaction_session_timeout: 60_000,
+        // A server that was cut off in the middle of a batch would otherwise hold up every other writer.
+        idle_in_transaction_session_timeout: 15_000,
+        stream() {
+            const socket = new Socket().once('close', () => sockets.delete(socket));
+            sockets.add(socket);
+            return socket;
+        },
     };
+}
+
+/** `pg`'s own query timeout would leave the dead connection in the pool. Zero lifts the limit. */
+function cutOffWhenSilent(client: Client, ms: number): void {
+    const socket = client.connection.stream as Socket;
+    socket.removeAllListeners('timeout').setTimeout(ms, () => socket.destroy());
 }
 
 /** Keeps a connection listening, and gives the way to stop. Notifications are not replayed, so each connection counts as news. */
@@ -40,6 +59,7 @@ async function keepListening(settings: ClientConfig, logger: Logger, onNews: () 
         });
         try {
             await attempt.connect();
+            cutOffWhenSilent(attempt, SILENCE_MS);
             await attempt.query(`listen ${CHANNEL}`);
             onNews();
         } catch {
@@ -48,17 +68,22 @@ async function keepListening(settings: ClientConfig, logger: Logger, onNews: () 
     }
 
     await connect();
-    const poll = setInterval(onNews, SAFETY_POLL_MS);
+    const poll = setInterval(() => {
+        // Said again, so that a sound connection is never silent. A failure shows as the connection's end.
+        client.query(`listen ${CHANNEL}`).catch(() => {});
+        onNews();
+    }, SAFETY_POLL_MS);
     return async () => {
         isStopped = true;
-        clearTimeout(retry);
         clearInterval(poll);
+        clearTimeout(retry);
         await client.end();
     };
 }
 
 export function openPostgres(url: string, logger: Logger): Storage {
-    const settings = connectionSettings(url);
+    const sockets = new Set<Socket>();
+    const settings = connectionSettings(url, sockets);
     const pool = new Pool(settings);
     pool.on('error', (error) => logger.warn({ err: error }, 'lost an idle database connection'));
     // A connection lost in use fails its next query. Unheard, the event would end the process.
@@ -75,15 +100,30 @@ export function openPostgres(url: string, logger: Logger): Storage {
             `.execute(db);
             return rows[0]?.fingerprint ?? '';
         },
+        async check() {
+            // Before the start there may be no tables yet.
+            const answer = (stopListening ? sql`select from feed_head` : sql`select`).execute(db);
+            const problem = await Promise.race([
+                answer.then(
+                    () => null,
+                    ({ message, code }: NodeJS.ErrnoException) => message || code
+                ),
+                after(CHECK_MS).then(() => 'it does not answer'),
+            ]);
+            if (problem !== null) throw new StorageFailure(`The PostgreSQL database in DATABASE_URL cannot be used: ${problem}`);
+        },
         async announce(transaction) {
             await sql`notify ${sql.id(CHANNEL)}`.execute(transaction);
         },
         async listen(onNews) {
+            // Not before: a start may wait for minutes while another server upgrades the database.
+            pool.on('acquire', (client) => cutOffWhenSilent(client as unknown as Client, SILENCE_MS));
+            pool.on('release', (_error, client) => cutOffWhenSilent(client as unknown as Client, 0));
             stopListening = await keepListening(settings, logger, onNews);
         },
         async close() {
-            await stopListening?.();
-            await db.destroy();
+            await Promise.race([Promise.all([stopListening?.(), db.destroy()]), after(CLOSE_MS)]);
+            for (const socket of sockets) socket.destroy();
         },
     };
 }

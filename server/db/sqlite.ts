@@ -1,4 +1,4 @@
-import { closeSync, existsSync, openSync, statSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import {
     CompiledQuery,
@@ -11,6 +11,8 @@ import {
     type SqliteDatabase,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import type { Logger } from 'pino';
+import { checkIntegrity, claimFile, failure, isDamage } from './sqliteFile';
 import type { Storage } from './storage';
 import type { Tables } from './tables';
 
@@ -61,42 +63,31 @@ class DurableDialect extends SqliteDialect {
     }
 }
 
-/** The operating system holds the lock, so it goes with the process. It is on a side file to leave backups free to read. */
-function lockAgainstOtherServers(file: string): Sqlite.Database {
-    const lock = new Sqlite(`${file}.lock`, { timeout: 0 });
-    try {
-        return lock.exec('pragma journal_mode = memory; begin exclusive');
-    } catch (error) {
-        lock.close();
-        if ((error as { code?: string }).code !== 'SQLITE_BUSY') throw error;
-        throw new Error(
-            `Another server is using ${file}. Stop it, choose another DATA_DIR, or share PostgreSQL through DATABASE_URL.`
-        );
-    }
-}
-
-/** The database holds the signing secret and fans' feedback. SQLite gives its journals the same mode. */
-export function createOwnerOnly(file: string): void {
-    try {
-        closeSync(openSync(file, 'wx', 0o600));
-    } catch (error) {
-        if ((error as { code?: string }).code !== 'EEXIST') throw error;
-    }
-}
-
-/** A new file may be given a deleted one's inode, hence the birth time too. */
-function fingerprintOf(file: string): string {
-    const { ino, birthtimeNs } = statSync(file, { bigint: true });
-    return `${ino}:${birthtimeNs}`;
-}
-
-function connect(file: string): Sqlite.Database {
-    if (file !== IN_MEMORY) createOwnerOnly(file);
+function connect(file: string, lockingMode: 'normal' | 'exclusive'): Sqlite.Database {
     const database = new Sqlite(file);
-    database.pragma('journal_mode = WAL');
-    // better-sqlite3 drops to NORMAL under WAL, which can lose the last commits when the power goes.
-    database.pragma('synchronous = FULL');
-    return database;
+    try {
+        database.pragma(`locking_mode = ${lockingMode}`);
+        database.pragma('journal_mode = WAL');
+        // better-sqlite3 drops to NORMAL under WAL, which can lose the last commits when the power goes.
+        database.pragma('synchronous = FULL');
+        checkIntegrity(database);
+        return database;
+    } catch (error) {
+        database.close();
+        throw error;
+    }
+}
+
+/** Sharing the file with other processes takes an index on the disk, which a full one has no room for. */
+function connectEvenIfFull(file: string, logger: Logger): Sqlite.Database {
+    try {
+        return connect(file, 'normal');
+    } catch (error) {
+        if (isDamage(error)) throw failure(file, `is damaged (${(error as Error).message})`);
+        const database = connect(file, 'exclusive');
+        logger.warn({ err: error }, 'the disk seems full; "backup" and "feedback" cannot read the database until a restart');
+        return database;
+    }
 }
 
 /** Takes no lock, so it works beside a running server. */
@@ -105,25 +96,29 @@ export function readSqlite(file: string): Kysely<Tables> {
     return new Kysely<Tables>({ dialect: new SqliteDialect({ database: new Sqlite(file, { readonly: true }) }) });
 }
 
-export function openSqlite(file: string): Storage {
-    const lock = file === IN_MEMORY ? null : lockAgainstOtherServers(file);
+export function openSqlite(file: string, logger: Logger): Storage {
+    const onDisk = file === IN_MEMORY ? null : claimFile(file);
     try {
-        const db = new Kysely<Tables>({ dialect: new DurableDialect(reusingStatements(connect(file))) });
+        const db = new Kysely<Tables>({
+            dialect: new DurableDialect(reusingStatements(connectEvenIfFull(file, logger))),
+            log: (event) => void (event.level === 'error' && isDamage(event.error) && onDisk?.noteDamage()),
+        });
         return {
             db,
-            fingerprint: async () => (lock ? fingerprintOf(file) : IN_MEMORY),
-            // There is no other server to tell or to hear.
-            announce: async () => {},
+            fingerprint: async () => onDisk?.fingerprint ?? IN_MEMORY,
+            check: async () => onDisk?.check(),
+            // There is no other server to tell. But a write to a file that is gone would be acknowledged, and lost.
+            announce: async () => onDisk?.check(),
             listen: async () => {},
             async close() {
                 // Queues behind a transaction that is still running.
                 await db.connection().execute(async () => {});
                 await db.destroy();
-                lock?.close();
+                onDisk?.release();
             },
         };
     } catch (error) {
-        lock?.close();
+        onDisk?.release();
         throw error;
     }
 }

@@ -11,6 +11,8 @@ interface SettingsTable {
 /** One row. Each batch raises it first, so batches commit one at a time and in the order of their numbers. */
 interface FeedHeadTable {
     sequence: number;
+    /** The `DERIVED_VERSION` of the release that last rebuilt the database. */
+    derived_version: number;
 }
 
 /** Where each game stands now. Its record is the fold of its `game_changes`. */
@@ -22,6 +24,13 @@ interface GamesTable {
     arrived_at: number;
     /** `PartVersions` as JSON. */
     versions: string;
+    /** The key of the last `Writer` of its play, and when he wrote. */
+    writer: string | null;
+    written_at: number;
+    /** 1 from a restore until the whole log is sent. */
+    needs_whole_log: number;
+    /** A removed game's row stays, so that neither its revision nor its days' ever falls. */
+    is_removed: number;
     /** This and the rest are null until the game has a header. */
     first_listed_revision: number | null;
     date: string | null;
@@ -39,10 +48,19 @@ interface GameChangesTable {
     revision: number;
     sequence: number;
     arrived_at: number;
+    /** 1 where the game was removed. Its record starts afresh from there. */
+    is_removal: number;
     /** The `Decisions` worked out from other games as of this revision, as JSON. */
     derived_decisions: string | null;
     /** A `GameUpdate` as JSON; null where only the roster or the derived decisions moved. */
     change: string | null;
+}
+
+/** The games of a long batch that the derived tables have yet to take in. */
+interface FeedBacklogTable {
+    game_id: string;
+    /** `GameChange['previousGame']` as JSON. */
+    previous_game: string;
 }
 
 /** Every day whose list has ever held a game. Rows stay, so that the day's revision never falls. */
@@ -73,6 +91,7 @@ interface RosterTable {
 export interface Tables {
     settings: SettingsTable;
     feed_head: FeedHeadTable;
+    feed_backlog: FeedBacklogTable;
     games: GamesTable;
     game_changes: GameChangesTable;
     game_days: GameDaysTable;

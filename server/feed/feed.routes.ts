@@ -4,8 +4,9 @@ import { z } from 'zod';
 import type { GameUpdate } from '@/domain';
 import { FEED_LIMITS, gameBatchSchema, gameUpdateSchema, rosterBatchSchema } from '@/domain/schemas';
 import type { Limits } from '../config/limits';
-import { ApiError, invalid, parseInput } from '../http';
+import { ApiError, idParamsSchema, invalid, parseInput } from '../http';
 import type { FeedService } from './feed.service';
+import { feedWriter } from './writers';
 
 const envelopeSchema = gameBatchSchema.extend({ games: z.array(z.unknown()).min(1).max(FEED_LIMITS.gamesPerBatch) });
 
@@ -21,7 +22,7 @@ function refuseOversized(input: unknown, field: string, limit: number): void {
 }
 
 /** Merging would quietly keep only one of the two. */
-function refuseRepeatedIds(update: GameUpdate, field: string): void {
+export function refuseRepeatedIds(update: GameUpdate, field: string): void {
     for (const list of ['events', 'put'] as const) {
         const seen = new Set<string>();
         for (const [index, { id }] of (update[list] ?? []).entries()) {
@@ -32,9 +33,9 @@ function refuseRepeatedIds(update: GameUpdate, field: string): void {
 }
 
 /** Game by game, so that fans are answered meanwhile. */
-async function parseBatch(body: unknown, limits: Limits): Promise<GameUpdate[]> {
+async function parseUpdates(games: unknown[], limits: Limits): Promise<GameUpdate[]> {
     const updates: GameUpdate[] = [];
-    for (const [index, game] of parseInput(envelopeSchema, body).games.entries()) {
+    for (const [index, game] of games.entries()) {
         if (index > 0) await yieldToEventLoop();
         refuseOversized(game, `games[${index}]`, limits.valuesPerUpdate);
         const update = parseInput(gameUpdateSchema, game, ['games', index]);
@@ -48,7 +49,13 @@ async function parseBatch(body: unknown, limits: Limits): Promise<GameUpdate[]> 
 export function feedRoutes(feed: FeedService, limits: Limits): Router {
     return Router()
         .post('/feed/games', async (request, response) => {
-            response.json(await feed.takeGames(await parseBatch(request.body, limits)));
+            const { games, writer, takeOver } = parseInput(envelopeSchema, request.body);
+            response.json({ games: await feed.takeGames(await parseUpdates(games, limits), feedWriter(writer, takeOver)) });
+        })
+        .delete('/feed/games/:id', async (request, response) => {
+            const { id } = parseInput(idParamsSchema, request.params);
+            await feed.removeGame(id);
+            response.json({ id });
         })
         .use('/feed', (request, _response, next) => {
             refuseOversized(request.body, 'body', limits.valuesPerUpdate);

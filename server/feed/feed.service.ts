@@ -1,32 +1,34 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { changeBetween, isUnderWay, mergeUpdate, type BatchReceipt, type GameUpdate, type RosterEntry } from '@/domain';
-import { FEED_LIMITS } from '@/domain/schemas';
-import type { DerivedDecisions, Feature, ServerContext } from '../context';
-import { chunksOf } from '../db';
-import type { Storage } from '../db/storage';
-import type { StoredGame, GameStore } from '../games/gameStore';
-import { gamesTouchedBy, storeRoster } from '../games/roster.service';
-import { ApiError } from '../http';
-import type { ChangeFeed } from '../live/changeFeed';
-import { siftByVersion } from './partVersions';
-import { openDrafts, revise, type Batch, type Draft } from './revisions';
+import isEqual from 'fast-deep-equal';
+import { scoreStoredGame, type GameReceipt, type GameUpdate, type RosterEntry } from '@/domain';
+import type { Feature, GameChange, ServerContext } from '../context';
+import { chunksOf, type Db } from '../db';
+import { scoredOf, type GameStore, type StoredGame } from '../games/gameStore';
+import { gamesTouchedBy, rosterVersion, storeRoster } from '../games/roster.service';
+import { ApiError, notFound } from '../http';
+import { addToBacklog, derivesTables, GAMES_PER_SHORT_BATCH, workOnBacklog } from './backlog';
+import type { Batch, Batches } from './batches';
+import { applyUpdate, gameRowsOf, NOTHING_SENT, openDrafts, sendingOf, type Draft } from './drafts';
+import { land, storeDecisions, tellFeatures } from './landing';
+import { storeRevisions } from './revisionRows';
+import { scoreDrafts, type Revision } from './revisions';
+import type { Writer } from './writers';
 
-// A roster can touch thousands of games. They are taken this many at a time, and fans are answered in between.
+// Many games are taken this many at a time, and fans are answered in between.
 const GAMES_IN_HAND = 25;
-
-type Outcome = BatchReceipt['games'][number]['outcome'];
 
 interface FeedParts {
     context: ServerContext;
-    storage: Storage;
+    batches: Batches;
     gameStore: GameStore;
-    changeFeed: ChangeFeed;
     features: Feature[];
 }
 
-interface OpenBatch extends Batch {
-    /** The games whose next pitch is expected soon. */
-    worthKeeping: StoredGame[];
+/** What a batch would do to one game. It holds for as long as the game's row and the roster stay as they were. */
+interface Plan {
+    draft: Draft;
+    outcomes: Map<GameUpdate, GameReceipt['outcome']>;
+    revision: Revision | undefined;
 }
 
 const demoOnly = (): ApiError =>
@@ -36,124 +38,144 @@ const demoOnly = (): ApiError =>
         'The demo takes only its own games and replays. Run "serve" without --demo, and import into that.'
     );
 
-function applyUpdate(draft: Draft, sent: GameUpdate): Outcome {
-    const { update, versions, isAnyPartStale } = siftByVersion(sent, JSON.parse(draft.versions));
-    draft.versions = JSON.stringify(versions);
-    const merged = mergeUpdate(draft.fed, update);
-    if ((merged.events?.length ?? 0) > FEED_LIMITS.eventsPerGame) {
-        throw new ApiError(422, 'too_many_events', `Game ${merged.id} would have more than ${FEED_LIMITS.eventsPerGame} events.`);
-    }
-    const change = changeBetween(draft.fed, merged);
-    if (!change) return isAnyPartStale ? 'stale' : 'unchanged';
-
-    const isFirstOfBatch = draft.fed === draft.stored.fed;
-    draft.change = isFirstOfBatch ? change : changeBetween(draft.stored.fed, merged);
-    // Built as a reader will build it from the stored change, so that the two cannot differ.
-    draft.fed = draft.change ? mergeUpdate(draft.stored.fed, draft.change) : draft.stored.fed;
-    return isFirstOfBatch && draft.stored.revision === 0 ? 'created' : 'updated';
-}
-
-function checkHeader({ fed: { id, header, events = [] } }: Draft): void {
-    if (!header && events.length > 0) throw new ApiError(422, 'header_missing', `Game ${id} needs a header before its log.`);
-}
-
-/** Takes what feeds send. Each call is one transaction, and returns once it is on disk and this server's readers can see it. */
+/** Takes what feeds and scorers send. Each call lands whole or not at all. */
 export class FeedService {
-    private lastBatch: Promise<unknown> = Promise.resolve();
-
     constructor(private readonly parts: FeedParts) {}
 
-    takeGames(updates: GameUpdate[]): Promise<BatchReceipt> {
-        return this.inBatch(async (batch) => {
-            const drafts = await openDrafts(batch.db, this.parts.gameStore, [...new Set(updates.map(({ id }) => id))]);
-            const outcomes = new Map<GameUpdate, Outcome>();
-            for (const draft of drafts) {
-                for (const update of updates) if (update.id === draft.fed.id) outcomes.set(update, applyUpdate(draft, update));
-                if (this.parts.context.isDemo && !draft.fed.header?.isDemo && !draft.fed.header?.isReplay) throw demoOnly();
-                checkHeader(draft);
-            }
+    /** Several games are merged and scored before the write lock is taken, so that a live pitch waits only for their storing. */
+    async takeGames(updates: GameUpdate[], writer: Writer): Promise<GameReceipt[]> {
+        const { context, batches } = this.parts;
+        if (updates.length === 1) return batches.run((batch) => this.takeGamesIn(batch, updates, writer));
 
-            // A newer version of the same content makes no revision, but must still hold off older ones.
-            for (const { row, versions } of drafts.filter(({ change }) => !change)) {
-                if (!row || row.versions === versions) continue;
-                await batch.db.updateTable('games').set({ versions }).where('id', '=', row.id).execute();
-            }
-            const revised = await this.land(
-                batch,
-                drafts.filter(({ change }) => change)
-            );
-            const revisions = new Map(
-                [...drafts.map(({ stored }) => stored), ...revised].map(({ id, revision }) => [id, revision])
-            );
-            return {
-                games: updates.map((update) => ({
-                    id: update.id,
-                    outcome: outcomes.get(update) ?? 'unchanged',
-                    revision: revisions.get(update.id) ?? 0,
-                })),
-            };
+        const plannedRoster = await rosterVersion(context.db);
+        const plans = await this.plan(context.db, updates, writer);
+        await batches.run(async (batch) => {
+            const rows = await gameRowsOf(batch.db, [...plans.keys()]);
+            const isRosterSame = (await rosterVersion(batch.db)) === plannedRoster;
+            const overtaken = updates.filter(({ id }) => !isRosterSame || !isEqual(rows.get(id), plans.get(id)?.draft.row));
+            for (const [id, plan] of await this.plan(batch.db, overtaken, writer)) plans.set(id, plan);
+            await this.carryOut(batch, [...plans.values()]);
         });
+        await this.clearBacklog([...plans.values()].flatMap(({ revision }) => revision?.storedGame ?? []));
+        return receiptsOf(context.db, updates, plans);
+    }
+
+    /** For a few games, in a batch that is open already. */
+    async takeGamesIn(batch: Batch, updates: GameUpdate[], writer: Writer): Promise<GameReceipt[]> {
+        const plans = await this.plan(batch.db, updates, writer);
+        await this.carryOut(batch, [...plans.values()]);
+        return receiptsOf(batch.db, updates, plans);
+    }
+
+    /** With no backlog, it writes nothing. */
+    async clearBacklog(atHand?: StoredGame[]): Promise<void> {
+        const { context, batches, gameStore, features } = this.parts;
+        while (await context.db.selectFrom('feed_backlog').select('game_id').limit(1).executeTakeFirst()) {
+            await yieldToEventLoop();
+            await batches.run((batch) => workOnBacklog(batch, gameStore, features, atHand));
+        }
     }
 
     /** Gives the number of games that now read differently. */
     async takeRoster(entries: RosterEntry[]): Promise<number> {
-        if (this.parts.context.isDemo) throw demoOnly();
-        return this.inBatch(async (batch) => {
+        const { context, batches, gameStore, features } = this.parts;
+        if (context.isDemo) throw demoOnly();
+        return batches.run(async (batch) => {
             const gameIds = await gamesTouchedBy(batch.db, await storeRoster(batch.db, entries, batch.sequence));
             const revised = new Set<string>();
             for (const ids of chunksOf(gameIds, GAMES_IN_HAND)) {
                 await yieldToEventLoop();
-                for (const { id } of await this.land(batch, await openDrafts(batch.db, this.parts.gameStore, ids))) revised.add(id);
+                const revisions = await scoreDrafts(batch.db, await openDrafts(batch.db, gameStore, ids), batch.sequence);
+                for (const { storedGame } of await land(batch, gameStore, features, revisions)) revised.add(storedGame.id);
             }
             return revised.size;
         });
     }
 
-    /** Stores the drafts, lets the features act on them, then stores the decisions that they hand back. */
-    private async land(batch: OpenBatch, drafts: Draft[]): Promise<StoredGame[]> {
-        const revisions = await revise(batch, drafts);
-        const changes = revisions.flatMap(({ listed }) => listed ?? []);
-        if (changes.length > 0) {
-            const derived: DerivedDecisions[] = [];
-            for (const feature of this.parts.features) {
-                derived.push(
-                    ...((await feature.onGamesChanged?.({ db: batch.db, changes, sequence: batch.sequence, now: batch.now })) ?? [])
-                );
+    /** The removal is one more revision, with an empty record, so that revisions go on rising if the game is sent again. */
+    removeGame(id: string): Promise<void> {
+        const { batches, gameStore, features } = this.parts;
+        return batches.run(async (batch) => {
+            // The features must have heard of the game as it stands, or they would not know what to take back.
+            while (await workOnBacklog(batch, gameStore, features));
+            const [open] = await openDrafts(batch.db, gameStore, [id]);
+            if (!open?.row || open.row.is_removed) throw notFound(`game ${id}`);
+            const draft = { ...open, fed: { id }, change: { id }, sending: NOTHING_SENT, derivedDecisions: null, isRemoval: true };
+            await storeRevisions(batch, await scoreDrafts(batch.db, [draft], batch.sequence));
+            await storeDecisions(batch, gameStore, await tellFeatures(features, batch, strippedOfPlay(open)));
+
+            for (const table of ['game_players' as const, ...features.flatMap(({ gameTables = [] }) => gameTables)]) {
+                await batch.db.deleteFrom(table).where(batch.db.dynamic.ref('game_id'), '=', id).execute();
             }
-            revisions.push(...(await revise(batch, await this.draftDecisions(batch, derived))));
-        }
-        for (const { storedGame, listed } of revisions)
-            if (listed && isUnderWay(listed.scored.game)) batch.worthKeeping.push(storedGame);
-        return revisions.map(({ storedGame }) => storedGame);
-    }
-
-    private async draftDecisions({ db }: Batch, derived: DerivedDecisions[]): Promise<Draft[]> {
-        const byGame = new Map(derived.map(({ gameId, decisions }) => [gameId, decisions]));
-        const drafts = await openDrafts(db, this.parts.gameStore, [...byGame.keys()]);
-        return drafts.filter(({ row }) => row).map((draft) => ({ ...draft, derivedDecisions: byGame.get(draft.fed.id) ?? null }));
-    }
-
-    /** Batches queue here, so that those waiting for the write lock hold none of the connections that readers need. */
-    private inBatch<Result>(work: (batch: OpenBatch) => Promise<Result>): Promise<Result> {
-        const batch = this.lastBatch.then(() => this.commit(work));
-        this.lastBatch = batch.catch(() => {});
-        return batch;
-    }
-
-    private async commit<Result>(work: (batch: OpenBatch) => Promise<Result>): Promise<Result> {
-        const { context, storage, gameStore, changeFeed } = this.parts;
-        const worthKeeping: StoredGame[] = [];
-        const result = await storage.db.transaction().execute(async (db) => {
-            const { sequence } = await db
-                .updateTable('feed_head')
-                .set((head) => ({ sequence: head('sequence', '+', 1) }))
-                .returning('sequence')
-                .executeTakeFirstOrThrow();
-            await storage.announce(db);
-            return work({ db, sequence, now: Math.floor(context.clock()), worthKeeping });
         });
-        for (const storedGame of worthKeeping) gameStore.keep(storedGame);
-        await changeFeed.catchUp();
-        return result;
     }
+
+    private async plan(db: Db, updates: GameUpdate[], writer: Writer): Promise<Map<string, Plan>> {
+        const { context, gameStore } = this.parts;
+        const plans = new Map<string, Plan>();
+        for (const ids of chunksOf([...new Set(updates.map(({ id }) => id))], GAMES_IN_HAND)) {
+            const drafts = await openDrafts(db, gameStore, ids);
+            for (const draft of drafts) {
+                if (plans.size > 0) await yieldToEventLoop();
+                const own = updates.filter(({ id }) => id === draft.fed.id);
+                const now = Math.floor(context.clock());
+                const outcomes = new Map(own.map((update) => [update, applyUpdate(draft, update, writer, now)]));
+                this.checkHeader(draft);
+                plans.set(draft.fed.id, { draft, outcomes, revision: undefined });
+            }
+            const changed = drafts.filter(({ change }) => change);
+            // The batch has no number yet, and reads the latest roster.
+            for (const revision of await scoreDrafts(db, changed, Number.MAX_SAFE_INTEGER)) {
+                Object.assign(plans.get(revision.storedGame.id) ?? {}, { revision });
+            }
+        }
+        return plans;
+    }
+
+    private checkHeader({ fed: { id, header, events = [] } }: Draft): void {
+        if (this.parts.context.isDemo && !header?.isDemo && !header?.isReplay) throw demoOnly();
+        if (!header && events.length > 0) {
+            throw new ApiError(422, 'header_missing', `Game ${id} needs a header before its log.`, { gameId: id });
+        }
+    }
+
+    private async carryOut(batch: Batch, plans: Plan[]): Promise<void> {
+        const { gameStore, features } = this.parts;
+        for (const { draft, revision } of plans) {
+            if (revision) revision.storedGame.sequence = batch.sequence;
+            // A takeover, or a newer version of the same content, makes no revision but must still hold others off.
+            else if (draft.row && !isEqual(draft.sending, sendingOf(draft.row))) {
+                await batch.db.updateTable('games').set(draft.sending).where('id', '=', draft.row.id).execute();
+            }
+        }
+        const revisions = plans.flatMap(({ revision }) => revision ?? []);
+        const isLong = revisions.length > GAMES_PER_SHORT_BATCH;
+        await land(batch, gameStore, isLong ? features.filter((feature) => !derivesTables(feature)) : features, revisions);
+        if (isLong)
+            await addToBacklog(
+                batch,
+                revisions.flatMap(({ listed }) => listed ?? [])
+            );
+    }
+}
+
+async function receiptsOf(db: Db, updates: GameUpdate[], plans: Map<string, Plan>): Promise<GameReceipt[]> {
+    const rows = await db
+        .selectFrom('games')
+        .select(['id', 'revision'])
+        .where('id', 'in', [...plans.keys()])
+        .execute();
+    return updates.map((update) => ({
+        id: update.id,
+        outcome: plans.get(update.id)?.outcomes.get(update) ?? 'unchanged',
+        revision: rows.find(({ id }) => id === update.id)?.revision ?? 0,
+    }));
+}
+
+/** How a removed game is told to the features: as one that was never played, which counts toward nothing. */
+function strippedOfPlay({ stored }: Draft): GameChange[] {
+    if (!stored.record) return [];
+    const record = { id: stored.id, header: stored.record.header };
+    const previousGame = scoredOf(stored, stored.record).game;
+    return [{ revision: stored.revision + 1, record, fed: record, scored: scoreStoredGame(record), previousGame, events: [] }];
 }

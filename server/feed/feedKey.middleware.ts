@@ -11,7 +11,7 @@ const digestOf = (text: string): Buffer => hash('sha256', text, 'buffer');
 export function admitFeeds(feedKey: string, limits: Limits): RequestHandler {
     const expected = digestOf(feedKey);
     const limitWrongKeys = limitPerMinute(limits.wrongKeysPerMinute);
-    const readBody = readJson(limits.feedBodyBytes);
+    const readBody = readJson(limits.feedBodyBytes, limits.valuesPerFeedBody);
 
     return (request, response, next) => {
         if (timingSafeEqual(digestOf(bearerTokenOf(request)), expected)) return readBody(request, response, next);

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import type { GameUpdate } from '@/domain';
+import { FEED_LIMITS } from '@/domain/schemas';
 
 /** The fields of an update that make up each separately versioned part of a game. */
 const PARTS = {
@@ -13,34 +14,66 @@ const PARTS = {
 } as const satisfies Record<string, (keyof GameUpdate)[]>;
 
 const REMEMBERED_PER_PART = 100;
+const REMEMBERED_EVENTS = 2 * FEED_LIMITS.eventsPerGame;
+
+/** What decides whether a `put` or `withdraw` that arrives late is still news. */
+interface Edits {
+    /** The version of the last whole log, which has everything older in it. */
+    since: number;
+    /** The version at which each event was last put or withdrawn after that. */
+    events: [id: string, version: number][];
+}
 
 /** For each part, the newest source version taken, and a digest of each content seen under it. */
-export type PartVersions = Partial<Record<string, { version: number; seen: string[] }>>;
+export type PartVersions = Partial<Record<keyof typeof PARTS, { version: number; seen: string[] }>> & { edits?: Edits };
 
 interface Sifted {
-    /** The update without the parts that are behind. */
+    /** The update without what is behind. */
     update: GameUpdate;
     versions: PartVersions;
     isAnyPartStale: boolean;
 }
 
-/** Drops the parts that are older than the stored ones. On a tie, only content not seen before is taken. */
-export function siftByVersion({ version, ...sent }: GameUpdate, stored: PartVersions): Sifted {
-    const sifted: Sifted = { update: sent, versions: { ...stored }, isAnyPartStale: false };
-    if (version === undefined) return sifted;
+function withEdits({ since, events }: Edits, { put = [], withdraw = [] }: GameUpdate, version: number): Edits {
+    const versions = new Map(events);
+    for (const id of [...put.map((event) => event.id), ...withdraw]) versions.set(id, version);
+    return versions.size > REMEMBERED_EVENTS ? { since: version + 1, events: [] } : { since, events: [...versions] };
+}
 
-    for (const [part, fields] of Object.entries(PARTS)) {
+/** Of an edit that newer ones overtook, the events that none of them touched. */
+function stillNews({ put, withdraw }: GameUpdate, version: number, { since, events }: Edits): Partial<GameUpdate> {
+    const versions = new Map(events);
+    const isNews = (id: string): boolean => version >= since && version > (versions.get(id) ?? -1);
+    return { put: put?.filter(({ id }) => isNews(id)), withdraw: withdraw?.filter(isNews) };
+}
+
+/** Drops what is older than the stored. On a tie, only content not seen before is taken. */
+export function siftByVersion({ version, ...sent }: GameUpdate, stored: PartVersions): Sifted {
+    const update: GameUpdate = { ...sent };
+    const versions = { ...stored };
+    let isAnyPartStale = false;
+    if (version === undefined) return { update, versions, isAnyPartStale };
+
+    for (const [part, fields] of Object.entries(PARTS) as [keyof typeof PARTS, (typeof PARTS)[keyof typeof PARTS]][]) {
         const content = fields.map((field) => sent[field]);
         if (content.every((value) => value === undefined)) continue;
         const known = stored[part];
         const seen = known?.version === version ? known.seen : [];
         const digest = hash('sha1', JSON.stringify(content), 'base64url').slice(0, 12);
         if (version >= (known?.version ?? 0) && !seen.includes(digest)) {
-            sifted.versions[part] = { version, seen: [...seen, digest].slice(-REMEMBERED_PER_PART) };
+            versions[part] = { version, seen: [...seen, digest].slice(-REMEMBERED_PER_PART) };
             continue;
         }
-        for (const field of fields) delete sent[field];
-        sifted.isAnyPartStale ||= seen.at(-1) !== digest;
+        for (const field of fields) delete update[field];
+        isAnyPartStale ||= seen.at(-1) !== digest;
     }
-    return sifted;
+
+    if (update.events) versions.edits = { since: version, events: [] };
+    else if (!sent.events && (sent.put || sent.withdraw)) {
+        const newest = stored.log?.version ?? 0;
+        const edits = stored.edits ?? { since: newest, events: [] };
+        if (version < newest) Object.assign(update, stillNews(sent, version, edits));
+        versions.edits = withEdits(edits, update, version);
+    }
+    return { update, versions, isAnyPartStale };
 }

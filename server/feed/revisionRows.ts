@@ -1,50 +1,65 @@
 import isEqual from 'fast-deep-equal';
-import type { Game } from '@/domain';
-import { insertRows, rowChunks, type Tables } from '../db';
+import type { Game, GameRecord, ScoredGame } from '@/domain';
+import { insertRows, rowChunks, type Db, type Tables } from '../db';
 import { listingOf } from '../games/gameStore';
 import { listedDaysOf } from '../games/listedDays';
 import { playerIdsOf } from '../games/roster.service';
-import type { Batch, Revision } from './revisions';
+import type { Batch } from './batches';
+import type { Revision } from './revisions';
 
-function gameRow({ draft, storedGame, listed }: Revision, { sequence, now }: Batch): Tables['games'] {
-    const game = listed?.scored.game;
+type GameRow = Tables['games'];
+type ListedColumns = Pick<GameRow, 'date' | 'season' | 'away_id' | 'home_id' | 'status' | 'listing'>;
+
+/** The derived part of a game's row. */
+export function listedColumns(scored: ScoredGame | undefined): ListedColumns {
+    const game = scored?.game;
+    return {
+        date: game?.date ?? null,
+        season: game?.season ?? null,
+        away_id: game?.awayTeamId ?? null,
+        home_id: game?.homeTeamId ?? null,
+        status: game?.status ?? null,
+        listing: scored ? JSON.stringify(listingOf(scored)) : null,
+    };
+}
+
+function gameRow({ draft, storedGame, listed }: Revision, { sequence, now }: Batch): GameRow {
     return {
         id: storedGame.id,
         revision: storedGame.revision,
         sequence,
         // Servers' clocks differ a little, and a delay relies on revisions arriving in order.
         arrived_at: Math.max(now, draft.row?.arrived_at ?? now),
-        versions: draft.versions,
-        first_listed_revision: draft.row?.first_listed_revision ?? (listed && storedGame.revision),
-        date: game?.date ?? null,
-        season: game?.season ?? null,
-        away_id: game?.awayTeamId ?? null,
-        home_id: game?.homeTeamId ?? null,
-        status: game?.status ?? null,
-        listing: listed && JSON.stringify(listingOf(listed.scored)),
+        is_removed: Number(draft.isRemoval ?? false),
+        first_listed_revision: listed && (draft.row?.first_listed_revision ?? storedGame.revision),
+        ...draft.sending,
+        ...listedColumns(listed?.scored),
     };
 }
 
-const dayRows = (game: Game | null | undefined): Tables['game_days'][] =>
+export const dayRowsOf = (game: Game | null | undefined): Tables['game_days'][] =>
     game ? listedDaysOf(game).map(({ date, isOvernight }) => ({ date, game_id: game.id, is_overnight: Number(isOvernight) })) : [];
 
+export const playerRowsOf = (fed: GameRecord): Tables['game_players'][] =>
+    playerIdsOf(fed).map((id) => ({ player_id: id, game_id: fed.id }));
+
 function newDayRows({ listed }: Revision): Tables['game_days'][] {
-    const rows = dayRows(listed?.scored.game);
-    return isEqual(rows, dayRows(listed?.previousGame)) ? [] : rows;
+    const rows = dayRowsOf(listed?.scored.game);
+    return isEqual(rows, dayRowsOf(listed?.previousGame)) ? [] : rows;
 }
 
-function newPlayerRows({ draft, storedGame }: Revision): Tables['game_players'][] {
+function newPlayerRows({ draft }: Revision): Tables['game_players'][] {
     const known = new Set(playerIdsOf(draft.stored.fed));
-    return playerIdsOf(draft.fed).flatMap((id) => (known.has(id) ? [] : [{ player_id: id, game_id: storedGame.id }]));
+    return playerRowsOf(draft.fed).filter((row) => !known.has(row.player_id));
 }
 
-/** Writes where each game now stands, the change that took it there, and the days and players that it is found by. */
-export async function storeRevisions(batch: Batch, revisions: Revision[]): Promise<void> {
-    const { db, sequence } = batch;
-    const written = revisions.map((revision) => ({ ...revision.draft, row: gameRow(revision, batch) }));
-
-    for (const rows of rowChunks(written.map(({ row }) => row))) {
-        const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== 'id') as (keyof Tables['games'])[];
+/** Writes where games now stand, and adds the days and players that they are found by. */
+export async function storeGameRows(
+    db: Db,
+    { games, days, players }: { games: GameRow[]; days: Tables['game_days'][]; players: Tables['game_players'][] }
+): Promise<void> {
+    for (const rows of rowChunks(games)) {
+        const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== 'id') as (keyof GameRow)[];
         await db
             .insertInto('games')
             .values(rows)
@@ -55,17 +70,7 @@ export async function storeRevisions(batch: Batch, revisions: Revision[]): Promi
             )
             .execute();
     }
-    const changes = written.map(({ row, change, derivedDecisions }) => ({
-        game_id: row.id,
-        revision: row.revision,
-        sequence,
-        arrived_at: row.arrived_at,
-        derived_decisions: derivedDecisions && JSON.stringify(derivedDecisions),
-        change: change && JSON.stringify(change),
-    }));
-    await insertRows(db, 'game_changes', changes);
-
-    for (const rows of rowChunks(revisions.flatMap(newDayRows))) {
+    for (const rows of rowChunks(days)) {
         await db
             .insertInto('game_days')
             .values(rows)
@@ -74,11 +79,31 @@ export async function storeRevisions(batch: Batch, revisions: Revision[]): Promi
             )
             .execute();
     }
-    for (const rows of rowChunks(revisions.flatMap(newPlayerRows))) {
+    for (const rows of rowChunks(players)) {
         await db
             .insertInto('game_players')
             .values(rows)
             .onConflict((conflict) => conflict.doNothing())
             .execute();
     }
+}
+
+/** Writes each revision, with the change that took its game there. */
+export async function storeRevisions(batch: Batch, revisions: Revision[]): Promise<void> {
+    const written = revisions.map((revision) => ({ ...revision.draft, row: gameRow(revision, batch) }));
+    await storeGameRows(batch.db, {
+        games: written.map(({ row }) => row),
+        days: revisions.flatMap(newDayRows),
+        players: revisions.flatMap(newPlayerRows),
+    });
+    const changes = written.map(({ row, change, derivedDecisions }) => ({
+        game_id: row.id,
+        revision: row.revision,
+        sequence: row.sequence,
+        arrived_at: row.arrived_at,
+        is_removal: row.is_removed,
+        derived_decisions: derivedDecisions && JSON.stringify(derivedDecisions),
+        change: change && JSON.stringify(change),
+    }));
+    await insertRows(batch.db, 'game_changes', changes);
 }

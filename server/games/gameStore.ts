@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { hasHeader, mergeUpdate, playersNamedBy, scoreGame, withRoster } from '@/domain';
+import { hasHeader, mergeUpdate, playersNamedBy, scoreStoredGame, withRoster } from '@/domain';
 import type { Decisions, GameRecord, GameUpdate, HeadedRecord, ScoredGame } from '@/domain';
 import type { Listing } from '../context';
 import { selectIn, type Db, type Tables } from '../db';
@@ -33,7 +33,7 @@ export interface StoredGame extends Folded {
 export const keyOf = ({ id, revision }: GameRevision): string => `${id}@${revision}`;
 
 export function scoredOf(storedGame: StoredGame, record: HeadedRecord): ScoredGame {
-    return (storedGame.scored ??= scoreGame(record));
+    return (storedGame.scored ??= scoreStoredGame(record));
 }
 
 export function listingOf({ game, teams, players }: ScoredGame): Listing {
@@ -72,12 +72,13 @@ function mergeChanges(record: GameRecord, changes: GameUpdate[]): GameRecord {
 function advance(from: Folded, rows: Tables['game_changes'][]): Folded {
     const last = rows.at(-1);
     if (!last) return from;
-    const changes = rows.flatMap(({ change }): GameUpdate[] => (change ? [JSON.parse(change)] : []));
+    const removal = rows.findLastIndex((row) => row.is_removal);
+    const changes = rows.slice(removal + 1).flatMap(({ change }): GameUpdate[] => (change ? [JSON.parse(change)] : []));
     return {
         id: from.id,
         revision: last.revision,
         sequence: last.sequence,
-        fed: mergeChanges(from.fed, changes),
+        fed: mergeChanges(removal < 0 ? from.fed : { id: from.id }, changes),
         derivedDecisions: JSON.parse(last.derived_decisions ?? 'null'),
     };
 }

@@ -1,9 +1,11 @@
 import { LRUCache } from 'lru-cache';
-import type { Delay } from '@/domain';
+import { DELAYS, type Delay } from '@/domain';
 import type { Clock, GameReader, ScoredRevision, Listing, Timed } from '../context';
 import { selectIn, type Db, type Tables } from '../db';
 import { notFound } from '../http';
 import { keyOf, listingOf, scoredOf, type GameRevision, type GameStore } from './gameStore';
+
+export const LONGEST_DELAY_MS = Math.max(...DELAYS) * 1000;
 
 const CACHED_LISTINGS = 3000;
 

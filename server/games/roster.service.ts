@@ -86,3 +86,13 @@ export async function gamesTouchedBy(db: Db, entries: RosterEntry[]): Promise<st
     }
     return [...gameIds].sort();
 }
+
+/** Moves whenever any entry does. */
+export async function rosterVersion(db: Db): Promise<number | null> {
+    return (
+        await db
+            .selectFrom('roster')
+            .select(({ fn }) => fn.max('sequence').as('latest'))
+            .executeTakeFirstOrThrow()
+    ).latest;
+}

@@ -1,18 +1,11 @@
 import type { OutgoingHttpHeaders, ServerResponse } from 'node:http';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
+import { isStorageFailure } from '../db/storage';
 import { ApiError, bodyTooLarge } from '.';
-
-// A full or failing disk, and a PostgreSQL that is unreachable, out of resources or shutting down.
-const STORAGE_CODES =
-    /^(SQLITE_(FULL|IOERR|READONLY|CANTOPEN|BUSY)|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH|(08|53|57|58)\w{3}$)/;
-// `pg` gives these no code.
-const STORAGE_MESSAGES =
-    /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
 
 interface Thrown {
     status?: number;
-    code?: string;
     type?: string;
     limit?: number;
     message?: string;
@@ -21,13 +14,13 @@ interface Thrown {
 /** The causes are logged, and never sent. A parser's own message is neither, since it quotes the body. */
 export function toApiError(error: unknown, logger: Logger): ApiError {
     if (error instanceof ApiError) return error;
-    const { status = 500, code = '', type, limit = 0, message = '' } = (error ?? {}) as Thrown;
+    const { status = 500, type, limit = 0, message = '' } = (error ?? {}) as Thrown;
     if (status === 413) return bodyTooLarge(limit);
     if (type === 'entity.parse.failed') return new ApiError(400, 'invalid_request', 'body: is not a JSON object');
     if (status < 500) return new ApiError(status, 'invalid_request', `The request could not be read: ${message}`);
 
     logger.error({ err: error }, 'a request failed');
-    return STORAGE_CODES.test(code) || STORAGE_MESSAGES.test(message)
+    return isStorageFailure(error)
         ? new ApiError(503, 'storage_unavailable', 'The database is not taking requests. Send this again later.')
         : new ApiError(500, 'internal_error', 'Something went wrong on the server.');
 }

@@ -1,15 +1,22 @@
+/** What a refusal is about, for a program to act on. */
+interface Subject {
+    gameId?: string;
+    eventId?: string;
+}
+
 /** A refusal. Thrown from a route, it is sent as `{ error: { code, message } }`. */
 export class ApiError extends Error {
     constructor(
         readonly status: number,
         readonly code: string,
-        message: string
+        message: string,
+        private readonly subject?: Subject
     ) {
         super(message);
     }
 
-    toJSON(): { error: { code: string; message: string } } {
-        return { error: { code: this.code, message: this.message } };
+    toJSON(): { error: { code: string; message: string } & Subject } {
+        return { error: { code: this.code, message: this.message, ...this.subject } };
     }
 }
 

@@ -5,6 +5,12 @@ import { gzipSync } from 'node:zlib';
 const GZIP_FROM_BYTES = 1024;
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
+/** RFC 9110's weak comparison, in which `W/` counts for nothing. Some proxies add or strip it. */
+function isAmong(etag: string, ifNoneMatch = ''): boolean {
+    const tags: string[] = ifNoneMatch.match(/"[^"]*"/g) ?? [];
+    return ifNoneMatch.trim() === '*' || tags.includes(etag.replace(/^W\//, ''));
+}
+
 /** A reply that is serialised once and compressed at most once, however many receive it. */
 export class JsonBody {
     readonly plain: Buffer;
@@ -28,7 +34,7 @@ export class JsonBody {
             vary: 'Accept-Encoding',
         };
         // Express's own check gives up on `Cache-Control: no-cache`, which `fetch` adds to every conditional request.
-        if (request.headers['if-none-match']?.includes(this.etag)) {
+        if (isAmong(this.etag, request.headers['if-none-match'])) {
             response.writeHead(304, headers).end();
             return;
         }

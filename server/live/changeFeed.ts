@@ -1,8 +1,8 @@
 import type { Logger } from 'pino';
-import type { DocumentSource } from '../context';
+import type { Feature, Topic } from '../context';
 import type { Db } from '../db';
 
-export type Topic = DocumentSource['topic'];
+export type { Topic };
 
 const RETRY_MS = 500;
 
@@ -10,7 +10,8 @@ const RETRY_MS = 500;
 export class ChangeFeed {
     /** The latest batch seen that changed a game. */
     private sequence = 0;
-    private alertPosition = 0;
+    private counters: NonNullable<Feature['counters']> = [];
+    private counts = new Map<Topic, number>();
     private readonly listeners: ((topics: ReadonlySet<Topic>) => void)[] = [];
     private running: Promise<void> = Promise.resolve();
     private waiting: Promise<void> | null = null;
@@ -22,7 +23,8 @@ export class ChangeFeed {
         private readonly logger: Logger
     ) {}
 
-    async start(): Promise<void> {
+    async start(features: Feature[]): Promise<void> {
+        this.counters = features.flatMap(({ counters = [] }) => counters);
         this.sequence = (await this.db.selectFrom('feed_head').select('sequence').executeTakeFirstOrThrow()).sequence;
     }
 
@@ -37,6 +39,7 @@ export class ChangeFeed {
             clearTimeout(this.retry);
             if (this.isStopped) return;
             await this.look().catch((error: unknown) => {
+                if (this.isStopped) return;
                 this.logger.warn({ err: error }, 'could not look for changes');
                 this.retry = setTimeout(() => void this.catchUp(), RETRY_MS).unref();
             });
@@ -44,22 +47,21 @@ export class ChangeFeed {
         return this.waiting;
     }
 
-    async stop(): Promise<void> {
+    stop(): void {
         this.isStopped = true;
-        await this.running;
     }
 
     private async look(): Promise<void> {
-        const { position } = await this.db.selectFrom('alerts_head').select('position').executeTakeFirstOrThrow();
+        const counts = new Map<Topic, number>();
+        for (const [topic, count] of this.counters) counts.set(topic, await count(this.db));
         const rows = await this.db
             .selectFrom('games')
             .leftJoin('game_days', 'game_days.game_id', 'games.id')
             .select(['games.id', 'games.sequence', 'game_days.date'])
             .where('games.sequence', '>', this.sequence)
             .execute();
-        const topics = new Set<Topic>();
-        if (position !== this.alertPosition) topics.add('alerts');
-        this.alertPosition = position;
+        const topics = new Set([...counts.keys()].filter((topic) => counts.get(topic) !== this.counts.get(topic)));
+        this.counts = counts;
         for (const { id, sequence, date } of rows) {
             topics.add(`game:${id}`);
             if (date) topics.add(`day:${date}`);

@@ -41,6 +41,10 @@ export class DocumentCache {
         return this.peek(source) ?? (this.readings.get(source.key) ?? this.beginReading(source)).edition;
     }
 
+    topics(): Set<Topic> {
+        return new Set([...this.editions.values(), ...this.readings.values()].map(({ topic }) => topic));
+    }
+
     invalidate(topics: ReadonlySet<Topic>): void {
         for (const edition of this.editions.values()) if (topics.has(edition.topic)) edition.expiresAt = -Infinity;
         for (const [key, { topic }] of this.readings) if (topics.has(topic)) this.readings.delete(key);

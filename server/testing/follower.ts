@@ -7,8 +7,8 @@ import { clientOf } from './testServer';
 
 const PATIENCE_MS = 15_000;
 
-export async function eventually(what: string, isMet: () => unknown): Promise<void> {
-    const deadline = performance.now() + PATIENCE_MS;
+export async function eventually(what: string, isMet: () => unknown, patienceMs = PATIENCE_MS): Promise<void> {
+    const deadline = performance.now() + patienceMs;
     while (!(await isMet())) {
         if (performance.now() > deadline) throw new Error(`Gave up waiting for ${what}`);
         await sleep(10);

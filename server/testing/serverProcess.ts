@@ -8,6 +8,8 @@ import { eventually } from './follower';
 import { clientOf, TEST_FEED_KEY, type TestClient } from './testServer';
 
 const ROOT = join(__dirname, '..', '..');
+// A start may have a database to rebuild.
+const START_PATIENCE_MS = 110_000;
 const bundled = new Set<string>();
 
 interface Program {
@@ -61,7 +63,9 @@ export async function startProgram([command = '', ...args]: string[], settings: 
     };
 
     const address = (): string | undefined => /http:\/\/127\.0\.0\.1:\d+/.exec(output)?.[0];
-    await eventually('the program to start', () => address() ?? child.exitCode !== null).catch(() => stop('SIGKILL'));
+    await eventually('the program to start', () => address() ?? child.exitCode !== null, START_PATIENCE_MS).catch(() =>
+        stop('SIGKILL')
+    );
     const [url, pid] = [address(), child.pid];
     if (!url || !pid) throw new Error(`It ended with ${(await closed)[0]}: ${output}`);
     const peakMegabytes = (): number => Number(/VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8'))?.[1]) / 1024;

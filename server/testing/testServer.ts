@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Client } from 'pg';
-import type { BatchReceipt, GameUpdate } from '@/domain';
+import type { BatchReceipt, GameUpdate, NewScorer } from '@/domain';
 import { startServer, type RunningServer, type ServerOptions } from '../server';
 
 export const TEST_FEED_KEY = 'test-feed-key';
@@ -19,6 +19,8 @@ export interface TestClient {
     /** These two throw unless the answer is 200. */
     get<Body = unknown>(path: string): Promise<Body>;
     feed(...games: GameUpdate[]): Promise<BatchReceipt['games']>;
+    /** Gives the new code. */
+    addScorer(name: string): Promise<string>;
 }
 
 export interface TestServer extends RunningServer, TestClient {
@@ -49,6 +51,7 @@ export function clientOf(url: string, feedKey: string = TEST_FEED_KEY): TestClie
         post,
         get: async <Body>(path: string) => bodyOf(await request<Body>(path)),
         feed: async (...games) => bodyOf(await post<BatchReceipt>('/feed/games', { games })).games,
+        addScorer: async (name) => bodyOf(await post<NewScorer>('/feed/scorers', { name })).code,
     };
 }
 

@@ -1,4 +1,4 @@
-import { copyFileSync, mkdirSync, readdirSync, statSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { GameDocument } from '@/domain';
 import { scorebook } from '@/domain/testing';
@@ -6,7 +6,7 @@ import { readFeedKey } from '../../config/feedKey';
 import { startServer, type ServerOptions } from '../../server';
 import { startTestServer, type TestServer } from '../../testing';
 import { temporaryFolder } from '../../testing/serverProcess';
-import { backUp } from '../backUp';
+import { backUp, restore } from '../backUp';
 
 let folder: ReturnType<typeof temporaryFolder>;
 let dataDir: string;
@@ -66,20 +66,91 @@ describe('the data folder', () => {
     });
 });
 
-describe('a restore', () => {
-    it('of a backup taken while serving has the games of that moment, in a new epoch', async () => {
-        const backup = join(folder.path, 'backup.db');
-        const book = scorebook().pitches('B');
-        const first = await start();
-        await first.feed(book.record());
-        const then = await first.get<GameDocument>('/games/test-1');
-        await backUp(dataDir, backup);
-        await expect(backUp(dataDir, backup)).rejects.toThrow('exists already');
-        await first.feed(book.pitches('B').record());
-        await first.close();
+describe('a database that is away or damaged', () => {
+    const scribble = (file: string) => writeFileSync(file, readFileSync(file).fill('x', 8192));
 
-        copyFileSync(backup, join(dataDir, 'scores.db'));
+    it.each([
+        ['is missing', (file: string) => rmSync(file)],
+        ['has been cut to 0 bytes', (file: string) => truncateSync(file)],
+        ['is damaged', (file: string) => truncateSync(file, 20_000)],
+        ['is damaged', (file: string) => writeFileSync(file, 'not a database, but long enough to look like the start of one')],
+        ['is damaged', scribble],
+    ])('stops the start, saying that it %s, until a backup is restored', async (problem, damage) => {
+        const first = await start();
+        await first.feed(scorebook().record());
+        const backup = backUp(dataDir);
+        await first.close();
+        damage(join(dataDir, 'scores.db'));
+
+        await expect(start()).rejects.toThrow(new RegExp(`scores.db ${problem}.*"restore"`));
+        restore(dataDir, backup);
+        expect(await (await start()).get('/games/test-1')).toMatchObject({ revision: 1 });
+    });
+
+    it.each([rmSync, truncateSync])('fails the health check and takes no write, when it happens while serving', async (damage) => {
+        const server = await start({ logLevel: 'silent' });
+        damage(join(dataDir, 'scores.db'));
+        const unavailable = { status: 503, body: { error: { code: 'storage_unavailable' } } };
+        expect(await server.request('/health')).toMatchObject(unavailable);
+        expect(await server.post('/feed/games', { games: [scorebook().record()] })).toMatchObject(unavailable);
+    });
+});
+
+describe('a restore', () => {
+    const book = scorebook().pitches('B');
+    const pitch = (order: number) => ({ id: 'test-1', put: [{ id: `p${order}`, order, kind: 'pitch', result: 'foul' } as const] });
+
+    /** The backup has one pitch, and the database two. */
+    async function backUpAndGoOn() {
+        const server = await start();
+        await server.feed(book.record());
+        const then = await server.get<GameDocument>('/games/test-1');
+        const backup = backUp(dataDir);
+        await server.feed(pitch(10));
+        return { server, then, backup };
+    }
+
+    it('of a backup taken while serving has the games of that moment, in a new epoch', async () => {
+        const { server, then, backup } = await backUpAndGoOn();
+        expect([backup.startsWith(dataDir), statSync(backup).mode & 0o777]).toEqual([true, 0o600]);
+        expect(() => backUp(dataDir, backup)).toThrow('exists already');
+        expect(() => restore(dataDir, backup)).toThrow('Another server is using');
+        await server.close();
+
+        restore(dataDir, backup);
         expect(await (await start()).get('/games/test-1')).toEqual({ ...then, epoch: expect.not.stringContaining(then.epoch) });
+    });
+
+    it('keeps what it replaces, however often it is run, so that it can be undone', async () => {
+        const { server, backup } = await backUpAndGoOn();
+        await server.close();
+        const [original, second] = [restore(dataDir, backup), restore(dataDir, backup)];
+        expect(second).not.toBe(original);
+        restore(dataDir, original!);
+        expect((await (await start()).get<GameDocument>('/games/test-1')).pitches).toHaveLength(2);
+    });
+
+    it('refuses a file that is no sound backup, and leaves the database alone', async () => {
+        const { server, backup } = await backUpAndGoOn();
+        await server.close();
+        for (const size of [20_000, 0]) {
+            truncateSync(backup, size);
+            expect(() => restore(dataDir, backup)).toThrow('cannot be copied');
+        }
+        expect((await (await start()).get<GameDocument>('/games/test-1')).pitches).toHaveLength(2);
+    });
+
+    it('refuses a put, also after a restart, until the whole log is sent again', async () => {
+        const { server, backup } = await backUpAndGoOn();
+        await server.close();
+        restore(dataDir, backup);
+        await (await start()).close();
+
+        const restored = await start();
+        const refused = { status: 409, body: { error: { code: 'whole_log_needed', gameId: 'test-1' } } };
+        expect(await restored.post('/feed/games', { games: [pitch(11)] })).toMatchObject(refused);
+        expect(await restored.feed(book.record())).toMatchObject([{ outcome: 'unchanged' }]);
+        expect(await restored.feed(pitch(11))).toMatchObject([{ outcome: 'updated' }]);
     });
 
     it('of a plain copy of the file has a new epoch too', async () => {

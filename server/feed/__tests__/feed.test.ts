@@ -152,6 +152,8 @@ describe('refusals', () => {
         expect(await refusalOf(scorebook({ id: 'test-2' }).record(), { id: book.id, version: 9, put: [steal] })).toEqual({
             status: 422,
             code: 'impossible_play',
+            gameId: 'test-1',
+            eventId: 'ghost',
             message: expect.stringMatching(/^Game test-1, event ghost: \w/),
         });
         expect((await server.request('/games/test-2')).status).toBe(404);
