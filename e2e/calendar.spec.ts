@@ -41,7 +41,7 @@ test("the calendar opens on the favorite, shows both games of a doubleheader, an
     await expect(page.getByText('Tigers · July 2027')).toBeVisible();
     await expect(page.getByTestId('day-2027-07-08')).toHaveAccessibleName(/Home .+ Loss 0–1, Home .+ Loss 0–2$/);
     await expect(page.getByTestId('day-2027-07-07')).toHaveText('7');
-    await expect(page.getByTestId('day-2027-07-09')).toContainText('Off');
+    await expect(page.getByTestId('day-2027-07-09')).toHaveAccessibleName(/Postponed$/);
     await expect(page.getByTestId('day-2027-07-13')).toHaveAccessibleName(/Away .+ 18:00$/);
 
     await page.getByRole('button', { name: 'Next month' }).click();
@@ -75,4 +75,29 @@ test("a doubleheader's video is on game two only", async ({ page, server }) => {
         await page.getByRole('tab', { name: 'Media' }).click();
         await expect(page.getByText(media)).toBeVisible();
     }
+});
+
+test.describe('in Los Angeles', () => {
+    test.use({ timezoneId: 'America/Los_Angeles' });
+
+    test("the calendar opens on the list's month, names a start's own weekday, jumps, and keeps what it has seen", async ({
+        page,
+        server,
+    }) => {
+        await server.feed(scorebook({ startTime: '2024-07-06T13:00:00+09:00', lineups: false }).record());
+        await page.clock.setFixedTime(server.clock.now);
+        await page.goto(`${server.url}/?date=2024-07-06`);
+        await page.getByRole('button', { name: 'Calendar' }).click();
+        await expect(page.getByTestId('day-2024-07-06')).toContainText('Fri 21:00');
+
+        await page.getByRole('button', { name: 'Giants · July 2024' }).click();
+        await page.getByRole('button', { name: 'Next year' }).click();
+        await page.getByRole('button', { name: 'Apr' }).click();
+        await expect(page.getByText('Giants · April 2025')).toBeVisible();
+
+        await page.waitForFunction(() => localStorage.getItem('cache:/teams/npb-1/calendar?month=2024-07'));
+        await page.route(/\/teams\//, (route) => route.abort());
+        await page.goto(`${server.url}/calendar?month=2024-07`);
+        await expect(page.getByTestId('day-2024-07-06')).toContainText('Fri 21:00');
+    });
 });

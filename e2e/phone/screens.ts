@@ -17,6 +17,7 @@ const pitcher = playerIn(LIVE_GAME, LIVE_GAME.pitching.at(-1).playerId);
 export const SCREENS: Screen[] = [
     { file: 'app/index.tsx', path: '/', shows: /Hide/ },
     { file: 'app/calendar.tsx', path: '/calendar', shows: /April 2027/ },
+    { file: 'app/standings.tsx', path: '/standings', shows: /Pacific League/i },
     { file: 'app/+not-found.tsx', path: '/menu/nowhere', shows: /nothing here/i },
     { file: 'app/game/[id]/index.tsx', path: '/game/live', shows: /▲ 6th/ },
     { file: 'app/game/[id]/index.tsx', path: '/game/live?tab=box', shows: /ERA/ },
@@ -35,7 +36,7 @@ export const SCREENS: Screen[] = [
     { file: 'app/menu/feedback.tsx', path: '/menu/feedback', shows: /Send/ },
     { file: 'app/menu/notifications.tsx', path: '/menu/notifications', shows: /Game schedule/ },
 
-    { file: 'src/components/gameList/pinned/PinnedTeam.tsx', path: '/', presses: [/standings/i], shows: /GB/ },
+    { file: 'src/components/calendar/MonthPicker.tsx', path: '/calendar', presses: [/April 2027/], shows: /Dec/ },
     { file: 'src/components/game/DelayControl.tsx', path: '/game/live', presses: [/^Match my TV/], shows: /No delay/ },
     { file: 'src/components/game/ScoreDrawer.tsx', path: '/game/live', presses: [/▲ 6th/], shows: /Other games/ },
     { file: 'src/components/data/PlayerPicker.tsx', path: '/game/live?tab=data', presses: [/^Pick a batter/], shows: /Bench/ },

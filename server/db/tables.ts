@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import type { GameStatus } from '@/domain';
+import type { GameStatus, Genre } from '@/domain';
 
 // One set of queries runs on SQLite and PostgreSQL: dates and JSON are text, times are epoch ms, booleans are 0 or 1.
 
@@ -35,6 +35,9 @@ interface GamesTable {
     first_listed_revision: number | null;
     date: string | null;
     season: number | null;
+    genre: Genre | null;
+    /** See `competitionOf`. Null for a replay, which counts toward none. */
+    competition: string | null;
     away_id: string | null;
     home_id: string | null;
     status: GameStatus | null;

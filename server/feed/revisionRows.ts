@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { Game, GameRecord, ScoredGame } from '@/domain';
+import { competitionOf } from '@/domain/history';
 import { insertRows, rowChunks, type Db, type Tables } from '../db';
 import { listingOf } from '../games/gameStore';
 import { listedDaysOf } from '../games/listedDays';
@@ -8,7 +9,7 @@ import type { Batch } from './batches';
 import type { Revision } from './revisions';
 
 type GameRow = Tables['games'];
-type ListedColumns = Pick<GameRow, 'date' | 'season' | 'away_id' | 'home_id' | 'status' | 'listing'>;
+type ListedColumns = Pick<GameRow, 'date' | 'season' | 'genre' | 'competition' | 'away_id' | 'home_id' | 'status' | 'listing'>;
 
 /** The derived part of a game's row. */
 export function listedColumns(scored: ScoredGame | undefined): ListedColumns {
@@ -16,6 +17,8 @@ export function listedColumns(scored: ScoredGame | undefined): ListedColumns {
     return {
         date: game?.date ?? null,
         season: game?.season ?? null,
+        genre: game?.genre ?? null,
+        competition: game && !game.isReplay ? competitionOf(game) : null,
         away_id: game?.awayTeamId ?? null,
         home_id: game?.homeTeamId ?? null,
         status: game?.status ?? null,

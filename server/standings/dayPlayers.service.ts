@@ -26,7 +26,8 @@ export async function dayPlayersOf(view: View, date: string): Promise<DayPlayers
 
         const hitterIds = game.genre === 'pro' || game.genre === 'mlb' ? game.homeRuns.map(({ playerId }) => playerId) : [];
         for (const { playerId, values, partial } of await seasonLinesBefore(view, game, hitterIds, 'batting'))
-            if (!partial && values.hr !== undefined) homeRunHitters.push({ gameId: game.id, playerId, before: values.hr });
+            if (partial?.games !== 0 && values.hr !== undefined)
+                homeRunHitters.push({ gameId: game.id, playerId, before: values.hr, partial });
     }
     return { starters, homeRunHitters };
 }

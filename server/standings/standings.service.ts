@@ -1,5 +1,14 @@
-import { finalPlacesOf, standingsOf, trendOf, type DayHistory, type Result, type Season, type StandingsTrend } from '@/domain';
-import { competitionOf, gameOrdersOfDay } from '@/domain/history';
+import {
+    finalPlacesOf,
+    standingsOf,
+    trendOf,
+    type DayHistory,
+    type Fixture,
+    type Result,
+    type Season,
+    type StandingsTrend,
+} from '@/domain';
+import { competitionOf, dateOfGameOrder, gameOrdersOfDay } from '@/domain/history';
 import type { View } from '../stats/view';
 
 export const LAST_DATE = '9999-12-31';
@@ -17,7 +26,7 @@ export async function resultsOf(finals: View['finals']): Promise<Result[]> {
         .orderBy('game_id')
         .execute();
     return rows.flatMap(({ game_order, away_id, home_id, winner }) =>
-        winner ? { date: String(game_order).replace(/(....)(..)(..).*/, '$1-$2-$3'), awayId: away_id, homeId: home_id, winner } : []
+        winner ? { date: dateOfGameOrder(game_order), awayId: away_id, homeId: home_id, winner } : []
     );
 }
 
@@ -36,14 +45,12 @@ const regularResults = (view: View, year: number, date: string): Promise<Result[
     resultsOf(finalsThrough(view, date).where('competition', '=', pennantRace(year)));
 
 async function seasonOf(view: View, year: number, date: string): Promise<Season> {
-    const rows = await view.db.selectFrom('games').select('id').where('season', '=', year).execute();
-    const { value } = await view.games.listings(
-        rows.map(({ id }) => id),
-        0
-    );
-    const schedule = value
-        .filter(({ game }) => competitionOf(game) === pennantRace(year) && !game.isReplay)
-        .map(({ game }) => ({ date: game.date, awayId: game.awayTeamId, homeId: game.homeTeamId, status: game.status }));
+    const schedule = await view.db
+        .selectFrom('games')
+        .select(['date', 'away_id as awayId', 'home_id as homeId', 'status'])
+        .where('competition', '=', pennantRace(year))
+        .$castTo<Fixture>()
+        .execute();
     return { year, results: await regularResults(view, year, date), schedule, lastPlaces: {} };
 }
 

@@ -39,3 +39,10 @@ export function gameToPin(games: readonly Game[], teamId: string): Game | undefi
             (a.status === 'final' ? bySchedule(b, a) : bySchedule(a, b))
     )[0];
 }
+
+/** Of a club's other games on the pinned one's list, as in a doubleheader or past midnight: the latest result, and the next to start. */
+export function gamesAround(games: readonly Game[], teamId: string, pinned: Game | undefined): { previous?: Game; next?: Game } {
+    const others = games.filter((game) => game !== pinned && isTopTeamGame(game) && !game.isReplay && sideOfTeam(game, teamId));
+    others.sort(bySchedule);
+    return { previous: others.findLast(({ status }) => status === 'final'), next: others.find(isUpcoming) };
+}

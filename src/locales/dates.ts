@@ -3,10 +3,12 @@ import type { Game } from '@/domain';
 import { language, t } from './i18n';
 
 interface Dates {
-    /** A date, or an instant's day on the device, with its weekday, and its year unless that is this one. */
-    day: (date: string) => string;
+    /** A date, or an instant's day on the device, with its weekday, and its year unless that is this one and that of `seenFrom`. */
+    day: (date: string, seenFrom?: string) => string;
     /** A date, or an instant's day on the device. It has its year where that is not the year of `seenFrom`. */
     shortDay: (dateOrInstant: string, seenFrom?: string) => string;
+    /** The name of a date's month, in short. */
+    month: (dateOrMonth: string) => string;
     /** An instant on the device's clock, or "TBD" for none. */
     time: (instant: string | number | null) => string;
     /** The weekday of a game's start on the device, or null where that is the game's own day in Japan. */
@@ -21,8 +23,17 @@ const shortDay = (value: string | number, seenFrom = value): string =>
 const time: Dates['time'] = (instant) => (instant === null ? t('common.timeUnknown') : format(instant, t('common.formats.time')));
 
 export const dates: Dates = {
-    day: (date) => format(date, t(dayjs().isSame(date, 'year') ? 'common.formats.day' : 'common.formats.dayWithYear')),
+    day: (date, seenFrom = date) =>
+        format(
+            date,
+            t(
+                [dayjs(), dayjs(seenFrom)].every((day) => day.isSame(date, 'year'))
+                    ? 'common.formats.day'
+                    : 'common.formats.dayWithYear'
+            )
+        ),
     shortDay,
+    month: (value) => format(value, 'MMM'),
     time,
     otherWeekday: ({ date, startTime }) => (startTime && !dayjs(startTime).isSame(date, 'day') ? format(startTime, 'ddd') : null),
     otherDay: (instant) => (dayjs().isSame(instant, 'day') ? null : shortDay(instant, Date.now())),

@@ -48,6 +48,8 @@ const lightPalette = {
     occupiedBase: AMBER,
     shadow: 'rgba(11,31,58,0.12)',
     badgeRim: 'rgba(255,255,255,0)',
+    /** Over a graph's line in a club's colour, which may be close to the ground's. */
+    lineWash: 'rgba(17,24,39,0.12)',
     marks: { win: WHITE, loss: grey[900], rim: grey[700] },
     lamps: { ball: '#4ade80', strike: '#facc15', out: '#f87171', unlit: grey[300] },
     battingSide: { R: '#b91c1c', L: '#1d4ed8', S: '#15803d' },
@@ -80,11 +82,13 @@ const lightPalette = {
     info: tint('#eff6ff', '#1d4ed8', '#bfdbfe'),
     success: tint('#dcfce7', '#166534', '#86efac'),
     warning: tint('#fef3c7', '#92400e', '#fcd34d'),
+    /** For a pennant or a championship. */
+    title: tint(AMBER, grey[900]),
     danger: tint('#fee2e2', '#b91c1c', '#fca5a5'),
 };
 
 export type Palette = typeof lightPalette;
-export type Tone = 'neutral' | 'hit' | 'info' | 'success' | 'warning' | 'danger';
+export type Tone = 'neutral' | 'hit' | 'info' | 'success' | 'warning' | 'title' | 'danger';
 
 const darkPalette: Palette = {
     ...lightPalette,
@@ -93,6 +97,7 @@ const darkPalette: Palette = {
     live: '#fca5a5',
     shadow: 'rgba(0,0,0,0.3)',
     badgeRim: 'rgba(255,255,255,0.3)',
+    lineWash: 'rgba(255,255,255,0.35)',
     marks: { win: WHITE, loss: '#000000', rim: grey[300] },
     lamps: { ...lightPalette.lamps, unlit: grey[600] },
     battingSide: { R: '#f87171', L: '#60a5fa', S: '#4ade80' },

@@ -8,6 +8,7 @@ import * as videos from './005_videos';
 import * as alerts from './006_alerts';
 import * as writers from './007_writers';
 import * as historyColumns from './008_history_columns';
+import * as seasonNews from './009_season_news';
 
 const MIGRATIONS: Record<string, Migration> = {
     '001_games': games,
@@ -18,6 +19,7 @@ const MIGRATIONS: Record<string, Migration> = {
     '006_alerts': alerts,
     '007_writers': writers,
     '008_history_columns': historyColumns,
+    '009_season_news': seasonNews,
 };
 
 export const newerRelease = (): Error =>

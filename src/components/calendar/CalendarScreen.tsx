@@ -1,23 +1,34 @@
 import dayjs from 'dayjs';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Label, Notice, NotLoaded, Screen, TopBar } from '@/components/common';
+import { Icon, IconButton, Label, Notice, NotLoaded, Screen, Tappable, TopBar } from '@/components/common';
 import { CLUBS, findClub, type Team } from '@/domain';
-import { useToday } from '@/hooks';
+import { useSavedCopy, useToday } from '@/hooks';
 import { language, names, t } from '@/locales';
 import { KEPT_FRESH, useAppSelector, useTeamCalendarQuery } from '@/state';
-import { space } from '@/styles';
+import { MIN_TARGET, space } from '@/styles';
 import ClubPicker from './ClubPicker';
 import MonthGrid from './MonthGrid';
-import { addMonths } from './months';
+import MonthPicker from './MonthPicker';
+import { addMonths, isMonth } from './months';
 
 export default function CalendarScreen(): ReactElement {
     const { bottom } = useSafeAreaInsets();
-    const [month, setMonth] = useState(useToday().slice(0, 7));
+    const params = useLocalSearchParams<{ month?: string }>();
+    const today = useToday();
+    const [month, setMonth] = useState(isMonth(params.month) ? params.month : today.slice(0, 7));
+    const [isPicking, setIsPicking] = useState(false);
     const [chosenId, setChosenId] = useState(useAppSelector(({ preferences }) => preferences.favoriteTeamId));
     const club = findClub(chosenId) ?? (CLUBS[0] as Team);
     const { currentData, error, refetch } = useTeamCalendarQuery({ teamId: club.id, month }, KEPT_FRESH);
+    const calendar = useSavedCopy(`/teams/${club.id}/calendar?month=${month}`, currentData);
+
+    const handleChoose = (chosen: string): void => {
+        setMonth(chosen);
+        setIsPicking(false);
+    };
 
     return (
         <Screen>
@@ -30,18 +41,22 @@ export default function CalendarScreen(): ReactElement {
                         label={t('calendar.previousMonth')}
                         onPress={() => setMonth(addMonths(month, -1))}
                     />
-                    <Label size={15} weight="semibold" align="center" aria-live="polite" style={styles.month}>
-                        {names.team(club)} · {dayjs(`${month}-01`).locale(language).format(t('calendar.monthFormat'))}
-                    </Label>
+                    <Tappable accessibilityHint={t('calendar.chooseMonth')} onPress={() => setIsPicking(true)} style={styles.month}>
+                        <Label size={15} weight="semibold" align="center" aria-live="polite" style={styles.title}>
+                            {names.team(club)} · {dayjs(`${month}-01`).locale(language).format(t('calendar.monthFormat'))}
+                        </Label>
+                        <Icon name="chevronDown" size={16} />
+                    </Tappable>
                     <IconButton icon="chevronRight" label={t('calendar.nextMonth')} onPress={() => setMonth(addMonths(month, 1))} />
                 </View>
-                {error && currentData && <Notice>{t('common.unreachable')}</Notice>}
-                {currentData ? (
-                    <MonthGrid month={month} teamId={club.id} calendar={currentData} />
+                {error && calendar && <Notice>{t('common.unreachable')}</Notice>}
+                {calendar ? (
+                    <MonthGrid month={month} teamId={club.id} calendar={calendar} />
                 ) : (
                     <NotLoaded error={error} onRetry={refetch} />
                 )}
             </ScrollView>
+            {isPicking && <MonthPicker month={month} onChoose={handleChoose} onClose={() => setIsPicking(false)} />}
         </Screen>
     );
 }
@@ -49,5 +64,6 @@ export default function CalendarScreen(): ReactElement {
 const styles = StyleSheet.create({
     page: { flexGrow: 1, width: '100%', maxWidth: 720, alignSelf: 'center', gap: space.xs, padding: space.xs },
     monthBar: { flexDirection: 'row', alignItems: 'center' },
-    month: { flex: 1 },
+    month: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs, minHeight: MIN_TARGET },
+    title: { flexShrink: 1 },
 });

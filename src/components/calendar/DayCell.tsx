@@ -41,7 +41,7 @@ export default function DayCell({ date, isToday, entries }: DayCellProps): React
                     </View>
                     <View style={styles.line}>
                         {outcome && <OutcomeMark outcome={outcome} />}
-                        <Label {...SMALL} weight="semibold" numberOfLines={1} adjustsFontSizeToFit style={styles.gist}>
+                        <Label {...SMALL} weight="semibold" style={styles.gist}>
                             {gist}
                         </Label>
                     </View>

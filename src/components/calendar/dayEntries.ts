@@ -1,4 +1,4 @@
-import { isCalledOff, isUpcoming, otherSide, outcomeFor, scoreOf, sideOfTeam, teamIdOf } from '@/domain';
+import { otherSide, outcomeFor, scoreOf, sideOfTeam, teamIdOf } from '@/domain';
 import type { Game, GameOutcome, Side, Team, TeamCalendar } from '@/domain';
 import { dates, names, t } from '@/locales';
 
@@ -18,15 +18,17 @@ export function dayEntries({ games, teams }: TeamCalendar, teamId: string, date:
         const side = sideOfTeam(game, teamId) ?? 'home';
         const opponent = teams.find(({ id }) => id === teamIdOf(game, otherSide(side)));
         const outcome = outcomeFor(game, side);
-        const state = isUpcoming(game)
-            ? dates.time(game.startTime)
-            : t(isCalledOff(game) ? 'calendar.calledOff' : `common.status.${game.status}`);
-        const gist = outcome ? `${scoreOf(game, side)}–${scoreOf(game, otherSide(side))}` : state;
+        const { status } = game;
+        // The cell's day is Japan's, and abroad the start can fall on another.
+        const start = [dates.otherWeekday(game), dates.time(game.startTime)].filter(Boolean).join(' ');
+        const isToCome = status === 'scheduled' || status === 'lineup_set';
+        const score = outcome && `${scoreOf(game, side)}–${scoreOf(game, otherSide(side))}`;
+        const gist = score ?? (isToCome ? start : t(`calendar.status.${status}`));
         const spoken = [
             t(`calendar.side.${side}`),
             opponent && names.team(opponent),
             outcome && t(`common.outcome.${outcome}`),
-            gist,
+            score ?? (isToCome ? start : t(`common.status.${status}`)),
         ];
         return { id: game.id, side, opponent, outcome, gist, spoken: spoken.filter(Boolean).join(' ') };
     };

@@ -1,8 +1,11 @@
 import dayjs from 'dayjs';
+import { isDate } from '@/domain';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 
 /** A month is written YYYY-MM. */
+export const isMonth = (value: unknown): value is string => typeof value === 'string' && isDate(`${value}-01`);
+
 export const addMonths = (month: string, months: number): string => dayjs(`${month}-01`).add(months, 'month').format('YYYY-MM');
 
 /** The dates of the weeks that a month touches. They begin on Monday, as Japanese baseball's schedules do. */

@@ -5,13 +5,17 @@ import { space, useAppTheme } from '@/styles';
 
 interface CardLineProps {
     children: ReactNode;
+    /** Set off from the line above, as on the pinned card. */
+    isRuled?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
-/** A ruled line of a card. Its parts spread out, and wrap when they don't fit. */
-export default function CardLine({ children, style }: CardLineProps): ReactElement {
+/** A line of a card. Its parts spread out, and each wraps whole when they don't fit. */
+export default function CardLine({ children, isRuled, style }: CardLineProps): ReactElement {
     const { colors } = useAppTheme();
-    return <View style={[styles.line, { borderTopColor: colors.outlineVariant }, style]}>{children}</View>;
+    return (
+        <View style={[styles.line, isRuled && [styles.ruled, { borderTopColor: colors.outlineVariant }], style]}>{children}</View>
+    );
 }
 
 interface MentionProps {
@@ -24,7 +28,7 @@ interface MentionProps {
 /** "P **Kitano** 98 pitches" */
 export function Mention({ lead, name, color, tail }: MentionProps): ReactElement {
     return (
-        <Label size={13} muted style={styles.mention}>
+        <Label size={12} muted style={styles.mention}>
             {lead && `${lead} `}
             <Label size={13} weight="semibold" color={color}>
                 {name}
@@ -34,17 +38,22 @@ export function Mention({ lead, name, color, tail }: MentionProps): ReactElement
     );
 }
 
+/** Mentions that belong together, at one end of a line. */
+export function MentionGroup({ children }: { children: ReactNode }): ReactElement {
+    return <View style={styles.group}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
     line: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'space-between',
-        columnGap: space.lg,
+        columnGap: space.md,
         rowGap: 2,
-        marginTop: space.md,
-        paddingTop: space.md,
-        borderTopWidth: 1,
+        marginTop: space.xs,
     },
+    ruled: { marginTop: space.md, paddingTop: space.md, borderTopWidth: 1 },
     mention: { flexShrink: 1 },
+    group: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: 2 },
 });

@@ -5,10 +5,11 @@ import { IconButton, Label, Tappable } from '@/components/common';
 import { addDays } from '@/domain';
 import { dates, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
-import { type ListRoute } from './useListRoute';
+import type { ListRoute } from './useListRoute';
 
-// On a narrower screen, "Today" beside the date would wrap it.
-const ROOM_FOR_TODAY = 350;
+// On a narrower screen, a date with "Today" or with its year would wrap at full size.
+const ROOM_FOR_DATE = 375;
+const LARGEST_TEXT = 1.2;
 
 interface DateBarProps {
     route: ListRoute;
@@ -16,32 +17,49 @@ interface DateBarProps {
 
 export default function DateBar({ route: { date, isToday, genre, showDate } }: DateBarProps): ReactElement {
     const { colors, palette } = useAppTheme();
-    const day = dates.day(date);
     const { width, fontScale } = useWindowDimensions();
-    const saysToday = isToday && width / fontScale >= ROOM_FOR_TODAY;
+    const isRoomy = width / Math.min(fontScale, LARGEST_TEXT) >= ROOM_FOR_DATE;
+    const linkedDate = isToday ? undefined : date;
+    // With room to spare the sides are equal, which centres the date.
+    const side = [styles.side, isRoomy && styles.equalSide];
+    const day = (
+        <Label size={isRoomy ? 15 : 13} weight="semibold" align="center" aria-live="polite" maxFontSizeMultiplier={LARGEST_TEXT}>
+            {isToday && isRoomy ? t('gameList.todayIs', { day: dates.day(date) }) : dates.day(date)}
+        </Label>
+    );
     return (
         <View style={[styles.bar, { backgroundColor: colors.surface }]}>
-            <View style={styles.side}>
-                {!isToday && (
-                    <Tappable onPress={() => showDate()} style={styles.today}>
-                        <Label weight="semibold" color={palette.accent} maxFontSizeMultiplier={1.2}>
-                            {t('gameList.today')}
+            <View style={side}>
+                {genre === 'pro' && (
+                    <Tappable
+                        onPress={() => router.navigate({ pathname: '/standings', params: { date: linkedDate } })}
+                        style={styles.standings}
+                    >
+                        <Label size={13} weight="semibold" color={palette.accent} maxFontSizeMultiplier={LARGEST_TEXT}>
+                            {t('standings.title')}
                         </Label>
                     </Tappable>
                 )}
             </View>
             <IconButton icon="chevronLeft" label={t('gameList.previousDay')} onPress={() => showDate(addDays(date, -1))} />
-            <Label size={15} weight="semibold" align="center" aria-live="polite" maxFontSizeMultiplier={1.4} style={styles.day}>
-                {saysToday ? t('gameList.todayIs', { day }) : day}
-            </Label>
+            {isToday ? (
+                <View style={styles.day}>{day}</View>
+            ) : (
+                <Tappable onPress={() => showDate()} style={styles.day}>
+                    {day}
+                    <Label size={11} weight="semibold" color={palette.accent} align="center" maxFontSizeMultiplier={LARGEST_TEXT}>
+                        {t('gameList.backToToday')}
+                    </Label>
+                </Tappable>
+            )}
             <IconButton icon="chevronRight" label={t('gameList.nextDay')} onPress={() => showDate(addDays(date, 1))} />
-            <View style={[styles.side, styles.right]}>
+            <View style={[side, styles.right]}>
                 {genre === 'pro' && (
                     <IconButton
                         icon="calendar"
                         label={t('gameList.calendar')}
                         color={colors.primary}
-                        onPress={() => router.navigate('/calendar')}
+                        onPress={() => router.navigate({ pathname: '/calendar', params: { month: linkedDate?.slice(0, 7) } })}
                     />
                 )}
             </View>
@@ -50,9 +68,10 @@ export default function DateBar({ route: { date, isToday, genre, showDate } }: D
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
-    side: { flexGrow: 1, width: 52, flexDirection: 'row' },
-    right: { justifyContent: 'flex-end' },
-    today: { minHeight: MIN_TARGET, justifyContent: 'center', paddingLeft: space.lg },
-    day: { width: 164, flexShrink: 1 },
+    bar: { flexDirection: 'row', alignItems: 'center' },
+    side: { flexGrow: 1, flexDirection: 'row' },
+    equalSide: { width: 72 },
+    right: { justifyContent: 'flex-end', paddingRight: space.xs },
+    standings: { minHeight: MIN_TARGET, minWidth: MIN_TARGET, justifyContent: 'center', paddingLeft: space.lg },
+    day: { width: 152, flexShrink: 1, minHeight: MIN_TARGET, justifyContent: 'center' },
 });

@@ -1,45 +1,44 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { NotLoaded, Screen, SwipeTabs } from '@/components/common';
 import { findClub, GENRES, type Genre } from '@/domain';
-import { useDay } from '@/hooks';
 import { t } from '@/locales';
-import { api, useAppDispatch, useAppSelector } from '@/state';
+import { useAppSelector } from '@/state';
 import DateBar from './DateBar';
 import GenrePage from './GenrePage';
 import ListNotices from './ListNotices';
 import TitleBar from './TitleBar';
-import { useDayHistory } from './useDayHistory';
+import { useListedDay } from './useListedDay';
 import { useListRoute } from './useListRoute';
+import { useTapGuard } from './useTapGuard';
 
 const TABS = GENRES.map((key) => ({ key, label: t(`common.genre.${key}`) }));
 
 export default function GameListScreen(): ReactElement {
-    const dispatch = useAppDispatch();
     const route = useListRoute();
     const isFocused = useIsFocused();
-    const day = useDay(route.date, !isFocused);
     const club = useAppSelector(({ preferences }) => (preferences.pinFavorite ? findClub(preferences.favoriteTeamId) : undefined));
-    const { history, summary } = useDayHistory(route.date, day, club?.id ?? null, !isFocused);
-    const latest = useMemo(() => day.document && { day: day.document, history, summary }, [day.document, history, summary]);
-
-    const { refresh } = day;
-    const handleRefresh = useCallback(() => {
-        dispatch(api.util.invalidateTags(['Results']));
-        return refresh();
-    }, [dispatch, refresh]);
+    const { day, latest, refresh } = useListedDay(route, club?.id, !isFocused);
+    const { isGuarding, guardTaps } = useTapGuard();
+    const date = latest?.day.date ?? route.date;
 
     const renderGenre = (genre: Genre): ReactElement => {
         if (!latest) return <NotLoaded error={day.error} onRetry={day.refresh} />;
         return (
-            <GenrePage
-                key={route.date}
-                genre={genre}
-                latest={latest}
-                club={genre === 'pro' ? club : undefined}
-                onRefresh={handleRefresh}
-            />
+            <>
+                <GenrePage
+                    key={date}
+                    genre={genre}
+                    latest={latest}
+                    club={genre === 'pro' ? club : undefined}
+                    onRefresh={refresh}
+                    onShowDate={route.showDate}
+                    onCardsMoved={guardTaps}
+                />
+                {isGuarding && <View style={StyleSheet.absoluteFill} />}
+            </>
         );
     };
 
@@ -47,7 +46,7 @@ export default function GameListScreen(): ReactElement {
         <Screen>
             {isFocused && <StatusBar style="light" />}
             <TitleBar isDemo={day.document?.games.some((game) => game.isDemo) ?? false} />
-            <DateBar route={route} />
+            <DateBar route={{ ...route, date, isToday: route.isToday && date === route.date }} />
             <SwipeTabs dropsHidden tabs={TABS} value={route.genre} onChange={route.showGenre} renderTab={renderGenre} />
             <ListNotices day={day} />
         </Screen>

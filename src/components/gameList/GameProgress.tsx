@@ -1,10 +1,11 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Bases, CountLamps, Label, StatusTag } from '@/components/common';
+import { Bases, CountLamps, Label, StatusTag, Tag } from '@/components/common';
 import { isCalledOff, isUnderWay, isUpcoming, type Game } from '@/domain';
 import { dates, names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
+
+const OUTS = ['none', 'one', 'two'] as const;
 
 interface GameProgressProps {
     game: Game;
@@ -15,18 +16,23 @@ interface GameProgressProps {
 function Start({ game }: GameProgressProps): ReactElement {
     const park = names.wording(game.park);
     // The list's day is Japan's, and abroad the start can fall on another.
-    const otherDay = game.startTime && !dayjs(game.startTime).isSame(game.date, 'day') && dates.shortDay(game.startTime);
+    const time = [dates.otherWeekday(game), dates.time(game.startTime)].filter(Boolean).join(' ');
     return (
         <>
-            <Label size={17} weight="bold">
-                {dates.time(game.startTime)}
+            <Label size={16} weight="bold" align="center" muted={game.stoppage !== null}>
+                {time}
             </Label>
-            {Boolean(otherDay || park) && (
-                <Label size={12} muted align="center" numberOfLines={2}>
-                    {[otherDay, park].filter(Boolean).join(' · ')}
-                </Label>
+            {game.stoppage ? (
+                <Tag tone="warning">{t('gameList.startDelayed')}</Tag>
+            ) : game.status === 'lineup_set' ? (
+                <StatusTag game={game} />
+            ) : (
+                park !== '' && (
+                    <Label size={11} muted align="center" numberOfLines={1}>
+                        {park}
+                    </Label>
+                )
             )}
-            {game.status === 'lineup_set' && <StatusTag game={game} />}
         </>
     );
 }
@@ -36,15 +42,20 @@ function Progress({ game, hasLamps }: GameProgressProps): ReactElement {
     const { inning, half, balls, strikes, outs } = game;
     if (inning === null || half === null) return <StatusTag game={game} />;
     const isLive = game.status === 'live';
-    const tail = hasLamps ? '' : ` · ${t('gameList.outs', { outs })}`;
+    // Of a game that is scored by runs alone, the count, the outs and the runners are unknown.
+    const hasSituation = game.coverage === 'pitches';
+    const tail = hasSituation ? ` ${t(`gameList.outs.${OUTS[outs] ?? 'none'}`)}` : '';
     return (
         <>
-            <View style={styles.graphics}>
-                {hasLamps && <CountLamps balls={balls} strikes={strikes} outs={outs} />}
-                <Bases runners={game.runners} size={hasLamps ? 42 : 36} />
-            </View>
+            {hasSituation && (isLive || hasLamps) && (
+                <View style={styles.graphics}>
+                    {hasLamps && <CountLamps balls={balls} strikes={strikes} outs={outs} />}
+                    <Bases runners={game.runners} size={hasLamps ? 42 : 30} />
+                </View>
+            )}
+            {(!isLive || !hasSituation) && <StatusTag game={game} />}
             <Label
-                size={12}
+                size={hasLamps ? 12 : 11}
                 weight="bold"
                 muted
                 color={isLive ? palette.live : undefined}
@@ -53,20 +64,19 @@ function Progress({ game, hasLamps }: GameProgressProps): ReactElement {
             >
                 {t(`common.inningShort.${half}`, { inning }) + tail}
             </Label>
-            {!isLive && <StatusTag game={game} />}
         </>
     );
 }
 
-function Ending({ game }: GameProgressProps): ReactElement {
+function Ending({ game: { isCalled, inning, scheduledInnings } }: GameProgressProps): ReactElement {
     return (
         <>
-            <Label weight="bold" align="center">
-                {t(game.isCalled ? 'common.status.called' : 'common.status.final')}
+            <Label size={12} weight="bold" align="center">
+                {t(isCalled ? 'common.status.called' : 'common.status.final')}
             </Label>
-            {game.inning !== null && game.inning !== game.scheduledInnings && (
-                <Label size={12} muted>
-                    {t('gameList.finalAfter', { innings: game.inning })}
+            {inning !== null && inning !== scheduledInnings && (
+                <Label size={11} muted>
+                    {t(inning > scheduledInnings ? 'gameList.extraInnings' : 'gameList.innings', { count: inning })}
                 </Label>
             )}
         </>

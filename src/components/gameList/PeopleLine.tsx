@@ -1,22 +1,26 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { figureOf, isUpcoming, type Side } from '@/domain';
+import { Label } from '@/components/common';
+import { figureOf, isUpcoming, SIDES, type Side } from '@/domain';
 import { names, t } from '@/locales';
 import { useAppTheme } from '@/styles';
 import { playerListed, type CardData } from './cardData';
-import CardLine, { Mention } from './CardLine';
-
-const DECISIONS = ['win', 'loss', 'save'] as const;
+import CardLine, { Mention, MentionGroup } from './CardLine';
+import { batterText, DECISIONS, homeRunsOf } from './cardText';
+import NamedMoment from './NamedMoment';
 
 interface PeopleLineProps {
     card: CardData;
+    /** The teams above it face each other. */
+    isFacing?: boolean;
+    /** The pinned card has lines of its own for moments and home runs. */
+    isPinned?: boolean;
 }
 
-function Starters({ card }: PeopleLineProps): ReactElement | null {
+function Starters({ card, isFacing, isPinned }: PeopleLineProps): ReactElement | null {
     const { game, history } = card;
     if (!game.probableStarters.away && !game.probableStarters.home) return null;
 
-    const renderStarter = (side: Side, index: number): ReactElement => {
+    const renderStarter = (side: Side, lead?: string): ReactElement => {
         const starterId = game.probableStarters[side];
         const season = history?.starters.find(({ gameId, playerId }) => gameId === game.id && playerId === starterId)?.values;
         const figures = season?.outs
@@ -26,60 +30,91 @@ function Starters({ card }: PeopleLineProps): ReactElement | null {
         const wording = season?.w === undefined ? 'gameList.starterEra' : 'gameList.starterSeason';
         return (
             <Mention
-                key={side}
-                lead={index === 0 ? t('gameList.probable') : undefined}
+                lead={lead}
                 name={starterId ? names.player(playerListed(card, starterId)) : t('common.timeUnknown')}
                 tail={figures && t(wording, figures)}
             />
         );
     };
-    return <CardLine>{names.sides.map(renderStarter)}</CardLine>;
-}
-
-function Duel({ card }: PeopleLineProps): ReactElement | null {
-    const { battingSide } = useAppTheme().palette;
-    const { matchup } = card.game;
-    if (!matchup) return null;
-    const batter = playerListed(card, matchup.batterId);
+    const [first, second] = isFacing ? names.sides : SIDES;
     return (
-        <CardLine>
-            <Mention
-                lead={t('gameList.pitcher')}
-                name={names.player(playerListed(card, matchup.pitcherId))}
-                tail={t('gameList.pitches', { count: matchup.pitchCount })}
-            />
-            <Mention
-                lead={t('gameList.batter')}
-                name={names.player(batter)}
-                color={batter?.bats ? battingSide[batter.bats] : undefined}
-                tail={t('gameList.batterToday', { hits: matchup.batterHits, atBats: matchup.batterAtBats })}
-            />
+        <CardLine isRuled={isPinned}>
+            {renderStarter(first, isFacing ? undefined : t('gameList.probable'))}
+            {isFacing && (
+                <Label size={11} muted>
+                    {t('gameList.probable')}
+                </Label>
+            )}
+            {renderStarter(second)}
         </CardLine>
     );
 }
 
-function Decisions({ card }: PeopleLineProps): ReactElement | null {
-    const { decisions } = card.game;
-    if (!decisions?.win) return null;
+function Duel({ card, isPinned }: PeopleLineProps): ReactElement | null {
+    const { battingSide } = useAppTheme().palette;
+    const { game } = card;
+    const { matchup } = game;
+    const moment = isPinned ? undefined : game.moments[0];
+    if (!matchup && !moment) return null;
+
+    const batter = playerListed(card, matchup?.batterId);
+    // A moment takes the place of whichever of the two it is less about.
+    const isBattersMoment = moment?.kind === 'walk_off_chance' || moment?.kind === 'cycle';
     return (
-        <CardLine style={styles.packed}>
-            {DECISIONS.filter((decision) => decisions[decision]).map((decision) => (
+        <CardLine isRuled={isPinned}>
+            {matchup && !isBattersMoment && (
                 <Mention
-                    key={decision}
-                    lead={t(`gameList.decision.${decision}`)}
-                    name={names.player(playerListed(card, decisions[decision]))}
+                    lead={t('gameList.pitcher')}
+                    name={names.player(playerListed(card, matchup.pitcherId))}
+                    tail={t('gameList.pitches', { count: matchup.pitchCount })}
                 />
-            ))}
+            )}
+            {matchup && (!moment || isBattersMoment) && (
+                <Mention
+                    lead={t('gameList.batter')}
+                    name={names.player(batter)}
+                    color={batter?.bats ? battingSide[batter.bats] : undefined}
+                    tail={batterText(matchup)}
+                />
+            )}
+            {moment && <NamedMoment card={card} moment={moment} />}
+        </CardLine>
+    );
+}
+
+function Decisions({ card, isPinned }: PeopleLineProps): ReactElement | null {
+    const { game } = card;
+    const decided = DECISIONS.filter((decision) => game.decisions?.[decision]);
+    const moment = isPinned ? undefined : game.moments[0];
+    const [homeRun, ...more] = isPinned || moment ? [] : homeRunsOf(card);
+    if (decided.length === 0 && !moment && !homeRun) return null;
+    return (
+        <CardLine isRuled={isPinned}>
+            <MentionGroup>
+                {decided.map((decision) => (
+                    <Mention
+                        key={decision}
+                        lead={t(`gameList.decision.${decision}`)}
+                        name={names.player(playerListed(card, game.decisions?.[decision]))}
+                    />
+                ))}
+            </MentionGroup>
+            {moment && <NamedMoment card={card} moment={moment} />}
+            {homeRun && (
+                <Mention
+                    lead={t('gameList.homeRun')}
+                    name={homeRun.name}
+                    tail={[homeRun.number, more.length > 0 && t('gameList.moreHomeRuns', { more: more.length })]
+                        .filter(Boolean)
+                        .join(' ')}
+                />
+            )}
         </CardLine>
     );
 }
 
 /** Whoever matters now: the probable starters, the pitcher and the batter, or the pitchers of record. */
-export default function PeopleLine({ card }: PeopleLineProps): ReactElement {
-    if (isUpcoming(card.game)) return <Starters card={card} />;
-    return card.game.status === 'final' ? <Decisions card={card} /> : <Duel card={card} />;
+export default function PeopleLine(props: PeopleLineProps): ReactElement {
+    if (isUpcoming(props.card.game)) return <Starters {...props} />;
+    return props.card.game.status === 'final' ? <Decisions {...props} /> : <Duel {...props} />;
 }
-
-const styles = StyleSheet.create({
-    packed: { justifyContent: 'flex-start' },
-});

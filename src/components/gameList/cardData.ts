@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { shallowEqual } from 'react-redux';
-import { isTopTeamGame, oncePer, playersNamedBy, teamIdOf } from '@/domain';
-import type { DayDocument, DayHistory, Game, Player, Side, Standing, Team, TeamSummary } from '@/domain';
+import { oncePer, playersNamedBy, teamIdOf } from '@/domain';
+import type { DayDocument, DayHistory, Game, Player, Side, Team, TeamSummary } from '@/domain';
 
 /** All that the list draws. */
 export interface ListedDay {
@@ -27,14 +27,17 @@ const indexOf = oncePer(({ teams, players }: DayDocument) => ({
     players: new Map(players.map((player) => [player.id, player])),
 }));
 
+export const teamsOf = (games: Game[], day: DayDocument): Team[] =>
+    games.flatMap((game) => [game.awayTeamId, game.homeTeamId].flatMap((id) => indexOf(day).teams.get(id) ?? []));
+
 export function cardDataOf(game: Game, day: DayDocument, history?: DayHistory): CardData {
-    const { teams, players } = indexOf(day);
+    const { players } = indexOf(day);
     return {
         game,
         date: day.date,
-        teams: [game.awayTeamId, game.homeTeamId].flatMap((id) => teams.get(id) ?? []),
+        teams: teamsOf([game], day),
         players: playersNamedBy(game).flatMap((id) => players.get(id) ?? []),
-        history: isTopTeamGame(game) ? history : undefined,
+        history: game.genre === 'pro' || game.genre === 'mlb' ? history : undefined,
     };
 }
 
@@ -48,12 +51,7 @@ export const isSameCard = (a: CardData, b: CardData): boolean =>
 export const teamListed = ({ game, teams }: Pick<CardData, 'game' | 'teams'>, side: Side): Team | undefined =>
     teams.find(({ id }) => id === teamIdOf(game, side));
 
-export const playerListed = ({ players }: CardData, playerId: string | null): Player | undefined =>
+export const playerListed = ({ players }: CardData, playerId: string | null | undefined): Player | undefined =>
     players.find(({ id }) => id === playerId);
-
-/** None until the club has a result. */
-export function standingOf(history: DayHistory | undefined, teamId: string): Standing | undefined {
-    return history?.standings.find((row) => row.teamId === teamId && row.wins + row.losses + row.ties > 0);
-}
 
 export const openGame = ({ id }: Game): void => router.navigate(`/game/${id}`);

@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { GENRES, isDate, type Genre } from '@/domain';
 import { useToday } from '@/hooks';
 
@@ -29,7 +29,7 @@ export function useListRoute(): ListRoute {
         date,
         isToday: date === today,
         genre: GENRES.find((genre) => genre === params.genre) ?? 'pro',
-        showDate: (next) => navigation.setParams({ date: next === today ? undefined : next }),
+        showDate: useCallback((next) => navigation.setParams({ date: next === today ? undefined : next }), [navigation, today]),
         showGenre: (genre) => navigation.setParams({ genre }),
     };
 }

@@ -29,6 +29,7 @@ function matchupOf(state: GameState): Game['matchup'] {
         slot: offense(state).slot,
         batSide,
         pitchCount: defense(state).pitching.get(pitcherId)?.pitches ?? 0,
+        batterAppearances: batter?.pa ?? 0,
         batterAtBats: batter?.ab ?? 0,
         batterHits: batter?.h ?? 0,
     };

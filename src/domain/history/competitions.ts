@@ -26,6 +26,8 @@ export function gameOrderOf({ date, gameNumber, startTime }: Pick<Game, 'date' |
     return (day * 10 + (gameNumber ?? 1)) * 10_000 + Math.min(Math.max(minute, 0), 9999);
 }
 
+export const dateOfGameOrder = (gameOrder: number): string => String(gameOrder).replace(/(....)(..)(..).*/, '$1-$2-$3');
+
 /** Whether later games' figures include this one. */
 export const countsForHistory = (game: Game): boolean => game.status === 'final' && !game.isReplay;
 

@@ -1,4 +1,4 @@
-export { clubsOfLeague, gamesIn, outcomesOf, recordsByOpponent, withOutcome, type Result } from './clubSeason';
+export { gamesBehind, gamesIn, outcomesOf, recordsByOpponent, withOutcome, type Result } from './clubSeason';
 export * from './postseason';
 export { climaxPlaces } from './seasonRules';
 export * from './standings';

@@ -2,16 +2,15 @@ import { CLUBS } from '../clubs';
 import { isCalledOff } from '../games';
 import { groupBy } from '../history/groupBy';
 import type { Game } from '../schemas/document.schema';
-import type { Standing, StandingsTrend, Tally } from '../schemas/standings.schema';
+import type { DayHistory, Standing, StandingsTrend, Tally } from '../schemas/standings.schema';
 import type { League } from '../vocabulary';
-import { clubsOfLeague, gamesBehind, NO_GAMES, outcomesOf, recordOf, recordsByOpponent, streakOf } from './clubSeason';
+import { clubsOfLeague, gamesBehind, gamesIn, NO_GAMES, outcomesOf, recordOf, recordsByOpponent, streakOf } from './clubSeason';
 import { sumTallies, tallyOf, winningShare, type ClubSeason, type Result } from './clubSeason';
 import { contenderOf, gamesLeftOf, magicNumberOf, prospectOf, type Contender } from './prospects';
 import { climaxPlaces, meetingsIn } from './seasonRules';
 import { placeOf } from './tieBreaks';
 
 export const CLUB_LEAGUES = ['pro_central', 'pro_pacific'] as const;
-export type ClubLeague = (typeof CLUB_LEAGUES)[number];
 
 export type Fixture = Pick<Result, 'date' | 'awayId' | 'homeId'> & Pick<Game, 'status'>;
 
@@ -93,6 +92,10 @@ function tableOf(season: Season, league: League): Standing[] {
 
 /** Each league's clubs in order, with the race where the season's games are all known. */
 export const standingsOf = (season: Season): Standing[] => CLUB_LEAGUES.flatMap((league) => tableOf(season, league));
+
+/** A club's row, once it has a result. */
+export const standingOf = (history: DayHistory | undefined, teamId: string): Standing | undefined =>
+    history?.standings.find((row) => row.teamId === teamId && gamesIn(row) > 0);
 
 /** The places that break the next year's ties. A league whose season is not whole gives none. */
 export function finalPlacesOf(season: Season): Season['lastPlaces'] {

@@ -64,6 +64,7 @@ export const gameSchema = z
                 slot: z.int(),
                 batSide: z.enum(HANDS).nullable(),
                 pitchCount: z.int(),
+                batterAppearances: z.int().describe('Before this one'),
                 batterAtBats: z.int(),
                 batterHits: z.int(),
             })

@@ -34,8 +34,8 @@ export const dayHistorySchema = z
             .array(z.object({ gameId: idSchema, playerId: idSchema, values: pitchingSchema, partial: partialSchema }))
             .describe("Probable starters' seasons, for games that have not begun"),
         homeRunHitters: z
-            .array(z.object({ gameId: idSchema, playerId: idSchema, before: z.int() }))
-            .describe("Each one's home runs before that game, in the day's Pro and MLB games, where all are known"),
+            .array(z.object({ gameId: idSchema, playerId: idSchema, before: z.int(), partial: partialSchema }))
+            .describe("Each one's home runs before that game, in the day's Pro and MLB games"),
     })
     .meta({ id: 'DayHistory' });
 

@@ -5,7 +5,12 @@ export default {
     nextMonth: 'Next month',
     side: { home: 'Home', away: 'Away' },
     sideMark: { home: 'vs', away: '@' },
-    calledOff: 'Off',
-    legend: 'vs Home · @ Away',
+    chooseMonth: 'Choose a month',
+    year: '{{year}}',
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
+    /** Short enough for a cell. */
+    status: { live: 'LIVE', suspended: 'Susp.', final: 'Final', postponed: 'PPD', cancelled: 'No game' },
+    legend: 'vs Home · @ Away · PPD Postponed',
     empty: 'No official games this month.',
 };

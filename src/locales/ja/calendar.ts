@@ -7,7 +7,11 @@ export default {
     nextMonth: '次の月',
     side: { home: 'ホーム', away: 'ビジター' },
     sideMark: { home: 'ホ', away: 'ビ' },
-    calledOff: '中止',
+    chooseMonth: '月を選ぶ',
+    year: '{{year}}年',
+    previousYear: '前の年',
+    nextYear: '次の年',
+    status: { live: '試合中', suspended: '中断', final: '終了', postponed: '中止', cancelled: 'ノー\nゲーム' },
     legend: 'ホ：ホーム　ビ：ビジター',
     empty: 'この月の公式戦はありません。',
 } satisfies typeof en;

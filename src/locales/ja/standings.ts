@@ -9,9 +9,7 @@ export default {
     partial: '一部の試合が未収録のため、勝敗は収録済みの試合だけの集計です。',
     empty: 'この日までの公式戦の結果はありません。',
     graph: 'ゲーム差の推移',
-    graphHint: '球団をタップすると線を強調します。',
     graphSpoken: 'ゲーム差の推移。現在は{{clubs}}',
-    month: 'M月',
     place: '{{team}} {{place}}位',
     pastPlace: '{{season}}年 {{place}}位',
     record: '{{wins}}勝{{losses}}敗{{ties}}分',
@@ -20,6 +18,7 @@ export default {
     magic: 'マジック{{magic}}',
     pennant: { won: 'リーグ優勝', out: '優勝消滅' },
     climaxSeries: { won: 'CS進出決定', out: 'CS消滅' },
+    short: { magic: 'マジック{{magic}}', pennant: '優勝' },
     gap: {
         ahead: '{{place}}位と{{games}}差',
         behind: '{{place}}位と{{games}}差',

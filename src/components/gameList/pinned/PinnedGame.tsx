@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Label, LineScore, Notice, Tag, Tappable } from '@/components/common';
+import { recordText } from '@/components/standings';
 import {
     isCalledOff,
     isUnderWay,
@@ -8,6 +9,8 @@ import {
     otherSide,
     outcomeFor,
     sideOfTeam,
+    SIDES,
+    type Side,
     teamIdOf,
     type Team,
     type TeamSummary,
@@ -15,10 +18,13 @@ import {
 import { usePlayText } from '@/hooks';
 import { names, t } from '@/locales';
 import { space } from '@/styles';
-import { openGame, playerListed, type CardData } from '../cardData';
-import CardLine, { Mention } from '../CardLine';
-import Matchup from '../Matchup';
+import { openGame, teamListed, type CardData } from '../cardData';
+import CardLine, { Mention, MentionGroup } from '../CardLine';
+import { homeRunsOf } from '../cardText';
+import NamedMoment from '../NamedMoment';
+import OccasionLine from '../OccasionLine';
 import PeopleLine from '../PeopleLine';
+import StackedTeams from '../StackedTeams';
 import StartingNine from './StartingNine';
 
 const VERDICT_TONES = { win: 'success', loss: 'neutral', tie: 'neutral' } as const;
@@ -27,6 +33,7 @@ interface PinnedGameProps {
     club: Team;
     card: CardData;
     summary?: TeamSummary;
+    width: number;
 }
 
 function LastScoringPlay({ card }: Pick<PinnedGameProps, 'card'>): ReactElement | null {
@@ -34,7 +41,7 @@ function LastScoringPlay({ card }: Pick<PinnedGameProps, 'card'>): ReactElement 
     const play = card.game.lastScoringPlay;
     if (!play) return null;
     return (
-        <CardLine style={styles.sentence}>
+        <CardLine isRuled style={styles.sentence}>
             <Tag tone="hit">{t(`common.inning.${play.half}`, { inning: play.inning })}</Tag>
             <Label size={13} style={styles.play}>
                 {describeEntry(play)}
@@ -44,25 +51,25 @@ function LastScoringPlay({ card }: Pick<PinnedGameProps, 'card'>): ReactElement 
 }
 
 function HomeRunLine({ card }: Pick<PinnedGameProps, 'card'>): ReactElement | null {
-    const { game, teams } = card;
-    if (game.homeRuns.length === 0) return null;
-    return (
-        <CardLine>
-            {names.sides.map((side) => {
-                const hitters = game.homeRuns
-                    .filter((homeRun) => homeRun.side === side)
-                    .map(({ playerId, inning }) => ({ name: names.player(playerListed(card, playerId)), inning }))
-                    .map((homeRun) => (homeRun.inning ? t('gameList.pinned.homeRun', homeRun) : homeRun.name));
-                const team = teams.find(({ id }) => id === teamIdOf(game, side));
-                const lead = t('gameList.pinned.homeRuns', { team: team && names.team(team) });
-                return hitters.length > 0 && <Mention key={side} lead={lead} name={hitters.join(', ')} />;
-            })}
-        </CardLine>
-    );
+    const homeRuns = homeRunsOf(card);
+    if (homeRuns.length === 0) return null;
+    const renderSide = (side: Side): ReactElement | undefined => {
+        const [team, ours] = [teamListed(card, side), homeRuns.filter((homeRun) => homeRun.side === side)];
+        if (!team || ours.length === 0) return undefined;
+        const lead = t('gameList.pinned.homeRuns', { team: names.team(team) });
+        return (
+            <MentionGroup key={side}>
+                {ours.map(({ name, number }, index) => (
+                    <Mention key={index} lead={index === 0 ? lead : undefined} name={name} tail={number} />
+                ))}
+            </MentionGroup>
+        );
+    };
+    return <CardLine isRuled>{SIDES.map(renderSide)}</CardLine>;
 }
 
 /** The pinned card's face for each state of the day's game. */
-export default function PinnedGame({ club, card, summary }: PinnedGameProps): ReactElement {
+export default function PinnedGame({ club, card, summary, width }: PinnedGameProps): ReactElement {
     const { game, teams } = card;
     const side = sideOfTeam(game, club.id) ?? 'home';
     const outcome = outcomeFor(game, side);
@@ -72,11 +79,13 @@ export default function PinnedGame({ club, card, summary }: PinnedGameProps): Re
 
     // The whole face takes a tap, but only its head is a button, so that a screen reader can step through the rest.
     return (
-        <Tappable testID={`game-${game.id}`} role="none" accessible={false} tabIndex={-1} onPress={handleOpen} style={styles.face}>
+        <Tappable testID={`game-${game.id}`} role="none" accessible={false} tabIndex={-1} onPress={handleOpen}>
             <Tappable onPress={handleOpen}>
-                <Matchup
+                <OccasionLine card={card} />
+                <StackedTeams
                     card={card}
-                    hasLamps
+                    width={width}
+                    isPinned
                     verdict={
                         outcome && (
                             <Tag tone={VERDICT_TONES[outcome]} size={13}>
@@ -96,23 +105,30 @@ export default function PinnedGame({ club, card, summary }: PinnedGameProps): Re
                     <LineScore game={game} teams={teams} />
                 </CardLine>
             )}
-            <PeopleLine card={card} />
-            {isUpcoming(game) && series && (
-                <CardLine>
-                    <Mention lead={t('gameList.pinned.series')} name={t('gameList.record', { replace: series })} />
+            {game.moments.length > 0 && (
+                <CardLine style={styles.moments}>
+                    {game.moments.map((moment) => (
+                        <NamedMoment key={moment.kind + moment.side + moment.playerId} card={card} moment={moment} />
+                    ))}
+                </CardLine>
+            )}
+            <PeopleLine card={card} isPinned />
+            {isUpcoming(game) && game.phase !== 'exhibition' && series && (
+                <CardLine isRuled>
+                    <Mention lead={t('gameList.pinned.series')} name={recordText(series)} />
                 </CardLine>
             )}
             {isUpcoming(game) && <StartingNine card={card} side={side} />}
             {isUnderWay(game) && <LastScoringPlay card={card} />}
-            {game.status === 'final' && <HomeRunLine card={card} />}
+            <HomeRunLine card={card} />
         </Tappable>
     );
 }
 
 const styles = StyleSheet.create({
-    face: { flexGrow: 1 },
     block: { marginTop: space.md },
-    innings: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', borderTopWidth: 0, paddingTop: 0 },
+    innings: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
+    moments: { justifyContent: 'flex-start' },
     sentence: { flexWrap: 'nowrap', alignItems: 'flex-start', columnGap: space.md },
     play: { flex: 1 },
 });

@@ -1,65 +1,55 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Eyebrow, Icon, Label, Tappable } from '@/components/common';
-import type { Standing, Team } from '@/domain';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Label, Tag, Tappable } from '@/components/common';
+import type { RaceNews } from '@/components/standings';
 import { useToast } from '@/hooks';
-import { names, t } from '@/locales';
+import { t } from '@/locales';
 import { pinChosen, useAppDispatch } from '@/state';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 
-// On a narrower screen the star stands alone, or "My team" and the place would both wrap.
-const ROOM_FOR_TITLE = 350;
-
 interface PinnedHeadingProps {
-    club: Team;
-    standing?: Standing;
-    onOpenTable: () => void;
+    /** "Tigers 1st" */
+    title: string;
+    headline: RaceNews['headline'];
+    onOpenStandings: () => void;
+    onHide: () => void;
 }
 
-export default function PinnedHeading({ club, standing, onOpenTable }: PinnedHeadingProps): ReactElement {
+export default function PinnedHeading({ title, headline, onOpenStandings, onHide }: PinnedHeadingProps): ReactElement {
     const { colors, palette } = useAppTheme();
     const dispatch = useAppDispatch();
     const showToast = useToast();
-    const { width, fontScale } = useWindowDimensions();
     const ink = palette.warning.text;
-    const place =
-        standing &&
-        t(standing.gamesBehind > 0 ? 'gameList.pinned.placeBehind' : 'gameList.pinned.place', {
-            place: standing.place,
-            games: standing.gamesBehind.toFixed(1),
-        });
 
     const handleHide = (): void => {
         dispatch(pinChosen(false));
+        onHide();
         showToast({
             message: t('gameList.pinned.hidden'),
             action: { label: t('gameList.pinned.undo'), onPress: () => dispatch(pinChosen(true)) },
         });
     };
 
-    const title = (
-        <>
-            <Icon name="star" size={13} color={palette.emphasis} filled />
-            {(!place || width / fontScale >= ROOM_FOR_TITLE) && <Eyebrow color={ink}>{t('gameList.pinned.myTeam')}</Eyebrow>}
-        </>
-    );
     return (
         <View style={styles.heading}>
-            {place ? (
-                <Tappable
-                    aria-label={t('gameList.pinned.openStandings', { standing: place })}
-                    onPress={onOpenTable}
-                    style={styles.title}
-                >
-                    {title}
-                    <Label size={13} weight="bold" color={ink} style={styles.place}>
-                        {`${names.team(club)} ${place}`}
+            <Tappable
+                aria-label={t('gameList.pinned.openStandings', { standing: [title, headline?.text].filter(Boolean).join(', ') })}
+                onPress={onOpenStandings}
+                style={styles.race}
+            >
+                <View style={styles.title}>
+                    <Icon name="star" size={13} color={palette.emphasis} filled />
+                    <Label size={13} weight="bold" color={ink} style={styles.shrinking}>
+                        {title}
                     </Label>
                     <Icon name="chevronRight" size={14} color={ink} />
-                </Tappable>
-            ) : (
-                <View style={styles.title}>{title}</View>
-            )}
+                </View>
+                {headline && (
+                    <Tag testID="race-headline" tone={headline.tone} size={12} style={styles.shrinking}>
+                        {headline.text}
+                    </Tag>
+                )}
+            </Tappable>
             <Tappable testID="pinned-hide" onPress={handleHide} style={styles.hide}>
                 <Label size={13} weight="semibold" color={colors.primary}>
                     {t('gameList.pinned.hide')}
@@ -70,8 +60,18 @@ export default function PinnedHeading({ club, standing, onOpenTable }: PinnedHea
 }
 
 const styles = StyleSheet.create({
-    heading: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
-    title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: MIN_TARGET },
-    place: { flexShrink: 1, marginLeft: space.xs },
-    hide: { minWidth: MIN_TARGET, alignItems: 'flex-end', justifyContent: 'center' },
+    heading: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
+    race: {
+        flexShrink: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        alignContent: 'center',
+        gap: space.xs,
+        minHeight: MIN_TARGET,
+        paddingVertical: space.sm,
+    },
+    title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 3 },
+    shrinking: { flexShrink: 1 },
+    hide: { minWidth: MIN_TARGET, height: MIN_TARGET, alignItems: 'flex-end', justifyContent: 'center' },
 });

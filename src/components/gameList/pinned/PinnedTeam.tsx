@@ -1,72 +1,87 @@
-import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Eyebrow, Label, Panel, Sheet } from '@/components/common';
-import { isUpcoming, type DayHistory, type Team, type TeamSummary } from '@/domain';
-import { useIsTablet } from '@/hooks';
-import { t } from '@/locales';
+import { Panel } from '@/components/common';
+import { raceNewsOf, StandingsTable, type RaceNews } from '@/components/standings';
+import { gamesAround, isUnderWay, isUpcoming, standingOf, type Game, type Team } from '@/domain';
+import { useIsTablet, useToday } from '@/hooks';
+import { names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
-import { standingOf, type CardData } from '../cardData';
-import FormLines from './FormLines';
+import { cardDataOf, type ListedDay } from '../cardData';
+import { CARD_PADDING } from '../cardLayout';
+import FormLine from './FormLine';
+import OtherGame from './OtherGame';
 import PinnedGame from './PinnedGame';
 import PinnedHeading from './PinnedHeading';
 import RestDay from './RestDay';
-import StandingsTable from './StandingsTable';
+
+const BORDER = 1.5;
 
 interface PinnedTeamProps {
     club: Team;
-    date: string;
+    listed: ListedDay;
     /** None on a day off. */
-    card?: CardData;
-    history?: DayHistory;
-    summary?: TeamSummary;
+    game?: Game;
+    /** Inside the card's padding. */
+    width: number;
+    onHide: () => void;
 }
 
-export default function PinnedTeam({ club, date, card, history, summary }: PinnedTeamProps): ReactElement {
+/** Whether the standings are those of a season that is over: in the winter, or on the way to opening day's first result. */
+function isPastSeason({ day, history, summary }: ListedDay, game: Game | undefined): boolean {
+    const season = history?.season ?? Infinity;
+    if (game) return game.season > season;
+    return Number(day.date.slice(0, 4)) > season && summary?.next?.season !== season;
+}
+
+export default function PinnedTeam({ club, listed, game, width, onHide }: PinnedTeamProps): ReactElement {
     const { palette } = useAppTheme();
     const isTablet = useIsTablet();
-    const [isTableOpen, setIsTableOpen] = useState(false);
+    const today = useToday();
+    const { day, history, summary } = listed;
     const standing = standingOf(history, club.id);
-    const league = t(club.league === 'pro_central' ? 'common.league.pro_central' : 'common.league.pro_pacific');
-    const table = history && standing && <StandingsTable club={club} date={date} standings={history.standings} />;
+    const isPast = isPastSeason(listed, game);
+    const news: RaceNews = isPast ? { details: [] } : raceNewsOf(club.id, history, summary?.postseason);
+    const place = { team: names.team(club), place: standing?.place, season: history?.season };
+    const title = standing ? t(isPast ? 'standings.pastPlace' : 'standings.place', place) : t('gameList.pinned.myTeam');
+
+    const around = gamesAround(day.games, club.id, game);
+    const [previous, next] = [around.previous ?? summary?.previous, around.next ?? summary?.next];
+    // Until the day's game begins, the last result is the news. While it is on, only another game that day is.
+    const showsPrevious = !game || isUpcoming(game);
+    const showsNext = around.next !== undefined || !game || !(isUpcoming(game) || isUnderWay(game));
+    const otherGames = { club, date: day.date, teams: [...day.teams, ...(summary?.teams ?? [])] };
+
+    const handleOpenStandings = (): void =>
+        router.navigate({ pathname: '/standings', params: { date: day.date === today ? undefined : day.date } });
 
     return (
         <View style={styles.row}>
             <Panel testID="pinned" style={[styles.card, { borderColor: palette.emphasis }]}>
-                <PinnedHeading club={club} standing={standing} onOpenTable={() => setIsTableOpen(true)} />
-                {card ? <PinnedGame club={club} card={card} summary={summary} /> : <RestDay club={club} standing={standing} />}
-                <FormLines
-                    club={club}
-                    summary={summary}
-                    showsPrevious={!card || isUpcoming(card.game)}
-                    showsNext={!card || !isUpcoming(card.game)}
-                />
+                <PinnedHeading title={title} headline={news.headline} onOpenStandings={handleOpenStandings} onHide={onHide} />
+                <View style={styles.face}>
+                    {game ? (
+                        <PinnedGame club={club} card={cardDataOf(game, day, history)} summary={summary} width={width} />
+                    ) : (
+                        <RestDay club={club} standing={isPast ? undefined : standing} />
+                    )}
+                    <FormLine lastFive={isPast ? [] : (summary?.lastFive ?? [])} streak={news.streak} details={news.details} />
+                </View>
+                {showsPrevious && previous && <OtherGame {...otherGames} game={previous} />}
+                {showsNext && next && <OtherGame {...otherGames} game={next} isNext />}
             </Panel>
-            {isTablet && card && table && (
+            {isTablet && history && standing && !isPast && (
                 <Panel style={styles.beside}>
-                    <Eyebrow>{league}</Eyebrow>
-                    {table}
+                    <StandingsTable league={standing.league} history={history} chosenId={club.id} width={width} />
                 </Panel>
-            )}
-            {isTableOpen && (
-                <Sheet
-                    fitsContent
-                    label={league}
-                    header={
-                        <Label size={17} weight="semibold">
-                            {league}
-                        </Label>
-                    }
-                    onClose={() => setIsTableOpen(false)}
-                >
-                    {table}
-                </Sheet>
             )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', gap: space.lg },
-    card: { flex: 1, borderWidth: 1.5, paddingVertical: 0, paddingHorizontal: space.lg - 1.5 },
-    beside: { flex: 1 },
+    row: { flexDirection: 'row', gap: space.md },
+    card: { flex: 1, borderWidth: BORDER, paddingVertical: 0, paddingHorizontal: CARD_PADDING - BORDER },
+    face: { flexGrow: 1, paddingBottom: space.tight },
+    beside: { flex: 1, padding: CARD_PADDING },
 });

@@ -14,13 +14,13 @@ export default function RestDay({ club, standing }: RestDayProps): ReactElement 
     return (
         <View style={styles.row}>
             <TeamBadge team={club} />
-            <Label size={16} weight="semibold">
+            <Label size={15} weight="semibold">
                 {names.team(club)}
             </Label>
-            <Label size={12} muted style={styles.record}>
-                {standing && t('gameList.record', { replace: standing })}
+            <Label size={11} muted style={styles.record}>
+                {standing && t('standings.record', { replace: standing })}
             </Label>
-            <Label size={13} muted>
+            <Label size={13} weight="semibold" muted>
                 {t('gameList.pinned.noGame')}
             </Label>
         </View>
@@ -28,6 +28,6 @@ export default function RestDay({ club, standing }: RestDayProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
     record: { flexGrow: 1 },
 });

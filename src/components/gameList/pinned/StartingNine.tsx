@@ -8,7 +8,7 @@ import { space } from '@/styles';
 import { playerListed, type CardData } from '../cardData';
 import CardLine from '../CardLine';
 
-const SLOT_WIDTH = 108;
+const SLOT_WIDTH = 104;
 
 interface StartingNineProps {
     card: CardData;
@@ -20,7 +20,7 @@ export default function StartingNine({ card, side }: StartingNineProps): ReactEl
     const nine = card.game.startingNine?.[side];
     if (!nine?.length) return null;
     return (
-        <CardLine style={styles.grid}>
+        <CardLine isRuled style={styles.grid}>
             <Eyebrow style={styles.title}>{t('gameList.pinned.startingNine')}</Eyebrow>
             {nine.map(({ playerId, position }, index) => (
                 <View key={playerId} style={[styles.slot, { minWidth }]}>

@@ -1,7 +1,7 @@
 import { addDays, findClub, type Game, type Standing } from '@/domain';
 import { scorebook } from '@/domain/testing';
+import { CARP, GIANTS, LIONS, TIGERS } from '@/domain/testing/seasons';
 import { postseasonSeriesOf } from '../postseason';
-import { CARP, GIANTS, LIONS, TIGERS } from './seasons';
 
 const SCORES: Record<string, [number, number]> = { W: [1, 0], L: [0, 1], T: [1, 1] };
 

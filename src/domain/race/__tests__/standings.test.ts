@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { findClub, type Standing } from '@/domain';
-import { streakOf, type Result } from '../clubSeason';
-import { prospectOf, type Contender } from '../prospects';
-import { standingsOf, trendOf, type Season } from '../standings';
 import {
+    afterRounds,
+    ORDER,
+    playedInOrder,
     BAYSTARS,
     beats,
     CARP,
@@ -16,8 +16,11 @@ import {
     seasonOf,
     SWALLOWS,
     TIGERS,
-} from './seasons';
-import type { Pairing } from './seasons';
+} from '@/domain/testing/seasons';
+import type { Pairing } from '@/domain/testing/seasons';
+import { streakOf, type Result } from '../clubSeason';
+import { prospectOf, type Contender } from '../prospects';
+import { standingsOf, trendOf, type Season } from '../standings';
 
 const rowOf = (season: Season, teamId: string) => standingsOf(season).find((row) => row.teamId === teamId) as Standing;
 const placesOf = (season: Season, ...teamIds: string[]) => teamIds.map((id) => rowOf(season, id).place);
@@ -49,26 +52,6 @@ it('counts a streak across ties', () => {
     const streaks = [streakOf(['loss', 'win', 'tie', 'win', 'tie']), streakOf(['win', 'loss']), streakOf(['tie'])];
     expect(streaks).toEqual([2, -1, 0]);
 });
-
-/** The club that comes first in `order` wins each game; two that it does not name tie. */
-function playedInOrder(pairings: Pairing[], ...order: string[]): Result[] {
-    const rank = (id: string) => (order.includes(id) ? order.indexOf(id) : order.length);
-    return pairings.map((game) => {
-        const lead = rank(game.homeId) - rank(game.awayId);
-        return { ...game, winner: lead === 0 ? 'tie' : lead > 0 ? 'away' : 'home' };
-    });
-}
-
-const ORDER = [TIGERS, GIANTS, CARP, BAYSTARS, SWALLOWS, DRAGONS];
-function afterRounds(rounds: number, year = 2027): Season {
-    const pairings = pairingsOf(year);
-    const isPlayed = ({ date }: Pairing) => Number(date.slice(-2)) <= rounds;
-    return seasonOf(
-        playedInOrder(pairings.filter(isPlayed), ...ORDER),
-        pairings.filter((game) => !isPlayed(game)),
-        year
-    );
-}
 
 describe('the magic number', () => {
     it('lights once the nearest rival cannot catch up by its own wins, and falls to 0', () => {

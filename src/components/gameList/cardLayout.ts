@@ -1,0 +1,37 @@
+import type { Team } from '@/domain';
+import { names } from '@/locales';
+
+/** How a page's cards set out their teams. Widths are in points of unscaled text. */
+export interface CardLayout {
+    /** Inside the card's padding. */
+    width: number;
+    /** The teams face each other across the score, and are not one above the other. */
+    isFacing: boolean;
+}
+
+export const CARD_PADDING = 10;
+export const FACING = { middle: 72, score: 28, badge: 26, gap: 5 } as const;
+
+const LARGEST_NAME = 15;
+const SMALLEST_NAME = 11;
+const SMALLEST_FACING_NAME = 12;
+const WIDEST_RECORD = 70;
+// From U+2E80 on, characters are square. Latin letters and figures average well under this.
+const SQUARE = /[\u2e80-\uffff]/;
+const NARROW_SHARE = 0.58;
+
+/** An estimate, so that a card is laid out in one pass and never measured. */
+export const textWidth = (text: string, size: number): number =>
+    [...text].reduce((width, character) => width + size * (SQUARE.test(character) ? 1 : NARROW_SHARE), 0);
+
+/** The size at which a name stays on one line. */
+export const nameSize = (name: string, room: number): number =>
+    Math.max(SMALLEST_NAME, Math.min(LARGEST_NAME, Math.floor(room / textWidth(name, 1))));
+
+export const facingRoom = (width: number): number => (width - FACING.middle) / 2 - FACING.score - FACING.badge - FACING.gap;
+
+/** All of a page's cards look alike, so one long name stacks them all. */
+export function canFace(teams: Team[], width: number): boolean {
+    const room = facingRoom(width);
+    return room >= WIDEST_RECORD && teams.every((team) => nameSize(names.team(team), room) >= SMALLEST_FACING_NAME);
+}

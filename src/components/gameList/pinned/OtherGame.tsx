@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Label, OutcomeMark, Tappable } from '@/components/common';
+import { otherSide, outcomeFor, scoreOf, sideOfTeam, type Game, type Team } from '@/domain';
+import { dates, names, t } from '@/locales';
+import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { openGame, teamListed } from '../cardData';
+import { Mention } from '../CardLine';
+
+interface OtherGameProps {
+    club: Team;
+    game: Game;
+    teams: Team[];
+    /** The list's date. */
+    date: string;
+    isNext?: boolean;
+}
+
+/** "Jul 9 ○ **Win 5–3** at Giants", or "Next **Jul 11 14:00** vs Carp". A past day's card tells no later result. */
+export default function OtherGame({ club, game, teams, date, isNext }: OtherGameProps): ReactElement {
+    const { colors } = useAppTheme();
+    const side = sideOfTeam(game, club.id) ?? 'home';
+    const opponent = teamListed({ game, teams }, otherSide(side));
+    const outcome = isNext ? null : outcomeFor(game, side);
+    const lead = isNext ? t('gameList.pinned.next') : dates.shortDay(game.date, date);
+    const score = {
+        outcome: outcome && t(`common.outcome.${outcome}`),
+        ours: scoreOf(game, side),
+        theirs: scoreOf(game, otherSide(side)),
+    };
+    const start = `${dates.shortDay(game.startTime ?? game.date, date)} ${dates.time(game.startTime)}`;
+    const gist = isNext ? start : outcome ? t('gameList.pinned.result', score) : t('common.status.final');
+    const place = { team: opponent && names.team(opponent), park: names.wording(game.park) };
+    const tail = t(`gameList.pinned.${place.park ? 'atPark' : 'meeting'}.${side}`, place);
+    return (
+        <Tappable
+            // In Japanese the result is only a drawn mark.
+            aria-label={[lead, outcome ? t('gameList.pinned.spokenResult', score) : gist, tail].join(' ')}
+            onPress={() => openGame(game)}
+            style={[styles.row, { borderTopColor: colors.outlineVariant }]}
+        >
+            <Label size={12} muted>
+                {lead}
+            </Label>
+            <View style={styles.gist}>
+                {outcome && <OutcomeMark outcome={outcome} />}
+                <Mention name={gist} />
+                <Label size={12} muted style={styles.tail}>
+                    {tail}
+                </Label>
+            </View>
+            <Icon name="chevronRight" size={14} />
+        </Tappable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: MIN_TARGET, borderTopWidth: 1 },
+    gist: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+    tail: { flexShrink: 1 },
+});

@@ -1,0 +1,49 @@
+import { useCallback, useMemo, useState } from 'react';
+import { addDays, type DayDocument } from '@/domain';
+import { useDay, useLiveDocument, type LiveDocument } from '@/hooks';
+import { standingsResource, summaryResource } from '@/state';
+import type { ListedDay } from './cardData';
+import type { ListRoute } from './useListRoute';
+
+/** Until a new today can be had, the day before stays: as midnight passes, or on opening the app with no connection. */
+function useDayOrEve({ date, isToday }: ListRoute, isCovered: boolean): LiveDocument<DayDocument> {
+    const day = useDay(date, isCovered);
+    const [lastShown, setLastShown] = useState<{ date: string; isToday: boolean }>();
+    if (day.document && (lastShown?.date !== date || lastShown.isToday !== isToday)) setLastShown({ date, isToday });
+
+    const eveDate = lastShown?.isToday && lastShown.date < date ? lastShown.date : day.error && addDays(date, -1);
+    const eve = useDay(isToday && !day.document ? eveDate : null, isCovered);
+    return eve.document ? eve : day;
+}
+
+interface Listed {
+    day: LiveDocument<DayDocument>;
+    latest?: ListedDay;
+    refresh: () => Promise<unknown>;
+}
+
+/** The day's games, with the standings and the pinned club's summary as of that day. */
+export function useListedDay(route: ListRoute, teamId: string | undefined, isCovered: boolean): Listed {
+    const day = useDayOrEve(route, isCovered);
+    const date = day.document?.date ?? route.date;
+    const history = useLiveDocument(
+        useMemo(() => standingsResource(date), [date]),
+        isCovered
+    );
+    const summary = useLiveDocument(
+        useMemo(() => (teamId ? summaryResource(teamId, date) : null), [teamId, date]),
+        isCovered
+    );
+    const [refreshDay, refreshHistory, refreshSummary] = [day.refresh, history.refresh, summary.refresh];
+    return {
+        day,
+        latest: useMemo(
+            () => day.document && { day: day.document, history: history.document, summary: summary.document },
+            [day.document, history.document, summary.document]
+        ),
+        refresh: useCallback(
+            () => Promise.all([refreshDay(), refreshHistory(), refreshSummary()]),
+            [refreshDay, refreshHistory, refreshSummary]
+        ),
+    };
+}

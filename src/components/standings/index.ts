@@ -1,0 +1,3 @@
+export { raceNewsOf, recordText, type RaceNews } from './raceText';
+export { default as StandingsScreen } from './StandingsScreen';
+export { default as StandingsTable } from './StandingsTable';
