@@ -14,10 +14,10 @@ export {
     pushTokenChanged,
 } from './preferences/preferencesSlice';
 export { previewPath, usePreviewQuery } from './previews/previewsApi';
-export * from './scores/historyApi';
 export * from './scores/resources';
 export type { WatchedDocument } from './scores/scoresSlice';
 export * from './scores/watching';
+export * from './standings/calendarApi';
 export * from './standings/standingsResources';
 export { historyPath, linesBefore } from './stats/statsApi';
 export * from './store';

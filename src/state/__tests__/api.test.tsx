@@ -2,13 +2,14 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { scorebook } from '@/domain/testing';
 import { callBackend } from '@/services/http';
-import { createAppStore, dayResource, delayChosen, signOut, useDayHistoryQuery, useMvpPollQuery, watchDocument } from '..';
+import { createAppStore, dayResource, delayChosen, signOut, useTeamCalendarQuery, useMvpPollQuery, watchDocument } from '..';
 
 jest.mock('@/services/http');
 
 const backend = jest.mocked(callBackend);
 const transport = { load: jest.fn(), listen: jest.fn(() => () => undefined) };
 const DATE = '2027-07-10';
+const MONTH = '2027-07';
 
 async function show<Result extends { currentData?: unknown }>(useQuery: () => Result) {
     const store = createAppStore(transport);
@@ -24,17 +25,17 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 it('drops a reply as soon as the delay changes, and asks again at the new one', async () => {
-    const { store, result } = await show(() => useDayHistoryQuery({ date: DATE }));
-    expect(result.current.currentData).toEqual({ date: DATE, delay: 0 });
+    const { store, result } = await show(() => useTeamCalendarQuery({ teamId: 'npb-5', month: MONTH }));
+    expect(result.current.currentData).toEqual({ month: MONTH, delay: 0 });
 
     act(() => void store.dispatch(delayChosen(30)));
     expect(result.current.currentData).toBeUndefined();
     await act(() => jest.advanceTimersByTimeAsync(100));
-    expect(result.current.currentData).toEqual({ date: DATE, delay: 30 });
+    expect(result.current.currentData).toEqual({ month: MONTH, delay: 30 });
 });
 
-it('reads the standings again when a game of the day ends, and not when it only goes on', async () => {
-    const { store } = await show(() => useDayHistoryQuery({ date: DATE }));
+it('reads a calendar again when a game of the day ends, and not when it only goes on', async () => {
+    const { store } = await show(() => useTeamCalendarQuery({ teamId: 'npb-5', month: MONTH }));
     const { game } = scorebook().scored();
     let revision = 0;
     async function requestsAfter(change: object) {

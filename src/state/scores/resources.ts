@@ -19,7 +19,7 @@ export interface Resource<Document> {
     invalidates?: { tag: CacheTag; keyOf: (document: Document) => string };
 }
 
-/** What the standings and a club's summary take from a day. */
+/** What a calendar and a game's preview take from a day. */
 const resultsOf = ({ epoch, games }: DayDocument): string =>
     JSON.stringify([epoch, games.filter(isTopTeamGame).map((game) => [game.id, outcomeFor(game, 'home'), game.probableStarters])]);
 
