@@ -19,6 +19,13 @@ async function listen(page: Page, server: TestServer, settings: object) {
     await isListening;
 }
 
+/** A change of items moves the app to another list. */
+async function setItem(page: Page, key: NotifKey, isOn: boolean) {
+    const isListening = page.waitForResponse(/\/alerts/);
+    await toggle(page, key).setChecked(isOn);
+    await isListening;
+}
+
 test("the favorite team's notifications are disabled on a fresh install", async ({ page, server }) => {
     await page.goto(`${server.url}/menu/notifications`);
     await expect(page.getByRole('switch', { name: 'Runs scored', exact: true })).toBeDisabled();
@@ -28,14 +35,28 @@ test("the favorite team's notifications are disabled on a fresh install", async 
 test('only the alert that is on arrives, and tapping it opens its game', async ({ page, server }) => {
     await listen(page, server, { notif: { fav_pitching_change: true } });
     await expect(toggle(page, 'fav_runs_scored')).toBeChecked();
-    await toggle(page, 'fav_pitching_change').uncheck();
-    await toggle(page, 'fav_game_start').uncheck();
+    await setItem(page, 'fav_pitching_change', false);
+    await setItem(page, 'fav_game_start', false);
 
     const book = scorebook().time(server.clock.now).outs(1).substitute('home', 'pitcher', 'p2').homeRuns(1);
     await server.feed(book.record());
-    await expect(banners(page)).toHaveText([/Runs scored.*Tigers 1–0 Giants/]);
+    await expect(banners(page)).toHaveText([/Runs scored.*Solo home run by Sano · Tigers 1–0 Giants/]);
     await banners(page).click();
     await expect(page).toHaveURL(new RegExp(`/game/${book.id}`));
+
+    await server.feed(book.homeRuns(1).record());
+    await fireAlert(server, 'fav_runs_scored');
+    await expect(banners(page).first(), 'the first is about another game').toContainText('Two-run homer');
+});
+
+test('in a burst every alert is shown, three at a time', async ({ page, server }) => {
+    await page.clock.install();
+    await listen(page, server, { notif: only('general_news') });
+    const notices = [1, 2, 3, 4, 5].map((number) => ({ id: `n${number}`, key: 'general_news', text: { en: `Story ${number}` } }));
+    await server.post('/feed/notices', { notices });
+    await expect(banners(page)).toHaveText([/Story 1/, /Story 2/, /Story 3/]);
+    await page.clock.fastForward(8000);
+    await expect(banners(page)).toHaveText([/Story 4/, /Story 5/]);
 });
 
 test('denied permission shows a banner with a settings link', async ({ page, context, server }) => {
@@ -63,9 +84,9 @@ for (const [group, keys] of Object.entries(NOTIF_GROUPS)) {
             return [...new Set(titles)];
         }
         for (const key of keys) {
-            await toggle(page, key).check();
+            await setItem(page, key, true);
             expect(await titlesAfterFiring(key), `${key} on`).toEqual([words.items[key]]);
-            await toggle(page, key).uncheck();
+            await setItem(page, key, false);
             expect(await titlesAfterFiring(key), `${key} off`).toEqual([]);
         }
     });

@@ -41,6 +41,14 @@ test('a failed message is sent again unchanged after a restart, and success clea
     await expect(message(page)).toHaveValue('');
 });
 
+test("a gateway's own 200 is a failure, and the draft is kept", async ({ page, server }) => {
+    await page.route(`${server.url}/feedback`, (route) => route.fulfill({ json: { id: 'request-7' } }));
+    await send(page);
+    await expect(page.getByText("Your feedback couldn't be sent.")).toBeVisible();
+    await page.reload();
+    await expect(message(page)).toHaveValue(TEXT);
+});
+
 test('a short message and a wrong address are explained, and nothing is sent', async ({ page }) => {
     await message(page).fill('Too short');
     await page.getByRole('textbox', { name: 'Reply address' }).fill('nobody');

@@ -23,6 +23,18 @@ test('a video that fails says so, and plays after Retry', async ({ page, server 
     await expect.poll(() => secondsPlayed(page)).toBeGreaterThan(0);
 });
 
+test('a host that stays silent leads to Retry', async ({ page, server }) => {
+    await server.feed(scorebook({ id: 'one' }).record());
+    const url = `${server.url}/demo/clip.mp4`;
+    await server.post('/feed/videos', { videos: [{ id: 'clip', gameId: 'one', kind: 'highlight', title: 'Walk-off', url }] });
+    await page.route(url, () => undefined);
+    await page.clock.install();
+    await page.goto(`${server.url}/game/one/video/clip`, { waitUntil: 'domcontentloaded' });
+    await expect(page.locator('video')).toBeAttached();
+    await page.clock.fastForward(15_000);
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
 test('a stream plays in the app, and a stream page opens in the browser', async ({ page, context, server }) => {
     await server.feed({ ...scorebook({ id: 'final', genre: 'highschool' }).record(), details: { hasLiveStream: true } });
     const stream = { gameId: 'final', kind: 'stream' };

@@ -16,8 +16,8 @@ async function openVote(page: Page, server: TestServer, minutesSinceEnd: number)
 
 async function chooseAfterSigningIn(page: Page, server: TestServer) {
     await openVote(page, server, 29);
-    await page.getByRole('radio').first().click();
     await button(page, 'Sign in anonymously to vote').click();
+    await page.getByRole('radio').first().click();
     await expect(button(page, 'Submit')).toBeEnabled();
 }
 
@@ -52,7 +52,7 @@ test('31 minutes after the end there are results only', async ({ page, server })
     await expect(page.getByRole('button', { name: /Submit|Change my vote/ })).toHaveCount(0);
 });
 
-test('a vote that comes too late leads to the results', async ({ page, server }) => {
+test('a vote that comes too late says that it was not counted, above the results', async ({ page, server }) => {
     await chooseAfterSigningIn(page, server);
     // Any sooner, and a poll could close the ballot before the click.
     await page.route(/\/mvp$/, (route) => {
@@ -60,7 +60,20 @@ test('a vote that comes too late leads to the results', async ({ page, server })
         return route.continue();
     });
     await button(page, 'Submit').click();
+    await expect(page.getByText("The vote that you just sent wasn't counted.")).toBeVisible();
     await expect(page.getByText('No votes were cast.')).toBeVisible();
+});
+
+test("a gateway's 200 is no sign-in, and a saved vote shows although every later read fails", async ({ page, server }) => {
+    await openVote(page, server, 1);
+    await page.getByRole('radio').first().click();
+    await page.route(/auth\/anonymous/, (route) => route.fulfill({ json: { ok: true } }), { times: 1 });
+    await button(page, 'Sign in anonymously to vote').click();
+    await expect(page.getByText("Your vote couldn't be sent.")).toBeVisible();
+
+    await page.route(/\/mvp\?/, (route) => route.abort());
+    await button(page, 'Sign in anonymously to vote').click();
+    await expect(page.getByTestId('mvp-result')).toHaveText([/Your vote100%/]);
 });
 
 test('offline, a vote says so and sends nothing', async ({ page, server, context }) => {
@@ -109,13 +122,12 @@ test('the vote opens after a 3-3 tie, and a starter who batted on after being re
     await expect(page.getByRole('radio', { name: 'Ren Nomura' })).toContainText(/5\S*\sIP · 3\sR · 0-for-4/);
     await page.getByRole('radio', { name: 'Ren Nomura' }).click();
     await button(page, 'Sign in anonymously to vote').click();
-    await button(page, 'Submit').click();
     await expect(page.getByTestId('mvp-result')).toHaveText([/Ren Nomura.*100%/]);
 });
 
 for (const [kind, body] of [
     ['is not JSON', '<h1>Wi-Fi sign-in</h1>'],
-    ['breaks the screen', '{"status":"closed"}'],
+    ['breaks the screen', '{"status":"closed","results":1}'],
 ]) {
     test(`Retry recovers at once from a reply that ${kind}`, async ({ page, server }) => {
         await page.route(/games\/test-1\/mvp/, (route) => route.fulfill({ body }), { times: 1 });

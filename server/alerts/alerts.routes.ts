@@ -1,13 +1,23 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { gameAlertsOf, isTeamItem, type Alert, type Notice } from '@/domain';
+import { gameAlertsOf, isTeamItem, TOPICS, type Alert, type Notice } from '@/domain';
 import { noticeBatchSchema } from '@/domain/schemas';
 import type { Feature, ServerContext } from '../context';
 import { requireGames } from '../games/requireGames';
 import { delaySchema, parseInput } from '../http';
-import { readAlerts, storeAlerts } from './alerts.service';
+import { AlertLists } from './alertList';
+import { storeAlerts } from './alerts.service';
+import { schoolDayAlerts } from './schoolDay.service';
 
-const querySchema = z.object({ after: z.coerce.number().int().min(0).default(0), delay: delaySchema });
+const topicsSchema = z
+    .string()
+    .transform((list) => [...new Set(list.split(','))].sort())
+    .refine((topics) => topics.every((topic) => TOPICS.has(topic)), 'must be items, such as general_news,fav_runs_scored.npb-5');
+const querySchema = z.object({
+    after: z.coerce.number().int().min(0).default(0),
+    topics: topicsSchema.optional(),
+    delay: delaySchema,
+});
 
 function alertOf({ id, key, text, teamId: club, gameId }: Notice): Alert {
     const teamId = (isTeamItem(key) && club) || null;
@@ -15,8 +25,9 @@ function alertOf({ id, key, text, teamId: club, gameId }: Notice): Alert {
     return { id: ['', key, teamId, id].join(':'), key, teamId, gameId: gameId ?? null, text };
 }
 
-/** Alerts from the games and notices from editors, in one live document. */
+/** Alerts from the games and notices from editors. Fans with the same topics and delay share one live document. */
 export function alertsFeature(context: ServerContext): Feature {
+    const lists = new AlertLists(context);
     return {
         router: Router().post('/feed/notices', async (request, response) => {
             const { notices } = parseInput(noticeBatchSchema, request.body);
@@ -26,14 +37,19 @@ export function alertsFeature(context: ServerContext): Feature {
         }),
         documents(path, query) {
             if (path !== '/alerts') return null;
-            const { after, delay } = parseInput(querySchema, query);
-            return { key: `alerts ${after} ${delay}`, topic: 'alerts', read: () => readAlerts(context, after, delay) };
+            const wanted = parseInput(querySchema, query);
+            return {
+                key: `alerts ${wanted.after} ${wanted.delay} ${wanted.topics}`,
+                topic: 'alerts',
+                read: () => lists.read(wanted),
+            };
         },
         arrivalTimes: [['alerts', 'created_at']],
         counters: [['alerts', async (db) => (await db.selectFrom('alerts_head').selectAll().executeTakeFirstOrThrow()).position]],
-        onGamesChanged({ db, changes, now }) {
+        async onGamesChanged(batch) {
+            const { db, changes, now } = batch;
             const alerts = changes.flatMap((change) => gameAlertsOf({ ...change, now }));
-            return storeAlerts(db, alerts, now);
+            await storeAlerts(db, [...alerts, ...(await schoolDayAlerts(batch))], now);
         },
     };
 }

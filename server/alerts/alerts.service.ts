@@ -1,5 +1,4 @@
-import { ALERT_LIFE_MS, type Alert, type AlertList, type Delay } from '@/domain';
-import type { ServerContext, Timed } from '../context';
+import { topicOf, type Alert } from '@/domain';
 import { rowChunks, selectIn, type Db } from '../db';
 
 /** Far longer than an alert is shown, since its row is what keeps it from being told twice. */
@@ -21,6 +20,7 @@ export async function storeAlerts(db: Db, alerts: Alert[], now: number): Promise
     const rows = [...unseen.values()].map((alert, index) => ({
         id: alert.id,
         position: first + index,
+        topic: topicOf(alert.key, alert.teamId),
         created_at: now,
         alert: JSON.stringify(alert),
     }));
@@ -35,30 +35,4 @@ export async function storeAlerts(db: Db, alerts: Alert[], now: number): Promise
         .deleteFrom('alerts')
         .where('created_at', '<', now - KEPT_MS)
         .execute();
-}
-
-/** The revision is the sum of where the recent alerts begin and end, so it rises as one comes and as one goes. */
-export async function readAlerts({ db, clock, epoch }: ServerContext, after: number, delay: Delay): Promise<Timed<AlertList>> {
-    const delayMs = delay * 1000;
-    const shownUntil = Math.floor(clock()) - delayMs;
-    const head = await db.selectFrom('alerts_head').select('position').executeTakeFirstOrThrow();
-    const rows = await db
-        .selectFrom('alerts')
-        .selectAll()
-        .where('created_at', '>', shownUntil - ALERT_LIFE_MS)
-        .execute();
-    rows.sort((a, b) => a.position - b.position);
-
-    // The cursor stops at the first one held back, since times need not rise with positions.
-    const heldBack = delay > 0 ? rows.find((row) => row.created_at > shownUntil) : undefined;
-    const cursor = Math.min(head.position, (heldBack?.position ?? Infinity) - 1);
-    const recent = rows.filter(({ position }) => position <= cursor);
-    const alerts = recent
-        .filter(({ position }) => position > after)
-        .map(({ position, alert }) => ({ ...JSON.parse(alert), position }));
-    const [oldest] = recent;
-    return {
-        value: { epoch, revision: cursor + (oldest ? oldest.position - 1 : cursor), cursor, alerts },
-        expiresAt: Math.min(heldBack?.created_at ?? Infinity, (oldest?.created_at ?? Infinity) + ALERT_LIFE_MS) + delayMs,
-    };
 }

@@ -14,7 +14,7 @@ const onceEach = <Item extends { id: string }>(items: Item[]): Item[] => [
 ];
 
 /**
- * A day's revision is the sum of the revisions of every game that it has ever held. That rises with each change at any delay,
+ * A day's revision is the sum of the revisions of every game that it has ever held, plus one for each. That rises with each change at any delay,
  * and is the same on every server, with no counter to keep.
  */
 export async function readDay(
@@ -40,7 +40,7 @@ export async function readDay(
     return {
         value: {
             epoch: context.epoch,
-            revision: visible.value.reduce((sum, { revision }) => sum + revision, 0),
+            revision: visible.value.reduce((sum, { revision }) => sum + revision + 1, 0),
             date,
             games: listings.map(({ game }) => game),
             teams: onceEach(listings.flatMap(({ teams }) => teams)),

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { DELAYS, type Delay } from '@/domain';
+import { DELAYS, scoreGame, type Delay, type HeadedRecord } from '@/domain';
 import type { Clock, GameReader, ScoredRevision, Listing, Timed } from '../context';
 import { selectIn, type Db, type Tables } from '../db';
 import { notFound } from '../http';
@@ -11,6 +11,17 @@ const CACHED_LISTINGS = 3000;
 
 export const HEAD_COLUMNS = ['games.id', 'games.revision', 'games.arrived_at', 'games.first_listed_revision'] as const;
 type Head = Pick<Tables['games'], 'id' | 'revision' | 'arrived_at' | 'first_listed_revision'>;
+
+interface VisibleRevision extends GameRevision {
+    /** The game was first listed in the next revision, which is still held back. */
+    isUnknownYet?: boolean;
+}
+
+/** A game as a delayed fan sees it before anything that came with it is due: its teams and start, and no score or play. */
+function withHeaderAlone({ id, header }: HeadedRecord, revision: number): ScoredRevision {
+    const record = { id, header };
+    return { revision, record, scored: scoreGame(record) };
+}
 
 /** Reads games as they stand, or as they stood some seconds ago. */
 export class GamesService implements GameReader {
@@ -35,8 +46,8 @@ export class GamesService implements GameReader {
         return { value: ids.flatMap((id) => byId.get(id) ?? []), expiresAt };
     }
 
-    /** The last revision of each game that has waited out the delay, or else the first that had a header. */
-    async visibleRevisions(heads: Head[], delay: Delay): Promise<Timed<GameRevision[]>> {
+    /** The last revision of each game that has waited out the delay, or else the one before it was listed. */
+    async visibleRevisions(heads: Head[], delay: Delay): Promise<Timed<VisibleRevision[]>> {
         const delayMs = delay * 1000;
         const cutoff = Math.floor(this.clock()) - delayMs;
         const recent = heads.filter((head) => delay > 0 && head.arrived_at > cutoff).map(({ id }) => id);
@@ -51,21 +62,24 @@ export class GamesService implements GameReader {
                 ])
                 .where('change.game_id', 'in', ids)
                 .where('change.arrived_at', '>', cutoff)
-                .whereRef('change.revision', '>', 'games.first_listed_revision')
+                .whereRef('change.revision', '>=', 'games.first_listed_revision')
                 .groupBy('games.id')
                 .execute()
         );
         const lastVisible = new Map(heldBack.map(({ id, revision }) => [id, revision - 1]));
         return {
-            value: heads.map(({ id, revision }) => ({ id, revision: lastVisible.get(id) ?? revision })),
+            value: heads.map(({ id, revision: latest, first_listed_revision: firstListed }) => {
+                const revision = lastVisible.get(id) ?? latest;
+                return { id, revision, isUnknownYet: revision < (firstListed ?? 0) };
+            }),
             expiresAt: Math.min(...heldBack.map(({ arrivedAt }) => arrivedAt + delayMs)),
         };
     }
 
     /** By game id. Only a revision that is neither cached nor the latest has to be folded. */
-    async listingsAt(wanted: GameRevision[]): Promise<Map<string, Listing>> {
+    async listingsAt(wanted: VisibleRevision[]): Promise<Map<string, Listing>> {
         const found = new Map<string, Listing>();
-        const missing = new Map<string, GameRevision>();
+        const missing = new Map<string, VisibleRevision>();
         const take = (game: GameRevision, listing: Listing): void => {
             this.cachedListings.set(keyOf(game), listing);
             found.set(game.id, listing);
@@ -98,11 +112,15 @@ export class GamesService implements GameReader {
         );
     }
 
-    private async statesAt(wanted: GameRevision[]): Promise<ScoredRevision[]> {
-        return [...(await this.gameStore.load(this.db, wanted)).values()].flatMap((storedGame) => {
+    private async statesAt(wanted: VisibleRevision[]): Promise<ScoredRevision[]> {
+        const listed = wanted.map(({ id, revision, isUnknownYet }) => ({ id, revision: isUnknownYet ? revision + 1 : revision }));
+        const storedGames = await this.gameStore.load(this.db, listed);
+        return wanted.flatMap(({ id, revision, isUnknownYet }) => {
+            const storedGame = storedGames.get(id);
+            if (!storedGame?.record) return [];
             this.gameStore.keep(storedGame);
-            const { revision, record } = storedGame;
-            return record ? [{ revision, record, scored: scoredOf(storedGame, record) }] : [];
+            const { record } = storedGame;
+            return [isUnknownYet ? withHeaderAlone(record, revision) : { revision, record, scored: scoredOf(storedGame, record) }];
         });
     }
 }

@@ -1,4 +1,6 @@
+import { createHmac } from 'node:crypto';
 import { Router, type Request, type RequestHandler } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
 import type { Delay, ScoredGame } from '@/domain';
 import { mvpVoteSchema } from '@/domain/schemas';
 import { userOf } from '../auth/auth.routes';
@@ -12,6 +14,12 @@ export function votesFeature(context: ServerContext): Feature {
     async function gameOf(request: Request, delay: Delay): Promise<ScoredGame> {
         const { value } = await context.games.state(parseInput(idParamsSchema, request.params).id, delay);
         return value.scored;
+    }
+
+    /** A household's IPv6 addresses count as one. The hash differs from game to game, so it follows nobody. */
+    function addressOf(request: Request, gameId: string): string {
+        const hash = createHmac('sha256', context.secret).update(`${gameId} ${ipKeyGenerator(request.ip ?? '')}`);
+        return hash.digest('base64url').slice(0, 16);
     }
 
     const requireUser: RequestHandler = (request, response, next) => {
@@ -32,8 +40,16 @@ export function votesFeature(context: ServerContext): Feature {
         .post(requireUser, limitByUser, readJson(context.limits.voteBodyBytes), async (request, response) => {
             const { playerId } = parseInput(mvpVoteSchema, request.body);
             const scored = await gameOf(request, 0);
-            await castVote(context, scored, response.locals.userId, playerId);
+            await castVote(context, scored, {
+                userId: response.locals.userId,
+                playerId,
+                address: addressOf(request, scored.game.id),
+            });
             response.json(await readPoll(context, scored, response.locals.userId));
         });
-    return { router, onGamesChanged: noteEnds, gameTables: ['mvp_votes', 'mvp_tallies', 'seen_ends'] };
+    return {
+        router,
+        onGamesChanged: noteEnds,
+        gameTables: ['mvp_votes', 'mvp_tallies', 'mvp_addresses', 'mvp_address_tallies', 'seen_ends'],
+    };
 }

@@ -1,10 +1,17 @@
 import { ballotOf, isSeenToEnd, SIDES, type Game, type MvpPoll, type ScoredGame } from '@/domain';
 import type { ChangedBatch, ServerContext } from '../context';
-import type { Db, Tables } from '../db';
+import type { Db } from '../db';
 import { ApiError, invalid } from '../http';
-import { withPercentages } from './percentages';
+import { fairCount, FREE_VOTES_PER_ADDRESS } from './fairCount';
+import { storeVote } from './storeVote';
 
 const OPEN_FOR_MS = 30 * 60_000;
+
+interface Vote {
+    userId: string;
+    playerId: string;
+    address: string;
+}
 
 const candidatesOf = (scored: ScoredGame): string[] => SIDES.flatMap((side) => ballotOf(scored, side));
 
@@ -44,7 +51,17 @@ export async function readPoll({ db, clock }: ServerContext, scored: ScoredGame,
         .select(['player_id as playerId', 'votes'])
         .where('game_id', '=', scored.game.id)
         .where('player_id', 'in', candidates)
-        .where('votes', '>', 0)
+        .execute();
+    const crowdedAddresses = db
+        .selectFrom('mvp_addresses')
+        .select('address')
+        .where('game_id', '=', scored.game.id)
+        .where('votes', '>', FREE_VOTES_PER_ADDRESS);
+    const crowded = await db
+        .selectFrom('mvp_address_tallies')
+        .select(['address', 'player_id as playerId', 'votes'])
+        .where('game_id', '=', scored.game.id)
+        .where('address', 'in', crowdedAddresses)
         .execute();
     const choices = db
         .selectFrom('mvp_votes')
@@ -52,47 +69,25 @@ export async function readPoll({ db, clock }: ServerContext, scored: ScoredGame,
         .where('game_id', '=', scored.game.id)
         .where('player_id', 'in', candidates);
     const own = userId === null ? undefined : await choices.where('user_id', '=', userId).executeTakeFirst();
-    const totalVotes = counts.reduce((sum, count) => sum + count.votes, 0);
-    return { ...window, totalVotes, results: withPercentages(counts, totalVotes), myVote: own?.player_id ?? null };
-}
-
-async function storeVote(db: Db, vote: Omit<Tables['mvp_votes'], 'replaced_id'>): Promise<void> {
-    // One statement reads and replaces the earlier choice, so two votes at once cannot both take it back.
-    const { replaced_id: replacedId } = await db
-        .insertInto('mvp_votes')
-        .values(vote)
-        .onConflict((conflict) =>
-            conflict
-                .columns(['game_id', 'user_id'])
-                .doUpdateSet(({ ref }) => ({ ...vote, replaced_id: ref('mvp_votes.player_id') }))
-        )
-        .returning('replaced_id')
-        .executeTakeFirstOrThrow();
-    if (replacedId === vote.player_id) return;
-
-    const moves = [{ game_id: vote.game_id, player_id: vote.player_id, votes: 1 }];
-    if (replacedId) moves.push({ game_id: vote.game_id, player_id: replacedId, votes: -1 });
-    // In one order for everyone, or two opposite changes of mind could deadlock.
-    moves.sort((a, b) => (a.player_id < b.player_id ? -1 : 1));
-    await db
-        .insertInto('mvp_tallies')
-        .values(moves)
-        .onConflict((conflict) =>
-            conflict
-                .columns(['game_id', 'player_id'])
-                .doUpdateSet((row) => ({ votes: row('mvp_tallies.votes', '+', row.ref('excluded.votes')) }))
-        )
-        .execute();
+    const counted = fairCount(
+        counts,
+        crowded.filter(({ playerId }) => candidates.includes(playerId))
+    );
+    return { ...window, ...counted, myVote: own?.player_id ?? null };
 }
 
 /** Replaces the user's earlier vote, if any. */
-export async function castVote({ db, clock }: ServerContext, scored: ScoredGame, userId: string, playerId: string): Promise<void> {
+export async function castVote(
+    { db, clock }: ServerContext,
+    scored: ScoredGame,
+    { userId, playerId, address }: Vote
+): Promise<void> {
     const now = clock();
     const { status } = await windowOf(db, scored.game, now);
     if (status === 'not_final') throw new ApiError(403, 'game_not_final', 'Voting opens when the game is final.');
     if (status === 'closed') throw new ApiError(403, 'voting_closed', 'Voting closed 30 minutes after the game ended.');
     if (!candidatesOf(scored).includes(playerId)) throw invalid('playerId', 'did not appear in this game');
 
-    const vote = { game_id: scored.game.id, user_id: userId, player_id: playerId, created_at: now };
+    const vote = { game_id: scored.game.id, user_id: userId, player_id: playerId, address, created_at: now };
     await db.transaction().execute((transaction) => storeVote(transaction, vote));
 }

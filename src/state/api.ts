@@ -3,13 +3,20 @@ import type { AxiosRequestConfig } from 'axios';
 import type { Settings } from '@/db';
 import { callBackend, type ApiProblem } from '@/services';
 
+interface ApiRequest extends AxiosRequestConfig {
+    /** A field that the backend's reply always has. A gateway's own 200 lacks it, and counts as a failure. */
+    expects?: string;
+}
+
 /**
  * Every query is read at the fan's delay, unless its own `params` name one. The store empties the cache when the delay changes,
  * so screens read a query's `currentData`: its `data` would keep the reply from before.
  */
-const baseQuery: BaseQueryFn<AxiosRequestConfig, unknown, ApiProblem> = (request, { type, signal, getState }) => {
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiProblem> = async ({ expects, ...request }, { type, signal, getState }) => {
     const { delay } = (getState() as { preferences: Settings }).preferences;
-    return callBackend({ ...request, signal, params: type === 'query' ? { delay, ...request.params } : request.params });
+    const params = type === 'query' ? { delay, ...request.params } : request.params;
+    const reply = await callBackend<Record<string, unknown> | null>({ ...request, signal, params });
+    return expects && !reply.error && !reply.data?.[expects] ? { error: { kind: 'unreachable' } } : reply;
 };
 
 /** Each topic adds its calls with `injectEndpoints`. A call is an axios request, and its error an `ApiProblem`. */

@@ -9,6 +9,8 @@ import * as alerts from './006_alerts';
 import * as writers from './007_writers';
 import * as historyColumns from './008_history_columns';
 import * as seasonNews from './009_season_news';
+import * as alertTopics from './010_alert_topics';
+import * as voteAddresses from './011_vote_addresses';
 
 const MIGRATIONS: Record<string, Migration> = {
     '001_games': games,
@@ -20,6 +22,8 @@ const MIGRATIONS: Record<string, Migration> = {
     '007_writers': writers,
     '008_history_columns': historyColumns,
     '009_season_news': seasonNews,
+    '010_alert_topics': alertTopics,
+    '011_vote_addresses': voteAddresses,
 };
 
 export const newerRelease = (): Error =>

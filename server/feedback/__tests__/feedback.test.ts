@@ -50,6 +50,15 @@ describe('feedback', () => {
         expect(await stored()).toHaveLength(2);
     });
 
+    it('refuses piles of combining marks, on a few letters or on many', async () => {
+        const texts = [
+            `a${'\u0301'.repeat(4900)}`.repeat(10),
+            `a${'\u0301'.repeat(24)}`.repeat(2000),
+            `a${'\u20d0'.repeat(15)}`.repeat(2000),
+        ];
+        for (const text of texts) expect((await send({ text })).status).toBe(400);
+    });
+
     it.each([FAMILY, '🇯🇵', '👍🏽', '1️⃣', '⚾️', '𠮷', 'か\u3099', 'ｶﾞ', '葛\u{E0100}', '한'.normalize('NFD'), 'क्षि'])(
         'counts %s as one character',
         (character) => {

@@ -31,12 +31,24 @@ describe('a delay', () => {
         expect(await runsSeen(120)).toEqual([0, 0, 0]);
     });
 
-    it('gives a game that was unknown then as it first arrived with a header', async () => {
+    it('gives a game that was unknown then with its teams and start, and no score or play', async () => {
         const book = scorebook().homeRuns(1);
         await server.feed({ id: book.id, details: { attendance: 100 } });
         await server.feed(book.record());
         await server.feed(book.homeRuns(1).record());
-        expect(await runsSeen(120)).toEqual([1, 1, 1]);
+        wait(119.999);
+        expect(await runsSeen(120)).toEqual([null, null, undefined]);
+        wait(0.001);
+        expect(await runsSeen(120)).toEqual([2, 2, 2]);
+    });
+
+    it("raises the day's revision both when such a game is listed and when its score is due", async () => {
+        const revisionNow = async () => (await server.get<DayDocument>('/games?delay=120')).revision;
+        const revisions = [await revisionNow()];
+        await server.feed(scorebook().homeRuns(1).record());
+        revisions.push(await revisionNow());
+        wait(120);
+        expect([...revisions, await revisionNow()]).toEqual([0, 1, 2]);
     });
 
     it('shows a run that was taken back, then takes it back', async () => {
@@ -54,6 +66,7 @@ describe('a delay', () => {
     it('sends each patch on a socket when its time comes', async () => {
         const book = scorebook();
         await server.feed(book.record());
+        wait(30);
         const screen = await follow<GameDocument>(server.url, '/games/test-1?delay=30');
         for (const pitch of 'BCF') {
             wait(5);

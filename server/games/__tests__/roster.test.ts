@@ -56,6 +56,7 @@ describe('the roster', () => {
     it('adds later fields to an entry, and leaves earlier revisions as they were', async () => {
         await sendRoster({ id, number: '7' });
         await server.feed(record);
+        server.clock.now += 30_000;
         await sendRoster({ id, bats: 'L' });
         expect(await batter()).toMatchObject({ number: '7', bats: 'L' });
         expect(await batter('/games/test-1?delay=30')).toMatchObject({ number: '7', bats: null });

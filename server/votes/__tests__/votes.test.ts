@@ -41,10 +41,23 @@ describe('the MVP vote', () => {
         expect(await server.get(PATH)).toMatchObject({ results: [{ playerId: book.player('away', 'b3'), votes: 6 }] });
     });
 
-    it('gives percentages that add up to 100', async () => {
+    it('gives equal votes equal percentages', async () => {
         await endGame();
-        for (const role of ['b1', 'b1', 'b1', 'b1', 'b2', 'b3']) await vote(await signIn(), role);
-        expect((await server.get<MvpPoll>(PATH)).results.map(({ percent }) => percent)).toEqual([67, 17, 16]);
+        for (const role of ['b1', 'b2', 'b3']) await vote(await signIn(), role);
+        expect((await server.get<MvpPoll>(PATH)).results.map(({ percent }) => percent)).toEqual([33, 33, 33]);
+    });
+
+    it("counts 100 of one address's votes, also when they change their minds from another", async () => {
+        await server.close();
+        server = await startTestServer({ trustProxy: 1 });
+        await endGame();
+        const voteFrom = (address: string, authorization: string, role: string) =>
+            server.post(PATH, { playerId: book.player('away', role) }, { authorization, 'x-forwarded-for': address });
+        const crowd = await Promise.all(Array.from({ length: 120 }, () => signIn()));
+        await Promise.all(crowd.map((user, index) => voteFrom(`2001:db8::${index + 1}`, user, 'b1')));
+        await Promise.all(crowd.slice(0, 30).map((user, index) => voteFrom(`192.0.2.${index}`, user, 'b2')));
+        await voteFrom('192.0.2.200', await signIn(), 'b3');
+        expect((await server.get<MvpPoll>(PATH)).results.map(({ votes }) => votes)).toEqual([75, 25, 1]);
     });
 
     it('is open for exactly 30 minutes', async () => {

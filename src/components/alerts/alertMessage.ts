@@ -1,20 +1,69 @@
-import type { Alert, AlertScene } from '@/domain';
-import { names, t } from '@/locales';
+import { gameAlertKindOf, type Alert, type AlertDay, type AlertScene, type AlertScoring, type NotifKey } from '@/domain';
+import { dates, names, t } from '@/locales';
+import { headlineOf } from '@/locales/playText';
+import { scoreText } from '@/locales/scoreText';
 import type { PushMessage } from './usePush';
 
-function describeScene({ teams, score, when, players }: AlertScene): string {
+type Words = Pick<PushMessage, 'title' | 'body'>;
+
+function matchText({ teams, score }: Pick<AlertScene, 'teams' | 'score'>): string {
     const [first, second] = names.sides;
-    const between = score ? `${score[first]}–${score[second]}` : t('alerts.versus');
-    return [
-        `${names.team(teams[first])} ${between} ${names.team(teams[second])}`,
-        when && t(`common.inning.${when.half}`, { inning: when.inning }),
-        players.map(names.player).join(t('alerts.comma')),
-    ]
-        .filter(Boolean)
-        .join(' · ');
+    return score
+        ? scoreText(teams, score)
+        : t('alerts.versus', { first: names.team(teams[first]), second: names.team(teams[second]) });
+}
+
+/** "Tigers 3–2 Buffaloes · Bottom 8", 神3-2オ（8回裏） */
+function standingText({ when, ...scene }: AlertScene): string {
+    const game = matchText(scene);
+    return when ? t('alerts.inInning', { game, inning: t(`common.inning.${when.half}`, { inning: when.inning }) }) : game;
+}
+
+function runWords(key: NotifKey, scene: AlertScene, scoring: AlertScoring): Words {
+    const { swing } = scoring;
+    const headline = headlineOf(t, scoring, names.player(scene.players[0]));
+    const isAgainst = gameAlertKindOf(key) === 'runs_allowed';
+    const words = {
+        item: t(`alerts.items.${key}`),
+        tag: swing && !isAgainst ? t(`plays.swing.${swing}`) : t(`alerts.run.${isAgainst ? 'allowed' : 'scored'}`),
+        headline: headline.replace(/^./, (letter) => letter.toUpperCase()),
+        swing: swing ? t(`plays.swingAfter.${swing}`) : '',
+        standing: standingText(scene),
+    };
+    return { title: t(`alerts.run.${isAgainst ? 'titleAgainst' : 'title'}`, words), body: t('alerts.run.body', words) };
+}
+
+/** Whom it is about, and for which team. */
+function peopleText(key: NotifKey, { teams, side, players }: AlertScene): string {
+    const kind = gameAlertKindOf(key);
+    const all = players.map(names.player);
+    const [player, replaced] = all;
+    if (!side || !player) return all.join(t('alerts.comma'));
+    const team = names.team(teams[side]);
+    if (kind === 'pitching_change' && replaced) return t('alerts.relieves', { team, player, replaced });
+    return t(kind === 'chance' ? 'alerts.chance' : 'alerts.forTeam', { team, players: all.join(t('alerts.comma')) });
+}
+
+function dayText({ games, named }: AlertDay): string {
+    const lines = named.map((game) =>
+        [!game.score && game.startTime && dates.time(game.startTime), matchText(game)].filter(Boolean).join(' ')
+    );
+    const list = lines.join(t('alerts.comma'));
+    return games > named.length ? t('alerts.andMore', { list, more: games - named.length }) : list;
+}
+
+function wordsOf({ key, text, scene, day }: Alert): Words {
+    const title = t(`alerts.items.${key}`);
+    if (day) return { title, body: dayText(day) };
+    if (!scene) return { title, body: names.wording(text) };
+    if (scene.scoring) return runWords(key, scene, scene.scoring);
+    return { title, body: [standingText(scene), peopleText(key, scene)].filter(Boolean).join(t('alerts.between')) };
 }
 
 /** An alert in the fan's language. */
-export function alertMessage({ id, key, gameId, text, scene }: Alert): PushMessage {
-    return { id, key, gameId, title: t(`alerts.items.${key}`), body: scene ? describeScene(scene) : names.wording(text) };
-}
+export const alertMessage = (alert: Alert): PushMessage => ({
+    id: alert.id,
+    key: alert.key,
+    gameId: alert.gameId,
+    ...wordsOf(alert),
+});

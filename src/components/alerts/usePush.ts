@@ -13,8 +13,11 @@ export function openAlert({ gameId }: PushTarget): void {
     if (gameId) router.navigate(`/game/${gameId}`);
 }
 
-/** Keeps the push service in step with the fan's choices. `showBanner` is for where the system shows nothing. */
-export function usePush(showBanner: (message: PushMessage) => void): void {
+/**
+ * Keeps the push service in step with the fan's choices. `showBanner` is for where the system shows nothing. An alert about the
+ * game on screen is dropped, since it would only cover what it tells of.
+ */
+export function usePush(showBanner: (message: PushMessage) => void, openGameId: string | undefined): void {
     const [push] = useState(() => new LocalPush());
     const dispatch = useAppDispatch();
     const delay = useDelay();
@@ -29,9 +32,11 @@ export function usePush(showBanner: (message: PushMessage) => void): void {
             channelName: t('menu.notifications'),
             delay,
             isActive,
-            deliver: (alert) => void (notifier.show ?? showBanner)(alertMessage(alert)),
+            deliver(alert) {
+                if (alert.gameId !== openGameId) void (notifier.show ?? showBanner)(alertMessage(alert));
+            },
         });
-    }, [push, delay, isActive, showBanner]);
+    }, [push, delay, isActive, showBanner, openGameId]);
 
     useEffect(() => push.syncTopics(topicsOf(notif, favoriteTeamId)), [push, notif, favoriteTeamId]);
     useEffect(() => () => push.syncTopics([]), [push]);

@@ -18,6 +18,7 @@ export default function MvpScreen(): ReactElement {
     const query = useMvpPollQuery(id, REFRESH);
     // The selection on the ballot. Setting it after a vote brings the ballot back.
     const [choice, setChoice] = useState<string | null>(null);
+    const [wasTooLate, setWasTooLate] = useState(false);
 
     const { document: scored } = game;
     const { currentData: poll } = query;
@@ -42,15 +43,20 @@ export default function MvpScreen(): ReactElement {
             </MenuPage>
         );
     }
-    if (poll.status === 'closed' || (poll.myVote && !choice)) {
+    if (poll.status === 'closed' || wasTooLate || (poll.myVote && !choice)) {
         return (
             <MenuPage key="results" {...page}>
-                <Results scored={scored} poll={poll} onChangeVote={() => setChoice(poll.myVote)} />
+                <Results scored={scored} poll={poll} wasTooLate={wasTooLate} onChangeVote={() => setChoice(poll.myVote)} />
             </MenuPage>
         );
     }
     return (
-        <MenuPage {...page} footer={<VoteButton gameId={id} choice={choice} onVoted={() => setChoice(null)} />}>
+        <MenuPage
+            {...page}
+            footer={
+                <VoteButton gameId={id} choice={choice} onVoted={() => setChoice(null)} onTooLate={() => setWasTooLate(true)} />
+            }
+        >
             <Ballot scored={scored} choice={choice} onChoose={setChoice} />
         </MenuPage>
     );

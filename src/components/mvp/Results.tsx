@@ -10,15 +10,18 @@ import { MIN_TARGET, space, useAppTheme } from '@/styles';
 interface ResultsProps {
     scored: ScoredGame;
     poll: MvpPoll;
+    /** The fan's latest vote was refused, since voting had closed. */
+    wasTooLate: boolean;
     onChangeVote: () => void;
 }
 
-export default function Results({ scored, poll, onChangeVote }: ResultsProps): ReactElement {
+export default function Results({ scored, poll, wasTooLate, onChangeVote }: ResultsProps): ReactElement {
     const { colors, palette } = useAppTheme();
     const visitors = ballotOf(scored, 'away');
+    const isOpen = poll.status === 'open' && !wasTooLate;
     return (
         <>
-            {poll.status === 'closed' && <Notice icon="clock">{t('mvp.closed')}</Notice>}
+            {!isOpen && <Notice icon="clock">{t(wasTooLate ? 'mvp.tooLate' : 'mvp.closed')}</Notice>}
             {poll.totalVotes === 0 ? (
                 <Placeholder icon="star" title={t('mvp.noVotes')} />
             ) : (
@@ -44,7 +47,7 @@ export default function Results({ scored, poll, onChangeVote }: ResultsProps): R
                     ))}
                 </MenuSection>
             )}
-            {poll.status === 'open' && (
+            {isOpen && (
                 <Button mode="outlined" onPress={onChangeVote} contentStyle={styles.button}>
                     {t('mvp.change')}
                 </Button>

@@ -8,22 +8,25 @@ interface VoteButtonProps {
     gameId: string;
     choice: string | null;
     onVoted: () => void;
+    onTooLate: () => void;
 }
 
-/** Offers sign-in first, in the place of Submit. */
-export default function VoteButton({ gameId, choice, onVoted }: VoteButtonProps): ReactElement {
+/** For a fan who is not signed in, one press signs him in and casts the vote. */
+export default function VoteButton({ gameId, choice, onVoted, onTooLate }: VoteButtonProps): ReactElement {
     const toast = useToast();
     const isSignedIn = useAppSelector((state) => state.account.token !== null);
     const [vote, mutation] = useVoteForMvpMutation();
 
     async function handleSend(): Promise<void> {
-        if (!choice || (await vote({ gameId, playerId: choice })).error) return;
+        if (!choice) return;
+        const { data: outcome } = await vote({ gameId, playerId: choice });
+        if (outcome === 'too_late') onTooLate();
+        if (outcome !== 'saved') return;
         onVoted();
         toast({ message: t('mvp.saved') });
     }
 
-    if (!isSignedIn) return <SignInButton label={t('mvp.signIn')} />;
-    return (
-        <SendButton label={t('mvp.submit')} failure={t('mvp.failed')} mutation={mutation} disabled={!choice} onSend={handleSend} />
-    );
+    if (!isSignedIn && !choice) return <SignInButton label={t('mvp.signIn')} />;
+    const label = t(isSignedIn ? 'mvp.submit' : 'mvp.signIn');
+    return <SendButton label={label} failure={t('mvp.failed')} mutation={mutation} disabled={!choice} onSend={handleSend} />;
 }

@@ -1,17 +1,22 @@
 import { findClub } from '../clubs';
-import { playerIn, teamOn } from '../games';
+import { isCalledOff, playerIn, teamOn } from '../games';
 import type { Alert } from '../schemas/alert.schema';
 import type { Player } from '../schemas/basics.schema';
 import type { ScoredGame } from '../schemas/document.schema';
 import { SIDES } from '../vocabulary';
-import { alertCausesOf, type GameNews, type AlertCause } from './alertCauses';
+import { alertCausesOf } from './alertCauses';
+import type { AlertCause, GameNews } from './gameNews';
 import { NOTIF_KEYS } from './items';
 
 /** Who is told, as item names. A name that is no item, such as a farm game's run, is told to nobody. */
-function audiencesOf(scored: ScoredGame, { kind, side }: AlertCause, players: Player[]): { name: string; teamId: string | null }[] {
+function audiencesOf(
+    scored: ScoredGame,
+    { kind, audience }: AlertCause,
+    players: Player[]
+): { name: string; teamId: string | null }[] {
     const { genre, isFarm } = scored.game;
     if (genre === 'mlb') return players[0]?.isJapanese ? [{ name: `mlb_${kind}`, teamId: null }] : [];
-    return (side ? [side] : SIDES).flatMap((each): { name: string; teamId: string | null }[] => {
+    return (audience ? [audience] : SIDES).flatMap((each): { name: string; teamId: string | null }[] => {
         const team = teamOn(scored, each);
         if (genre === 'national') return team.isJapan ? [{ name: `national_${kind}`, teamId: null }] : [];
         const club = findClub(team.clubId ?? team.id);
@@ -21,17 +26,19 @@ function audiencesOf(scored: ScoredGame, { kind, side }: AlertCause, players: Pl
 
 export function gameAlertsOf(news: GameNews): Alert[] {
     const { scored } = news;
-    const { id: gameId, isReplay, startTime } = scored.game;
-    // A replay keeps its id from one showing to the next.
-    const showing = isReplay ? `${gameId}@${startTime}` : gameId;
+    const { id: gameId, isReplay, startTime, date } = scored.game;
+    // A replay keeps its id from one showing to the next, and so does a game that is called off and played later.
+    const timesCalledOff = scored.log.filter((entry) => entry.kind === 'status' && isCalledOff(entry)).length;
+    const showing = `${gameId}@${isReplay ? startTime : date}+${timesCalledOff}`;
     const teams = { away: teamOn(scored, 'away'), home: teamOn(scored, 'home') };
-    return [...alertCausesOf(news)].flatMap((cause) => {
-        const { mark, score, when, playerIds = [] } = cause;
+    const previousGame = isReplay && news.previousGame?.startTime !== startTime ? null : news.previousGame;
+    return [...alertCausesOf({ ...news, previousGame })].flatMap((cause) => {
+        const { kind: _kind, audience: _audience, mark, playerIds = [], ...scene } = cause;
         const players = playerIds.flatMap((id) => playerIn(scored, id) ?? []);
         return audiencesOf(scored, cause, players).flatMap(({ name, teamId }) => {
             const key = NOTIF_KEYS.find((each) => each === name);
             return key
-                ? [{ id: [showing, key, teamId, mark].join(':'), key, teamId, gameId, scene: { teams, score, when, players } }]
+                ? [{ id: [showing, key, teamId, mark].join(':'), key, teamId, gameId, scene: { ...scene, teams, players } }]
                 : [];
         });
     });

@@ -1,3 +1,5 @@
+import { CLUBS } from '../clubs';
+
 /** What a fan can turn on and off, in the order of the settings screen. */
 export const NOTIF_GROUPS = {
     general: ['general_news', 'general_recommendation'],
@@ -39,7 +41,17 @@ export type NotifChoices = Partial<Record<NotifKey, boolean>>;
 
 export const NOTIF_KEYS: readonly NotifKey[] = Object.values(NOTIF_GROUPS).flat();
 
-/** The items that an editor posts. The rest come from the games. */
+// prettier-ignore
+export const GAME_ALERT_KINDS = [
+    'game_start', 'game_result', 'progress', 'chance', 'runs_scored', 'runs_allowed', 'pitching_change', 'lineup',
+    'probable_starters', 'jp_starter', 'jp_at_bat', 'jp_homerun',
+] as const;
+export type GameAlertKind = (typeof GAME_ALERT_KINDS)[number];
+
+/** What a game's alert tells of, whoever it is for. */
+export const gameAlertKindOf = (key: NotifKey): GameAlertKind | undefined => GAME_ALERT_KINDS.find((kind) => key.includes(kind));
+
+/** The items that an editor may post. The rest come from the games, and so do the two of today's high-school games. */
 export const NOTICE_KEYS = [
     'general_news',
     'general_recommendation',
@@ -60,6 +72,8 @@ export const isNotifOn = (choices: NotifChoices, key: NotifKey): boolean => choi
 export const isTeamItem = (key: NotifKey): boolean => key.startsWith('fav_');
 
 export const topicOf = (key: NotifKey, teamId: string | null): string => (isTeamItem(key) ? `${key}.${teamId}` : key);
+
+export const TOPICS: ReadonlySet<string> = new Set(NOTIF_KEYS.flatMap((key) => CLUBS.map(({ id }) => topicOf(key, id))));
 
 export function topicsOf(choices: NotifChoices, favoriteTeamId: string | null): string[] {
     return NOTIF_KEYS.filter((key) => isNotifOn(choices, key) && (favoriteTeamId || !isTeamItem(key))).map((key) =>

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { isTeamItem, NOTICE_KEYS, NOTIF_KEYS } from '../alerts/items';
 import { findClub } from '../clubs';
-import { HALVES } from '../vocabulary';
-import { bySide, idSchema, playerSchema, teamSchema, wordingSchema } from './basics.schema';
+import { HALVES, PLAY_RESULTS, RUNNING_PLAYS, SIDES, SWINGS } from '../vocabulary';
+import { bySide, idSchema, instantSchema, playerSchema, teamSchema, wordingSchema } from './basics.schema';
 import { revisionFields } from './document.schema';
 
 const noticeSchema = z
@@ -18,6 +18,22 @@ const noticeSchema = z
 
 export const noticeBatchSchema = z.strictObject({ notices: z.array(noticeSchema).min(1).max(100) });
 
+const scoringSchema = z.object({
+    runs: z.int(),
+    rbi: z.int().describe('Of the first of `players`'),
+    cause: z.enum([...PLAY_RESULTS, ...RUNNING_PLAYS]).optional(),
+    swing: z.enum(SWINGS).optional(),
+});
+
+const daySchema = z
+    .object({
+        games: z.int(),
+        named: z
+            .array(z.object({ teams: bySide(teamSchema), startTime: instantSchema.nullable(), score: bySide(z.int()).optional() }))
+            .describe('The first few'),
+    })
+    .describe("What the app words a day's high-school schedule or results from");
+
 const alertSchema = z
     .object({
         id: z.string().describe('The same for the same occurrence, however often it is sent'),
@@ -31,17 +47,20 @@ const alertSchema = z
                 teams: bySide(teamSchema),
                 score: bySide(z.int()).optional(),
                 when: z.object({ inning: z.int(), half: z.enum(HALVES) }).optional(),
-                players: z.array(playerSchema),
+                side: z.enum(SIDES).optional().describe('Whose runs, chance, lineup or pitcher it is'),
+                players: z.array(playerSchema).describe('In a pitching change, the new man and then the one who leaves'),
+                scoring: scoringSchema.optional(),
             })
             .optional()
             .describe('What the app words a game alert from'),
+        day: daySchema.optional(),
     })
     .meta({ id: 'Alert' });
 
 export const alertListSchema = z
     .object({
         ...revisionFields,
-        cursor: z.int().describe('The position of the latest alert, to send as `after=` next time'),
+        cursor: z.int().describe('The position of the latest alert of these topics, to send as `after=` next time'),
         alerts: z.array(alertSchema).describe('Those of the last ten minutes, oldest first'),
     })
     .meta({ id: 'AlertList' });
@@ -50,4 +69,6 @@ export type Notice = z.infer<typeof noticeSchema>;
 /** It gets its position when it is stored. */
 export type Alert = Omit<z.infer<typeof alertSchema>, 'position'>;
 export type AlertScene = NonNullable<Alert['scene']>;
+export type AlertScoring = z.infer<typeof scoringSchema>;
+export type AlertDay = z.infer<typeof daySchema>;
 export type AlertList = z.infer<typeof alertListSchema>;

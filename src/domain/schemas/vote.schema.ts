@@ -22,10 +22,10 @@ export const mvpPollSchema = z
                 "By the server's clock. With no `endedAt`, a game of today ends when its final arrives, and any other is closed"
             ),
         closesAt: instantSchema.nullable(),
-        totalVotes: z.int(),
+        totalVotes: z.int().describe('As counted. One address counts for at most 100, or a fifth of this if that is more'),
         results: z
             .array(z.object({ playerId: idSchema, votes: z.int(), percent: z.int() }))
-            .describe('Those with a vote, most votes first. The percentages add up to 100'),
+            .describe('Those with a vote, most votes first. Each percentage is rounded by itself'),
         myVote: idSchema.nullable().describe("The choice of the bearer token's user"),
     })
     .meta({ id: 'MvpPoll' });

@@ -9,6 +9,7 @@ export default {
     results: 'Results · Total votes: {{total}}',
     yourVote: 'Your vote',
     closed: 'Voting has closed.',
+    tooLate: "Voting has closed. The vote that you just sent wasn't counted.",
     noVotes: 'No votes were cast.',
     notFinal: 'Voting opens when the game is final.',
     noPlayers: "This game's players aren't known.",

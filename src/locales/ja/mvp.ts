@@ -11,6 +11,7 @@ export default {
     results: '投票結果（{{total}}票）',
     yourVote: 'あなたの投票',
     closed: '投票は締め切りました。',
+    tooLate: '投票は締め切りました。ただいまの投票は集計されていません。',
     noVotes: '投票はありませんでした。',
     notFinal: '投票は試合終了後に始まります。',
     noPlayers: 'この試合の出場選手の情報はありません。',

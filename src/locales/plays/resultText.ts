@@ -73,11 +73,16 @@ function goesWithoutSaying({ result, ball, moves }: Result, { from, to }: Move):
     return (isHit(result) || !!isAward || result === 'sacrifice_bunt') && to - from === (isHit(result) ? batterTo : 1);
 }
 
-/** The name of a play that drives in runs, which says how many, and what they did to the lead. */
-export function runWords(t: TFunction, { rbi = 0, swing, moves }: Result): Record<'runs' | 'homer' | 'swing', string> {
-    const count = Math.min(Math.max(rbi, 1), 4) as 1 | 2 | 3 | 4;
+/** How many runs a hit drove in, as its name says it: "two-run", 2点; "grand slam", 満塁ホームラン. */
+export function countWords(t: TFunction, rbi: number): Record<'runs' | 'homer', string> {
+    const count = rbi as 1 | 2 | 3 | 4;
+    return { runs: t(`plays.runs.${count}`), homer: t(`plays.homer.${count}`) };
+}
+
+/** A hit is called the go-ahead one only if it drove in every run of the play. */
+function runWords(t: TFunction, { rbi = 0, swing, moves }: Result): Record<'runs' | 'homer' | 'swing', string> {
     const isSwingHis = swing && rbi === moves.filter(isRun).length;
-    return { runs: t(`plays.runs.${count}`), homer: t(`plays.homer.${count}`), swing: isSwingHis ? t(`plays.swing.${swing}`) : '' };
+    return { ...countWords(t, rbi), swing: isSwingHis ? t(`plays.swing.${swing}`) : '' };
 }
 
 export function describeResult(voice: Voice, entry: Result, omitBatter: boolean): Sentence[] {

@@ -18,7 +18,9 @@ export class LocalPush implements PushService {
     private options?: LocalPushOptions;
     private token: string | null = null;
     private topics = new Set<string>();
-    private place?: Pick<AlertList, 'epoch' | 'cursor'>;
+    private epoch?: string;
+    /** For each topic that has been read, the position up to which its alerts are known. */
+    private readonly cursors = new Map<string, number>();
     private watch?: { url: string; watcher: DocumentWatcher<AlertList> };
 
     configure(options: LocalPushOptions): void {
@@ -35,13 +37,16 @@ export class LocalPush implements PushService {
 
     syncTopics(keys: string[]): void {
         this.topics = new Set(keys);
+        for (const topic of this.cursors.keys()) if (!this.topics.has(topic)) this.cursors.delete(topic);
         this.follow();
     }
 
     private follow(): void {
         const isWanted = this.token !== null && this.topics.size > 0;
-        if (!isWanted) this.place = undefined;
-        const url = isWanted && this.options?.isActive ? `/alerts?delay=${this.options.delay}` : undefined;
+        if (!isWanted) this.cursors.clear();
+        // Sorted, so that fans with the same choices share one address.
+        const topics = [...this.topics].sort().join();
+        const url = isWanted && this.options?.isActive ? `/alerts?topics=${topics}&delay=${this.options.delay}` : undefined;
         if (url === this.watch?.url) return;
 
         this.watch?.watcher.stop();
@@ -57,13 +62,13 @@ export class LocalPush implements PushService {
         watcher.start();
     }
 
-    /** Delivers the alerts that are new. The first list, also after a change of epoch, only sets the cursor. */
+    /** Delivers the alerts that are new. A topic's first list, also after a change of epoch, only sets its cursor. */
     private take({ epoch, cursor, alerts }: AlertList): void {
-        const after = this.place?.epoch === epoch ? this.place.cursor : cursor;
+        if (epoch !== this.epoch) this.cursors.clear();
+        this.epoch = epoch;
+        const fresh = alerts.filter(({ position, key, teamId }) => position > (this.cursors.get(topicOf(key, teamId)) ?? Infinity));
         // A longer delay lowers the cursor, which must not deliver the same alerts again.
-        this.place = { epoch, cursor: Math.max(after, cursor) };
-        for (const alert of alerts) {
-            if (alert.position > after && this.topics.has(topicOf(alert.key, alert.teamId))) this.options?.deliver(alert);
-        }
+        for (const topic of this.topics) this.cursors.set(topic, Math.max(this.cursors.get(topic) ?? 0, cursor));
+        for (const alert of fresh) this.options?.deliver(alert);
     }
 }

@@ -9,6 +9,7 @@ export const accountApi = api.injectEndpoints({
                 const { data, error } = await send({
                     method: 'POST',
                     url: '/auth/anonymous',
+                    expects: 'token',
                     data: { installId: await readInstallId() },
                 });
                 if (error) return { error };

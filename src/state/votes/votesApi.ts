@@ -1,12 +1,17 @@
 import type { MvpPoll } from '@/domain';
+import type { ApiProblem } from '@/services';
 import { accountApi } from '../account/accountApi';
 import { api } from '../api';
 import { gamePath } from '../scores/resources';
+import type { RootState } from '../store';
+
+const isTooLate = (problem: ApiProblem): boolean =>
+    problem.kind === 'refused' && problem.status === 403 && problem.code !== 'game_not_final';
 
 const pollApi = api.injectEndpoints({
     endpoints: (build) => ({
         mvpPoll: build.query<MvpPoll, string>({
-            query: (gameId) => ({ url: `${gamePath(gameId)}/mvp` }),
+            query: (gameId) => ({ url: `${gamePath(gameId)}/mvp`, expects: 'results' }),
             providesTags: ['Vote', 'User'],
         }),
     }),
@@ -14,22 +19,22 @@ const pollApi = api.injectEndpoints({
 
 export const { useMvpPollQuery, useVoteForMvpMutation } = pollApi.injectEndpoints({
     endpoints: (build) => ({
-        voteForMvp: build.mutation<null, { gameId: string; playerId: string }>({
-            async queryFn({ gameId, playerId }, { dispatch }, _options, send) {
-                const request = { method: 'POST', url: `${gamePath(gameId)}/mvp`, data: { playerId } };
-                let reply = await send(request);
-                // A token that the server no longer accepts is replaced, once.
-                if (reply.error?.kind === 'refused' && reply.error.status === 401) {
+        voteForMvp: build.mutation<'saved' | 'too_late', { gameId: string; playerId: string }>({
+            async queryFn({ gameId, playerId }, { dispatch, getState }, _options, send) {
+                const request = { method: 'POST', url: `${gamePath(gameId)}/mvp`, data: { playerId }, expects: 'results' };
+                let reply = (getState() as RootState).account.token === null ? undefined : await send(request);
+                // A token that is missing, or that the server no longer accepts, is replaced, once.
+                if (!reply || (reply.error?.kind === 'refused' && reply.error.status === 401)) {
                     const { error } = await dispatch(accountApi.endpoints.signIn.initiate(undefined, { track: false }));
-                    if (!error) reply = await send(request);
+                    if (error) return { error: error as ApiProblem };
+                    reply = await send(request);
                 }
-                if (reply.error) return { error: reply.error };
-                // The reply is the new poll, so the results show without waiting for another request.
-                dispatch(pollApi.util.updateQueryData('mvpPoll', gameId, () => reply.data as MvpPoll));
-                return { data: null };
+                if (reply.error) return isTooLate(reply.error) ? { data: 'too_late' } : { error: reply.error };
+                // The reply is the new poll. It also supersedes a read that is still on its way with the old one.
+                dispatch(pollApi.util.upsertQueryEntries([{ endpointName: 'mvpPoll', arg: gameId, value: reply.data as MvpPoll }]));
+                return { data: 'saved' };
             },
-            // Also after a refusal, which may mean that the vote has closed.
-            invalidatesTags: ['Vote'],
+            invalidatesTags: (outcome) => (outcome === 'saved' ? [] : ['Vote']),
         }),
     }),
 });

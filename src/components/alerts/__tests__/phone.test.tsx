@@ -114,6 +114,7 @@ test("the favorite's run is a system notification, once, and the next favorite's
     const store = await startAsTigersFan();
     sendRun(1, 'npb-5');
     sendRun(2, 'npb-1');
+    transport.load.mockResolvedValue({ data: { epoch: 'a', revision: 2, cursor: 2, alerts: [] } });
     await act(async () => store.dispatch(favoriteChosen('npb-1')));
     sendRun(3, 'npb-5');
     sendRun(4, 'npb-1');
@@ -124,7 +125,9 @@ test("the favorite's run is a system notification, once, and the next favorite's
             data: { gameId: game.id, key: 'fav_runs_scored' },
         }))
     );
-    expect(transport.listen).toHaveBeenCalledTimes(1);
+    expect(transport.listen.mock.lastCall?.[0]).toBe(
+        '/alerts?topics=fav_game_result.npb-1,fav_game_start.npb-1,fav_runs_scored.npb-1&delay=0'
+    );
 });
 
 test('the socket is open only in the foreground, with a topic and a token', async () => {

@@ -1,0 +1,86 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { ALERT_LIFE_MS, topicOf, type AlertList, type Delay } from '@/domain';
+import type { ServerContext, Timed } from '../context';
+
+/** More than the alerts of any ten minutes. */
+const REVISIONS_PER_ALERT = 1_000_000;
+
+interface RecentAlerts {
+    /** The position of the latest alert that has waited out the delay. */
+    cursor: number;
+    /** The same for each topic. */
+    cursors: Map<string | null, number>;
+    /** Oldest first. */
+    alerts: AlertList['alerts'];
+    expiresAt: number;
+}
+
+export interface AlertQuery {
+    after: number;
+    /** Left out, every topic. */
+    topics?: string[];
+    delay: Delay;
+}
+
+async function readRecent({ db, clock }: ServerContext, delay: Delay): Promise<RecentAlerts> {
+    const delayMs = delay * 1000;
+    const shownUntil = Math.floor(clock()) - delayMs;
+    const head = await db.selectFrom('alerts_head').select('position').executeTakeFirstOrThrow();
+    const rows = await db
+        .selectFrom('alerts')
+        .selectAll()
+        .where('created_at', '>', shownUntil - ALERT_LIFE_MS)
+        .execute();
+    rows.sort((a, b) => a.position - b.position);
+
+    // The cursor stops at the first one held back, since times need not rise with positions.
+    const heldBack = delay > 0 ? rows.find((row) => row.created_at > shownUntil) : undefined;
+    const cursor = Math.min(head.position, (heldBack?.position ?? Infinity) - 1);
+    const recent = rows.filter(({ position }) => position <= cursor);
+    const latest = await db
+        .selectFrom('alerts')
+        .select(({ fn }) => ['topic', fn.max('position').as('position')])
+        .where('position', '<=', cursor)
+        .groupBy('topic')
+        .execute();
+    return {
+        cursor,
+        cursors: new Map(latest.map(({ topic, position }) => [topic, position])),
+        alerts: recent.map(({ position, alert }) => ({ ...JSON.parse(alert), position })),
+        expiresAt: Math.min(heldBack?.created_at ?? Infinity, (recent[0]?.created_at ?? Infinity) + ALERT_LIFE_MS) + delayMs,
+    };
+}
+
+/** Cuts each fan's list from the recent alerts. One new alert has every watched list read again, and they share one query. */
+export class AlertLists {
+    private readonly nextReads = new Map<Delay, Promise<RecentAlerts>>();
+
+    constructor(private readonly context: ServerContext) {}
+
+    /**
+     * The revision rises a little as an alert grows old, and a lot with a new one. So a new alert is still the newest revision
+     * after a clock that ran ahead has been put right.
+     */
+    async read({ after, topics, delay }: AlertQuery): Promise<Timed<AlertList>> {
+        const recent = await this.nextRead(delay);
+        const cursor = topics ? Math.max(0, ...topics.map((topic) => recent.cursors.get(topic) ?? 0)) : recent.cursor;
+        const alerts = recent.alerts.filter(
+            ({ position, key, teamId }) =>
+                position > after && position <= cursor && (topics?.includes(topicOf(key, teamId)) ?? true)
+        );
+        const revision = cursor * REVISIONS_PER_ALERT - alerts.length;
+        return { value: { epoch: this.context.epoch, revision, cursor, alerts }, expiresAt: recent.expiresAt };
+    }
+
+    /** It begins after everyone who shares it has asked, so it is never too old for one of them. */
+    private nextRead(delay: Delay): Promise<RecentAlerts> {
+        const read =
+            this.nextReads.get(delay) ??
+            nextTurn().then(() => {
+                this.nextReads.delete(delay);
+                return readRecent(this.context, delay);
+            });
+        this.nextReads.set(delay, read);
+        return read;
+    }
+}
