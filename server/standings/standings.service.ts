@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 import {
     finalPlacesOf,
     standingsOf,
@@ -6,12 +8,14 @@ import {
     type Fixture,
     type Result,
     type Season,
+    type Standing,
     type StandingsTrend,
 } from '@/domain';
 import { competitionOf, dateOfGameOrder, gameOrdersOfDay } from '@/domain/history';
 import type { View } from '../stats/view';
 
 export const LAST_DATE = '9999-12-31';
+const REMEMBERED_TABLES = 200;
 
 const pennantRace = (season: number): string => competitionOf({ season, genre: 'pro', isFarm: false, phase: 'regular' });
 
@@ -54,12 +58,19 @@ async function seasonOf(view: View, year: number, date: string): Promise<Season>
     return { year, results: await regularResults(view, year, date), schedule, lastPlaces: {} };
 }
 
+// Trying the season's endings takes some 20 ms, and most news leaves the results as they were, at every delay.
+const tables = new LRUCache<string, Standing[], Season>({
+    max: REMEMBERED_TABLES,
+    memoMethod: (_key, _old, { context }) => standingsOf(context),
+});
+const rememberedStandings = (season: Season): Standing[] => tables.memo(hash('sha1', JSON.stringify(season)), { context: season });
+
 /** The table at the end of a day. */
 export async function tableOf(view: View, date: string): Promise<Pick<DayHistory, 'season' | 'standings'>> {
     const year = await latestYear(view, date);
     if (year === null) return { season: null, standings: [] };
-    const lastPlaces = finalPlacesOf(await seasonOf(view, year - 1, LAST_DATE));
-    return { season: year, standings: standingsOf({ ...(await seasonOf(view, year, date)), lastPlaces }) };
+    const lastPlaces = finalPlacesOf(rememberedStandings(await seasonOf(view, year - 1, LAST_DATE)));
+    return { season: year, standings: rememberedStandings({ ...(await seasonOf(view, year, date)), lastPlaces }) };
 }
 
 export async function seasonTrendOf(view: View, date: string): Promise<Pick<StandingsTrend, 'season' | 'dates' | 'clubs'>> {

@@ -98,8 +98,8 @@ export const standingOf = (history: DayHistory | undefined, teamId: string): Sta
     history?.standings.find((row) => row.teamId === teamId && gamesIn(row) > 0);
 
 /** The places that break the next year's ties. A league whose season is not whole gives none. */
-export function finalPlacesOf(season: Season): Season['lastPlaces'] {
-    const finished = standingsOf(season).filter(({ gamesLeft }) => gamesLeft === 0);
+export function finalPlacesOf(standings: Standing[]): Season['lastPlaces'] {
+    const finished = standings.filter(({ gamesLeft }) => gamesLeft === 0);
     return Object.fromEntries(finished.map(({ teamId, place }) => [teamId, place]));
 }
 
