@@ -21,7 +21,7 @@ export interface ScoredRevision {
 export interface Listing {
     game: Game;
     teams: Team[];
-    /** Only those whom `game` names. */
+    /** Those whom `game` names, and while it is under way, those who are playing. */
     players: Player[];
 }
 
