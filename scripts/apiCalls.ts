@@ -35,7 +35,7 @@ export const CALLS: Call[] = [
     { call: 'GET /teams/{id}/summary?date=', gives: schemas.teamSummarySchema, note: LIVE },
     { call: 'GET /teams/{id}/calendar?month=', gives: schemas.calendarSchema, note: "The top team's official games in `YYYY-MM`" },
     { call: 'GET /games/{id}/videos', gives: z.array(schemas.videoSchema) },
-    { call: 'GET /alerts?after=', gives: schemas.alertListSchema, note: `\`after=\` is optional. ${LIVE}` },
+    { call: 'GET /alerts?topics=&after=', gives: schemas.alertListSchema, note: `Both are optional. ${LIVE}` },
     {
         call: 'POST /auth/anonymous',
         takes: schemas.signInSchema,

@@ -23,12 +23,14 @@ function faultyEventsOf(record: HeadedRecord | null): Set<string> {
 /** A stored event that only a later engine objects to stays, so that the game can still be carried on and corrected. */
 function scoreChange({ change, stored }: Draft, record: HeadedRecord): ScoredGame {
     let storedFaults: Set<string> | undefined;
-    return scoreGame(record, ({ eventId, message }: ImpossiblePlay) => {
+    return scoreGame(record, ({ eventId, message, code, playerIds }: ImpossiblePlay) => {
         storedFaults ??= faultyEventsOf(stored.record);
         if (!change || (storedFaults.has(eventId) && !change.put?.some(({ id }) => id === eventId))) return;
         throw new ApiError(422, 'impossible_play', `Game ${record.id}, event ${eventId}: ${message}`, {
             gameId: record.id,
             eventId,
+            reason: code,
+            playerIds,
         });
     });
 }

@@ -2,6 +2,9 @@
 interface Subject {
     gameId?: string;
     eventId?: string;
+    /** Why the engine refused it, and whom that concerns. */
+    reason?: string;
+    playerIds?: string[];
 }
 
 /** A refusal. Thrown from a route, it is sent as `{ error: { code, message } }`. */

@@ -23,7 +23,8 @@ describe.each([
         [', also across a restart', true],
     ])('leaves the delay, alerts, standings and the vote working once it is right%s', async (_, isRestarted) => {
         const book = scorebook().pitches('F');
-        const { now } = server.clock;
+        // The games are a minute old, and so past the delay, when the clock goes wrong.
+        const now = server.clock.now + 60_000;
         const ended = (id: string) => scorebook({ id }).time(now).homeRuns(1).finish().record();
         await server.feed(book.record(), ended('early'), scorebook({ id: 'late' }).record());
 

@@ -154,6 +154,8 @@ describe('refusals', () => {
             code: 'impossible_play',
             gameId: 'test-1',
             eventId: 'ghost',
+            reason: 'base_empty',
+            playerIds: [],
             message: expect.stringMatching(/^Game test-1, event ghost: \w/),
         });
         expect((await server.request('/games/test-2')).status).toBe(404);

@@ -54,6 +54,8 @@ describe('removing a game', () => {
         expect((await server.post('/feed/videos', { videos })).status).toBe(400);
         const book = scorebook({ id: 'again' }).pitches('B');
         expect(await server.feed({ ...book.record(), version: 1 })).toEqual([{ id: 'again', outcome: 'created', revision: 3 }]);
+        expect(await server.get<GameDocument>('/games/again?delay=30')).toMatchObject({ pitches: [] });
+        server.clock.now += 30_000;
         expect(await server.get<GameDocument>('/games/again?delay=30')).toMatchObject(book.scored());
         await server.feed(final('again'));
         expect(await server.get('/games/again/mvp')).toMatchObject({ totalVotes: 0 });

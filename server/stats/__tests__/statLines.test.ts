@@ -55,6 +55,7 @@ describe('a season line', () => {
 
     it('holds a correction back from a reader with a delay', async () => {
         await feed(won('07-01'), won('07-10'));
+        server.current.clock.now += 30_000;
         await feed({ id: '07-01', report: { status: 'cancelled' } });
         server.current.clock.now += 29_000;
         expect((await line('07-10', 'season&delay=30'))?.values.g).toBe(2);
