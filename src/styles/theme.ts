@@ -97,7 +97,7 @@ const darkPalette: Palette = {
     live: '#fca5a5',
     shadow: 'rgba(0,0,0,0.3)',
     badgeRim: 'rgba(255,255,255,0.3)',
-    lineWash: 'rgba(255,255,255,0.35)',
+    lineWash: 'rgba(255,255,255,0.45)',
     marks: { win: WHITE, loss: '#000000', rim: grey[300] },
     lamps: { ...lightPalette.lamps, unlit: grey[600] },
     battingSide: { R: '#f87171', L: '#60a5fa', S: '#4ade80' },

@@ -21,7 +21,7 @@ export default function OccasionLine({ card }: { card: CardData }): ReactElement
 }
 
 const styles = StyleSheet.create({
-    line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: 2 },
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: 3 },
     farm: { paddingVertical: 0 },
     text: { flexShrink: 1 },
 });

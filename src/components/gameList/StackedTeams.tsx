@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TeamBadge } from '@/components/common';
 import { SIDES, type Side } from '@/domain';
 import { names } from '@/locales';
@@ -11,11 +11,13 @@ import GameProgress from './GameProgress';
 import { RECORD_SIZE, Runs, TeamName } from './TeamParts';
 
 const SIZES = {
-    listed: { badge: 24, runs: 20, runsWidth: 24, progress: 92 },
+    listed: { badge: 26, runs: 20, runsWidth: 24, progress: 84 },
     pinned: { badge: 28, runs: 26, runsWidth: 30, progress: 104 },
 };
 // Any club's name fits in this, so that all their cards put the record in the same place.
 const USUAL_NAME_WIDTH = 90;
+// With larger text the state's column grows no further, and its words wrap.
+const LARGEST_SCALE = 1.4;
 
 interface StackedTeamsProps {
     card: CardData;
@@ -28,6 +30,7 @@ interface StackedTeamsProps {
 /** The visitor above the home team, as in a line score, and beside them how the game stands. */
 export default function StackedTeams({ card, width, isPinned, verdict }: StackedTeamsProps): ReactElement {
     const { colors } = useAppTheme();
+    const scale = Math.min(useWindowDimensions().fontScale, LARGEST_SCALE);
     const { game } = card;
     const sizes = SIZES[isPinned ? 'pinned' : 'listed'];
     const room = width - sizes.progress - sizes.badge - sizes.runsWidth - 2 * space.sm - space.md;
@@ -52,7 +55,7 @@ export default function StackedTeams({ card, width, isPinned, verdict }: Stacked
     return (
         <View style={styles.row}>
             <View style={styles.teams}>{SIDES.map(renderSide)}</View>
-            <View style={[styles.progress, { minWidth: sizes.progress, borderLeftColor: colors.outlineVariant }]}>
+            <View style={[styles.progress, { width: sizes.progress * scale, borderLeftColor: colors.outlineVariant }]}>
                 {verdict}
                 <GameProgress game={game} hasLamps={isPinned} />
             </View>
@@ -62,7 +65,7 @@ export default function StackedTeams({ card, width, isPinned, verdict }: Stacked
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: space.md },
-    teams: { flex: 1, gap: 3, justifyContent: 'center' },
+    teams: { flex: 1, gap: 2, justifyContent: 'center' },
     team: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-    progress: { width: '26%', alignItems: 'center', justifyContent: 'center', gap: 2, borderLeftWidth: 1, paddingLeft: space.sm },
+    progress: { alignItems: 'center', justifyContent: 'center', gap: 2, borderLeftWidth: 1, paddingLeft: space.sm },
 });
