@@ -65,6 +65,8 @@ export function standingsFeature(context: ServerContext): Feature {
         router,
         documents,
         onGamesChanged: noteNews,
+        // So that it hears of a long batch's games as the finals' tables do, and not before.
+        derivedTables: [],
         arrivalTimes: [['season_news', 'arrived_at']],
         counters: [['season', latestNews]],
     };

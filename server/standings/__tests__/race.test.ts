@@ -2,7 +2,7 @@ import type { DayHistory, NearestDays, StandingsTrend, TeamSummary } from '@/dom
 import { seasonRecords } from '@/domain/testing/seasons';
 import { chunksOf } from '../../db';
 import { LEAD_OFF, onDay, scoreOnly, serverPerTest, TIGERS, won } from '../../stats/__tests__/games';
-import { follow } from '../../testing';
+import { eventually, follow } from '../../testing';
 
 const server = serverPerTest();
 const feed: typeof server.current.feed = (...games) => server.current.feed(...games);
@@ -27,6 +27,13 @@ it("patches a watched table as a rival loses, and a delayed fan's once his delay
     server.current.clock.now += 30_000;
     expect(await delayed!.catchUp()).toEqual(delayed!.document);
     expect(tigersOf(delayed!.document)?.magic).toBe(4);
+});
+
+it('keeps a watched table right through an import', async () => {
+    const fan = await follow<DayHistory>(server.current.url, '/standings?date=2027-06-21');
+    await feed(...seasonRecords(20).slice(0, 66));
+    await eventually("the first round's eleven wins", () => tigersOf(fan.document)?.wins === 11);
+    expect(await fan.catchUp()).toEqual(fan.document);
 });
 
 it('claims no magic number with a game missing from the season, and still traces the games behind', async () => {
