@@ -61,6 +61,8 @@ export interface GameChange extends ScoredRevision {
     fed: GameRecord;
     /** Null if it had no header before. */
     previousGame: Game | null;
+    /** In a rebuild, when its latest change arrived. Otherwise that is the batch's `now`. */
+    arrivedAt?: number;
     /** Those that are new or replaced. */
     events: GameEvent[];
 }

@@ -4,7 +4,6 @@ import { DERIVED_VERSION, type Decisions } from '@/domain';
 import type { Feature, GameChange, ServerContext } from '../context';
 import { chunksOf } from '../db';
 import { newerRelease } from '../db/migrations';
-import { LONGEST_DELAY_MS } from '../games/games.service';
 import { GameStore, scoredOf } from '../games/gameStore';
 import { derivesTables } from './backlog';
 import { beginBatch, type Batch } from './batches';
@@ -17,17 +16,15 @@ const GAMES_IN_HAND = 100;
 /** Told before the first game, and after each handful. */
 export type RebuildProgress = (done: number, total: number) => void;
 
-function asChange({ stored, row }: Draft, now: number): GameChange[] {
+function asChange({ stored, row }: Draft): GameChange[] {
     const { record, revision, fed } = stored;
     if (!record || !row) return [];
     const scored = scoredOf(stored, record);
-    // A first arrival is shown at any delay, which would give away a game that has just ended.
-    const previousGame = row.arrived_at > now - LONGEST_DELAY_MS && row.first_listed_revision !== revision ? scored.game : null;
-    return [{ revision, record, scored, fed, previousGame, events: [] }];
+    return [{ revision, record, scored, fed, previousGame: null, arrivedAt: row.arrived_at, events: [] }];
 }
 
 async function rebuildGames(batch: Batch, features: Feature[], onProgress?: RebuildProgress): Promise<void> {
-    const { db, now } = batch;
+    const { db } = batch;
     const gameStore = new GameStore();
     for (const table of features.flatMap(({ derivedTables = [] }) => derivedTables)) await db.deleteFrom(table).execute();
     await db.deleteFrom('feed_backlog').execute();
@@ -43,7 +40,7 @@ async function rebuildGames(batch: Batch, features: Feature[], onProgress?: Rebu
             gameStore,
             some.map(({ id }) => id)
         );
-        const changes = drafts.flatMap((draft) => asChange(draft, now));
+        const changes = drafts.flatMap(asChange);
         await storeGameRows(db, {
             games: drafts.flatMap(({ row, stored: { scored } }) => (row ? { ...row, ...listedColumns(scored) } : [])),
             days: changes.flatMap(({ scored }) => dayRowsOf(scored.game)),

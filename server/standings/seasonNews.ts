@@ -1,7 +1,8 @@
 import isEqual from 'fast-deep-equal';
-import { DELAYS, isUnderWay, type Delay, type Game } from '@/domain';
+import { isUnderWay, type Delay, type Game } from '@/domain';
 import type { ChangedBatch, GameChange, ServerContext, Timed } from '../context';
 import type { Db } from '../db';
+import { LONGEST_DELAY_MS } from '../games/games.service';
 
 /** A row for each recent batch that may have changed a standing, a schedule or a player's season. */
 interface SeasonNewsTable {
@@ -14,8 +15,6 @@ declare module '../db/tables' {
         season_news: SeasonNewsTable;
     }
 }
-
-const LONGEST_DELAY_MS = Math.max(...DELAYS) * 1000;
 
 const outlineOf = (game: Game): unknown[] => [game.status, game.date, game.awayTeamId, game.homeTeamId, game.homeRuns];
 

@@ -59,8 +59,7 @@ export async function indexGames({ db, changes, now }: ChangedBatch): Promise<De
     );
     const finals = touched
         .filter(({ scored }) => countsForHistory(scored.game))
-        // Whatever the delay, a game is shown at least as it first arrived.
-        .map((change) => ({ ...finalRowsOf(change), validFrom: change.previousGame ? now : 0 }));
+        .map((change) => ({ ...finalRowsOf(change), validFrom: change.arrivedAt ?? now }));
     const storedDigests = new Set(stored.map(({ digest }) => digest));
     const newDigests = new Set(finals.map(({ digest }) => digest));
     const outdated = stored.filter(({ digest }) => !newDigests.has(digest));

@@ -29,6 +29,14 @@ it("patches a watched table as a rival loses, and a delayed fan's once his delay
     expect(tigersOf(delayed!.document)?.magic).toBe(4);
 });
 
+it("keeps a final that arrives whole out of a delayed fan's table", async () => {
+    await feed(scoreOnly('07-10', 2, 1));
+    const seasonSeen = async () => (await server.current.get<DayHistory>('/standings?delay=30')).season;
+    expect(await seasonSeen()).toBeNull();
+    server.current.clock.now += 30_000;
+    expect(await seasonSeen()).toBe(2027);
+});
+
 it('keeps a watched table right through an import', async () => {
     const fan = await follow<DayHistory>(server.current.url, '/standings?date=2027-06-21');
     await feed(...seasonRecords(20).slice(0, 66));
