@@ -21,7 +21,7 @@ export interface ScoredRevision {
 export interface Listing {
     game: Game;
     teams: Team[];
-    /** Those whom `game` names, and while it is under way, those who are playing. */
+    /** Only those whom `game` names. */
     players: Player[];
 }
 

@@ -36,10 +36,8 @@ export function scoredOf(storedGame: StoredGame, record: HeadedRecord): ScoredGa
     return (storedGame.scored ??= scoreStoredGame(record));
 }
 
-export function listingOf({ game, teams, players, lineup }: ScoredGame): Listing {
-    // Sent once, and not again each time that one of them comes up to bat or takes the mound.
-    const playing = game.matchup ? lineup.filter(({ state }) => state === 'playing').map(({ playerId }) => playerId) : [];
-    const named = new Set([...playersNamedBy(game), ...playing]);
+export function listingOf({ game, teams, players }: ScoredGame): Listing {
+    const named = new Set(playersNamedBy(game));
     return { game, teams, players: players.filter(({ id }) => named.has(id)) };
 }
 

@@ -78,14 +78,14 @@ describe("a day's list", () => {
         expect(await server.request('/games', { headers })).toMatchObject({ status: 200, body: { date: '2027-07-11' } });
     });
 
-    it('carries each team once, and the players who are playing, but not the bench', async () => {
+    it('carries each team once, and only the players whom its games name', async () => {
         const book = scorebook().pitches('B');
         await server.feed(book.record(), scorebook({ id: 'test-2', lineups: false }).record());
         const list = await day('2027-07-10');
         expect(dayDocumentSchema.safeParse(list).error).toBeUndefined();
         expect(list.teams).toEqual([book.header.away, book.header.home]);
-        const playing = book.players.map(({ id }) => id).filter((id) => /-(b\d|p1)$/.test(id));
-        expect(list.players.map(({ id }) => id).sort()).toEqual(playing.sort());
+        const named = [book.player('away', 'b1'), book.player('away', 'p1'), book.player('home', 'p1')];
+        expect(list.players.map(({ id }) => id).sort()).toEqual(named.sort());
     });
 
     it('goes by start, then game number, then id, with no fixed start last', async () => {

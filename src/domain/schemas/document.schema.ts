@@ -159,7 +159,7 @@ export const dayDocumentSchema = z
         date: dateSchema,
         games: z.array(gameSchema).describe('Also those still live from the night before, and those resumed on this day'),
         teams: z.array(teamSchema),
-        players: z.array(playerSchema).describe('Those whom the games name, and those playing in a game under way'),
+        players: z.array(playerSchema).describe('Those whom the games name'),
     })
     .meta({ id: 'DayDocument' });
 
