@@ -40,7 +40,7 @@ test('only the alert that is on arrives, and tapping it opens its game', async (
 
     const book = scorebook().time(server.clock.now).outs(1).substitute('home', 'pitcher', 'p2').homeRuns(1);
     await server.feed(book.record());
-    await expect(banners(page)).toHaveText([/Runs scored.*Solo home run by Sano · Tigers 1–0 Giants/]);
+    await expect(banners(page)).toHaveText([/Runs scored.*Tigers 1–0 Giants · Top 1st\sSolo home run by Sano/]);
     await banners(page).click();
     await expect(page).toHaveURL(new RegExp(`/game/${book.id}`));
 

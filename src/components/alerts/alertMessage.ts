@@ -1,7 +1,6 @@
 import { gameAlertKindOf, type Alert, type AlertDay, type AlertScene, type AlertScoring, type NotifKey } from '@/domain';
-import { dates, names, t } from '@/locales';
+import { dates, names, scoreText, t } from '@/locales';
 import { headlineOf } from '@/locales/playText';
-import { scoreText } from '@/locales/scoreText';
 import type { PushMessage } from './usePush';
 
 type Words = Pick<PushMessage, 'title' | 'body'>;
@@ -48,8 +47,8 @@ function dayText({ games, named }: AlertDay): string {
     const lines = named.map((game) =>
         [!game.score && game.startTime && dates.time(game.startTime), matchText(game)].filter(Boolean).join(' ')
     );
-    const list = lines.join(t('alerts.comma'));
-    return games > named.length ? t('alerts.andMore', { list, more: games - named.length }) : list;
+    if (games > named.length) lines.push(t('alerts.andMore', { more: games - named.length }));
+    return lines.join('\n');
 }
 
 function wordsOf({ key, text, scene, day }: Alert): Words {
@@ -57,7 +56,7 @@ function wordsOf({ key, text, scene, day }: Alert): Words {
     if (day) return { title, body: dayText(day) };
     if (!scene) return { title, body: names.wording(text) };
     if (scene.scoring) return runWords(key, scene, scene.scoring);
-    return { title, body: [standingText(scene), peopleText(key, scene)].filter(Boolean).join(t('alerts.between')) };
+    return { title, body: [standingText(scene), peopleText(key, scene)].filter(Boolean).join('\n') };
 }
 
 /** An alert in the fan's language. */

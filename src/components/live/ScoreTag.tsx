@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Tag } from '@/components/common';
 import type { BySide, Team } from '@/domain';
-import { names } from '@/locales';
-import { scoreText } from '@/locales/scoreText';
+import { names, scoreText } from '@/locales';
 
 interface ScoreTagProps {
     score: BySide<number>;

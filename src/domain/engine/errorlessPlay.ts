@@ -1,11 +1,12 @@
 import { isHit, RESULT_RULES } from '../results';
 import type { EventOf } from '../schemas/event.schema';
-import type { FieldPosition } from '../vocabulary';
+import type { FieldPosition, PlayResult } from '../vocabulary';
 import { isForced, outsIn, type Advance } from './advances';
 
 export type Play = EventOf<'result' | 'running'>;
 
 const OUTFIELD: (FieldPosition | undefined)[] = ['LF', 'CF', 'RF'];
+const CATCHES: PlayResult[] = ['fly_out', 'line_out', 'foul_out'];
 
 const hasError = ({ errors = [] }: Play): boolean => errors.length > 0;
 
@@ -46,6 +47,8 @@ function basesWithoutMisplay(play: Play, advance: Advance, advances: Advance[]):
     if (advance.from === 0) return 1;
     if (RESULT_RULES[play.result].isAward) return Number(isForced(advance, advances));
     if (play.result === 'strikeout') return advance.steals ?? 0;
+    // Had the catch let a man score, it would be a sacrifice fly.
+    if (CATCHES.includes(play.result)) return 0;
     if (play.result === 'error') return Number(advance.from < 3 && isForced(advance, advances));
     return 1;
 }

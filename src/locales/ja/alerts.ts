@@ -8,7 +8,6 @@ export default {
     browserSteps: 'アドレスバー横のアイコンからこのサイトの通知を許可し、再読み込みしてください。',
     versus: '{{first}} 対 {{second}}',
     inInning: '{{game}}（{{inning}}）',
-    between: ' ',
     run: {
         title: '【{{tag}}】{{headline}}！',
         titleAgainst: '【{{tag}}】{{headline}}',
@@ -19,7 +18,7 @@ export default {
     relieves: '{{team}}：{{replaced}} → {{player}}',
     chance: '{{team}}、得点圏に走者を置いて{{players}}',
     forTeam: '{{team}}：{{players}}',
-    andMore: '{{list}} ほか{{more}}試合',
+    andMore: 'ほか{{more}}試合',
     comma: '、',
     reminder: '{{game}} {{time}}試合開始',
     groups: {

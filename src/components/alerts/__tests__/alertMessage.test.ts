@@ -12,7 +12,7 @@ const alerts = gameAlertsOf({ scored: book.scored(), previousGame: null, events:
 it.each([
     ['fav_runs_scored', 'npb-1', '【逆転】永井が2点三塁打！', '巨2-1神（1回裏）'],
     ['fav_runs_allowed', 'npb-5', '【失点】永井が2点三塁打', '巨2-1神（1回裏）'],
-    ['fav_pitching_change', 'npb-1', '投手交代', '巨人 対 阪神（1回裏） 阪神：織田 → 遠藤'],
+    ['fav_pitching_change', 'npb-1', '投手交代', '巨人 対 阪神（1回裏）\n阪神：織田 → 遠藤'],
 ])('words %s for %s as a Japanese score page does', (key, teamId, title, body) => {
     expect(alertMessage(alerts.find((alert) => alert.key === key && alert.teamId === teamId)!)).toMatchObject({ title, body });
 });

@@ -92,6 +92,7 @@ describe('runs batted in that the feed leaves unjudged', () => {
         ['a grounded double play', 0, () => loaded().play('double_play', '3-H 2-3 1-x')],
         ['an error', 0, () => loaded().play('error', '3-H 2-3 1-2', E6)],
         ['a hit that an error lengthens', 2, () => loaded().play('single', '3-H 2-H 1-H B-3', { errors: ['RF'] })],
+        ['a catch and a wild throw', 0, () => loaded().play('line_out', '3-H', E6)],
         ['a walk that forces a run in', 1, () => loaded().play('walk', '3-H 2-H')],
         ['ball four that gets away', 0, () => scorebook().play('triple').play('walk', '3-H')],
         ['a force that should have ended the half', 0, () => loaded().outs(2).play('fielders_choice', '3-H 2-3 1-2', E6)],
