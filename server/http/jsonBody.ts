@@ -31,7 +31,8 @@ export class JsonBody {
             ...otherHeaders,
             etag: this.etag,
             'cache-control': 'no-cache',
-            vary: 'Accept-Encoding',
+            // Or going back to a screen that shares its address with a call would show the cached reply.
+            vary: 'Accept, Accept-Encoding',
         };
         // Express's own check gives up on `Cache-Control: no-cache`, which `fetch` adds to every conditional request.
         if (isAmong(this.etag, request.headers['if-none-match'])) {

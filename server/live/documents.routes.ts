@@ -3,6 +3,7 @@ import { parse as parseQuery } from 'node:querystring';
 import type { Logger } from 'pino';
 import type { DocumentRoute, DocumentSource } from '../context';
 import { sendError, toApiError } from '../http/errors.middleware';
+import { isLinkToScreen } from '../http/screenLinks';
 import type { DocumentCache } from './documentCache';
 
 type FindDocument = (url: string) => DocumentSource | null;
@@ -30,6 +31,8 @@ export function serveDocuments(
     logger: Logger
 ): Interceptor {
     return async (request, response, next) => {
+        // The app is one page, and finds its screen from the browser's own address.
+        if (isLinkToScreen(request)) request.url = '/';
         try {
             const source = request.method === 'GET' || request.method === 'HEAD' ? find(request.url ?? '') : null;
             if (!source) return next();

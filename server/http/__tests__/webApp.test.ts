@@ -41,6 +41,13 @@ describe('the web app', () => {
         expect(headers.get('cache-control')).toContain('immutable');
     });
 
+    it('gives a browser the screen, and a program the call, at an address that is both', async () => {
+        const page = await server.request('/standings?date=2027-07-10', { headers: { accept: 'text/html,*/*;q=0.8' } });
+        const call = await server.request('/standings?date=2027-07-10');
+        expect([page.body, call.body]).toEqual(['<p>app</p>', expect.objectContaining({ standings: [] })]);
+        expect(call.headers.get('vary')).toMatch(/Accept,/);
+    });
+
     it('works on plain http', async () => {
         const policy = (await server.request('/')).headers.get('content-security-policy');
         expect(policy).toMatch(/connect-src 'self' ws:.*media-src http: https:/);
