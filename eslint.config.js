@@ -22,12 +22,29 @@ const MAY_IMPORT = {
     cli: ['server', 'feeds'],
 };
 
+// A folder of the server may import only from those on an earlier line.
+const SERVER_LAYERS = [
+    ['config', 'db'],
+    ['http'],
+    ['auth', 'games', 'live'],
+    ['feed', 'stats'],
+    ['alerts', 'feedback', 'health', 'previews', 'scorers', 'standings', 'videos', 'votes'],
+];
+const SERVER_ZONES = SERVER_LAYERS.flatMap((layer, index) =>
+    layer.map((folder) => ({
+        target: `server/${folder}`,
+        from: SERVER_LAYERS.slice(index).flatMap((others) =>
+            others.filter((other) => other !== folder).map((other) => `server/${other}`)
+        ),
+    }))
+);
+
 function importsOnly(mayImport) {
     const zones = Object.entries(mayImport).map(([folder, allowed]) => ({
         target: folder,
         from: OURS.filter((other) => other !== folder && !allowed.includes(other)),
     }));
-    return { 'import/no-restricted-paths': ['error', { zones }] };
+    return { 'import/no-restricted-paths': ['error', { zones: [...zones, ...SERVER_ZONES] }] };
 }
 
 const refuse = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });

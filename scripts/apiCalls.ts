@@ -2,13 +2,14 @@ import { z } from 'zod';
 import * as schemas from '@/domain/schemas';
 
 export interface Call {
-    call: `${'GET' | 'POST'} /${string}`;
+    call: `${'GET' | 'POST' | 'DELETE'} /${string}`;
     takes?: z.ZodType;
     gives: z.ZodType;
     note?: string;
 }
 
 const LIVE = 'Also a WebSocket';
+const SCORERS = "[Scorers' codes](operations.md#scorers-codes)";
 const statLines = z.array(schemas.statLineSchema);
 const count = (field: string): z.ZodType => z.object({ [field]: z.int() });
 
@@ -63,5 +64,22 @@ export const CALLS: Call[] = [
         takes: schemas.noticeBatchSchema,
         gives: count('notices'),
         note: '[Notices](feeding.md#notices)',
+    },
+    { call: 'POST /feed/scorers', takes: schemas.scorerNameSchema, gives: schemas.newScorerSchema, note: SCORERS },
+    { call: 'GET /feed/scorers', gives: schemas.scorerListSchema },
+    { call: 'POST /feed/scorers/games', takes: schemas.scorerGiftSchema, gives: schemas.scorerNameSchema },
+    { call: 'POST /feed/scorers/revoke', takes: schemas.scorerNameSchema, gives: schemas.scorerNameSchema },
+    { call: 'GET /scorer', gives: schemas.scorerDeskSchema, note: "All under `/scorer` take a scorer's code as the bearer token" },
+    {
+        call: 'GET /scorer/teams',
+        gives: z.object({ teams: z.array(schemas.savedTeamSchema) }),
+        note: "The teams of the code's games",
+    },
+    { call: 'GET /scorer/teams/{id}', gives: schemas.savedTeamSchema, note: 'Any stored team' },
+    { call: 'POST /scorer/games', takes: schemas.scorerWriteSchema, gives: schemas.gameReceiptSchema, note: SCORERS },
+    {
+        call: 'DELETE /feed/games/{id}',
+        gives: z.object({ id: schemas.idSchema }),
+        note: '[Removing a game](feeding.md#removing-a-game)',
     },
 ];

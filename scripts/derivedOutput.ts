@@ -11,9 +11,10 @@ import { temporaryFolder } from '../server/testing/serverProcess';
 
 export const FINGERPRINT_FILE = join(__dirname, 'derivedOutput.json');
 
-// The epoch is random, and a description is no output.
-const textOf = (value: unknown): string =>
-    JSON.stringify(value, (key, field) => (key === 'epoch' || key === 'description' ? undefined : field));
+// The epoch is random, a description is no output, and each compiler writes a schema's patterns in its own way.
+const LEFT_OUT = ['epoch', 'description', 'pattern'];
+
+const textOf = (value: unknown): string => JSON.stringify(value, (key, field) => (LEFT_OUT.includes(key) ? undefined : field));
 
 /**
  * A digest of all that this code works out from a fixed set of records: the replies, the derived tables, and the documents'

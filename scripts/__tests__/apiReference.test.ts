@@ -3,13 +3,20 @@ import { scorebook } from '@/domain/testing';
 import type { ServerContext } from '../../server/context';
 import { createFeatures } from '../../server/features';
 import { feedRoutes } from '../../server/feed/feed.routes';
+import { scorerRoutes } from '../../server/scorers/scorers.routes';
 import { fireAlert, startTestServer, type TestServer } from '../../server/testing';
 import { CALLS } from '../apiCalls';
 import { API_PAGE, apiReference } from '../apiReference';
 
 const book = scorebook().time('2027-07-10T10:00:00Z').homeRuns(1).finish();
 const playerId = book.player('away', 'b1');
-const QUERIES: Record<string, string> = { date: '2027-07-10', scope: 'season', month: '2027-07', after: '0' };
+const QUERIES: Record<string, string> = {
+    date: '2027-07-10',
+    scope: 'season',
+    month: '2027-07',
+    after: '0',
+    topics: 'general_news',
+};
 const BODIES: Record<string, object> = {
     '/auth/anonymous': {},
     '/games/{id}/mvp': { playerId },
@@ -17,18 +24,25 @@ const BODIES: Record<string, object> = {
     '/feed/games': { games: [book.record()] },
     '/feed/players': { players: [{ id: playerId, number: '1' }] },
     '/feed/videos': { videos: [{ id: 'clip', gameId: book.id, kind: 'highlight', title: 'Lead-off', url: '/demo/clip.mp4' }] },
+    '/feed/scorers': { name: 'Suzuki' },
+    '/feed/scorers/games': { name: 'Suzuki', gameIds: [book.id] },
+    '/feed/scorers/revoke': { name: 'Suzuki' },
+    '/scorer/games': { device: 'phone', game: scorebook({ id: 'hand-1' }).record() },
     '/feed/notices': { notices: [{ id: 'n1', key: 'general_news', text: { en: 'News' } }] },
 };
 
 let server: TestServer;
 let context: ServerContext;
 let token: string;
+let scorerCode: string;
 
 beforeAll(async () => {
     server = await startTestServer({ extend: (given) => ((context = given), {}) });
     await server.feed(book.record());
     await server.post('/feed/videos', BODIES['/feed/videos']);
     await fireAlert(server, 'fav_runs_scored');
+    scorerCode = await server.addScorer('Sato');
+    await server.post('/feed/scorers/games', { name: 'Sato', gameIds: [book.id] });
     ({ token } = (await server.post<{ token: string }>('/auth/anonymous', {})).body);
 });
 afterAll(() => server.close());
@@ -41,6 +55,7 @@ describe('the API page', () => {
     it("lists each of the server's routes", () => {
         const routers = [
             feedRoutes(null as never, context.limits),
+            scorerRoutes({ context } as never),
             ...createFeatures(context).flatMap(({ router }) => router ?? []),
         ];
         const routes = routers
@@ -52,12 +67,13 @@ describe('the API page', () => {
     });
 
     it.each(CALLS)('describes what $call takes and gives', async ({ call, takes, gives }) => {
-        const [, pattern = ''] = call.split(' ');
+        const [method, pattern = ''] = call.split(' ');
         const path = pattern
-            .replace('{id}', pattern.startsWith('/teams') ? book.header.away.id : book.id)
-            .replace(/(\w+)=/, (_, name) => `${name}=${QUERIES[name]}`);
-        const asFan = path.startsWith('/feed/') ? undefined : { authorization: `Bearer ${token}` };
-        const { body } = await (takes ? server.post(path, takes.parse(BODIES[pattern]), asFan) : server.request(path));
+            .replace('{id}', pattern.includes('/teams') ? book.header.away.id : book.id)
+            .replace(/(\w+)=/g, (_, name) => `${name}=${QUERIES[name]}`);
+        const bearer = path.startsWith('/feed/') ? server.feedKey : path.startsWith('/scorer') ? scorerCode : token;
+        const sent = takes && JSON.stringify(takes.parse(BODIES[pattern]));
+        const { body } = await server.request(path, { method, body: sent, headers: { authorization: `Bearer ${bearer}` } });
         expect(gives.parse(body)).toEqual(body);
     });
 });
