@@ -50,7 +50,7 @@ function importsOnly(mayImport) {
 const refuse = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
 
 module.exports = defineConfig([
-    { ignores: ['dist', '.expo', '.cache', '.data', 'android', 'ios', 'test-results', 'playwright-report'] },
+    { ignores: ['dist', '.expo', '.cache', '.data', 'android', 'ios', 'test-results', 'playwright-report', 'example.*'] },
     expo,
     prettier,
     {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Command, InvalidArgumentError } from 'commander';
 import { createFeedClient } from '../feeds/feedClient';
 import type { FeedClient, WriterOptions } from '../feeds/feedClient';
+import { version } from '../package.json';
 import { readFeedKey } from '../server/config/feedKey';
 import { localUrl, readSettings } from '../server/config/settings';
 import { importFiles } from './importFiles';
@@ -9,6 +10,7 @@ import { addOperatorCommands } from './operatorCommands';
 import { asTyped } from './paths';
 import { replayGame } from './replayGame';
 import type { ReplayOptions } from './replayGame';
+import { stopSignal } from './stopSignal';
 import { printable, terminal } from './terminal';
 import { verifyFiles } from './verifyFiles';
 import { watchFiles } from './watchFiles';
@@ -22,10 +24,7 @@ Settings, from the environment:
   FEED_KEY       the key for writing (else the one made in DATA_DIR)
   API_URL        the server that import, replay, remove and scorers call (else HOST and PORT)`;
 
-const stopping = new AbortController();
-const stop = stopping.signal;
-// Once only, so that a second signal ends a stop that hangs.
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stopping.abort());
+const stop = stopSignal();
 // A reader such as `head` may close the pipe; the work goes on.
 process.stdout.on('error', () => {});
 
@@ -59,6 +58,7 @@ function parseCount(text: string): number {
 
 const program = new Command('live-baseball-score')
     .description('Runs the Live Baseball Score backend, and feeds it games.')
+    .version(version)
     .configureOutput({ outputError: (message, write) => write(message.split('\n').map(printable).join('\n')) })
     .showHelpAfterError('(Add --help to see how it is used.)')
     .addHelpText('after', SETTINGS_HELP);

@@ -30,6 +30,7 @@ function fingerprint(): string {
 // The web export takes a minute, so it is skipped when nothing that goes into it has changed.
 const wanted = fingerprint();
 if (!existsSync('dist/web/index.html') || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== wanted) {
+    console.error('Building the web app. This takes a minute or two.');
     rmSync(STAMP, { force: true });
     execFileSync(process.execPath, ['--import', 'tsx', 'scripts/buildWeb.ts'], { stdio: ['ignore', process.stderr, 'inherit'] });
     mkdirSync('.cache', { recursive: true });
