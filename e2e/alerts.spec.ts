@@ -115,7 +115,7 @@ test("a home run's alert waits out the fan's delay, and comes once although the 
 });
 
 test('with the socket blocked, alerts come by a check every 30 s, each once', async ({ page, server }) => {
-    await page.routeWebSocket(/alerts/, (socket) => socket.close());
+    await page.routeWebSocket(/./, (socket) => socket.close());
     await page.clock.install();
     await listen(page, server, { notif: only('general_news', 'fav_contract') });
     for (const key of ['general_news', 'fav_contract'] as const) {

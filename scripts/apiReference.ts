@@ -13,8 +13,15 @@ const INTRODUCTION = `# The API
 Reading needs no sign-in. A read that could spoil a game takes \`delay=\` (0, 15, 30, 60 or 120), and answers as it would have
 that many seconds ago. Calls under \`/feed\` need \`Authorization: Bearer <feed key>\`. An error is \`{ error: { code, message } }\`.
 
-A WebSocket sends \`{ from, revision, patch }\` for each change, with an RFC 6902 patch. It sends \`{ epoch, revision }\` on
-connecting, every 25 s, and when it has no patch to offer; a client that stands elsewhere loads the document again.`;
+## Live documents
+
+A WebSocket on a live document's own address sends \`{ from, revision, patch }\` for each change, with an RFC 6902 patch. It sends
+\`{ epoch, revision }\` on connecting, every 25 s, and when it has no patch to offer; a client that stands elsewhere loads the
+document again.
+
+One WebSocket on \`/live\` carries up to 16 documents. Send \`{ "watch": "/games/npb-1?delay=30" }\`, and \`{ "unwatch": … }\` to
+stop. Each of a document's messages then has its \`url\`, and a refusal is \`{ url, error }\`. An empty \`{}\` every 10 s takes the place
+of the message every 25 s.`;
 
 function typeOf(shape: Shape): string {
     const name = shape.$ref?.split('/').at(-1);

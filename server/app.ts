@@ -18,7 +18,7 @@ import { GamesService } from './games/games.service';
 import { GameStore } from './games/gameStore';
 import { notFound } from './http';
 import { answerErrors } from './http/errors.middleware';
-import { allowAnyOrigin, commonHeaders } from './http/headers.middleware';
+import { answerPreflights, API_HEADERS } from './http/headers.middleware';
 import { webAppRoutes } from './http/webApp.routes';
 import { ChangeFeed } from './live/changeFeed';
 import { DocumentCache } from './live/documentCache';
@@ -76,16 +76,15 @@ export async function createApp(options: AppOptions): Promise<App> {
     await feed.clearBacklog().catch((error: unknown) => logger.error({ err: error }, 'could not finish a long batch'));
     await storage.listen(() => void changeFeed.catchUp());
 
-    const headers = commonHeaders();
     const api = express()
         .disable('x-powered-by')
         .set('etag', false)
         .set('trust proxy', options.trustProxy ?? 0)
         .use((_request, response, next) => {
-            response.set(headers);
+            response.set(API_HEADERS);
             next();
         })
-        .use(allowAnyOrigin)
+        .use(answerPreflights)
         .use('/feed', admitFeeds(options.feedKey, limits))
         .use(feedRoutes(feed, limits))
         .use(scorerRoutes({ context, batches, gameStore, feed }));
@@ -95,7 +94,7 @@ export async function createApp(options: AppOptions): Promise<App> {
 
     const cache = new DocumentCache(clock);
     const findDocument = documentFinder([gameDocuments(context, games), ...features.flatMap(({ documents }) => documents ?? [])]);
-    const documents = serveDocuments(findDocument, cache, headers, logger);
+    const documents = serveDocuments(findDocument, cache, API_HEADERS, logger);
     const hub = new Hub({ context, cache, findDocument });
     const refresh = (topics: ReadonlySet<Topic>): void => {
         cache.invalidate(topics);

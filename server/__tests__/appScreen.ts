@@ -1,6 +1,7 @@
 import { WebSocket } from 'ws';
 import type { GameDocument } from '@/domain';
 import { DocumentWatcher } from '@/services/live/documentWatcher';
+import { SharedSocket } from '@/services/live/sharedSocket';
 import { backendTransport } from '@/services/live/transport';
 import { clientOf, eventually } from '../testing';
 
@@ -31,9 +32,13 @@ export interface Screen {
 /** The app's own live-update client, without its poll, so that only the socket can bring it up to date. */
 export async function openScreen(serverUrl: string, path: string): Promise<Screen> {
     let shown: GameDocument | undefined;
+    const shared = new SharedSocket(`${serverUrl.replace('http', 'ws')}/live`);
     const watcher = new DocumentWatcher<GameDocument>({
-        url: serverUrl + path,
-        transport: backendTransport,
+        url: path,
+        transport: {
+            load: (url, ...rest) => backendTransport.load(serverUrl + url, ...rest),
+            listen: (url, listener) => shared.listen(url, listener),
+        },
         paceOf: () => 'settled',
         onChange: ({ document }) => (shown = document),
     });

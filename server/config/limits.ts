@@ -1,7 +1,12 @@
-import { HEARTBEAT_MS } from '@/domain';
+import { HEARTBEAT_MS, PULSE_MS } from '@/domain';
 
 const KB = 1024;
 const MB = 1024 * KB;
+
+const { userLimits } = process.report.getReport() as { userLimits?: { open_files: { soft: number | 'unlimited' } } };
+// Each connection takes a file descriptor. A twentieth is left for the database, the web app's files and saying no.
+const DESCRIPTORS = Math.floor(0.95 * (Number(userLimits?.open_files.soft) || 1_000_000));
+const SOCKETS = Math.min(15_000, Math.floor(0.8 * DESCRIPTORS));
 
 /** What one server takes. `FEED_LIMITS` in the schemas bounds a batch's contents. */
 export const LIMITS = {
@@ -23,14 +28,17 @@ export const LIMITS = {
     signInsPerMinute: 20_000,
     feedbackPerMinute: 300,
     wrongKeysPerMinute: 600,
-    sockets: 15_000,
-    watchedDocuments: 2000,
-    /** Clients have nothing to say on a socket. */
-    socketMessageBytes: 1 * KB,
+    sockets: SOCKETS,
+    /** HTTP connections, beside the sockets. */
+    connections: DESCRIPTORS - SOCKETS,
+    watchesPerSocket: 16,
+    /** A client only names what it watches. */
+    socketMessageBytes: 4 * KB,
     /** Waiting for one socket, beyond what the operating system has taken. */
     socketBacklogBytes: 256 * KB,
     /** A socket that has not answered one heartbeat by the next is dropped. */
     heartbeatMs: HEARTBEAT_MS,
+    pulseMs: PULSE_MS,
 };
 
 export type Limits = typeof LIMITS;

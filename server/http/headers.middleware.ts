@@ -1,9 +1,8 @@
-import { IncomingMessage, ServerResponse, type OutgoingHttpHeaders } from 'node:http';
-import { Socket } from 'node:net';
 import cors from 'cors';
 import helmet from 'helmet';
 
-const secure = helmet({
+/** For the web app's pages and files. */
+export const securePages = helmet({
     contentSecurityPolicy: {
         useDefaults: false,
         directives: {
@@ -26,13 +25,11 @@ const secure = helmet({
     originAgentCluster: false,
 });
 
-/** Any origin may call: scores are public, and nothing rests on a cookie. */
-export const allowAnyOrigin = cors({ exposedHeaders: ['ETag', 'Date'], maxAge: 7200 });
+/** On every reply. Any origin may call: scores are public, and nothing rests on a cookie. */
+export const API_HEADERS = {
+    'access-control-allow-origin': '*',
+    'access-control-expose-headers': 'ETag,Date',
+    'x-content-type-options': 'nosniff',
+};
 
-/** The headers are the same on every reply, so the middleware runs once, here. */
-export function commonHeaders(): OutgoingHttpHeaders {
-    const request = new IncomingMessage(new Socket());
-    const response = new ServerResponse(request);
-    secure(request, response, () => allowAnyOrigin(request, response, () => {}));
-    return { ...response.getHeaders() };
-}
+export const answerPreflights = cors({ maxAge: 7200 });

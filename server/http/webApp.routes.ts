@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { Router } from 'express';
 import staticGzip from 'express-static-gzip';
+import { securePages } from './headers.middleware';
 
 const SCREENS = ['/', '/game/*rest', '/calendar', '/menu{/*rest}'];
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
@@ -22,5 +23,5 @@ export function webAppRoutes(webDir: string): Router {
             request.url = '/index.html';
             next();
         })
-        .get('/*file', files);
+        .get('/*file', securePages, files);
 }

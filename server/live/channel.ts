@@ -1,62 +1,61 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import type { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import type { LiveMessage } from '@/domain';
 import type { DocumentSource } from '../context';
+import { ApiError } from '../http';
 import { diffDocuments } from './diff';
 import type { DocumentCache, Edition } from './documentCache';
-import { frameOf } from './frames';
-import type { Watcher } from './watcher';
+import { encode, type Watcher } from './watcher';
 
 const SENDS_AT_A_TIME = 500;
 const RETRY_MS = 1000;
 // Past this, a reload is less to download, since that is compressed.
 const LARGEST_PATCH_BYTES = 32 * 1024;
 
-interface ChannelParts {
+export interface ChannelParts {
     epoch: string;
     cache: DocumentCache;
+    /** Each channel's document as its watchers have it, to make the next patch from. Without it they are told to reload. */
+    published: LRUCache<Channel, Buffer>;
     logger: Logger;
 }
 
-const encode = (message: LiveMessage): string => JSON.stringify(message);
-
-function contentOf({ body }: Edition): object {
-    const { revision: _revision, ...content } = JSON.parse(body.plain.toString());
+function contentOf(json: Buffer): object {
+    const { revision: _revision, ...content } = JSON.parse(json.toString());
     return content;
 }
 
-/** The sockets that watch one document. Each message is framed once, and reaches each socket in order. */
+/** The sockets that watch one document. Each message is encoded once, and reaches each socket in order. */
 export class Channel {
     readonly watchers = new Set<Watcher>();
     /** When the document will next change by the clock alone. */
     dueAt = Infinity;
     private revision: number;
-    private content: object;
-    /** The message that says where the document stands. */
-    private standing: Buffer;
     private isUpdating = false;
     private isBehind = false;
     private sending: Promise<void> = Promise.resolve();
 
+    /** `url` goes into each message for the shared socket. It is undefined for sockets on the document's own URL. */
     constructor(
         readonly source: DocumentSource,
+        private readonly url: string | undefined,
         edition: Edition,
         private readonly parts: ChannelParts
     ) {
         this.revision = edition.revision;
-        this.content = contentOf(edition);
-        this.standing = frameOf(encode({ epoch: parts.epoch, revision: this.revision }));
+        parts.published.set(this, edition.body.plain);
     }
 
     join(watcher: Watcher): void {
         this.watchers.add(watcher);
-        watcher.send(this.standing);
+        watcher.send(this.position());
     }
 
     /** Waits for a patch that is going out, or the fan would hear of its revision first, and reload. */
     heartbeat(watcher: Watcher): void {
-        const { standing } = this;
-        void this.sending.then(() => watcher.beat(standing));
+        const position = this.position();
+        void this.sending.then(() => watcher.send(position));
     }
 
     /** Changes that come while a patch is going out are sent together in the next. */
@@ -71,31 +70,47 @@ export class Channel {
                 await this.publish(await this.parts.cache.current(this.source));
             }
         } catch (error) {
-            this.parts.logger.warn({ err: error, document: this.source.key }, 'could not update a watched document');
-            setTimeout(() => void this.update(), RETRY_MS).unref();
+            this.handleFailure(error);
         } finally {
             this.isUpdating = false;
         }
     }
 
-    private async publish(edition: Edition): Promise<void> {
-        this.dueAt = edition.expiresAt;
-        if (edition.revision === this.revision) return;
-        const content = contentOf(edition);
-        const patch = encode({ from: this.revision, revision: edition.revision, patch: diffDocuments(this.content, content) });
-        this.revision = edition.revision;
-        this.content = content;
-        this.standing = frameOf(encode({ epoch: this.parts.epoch, revision: this.revision }));
-        this.sending = this.broadcast(Buffer.byteLength(patch) <= LARGEST_PATCH_BYTES ? frameOf(patch) : this.standing);
+    private handleFailure(error: unknown): void {
+        if (error instanceof ApiError && error.status === 404) {
+            for (const watcher of this.watchers) watcher.refuse(this.url, error);
+            return;
+        }
+        this.parts.logger.warn({ err: error, document: this.source.key }, 'could not update a watched document');
+        setTimeout(() => void this.update(), RETRY_MS).unref();
+    }
+
+    private async publish({ revision, body, expiresAt }: Edition): Promise<void> {
+        this.dueAt = expiresAt;
+        if (revision === this.revision) return;
+        const [from, before] = [this.revision, this.parts.published.get(this)];
+        this.revision = revision;
+        this.parts.published.set(this, body.plain);
+        const patch = before && this.encode({ from, revision, patch: diffDocuments(contentOf(before), contentOf(body.plain)) });
+        this.sending = this.broadcast(patch && patch.length <= LARGEST_PATCH_BYTES ? patch : this.position());
         await this.sending;
     }
 
-    private async broadcast(frame: Buffer): Promise<void> {
+    private async broadcast(message: Buffer): Promise<void> {
         // A copy, since whoever joins from here on is told of this revision on joining.
         for (const [index, watcher] of [...this.watchers].entries()) {
             // Polls are answered in between.
             if (index > 0 && index % SENDS_AT_A_TIME === 0) await yieldToEventLoop();
-            watcher.send(frame);
+            watcher.send(message);
         }
+    }
+
+    /** The message that says where the document stands. */
+    private position(): Buffer {
+        return this.encode({ epoch: this.parts.epoch, revision: this.revision });
+    }
+
+    private encode(message: LiveMessage): Buffer {
+        return encode({ url: this.url, ...message });
     }
 }

@@ -19,7 +19,23 @@ export interface RevisionPatch {
  */
 export type LiveMessage = Revisioned | RevisionPatch;
 
+/** The address of the socket on which one client watches many documents. */
+export const SHARED_SOCKET_PATH = '/live';
+
+/** What a client says on the shared socket. Each names a document's URL, from its path on. */
+export type WatchRequest = { watch: string } | { unwatch: string };
+
+/** The document cannot be watched, or no longer. */
+export interface WatchRefusal {
+    error: { code: string; message: string };
+}
+
+/** What the shared socket receives: a document's own messages with its URL, and an empty pulse. */
+export type SharedMessage = ((LiveMessage | WatchRefusal) & { url: string }) | { url?: undefined };
+
 export const HEARTBEAT_MS = 25_000;
+/** How often the shared socket shows that it is alive. */
+export const PULSE_MS = 10_000;
 
 /**
  * A document's ETag follows from where it stands, so a client that patched its copy can still ask conditionally. A list's has

@@ -30,14 +30,12 @@ describe('a game', () => {
         expect(await Promise.all(['br, gzip', 'identity', 'gzip;q=0'].map(encodingFor))).toEqual(['gzip', null, null]);
     });
 
-    it('carries the same security and cross-origin headers as any other reply', async () => {
+    it('carries the headers of any other JSON reply, and none that only a page needs', async () => {
         await server.feed(scorebook().record());
         for (const path of ['/games/test-1', '/games/missing', '/health', '/nowhere']) {
-            expect(Object.fromEntries((await server.request(path)).headers)).toMatchObject({
-                'content-security-policy': expect.stringContaining("default-src 'self'"),
-                'x-content-type-options': 'nosniff',
-                'access-control-allow-origin': '*',
-            });
+            const headers = Object.fromEntries((await server.request(path)).headers);
+            expect(headers).toMatchObject({ 'x-content-type-options': 'nosniff', 'access-control-allow-origin': '*' });
+            expect(headers).not.toHaveProperty('content-security-policy');
         }
         const preflight = await server.request('/games/test-1', {
             method: 'OPTIONS',

@@ -2,7 +2,7 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { LiveMessage, Revisioned } from '@/domain';
 import type { ApiProblem } from '../apiProblem';
 import { applyPatch } from './applyPatch';
-import { keepSocket } from './socketKeeper';
+import type { DropCause } from './sharedSocket';
 import type { Transport } from './transport';
 
 const TICK_MS = 10_000;
@@ -39,7 +39,7 @@ export class DocumentWatcher<Document extends Revisioned> {
     private misses = 0;
     private idleTicks = 0;
     private ticker?: ReturnType<typeof setInterval>;
-    private closeSocket?: () => void;
+    private stopListening?: () => void;
 
     constructor(private readonly options: WatchOptions<Document>) {}
 
@@ -54,15 +54,17 @@ export class DocumentWatcher<Document extends Revisioned> {
         if (this.watched.document) this.publish({ isStale: true });
         this.ticker = setInterval(() => this.tick(), TICK_MS);
         void this.refresh();
-        this.closeSocket = keepSocket(this.options.transport, this.options.url, {
+        this.stopListening = this.options.transport.listen(this.options.url, {
             onMessage: (message) => this.receive(message),
-            onClose: () => (this.announced = undefined),
+            onPulse: () => this.held && this.announced && !this.isBehind() && this.accept(this.held),
+            onDrop: (cause) => this.handleDrop(cause),
         });
     }
 
     stop(): void {
         clearInterval(this.ticker);
-        this.closeSocket?.();
+        this.stopListening?.();
+        this.stopListening = undefined;
         this.request?.abort.abort();
         this.request = undefined;
         this.announced = undefined;
@@ -119,6 +121,15 @@ export class DocumentWatcher<Document extends Revisioned> {
         return patched ? this.accept({ ...patched, revision: message.revision }) : this.refreshSoon();
     }
 
+    /** A request finds out whether the socket alone is down, the whole connection, or the document is gone. */
+    private handleDrop(cause: DropCause): void {
+        if (!this.announced) return;
+        this.announced = undefined;
+        const isJustPolled = Date.now() - (this.watched.updatedAt ?? 0) <= TICK_MS;
+        if (cause === 'silent' && this.watched.document && !isJustPolled) this.publish({ isStale: true });
+        this.refreshSoon();
+    }
+
     private hasReached({ epoch, revision }: Revisioned): boolean {
         return this.held?.epoch === epoch && this.held.revision >= revision;
     }
@@ -134,7 +145,9 @@ export class DocumentWatcher<Document extends Revisioned> {
     }
 
     private miss(error: ApiProblem): void {
-        const isOld = ++this.misses >= MISSES_UNTIL_STALE && this.watched.document !== undefined;
+        // A request that timed out has waited out a tick of its own.
+        this.misses += error.kind === 'timeout' && !this.announced ? 2 : 1;
+        const isOld = this.misses >= MISSES_UNTIL_STALE && this.watched.document !== undefined;
         this.publish({ error, isStale: this.watched.isStale || isOld });
     }
 

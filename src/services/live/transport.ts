@@ -1,11 +1,7 @@
-import { entityTagOf, type LiveMessage, type Revisioned } from '@/domain';
+import { entityTagOf, SHARED_SOCKET_PATH, type Revisioned } from '@/domain';
 import { BACKEND_URL } from '../backendAddress';
 import { callBackend, type Reply } from '../http';
-
-export interface SocketListener {
-    onMessage: (message: LiveMessage) => void;
-    onClose: () => void;
-}
+import { SharedSocket, type SocketListener } from './sharedSocket';
 
 /** The two ways to read a document's URL. */
 export interface Transport {
@@ -15,16 +11,9 @@ export interface Transport {
     listen: (url: string, listener: SocketListener) => () => void;
 }
 
+const socket = new SharedSocket(BACKEND_URL.replace(/^http/, 'ws') + SHARED_SOCKET_PATH);
+
 export const backendTransport: Transport = {
     load: (url, held, signal) => callBackend({ url, signal, headers: held && { 'If-None-Match': entityTagOf(held) } }),
-    listen(url, { onMessage, onClose }) {
-        const socket = new WebSocket(BACKEND_URL.replace(/^http/, 'ws') + url);
-        socket.onmessage = ({ data }) => onMessage(JSON.parse(data as string) as LiveMessage);
-        socket.onclose = onClose;
-        return () => {
-            socket.onmessage = null;
-            socket.onclose = null;
-            socket.close();
-        };
-    },
+    listen: (url, listener) => socket.listen(url, listener),
 };
