@@ -3,7 +3,7 @@ import { Router } from 'express';
 import staticGzip from 'express-static-gzip';
 import { securePages } from './headers.middleware';
 
-const SCREENS = ['/', '/game/*rest', '/calendar', '/menu{/*rest}'];
+const SCREENS = ['/', '/game/*rest', '/player/*rest', '/search', '/calendar', '/score', '/menu{/*rest}'];
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 /** The built web app. Each of its screens opens cold from a link, so they all get `index.html`. */
