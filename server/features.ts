@@ -5,6 +5,7 @@ import { feedbackFeature } from './feedback/feedback.routes';
 import { healthRoutes } from './health/health.routes';
 import { previewsFeature } from './previews/previews.routes';
 import { standingsFeature } from './standings/standings.routes';
+import { playersFeature } from './stats/players.routes';
 import { historyFeature } from './stats/stats.routes';
 import { videosFeature } from './videos/videos.routes';
 import { votesFeature } from './votes/votes.routes';
@@ -14,6 +15,7 @@ export function createFeatures(context: ServerContext): Feature[] {
     return [
         { router: healthRoutes(context) },
         historyFeature(context),
+        playersFeature(context),
         standingsFeature(context),
         previewsFeature(context),
         videosFeature(context),

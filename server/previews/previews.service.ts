@@ -57,9 +57,9 @@ async function hotBattersOf(view: View, earlier: History, teamId: string, side: 
     const lines = await sumLines(earlier.lines.where('team_id', '=', teamId).where('game_id', 'in', gameIds), 'batting');
 
     const hot: Preview['hot'] = [];
-    for (const { playerId, games, counts } of hottestOf(lines, HOT_BATTERS_A_SIDE)) {
+    for (const { playerId, games, values } of hottestOf(lines, HOT_BATTERS_A_SIDE)) {
         const player = await playerFrom(view, gameIds, playerId);
-        if (player) hot.push({ player, side, games, values: counts });
+        if (player) hot.push({ player, side, games, values });
     }
     return hot;
 }

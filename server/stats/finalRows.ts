@@ -1,12 +1,13 @@
 import { hash } from 'node:crypto';
 import {
-    addCounts,
+    addFigures,
     BATTING_COUNTS,
     outcomeFor,
     outingOf,
     PITCHING_COUNTS,
     pitchMixOf,
     scoreStoredGame,
+    type Box,
     type CountName,
     type Counts,
     type ScoredGame,
@@ -44,8 +45,11 @@ export interface FinalRows {
 const columnsOf = <Name extends CountName>(names: readonly Name[], counts: Counts): CountColumns<Name> =>
     Object.fromEntries(names.map((name) => [name, counts[name] ?? null])) as CountColumns<Name>;
 
-const totalsOf = ({ record }: GameChange, playerId: string): RunningTotals | null =>
-    runningTotalsOf(record.box?.lines.find((line) => line.playerId === playerId && line.pitching)?.runningTotals);
+const pitchingLineOf = ({ record }: GameChange, playerId: string): Box['lines'][number] | undefined =>
+    record.box?.lines.find((line) => line.playerId === playerId && line.pitching);
+
+const totalsOf = (change: GameChange, playerId: string): RunningTotals | null =>
+    runningTotalsOf(pitchingLineOf(change, playerId)?.runningTotals);
 
 function pitchersOf(change: GameChange): FinishedGame['pitchers'] {
     const pitchers: NonNullable<FinishedGame['pitchers']> = { away: [], home: [] };
@@ -63,8 +67,9 @@ function withoutDerivedDecisions({ record, scored, fed }: GameChange): ScoredGam
 }
 
 function lineRow(change: GameChange, played: GameContribution): OwnColumns<'history_lines'> {
-    const { playerId, role, counts } = played;
+    const { playerId, role, values, provisional } = played;
     const totals = role === 'pitching' ? totalsOf(change, playerId) : null;
+    const era = role === 'pitching' ? pitchingLineOf(change, playerId)?.runningEra : undefined;
     const before = change.record.before?.find((line) => line.playerId === playerId)?.[role];
     const isStarter = change.scored.lineup.some(
         (entry) => entry.playerId === playerId && entry.isStarter && (role === 'batting' || entry.positions[0] === 'P')
@@ -77,16 +82,16 @@ function lineRow(change: GameChange, played: GameContribution): OwnColumns<'hist
         phase: played.phase,
         is_starter: Number(isStarter),
         plays: played.gamesWithPlays ? played.plays : null,
-        ...columnsOf(LINE_COUNTS, counts),
+        ...columnsOf(LINE_COUNTS, values),
         // Decisions that come from running totals depend on other games, so a line that has totals keeps none of its own.
         ...(totals && { w: null, l: null, sv: null }),
-        provisional_rbi: null,
-        provisional_er: null,
+        provisional_rbi: provisional?.rbi ?? null,
+        provisional_er: provisional?.er ?? null,
         running_w: totals?.w ?? null,
         running_l: totals?.l ?? null,
         running_sv: totals?.sv ?? null,
-        running_era: null,
-        season_line: before ? JSON.stringify(addCounts(before, counts)) : null,
+        running_era: era === undefined ? null : Math.round(era * 100),
+        season_line: before ? JSON.stringify(addFigures({ values: before }, played)) : null,
     };
 }
 
@@ -99,20 +104,20 @@ function appearanceRows(scored: ScoredGame): OwnColumns<'history_appearances'>[]
         runners: appearance.runners,
         cell: appearance.cell,
         is_pinch: Number(appearance.isPinch),
-        ...columnsOf(APPEARANCE_COUNTS, appearance.counts),
+        ...columnsOf(APPEARANCE_COUNTS, appearance.values),
     }));
 }
 
 function pitchTypeRows(scored: ScoredGame): OwnColumns<'history_pitch_types'>[] {
     return [...new Set(scored.pitches.map(({ pitcherId }) => pitcherId))].flatMap((pitcherId) =>
-        pitchMixOf(outingOf(scored, pitcherId)).map(({ pitchType, count, whiffs, speeds }) => ({
+        pitchMixOf(outingOf(scored, pitcherId)).map((usage) => ({
             pitcher_id: pitcherId,
-            pitch_type: pitchType,
-            thrown: count,
-            whiffs,
-            timed: speeds.length,
-            speed_sum: speeds.reduce((sum, speed) => sum + speed, 0),
-            top_speed: speeds.length > 0 ? Math.max(...speeds) : null,
+            pitch_type: usage.pitchType,
+            thrown: usage.count,
+            whiffs: usage.whiffs,
+            timed: usage.timed,
+            speed_sum: usage.speedSum,
+            top_speed: usage.topSpeed,
         }))
     );
 }

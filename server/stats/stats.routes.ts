@@ -38,7 +38,7 @@ export function historyFeature(context: ServerContext): Feature {
     return {
         router,
         onGamesChanged: indexGames,
-        derivedTables: [...FINALS_TABLES, 'history_players', 'history_decisions'],
+        derivedTables: [...FINALS_TABLES, 'history_decisions'],
         arrivalTimes: [
             ...FINALS_TABLES.flatMap((table): TimeColumn[] => [
                 [table, 'valid_from'],

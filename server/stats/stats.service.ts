@@ -1,65 +1,102 @@
-import { findClub, type StatLine, type StatScope, type Team } from '@/domain';
+import { findClub, followsRegularSeason, type StatLine, type StatScope } from '@/domain';
 import {
     BREAKDOWNS,
     competitionOf,
-    COUNT_NAMES,
+    coverageOf,
     gameOrderOf,
+    gamesPlayedBefore,
+    gapsIn,
     headToHeadCompetitions,
+    isMostlyStored,
     isSpecialPhase,
     lastFiveLines,
     linesBefore,
     participantsOf,
     RECENT_GAMES,
+    seriesGameOf,
     STAT_ROLES,
-    type Outing,
+    streakLines,
+    type Breakdown,
+    type Participant,
     type Past,
+    type ScheduledGame,
+    type StreakGame,
 } from '@/domain/history';
 import type { ScoredRevision } from '../context';
-import type { HistoryGamesTable } from './stats.tables';
+import { finalsIn, outingsOf, teamsOf } from './finals';
+import { seasonsIn } from './seasons';
+import type { HistoryLinesTable } from './stats.tables';
 import { countsIn, pitchedGamesIn, sumAppearances, sumLines } from './sums';
-import { listingsById, type View } from './view';
+import type { History, View } from './view';
 
-type Final = Pick<HistoryGamesTable, 'game_id' | 'away_id' | 'home_id'>;
+const STREAK_COUNTS = ['ab', 'h', 'sf', 'r', 'outs'] as const;
 
-/** The teams other than the clubs that played these games, each as one of its games names it. */
-async function teamsOf(view: View, finals: Final[]): Promise<Team[]> {
-    const latestGames = new Map<string, string>();
-    for (const { game_id, away_id, home_id } of finals) latestGames.set(away_id, game_id).set(home_id, game_id);
-    const gameIds = [...latestGames].flatMap(([teamId, gameId]) => (findClub(teamId) ? [] : gameId));
-    return [...(await listingsById(view, gameIds)).values()].flatMap(({ teams }) => teams);
-}
-
-/** Each player's latest games in each role, newest first. */
-async function outingsIn(view: View, lines: View['lines']): Promise<Outing[]> {
+/** Each player's latest rows in each role, newest first. */
+function latestRows({ db }: View, lines: View['lines']): Promise<HistoryLinesTable[]> {
     const numbered = lines.selectAll().select(({ fn }) =>
         fn
             .agg<number>('row_number')
             .over((over) => over.partitionBy(['player_id', 'role']).orderBy('game_order', 'desc').orderBy('game_id', 'desc'))
             .as('recency')
     );
-    const rows = await view.db
-        .selectFrom(numbered.as('numbered'))
-        .selectAll()
-        .where('recency', '<=', RECENT_GAMES)
-        .orderBy('game_order', 'desc')
-        .orderBy('game_id', 'desc')
+    return db.selectFrom(numbered.as('numbered')).selectAll().where('recency', '<=', RECENT_GAMES).orderBy('recency').execute();
+}
+
+async function streakGamesIn(lines: View['lines']): Promise<StreakGame[]> {
+    const rows = await lines
+        .select(['player_id', 'role', 'game_order', ...STREAK_COUNTS])
+        .orderBy('game_order')
         .execute();
-    const listings = await listingsById(
-        view,
-        rows.map(({ game_id }) => game_id)
+    return rows.map((row) => ({
+        playerId: row.player_id,
+        role: row.role,
+        gameOrder: row.game_order,
+        values: countsIn(row, STREAK_COUNTS),
+    }));
+}
+
+/** The sums that some breakdowns divide. */
+async function sumsFor(
+    breakdowns: Breakdown[],
+    earlier: History,
+    playerIds: string[]
+): Promise<Pick<Past, 'lines' | 'appearances'>> {
+    const sums: Pick<Past, 'lines' | 'appearances'> = { lines: [], appearances: new Map() };
+    for (const role of STAT_ROLES) {
+        const ofRole = breakdowns.filter((breakdown) => breakdown.role === role);
+        if (ofRole.length === 0) continue;
+        const byOpponent = ofRole.some(({ namesOpponent }) => namesOpponent);
+        sums.lines.push(...(await sumLines(earlier.lines.where('player_id', 'in', playerIds), role, byOpponent)));
+
+        const circumstances = ofRole.flatMap(({ circumstance }) => circumstance ?? []);
+        if (circumstances.length === 0) continue;
+        const rows = circumstances.includes('batterId')
+            ? earlier.appearances.where('batter_id', 'in', playerIds)
+            : earlier.appearances;
+        for (const [key, his] of await sumAppearances(rows, role, playerIds, circumstances)) sums.appearances.set(key, his);
+    }
+    return sums;
+}
+
+/** The regular season's lines, to set beside those of a postseason or all-star game. */
+async function regularLines(earlier: History, participants: Participant[]): Promise<StatLine[]> {
+    const finals = await finalsIn(earlier.finals);
+    const gaps = gapsIn(finals);
+    const lines = earlier.lines.where(
+        'player_id',
+        'in',
+        participants.map(({ playerId }) => playerId)
     );
-    return rows.flatMap((row) => {
-        const listing = listings.get(row.game_id);
-        if (!listing) return [];
-        return {
-            playerId: row.player_id,
-            role: row.role,
-            gameOrder: row.game_order,
-            counts: countsIn(row, COUNT_NAMES[row.role]),
-            game: listing.game,
-            opponent: listing.teams.find(({ id }) => id !== row.team_id),
-        };
-    });
+    const regular: StatLine[] = [];
+    for (const role of STAT_ROLES) {
+        for (const { playerId, teamId, total } of await seasonsIn(lines, role, gaps)) {
+            const { values, provisional, era, partial, statedOn } = total;
+            // A fraction of a season must not pass for it, nor must the feed's line at whichever game was stored last.
+            if (statedOn || !isMostlyStored(coverageOf(teamId, finals, gaps))) continue;
+            regular.push({ playerId, scope: 'regular', key: role, values, provisional, era, partial });
+        }
+    }
+    return regular;
 }
 
 /** A scope's lines as they stood before a game, for all its players or for some. */
@@ -69,45 +106,41 @@ export async function historyOf(
     scope: StatScope,
     participants = participantsOf(scored)
 ): Promise<StatLine[]> {
-    if (scope === 'game' || participants.length === 0) return [];
-    if (scope === 'special' && !isSpecialPhase(scored.game.phase)) return [];
-    const seasons = scope === 'vsPitcher3y' ? headToHeadCompetitions(scored.game) : [[competitionOf(scored.game)]];
-    const breakdowns = BREAKDOWNS[scope === 'last5' ? 'season' : scope];
-    const playerIds = participants.map(({ playerId }) => playerId);
-
     // A replay stands where its original does.
     const game = { ...scored.game, ...record.header.replayOf };
-    const earlier = view.narrowed({ competitions: seasons.flat(), before: gameOrderOf(game), without: game.id });
-    const lines = earlier.lines.where('player_id', 'in', playerIds);
-    const finals = await earlier.finals
-        .select(['game_id', 'competition', 'game_order', 'away_id', 'home_id', 'phase', 'coverage'])
-        .orderBy('game_order')
-        .execute();
-    const opponents = scope === 'split' ? await teamsOf(view, finals) : [];
+    const span = { before: gameOrderOf(game), without: game.id };
+    if (scope === 'game' || participants.length === 0) return [];
+    if (scope === 'special' && !isSpecialPhase(game.phase)) return [];
+    if (scope === 'regular') {
+        if (!followsRegularSeason(game)) return [];
+        return regularLines(view.narrowed({ ...span, competitions: [competitionOf({ ...game, phase: 'regular' })] }), participants);
+    }
 
+    const seasons = scope === 'vsPitcher3y' ? headToHeadCompetitions(game) : [[competitionOf(game)]];
+    const earlier = view.narrowed({ ...span, competitions: seasons.flat() });
+    const playerIds = participants.map(({ playerId }) => playerId);
+    const lines = earlier.lines.where('player_id', 'in', playerIds);
+    const finals = await finalsIn(earlier.finals);
+    const thisGame: ScheduledGame = {
+        competition: competitionOf(game),
+        gameOrder: span.before,
+        phase: game.phase,
+        teamIds: { away: game.awayTeamId, home: game.homeTeamId },
+        hasLines: true,
+        played: { away: gamesPlayedBefore(record, 'away'), home: gamesPlayedBefore(record, 'home') },
+        seriesGame: seriesGameOf(game),
+    };
+    const opponents = scope === 'split' ? await teamsOf(view, finals) : [];
     const past: Past = {
         record,
         scored,
         participants,
-        lines: [],
-        appearances: new Map(),
+        ...(await sumsFor(BREAKDOWNS[scope === 'last5' || scope === 'streak' ? 'season' : scope], earlier, playerIds)),
         pitchedGames: scope === 'season' || scope === 'special' ? await pitchedGamesIn(lines) : [],
-        gaps: finals
-            .filter(({ coverage }) => coverage === 'score')
-            .flatMap(({ away_id, home_id, phase, game_order }) =>
-                [away_id, home_id].map((teamId) => ({ teamId, phase, gameOrder: game_order }))
-            ),
+        gaps: gapsIn([...finals, thisGame]),
         teams: new Map([...opponents, ...scored.teams].filter(({ id }) => !findClub(id)).map((team) => [team.id, team])),
         lacksSeason: seasons.slice(1).some((names) => !finals.some(({ competition }) => names.includes(competition))),
     };
-    for (const role of STAT_ROLES) {
-        const ofRole = breakdowns.filter((breakdown) => breakdown.role === role);
-        const circumstances = ofRole.flatMap(({ circumstance }) => circumstance ?? []);
-        if (ofRole.length > 0) past.lines.push(...(await sumLines(lines, role, scope === 'split')));
-        if (circumstances.length === 0) continue;
-        const appearances = scope === 'vsPitcher3y' ? earlier.appearances.where('batter_id', 'in', playerIds) : earlier.appearances;
-        for (const [key, sums] of await sumAppearances(appearances, role, playerIds, circumstances))
-            past.appearances.set(key, sums);
-    }
-    return scope === 'last5' ? lastFiveLines(past, await outingsIn(view, lines)) : linesBefore(scope, past);
+    if (scope === 'last5') return lastFiveLines(past, await outingsOf(view, await latestRows(view, lines)));
+    return scope === 'streak' ? streakLines(past, await streakGamesIn(lines)) : linesBefore(scope, past);
 }

@@ -55,7 +55,7 @@ export interface HistoryLinesTable extends GameRow, CountColumns {
     running_l: number | null;
     running_sv: number | null;
     running_era: number | null;
-    /** His season after the game as JSON, where the feed gave his line before it. */
+    /** His season's `Figures` after the game as JSON, where the feed gave his line before it. */
     season_line: string | null;
 }
 

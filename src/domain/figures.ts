@@ -1,7 +1,12 @@
+import { countsShown, type Figures } from './counts';
+import type { StatLine } from './schemas/history.schema';
 import type { CountName, Counts } from './vocabulary';
 
 /** Stands for a figure that is unknown, or that has no denominator. */
 export const NO_FIGURE = '–';
+
+/** Follows a figure that rests on the engine's own earned runs or RBI. */
+export const PROVISIONAL_MARK = '*';
 
 const OUTS_PER_INNING = 3;
 const OUTS_PER_GAME = 27;
@@ -27,7 +32,7 @@ export const formatAverage = (part: number, whole: number): string => decimal([p
 export const formatPercent = (part: number, whole: number): string => decimal([100 * part, whole], 0).replace(/\d$/, '$&%');
 
 /** The mean of whole numbers, as a whole number. */
-export const formatMean = (values: number[]): string => decimal([values.reduce((sum, value) => sum + value, 0), values.length], 0);
+export const formatMean = (sum: number, count: number): string => decimal([sum, count], 0);
 
 export const splitInnings = (outs: number): { whole: number; thirds: number } => ({
     whole: Math.floor(outs / OUTS_PER_INNING),
@@ -54,6 +59,8 @@ const DERIVED = {
     },
     era: ({ er = NaN, outs = NaN }) => decimal([OUTS_PER_GAME * er, outs], 2),
     whip: ({ bb = NaN, h = NaN, outs = NaN }) => decimal([OUTS_PER_INNING * (bb + h), outs], 2),
+    soPer9: ({ so = NaN, outs = NaN }) => decimal([OUTS_PER_GAME * so, outs], 2),
+    bbPer9: ({ bb = NaN, outs = NaN }) => decimal([OUTS_PER_GAME * bb, outs], 2),
     strikeRate: ({ strikes = NaN, pitches = NaN }) => formatPercent(strikes, pitches),
     record: ({ w = NaN, l = NaN }) => known(w + l, `${w}–${l}`),
 } satisfies Record<string, (counts: Counts) => string>;
@@ -66,3 +73,34 @@ const isDerived = (name: FigureName): name is keyof typeof DERIVED => name in DE
 export function figureOf(name: FigureName, counts: Counts = {}): string {
     return isDerived(name) ? DERIVED[name](counts) : String(counts[name] ?? NO_FIGURE);
 }
+
+const plainFigureIn = (name: FigureName, line: Figures): string =>
+    name === 'era' && line.era !== undefined ? line.era.toFixed(2) : figureOf(name, countsShown(line));
+
+export function isProvisional(name: FigureName, line: Figures): boolean {
+    if (!line.provisional || (name === 'era' && line.era !== undefined)) return false;
+    return figureOf(name, line.values) !== plainFigureIn(name, line);
+}
+
+/** The same for a whole line: with the source's own ERA where it gives one, and a provisional figure marked. */
+export function figureIn(name: FigureName, line: Figures = { values: {} }): string {
+    return plainFigureIn(name, line) + (isProvisional(name, line) ? PROVISIONAL_MARK : '');
+}
+
+/** A count or a decimal rate as the number that is written, or null where it is a dash. */
+export function valueOf(name: FigureName, line: Figures): number | null {
+    const value = Number(plainFigureIn(name, line));
+    return Number.isNaN(value) ? null : value;
+}
+
+/** Writes what `valueOf` gives. */
+export function formatValue(name: FigureName, value: number): string {
+    if (!isDerived(name)) return String(value);
+    return name === 'era' || name === 'whip' ? value.toFixed(2) : value.toFixed(3).replace(/^0/, '');
+}
+
+const FEWEST_AT_BATS = { whole: 3, partial: 10 };
+
+/** Whether a line has at-bats enough to tell a fan anything. A part of a longer record needs more. */
+export const isMeaningful = (line: Pick<StatLine, 'values' | 'partial'> | undefined): boolean =>
+    (line?.values.ab ?? 0) >= FEWEST_AT_BATS[line?.partial ? 'partial' : 'whole'];

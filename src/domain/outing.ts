@@ -1,6 +1,7 @@
 import type { ScoredGame } from './schemas/document.schema';
 import type { Pitch, PlateAppearance } from './schemas/play.schema';
-import type { Hand, PitchType } from './vocabulary';
+import type { PlayerPage } from './schemas/players.schema';
+import type { Hand } from './vocabulary';
 
 export interface ThrownPitch {
     pitch: Pitch;
@@ -9,13 +10,7 @@ export interface ThrownPitch {
     hand: Hand | null;
 }
 
-export interface PitchTypeUsage {
-    pitchType: PitchType | null;
-    count: number;
-    /** Of those that were timed. */
-    speeds: number[];
-    whiffs: number;
-}
+export type PitchTypeUsage = PlayerPage['pitchMix'][number];
 
 export interface InningWorkload {
     inning: number;
@@ -41,15 +36,23 @@ function groupPitches<Key>(outing: ThrownPitch[], keyOf: (thrown: ThrownPitch) =
 }
 
 /** The most thrown first, and pitches of unknown type last. */
+export const byUsage = (a: PitchTypeUsage, b: PitchTypeUsage): number =>
+    Number(a.pitchType === null) - Number(b.pitchType === null) || b.count - a.count;
+
 export function pitchMixOf(outing: ThrownPitch[]): PitchTypeUsage[] {
     return groupPitches(outing, ({ pitch }) => pitch.pitchType)
-        .map(([pitchType, pitches]) => ({
-            pitchType,
-            count: pitches.length,
-            speeds: pitches.flatMap(({ speedKmh }) => speedKmh ?? []),
-            whiffs: pitches.filter(({ result }) => result === 'swinging_strike').length,
-        }))
-        .sort((a, b) => Number(a.pitchType === null) - Number(b.pitchType === null) || b.count - a.count);
+        .map(([pitchType, pitches]) => {
+            const speeds = pitches.flatMap(({ speedKmh }) => speedKmh ?? []);
+            return {
+                pitchType,
+                count: pitches.length,
+                whiffs: pitches.filter(({ result }) => result === 'swinging_strike').length,
+                timed: speeds.length,
+                speedSum: speeds.reduce((sum, speed) => sum + speed, 0),
+                topSpeed: speeds.length > 0 ? Math.max(...speeds) : null,
+            };
+        })
+        .sort(byUsage);
 }
 
 export function workloadByInning(outing: ThrownPitch[]): InningWorkload[] {

@@ -99,7 +99,18 @@ export const PITCHING_COUNTS = [
 ] as const;
 
 /** `docs/figures.md` says what each counts. */
-export const STAT_SCOPES = ['game', 'season', 'last5', 'vsPitcher3y', 'split', 'pinch', 'special', 'zone'] as const;
+export const STAT_SCOPES = [
+    'game',
+    'season',
+    'last5',
+    'vsPitcher3y',
+    'split',
+    'pinch',
+    'special',
+    'zone',
+    'streak',
+    'regular',
+] as const;
 
 /** The strike zone's edges on both axes of the chart, which runs from 0 to 1 as seen from the mound. */
 export const ZONE_EDGES = { near: 0.3, far: 0.7 } as const;

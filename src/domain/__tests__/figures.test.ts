@@ -77,6 +77,6 @@ describe('rounding', () => {
     });
 
     it('gives a mean as a whole number, and a dash for none', () => {
-        expect([formatMean([148, 149]), formatMean([])]).toEqual(['149', NO_FIGURE]);
+        expect([formatMean(148 + 149, 2), formatMean(0, 0)]).toEqual(['149', NO_FIGURE]);
     });
 });

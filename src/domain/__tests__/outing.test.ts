@@ -25,9 +25,9 @@ describe('an outing', () => {
             .play('single');
 
         expect(pitchMixOf(outingOf(book.scored(), book.player('home', 'p1')))).toEqual([
-            { pitchType: 'fastball', count: 2, speeds: [146], whiffs: 0 },
-            { pitchType: 'forkball', count: 1, speeds: [137], whiffs: 1 },
-            { pitchType: null, count: 3, speeds: [], whiffs: 0 },
+            { pitchType: 'fastball', count: 2, timed: 1, speedSum: 146, topSpeed: 146, whiffs: 0 },
+            { pitchType: 'forkball', count: 1, timed: 1, speedSum: 137, topSpeed: 137, whiffs: 1 },
+            { pitchType: null, count: 3, timed: 0, speedSum: 0, topSpeed: null, whiffs: 0 },
         ]);
     });
 

@@ -25,7 +25,7 @@ export interface Circumstances {
 }
 
 /** One or more finished plate appearances. A sum has only the circumstances that it was divided by. */
-export type AppearanceSum = Partial<Circumstances> & { counts: Counts };
+export type AppearanceSum = Partial<Circumstances> & { values: Counts };
 
 /** A pitch outside the zone goes to the nearest cell. */
 function thirdOf(coordinate: number): number {
@@ -48,7 +48,7 @@ function chargedHands(appearance: PlateAppearance, scored: ScoredGame): Pick<Cir
 }
 
 /** A game's finished plate appearances, each under the two players who are charged with it. */
-export function chargedAppearancesOf(scored: ScoredGame): (Circumstances & { side: Side; counts: Counts })[] {
+export function chargedAppearancesOf(scored: ScoredGame): (Circumstances & { side: Side; values: Counts })[] {
     const lastPitches = new Map(scored.pitches.map((pitch) => [pitch.paId, pitch]));
     return scored.plateAppearances
         .filter(({ result }) => isComplete(result))
@@ -60,6 +60,6 @@ export function chargedAppearancesOf(scored: ScoredGame): (Circumstances & { sid
             runners: runnerSituation(appearance.before.runners),
             cell: cellOf(lastPitches.get(appearance.id)),
             isPinch: Boolean(appearance.isPinch) && !appearance.chargedBatterId,
-            counts: battingCountsOf(appearance),
+            values: battingCountsOf(appearance),
         }));
 }

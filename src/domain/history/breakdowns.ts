@@ -1,11 +1,11 @@
-import { addCounts, zeroCounts } from '../counts';
+import { addFigures, zeroCounts, type Figures } from '../counts';
 import { RUNNER_SITUATIONS } from '../games';
 import { BATTING_COUNTS, HANDS, PITCHING_COUNTS, type Counts, type Phase, type StatRole, type StatScope } from '../vocabulary';
 import { NO_APPEARANCES, ZONE_CELLS, type AppearanceSum, type Circumstances } from './appearances';
 import { STAT_ROLES, type Contribution } from './contributions';
 
 /** The scopes that are sums over games. */
-export type SummedScope = Exclude<StatScope, 'game' | 'last5'>;
+export type SummedScope = Exclude<StatScope, 'game' | 'last5' | 'streak' | 'regular'>;
 
 /** What a player is up against in a game. */
 interface Opposition {
@@ -33,7 +33,7 @@ export interface Breakdown {
     misses?(appearance: AppearanceSum): boolean;
     /** The groups that a game can add to. */
     groupsOpenIn(opposition: Opposition): readonly string[];
-    sumByGroup(played: Played): Map<string, Counts>;
+    sumByGroup(played: Played): Map<string, Figures>;
 }
 
 export const COUNT_NAMES = { batting: BATTING_COUNTS, pitching: PITCHING_COUNTS };
@@ -42,16 +42,13 @@ export const noCountsOf = ({ circumstance, role }: Breakdown): Counts =>
     circumstance ? NO_APPEARANCES : zeroCounts(COUNT_NAMES[role]);
 
 /** Leaves out the items that have no group. */
-function sumsOf<Item extends { counts: Counts }>(
-    items: Item[],
-    groupOf: (item: Item) => string | null | undefined
-): Map<string, Counts> {
-    const sums = new Map<string, Counts>();
+function sumsOf<Item extends Figures>(items: Item[], groupOf: (item: Item) => string | null | undefined): Map<string, Figures> {
+    const sums = new Map<string, Figures>();
     for (const item of items) {
         const group = groupOf(item);
         if (group == null) continue;
         const sum = sums.get(group);
-        sums.set(group, sum ? addCounts(sum, item.counts) : item.counts);
+        sums.set(group, sum ? addFigures(sum, item) : { values: item.values, provisional: item.provisional });
     }
     return sums;
 }
@@ -84,7 +81,7 @@ function ofPlays(
     };
 }
 
-function byHand(role: StatRole): Breakdown {
+export function byHand(role: StatRole): Breakdown {
     const otherHand = role === 'batting' ? 'pitchHand' : 'batSide';
     return { ...ofPlays(role, ':hand:', otherHand, HANDS), misses: (appearance) => !appearance[otherHand] };
 }
@@ -131,7 +128,7 @@ export const gamesCovered = ({ circumstance }: Breakdown, lines: Contribution[])
 
 /** Whether a breakdown of plate appearances lacks some that the game lines count. */
 export function lacksPlays({ circumstance, role, misses }: Breakdown, { lines, appearances }: Played): boolean {
-    const isShort = ({ counts, games, gamesWithPlays, plays }: Contribution): boolean =>
-        gamesWithPlays < games || plays !== ((role === 'batting' ? counts.pa : counts.bf) ?? plays);
+    const isShort = ({ values, games, gamesWithPlays, plays }: Contribution): boolean =>
+        gamesWithPlays < games || plays !== ((role === 'batting' ? values.pa : values.bf) ?? plays);
     return circumstance !== undefined && (lines.some(isShort) || appearances.some((appearance) => misses?.(appearance)));
 }

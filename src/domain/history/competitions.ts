@@ -40,3 +40,12 @@ export function gameOrdersOfDay(date: string): { first: number; last: number } {
         last: gameOrderOf({ date, gameNumber: 9, startTime: null }),
     };
 }
+
+/** The reverse of `competitionOf`. */
+export function settingOf(competition: string): Setting {
+    const [genre, level, phase, season] = competition.split(':') as [Setting['genre'], string, Setting['phase'], string];
+    return { genre, isFarm: level === 'farm', phase, season: Number(season) };
+}
+
+/** Whether a game's own figures are few, so that the regular season's belong beside them. */
+export const followsRegularSeason = ({ phase }: Pick<Game, 'phase'>): boolean => phase === 'postseason' || phase === 'allstar';

@@ -1,14 +1,15 @@
+import type { Figures } from '../counts';
 import { isUnderWay, otherSide, teamIdOf } from '../games';
 import { oncePer } from '../oncePer';
 import type { ScoredGame } from '../schemas/document.schema';
-import type { Counts, Phase, StatRole } from '../vocabulary';
+import type { Phase, StatRole } from '../vocabulary';
 import { chargedAppearancesOf, type AppearanceSum } from './appearances';
 import { groupBy } from './groupBy';
 
 export const STAT_ROLES: readonly StatRole[] = ['batting', 'pitching'];
 
 /** What a player did in one role for one team: in a game, or summed over several. */
-export interface Contribution {
+export interface Contribution extends Figures {
     playerId: string;
     role: StatRole;
     teamId: string;
@@ -19,7 +20,6 @@ export interface Contribution {
     gamesWithPlays: number;
     /** How many of his plate appearances those plays hold. */
     plays: number;
-    counts: Counts;
 }
 
 export interface GameContribution extends Contribution {
@@ -40,7 +40,7 @@ export function contributionsOf(scored: ScoredGame): GameContribution[] {
         pitching: groupBy(all, ({ pitcherId, side }) => `${pitcherId} ${otherSide(side)}`),
     };
     return STAT_ROLES.flatMap((role) =>
-        scored[role].map(({ playerId, side, values }) => {
+        scored[role].map(({ playerId, side, values, provisional }) => {
             const appearances = byPlayer[role].get(`${playerId} ${side}`) ?? [];
             return {
                 playerId,
@@ -51,7 +51,8 @@ export function contributionsOf(scored: ScoredGame): GameContribution[] {
                 games: 1,
                 gamesWithPlays: game.coverage === 'pitches' ? 1 : 0,
                 plays: appearances.length,
-                counts: values,
+                values,
+                provisional,
                 appearances,
             };
         })

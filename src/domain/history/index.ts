@@ -10,3 +10,4 @@ export * from './linesBefore';
 export * from './runningTotals';
 export * from './schedule';
 export * from './statLines';
+export * from './streaks';

@@ -1,4 +1,4 @@
-import { decisionCountsOf } from '../counts';
+import { decisionCountsOf, type Figures } from '../counts';
 import type { Team } from '../schemas/basics.schema';
 import type { Game } from '../schemas/document.schema';
 import type { StatLine } from '../schemas/history.schema';
@@ -9,20 +9,19 @@ import { trackRecordsOf, type Past } from './trackRecords';
 
 export const RECENT_GAMES = 5;
 
-/** A player's line in one of his latest games. */
-export interface Outing {
+/** A player's line in one stored game. */
+export interface Outing extends Figures {
     playerId: string;
     role: StatRole;
     gameOrder: number;
-    counts: Counts;
     game: Game;
     opponent: Team | undefined;
 }
 
 /** Decisions that come from running totals are known to the game alone, since they can change with any other game. */
-function withDecisions({ playerId, role, counts, game }: Outing): Counts {
-    if (role === 'batting' || !game.decisions) return counts;
-    return { ...counts, ...decisionCountsOf(game.decisions, playerId, game.awayScore === game.homeScore) };
+export function withDecisions({ playerId, role, values, game }: Outing): Counts {
+    if (role === 'batting' || !game.decisions) return values;
+    return { ...values, ...decisionCountsOf(game.decisions, playerId, game.awayScore === game.homeScore) };
 }
 
 /** The lines of each player's outings, which come newest first. They are partial where a missing game could be among them. */
@@ -37,6 +36,7 @@ export function lastFiveLines(past: Past, outings: Outing[]): StatLine[] {
             scope: 'last5' as const,
             key: `${role}:${outing.game.id}`,
             values: withDecisions(outing),
+            provisional: outing.provisional,
             date: outing.game.date,
             opponent: outing.opponent,
             ...(isPartial && { partial: { games: latest.length } }),

@@ -1,7 +1,7 @@
 import { otherSide, teamIdOf } from '../games';
 import type { StatLine } from '../schemas/history.schema';
 import { addressOf, BREAKDOWNS, gamesCovered, lacksPlays, noCountsOf, type Breakdown, type SummedScope } from './breakdowns';
-import { recordOf, runningTotalsOf } from './runningTotals';
+import { officialEraOf, recordOf, runningTotalsOf } from './runningTotals';
 import { trackRecordsOf, type TrackRecord, type Past } from './trackRecords';
 
 function isPartial(breakdown: Breakdown, trackRecord: TrackRecord, past: Past): boolean {
@@ -21,31 +21,33 @@ function breakdownLines(scope: SummedScope, breakdown: Breakdown, trackRecord: T
     if (partial || scope === 'season') {
         const opposingBatterIds = opponents.filter(({ roles }) => roles.has('batting')).map((other) => other.playerId);
         const opposition = { phase: game.phase, opponentId: teamIdOf(game, otherSide(side)), opposingBatterIds };
-        for (const group of breakdown.groupsOpenIn(opposition)) if (!sums.has(group)) sums.set(group, noCountsOf(breakdown));
+        for (const group of breakdown.groupsOpenIn(opposition))
+            if (!sums.has(group)) sums.set(group, { values: noCountsOf(breakdown) });
     }
     const lines: StatLine[] = [];
-    for (const [group, values] of sums) {
+    for (const [group, figures] of sums) {
         if (breakdown.isFiledUnderGroup && !opponents.some((other) => other.playerId === group)) continue;
         const address = addressOf(breakdown, playerId, group);
         const opponent = breakdown.namesOpponent ? past.teams.get(group) : undefined;
-        lines.push({ playerId: address.playerId, scope, key: address.key, values, partial, opponent });
+        lines.push({ playerId: address.playerId, scope, key: address.key, ...figures, partial, opponent });
     }
     return lines;
 }
 
-/** The line of a whole competition: the feed's where it gives one, and with the official wins, losses and saves. */
+/** The line of a whole competition: the feed's where it gives one, and with the official record and ERA. */
 function wholeLine(summed: StatLine, { role, today, stated }: TrackRecord, { record, pitchedGames }: Past): StatLine {
     const { playerId, scope, key } = summed;
     const line = stated ? { playerId, scope, key, values: stated } : summed;
     if (role === 'batting') return line;
 
-    const totals = runningTotalsOf(record.box?.lines.find((boxLine) => boxLine.playerId === playerId)?.runningTotals);
     const earlier = pitchedGames.filter((game) => game.playerId === playerId);
-    return {
-        ...line,
-        values: stated ?? { ...summed.values, ...recordOf(earlier) },
-        ...(today[0] && totals && { official: recordOf([...earlier, { ...today[0], totals }]) }),
-    };
+    const before = stated ? line : { ...line, values: { ...line.values, ...recordOf(earlier) }, era: officialEraOf(earlier) };
+    const { runningTotals, runningEra = null } =
+        record.box?.lines.find((each) => each.playerId === playerId && each.pitching) ?? {};
+    const totals = runningTotalsOf(runningTotals);
+    if (!today[0] || !totals) return before;
+    const after = [...earlier, { ...today[0], totals, era: runningEra }];
+    return { ...before, official: recordOf(after), officialEra: officialEraOf(after) };
 }
 
 /** A scope's lines as they stood before a game. */

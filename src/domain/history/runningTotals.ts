@@ -12,8 +12,9 @@ export interface PitchedGame {
     teamId: string;
     opponentId: string;
     phase: Phase;
-    counts: Counts;
+    values: Counts;
     totals: RunningTotals | null;
+    era: number | null;
 }
 
 export interface FinishedGame {
@@ -40,9 +41,13 @@ const runOf = ({ teamId, opponentId, phase }: Pick<PitchedGame, 'teamId' | 'oppo
 /** A pitcher's wins, losses and saves over his games, which come in order of play. */
 export function recordOf(games: PitchedGame[]): Counts {
     const records = new Map<string, Counts>();
-    for (const game of games) records.set(runOf(game), game.totals ?? addCounts(records.get(runOf(game)) ?? NONE, game.counts));
+    for (const game of games) records.set(runOf(game), game.totals ?? addCounts(records.get(runOf(game)) ?? NONE, game.values));
     return runningTotalsOf(sumCounts([NONE, ...records.values()])) ?? {};
 }
+
+/** The source's ERA after the last of his games. Like the totals it starts again, so it is his own only over a single run. */
+export const officialEraOf = (games: PitchedGame[]): number | undefined =>
+    new Set(games.map(runOf)).size === 1 ? (games.at(-1)?.era ?? undefined) : undefined;
 
 interface Rise extends RunningTotals {
     playerId: string;

@@ -1,15 +1,44 @@
+import { otherSide } from '../games';
+import type { HeadedRecord } from '../records';
 import type { Game } from '../schemas/document.schema';
-import type { GameRecord } from '../schemas/feed.schema';
-import type { Side } from '../vocabulary';
+import { SIDES, type BySide, type Phase, type Side } from '../vocabulary';
 
-/** How many games a team had played before this one, by its record or else by its players' season lines. */
-export function gamesPlayedBefore({ header, details, players = [], before = [] }: GameRecord, side: Side): number | null {
+/** The fewest games that take a club through the Climax Series. */
+const GAMES_BEFORE_JAPAN_SERIES = 3;
+
+/** A game, with what it shows of the games before it. */
+export interface ScheduledGame {
+    competition: string;
+    gameOrder: number;
+    phase: Phase;
+    teamIds: BySide<string>;
+    /** False where only the score is known. */
+    hasLines: boolean;
+    /** See `gamesPlayedBefore` and `seriesGameOf`. */
+    played: BySide<number | null>;
+    seriesGame: number | null;
+}
+
+/** Games of a team whose lines are unknown: a final with only a score, or games that were never stored. */
+export interface Gap {
+    teamId: string;
+    competition: string;
+    phase: Phase;
+    /** The latest that they can have been. */
+    gameOrder: number;
+    games: number;
+}
+
+/** How many games a team had played before this one, at the least, by its record or else by its players' season lines. */
+export function gamesPlayedBefore({ header, details, players = [], before = [] }: HeadedRecord, side: Side): number | null {
     const record = details?.recordsBefore?.[side];
     if (record) return record.wins + record.losses;
-    const ids = new Set(players.filter(({ teamId }) => teamId === header?.[side].id).map(({ id }) => id));
-    const counts = before.flatMap(({ playerId, batting }) => (ids.has(playerId) ? (batting?.g ?? []) : []));
+    if (header.phase === 'postseason' && !header.isFarm && header.away.league !== header.home.league)
+        return GAMES_BEFORE_JAPAN_SERIES;
+    const ids = new Set(players.filter(({ teamId }) => teamId === header[side].id).map(({ id }) => id));
+    const games = before.flatMap(({ playerId, batting }) => (ids.has(playerId) ? (batting?.g ?? []) : []));
     // The second highest, since a traded man can have played more games than his new team.
-    return counts.sort((a, b) => b - a)[1] ?? null;
+    return games.sort((a, b) => b - a)[1] ?? null;
 }
 
 /** 6 for the sixth game of a postseason or all-star series. */
@@ -17,3 +46,37 @@ export function seriesGameOf({ phase, round }: Pick<Game, 'phase' | 'round'>): n
     const number = /\bGame (\d{1,2})\b/i.exec(round?.en ?? '') ?? /第(\d{1,2})戦/.exec(round?.ja?.normalize('NFKC') ?? '');
     return number && (phase === 'postseason' || phase === 'allstar') ? Number(number[1]) : null;
 }
+
+/** The gaps that these games reveal. They come in order of play, and must hold all that is stored of the teams asked about. */
+export function gapsIn(games: ScheduledGame[]): Gap[] {
+    const gaps: Gap[] = [];
+    const counted = new Map<string, number>();
+    for (const { competition, gameOrder, phase, teamIds, hasLines, played, seriesGame } of games) {
+        for (const side of SIDES) {
+            const teamId = teamIds[side];
+            const season = `${competition} ${teamId}`;
+            const series = `${season} ${teamIds[otherSide(side)]}`;
+            const [inSeason = 0, inSeries = 0] = [counted.get(season), counted.get(series)];
+            const unseenInSeries = Math.max(0, (seriesGame ?? 1) - 1 - inSeries);
+            const unseen = Math.max(unseenInSeries, (played[side] ?? 0) - inSeason);
+            counted.set(season, inSeason + unseen + 1).set(series, inSeries + unseenInSeries + 1);
+            if (unseen > 0) gaps.push({ teamId, competition, phase, gameOrder: gameOrder - 1, games: unseen });
+            if (!hasLines) gaps.push({ teamId, competition, phase, gameOrder, games: 1 });
+        }
+    }
+    return gaps;
+}
+
+export interface Coverage {
+    /** Those with players' lines. */
+    games: number;
+    played: number;
+}
+
+/** A team's games in one competition, from its finals and their gaps. */
+export function coverageOf(teamId: string, finals: ScheduledGame[], gaps: Gap[]): Coverage {
+    const games = finals.filter(({ teamIds, hasLines }) => hasLines && (teamIds.away === teamId || teamIds.home === teamId)).length;
+    return { games, played: gaps.reduce((sum, gap) => sum + (gap.teamId === teamId ? gap.games : 0), games) };
+}
+
+export const isMostlyStored = ({ games, played }: Coverage): boolean => games >= 0.9 * played;

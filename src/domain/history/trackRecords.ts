@@ -11,13 +11,7 @@ import { contributionsByRole, roleKey, STAT_ROLES, type Contribution, type GameC
 import { groupBy } from './groupBy';
 import type { Participant } from './participants';
 import type { PitchedGame } from './runningTotals';
-
-/** A team's final of which only the score is known. */
-export interface Gap {
-    teamId: string;
-    phase: Phase;
-    gameOrder: number;
-}
+import type { Gap } from './schedule';
 
 /** A game, the players asked about, and what is stored of their earlier games. */
 export interface Past {
@@ -29,6 +23,7 @@ export interface Past {
     appearances: Map<string, AppearanceSum[]>;
     /** In order of play. Only a scope that shows a pitcher's record has them. */
     pitchedGames: PitchedGame[];
+    /** In order of play. */
     gaps: Gap[];
     /** By id: the game's own, and those that its players have met. The clubs are left out, since every reader knows them. */
     teams: Map<string, Team>;
@@ -50,7 +45,7 @@ export interface TrackRecord extends Played {
 }
 
 function exceeds(stated: Counts, lines: Contribution[]): boolean {
-    const stored = sumCounts([{ g: 0, pa: 0, outs: 0 }, ...lines.map(({ counts }) => counts)]);
+    const stored = sumCounts([{ g: 0, pa: 0, outs: 0 }, ...lines.map(({ values }) => values)]);
     return (['g', 'pa', 'outs'] as const).some((name) => (stated[name] ?? 0) > (stored[name] ?? Infinity));
 }
 

@@ -44,8 +44,8 @@ export function bestPlayers(scored: Pick<ScoredGame, 'batting' | 'pitching'>, pl
 const isHot = ({ ab = 0, h = 0, hr = 0 }: Counts): boolean => ab >= FEWEST_AT_BATS && (h / ab >= 0.3 || hr >= 2);
 
 /** The hottest of some batters' lines over the same few games. */
-export const hottestOf = <Line extends { counts: Counts }>(lines: Line[], count: number): Line[] =>
+export const hottestOf = <Line extends { values: Counts }>(lines: Line[], count: number): Line[] =>
     lines
-        .filter(({ counts }) => isHot(counts))
-        .sort((a, b) => pointsOf('batting', b.counts) - pointsOf('batting', a.counts))
+        .filter(({ values }) => isHot(values))
+        .sort((a, b) => pointsOf('batting', b.values) - pointsOf('batting', a.values))
         .slice(0, count);

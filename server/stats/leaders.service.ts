@@ -1,0 +1,153 @@
+import {
+    byMerit,
+    CLUBS_BY_LEAGUE,
+    countsShown,
+    isProvisional,
+    pennantRaceOf,
+    rankAmong,
+    rankedValue,
+    SIDES,
+    sumCounts,
+    TITLES,
+    TOP_RANKS,
+    valueOf,
+    isRate,
+    type Leader,
+    type Leaders,
+    type LeaderStat,
+    type RankedLeague,
+    type StatRole,
+    type TopTens,
+} from '@/domain';
+import { coverageOf, gameOrdersOfDay, gapsIn, isMostlyStored, STAT_ROLES, type Coverage, type Gap } from '@/domain/history';
+import { finalsIn, teamsOf, type StoredFinal } from './finals';
+import { playersById } from './players.service';
+import { seasonsIn, type Season } from './seasons';
+import type { History, View } from './view';
+
+const LISTED_RANKS = 30;
+/** A figure is ranked once it is known for this share of the players. */
+const KNOWN_SHARE = 0.9;
+const FEWEST_GAMES = 5;
+/** Where the feed gives season lines, a club's latest games are enough, if they take in all its regulars and starters. */
+const FEWEST_GAMES_WITH_STATED_LINES = 10;
+
+export interface LeagueQuery {
+    league: RankedLeague;
+    season: number;
+    /** Games after this day are left out. */
+    date?: string;
+}
+
+interface Schedule {
+    history: History;
+    finals: StoredFinal[];
+    gaps: Gap[];
+    clubs: (Coverage & { teamId: string })[];
+}
+
+/** A league's season in one role. */
+interface Table extends Pick<Leaders, 'games' | 'gamesPlayed' | 'isPartial' | 'isRanked'> {
+    role: StatRole;
+    finals: StoredFinal[];
+    clubGames: Record<string, number>;
+    seasons: Season[];
+}
+
+const sum = (numbers: number[]): number => numbers.reduce((total, each) => total + each, 0);
+
+async function scheduleOf(view: View, { league, season, date }: LeagueQuery): Promise<Schedule> {
+    const before = date === undefined ? undefined : gameOrdersOfDay(date).last + 1;
+    const history = view.narrowed({ competitions: [pennantRaceOf(league, season)], before });
+    const finals = await finalsIn(history.finals);
+    const gaps = gapsIn(finals);
+    const teamIds = finals.flatMap((final) => SIDES.flatMap((side) => (final.leagues[side] === league ? final.teamIds[side] : [])));
+    const clubs = [...new Set(teamIds)].map((teamId) => ({ teamId, ...coverageOf(teamId, finals, gaps) }));
+    return { history, finals, gaps, clubs };
+}
+
+function tableOf(view: View, query: LeagueQuery, role: StatRole): Promise<Table> {
+    return view.remember(['league', query.league, query.season, query.date, role], async () => {
+        const { history, finals, gaps, clubs } = await scheduleOf(view, query);
+        const teamIds = clubs.map(({ teamId }) => teamId);
+        const seasons = clubs.length > 0 ? await seasonsIn(history.lines.where('team_id', 'in', teamIds), role, gaps) : [];
+        const hasAllClubs = clubs.length >= CLUBS_BY_LEAGUE[query.league];
+        const isCovered = ({ teamId, games, played }: Schedule['clubs'][number]): boolean =>
+            isMostlyStored({ games, played }) ||
+            (games >= FEWEST_GAMES_WITH_STATED_LINES && seasons.some((each) => each.teamId === teamId && each.total.statedOn));
+        const [games, gamesPlayed] = [sum(clubs.map((club) => club.games)), sum(clubs.map((club) => club.played))];
+        return {
+            role,
+            finals,
+            seasons,
+            clubGames: Object.fromEntries(clubs.map(({ teamId, played }) => [teamId, played])),
+            games,
+            gamesPlayed,
+            isPartial: !hasAllClubs || games < gamesPlayed,
+            isRanked: hasAllClubs && games >= FEWEST_GAMES * clubs.length && clubs.every(isCovered),
+        };
+    });
+}
+
+/** A rate has no value for many who barely played, so it is known where its counts are. */
+function isKnown({ role, seasons }: Table, stat: LeaderStat): boolean {
+    const played = seasons.filter(({ total: { values } }) => !isRate(role, stat) || (values.ab ?? values.outs));
+    return played.filter(({ total }) => valueOf(stat, total) !== null).length >= KNOWN_SHARE * played.length;
+}
+
+function leadersIn(table: Table, stat: LeaderStat, lastRank: number): Leader[] {
+    const { role, seasons, clubGames } = table;
+    if (!table.isRanked || !isKnown(table, stat)) return [];
+    const entries = seasons.flatMap(({ playerId, teamId, total }) => {
+        const value = rankedValue(role, stat, total, clubGames[teamId] ?? 0);
+        return value === null ? [] : { playerId, teamId, value, isProvisional: isProvisional(stat, total) || undefined };
+    });
+    const values = entries.map(({ value }) => value);
+    return entries
+        .map((entry) => ({ rank: rankAmong(role, stat, entry.value, values), ...entry }))
+        .filter(({ rank }) => rank <= lastRank)
+        .sort((a, b) => byMerit(role, stat)(a.value, b.value) || a.playerId.localeCompare(b.playerId));
+}
+
+async function storedSeasons(view: View, league: RankedLeague): Promise<number[]> {
+    const rows = await view.finals
+        .where((row) => row.between('competition', pennantRaceOf(league, 1000), pennantRaceOf(league, 9999)))
+        .where((row) => row.or([row('away_league', '=', league), row('home_league', '=', league)]))
+        .select('season')
+        .distinct()
+        .orderBy('season', 'desc')
+        .execute();
+    return rows.map(({ season }) => season);
+}
+
+/** With no season given, the league's latest. */
+export async function leadersOf(
+    view: View,
+    { league, role, stat, ...asked }: Pick<Leaders, 'league' | 'role' | 'stat'> & { season?: number }
+): Promise<Leaders> {
+    const seasons = await view.remember(['seasons', league], () => storedSeasons(view, league));
+    const season = asked.season ?? seasons[0] ?? null;
+    const table = await tableOf(view, { league, season: season ?? 0 }, role);
+    const { games, gamesPlayed, isPartial, isRanked } = table;
+    const leaders = leadersIn(table, stat, LISTED_RANKS);
+    const players = await playersById(
+        view.db,
+        leaders.map(({ playerId }) => playerId)
+    );
+    const teams = (await teamsOf(view, table.finals)).filter(({ id }) => leaders.some(({ teamId }) => teamId === id));
+    const coverage = { games, gamesPlayed, isPartial, isRanked, isKnown: isKnown(table, stat) };
+    return { season, seasons, league, role, stat, ...coverage, leaders, players, teams };
+}
+
+export async function topTensOf(view: View, query: LeagueQuery): Promise<TopTens> {
+    const reply: TopTens = { boards: [], clubGames: {}, totals: { batting: {}, pitching: {} } };
+    for (const role of STAT_ROLES) {
+        const table = await tableOf(view, query, role);
+        if (!table.isRanked) continue;
+        const known = TITLES[role].filter((stat) => isKnown(table, stat));
+        reply.boards.push(...known.map((stat) => ({ role, stat, leaders: leadersIn(table, stat, TOP_RANKS + 1) })));
+        reply.clubGames = table.clubGames;
+        reply.totals[role] = sumCounts(table.seasons.map(({ total }) => countsShown(total)));
+    }
+    return reply;
+}

@@ -1,0 +1,118 @@
+import isEqual from 'fast-deep-equal';
+import { sql } from 'kysely';
+import { fillPlayer, profilesOf, type Player, type PlayerSearch, type Team } from '@/domain';
+import { gameOrderOf, isOfficial } from '@/domain/history';
+import type { ChangedBatch, GameChange } from '../context';
+import { chunksOf, insertRows, selectIn, type Db } from '../db';
+import { searchTextOf, soundOf, wordsOf } from './searchText';
+import type { HistoryPlayersTable } from './stats.tables';
+
+const MOST_FOUND = 50;
+
+/** A player as one game names him. */
+type Sighting = Pick<HistoryPlayersTable, 'season' | 'is_club_game' | 'game_order'> & { player: Player; team: Team };
+
+const sightingIn = ({ season, is_club_game, game_order, player, team }: HistoryPlayersTable): Sighting => ({
+    season,
+    is_club_game,
+    game_order,
+    player: JSON.parse(player),
+    team: JSON.parse(team),
+});
+
+function sightingsOf({ record, scored: { game, teams } }: GameChange): Sighting[] {
+    const isClubGame = isOfficial(game) && game.phase !== 'allstar' && game.genre !== 'national';
+    const when = { season: game.season, is_club_game: Number(isClubGame), game_order: gameOrderOf(game) };
+    return profilesOf(record).flatMap((player) => {
+        const team = teams.find(({ id }) => id === player.teamId);
+        return team ? { ...when, player, team } : [];
+    });
+}
+
+/** The later of the two, with what only the other knows of him. */
+function merge(known: Sighting, fresh: Sighting): Sighting {
+    const lead = fresh.season - known.season || fresh.is_club_game - known.is_club_game || fresh.game_order - known.game_order;
+    const [later, earlier] = lead >= 0 ? [fresh, known] : [known, fresh];
+    return { ...later, player: fillPlayer(later.player, earlier.player) };
+}
+
+/** Pitches and plays name nobody new. The final catches whatever came along with them. */
+const mayNamePlayers = ({ scored: { game }, previousGame, events }: GameChange): boolean =>
+    !game.isReplay &&
+    (game.status !== 'live' ||
+        previousGame?.status !== 'live' ||
+        events.length === 0 ||
+        events.some(({ kind }) => kind === 'substitution'));
+
+/** Keeps the list of players in step with the games that name them. */
+export async function indexPlayers({ db, changes }: ChangedBatch): Promise<void> {
+    const sightings = changes.filter(mayNamePlayers).flatMap(sightingsOf);
+    const rows = await selectIn([...new Set(sightings.map(({ player }) => player.id))], (ids) =>
+        db.selectFrom('history_players').selectAll().where('player_id', 'in', ids).execute()
+    );
+    const stored = new Map(rows.map((row) => [row.player_id, sightingIn(row)]));
+    const latest = new Map(stored);
+    for (const sighting of sightings) {
+        const known = latest.get(sighting.player.id);
+        latest.set(sighting.player.id, known ? merge(known, sighting) : sighting);
+    }
+
+    const changed = [...latest]
+        .filter(([id, sighting]) => !isEqual(sighting, stored.get(id)))
+        .map(([id, { player, team, ...when }]) => ({
+            player_id: id,
+            search_text: searchTextOf(player),
+            number: player.number,
+            ...when,
+            player: JSON.stringify(player),
+            team: JSON.stringify(team),
+        }));
+    for (const ids of chunksOf(changed.map(({ player_id }) => player_id))) {
+        await db.deleteFrom('history_players').where('player_id', 'in', ids).execute();
+    }
+    await insertRows(db, 'history_players', changed);
+}
+
+/** Without those whom only removed games named. */
+const namedPlayers = (db: Db) =>
+    db
+        .selectFrom('history_players')
+        .selectAll()
+        .where(sql<boolean>`exists (select 1 from game_players where game_players.player_id = history_players.player_id)`);
+
+export async function findPlayer(db: Db, id: string): Promise<Sighting | undefined> {
+    const row = await namedPlayers(db).where('player_id', '=', id).executeTakeFirst();
+    return row && sightingIn(row);
+}
+
+export async function playersById(db: Db, ids: string[]): Promise<Player[]> {
+    const rows = await selectIn(ids, (some) => namedPlayers(db).where('player_id', 'in', some).execute());
+    return rows.map((row) => sightingIn(row).player);
+}
+
+/** Every word must be in one of his names, or be his number. Whole names come first, then beginnings, each by the latest season. */
+export async function searchPlayers(db: Db, text: string): Promise<PlayerSearch> {
+    // Only letters and digits are left, so nothing in a word can act as a pattern.
+    const words = wordsOf(text).flatMap((word) => word.match(/\d+|\D+/g) ?? []);
+    const sounds = words.filter((word) => /\D/.test(word)).map(soundOf);
+    let query = namedPlayers(db);
+    for (const number of words.filter((word) => /\d/.test(word))) query = query.where('number', '=', number);
+    for (const sound of sounds) query = query.where('search_text', 'like', `%${sound}%`);
+    for (const pattern of [(sound: string) => `% ${sound} %`, (sound: string) => `% ${sound}%`]) {
+        if (sounds.length > 0)
+            query = query.orderBy((row) => row.and(sounds.map((sound) => row('search_text', 'like', pattern(sound)))), 'desc');
+    }
+    const ordered = query
+        .orderBy('season', 'desc')
+        .orderBy('is_club_game', 'desc')
+        .orderBy('game_order', 'desc')
+        .orderBy('player_id');
+    const rows = words.length > 0 ? await ordered.limit(MOST_FOUND + 1).execute() : [];
+    const found = rows.slice(0, MOST_FOUND).map(sightingIn);
+    return {
+        players: found.map(({ player }) => player),
+        teams: [...new Map(found.map(({ team }) => [team.id, team])).values()],
+        lastSeasons: Object.fromEntries(found.map(({ player, season }) => [player.id, season])),
+        hasMore: rows.length > MOST_FOUND,
+    };
+}
