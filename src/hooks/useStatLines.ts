@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { statLinesOf, type ScoredGame, type StatLine, type StatScope } from '@/domain';
+import { followsRegularSeason, statLinesOf, type ScoredGame, type StatLine, type StatScope } from '@/domain';
 import { historyPath, linesBefore, useAppSelector } from '@/state';
 import { useSavedCopy } from './useSavedCopy';
 
@@ -10,13 +10,21 @@ const RETRY_SECONDS = 10;
 export interface StatLines {
     /** Once `ready` it stays so: lines on screen outlive a refetch and a failure. */
     status: 'loading' | 'failed' | 'ready';
+    /** No player has a line from earlier games. */
+    isEmpty: boolean;
     linesOf: (playerId: string | undefined) => StatLine[];
     lineOf: (playerId: string | undefined, key: string) => StatLine | undefined;
 }
 
 const NO_LINES: StatLine[] = [];
-const withoutLines = (status: StatLines['status']): StatLines => ({ status, linesOf: () => NO_LINES, lineOf: () => undefined });
+const withoutLines = (status: StatLines['status']): StatLines => ({
+    status,
+    isEmpty: true,
+    linesOf: () => NO_LINES,
+    lineOf: () => undefined,
+});
 const LOADING = withoutLines('loading');
+const NONE = withoutLines('ready');
 const FAILED = withoutLines('failed');
 
 /** A screen shows a few of a game's fifty players, so a line is worked out only when it is asked for. */
@@ -31,7 +39,12 @@ function linesOnDemand(scope: StatScope, before: StatLine[], scored: ScoredGame)
         byPlayer.set(playerId, lines);
         return lines;
     };
-    return { status: 'ready', linesOf, lineOf: (playerId, key) => linesOf(playerId).find((line) => line.key === key) };
+    return {
+        status: 'ready',
+        isEmpty: before.length === 0,
+        linesOf,
+        lineOf: (playerId, key) => linesOf(playerId).find((line) => line.key === key),
+    };
 }
 
 const outcomeOf = ({ currentData, error }: { currentData?: StatLine[]; error?: unknown }) => ({
@@ -42,13 +55,16 @@ const outcomeOf = ({ currentData, error }: { currentData?: StatLine[]; error?: u
 /** A scope's lines as of this moment of a game. The earlier games are fetched; this one is added here, play by play. */
 export function useStatLines(scored: ScoredGame, scope: Exclude<StatScope, 'game'>): StatLines {
     const query = { gameId: scored.game.id, scope };
+    const skip = scope === 'regular' && !followsRegularSeason(scored.game);
     const isInForeground = useAppSelector(({ device }) => device.isInForeground);
     const { fresh, hasFailed } = linesBefore.useQueryState(query, { selectFromResult: outcomeOf });
     linesBefore.useQuerySubscription(query, {
+        skip,
         pollingInterval: isInForeground ? (hasFailed ? RETRY_SECONDS : REFRESH_SECONDS) * 1000 : 0,
         refetchOnMountOrArgChange: REFRESH_SECONDS,
     });
-    const before = useSavedCopy(historyPath(scored.game.id, scope), fresh);
+    const before = useSavedCopy(skip ? null : historyPath(scored.game.id, scope), fresh);
     const lines = useMemo(() => before && linesOnDemand(scope, before, scored), [scope, before, scored]);
+    if (skip) return NONE;
     return lines ?? (hasFailed ? FAILED : LOADING);
 }

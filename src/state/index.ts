@@ -19,6 +19,7 @@ export type { WatchedDocument } from './scores/scoresSlice';
 export * from './scores/watching';
 export * from './standings/calendarApi';
 export * from './standings/standingsResources';
+export * from './stats/playersApi';
 export { historyPath, linesBefore } from './stats/statsApi';
 export * from './store';
 export { useVideosQuery } from './videos/videosApi';

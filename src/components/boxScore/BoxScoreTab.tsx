@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/common';
-import { AfterFirstFrame, Columns, StatsPage } from '@/components/statLines';
+import { Columns, StatsPage } from '@/components/statLines';
 import { isCalledOff, isUpcoming, type Game, type ScoredGame } from '@/domain';
 import { useIsTablet } from '@/hooks';
 import { names, t } from '@/locales';
@@ -30,11 +30,9 @@ export default function BoxScoreTab({ scored }: { scored: ScoredGame }): ReactEl
             {reason && <Notice tone="neutral">{t(`boxScore.${reason}`)}</Notice>}
             {reason === 'upcoming' && <Starters scored={scored} />}
             {(!reason || game.startingNine) && <Batting scored={scored} />}
-            <AfterFirstFrame>
-                {!isTablet && mound}
-                {!reason && <Columns left={left} right={right} />}
-                {isTablet && mound ? <Columns left={mound} right={facts} /> : facts}
-            </AfterFirstFrame>
+            {!isTablet && mound}
+            {!reason && <Columns left={left} right={right} />}
+            {isTablet && mound ? <Columns left={mound} right={facts} /> : facts}
         </StatsPage>
     );
 }

@@ -4,6 +4,7 @@ import { PlayerName } from '@/components/players';
 import { Fact, Section } from '@/components/statLines';
 import { isUpcoming, playerIn, teamOn, type ScoredGame, type Side, type StatRole } from '@/domain';
 import { dates, language, names, t } from '@/locales';
+import Hits from './Hits';
 import HomeRuns from './HomeRuns';
 import TeamLine from './TeamLine';
 
@@ -34,6 +35,8 @@ export default function GameFacts({ scored }: { scored: ScoredGame }): ReactElem
     return (
         <Section title={t('boxScore.facts.title')} testID="game-facts">
             <HomeRuns scored={scored} />
+            <Hits scored={scored} count="triples" />
+            <Hits scored={scored} count="doubles" />
             <Fact name={t('boxScore.facts.batteries')}>{scored.pitching.length > 0 && names.sides.map(renderBattery)}</Fact>
             <Fact name={t('boxScore.facts.leftOnBase')}>
                 {leftOnBase && listed(names.sides.map((side) => `${names.team(teamOn(scored, side))} ${leftOnBase[side]}`))}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { gameLineOf, PitcherDay, PlayerName, SeasonBrief } from '@/components/players';
+import { gameLinesOf, PitcherDay, PlayerName, SeasonBrief } from '@/components/players';
 import { Section } from '@/components/statLines';
-import { outingOf, playerIn, type ScoredGame } from '@/domain';
+import { outingOf, playerIn, sumFigures, type ScoredGame } from '@/domain';
 import { t } from '@/locales';
 import { space } from '@/styles';
 
@@ -15,7 +15,7 @@ export default function OnTheMound({ scored, pitcherId }: { scored: ScoredGame; 
     );
     return (
         <Section title={t('boxScore.onTheMound')} aside={who} testID="on-the-mound">
-            <PitcherDay counts={gameLineOf(scored, pitcherId, 'pitching') ?? {}} outing={outingOf(scored, pitcherId)} />
+            <PitcherDay line={sumFigures(gameLinesOf(scored, pitcherId, 'pitching'))} outing={outingOf(scored, pitcherId)} />
         </Section>
     );
 }

@@ -1,13 +1,32 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { PlayerName } from '@/components/players';
-import { cellsOf, DecisionTag, Footnote, Section, StatTable, type StatRow } from '@/components/statLines';
-import { figureOf, playerIn, sumCounts, teamOn, type Counts, type ScoredGame, type Side } from '@/domain';
+import {
+    cellsOf,
+    DecisionTag,
+    Footnote,
+    ProvisionalNote,
+    SeasonRateNote,
+    Section,
+    StatTable,
+    type StatRow,
+} from '@/components/statLines';
+import {
+    countsShown,
+    figureIn,
+    playerIn,
+    sumFigures,
+    teamOn,
+    type Counts,
+    type Figures,
+    type ScoredGame,
+    type Side,
+} from '@/domain';
 import { useStatLines } from '@/hooks';
 import { names, t } from '@/locales';
 import { knownColumns } from './boxLines';
-import SeasonRateNote from './SeasonRateNote';
 import UnknownDecisions from './UnknownDecisions';
+import { useRegularColumn } from './useRegularColumn';
 
 const MAIN = ['ip', 'h', 'r', 'er'] as const;
 /** They come before the ERA only where it then still fits. */
@@ -23,17 +42,23 @@ export default function PitchingTable({ scored, side }: { scored: ScoredGame; si
     const season = useStatLines(scored, 'season');
     const { width, fontScale } = useWindowDimensions();
     const lines = scored.pitching.filter((line) => line.side === side);
+    const regular = useRegularColumn(scored, 'pitching', lines);
     if (lines.length === 0) return null;
 
     const allValues = lines.map(({ values }) => values);
     const minor = knownColumns(MINOR, allValues);
     const [before, after] = width >= ROOMY_WIDTH * fontScale ? [[...MAIN, ...CONTROL], minor] : [MAIN, [...CONTROL, ...minor]];
-    const cellsFor = (values: Counts, era: string): string[] => [...cellsOf(before, values), era, ...cellsOf(after, values)];
+    const cellsFor = (figures: Figures, playerId?: string): string[] => [
+        ...cellsOf(before, figures),
+        playerId ? figureIn('era', season.lineOf(playerId, 'pitching')) : '',
+        ...regular.cellsOf(playerId),
+        ...cellsOf(after, figures),
+    ];
     const workloadOf = (values: Counts): ReactElement | false => {
         const parts = knownColumns(WORKLOAD, [values]).map((name) => t(`boxScore.workload.${name}`, { [name]: values[name] }));
         return parts.length > 0 && <Footnote>{parts.join(' · ')}</Footnote>;
     };
-    const rows = lines.map(({ playerId, values }): StatRow => ({
+    const rows = lines.map(({ playerId, values, provisional }): StatRow => ({
         key: playerId,
         heading: (
             <>
@@ -41,16 +66,16 @@ export default function PitchingTable({ scored, side }: { scored: ScoredGame; si
                 <DecisionTag counts={values} />
             </>
         ),
-        cells: cellsFor(values, figureOf('era', season.lineOf(playerId, 'pitching')?.values)),
+        cells: cellsFor({ values, provisional }, playerId),
         detail: workloadOf(values),
     }));
-    const total = sumCounts(allValues);
+    const total = sumFigures(lines);
     if (lines.length > 1) {
         rows.push({
             key: 'total',
             heading: t('figures.total'),
-            cells: cellsFor(total, ''),
-            detail: workloadOf(total),
+            cells: cellsFor(total),
+            detail: workloadOf(total.values),
             look: 'total',
         });
     }
@@ -60,13 +85,14 @@ export default function PitchingTable({ scored, side }: { scored: ScoredGame; si
             <StatTable
                 label={title}
                 role="pitching"
-                columns={[...before, 'era', ...after]}
+                columns={[...before, 'era', ...regular.columns, ...after]}
                 lastEssential="era"
                 keyColumn="ip"
                 rows={rows}
                 minHeadingWidth={100}
             />
-            {allValues.some(({ er }) => er === undefined) && <Footnote>{t('boxScore.noEarnedRuns')}</Footnote>}
+            <ProvisionalNote lines={lines.flatMap((line) => [line, season.lineOf(line.playerId, 'pitching')])} />
+            {lines.some((line) => countsShown(line).er === undefined) && <Footnote>{t('boxScore.noEarnedRuns')}</Footnote>}
             <UnknownDecisions game={scored.game} lines={allValues} side={side} />
             <SeasonRateNote game={scored.game} season={season} role="pitching" lines={lines} />
         </Section>

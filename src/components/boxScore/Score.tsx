@@ -29,7 +29,7 @@ export default function Score({ scored }: { scored: ScoredGame }): ReactElement 
                 <Label weight="semibold">{names.team(teamOn(scored, side))}</Label>
             </>
         ),
-        cells: cellsOf(columns, totalsOf(side)),
+        cells: cellsOf(columns, { values: totalsOf(side) }),
     });
     return (
         <Section title={t('boxScore.score')}>

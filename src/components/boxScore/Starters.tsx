@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { TeamBadge } from '@/components/common';
-import { PlayerName } from '@/components/players';
-import { cellsOf, Section, StatTable, type StatRow } from '@/components/statLines';
-import { playerIn, teamOn, type ScoredGame } from '@/domain';
+import { PlayerName, RegularSeasonBrief } from '@/components/players';
+import { cellsOf, ProvisionalNote, SeasonRateNote, Section, StatTable, type StatRow } from '@/components/statLines';
+import { followsRegularSeason, playerIn, teamOn, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { names, t } from '@/locales';
-import SeasonRateNote from './SeasonRateNote';
 
 const COLUMNS = ['g', 'record', 'era', 'ip', 'so', 'bb', 'whip'] as const;
 
@@ -27,11 +26,13 @@ export default function Starters({ scored }: { scored: ScoredGame }): ReactEleme
                 <PlayerName player={playerIn(scored, playerId)} role="pitching" standalone numberOfLines={2} />
             </>
         ),
-        cells: cellsOf(COLUMNS, season.lineOf(playerId, 'pitching')?.values),
+        cells: cellsOf(COLUMNS, season.lineOf(playerId, 'pitching')),
+        detail: followsRegularSeason(scored.game) && <RegularSeasonBrief scored={scored} playerId={playerId} role="pitching" />,
     }));
     return (
         <Section title={title} testID="starters">
             <StatTable label={title} role="pitching" columns={COLUMNS} keyColumn="era" rows={rows} minHeadingWidth={128} />
+            <ProvisionalNote lines={starters.map(({ playerId }) => season.lineOf(playerId, 'pitching'))} />
             <SeasonRateNote game={scored.game} season={season} role="pitching" lines={starters} />
         </Section>
     );

@@ -1,4 +1,13 @@
-import { outcomeFor, type CountName, type Counts, type Game, type Position, type ScoredGame, type Side } from '@/domain';
+import {
+    outcomeFor,
+    type CountName,
+    type Counts,
+    type Figures,
+    type Game,
+    type Position,
+    type ScoredGame,
+    type Side,
+} from '@/domain';
 
 export interface BatterLine {
     playerId: string;
@@ -6,7 +15,7 @@ export interface BatterLine {
     order: number | null;
     isSubstitute: boolean;
     positions: Position[];
-    values: Counts | undefined;
+    figures: Figures | undefined;
 }
 
 export type HomeRun = Game['homeRuns'][number] & { seasonNumber: number | null };
@@ -14,7 +23,8 @@ export type HomeRun = Game['homeRuns'][number] & { seasonNumber: number | null }
 /** The order with each substitute under his slot, then anyone else who has a figure: those who batted most first. */
 export function batterLinesOf({ lineup, batting }: ScoredGame, side: Side): BatterLine[] {
     const ours = lineup.filter((entry) => entry.side === side);
-    const valuesOf = (playerId: string): Counts | undefined => batting.find((line) => line.playerId === playerId)?.values;
+    const figuresOf = (playerId: string): Figures | undefined =>
+        batting.find((line) => line.playerId === playerId && line.side === side);
     const inOrder = ours
         .filter(({ order }) => order !== null)
         .map(({ playerId, order, positions }, index, entries) => ({
@@ -22,7 +32,7 @@ export function batterLinesOf({ lineup, batting }: ScoredGame, side: Side): Batt
             order,
             isSubstitute: entries[index - 1]?.order === order,
             positions,
-            values: valuesOf(playerId),
+            figures: figuresOf(playerId),
         }))
         // A player who leaves and comes back has one line for both spells.
         .filter(({ playerId }, index, lines) => lines.findIndex((line) => line.playerId === playerId) === index);
@@ -32,8 +42,14 @@ export function batterLinesOf({ lineup, batting }: ScoredGame, side: Side): Batt
     const others = batting
         .filter((line) => line.side === side && !inOrder.some(({ playerId }) => playerId === line.playerId))
         .filter(({ playerId, values }) => hasFigure(values) || !positionsOf(playerId).includes('P'))
-        .map(({ playerId, values }) => ({ playerId, order: null, isSubstitute: false, positions: positionsOf(playerId), values }))
-        .sort((a, b) => (b.values.pa ?? b.values.ab ?? 0) - (a.values.pa ?? a.values.ab ?? 0));
+        .sort((a, b) => (b.values.pa ?? b.values.ab ?? 0) - (a.values.pa ?? a.values.ab ?? 0))
+        .map((figures) => ({
+            playerId: figures.playerId,
+            order: null,
+            isSubstitute: false,
+            positions: positionsOf(figures.playerId),
+            figures,
+        }));
     return [...inOrder, ...others];
 }
 

@@ -22,12 +22,7 @@ export default function BatterExtras({ scored, batterId, name }: BatterExtrasPro
         <>
             <Section title={t('data.pinch.title')} aside={name} testID="pinch-hitting">
                 {hasPinchHit && (
-                    <FigureTiles
-                        role="batting"
-                        counts={pinchLine?.values}
-                        lead={['avg', 'ab', 'h', 'rbi']}
-                        rest={['pa', 'hr', 'bb', 'so']}
-                    />
+                    <FigureTiles role="batting" line={pinchLine} lead={['avg', 'ab', 'h', 'rbi']} rest={['pa', 'hr', 'bb', 'so']} />
                 )}
                 <HistoryNote
                     status={pinch.status}
@@ -36,7 +31,7 @@ export default function BatterExtras({ scored, batterId, name }: BatterExtrasPro
                 />
             </Section>
             <Section title={t('data.steals.title')} aside={name} testID="stealing">
-                {sb !== undefined && <FigureTiles role="batting" counts={seasonLine?.values} lead={['stealRate', 'sb', 'cs']} />}
+                {sb !== undefined && <FigureTiles role="batting" line={seasonLine} lead={['stealRate', 'sb', 'cs']} />}
                 {sb !== undefined && cs === undefined && <Footnote>{t('data.steals.noCaught')}</Footnote>}
                 <HistoryNote status={season.status} line={sb === undefined ? undefined : seasonLine} />
             </Section>

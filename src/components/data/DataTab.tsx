@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Notice } from '@/components/common';
 import { PlayerName } from '@/components/players';
-import { AfterFirstFrame, Columns, LastFive, StatsPage } from '@/components/statLines';
+import { Columns, LastFive, StatsPage } from '@/components/statLines';
 import { participantsOf, isUpcoming, playerIn, type ScoredGame } from '@/domain';
-import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
 import BatterExtras from './BatterExtras';
 import GameNotes from './GameNotes';
@@ -15,7 +14,6 @@ import Splits from './Splits';
 
 export default function DataTab({ scored }: { scored: ScoredGame }): ReactElement {
     const [picks, setPicks] = useState<Picks | null>(null);
-    const isLoading = useStatLines(scored, 'split').status === 'loading';
     const { game } = scored;
     if (participantsOf(scored).length === 0) {
         return (
@@ -35,13 +33,11 @@ export default function DataTab({ scored }: { scored: ScoredGame }): ReactElemen
             <MatchupPanel scored={scored} matchup={matchup} picks={picks} onChange={setPicks} />
             {batterId && pitcherId && <HeadToHead scored={scored} batterId={batterId} pitcherId={pitcherId} />}
             {batterId && <Splits scored={scored} matchup={matchup} role="batting" />}
-            <AfterFirstFrame isHeld={isLoading && batterId !== undefined}>
-                {pitcherId && <Splits scored={scored} matchup={matchup} role="pitching" />}
-            </AfterFirstFrame>
+            {pitcherId && <Splits scored={scored} matchup={matchup} role="pitching" />}
         </>
     );
     const right = (
-        <AfterFirstFrame isHeld={isLoading}>
+        <>
             {game.phase !== 'regular' && game.phase !== 'exhibition' && (
                 <SpecialSeries scored={scored} matchup={matchup} phase={game.phase} />
             )}
@@ -49,7 +45,7 @@ export default function DataTab({ scored }: { scored: ScoredGame }): ReactElemen
             {pitcherId && <LastFive scored={scored} playerId={pitcherId} role="pitching" aside={pitcher} />}
             {batterId && <BatterExtras scored={scored} batterId={batterId} name={batter} />}
             <GameNotes scored={scored} />
-        </AfterFirstFrame>
+        </>
     );
     return (
         <StatsPage testID="data" credit={game.credit}>

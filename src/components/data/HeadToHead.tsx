@@ -17,19 +17,17 @@ export default function HeadToHead({ scored, batterId, pitcherId }: HeadToHeadPr
     const { status, lineOf } = useStatLines(scored, 'vsPitcher3y');
     const line = lineOf(batterId, pitcherId);
     const hasMet = Boolean(line?.values.pa);
+    // Walks alone give no average to show.
+    const hasAtBats = Boolean(line?.values.ab);
     const today = appearancesOf(scored, batterId).filter(
         (appearance) => (appearance.chargedPitcherId ?? appearance.pitcherId) === pitcherId && isComplete(appearance.result)
     );
     return (
         <Section title={t('data.headToHead.title')} aside={<Footnote>{t('data.headToHead.span')}</Footnote>} testID="head-to-head">
-            {(hasMet || status === 'loading') && (
-                <FigureTiles
-                    role="batting"
-                    counts={line?.values}
-                    lead={['avg', 'ab', 'h', 'hr']}
-                    rest={['pa', 'rbi', 'bb', 'so', 'ops']}
-                />
+            {(hasAtBats || status === 'loading') && (
+                <FigureTiles role="batting" line={line} lead={['avg', 'ab', 'h', 'hr']} rest={['pa', 'rbi', 'bb', 'so', 'ops']} />
             )}
+            {hasMet && !hasAtBats && <FigureTiles role="batting" line={line} lead={['pa', 'bb', 'hbp']} />}
             {today.length > 0 && (
                 <View style={styles.today}>
                     <Footnote>{t('players.today')}</Footnote>

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PlayerName } from '@/components/players';
-import { FigureTiles, HistoryNote, Section } from '@/components/statLines';
+import { PlayerName, RegularSeasonBrief } from '@/components/players';
+import { FigureTiles, HistoryNote, ProvisionalNote, Section } from '@/components/statLines';
 import { playerIn, STAT_ROLES, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
@@ -30,7 +30,9 @@ export default function SpecialSeries({ scored, matchup, phase }: SpecialSeriesP
                         <View style={styles.name}>
                             <PlayerName player={playerIn(scored, matchup[role])} role={role} standalone />
                         </View>
-                        {played && <FigureTiles role={role} counts={played.values} {...TILES[role]} />}
+                        {played && <FigureTiles role={role} line={played} {...TILES[role]} />}
+                        <ProvisionalNote lines={[played]} />
+                        {line && <RegularSeasonBrief scored={scored} playerId={line.playerId} role={role} />}
                         <HistoryNote status={status} line={played} />
                     </Fragment>
                 );

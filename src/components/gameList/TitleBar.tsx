@@ -31,6 +31,7 @@ export default function TitleBar({ isDemo }: TitleBarProps): ReactElement {
                     {t('common.demoData')}
                 </Tag>
             )}
+            <IconButton icon="search" label={t('search.title')} color={text} onPress={() => router.navigate('/search')} />
             <IconButton icon="menu" label={t('menu.title')} color={text} onPress={() => router.navigate('/menu')} />
         </View>
     );

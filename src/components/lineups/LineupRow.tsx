@@ -5,22 +5,27 @@ import { PlayerName } from '@/components/players';
 import type { LineupEntry, Player } from '@/domain';
 import { positionsText, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import type { LineupList, Standing } from './lineupGroups';
 
 /** Fixed, so that the names line up: one who has played several positions has them on two lines. */
 const POSITION_WIDTH = 28;
+const REGULAR_WIDTH = 36;
 
 interface LineupRowProps {
     entry: LineupEntry;
     player: Player | undefined;
     /** His average, or a pitcher's ERA. */
     figure: string;
-    list: 'order' | 'battery' | 'bench';
-    isAtBat?: boolean;
+    /** The same for the regular season, beside a postseason's. */
+    regularFigure?: string;
+    list: LineupList;
+    standing?: Standing;
 }
 
-function LineupRow({ entry, player, figure, list, isAtBat }: LineupRowProps): ReactElement {
+function LineupRow({ entry, player, figure, regularFigure, list, standing }: LineupRowProps): ReactElement {
     const { colors, palette } = useAppTheme();
     const { fontScale } = useWindowDimensions();
+    const isAtBat = standing === 'atBat';
     const isReplaced = list !== 'bench' && entry.state === 'replaced';
     const positions = list === 'order' ? entry.positions : [entry.position].filter((position) => position !== '');
     const isPitcher = list !== 'order' && entry.position === 'P';
@@ -30,7 +35,7 @@ function LineupRow({ entry, player, figure, list, isAtBat }: LineupRowProps): Re
             testID={`${list}-${entry.playerId}`}
             style={[styles.row, { borderTopColor: isReplaced && list === 'order' ? colors.surface : colors.outlineVariant }]}
         >
-            {list === 'order' && (
+            {list === 'order' && entry.order !== null && (
                 <View
                     style={[
                         styles.slot,
@@ -48,13 +53,24 @@ function LineupRow({ entry, player, figure, list, isAtBat }: LineupRowProps): Re
             <View style={styles.name}>
                 <PlayerName player={player} role={isPitcher ? 'pitching' : 'batting'} size={isReplaced ? 13 : 15} standalone />
                 {player?.number && <Label size={12} muted>{`#${player.number}`}</Label>}
-                {isAtBat && <Tag tone="warning">{t('game.lineups.atBat')}</Tag>}
-                {isReplaced && <Tag>{t('game.lineups.replaced')}</Tag>}
-                {list === 'bench' && entry.state !== 'bench' && <Tag>{t('game.lineups.used')}</Tag>}
+                {standing && (
+                    <Tag tone={isAtBat ? 'warning' : 'neutral'}>
+                        {t(`lineups.standing.${standing}`, { position: positionsText(entry.positions.slice(-1)) })}
+                    </Tag>
+                )}
             </View>
             <Label size={13} muted={isReplaced}>
                 {figure}
             </Label>
+            {regularFigure && (
+                <Label
+                    size={12}
+                    muted
+                    align="right"
+                    aria-label={`${t('figures.phase.regular')} ${regularFigure}`}
+                    style={{ minWidth: REGULAR_WIDTH * fontScale }}
+                >{`(${regularFigure})`}</Label>
+            )}
         </View>
     );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Label, Placeholder } from '@/components/common';
-import { AfterFirstFrame, StatsPage } from '@/components/statLines';
+import { Label, Notice, Placeholder } from '@/components/common';
+import { Footnote, ProvisionalNote, StatsPage } from '@/components/statLines';
 import { isUpcoming, type ScoredGame } from '@/domain';
+import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 import TeamLists from './TeamLists';
@@ -11,8 +12,11 @@ const BATTING_SIDES = ['R', 'L', 'S'] as const;
 
 export default function LineupsTab({ scored }: { scored: ScoredGame }): ReactElement {
     const { battingSide } = useAppTheme().palette;
-    if (scored.lineup.length === 0)
-        return <Placeholder title={t(isUpcoming(scored.game) ? 'game.lineups.notYet' : 'game.lineups.none')} />;
+    const season = useStatLines(scored, 'season');
+    const regular = useStatLines(scored, 'regular');
+    const lines = scored.lineup.flatMap(({ playerId }) => season.linesOf(playerId));
+    const lacksOrder = scored.game.coverage === 'box' && scored.lineup.every(({ order }) => order === null);
+    if (scored.lineup.length === 0) return <Placeholder title={t(isUpcoming(scored.game) ? 'lineups.notYet' : 'lineups.none')} />;
     return (
         <StatsPage testID="lineups-tab" credit={scored.game.credit}>
             <View style={styles.key}>
@@ -24,11 +28,18 @@ export default function LineupsTab({ scored }: { scored: ScoredGame }): ReactEle
                         {` ${t(`players.bats.${side}`)}`}
                     </Label>
                 ))}
+                <Label size={12} muted>
+                    {t('lineups.armKey')}
+                </Label>
             </View>
+            {lacksOrder && <Notice tone="neutral">{t('lineups.noOrder')}</Notice>}
             <TeamLists scored={scored} kind="order" />
-            <AfterFirstFrame>
-                <TeamLists scored={scored} kind="bench" />
-            </AfterFirstFrame>
+            <TeamLists scored={scored} kind="bench" />
+            <Footnote>
+                {t(regular.isEmpty ? 'lineups.span' : 'lineups.spanWithRegular', { span: t(`figures.span.${scored.game.phase}`) })}
+            </Footnote>
+            {lines.some(({ partial }) => partial) && <Footnote>{t('boxScore.partialRate')}</Footnote>}
+            <ProvisionalNote lines={lines.filter(({ key }) => key === 'pitching')} />
         </StatsPage>
     );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Label, Panel, TeamBadge } from '@/components/common';
-import { figureOf, playerIn, teamOn, type LineupEntry, type ScoredGame, type Side } from '@/domain';
+import { figureIn, playerIn, teamOn, type LineupEntry, type ScoredGame, type Side } from '@/domain';
 import { useIsTablet, useStatLines } from '@/hooks';
 import { names, t } from '@/locales';
 import { space } from '@/styles';
-import { lineupGroups } from './lineupGroups';
+import { lineupGroups, standingOf, type LineupList } from './lineupGroups';
 import LineupRow from './LineupRow';
 
 interface TeamListsProps {
@@ -18,51 +18,62 @@ interface TeamListsProps {
 export default function TeamLists({ scored, kind }: TeamListsProps): ReactElement | null {
     const isTablet = useIsTablet();
     const season = useStatLines(scored, 'season');
-    const { game } = scored;
+    const regular = useStatLines(scored, 'regular');
 
-    const renderRows = (list: 'order' | 'battery' | 'bench', entries: LineupEntry[]): ReactElement[] =>
+    const renderRows = (list: LineupList, entries: LineupEntry[]): ReactElement[] =>
         entries.map((entry, index) => {
             const { playerId } = entry;
-            const isPitcher = list !== 'order' && entry.position === 'P';
-            const figure = isPitcher
-                ? figureOf('era', season.lineOf(playerId, 'pitching')?.values)
-                : figureOf('avg', season.lineOf(playerId, 'batting')?.values);
-            const isAtBat = list === 'order' && !game.isBetweenHalves && game.matchup?.batterId === playerId;
+            const [role, rate] =
+                list !== 'order' && entry.position === 'P' ? (['pitching', 'era'] as const) : (['batting', 'avg'] as const);
+            const regularLine = regular.lineOf(playerId, role);
             return (
                 <LineupRow
                     key={`${index} ${playerId}`}
                     entry={entry}
                     player={playerIn(scored, playerId)}
-                    figure={figure}
+                    figure={figureIn(rate, season.lineOf(playerId, role))}
+                    regularFigure={regular.isEmpty ? undefined : figureIn(rate, regularLine)}
                     list={list}
-                    isAtBat={isAtBat}
+                    standing={standingOf(scored, list, entry)}
                 />
             );
         });
 
+    const renderGroup = (title: string, unit: string, list: LineupList, entries: LineupEntry[]): ReactElement | false =>
+        entries.length > 0 && (
+            <>
+                <View style={styles.subheading}>
+                    <Eyebrow role="heading" aria-level={3}>
+                        {title}
+                    </Eyebrow>
+                    <Eyebrow>{unit}</Eyebrow>
+                </View>
+                {renderRows(list, entries)}
+            </>
+        );
+
     const renderTeam = (side: Side): ReactElement | [] => {
         const groups = lineupGroups(scored, side);
-        if (groups[kind].length === 0) return [];
+        const isEmpty =
+            kind === 'bench' ? groups.bench.length === 0 : [groups.order, groups.substitutes, groups.battery].flat().length === 0;
+        if (isEmpty) return [];
+        const title =
+            kind === 'bench' ? 'benchOf' : groups.hasOrder ? 'orderOf' : groups.order.length > 0 ? 'startersOf' : 'playersOf';
         const team = teamOn(scored, side);
         return (
             <Panel key={side} style={[styles.panel, isTablet && styles.half]}>
                 <View style={styles.heading}>
                     <TeamBadge team={team} />
                     <Label role="heading" aria-level={2} size={15} weight="bold" style={styles.title}>
-                        {t(`game.lineups.${kind}Of`, { team: names.team(team) })}
+                        {t(`lineups.${title}`, { team: names.team(team) })}
                     </Label>
-                    <Eyebrow>{t(`game.lineups.${kind === 'order' ? 'average' : 'averageOrEra'}`)}</Eyebrow>
+                    <Eyebrow>{t(`lineups.${kind === 'order' ? 'average' : 'averageOrEra'}`)}</Eyebrow>
                 </View>
                 {renderRows(kind, groups[kind])}
-                {kind === 'order' && groups.battery.length > 0 && (
+                {kind === 'order' && (
                     <>
-                        <View style={styles.subheading}>
-                            <Eyebrow role="heading" aria-level={3}>
-                                {t('game.lineups.battery')}
-                            </Eyebrow>
-                            <Eyebrow>{t('game.lineups.averageOrEra')}</Eyebrow>
-                        </View>
-                        {renderRows('battery', groups.battery)}
+                        {renderGroup(t('lineups.substitutes'), t('lineups.average'), 'order', groups.substitutes)}
+                        {renderGroup(t('lineups.battery'), t('lineups.averageOrEra'), 'battery', groups.battery)}
                     </>
                 )}
             </Panel>

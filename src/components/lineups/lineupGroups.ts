@@ -1,9 +1,12 @@
-import type { LineupEntry, ScoredGame, Side } from '@/domain';
+import { battingSide, POSITIONS, type LineupEntry, type ScoredGame, type Side } from '@/domain';
 import { batteryOf } from './battery';
 
 export interface LineupGroups {
-    /** By slot, each with whoever holds it now first and those whom he replaced after him. */
+    /** By slot, each with whoever holds it now first and those whom he replaced after him. With no order, the starters by position. */
     order: LineupEntry[];
+    hasOrder: boolean;
+    /** With no order, the batters and fielders who came in later. */
+    substitutes: LineupEntry[];
     /** The pitchers in turn, then the catchers, each listed at that position. */
     battery: LineupEntry[];
     /** Everyone who began the game there: those still free, then those already used. */
@@ -24,9 +27,32 @@ export function lineupGroups(scored: ScoredGame, side: Side): LineupGroups {
             .filter(({ positions }) => positions.includes(position))
             .map((entry) => ({ ...entry, position }))
             .sort((a, b) => ids.indexOf(a.playerId) - ids.indexOf(b.playerId));
+    const placeOf = ({ positions: [first] }: LineupEntry): number => (first ? POSITIONS.indexOf(first) : POSITIONS.length);
+    const byPosition = [...batters].sort((a, b) => placeOf(a) - placeOf(b));
     return {
-        order: hasOrder ? [...batters].reverse().sort((a, b) => (a.order ?? Infinity) - (b.order ?? Infinity)) : batters,
+        order: hasOrder
+            ? [...batters].reverse().sort((a, b) => (a.order ?? Infinity) - (b.order ?? Infinity))
+            : byPosition.filter(({ isStarter }) => isStarter),
+        hasOrder,
+        substitutes: hasOrder ? [] : byPosition.filter(({ isStarter }) => !isStarter),
         battery: [...inOrder('P', pitcherIds), ...inOrder('C', catcherIds)],
         bench: hasOrder ? [...reserves].sort((a, b) => Number(a.state !== 'bench') - Number(b.state !== 'bench')) : [],
     };
+}
+
+export type LineupList = 'order' | 'battery' | 'bench';
+export type Standing = 'atBat' | 'replaced' | 'used' | 'stillBatting' | 'stillPitching' | 'moved';
+
+/** What a row says beside a name. A two-way player's two roles end apart, and a pitcher or catcher can move into the field. */
+export function standingOf({ game, lineup }: ScoredGame, list: LineupList, entry: LineupEntry): Standing | undefined {
+    const { playerId, side, state, position, positions } = entry;
+    if (list === 'bench') return state === 'bench' ? undefined : 'used';
+    if (state === 'replaced') {
+        const other = lineup.find((each) => each.playerId === playerId && each.side === side && each.state === 'playing');
+        if (other && list === 'battery' && position === 'P') return 'stillBatting';
+        return other?.position === 'P' ? 'stillPitching' : 'replaced';
+    }
+    if (list === 'battery') return positions.at(-1) === position ? undefined : 'moved';
+    const isUp = !game.isBetweenHalves && game.matchup?.batterId === playerId && game.half && battingSide(game.half) === side;
+    return isUp ? 'atBat' : undefined;
 }

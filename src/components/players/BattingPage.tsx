@@ -1,48 +1,33 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { AfterFirstFrame, Columns, FigureTiles, LastFive } from '@/components/statLines';
-import AppearanceRow from './AppearanceRow';
-import HotZones from './HotZones';
-import { appearancesOf } from './playerFacts';
+import { Columns, LastFive } from '@/components/statLines';
+import { playerIn } from '@/domain';
+import { useStatLines } from '@/hooks';
 import type { PlayerProps } from './roleProps';
 import SeasonLine from './SeasonLine';
 import ThisGame from './ThisGame';
+import ZoneGrid from './ZoneGrid';
 
 function BattingPage({ scored, playerId }: PlayerProps): ReactElement {
     const batter = { scored, playerId, role: 'batting' } as const;
-    const appearances = appearancesOf(scored, playerId);
+    const zones = useStatLines(scored, 'zone');
     return (
         <Columns
             left={
                 <>
-                    <ThisGame {...batter}>
-                        {(counts) => (
-                            <>
-                                <FigureTiles
-                                    role="batting"
-                                    spellsOut
-                                    counts={counts}
-                                    lead={['ab', 'h', 'rbi', 'r']}
-                                    rest={['hr', 'bb', 'hbp', 'so', 'sb', 'e']}
-                                />
-                                {appearances.length > 0 && (
-                                    <View>
-                                        {appearances.map((appearance) => (
-                                            <AppearanceRow key={appearance.id} scored={scored} plateAppearance={appearance} />
-                                        ))}
-                                    </View>
-                                )}
-                            </>
-                        )}
-                    </ThisGame>
+                    <ThisGame {...batter} />
                     <SeasonLine {...batter} />
                 </>
             }
             right={
-                <AfterFirstFrame>
-                    <HotZones scored={scored} playerId={playerId} />
+                <>
+                    <ZoneGrid
+                        role="batting"
+                        status={zones.status}
+                        lines={zones.linesOf(playerId)}
+                        bats={playerIn(scored, playerId)?.bats}
+                    />
                     <LastFive {...batter} />
-                </AfterFirstFrame>
+                </>
             }
         />
     );

@@ -3,18 +3,18 @@ import { StyleSheet } from 'react-native';
 import { Label } from '@/components/common';
 import { shapeOf } from '@/components/pitches';
 import { StatTable, type StatRow } from '@/components/statLines';
-import { formatMean, formatPercent, NO_FIGURE, pitchMixOf, type PitchTypeUsage, type ThrownPitch } from '@/domain';
+import { formatMean, formatPercent, NO_FIGURE, type Hand, type PitchTypeUsage } from '@/domain';
 import { t } from '@/locales';
 import { useAppTheme } from '@/styles';
 import Swatch from './Swatch';
 
 const COLUMNS = ['thrown', 'share', 'meanSpeed', 'topSpeed', 'whiffs'] as const;
 
-export default function PitchMix({ outing }: { outing: ThrownPitch[] }): ReactElement {
+export default function PitchMix({ mix, hand }: { mix: PitchTypeUsage[]; hand: Hand | null }): ReactElement {
     const { colors } = useAppTheme();
-    const hand = outing[0]?.hand ?? null;
+    const total = mix.reduce((sum, { count }) => sum + count, 0);
 
-    const rowOf = ({ pitchType, count, speeds, whiffs }: PitchTypeUsage): StatRow => ({
+    const rowOf = ({ pitchType, count, timed, speedSum, topSpeed, whiffs }: PitchTypeUsage): StatRow => ({
         key: pitchType ?? 'other',
         heading: (
             <>
@@ -24,13 +24,7 @@ export default function PitchMix({ outing }: { outing: ThrownPitch[] }): ReactEl
                 </Label>
             </>
         ),
-        cells: [
-            count,
-            formatPercent(count, outing.length),
-            formatMean(speeds),
-            speeds.length > 0 ? Math.max(...speeds) : NO_FIGURE,
-            whiffs,
-        ].map(String),
+        cells: [count, formatPercent(count, total), formatMean(speedSum, timed), topSpeed ?? NO_FIGURE, whiffs].map(String),
     });
 
     return (
@@ -40,7 +34,7 @@ export default function PitchMix({ outing }: { outing: ThrownPitch[] }): ReactEl
             columns={COLUMNS}
             keyColumn="share"
             lastEssential="whiffs"
-            rows={pitchMixOf(outing).map(rowOf)}
+            rows={mix.map(rowOf)}
             minHeadingWidth={92}
         />
     );

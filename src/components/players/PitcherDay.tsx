@@ -1,38 +1,39 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FigureTiles, Footnote } from '@/components/statLines';
-import { figureOf, type Counts, type ThrownPitch } from '@/domain';
+import { FigureTiles, Footnote, ProvisionalNote } from '@/components/statLines';
+import { figureOf, pitchMixOf, type Figures, type ThrownPitch } from '@/domain';
 import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 import PitchMix from './PitchMix';
 
 interface PitcherDayProps {
-    counts: Counts;
+    line: Figures;
     outing: ThrownPitch[];
 }
 
 /** An outing at a glance: its big figures, the strike rate and what he threw. */
-export default function PitcherDay({ counts, outing }: PitcherDayProps): ReactElement {
+export default function PitcherDay({ line, outing }: PitcherDayProps): ReactElement {
     const { colors } = useAppTheme();
-    const { strikes, pitches } = counts;
+    const { strikes, pitches } = line.values;
     return (
         <>
             <FigureTiles
                 role="pitching"
                 spellsOut
-                counts={counts}
+                line={line}
                 lead={['pitches', 'ip', 'so', 'r']}
                 rest={['bf', 'h', 'hr', 'bb', 'hbp', 'er']}
             />
+            <ProvisionalNote lines={[line]} />
             {strikes !== undefined && pitches !== undefined && pitches > 0 && (
                 <View style={styles.strikes}>
                     <View style={[styles.bar, { backgroundColor: colors.outlineVariant }]}>
                         <View style={{ width: `${(100 * strikes) / pitches}%`, backgroundColor: colors.primary }} />
                     </View>
-                    <Footnote>{t('players.strikes', { strikes, pitches, rate: figureOf('strikeRate', counts) })}</Footnote>
+                    <Footnote>{t('players.strikes', { strikes, pitches, rate: figureOf('strikeRate', line.values) })}</Footnote>
                 </View>
             )}
-            {outing.length > 0 && <PitchMix outing={outing} />}
+            {outing.length > 0 && <PitchMix mix={pitchMixOf(outing)} hand={outing[0]?.hand ?? null} />}
         </>
     );
 }

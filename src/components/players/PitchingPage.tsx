@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { AfterFirstFrame, Columns, LastFive } from '@/components/statLines';
+import { Columns, LastFive } from '@/components/statLines';
 import { outingOf } from '@/domain';
 import InningBars from './InningBars';
 import OutingCharts from './OutingCharts';
-import PitcherDay from './PitcherDay';
 import type { PlayerProps } from './roleProps';
 import SeasonLine from './SeasonLine';
 import ThisGame from './ThisGame';
@@ -15,16 +14,16 @@ function PitchingPage({ scored, playerId }: PlayerProps): ReactElement {
         <Columns
             left={
                 <>
-                    <ThisGame {...pitcher}>{(counts) => <PitcherDay counts={counts} outing={outing} />}</ThisGame>
+                    <ThisGame {...pitcher} />
                     <SeasonLine {...pitcher} />
                     {outing.length > 0 && <InningBars outing={outing} />}
                 </>
             }
             right={
-                <AfterFirstFrame>
+                <>
                     {outing.length > 0 && <OutingCharts outing={outing} />}
                     <LastFive {...pitcher} />
-                </AfterFirstFrame>
+                </>
             }
         />
     );

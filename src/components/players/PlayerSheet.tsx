@@ -1,7 +1,10 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { FilterPills, Sheet } from '@/components/common';
-import type { Player, ScoredGame, StatRole } from '@/domain';
+import { StyleSheet, View } from 'react-native';
+import { FilterPills, Icon, Label, Sheet, Tappable } from '@/components/common';
+import { competitionOf, type Player, type ScoredGame, type StatRole } from '@/domain';
 import { names, t } from '@/locales';
+import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import BattingPage from './BattingPage';
 import PitchingPage from './PitchingPage';
 import { rolesOf } from './playerFacts';
@@ -16,22 +19,48 @@ interface PlayerSheetProps {
 }
 
 export default function PlayerSheet({ scored, player, firstRole, onClose }: PlayerSheetProps): ReactElement {
+    const { accent } = useAppTheme().palette;
     const name = names.fullPlayer(player);
     const [picked, setPicked] = useState(firstRole);
     const roles = rolesOf(scored, player.id);
     const role = roles.find((each) => each === picked) ?? roles[0] ?? 'batting';
     const Page = role === 'pitching' ? PitchingPage : BattingPage;
+    const handleOpenPage = (): void => {
+        onClose();
+        router.push({ pathname: '/player/[id]', params: { id: player.id, competition: competitionOf(scored.game), role } });
+    };
     return (
         <Sheet testID="player-sheet" label={name} header={<PlayerHeading scored={scored} player={player} />} onClose={onClose}>
-            {roles.length > 1 && (
-                <FilterPills
-                    label={t('players.role.label')}
-                    options={roles.map((value) => ({ value, label: t(`players.role.${value}`) }))}
-                    value={role}
-                    onChange={setPicked}
-                />
-            )}
+            <View style={styles.top}>
+                {roles.length > 1 ? (
+                    <FilterPills
+                        label={t('players.role.label')}
+                        options={roles.map((value) => ({ value, label: t(`players.role.${value}`) }))}
+                        value={role}
+                        onChange={setPicked}
+                    />
+                ) : (
+                    <View />
+                )}
+                <Tappable role="link" testID="player-page-link" onPress={handleOpenPage} style={styles.link}>
+                    <Label size={13} weight="semibold" color={accent}>
+                        {t('players.openPage')}
+                    </Label>
+                    <Icon name="chevronRight" size={16} color={accent} />
+                </Tappable>
+            </View>
             <Page key={role} scored={scored} playerId={player.id} />
         </Sheet>
     );
 }
+
+const styles = StyleSheet.create({
+    top: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        marginVertical: -space.md,
+    },
+    link: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TARGET, paddingLeft: space.md },
+});

@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react';
-import { FigureTiles, Footnote, HistoryNote, Section } from '@/components/statLines';
+import { playerIn } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
+import RegularSeasonBrief from './RegularSeasonBrief';
 import type { RoleProps } from './roleProps';
+import SeasonFigures from './SeasonFigures';
 
-const TILES = {
-    batting: { lead: ['avg', 'obp', 'slg', 'ops'], rest: ['g', 'ab', 'h', 'hr', 'rbi', 'sb'] },
-    pitching: { lead: ['era', 'record', 'so', 'whip'], rest: ['g', 'ip', 'sv', 'hld', 'bb'] },
-} as const;
-
+/** His season as of this moment of a game. */
 export default function SeasonLine({ scored, playerId, role }: RoleProps): ReactElement {
     const { status, lineOf } = useStatLines(scored, 'season');
-    const line = lineOf(playerId, role);
-    const { phase, season, isFarm } = scored.game;
+    const { game, teams } = scored;
+    // A replay has today's date and the figures of another day, so it has no table to be ranked in.
+    const team = game.isReplay ? undefined : teams.find(({ id }) => id === playerIn(scored, playerId)?.teamId);
     return (
-        <Section
-            title={t(`figures.season.${phase}`)}
-            aside={<Footnote>{isFarm ? `${season} · ${t('common.farm')}` : String(season)}</Footnote>}
-            testID="season-line"
+        <SeasonFigures
+            title={t(`figures.season.${game.phase}`)}
+            {...{ playerId, role, status, team }}
+            setting={game}
+            line={lineOf(playerId, role)}
+            date={game.date}
         >
-            <FigureTiles role={role} counts={line?.values} {...TILES[role]} />
-            <HistoryNote status={status} line={line} />
-        </Section>
+            <RegularSeasonBrief scored={scored} playerId={playerId} role={role} />
+        </SeasonFigures>
     );
 }

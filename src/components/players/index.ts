@@ -1,7 +1,16 @@
 export { useOpenPlayer } from './openPlayer';
+export { default as Milestones } from './Milestones';
 export { default as OutcomeCell } from './OutcomeCell';
 export { default as PitcherDay } from './PitcherDay';
-export { gameLineOf, positionsOf, appearancesOf } from './playerFacts';
+export { default as PitchMix } from './PitchMix';
+export { gameLineOf, gameLinesOf, positionsOf, appearancesOf } from './playerFacts';
 export { default as PlayerName } from './PlayerName';
 export { default as PlayerSheetHost } from './PlayerSheetHost';
 export { default as SeasonBrief } from './SeasonBrief';
+export { default as SeasonFigures } from './SeasonFigures';
+export { default as StreakTag } from './StreakTag';
+export { default as ThisGame } from './ThisGame';
+export { useTopTens } from './useTopTens';
+export { default as ZoneGrid } from './ZoneGrid';
+export { default as RegularSeasonBrief } from './RegularSeasonBrief';
+export { default as PlayerRow } from './PlayerRow';

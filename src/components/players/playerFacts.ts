@@ -1,5 +1,9 @@
 import {
+    battingSide,
     participantsOf,
+    sumFigures,
+    type Figures,
+    type Side,
     isCalledOff,
     isUpcoming,
     type Counts,
@@ -10,12 +14,23 @@ import {
     type StatRole,
 } from '@/domain';
 
-export const gameLineOf = (scored: ScoredGame, playerId: string, role: StatRole): Counts | undefined =>
-    scored[role].find((line) => line.playerId === playerId)?.values;
+export type GameLine = Figures & { side: Side };
+
+/** One at most, unless he played for both sides. */
+export const gameLinesOf = (scored: ScoredGame, playerId: string, role: StatRole): GameLine[] =>
+    scored[role].filter((line) => line.playerId === playerId);
+
+/** His counts in the whole game. */
+export function gameLineOf(scored: ScoredGame, playerId: string, role: StatRole): Counts | undefined {
+    const lines = gameLinesOf(scored, playerId, role);
+    return lines.length > 0 ? sumFigures(lines).values : undefined;
+}
 
 /** Those that go on his record, so a strikeout stays with the batter who left at two strikes. */
-export const appearancesOf = ({ plateAppearances }: ScoredGame, playerId: string): PlateAppearance[] =>
-    plateAppearances.filter(({ batterId, chargedBatterId }) => (chargedBatterId ?? batterId) === playerId);
+export const appearancesOf = ({ plateAppearances }: ScoredGame, playerId: string, side?: Side): PlateAppearance[] =>
+    plateAppearances.filter(
+        ({ batterId, chargedBatterId, half }) => (chargedBatterId ?? batterId) === playerId && (!side || battingSide(half) === side)
+    );
 
 /** Pitching first. A pitcher who only has a fielding line is no batter. */
 export function rolesOf(scored: ScoredGame, playerId: string): StatRole[] {

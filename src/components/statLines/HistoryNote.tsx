@@ -7,7 +7,7 @@ import Footnote from './Footnote';
 interface HistoryNoteProps {
     status: StatLines['status'];
     /** Any line of those shown. */
-    line: StatLine | undefined;
+    line: Pick<StatLine, 'partial'> | undefined;
     /** Said when there is no line, or one that rests on no game. */
     whenEmpty?: string;
 }

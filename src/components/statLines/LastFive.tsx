@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Label, TeamBadge } from '@/components/common';
-import { figureOf, sumCounts, type ScoredGame, type StatLine, type StatRole } from '@/domain';
+import { figureIn, sumFigures, type ScoredGame, type StatLine, type StatRole } from '@/domain';
 import { useStatLines } from '@/hooks';
-import { dates, names, t } from '@/locales';
+import { t } from '@/locales';
 import { cellsOf } from './cells';
-import DecisionTag from './DecisionTag';
 import Footnote from './Footnote';
+import GameHeading, { GAME_COLUMNS } from './GameHeading';
 import HistoryNote from './HistoryNote';
+import ProvisionalNote from './ProvisionalNote';
 import Section from './Section';
 import StatTable from './StatTable';
 import type { StatRow } from './TableRow';
@@ -20,34 +19,17 @@ interface LastFiveProps {
     aside?: ReactNode;
 }
 
-const COLUMNS = {
-    batting: ['ab', 'h', 'hr', 'rbi', 'bb', 'so', 'r', 'sb'],
-    pitching: ['ip', 'pitches', 'h', 'r', 'er', 'so', 'bb', 'hr'],
-} as const;
-
 export default function LastFive({ scored, playerId, role, aside }: LastFiveProps): ReactElement {
     const terms = termsOf(role);
     const { status, linesOf } = useStatLines(scored, 'last5');
     const lines = linesOf(playerId).filter(({ key }) => key.startsWith(role));
     const title = t(`figures.lastFive.${role}`);
-    const columns = COLUMNS[role];
+    const columns = GAME_COLUMNS[role];
 
-    const rowOf = ({ key, date, opponent, values }: StatLine): StatRow => ({
-        key,
-        heading: (
-            <>
-                {opponent && <TeamBadge team={opponent} />}
-                <Label
-                    size={13}
-                    aria-label={[date && dates.shortDay(date), opponent && names.team(opponent)].join(' ')}
-                    style={styles.date}
-                >
-                    {date && dates.shortDay(date)}
-                </Label>
-                {role === 'pitching' && <DecisionTag counts={values} />}
-            </>
-        ),
-        cells: cellsOf(columns, values),
+    const rowOf = (line: StatLine): StatRow => ({
+        key: line.key,
+        heading: <GameHeading date={line.date} opponent={line.opponent} counts={line.values} />,
+        cells: cellsOf(columns, line),
     });
 
     if (lines.length === 0) {
@@ -57,9 +39,9 @@ export default function LastFive({ scored, playerId, role, aside }: LastFiveProp
             </Section>
         );
     }
-    const sum = sumCounts(lines.map(({ values }) => values));
+    const sum = sumFigures(lines);
     const rate = role === 'batting' ? 'avg' : 'era';
-    const heading = `${terms[rate].short} ${figureOf(rate, sum)}`;
+    const heading = `${terms[rate].short} ${figureIn(rate, sum)}`;
     return (
         <Section title={title} aside={aside} testID="last-five">
             <StatTable
@@ -69,11 +51,8 @@ export default function LastFive({ scored, playerId, role, aside }: LastFiveProp
                 keyColumn={role === 'batting' ? 'h' : 'ip'}
                 rows={[...lines.map(rowOf), { key: 'total', heading, cells: cellsOf(columns, sum), look: 'total' }]}
             />
+            <ProvisionalNote lines={lines} />
             {lines.some(({ partial }) => partial) && <Footnote>{t('figures.lastFive.partial')}</Footnote>}
         </Section>
     );
 }
-
-const styles = StyleSheet.create({
-    date: { flexShrink: 1, marginLeft: 2 },
-});

@@ -32,6 +32,8 @@ export default {
     facts: {
         title: 'Game information',
         homeRuns: 'Home runs',
+        triples: 'Triples',
+        doubles: 'Doubles',
         batteries: 'Batteries',
         leftOnBase: 'Left on base',
         tournament: 'Tournament',

@@ -14,18 +14,6 @@ export default {
         seconds: '{{delay}} s',
         on: '{{delay}} s delay',
     },
-    lineups: {
-        orderOf: '{{team}} lineup',
-        benchOf: '{{team}} bench',
-        battery: 'Battery',
-        average: 'AVG',
-        averageOrEra: 'ERA / AVG',
-        used: 'Used',
-        atBat: 'At bat',
-        replaced: 'Left the game',
-        notYet: "The lineups haven't been announced.",
-        none: 'No lineups are reported for this game.',
-    },
     replay: {
         title: 'Replay',
         nothing: 'There are no pitches to replay.',

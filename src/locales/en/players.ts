@@ -55,10 +55,34 @@ export default {
         cut_short: cell('–', 'Cut short, with no result'),
         at_bat: cell('At bat', 'At bat'),
     },
-    brief: { batting: '{{avg}} · {{hr}} HR', pitching: 'ERA {{era}} · {{record}}', partial: '{{brief}} ({{games}} G on record)' },
+    brief: {
+        named: '{{span}} {{brief}}',
+        batting: '{{avg}} · {{hr}} HR',
+        pitching: 'ERA {{era}} · {{record}}',
+        partial: '{{brief}} ({{games}} G on record)',
+    },
     rbi: '{{rbi}} RBI',
     inning: '{{inning, ordinal}}',
     role: { label: 'Stat lines', batting: 'Batting', pitching: 'Pitching' },
+    openPage: 'Seasons and games',
+    forTeam: 'For the {{team}}',
+    streak: {
+        batting: 'Hit in {{games}} straight',
+        pitching: 'Scoreless in {{games}} straight ({{innings}})',
+        exactly: '{{games}}',
+        atLeast: '{{games}}+',
+    },
+    mark: {
+        toGo: '{{toGo}} short of {{mark}}',
+        reached: 'Reached {{mark}}',
+        hr: '{{target}} HR',
+        h: '{{target}} hits',
+        rbi: '{{target}} RBI',
+        sb: '{{target}} steals',
+        w: '{{target}} wins',
+        so: '{{target}} strikeouts',
+        sv: '{{target}} saves',
+    },
     today: 'This game',
     notPlayed: {
         upcoming: "The game hasn't started.",
@@ -97,6 +121,7 @@ export default {
     },
     zone: {
         title: 'Hot and cold zones',
+        against: 'Average against, by zone',
         caption:
             'Average by where the last pitch of an at-bat was; one outside the zone goes to the nearest cell. Color needs {{atBats}} at-bats.',
         hot: '.300 and up',

@@ -34,6 +34,8 @@ export default {
     facts: {
         title: '試合情報',
         homeRuns: '本塁打',
+        triples: '三塁打',
+        doubles: '二塁打',
         batteries: 'バッテリー',
         leftOnBase: '残塁',
         tournament: '大会',

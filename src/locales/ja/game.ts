@@ -15,18 +15,6 @@ export default {
         seconds: '{{delay}}秒',
         on: '{{delay}}秒遅れ',
     },
-    lineups: {
-        orderOf: '{{team}}の打順',
-        benchOf: '{{team}}のベンチ入り',
-        battery: 'バッテリー',
-        average: '打率',
-        averageOrEra: '防御率 / 打率',
-        used: '出場済',
-        atBat: '打席',
-        replaced: '交代',
-        notYet: 'スタメンはまだ発表されていません。',
-        none: 'この試合のメンバー情報はありません。',
-    },
     replay: {
         title: 'リプレイ',
         nothing: 'リプレイできる投球がありません。',

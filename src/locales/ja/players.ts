@@ -56,10 +56,34 @@ export default {
         cut_short: cell('–', '打席未完了'),
         at_bat: cell('打席中', '打席中'),
     },
-    brief: { batting: '{{avg}} · {{hr}}本', pitching: '防御率 {{era}} · {{record}}', partial: '{{brief}}（記録{{games}}試合）' },
+    brief: {
+        named: '{{span}} {{brief}}',
+        batting: '{{avg}} · {{hr}}本',
+        pitching: '防御率 {{era}} · {{record}}',
+        partial: '{{brief}}（記録{{games}}試合）',
+    },
     rbi: '{{rbi}}打点',
     inning: '{{inning}}回',
     role: { label: '成績の種類', batting: '打撃', pitching: '投球' },
+    openPage: '年度別・試合別成績',
+    forTeam: '{{team}}での出場',
+    streak: {
+        batting: '{{games}}連続安打',
+        pitching: '{{games}}連続無失点（{{innings}}）',
+        exactly: '{{games}}試合',
+        atLeast: '{{games}}試合以上',
+    },
+    mark: {
+        toGo: '{{mark}}まであと{{toGo}}',
+        reached: '{{mark}}到達',
+        hr: '{{target}}本塁打',
+        h: '{{target}}安打',
+        rbi: '{{target}}打点',
+        sb: '{{target}}盗塁',
+        w: '{{target}}勝',
+        so: '{{target}}奪三振',
+        sv: '{{target}}セーブ',
+    },
     today: 'この試合',
     notPlayed: {
         upcoming: '試合開始前です。',
@@ -98,6 +122,7 @@ export default {
     },
     zone: {
         title: 'コース別打率',
+        against: 'コース別被打率',
         caption:
             '打席の最後の球のコース別打率。下段は打数-安打。ボールゾーンは最も近いマスに含め、{{atBats}}打数以上で色分けします。',
         hot: '.300以上',

@@ -33,7 +33,7 @@ export default function GamePreview({ scored }: { scored: ScoredGame }): ReactEl
                 />
             )}
             <TeamLists scored={scored} kind="order" />
-            {isUpcoming(game) && scored.lineup.length === 0 && notYet(t('game.lineups.notYet'))}
+            {isUpcoming(game) && scored.lineup.length === 0 && notYet(t('lineups.notYet'))}
         </>
     );
 }

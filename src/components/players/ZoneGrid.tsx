@@ -2,27 +2,36 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label } from '@/components/common';
 import { Footnote, HistoryNote, Section } from '@/components/statLines';
-import { figureOf, playerIn } from '@/domain';
-import { useStatLines } from '@/hooks';
+import { figureOf, isMeaningful, sumFigures, type Player, type StatLine, type StatRole } from '@/domain';
+import type { StatLines } from '@/hooks';
 import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 import Legend from './Legend';
-import type { PlayerProps } from './roleProps';
 import { FEWEST_AT_BATS, heatOf } from './zoneHeat';
 
 const THIRDS = [0, 1, 2] as const;
 const GRID_WIDTH = 180;
 const TONES = { hot: 'danger', cold: 'hit', even: 'neutral' } as const;
 
-export default function HotZones({ scored, playerId }: PlayerProps): ReactElement {
+interface ZoneGridProps {
+    role: StatRole;
+    status: StatLines['status'];
+    /** One player's, of the `zone` scope. */
+    lines: StatLine[];
+    /** Names the inside edge. */
+    bats?: Player['bats'];
+}
+
+/** The average in each ninth of the zone: a batter's own, or the one against a pitcher. */
+export default function ZoneGrid({ role, status, lines, bats }: ZoneGridProps): ReactElement {
     const { palette } = useAppTheme();
     const { fontScale } = useWindowDimensions();
-    const { status, linesOf, lineOf } = useStatLines(scored, 'zone');
-    const line = linesOf(playerId).find(({ values }) => values.ab);
-    const bats = playerIn(scored, playerId)?.bats;
+    const [first] = lines;
+    const all = sumFigures(lines);
+    const line = isMeaningful({ ...all, partial: first?.partial }) ? first : undefined;
 
     const renderCell = (row: (typeof THIRDS)[number], column: (typeof THIRDS)[number]): ReactElement => {
-        const { h = 0, ab = 0 } = lineOf(playerId, `batting:${row}:${column}`)?.values ?? {};
+        const { h = 0, ab = 0 } = lines.find(({ key }) => key === `${role}:${row}:${column}`)?.values ?? {};
         const { fill, text } = palette[TONES[heatOf({ h, ab })]];
         const avg = figureOf('avg', { h, ab });
         const place = { row: t(`players.zone.row.${row}`), column: t(`players.zone.column.${column}`) };
@@ -51,7 +60,7 @@ export default function HotZones({ scored, playerId }: PlayerProps): ReactElemen
     }));
     return (
         <Section
-            title={t('players.zone.title')}
+            title={t(role === 'batting' ? 'players.zone.title' : 'players.zone.against')}
             aside={line && <Footnote>{t('pitches.chart.viewpoint')}</Footnote>}
             testID="hot-zones"
         >
@@ -78,7 +87,7 @@ export default function HotZones({ scored, playerId }: PlayerProps): ReactElemen
                     </View>
                 </View>
             )}
-            <HistoryNote status={status} line={line} whenEmpty={t('players.zone.none')} />
+            <HistoryNote status={status} line={line} whenEmpty={t(all.values.ab ? 'figures.tooFew' : 'players.zone.none')} />
         </Section>
     );
 }

@@ -1,0 +1,13 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Tappable } from '@/components/common';
+import { MIN_TARGET, space } from '@/styles';
+
+/** A table row's heading as a link. Its target takes in the row's padding. */
+export default function RowLink(props: ComponentProps<typeof Tappable>): ReactElement {
+    return <Tappable role="link" style={styles.link} {...props} />;
+}
+
+const styles = StyleSheet.create({
+    link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: MIN_TARGET, marginVertical: -space.md },
+});

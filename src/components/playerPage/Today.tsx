@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, Label, StatusTag, Tappable } from '@/components/common';
+import { ThisGame } from '@/components/players';
+import { competitionOf, isUnderWay, playerIn, teamOn, scoreOf, type PlayerPage, type ScoredGame, type StatRole } from '@/domain';
+import { useGame, useStatLines } from '@/hooks';
+import { names, t } from '@/locales';
+import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import ChosenSeason from './ChosenSeason';
+import { chosenRows } from './pageFigures';
+
+interface TodayProps {
+    page: PlayerPage;
+    role: StatRole;
+}
+
+/** The chosen season with the game so far in it, if that is the game's season, and then his day. */
+function WithGame({ page, role, scored }: TodayProps & { scored: ScoredGame }): ReactElement {
+    const { accent } = useAppTheme().palette;
+    const { game, lineup } = scored;
+    const playerId = page.player.id;
+    const line = useStatLines(scored, 'season').lineOf(playerId, role);
+    const stored = chosenRows(page, role).at(-1);
+    const isUnstored = isUnderWay(game) || !page.games.some(({ gameId }) => gameId === game.id);
+    const hasStarted =
+        isUnderWay(game) && lineup.some((entry) => entry.playerId === playerId && entry.isStarter && entry.positions[0] === 'P');
+    const live = stored &&
+        line &&
+        isUnstored &&
+        competitionOf(game) === page.competition && {
+            ...stored,
+            values: line.values,
+            provisional: line.provisional,
+            era: line.era,
+            partial: line.partial,
+            starts: stored.starts === null ? null : stored.starts + Number(hasStarted),
+            statedOn: undefined,
+        };
+    const teams = names.sides.map((side) => [names.team(teamOn(scored, side)), scoreOf(game, side)].join(' ').trim());
+    return (
+        <>
+            <ChosenSeason page={page} role={role} live={live || undefined} />
+            <ThisGame scored={scored} playerId={playerId} role={role} title={t('playerPage.today')}>
+                <Tappable
+                    role="link"
+                    onPress={() => router.push({ pathname: '/game/[id]', params: { id: game.id } })}
+                    style={styles.game}
+                >
+                    <StatusTag game={game} />
+                    <Label size={13} weight="semibold" color={accent} style={styles.teams}>
+                        {teams.join(' – ')}
+                    </Label>
+                    <Icon name="chevronRight" size={16} color={accent} />
+                </Tappable>
+            </ThisGame>
+        </>
+    );
+}
+
+export default function Today({ page, role, gameId }: TodayProps & { gameId: string }): ReactElement {
+    const { document: scored } = useGame(gameId);
+    // Behind a delay, the game may not name him yet.
+    return scored && playerIn(scored, page.player.id) ? (
+        <WithGame {...{ page, role, scored }} />
+    ) : (
+        <ChosenSeason page={page} role={role} />
+    );
+}
+
+const styles = StyleSheet.create({
+    game: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: MIN_TARGET, marginVertical: -space.md },
+    teams: { flex: 1 },
+});

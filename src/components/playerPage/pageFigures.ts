@@ -1,0 +1,27 @@
+import { groupBy, sumFigures, type Figures, type PlayerGame, type PlayerPage, type SeasonRow, type StatRole } from '@/domain';
+
+/** His main role first. A pitcher who never came to the plate is no batter. */
+export function rolesIn({ player, seasons }: PlayerPage): StatRole[] {
+    const faced = (role: StatRole): number =>
+        seasons.reduce(
+            (sum, { values, ...row }) =>
+                sum + (row.role === role && row.teamId ? (values.pa ?? values.ab ?? values.bf ?? values.outs ?? 0) : 0),
+            0
+        );
+    if (!seasons.some(({ role }) => role === 'pitching'))
+        return [seasons.length === 0 && player.position === 'P' ? 'pitching' : 'batting'];
+    if (faced('batting') === 0) return ['pitching'];
+    return faced('batting') > faced('pitching') ? ['batting', 'pitching'] : ['pitching', 'batting'];
+}
+
+/** The rows of the chosen competition: one for each club, then their total if there are several. */
+export const chosenRows = ({ seasons, competition }: PlayerPage, role: StatRole): SeasonRow[] =>
+    seasons.filter((row) => row.competition === competition && row.role === role);
+
+/** Each season's first competition, which is its regular season if he played in one. */
+export const mainCompetitions = ({ seasons }: PlayerPage): SeasonRow[] =>
+    seasons.filter((row, index) => seasons[index - 1]?.season !== row.season);
+
+/** The sums of his games by group, in the order that the groups first come. */
+export const sumsBy = (games: PlayerGame[], groupOf: (game: PlayerGame) => string): [string, Figures][] =>
+    [...groupBy(games, groupOf)].map(([group, its]) => [group, sumFigures(its)]);

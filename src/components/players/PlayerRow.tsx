@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Label, Tappable, TeamBadge } from '@/components/common';
+import type { Player, StatRole, Team } from '@/domain';
+import { names } from '@/locales';
+import { space, useAppTheme } from '@/styles';
+
+interface PlayerRowProps {
+    player: Player;
+    team: Team | undefined;
+    /** Under his name, after his team. */
+    facts?: (string | false | undefined)[];
+    /** What his page opens on. */
+    opens?: { competition: string; role: StatRole };
+    left?: ReactNode;
+    right: ReactNode;
+}
+
+/** A player in a list. It opens his page. */
+export default function PlayerRow({ player, team, facts = [], opens, left, right }: PlayerRowProps): ReactElement {
+    const { colors } = useAppTheme();
+    return (
+        <Tappable
+            role="link"
+            testID={`player-${player.id}`}
+            onPress={() => router.push({ pathname: '/player/[id]', params: { id: player.id, ...opens } })}
+            style={[styles.row, { borderColor: colors.outlineVariant }]}
+        >
+            {left}
+            {team && <TeamBadge team={team} />}
+            <View style={styles.who}>
+                <Label size={15} weight="semibold">
+                    {names.fullPlayer(player)}
+                </Label>
+                <Label size={12} muted>
+                    {[team && names.team(team), ...facts].filter(Boolean).join(' · ')}
+                </Label>
+            </View>
+            {right}
+        </Tappable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.tight,
+        paddingVertical: space.md,
+        borderTopWidth: StyleSheet.hairlineWidth,
+    },
+    who: { flex: 1 },
+});
