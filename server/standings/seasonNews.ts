@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { isUnderWay, type Delay, type Game } from '@/domain';
+import { addDays, dayNumber, isUnderWay, japanDate, japanMidnight, type Delay, type Game } from '@/domain';
 import type { ChangedBatch, GameChange, ServerContext, Timed } from '../context';
 import type { Db } from '../db';
 import { LONGEST_DELAY_MS } from '../games/games.service';
@@ -39,15 +39,16 @@ export async function noteNews({ db, changes, now }: ChangedBatch): Promise<void
 
 /**
  * The revision of a document that rests on many games. It rises once as news arrives, since a game's teams and start are
- * shown at once, and again as the reader's delay lets it through.
+ * shown at once, and again as the reader's delay lets it through. It also rises at midnight, when a game may become overdue.
  */
 export async function newsRevision({ db, clock }: ServerContext, delay: Delay): Promise<Timed<number>> {
     const delayMs = delay * 1000;
     const cutoff = clock() - delayMs;
     const recent = await db.selectFrom('season_news').selectAll().orderBy('position').execute();
     const heldBack = recent.filter(({ arrived_at }) => delay > 0 && arrived_at > cutoff);
+    const today = japanDate(clock());
     return {
-        value: 2 * (recent.at(-1)?.position ?? 0) - heldBack.length,
-        expiresAt: Math.min(...heldBack.map(({ arrived_at }) => arrived_at + delayMs)),
+        value: dayNumber(today) + 2 * (recent.at(-1)?.position ?? 0) - heldBack.length,
+        expiresAt: Math.min(japanMidnight(addDays(today, 1)), ...heldBack.map(({ arrived_at }) => arrived_at + delayMs)),
     };
 }

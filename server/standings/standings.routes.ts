@@ -41,7 +41,7 @@ export function standingsFeature(context: ServerContext): Feature {
         const path = address.replace(/\/$/, '');
         if (path === '/standings')
             return sourceOf('standings', async (view, date) => ({
-                ...(await tableOf(view, date)),
+                ...(await tableOf(view, date, japanDate(context.clock()))),
                 ...(await dayPlayersOf(view, date)),
             }));
         if (path === '/standings/trend') return sourceOf('trend', seasonTrendOf);

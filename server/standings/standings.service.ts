@@ -55,7 +55,7 @@ async function seasonOf(view: View, year: number, date: string): Promise<Season>
         .where('competition', '=', pennantRace(year))
         .$castTo<Fixture>()
         .execute();
-    return { year, results: await regularResults(view, year, date), schedule, lastPlaces: {} };
+    return { year, date, results: await regularResults(view, year, date), schedule, lastPlaces: {} };
 }
 
 // Trying the season's endings takes some 20 ms, and most news leaves the results as they were, at every delay.
@@ -65,12 +65,13 @@ const tables = new LRUCache<string, Standing[], Season>({
 });
 const rememberedStandings = (season: Season): Standing[] => tables.memo(hash('sha1', JSON.stringify(season)), { context: season });
 
-/** The table at the end of a day. */
-export async function tableOf(view: View, date: string): Promise<Pick<DayHistory, 'season' | 'standings'>> {
+/** The table at the end of a day. From `today` on, a game with no result is still to come, and not missing. */
+export async function tableOf(view: View, date: string, today = date): Promise<Pick<DayHistory, 'season' | 'standings'>> {
     const year = await latestYear(view, date);
     if (year === null) return { season: null, standings: [] };
     const lastPlaces = finalPlacesOf(rememberedStandings(await seasonOf(view, year - 1, LAST_DATE)));
-    return { season: year, standings: rememberedStandings({ ...(await seasonOf(view, year, date)), lastPlaces }) };
+    const season = { ...(await seasonOf(view, year, date)), date: date < today ? date : today, lastPlaces };
+    return { season: year, standings: rememberedStandings(season) };
 }
 
 export async function seasonTrendOf(view: View, date: string): Promise<Pick<StandingsTrend, 'season' | 'dates' | 'clubs'>> {

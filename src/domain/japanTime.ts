@@ -13,6 +13,9 @@ export function japanMidnight(date: string): number {
     return Date.parse(date) - JAPAN_OFFSET_MS;
 }
 
+/** The days since 1 January 1970. */
+export const dayNumber = (date: string): number => Date.parse(date) / DAY_MS;
+
 export function addDays(date: string, days: number): string {
     return japanDate(japanMidnight(date) + days * DAY_MS);
 }

@@ -1,8 +1,8 @@
 import { CLUBS, findClub } from '../clubs';
 import { addDays } from '../japanTime';
 import type { Result } from '../race/clubSeason';
+import type { Season } from '../race/season';
 import { meetingsIn } from '../race/seasonRules';
-import type { Season } from '../race/standings';
 import type { Team } from '../schemas/basics.schema';
 import type { GameRecord } from '../schemas/feed.schema';
 import { scorebook } from './scorebook';
@@ -36,6 +36,7 @@ export function pairingsOf(year: number): Pairing[] {
 /** The season with these results in, and the rest of `toPlay` still to come. */
 export const seasonOf = (results: Result[], toPlay: Pairing[] = [], year = 2027): Season => ({
     year,
+    date: results.at(-1)?.date ?? `${year}-01-01`,
     results,
     schedule: [
         ...results.map((game) => ({ ...game, status: 'final' as const })),

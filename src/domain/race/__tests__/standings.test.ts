@@ -19,8 +19,10 @@ import {
 } from '@/domain/testing/seasons';
 import type { Pairing } from '@/domain/testing/seasons';
 import { streakOf, type Result } from '../clubSeason';
-import { prospectOf, type Contender } from '../prospects';
-import { standingsOf, trendOf, type Season } from '../standings';
+import type { Contender } from '../contender';
+import { prospectsIn } from '../prospects';
+import type { Season } from '../season';
+import { standingsOf, trendOf } from '../standings';
 
 const rowOf = (season: Season, teamId: string) => standingsOf(season).find((row) => row.teamId === teamId) as Standing;
 const placesOf = (season: Season, ...teamIds: string[]) => teamIds.map((id) => rowOf(season, id).place);
@@ -84,6 +86,44 @@ describe('the magic number', () => {
         expect(rowOf(season, LIONS).gamesLeft).toBe(25);
     });
 
+    it('is not claimed once the feed has fallen silent for a day of games', () => {
+        expect(['2027-06-21', '2027-06-22'].map((date) => rowOf({ ...whole, date }, TIGERS).magic)).toEqual([5, null]);
+    });
+
+    it('passes over a game that was moved with no word, and played under another id', () => {
+        expect(rowOf({ ...whole, schedule: [{ ...first, status: 'scheduled' }, first, ...rest] }, TIGERS).magic).toBe(5);
+    });
+
+    it('belongs to the club in second while the leader has too few games left to hold it off', () => {
+        const pairings = pairingsOf(2027);
+        const between = (...ids: string[]) => pairings.filter(({ awayId, homeId }) => ids.includes(awayId) && ids.includes(homeId));
+        const [level, lost, toPlay] = [between(TIGERS, GIANTS), between(GIANTS, CARP).slice(0, 1), between(TIGERS, CARP).slice(-3)];
+        const [tied, alsoLost] = [between(GIANTS, DRAGONS).slice(0, 1), between(TIGERS, CARP).slice(0, 1)];
+        const results = pairings
+            .filter((game) => !toPlay.includes(game))
+            .flatMap((game) => {
+                if ([...level, ...tied].includes(game)) return playedInOrder([game]);
+                return [...lost, ...alsoLost].includes(game) ? playedInOrder([game], CARP) : playedInOrder([game], ...ORDER);
+            });
+        // The Giants have ended at 116–1, and the Tigers are 114–1.
+        const season = seasonOf(
+            results,
+            toPlay.map((game) => ({ ...game, date: '2027-06-30' }))
+        );
+        expect(rowOf(season, GIANTS)).toMatchObject({ place: 1, magic: null, pennant: 'open' });
+        expect(rowOf(season, TIGERS)).toMatchObject({ place: 2, magic: 3 });
+    });
+
+    it("stays at 0 when the season's last game is rained off", () => {
+        const { results, schedule, ...season } = afterRounds(25);
+        const index = results.findLastIndex(({ homeId }) => homeId === CARP);
+        const rained = schedule.with(index, { ...schedule[index]!, status: 'postponed' });
+        expect(rowOf({ ...season, results: results.toSpliced(index, 1), schedule: rained }, TIGERS)).toMatchObject({
+            magic: 0,
+            gamesLeft: 1,
+        });
+    });
+
     it('counts a rained-off game as left to play before it has a new date', () => {
         const season = {
             ...whole,
@@ -94,7 +134,7 @@ describe('the magic number', () => {
     });
 });
 
-it('calls a place won, or out of reach, only when every ending of the season agrees', () => {
+it('calls a place won, or out of reach, exactly when every ending of the season agrees', () => {
     const pairings = pairingsOf(2027);
     const CLOSE = [GIANTS, SWALLOWS, BAYSTARS, DRAGONS];
     const lastRound = pairings.filter(
@@ -136,29 +176,28 @@ it('calls a place won, or out of reach, only when every ending of the season agr
         for (const row of standingsOf({ ...seasonOf(results, toPlay), lastPlaces }).slice(0, 6)) {
             const places = finals.map((table) => table.find(({ teamId }) => teamId === row.teamId)?.place ?? 0);
             const among = (first: number) => (Math.max(...places) <= first ? 'won' : Math.min(...places) > first ? 'out' : 'open');
-            expect(['open', among(1)]).toContain(row.pennant);
-            expect(['open', among(3)]).toContain(row.climaxSeries);
+            expect([row.pennant, row.climaxSeries]).toEqual([among(1), among(3)]);
         }
     });
     fc.assert(property, { seed: 17, numRuns: 12 });
 });
 
 it('gives a place to a club that each of two rivals could pass, where their game against each other stops one', () => {
-    const contender = (id: string, wins: number, losses: number, rivalId?: string): Contender => ({
+    const contender = (id: string, wins: number, losses: number, rivalId?: string, games = 1): Contender => ({
         club: findClub(id)!,
         against: { [LIONS]: { wins, losses, ties: 0 } },
-        left: { [LIONS]: 0, ...(rivalId && { [rivalId]: 1 }) },
+        left: { [LIONS]: 0, ...(rivalId && { [rivalId]: games }) },
     });
     const rivals = [
         contender(TIGERS, 90, 53),
-        contender(CARP, 50, 93),
-        contender(DRAGONS, 50, 93),
+        contender(CARP, 50, 83, DRAGONS, 10),
+        contender(DRAGONS, 50, 83, CARP, 10),
         contender(GIANTS, 71, 70, SWALLOWS),
         contender(SWALLOWS, 71, 70, GIANTS),
     ];
     const bayStars = contender(BAYSTARS, 70, 69);
-    expect(prospectOf(bayStars, rivals, 3)).toBe('won');
-    expect(prospectOf(bayStars, rivals, 1)).toBe('out');
+    const prospectOf = prospectsIn([bayStars, ...rivals]);
+    expect([prospectOf(bayStars, 3), prospectOf(bayStars, 1)]).toEqual(['won', 'out']);
 });
 
 it("traces each club's games behind, day by day", () => {
