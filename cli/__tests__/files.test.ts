@@ -40,6 +40,47 @@ describe('a file that knows less than the stored one', () => {
     });
 });
 
+describe('files that disagree', () => {
+    const teamMate = { player_id: 4, player_name_jap: '赤木 二', batting_H: 0 };
+    const withHits = (batting_H: number) => boxLines({ player_id: 3, player_name_jap: '青木 一', batting_H }, teamMate);
+    const hitsOf = async () => (await gameOf('npb-77')).batting.find(({ playerId }) => playerId === 'npb-3')?.values.h;
+    const importSaved = (file: string, day: number) =>
+        importFiles(client(), [write(`${++serial}.csv`, file, new Date(2025, 0, day))], never);
+
+    beforeEach(() => importInOrder(schedule({})));
+
+    it("add up, where each has one team's box lines", async () => {
+        await importSaved(withHits(2), 2);
+        await importSaved(boxLines({ ...teamMate, player_id: 5, team_id: 1 }), 1);
+        expect((await gameOf('npb-77')).batting).toHaveLength(3);
+        expect(rig.printed.join()).not.toMatch(/differ|lacks/);
+    });
+
+    it('keep a corrected line when an older file follows, and say so', async () => {
+        await importSaved(withHits(3), 2);
+        await importSaved(withHits(2), 1);
+        expect(await hitsOf()).toBe(3);
+        expect(rig.printed.join()).toContain('npb-77: the stored lines of 青木 一 differ, and are kept');
+    });
+
+    it('keep a corrected line when the original is downloaded again', async () => {
+        for (const [day, hits] of [2, 3, 2].entries()) await importSaved(withHits(hits), day);
+        expect(await hitsOf()).toBe(3);
+        expect(rig.printed.join()).toMatch(/青木 一 differ, and are replaced.*青木 一 differ, and are kept/);
+    });
+
+    it('keep the lines that a later file lacks, and say so', async () => {
+        await importInOrder(withHits(2), boxLines(teamMate));
+        expect(await hitsOf()).toBe(2);
+        expect(rig.printed.join()).toContain('npb-77: it lacks the lines of 1 player');
+    });
+
+    it('name a game whose two rows bear the same time', async () => {
+        await importInOrder(schedule({ home_score: 9 }));
+        expect(rig.printed.join()).toContain('npb-77: the stored version differs, and is replaced');
+    });
+});
+
 describe('a file as Excel saves it', () => {
     const box = boxLines({ player_id: 3, player_name_jap: '髙﨑　一', batting_H: 2 });
 

@@ -53,12 +53,15 @@ function checkLog({ id: gameId, events = [] }: GameRecord, { events: whole, put,
     }
 }
 
+export type Outcome = Omit<GameReceipt, 'id' | 'revision'>;
+
 /** Merges one update into the draft, or throws its refusal. */
-export function applyUpdate(draft: Draft, sent: GameUpdate, writer: Writer, now: number): GameReceipt['outcome'] {
+export function applyUpdate(draft: Draft, sent: GameUpdate, writer: Writer, now: number): Outcome {
     const { sending } = draft;
     // A phone's versions are its own, and so are those of a feed that takes over.
     const isOwnCount = sending.writer !== writer.key && (writer.takeOver || isScorer(writer.key) || isScorer(sending.writer));
-    const { update, versions, isAnyPartStale } = siftByVersion(sent, isOwnCount ? {} : JSON.parse(sending.versions));
+    const known = isOwnCount ? {} : JSON.parse(sending.versions);
+    const { update, versions, isAnyPartStale, isTie, boxLines } = siftByVersion(sent, known, draft.fed.box);
     const merged = mergeUpdate(draft.fed, update);
     const change = changeBetween(draft.fed, merged);
 
@@ -74,11 +77,12 @@ export function applyUpdate(draft: Draft, sent: GameUpdate, writer: Writer, now:
         ...(isWritingPlay && { writer: writer.key, written_at: now }),
         ...(update.events && { needs_whole_log: 0 }),
     };
-    if (!change) return isAnyPartStale ? 'stale' : 'unchanged';
+    if (!change) return { outcome: isAnyPartStale ? 'stale' : 'unchanged', boxLines };
 
     const isFirstOfBatch = draft.fed === draft.stored.fed;
     draft.change = isFirstOfBatch ? change : changeBetween(draft.stored.fed, merged);
     // Built as a reader will build it from the stored change, so that the two cannot differ.
     draft.fed = draft.change ? mergeUpdate(draft.stored.fed, draft.change) : draft.stored.fed;
-    return isFirstOfBatch && (!draft.row || draft.row.is_removed) ? 'created' : 'updated';
+    const outcome = isFirstOfBatch && (!draft.row || draft.row.is_removed) ? 'created' : 'updated';
+    return { outcome, boxLines, ...(isTie && { isTie }) };
 }

@@ -8,7 +8,7 @@ import { gamesTouchedBy, rosterVersion, storeRoster } from '../games/roster.serv
 import { ApiError, notFound } from '../http';
 import { addToBacklog, derivesTables, GAMES_PER_SHORT_BATCH, workOnBacklog } from './backlog';
 import type { Batch, Batches } from './batches';
-import { applyUpdate, gameRowsOf, NOTHING_SENT, openDrafts, sendingOf, type Draft } from './drafts';
+import { applyUpdate, gameRowsOf, NOTHING_SENT, openDrafts, sendingOf, type Draft, type Outcome } from './drafts';
 import { land, storeDecisions, tellFeatures } from './landing';
 import { storeRevisions } from './revisionRows';
 import { scoreDrafts, type Revision } from './revisions';
@@ -27,7 +27,7 @@ interface FeedParts {
 /** What a batch would do to one game. It holds for as long as the game's row and the roster stay as they were. */
 interface Plan {
     draft: Draft;
-    outcomes: Map<GameUpdate, GameReceipt['outcome']>;
+    outcomes: Map<GameUpdate, Outcome>;
     revision: Revision | undefined;
 }
 
@@ -94,13 +94,15 @@ export class FeedService {
 
     /** The removal is one more revision, with an empty record, so that revisions go on rising if the game is sent again. */
     removeGame(id: string): Promise<void> {
-        const { batches, gameStore, features } = this.parts;
+        const { context, batches, gameStore, features } = this.parts;
         return batches.run(async (batch) => {
             // The features must have heard of the game as it stands, or they would not know what to take back.
             while (await workOnBacklog(batch, gameStore, features));
             const [open] = await openDrafts(batch.db, gameStore, [id]);
             if (!open?.row || open.row.is_removed) throw notFound(`game ${id}`);
             const draft = { ...open, fed: { id }, change: { id }, sending: NOTHING_SENT, derivedDecisions: null, isRemoval: true };
+            // The demo removes its old games to make room.
+            if (context.isDemo) await batch.db.deleteFrom('game_changes').where('game_id', '=', id).execute();
             await storeRevisions(batch, await scoreDrafts(batch.db, [draft], batch.sequence));
             await storeDecisions(batch, gameStore, await tellFeatures(features, batch, strippedOfPlay(open)));
 
@@ -167,7 +169,8 @@ async function receiptsOf(db: Db, updates: GameUpdate[], plans: Map<string, Plan
         .execute();
     return updates.map((update) => ({
         id: update.id,
-        outcome: plans.get(update.id)?.outcomes.get(update) ?? 'unchanged',
+        outcome: 'unchanged',
+        ...plans.get(update.id)?.outcomes.get(update),
         revision: rows.find(({ id }) => id === update.id)?.revision ?? 0,
     }));
 }

@@ -1,6 +1,7 @@
-import { hash } from 'node:crypto';
-import type { GameUpdate } from '@/domain';
+import type { Box, GameReceipt, GameUpdate } from '@/domain';
 import { FEED_LIMITS } from '@/domain/schemas';
+import { siftBox, type BoxVersions } from './boxVersions';
+import { digestOf, withSeen, type SeenContents } from './seenContents';
 
 /** The fields of an update that make up each separately versioned part of a game. */
 const PARTS = {
@@ -13,7 +14,6 @@ const PARTS = {
     log: ['events', 'put', 'withdraw'],
 } as const satisfies Record<string, (keyof GameUpdate)[]>;
 
-const REMEMBERED_PER_PART = 100;
 const REMEMBERED_EVENTS = 2 * FEED_LIMITS.eventsPerGame;
 
 /** What decides whether a `put` or `withdraw` that arrives late is still news. */
@@ -24,14 +24,16 @@ interface Edits {
     events: [id: string, version: number][];
 }
 
-/** For each part, the newest source version taken, and a digest of each content seen under it. */
-export type PartVersions = Partial<Record<keyof typeof PARTS, { version: number; seen: string[] }>> & { edits?: Edits };
+export type PartVersions = Partial<Record<keyof typeof PARTS, SeenContents>> & { edits?: Edits; putBox?: BoxVersions };
 
 interface Sifted {
     /** The update without what is behind. */
     update: GameUpdate;
     versions: PartVersions;
     isAnyPartStale: boolean;
+    /** A whole part has other content than the stored one of the same version. */
+    isTie?: boolean;
+    boxLines?: GameReceipt['boxLines'];
 }
 
 function withEdits({ since, events }: Edits, { put = [], withdraw = [] }: GameUpdate, version: number): Edits {
@@ -47,11 +49,10 @@ function stillNews({ put, withdraw }: GameUpdate, version: number, { since, even
     return { put: put?.filter(({ id }) => isNews(id)), withdraw: withdraw?.filter(isNews) };
 }
 
-/** Drops what is older than the stored. On a tie, only content not seen before is taken. */
-export function siftByVersion({ version, ...sent }: GameUpdate, stored: PartVersions): Sifted {
+function siftParts({ version, ...sent }: GameUpdate, stored: PartVersions): Sifted {
     const update: GameUpdate = { ...sent };
     const versions = { ...stored };
-    let isAnyPartStale = false;
+    let [isAnyPartStale, isTie] = [false, false];
     if (version === undefined) return { update, versions, isAnyPartStale };
 
     for (const [part, fields] of Object.entries(PARTS) as [keyof typeof PARTS, (typeof PARTS)[keyof typeof PARTS]][]) {
@@ -59,9 +60,10 @@ export function siftByVersion({ version, ...sent }: GameUpdate, stored: PartVers
         if (content.every((value) => value === undefined)) continue;
         const known = stored[part];
         const seen = known?.version === version ? known.seen : [];
-        const digest = hash('sha1', JSON.stringify(content), 'base64url').slice(0, 12);
+        const digest = digestOf(content);
         if (version >= (known?.version ?? 0) && !seen.includes(digest)) {
-            versions[part] = { version, seen: [...seen, digest].slice(-REMEMBERED_PER_PART) };
+            versions[part] = withSeen(seen, digest, version);
+            isTie ||= seen.length > 0 && (part !== 'log' || sent.events !== undefined);
             continue;
         }
         for (const field of fields) delete update[field];
@@ -75,5 +77,19 @@ export function siftByVersion({ version, ...sent }: GameUpdate, stored: PartVers
         if (version < newest) Object.assign(update, stillNews(sent, version, edits));
         versions.edits = withEdits(edits, update, version);
     }
-    return { update, versions, isAnyPartStale };
+    return { update, versions, isAnyPartStale, isTie };
+}
+
+/** Drops what is older than the stored. On a tie, only content not seen before is taken. */
+export function siftByVersion(sent: GameUpdate, stored: PartVersions, storedBox: Box | undefined): Sifted {
+    const parts = siftParts(sent, stored);
+    if (!sent.putBox) return parts;
+    const { putBox, versions, boxLines } = siftBox(sent.putBox, sent.version, parts.update.box ?? storedBox, stored.putBox);
+    return {
+        ...parts,
+        update: { ...parts.update, putBox },
+        versions: { ...parts.versions, putBox: versions },
+        isAnyPartStale: parts.isAnyPartStale || !!boxLines?.kept.length,
+        boxLines,
+    };
 }

@@ -1,6 +1,9 @@
 import type { DayDocument, GameDocument, MvpPoll } from '@/domain';
 import { scorebook } from '@/domain/testing';
+import { sqliteFile } from '../../db/openStorage';
+import { readSqlite } from '../../db/sqlite';
 import { follow, startTestServer, type TestServer } from '../../testing';
+import { temporaryFolder } from '../../testing/serverProcess';
 
 let server: TestServer;
 beforeEach(async () => void (server = await startTestServer()));
@@ -60,6 +63,21 @@ describe('removing a game', () => {
         await server.feed(final('again'));
         expect(await server.get('/games/again/mvp')).toMatchObject({ totalVotes: 0 });
         expect(await server.get('/games/again/videos')).toEqual([]);
+    });
+
+    it.each([
+        ['keeps its record in the database', false, 2],
+        ["frees its room in the demo's database", true, 1],
+    ])('%s', async (_, isDemo, rows) => {
+        const folder = temporaryFolder();
+        await server.close();
+        server = await startTestServer({ dataDir: folder.path, isDemo });
+        await server.feed({ ...final('old'), header: { ...final('old').header, isDemo } });
+        await remove('old');
+        const db = readSqlite(sqliteFile(folder.path, isDemo));
+        expect(await db.selectFrom('game_changes').select('revision').execute()).toHaveLength(rows);
+        await Promise.all([db.destroy(), server.close()]);
+        folder.remove();
     });
 
     it('needs the feed key and a game', async () => {

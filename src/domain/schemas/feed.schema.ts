@@ -200,6 +200,7 @@ export const gameReceiptSchema = z.object({
     id: idSchema,
     outcome: z.enum(['created', 'updated', 'unchanged', 'stale']),
     revision: z.int(),
+    isTie: z.literal(true).optional().describe('It replaced other content of the same version'),
     boxLines: z
         .object({
             replaced: z.array(idSchema).describe('Players whose stored counts were changed'),
