@@ -1,5 +1,6 @@
 import { test as base } from '@playwright/test';
 import { scoreGame } from '@/domain';
+import { reportOf } from '@/domain/scoring';
 import { simulateSeason } from '../../feeds/demo';
 import { startTestServer, type TestServer } from '../../server/testing';
 
@@ -18,8 +19,17 @@ Object.assign(upcoming, { id: 'upcoming', events: upcoming.events.filter(({ kind
 
 export const LIVE_GAME = scoreGame(live);
 export const NOW = Date.parse(final.events.at(-1).at) + 60_000;
+
+const scoresheetOf = (record) => JSON.stringify({ record, version: 1, sentVersion: 1, sent: null, changedAt: NOW, refusal: null });
+
 /** What the app finds in its storage. */
-export const STORED = { settings: JSON.stringify({ favoriteTeamId: live.header.home.id }) };
+export const STORED = {
+    settings: JSON.stringify({ favoriteTeamId: live.header.home.id }),
+    'scoring:settings': JSON.stringify({ code: 'unused' }),
+    'scoring:game:live': scoresheetOf(live),
+    'scoring:game:upcoming': scoresheetOf({ ...upcoming, events: [] }),
+    'scoring:game:runs': scoresheetOf({ id: 'runs', header: live.header, report: reportOf([0, 2, 1]) }),
+};
 
 /** Each worker gets one server, with the first days of a made-up season. */
 export const test = base.extend<object, { league: TestServer }>({

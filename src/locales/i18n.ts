@@ -2,11 +2,12 @@ import 'dayjs/locale/ja';
 import { createInstance } from 'i18next';
 import { deviceLanguages } from './deviceLanguages';
 import * as en from './en';
+import type scorer from './en/scorer';
 import * as ja from './ja';
 
 declare module 'i18next' {
     interface CustomTypeOptions {
-        resources: { translation: typeof en };
+        resources: { translation: typeof en; scorer: typeof scorer };
     }
 }
 

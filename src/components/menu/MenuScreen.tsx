@@ -32,6 +32,15 @@ export default function MenuScreen(): ReactElement {
                     />
                 ))}
             </MenuSection>
+            <MenuSection>
+                <MenuRow
+                    title={t('menu.score')}
+                    detail={t('menu.scoreDetail')}
+                    left={<Icon name="ball" />}
+                    right={<Icon name="chevronRight" size={20} />}
+                    onPress={() => router.navigate('/score')}
+                />
+            </MenuSection>
         </MenuPage>
     );
 }

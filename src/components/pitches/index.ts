@@ -1,5 +1,5 @@
 export { default as PitchSequence } from './PitchSequence';
 export { default as ChartBackdrop } from './ChartBackdrop';
 export { CANVAS, chartPoint } from './chartGeometry';
-export { OUTLINES, SVG_FONT } from './MarkerFace';
+export { default as MarkerFace, OUTLINES, SVG_FONT } from './MarkerFace';
 export { shapeOf, toneOf, type MarkerShape, type MarkerTone } from './pitchLook';

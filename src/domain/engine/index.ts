@@ -1,6 +1,7 @@
 export { runsIn } from './advances';
 export { awaitsResult } from './appearances';
 export { ImpossiblePlay, type RefusalCode } from './checks';
+export { isDecidedAfter } from './innings';
 export { withJudgments } from './judgments';
 export { scoreGame, scoreStoredGame } from './scoreGame';
 export { Scorer } from './scorer';

@@ -1,12 +1,15 @@
 import { winningLead } from '../ruleSets';
+import type { Header } from '../schemas/feed.schema';
 import { closeAppearance } from './appearances';
 import { settleDesignatedHitter } from './battingOrder';
 import { emptyBases, offense, runnersOn, type GameState } from './state';
 
-/** Teams agree on an exhibition's length as they go, so only its feed can end it. */
-const endsByRules = (state: GameState): boolean => state.header.phase !== 'exhibition';
+type Stage = Pick<GameState, 'header' | 'inning' | 'half'>;
 
-const leadToWin = (state: GameState): number => (endsByRules(state) ? winningLead(state.header.rules, state.inning) : Infinity);
+/** Teams agree on an exhibition's length as they go, so only its feed can end it. */
+const endsByRules = ({ phase }: Header): boolean => phase !== 'exhibition';
+
+const leadToWin = ({ header, inning }: Stage): number => (endsByRules(header) ? winningLead(header.rules, inning) : Infinity);
 
 /** How many more runs end the game on the spot. */
 export function runsToWalkOff(state: GameState): number {
@@ -14,11 +17,11 @@ export function runsToWalkOff(state: GameState): number {
     return state.half === 'bottom' ? away.runs + leadToWin(state) - home.runs : Infinity;
 }
 
-function isDecidedAtThirdOut(state: GameState): boolean {
-    const homeLead = state.teams.home.runs - state.teams.away.runs;
-    if (state.half === 'top') return homeLead >= leadToWin(state);
-    const isLastInning = endsByRules(state) && state.inning >= (state.header.rules.maxInnings ?? Infinity);
-    return isLastInning || Math.abs(homeLead) >= leadToWin(state);
+/** Whether the game is over when this half is. */
+export function isDecidedAfter(stage: Stage, homeLead: number): boolean {
+    if (stage.half === 'top') return homeLead >= leadToWin(stage);
+    const isLastInning = endsByRules(stage.header) && stage.inning >= (stage.header.rules.maxInnings ?? Infinity);
+    return isLastInning || Math.abs(homeLead) >= leadToWin(stage);
 }
 
 /** Notes that there is play in this half. */
@@ -53,7 +56,8 @@ export function endGame(state: GameState, at: string | undefined): void {
 /** After a play: changes sides at the third out, and ends the game when its rules do. */
 export function settleInning(state: GameState, at: string | undefined): void {
     const isThirdOut = state.outs === 3;
-    state.endedByRules = runsToWalkOff(state) <= 0 || (isThirdOut && isDecidedAtThirdOut(state));
+    state.endedByRules =
+        runsToWalkOff(state) <= 0 || (isThirdOut && isDecidedAfter(state, state.teams.home.runs - state.teams.away.runs));
     if (isThirdOut && (!state.endedByRules || runsToWalkOff(state) > 0)) changeSides(state);
     if (state.endedByRules) endGame(state, at);
 }

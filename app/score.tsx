@@ -1,0 +1,1 @@
+export { ScorerRoute as default } from '@/components/scorer';

@@ -1,0 +1,11 @@
+export { default as Chip } from './Chip';
+export { default as Choice } from './Choice';
+export { default as FielderKeys } from './FielderKeys';
+export { default as FormPage } from './FormPage';
+export { default as Input } from './Input';
+export { default as Key, type KeyTone } from './Key';
+export { default as KeyGrid } from './KeyGrid';
+export { default as KeyList } from './KeyList';
+export { default as KeyRow, KEY_GAP } from './KeyRow';
+export { default as TextField } from './TextField';
+export { default as Wrap } from './Wrap';

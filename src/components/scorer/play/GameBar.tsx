@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Label, Tappable } from '@/components/common';
+import { isRunsOnly } from '@/domain/scoring';
+import { t } from '@/locales';
+import { say } from '@/locales/scorerText';
+import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { bareEntryText } from '../entryText';
+import SendingTag from './SendingTag';
+import { useBook } from './useBook';
+import { usePages } from './usePages';
+
+/** What is unsent, the log and the menu. While he changes an earlier entry, it says which. */
+export default function GameBar(): ReactElement {
+    const { colors, palette } = useAppTheme();
+    const { top } = useSafeAreaInsets();
+    const { sheet, record, state, target, aim } = useBook();
+    const openPage = usePages();
+    return (
+        <View style={[styles.bar, { paddingTop: top, backgroundColor: target ? palette.warning.fill : colors.surface }]}>
+            {target ? (
+                <>
+                    <IconButton icon="close" label={say('cancel')} color={palette.warning.text} onPress={() => aim(null)} />
+                    <Label weight="bold" color={palette.warning.text} numberOfLines={1} style={styles.middle}>
+                        {say(target.isInsertion ? 'edit.inserting' : 'edit.changing', {
+                            entry: bareEntryText(state, target.entry),
+                        })}
+                    </Label>
+                </>
+            ) : (
+                <>
+                    <IconButton icon="back" label={t('common.back')} onPress={() => router.dismissTo('/score')} />
+                    <Tappable onPress={() => openPage({ name: 'sending' })} style={[styles.middle, styles.target]}>
+                        <SendingTag sheet={sheet} />
+                    </Tappable>
+                    {!isRunsOnly(record) && (
+                        <Tappable onPress={() => openPage({ name: 'log' })} style={styles.target}>
+                            <Label weight="bold" color={palette.accent} maxFontSizeMultiplier={1.2}>
+                                {say('log.title')}
+                            </Label>
+                        </Tappable>
+                    )}
+                </>
+            )}
+            <IconButton icon="menu" label={say('menu.title')} onPress={() => openPage({ name: 'menu' })} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+    middle: { flex: 1 },
+    target: {
+        minHeight: MIN_TARGET,
+        minWidth: MIN_TARGET,
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingHorizontal: space.md,
+    },
+});

@@ -1,0 +1,101 @@
+import { defense, Scorer, type GameState } from '../engine';
+import { battingSide, otherSide } from '../games';
+import type { HeadedRecord } from '../records';
+import type { Decisions } from '../schemas/basics.schema';
+import type { GameEvent } from '../schemas/event.schema';
+import { SIDES, type BySide, type Side } from '../vocabulary';
+import { occupiedBases } from './usualMoves';
+
+interface Outing {
+    pitcherId: string;
+    leadOnEntry: number;
+    runnersOnEntry: number;
+    outs: number;
+    /** Runs that scored while he was on the mound, whoever is charged. */
+    runs: number;
+    lostLead: boolean;
+}
+
+interface Outings {
+    bySide: BySide<Outing[]>;
+    /** The two pitchers of the latest go-ahead run. */
+    goAhead?: { win: Outing | undefined; lossId: string };
+    state: GameState;
+}
+
+const SAVE_LEAD = 3;
+
+const leadOf = ({ teams }: GameState, side: Side): number => teams[side].runs - teams[otherSide(side)].runs;
+
+function noteNewPitchers({ bySide, state }: Outings): void {
+    for (const side of SIDES) {
+        const { pitcherId } = state.teams[side];
+        if (state.plays === 0) bySide[side].length = 0;
+        if (!pitcherId || bySide[side].at(-1)?.pitcherId === pitcherId) continue;
+        const runnersOnEntry = state.teams[side] === defense(state) ? occupiedBases(state).length : 0;
+        bySide[side].push({ pitcherId, leadOnEntry: leadOf(state, side), runnersOnEntry, outs: 0, runs: 0, lostLead: false });
+    }
+}
+
+function follow(outings: Outings, scorer: Scorer, event: GameEvent): void {
+    const { bySide, state } = outings;
+    const batting = battingSide(state.half);
+    const { bases } = state;
+    const { pitcherId, pitching } = defense(state);
+    const before = { lead: leadOf(state, batting), outs: pitching.get(pitcherId)?.outs ?? 0 };
+    scorer.apply(event);
+
+    const outing = bySide[otherSide(batting)].at(-1);
+    const lead = leadOf(state, batting);
+    if (outing) {
+        outing.outs += (pitching.get(pitcherId)?.outs ?? 0) - before.outs;
+        outing.runs += Math.max(lead - before.lead, 0);
+        outing.lostLead ||= before.lead < 0 && lead >= 0;
+    }
+    if (before.lead <= 0 && lead > 0) {
+        const entry = state.log.at(-1);
+        const from = entry && 'moves' in entry ? entry.moves.filter(({ to }) => to === 4)[-before.lead]?.from : undefined;
+        outings.goAhead = { win: bySide[batting].at(-1), lossId: (from && bases[from]?.chargedTo) || pitcherId };
+    }
+    noteNewPitchers(outings);
+}
+
+/** Rule 9.17(b): a starter who leaves too soon yields the win, here to the reliever who did most. */
+function winningOuting([starter, ...relievers]: Outing[], ofRecord: Outing | undefined): Outing | undefined {
+    if (!starter || ofRecord !== starter) return ofRecord;
+    const teamOuts = relievers.reduce((sum, { outs }) => sum + outs, starter.outs);
+    if (starter.outs >= (teamOuts >= 18 ? 15 : 12)) return starter;
+    return relievers.sort((a, b) => b.outs - b.runs - (a.outs - a.runs))[0] ?? starter;
+}
+
+/** Rule 9.19(d). */
+const isSaveWorthy = ({ leadOnEntry, runnersOnEntry, outs }: Outing): boolean =>
+    leadOnEntry > 0 && outs > 0 && (leadOnEntry <= runnersOnEntry + 2 || (leadOnEntry <= SAVE_LEAD && outs >= 3) || outs >= 9);
+
+/** In Japan a reliever also earns a hold by keeping a tie; in MLB one out with a lead of three is enough. */
+function isHold(outing: Outing, isJapan: boolean): boolean {
+    if (outing.outs === 0 || outing.lostLead || outing.leadOnEntry < 0) return false;
+    if (outing.leadOnEntry === 0) return isJapan && outing.runs === 0;
+    return isSaveWorthy(outing) || (!isJapan && outing.leadOnEntry <= SAVE_LEAD);
+}
+
+/** The win, loss, save and holds of a finished game. School games have neither saves nor holds. */
+export function proposeDecisions({ header, players = [], events = [] }: Omit<HeadedRecord, 'id'>): Decisions {
+    const scorer = new Scorer(header, players);
+    const outings: Outings = { bySide: { away: [], home: [] }, state: scorer.state };
+    for (const event of events) follow(outings, scorer, event);
+
+    const { bySide, goAhead, state } = outings;
+    const winner = SIDES.find((side) => leadOf(state, side) > 0);
+    // After missed play, the log may not hold the run that decided the game.
+    const decider = winner && goAhead?.win && bySide[winner].includes(goAhead.win) ? goAhead : undefined;
+    const win = winner && winningOuting(bySide[winner], decider?.win);
+    const decided = { win: win?.pitcherId ?? null, loss: decider?.lossId ?? null };
+    if (header.genre === 'highschool') return { ...decided, save: null, holds: null };
+
+    const finisher = win && bySide[winner].at(-1);
+    const holds = SIDES.flatMap((side) => bySide[side].slice(1, -1))
+        .filter((outing) => outing !== win && outing.pitcherId !== decided.loss && isHold(outing, header.genre === 'pro'))
+        .map(({ pitcherId }) => pitcherId);
+    return { ...decided, save: finisher && finisher !== win && isSaveWorthy(finisher) ? finisher.pitcherId : null, holds };
+}

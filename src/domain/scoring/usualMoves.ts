@@ -1,0 +1,150 @@
+import type { GameState } from '../engine';
+import { RESULT_RULES } from '../results';
+import type { BattedBall, EventBody, EventOf, RunnerMove } from '../schemas/event.schema';
+import type { Base, FieldPosition, PitchResult, PlayResult, RunningPlay } from '../vocabulary';
+
+export type ResultBody = EventBody<EventOf<'result'>>;
+export type RunningBody = EventBody<EventOf<'running'>>;
+export type PlayBody = ResultBody | RunningBody;
+
+type Field = Pick<GameState, 'bases' | 'outs'>;
+
+const OUTFIELD: FieldPosition[] = ['LF', 'CF', 'RF'];
+const PATHS: Partial<Record<PlayResult, BattedBall['path']>> = {
+    ground_out: 'ground',
+    force_out: 'ground',
+    fly_out: 'fly',
+    foul_out: 'fly',
+    sacrifice_fly: 'fly',
+    line_out: 'line',
+    sacrifice_bunt: 'bunt',
+};
+
+/** Lead runner first. */
+export const occupiedBases = ({ bases }: Field): Base[] => ([3, 2, 1] as const).filter((base) => bases[base]);
+
+const moveUp = (from: Base, bases = 1): RunnerMove => ({ from, to: Math.min(from + bases, 4) as Base | 4 });
+
+/** The runners who must move when `base` is taken from behind: first, for the batter. */
+function pushedFrom(field: Field, base: number): RunnerMove[] {
+    const occupied = occupiedBases(field);
+    return occupied
+        .filter((from) => from >= base && occupied.filter((other) => other >= base && other <= from).length === from - base + 1)
+        .map((from) => moveUp(from));
+}
+
+/** The trailing runners are out. Those forced move up, unless the ball was caught or the side is retired. */
+function cutDown(field: Field, runnersOut: number, outsMade: number, ball: BattedBall): RunnerMove[] {
+    const retired = occupiedBases(field).slice(-runnersOut);
+    const goesOn = field.outs + outsMade < 3 && ball.path === 'ground';
+    const others = goesOn ? pushedFrom(field, 1).filter(({ from }) => !retired.includes(from as Base)) : [];
+    return [...others, ...retired.map((from): RunnerMove => ({ from, to: 'out' }))];
+}
+
+function usualMoves(field: Field, result: PlayResult, ball: BattedBall): RunnerMove[] {
+    const occupied = occupiedBases(field);
+    const { batterTo, isAward } = RESULT_RULES[result];
+    if (isAward) return pushedFrom(field, 1);
+    switch (result) {
+        case 'ground_out':
+            return field.outs < 2 ? pushedFrom(field, 1) : [];
+        case 'force_out':
+            return cutDown(field, 1, 1, ball);
+        case 'double_play':
+            return cutDown(field, 1, 2, ball);
+        case 'triple_play':
+            return cutDown(field, 2, 3, ball);
+        case 'sacrifice_bunt':
+            return pushedFrom(field, occupied.at(-1) ?? 1);
+        case 'sacrifice_fly':
+            return occupied.slice(0, 1).map((from) => moveUp(from, 3));
+        default:
+            return batterTo === 'out' ? [] : occupied.map((from) => moveUp(from, batterTo));
+    }
+}
+
+function ballOf(result: PlayResult, fielders: FieldPosition[]): BattedBall {
+    const [position] = fielders;
+    const isOutfield = position !== undefined && OUTFIELD.includes(position);
+    const doublePlayPath = isOutfield ? 'fly' : 'ground';
+    const path = result === 'double_play' || result === 'triple_play' ? doublePlayPath : PATHS[result];
+    return { ...(position && { position }), ...(path && { path }), ...(fielders.length > 1 && { fielders }) };
+}
+
+/** A plate appearance's result, with the runners' usual moves. `fielders` handled the ball, in that order. */
+export function proposeResult(field: Field, result: PlayResult, fielders: FieldPosition[] = []): ResultBody {
+    const ball = ballOf(result, fielders);
+    return {
+        kind: 'result',
+        result,
+        moves: [...usualMoves(field, result, ball), { from: 0, to: RESULT_RULES[result].batterTo }],
+        ...(Object.keys(ball).length > 0 && { ball }),
+        ...(result === 'error' && { errors: [fielders.at(-1) ?? null] }),
+    };
+}
+
+export const proposeReachingOnStrikeThree = (field: Field): ResultBody => ({
+    kind: 'result',
+    result: 'strikeout',
+    moves: [...pushedFrom(field, 1), { from: 0, to: 1 }],
+});
+
+/** A play between pitches, begun by the runner on `base`. */
+export function proposeRunning(field: Field, play: RunningPlay, base: Base): RunningBody {
+    switch (play) {
+        case 'pickoff_throw':
+            return { kind: 'running', play, base };
+        case 'pickoff':
+            return { kind: 'running', play, base, moves: [{ from: base, to: 'out' }] };
+        case 'caught_stealing':
+            return { kind: 'running', play, moves: [{ from: base, to: 'out' }] };
+        case 'wild_pitch':
+        case 'passed_ball':
+        case 'balk':
+            return { kind: 'running', play, moves: occupiedBases(field).map((from) => moveUp(from)) };
+        default:
+            return { kind: 'running', play, moves: pushedFrom(field, base), ...(play === 'error' && { errors: [null] }) };
+    }
+}
+
+/** The result that a pitch brings with it: ball four, strike three or a hit batter. */
+export function resultOfPitch({ balls, strikes }: GameState, pitch: PitchResult, isBunt = false): PlayResult | null {
+    if (pitch === 'hbp') return 'hit_by_pitch';
+    if (pitch === 'ball') return balls === 3 ? 'walk' : null;
+    return strikes === 2 && pitch !== 'in_play' && (pitch !== 'foul' || isBunt) ? 'strikeout' : null;
+}
+
+const CAUGHT_FLIES: PlayResult[] = ['fly_out', 'line_out', 'foul_out', 'sacrifice_fly'];
+
+/** Sends one man to another end. A run on a caught fly makes it a sacrifice (rule 9.08(d)), and no run makes it none. */
+export function withMove(field: Field, given: PlayBody, move: RunnerMove): PlayBody {
+    const others = (given.moves ?? []).filter(({ from }) => from !== move.from);
+    // His count of runs batted in was for the old moves.
+    const play = 'rbi' in given ? { ...given, rbi: undefined } : given;
+    const moves = (move.from === move.to ? others : [...others, move]).sort((a, b) => b.from - a.from);
+    const scores = (list: RunnerMove[] = []): boolean => list.some(({ to }) => to === 4);
+    if (play.kind !== 'result' || !CAUGHT_FLIES.includes(play.result) || scores(moves) === scores(play.moves)) {
+        return { ...play, moves };
+    }
+    const plain = play.result === 'sacrifice_fly' ? 'fly_out' : play.result;
+    return { ...play, moves, result: scores(moves) && field.outs < 2 ? 'sacrifice_fly' : plain };
+}
+
+/** Whether the runners' moves are in doubt, so that the scorer should see them before the play is saved. */
+export function needsRunnerCheck(field: Field, play: PlayBody): boolean {
+    const runners = occupiedBases(field).length;
+    if (play.kind === 'running') {
+        return play.play === 'error' || play.play === 'other' || (runners > 1 && ['wild_pitch', 'passed_ball'].includes(play.play));
+    }
+    const isThirdOut = field.outs === 2 && RESULT_RULES[play.result].batterTo === 'out';
+    return runners > 0 && play.result !== 'home_run' && !isThirdOut;
+}
+
+/** A feed may leave unsaid the moves of a home run, an award or a balk. */
+export function withMovesSpelledOut(field: Field, play: PlayBody): PlayBody {
+    if (play.kind === 'running')
+        return play.play === 'balk' && !play.moves ? { ...play, ...proposeRunning(field, 'balk', 1) } : play;
+    if (play.result !== 'home_run' && !RESULT_RULES[play.result].isAward) return play;
+    const usual = proposeResult(field, play.result).moves ?? [];
+    return { ...play, moves: usual.map((move) => play.moves?.find(({ from }) => from === move.from) ?? move) };
+}

@@ -1,0 +1,2 @@
+/** A phone has the app's code already. */
+export function keepForOffline(): void {}
