@@ -26,6 +26,11 @@ export const CALLS: Call[] = [
     { call: 'GET /games/{id}/stats?scope=', gives: statLines, note: 'This game included' },
     { call: 'GET /games/{id}/history?scope=', gives: statLines, note: 'Before this game' },
     { call: 'GET /games/{id}/preview', gives: schemas.previewSchema, note: 'Before this game' },
+    {
+        call: 'GET /finals/version',
+        gives: schemas.finalsVersionSchema,
+        note: `Says when to ask for figures again. With \`game=\`, for that game's alone. ${LIVE}`,
+    },
     { call: 'GET /standings?date=', gives: schemas.dayHistorySchema, note: LIVE },
     { call: 'GET /standings/trend?date=', gives: schemas.standingsTrendSchema, note: `Games behind through the season. ${LIVE}` },
     {

@@ -4,6 +4,7 @@ import type { Feature, ServerContext } from './context';
 import { feedbackFeature } from './feedback/feedback.routes';
 import { healthRoutes } from './health/health.routes';
 import { previewsFeature } from './previews/previews.routes';
+import { finalsVersionFeature } from './standings/finalsVersion.routes';
 import { standingsFeature } from './standings/standings.routes';
 import { playersFeature } from './stats/players.routes';
 import { historyFeature } from './stats/stats.routes';
@@ -17,6 +18,7 @@ export function createFeatures(context: ServerContext): Feature[] {
         historyFeature(context),
         playersFeature(context),
         standingsFeature(context),
+        finalsVersionFeature(context),
         previewsFeature(context),
         videosFeature(context),
         feedbackFeature(context),

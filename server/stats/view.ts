@@ -50,6 +50,15 @@ export async function listingsById(view: View, gameIds: string[]): Promise<Map<s
     return new Map(value.map((listing) => [listing.game.id, listing]));
 }
 
+async function nextChangeAfter(db: Db, moment: number): Promise<number> {
+    const { next } = await db
+        .selectFrom('history_games')
+        .select(sql<number>`min(case when valid_from > ${moment} then valid_from else valid_to end)`.as('next'))
+        .where('valid_to', '>', moment)
+        .executeTakeFirstOrThrow();
+    return next;
+}
+
 export function createViews({ db, games, clock }: ServerContext): (delay: Delay) => Promise<View> {
     // Promises, so that readers who ask at the same time share one read.
     const reads = new LRUCache<string, Promise<object>>({ max: REMEMBERED_READS });
@@ -57,6 +66,8 @@ export function createViews({ db, games, clock }: ServerContext): (delay: Delay)
     return async (delay) => {
         const moment = delay === 0 ? FOR_EVER - 1 : clock() - delay * 1000;
         const head = await db.selectFrom('history_head').selectAll().executeTakeFirstOrThrow();
+        // While a change is held back, the clock alone can alter an answer. Otherwise every delay has the same.
+        const heldBack = head.changed_at > moment && [delay, await nextChangeAfter(db, moment)];
         const isVisible = sql<boolean>`valid_from <= ${moment} and valid_to > ${moment}`;
         return {
             db,
@@ -70,9 +81,7 @@ export function createViews({ db, games, clock }: ServerContext): (delay: Delay)
                     sql`${isVisible} and competition in (${sql.join(competitions)}) and game_order < ${before} and game_id <> ${without}`
                 ),
             remember<Value extends object>(key: unknown[], read: () => Promise<Value>) {
-                // While a change is held back, the clock alone can alter the answer.
-                if (head.changed_at > moment) return read();
-                const name = JSON.stringify([head.version, delay, ...key]);
+                const name = JSON.stringify([head.version, heldBack, ...key]);
                 const known = reads.get(name) as Promise<Value> | undefined;
                 if (known) return known;
                 const reading = read();

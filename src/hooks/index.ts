@@ -1,6 +1,7 @@
 export * from './useAwake';
 export * from './useDay';
 export * from './useDelay';
+export * from './useFreshFigures';
 export * from './useGame';
 export * from './useHasLargeText';
 export * from './useIsOnline';

@@ -10,14 +10,24 @@ export interface LiveDocument<Document> extends Watched<Document> {
 
 const NOTHING_YET: Watched<never> = { updatedAt: null, isStale: false, error: null };
 
-/** Follows a document, if there is one to follow, at the fan's delay. While `isCovered`, it is kept up to date but causes no redraw. */
+/** Holds a document, if there is one, at the fan's delay. While `isCovered`, it is kept, but not kept fresh. */
+export function useWatch<Document extends Revisioned>(resource: Resource<Document> | null, isCovered: boolean): void {
+    const dispatch = useAppDispatch();
+    const delay = useDelay();
+    useEffect(
+        () => (resource ? dispatch(watchDocument(resource, delay, isCovered)) : undefined),
+        [dispatch, resource, delay, isCovered]
+    );
+}
+
+/** Watches a document and gives it. While `isCovered`, what another screen learns of it causes no redraw. */
 export function useLiveDocument<Document extends Revisioned>(
     resource: Resource<Document> | null,
     isCovered = false
 ): LiveDocument<Document> {
     const dispatch = useAppDispatch();
     const delay = useDelay();
-    useEffect(() => (resource ? dispatch(watchDocument(resource, delay)) : undefined), [dispatch, resource, delay]);
+    useWatch(resource, isCovered);
 
     const watched = useAppSelector(
         ({ scores }) => {

@@ -1,11 +1,7 @@
 import { useMemo } from 'react';
 import { followsRegularSeason, statLinesOf, type ScoredGame, type StatLine, type StatScope } from '@/domain';
-import { historyPath, linesBefore, useAppSelector } from '@/state';
+import { historyPath, linesBefore, untilLoaded } from '@/state';
 import { useSavedCopy } from './useSavedCopy';
-
-/** How soon a correction to an earlier game reaches an open screen. */
-const REFRESH_SECONDS = 120;
-const RETRY_SECONDS = 10;
 
 export interface StatLines {
     /** Once `ready` it stays so: lines on screen outlive a refetch and a failure. */
@@ -56,13 +52,8 @@ const outcomeOf = ({ currentData, error }: { currentData?: StatLine[]; error?: u
 export function useStatLines(scored: ScoredGame, scope: Exclude<StatScope, 'game'>): StatLines {
     const query = { gameId: scored.game.id, scope };
     const skip = scope === 'regular' && !followsRegularSeason(scored.game);
-    const isInForeground = useAppSelector(({ device }) => device.isInForeground);
     const { fresh, hasFailed } = linesBefore.useQueryState(query, { selectFromResult: outcomeOf });
-    linesBefore.useQuerySubscription(query, {
-        skip,
-        pollingInterval: isInForeground ? (hasFailed ? RETRY_SECONDS : REFRESH_SECONDS) * 1000 : 0,
-        refetchOnMountOrArgChange: REFRESH_SECONDS,
-    });
+    linesBefore.useQuerySubscription(query, { skip, ...untilLoaded(hasFailed) });
     const before = useSavedCopy(skip ? null : historyPath(scored.game.id, scope), fresh);
     const lines = useMemo(() => before && linesOnDemand(scope, before, scored), [scope, before, scored]);
     if (skip) return NONE;

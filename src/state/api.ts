@@ -1,4 +1,4 @@
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { createApi, type BaseQueryFn, type SubscriptionOptions } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
 import type { Settings } from '@/db';
 import { callBackend, type ApiProblem } from '@/services';
@@ -25,9 +25,9 @@ export const api = createApi({
     refetchOnFocus: true,
     keepUnusedDataFor: 10,
     tagTypes: [
-        // Worked out from many games. Invalidated when a day on screen gets a result or a starter.
+        // Worked out from many games. Invalidated when a final arrives or changes, or a day on screen gets a starter.
         'Results',
-        // About one game, by its id. Invalidated when its status or decisions change, or it names a new player.
+        // About one game, by its id. Invalidated when it names a new player, or a final that its figures rest on changes.
         'Game',
         // Differs from user to user. Invalidated on signing in and out.
         'User',
@@ -40,3 +40,10 @@ export type CacheTag = Parameters<typeof api.util.invalidateTags>[0][number];
 
 /** Options for a query that no socket keeps current. The next poll also mends a failure. */
 export const KEPT_FRESH = { refetchOnMountOrArgChange: true, pollingInterval: 30_000, skipPollingIfUnfocused: true };
+
+/** Options for a query that is read again when the backend says so. Only a failure is polled. */
+export const untilLoaded = (hasFailed: boolean): SubscriptionOptions => ({
+    refetchOnFocus: hasFailed,
+    pollingInterval: hasFailed ? 10_000 : 0,
+    skipPollingIfUnfocused: true,
+});

@@ -13,7 +13,7 @@ export {
     pinHintDismissed,
     pushTokenChanged,
 } from './preferences/preferencesSlice';
-export { previewPath, usePreviewQuery } from './previews/previewsApi';
+export { gamePreview, previewPath } from './previews/previewsApi';
 export * from './scores/resources';
 export type { WatchedDocument } from './scores/scoresSlice';
 export * from './scores/watching';
@@ -23,4 +23,4 @@ export * from './stats/playersApi';
 export { historyPath, linesBefore } from './stats/statsApi';
 export * from './store';
 export { useVideosQuery } from './videos/videosApi';
-export { useMvpPollQuery, useVoteForMvpMutation } from './votes/votesApi';
+export { COUNTED_LIVE, useMvpPollQuery, useVoteForMvpMutation } from './votes/votesApi';

@@ -1,6 +1,6 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, type ReactElement } from 'react';
-import { useAwake, useGame } from '@/hooks';
+import { useAwake, useFreshFigures, useGame } from '@/hooks';
 import { useAppSelector } from '@/state';
 import GameFrame from './GameFrame';
 import { GAME_TABS } from './GameTabs';
@@ -11,6 +11,7 @@ export default function GameView(): ReactElement {
     const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
     const isFocused = useIsFocused();
     const latest = useGame(id, !isFocused);
+    useFreshFigures(id);
     useAwake(latest.document?.game.status === 'live' && isFocused);
     const isInForeground = useAppSelector(({ device }) => device.isInForeground);
     const absence = useAbsence(latest.document, isFocused && isInForeground && !latest.isStale);

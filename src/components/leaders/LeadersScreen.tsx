@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FilterPills, IconButton, Notice, NotLoaded, Screen, TopBar } from '@/components/common';
 import { termsOf } from '@/components/statLines';
 import { findClub, RANKED_LEAGUES, STAT_ROLES, TITLES } from '@/domain';
-import { useSavedCopy } from '@/hooks';
+import { useFreshFigures, useSavedCopy } from '@/hooks';
 import { t } from '@/locales';
 import { leadersPath, useAppSelector, useLeadersQuery, type LeadersQuery } from '@/state';
 import { space } from '@/styles';
@@ -28,7 +28,8 @@ export default function LeadersScreen(): ReactElement {
     const { bottom } = useSafeAreaInsets();
     const query = useChoices();
     const { league, role, stat } = query;
-    const { currentData, error, refetch } = useLeadersQuery(query, { refetchOnMountOrArgChange: true });
+    const { currentData, error, refetch } = useLeadersQuery(query);
+    useFreshFigures();
     const table = useSavedCopy(leadersPath(query), currentData);
     // The seasons stay while another table loads.
     const [seasons, setSeasons] = useState<number[]>([]);

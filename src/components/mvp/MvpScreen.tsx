@@ -5,17 +5,15 @@ import { MenuPage } from '@/components/menu';
 import { ballotOf, SIDES } from '@/domain';
 import { useGame } from '@/hooks';
 import { t } from '@/locales';
-import { KEPT_FRESH, useMvpPollQuery } from '@/state';
+import { COUNTED_LIVE, useMvpPollQuery } from '@/state';
 import Ballot from './Ballot';
 import Results from './Results';
 import VoteButton from './VoteButton';
 
-const REFRESH = { ...KEPT_FRESH, pollingInterval: 15_000 };
-
 export default function MvpScreen(): ReactElement {
     const { id } = useLocalSearchParams<{ id: string }>();
     const game = useGame(id);
-    const query = useMvpPollQuery(id, REFRESH);
+    const query = useMvpPollQuery(id, COUNTED_LIVE);
     // The selection on the ballot. Setting it after a vote brings the ballot back.
     const [choice, setChoice] = useState<string | null>(null);
     const [wasTooLate, setWasTooLate] = useState(false);

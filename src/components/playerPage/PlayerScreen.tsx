@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { IconButton, NotLoaded, Screen, TopBar } from '@/components/common';
 import type { PlayerPage } from '@/domain';
-import { useSavedCopy } from '@/hooks';
+import { useFreshFigures, useSavedCopy } from '@/hooks';
 import { names, t } from '@/locales';
 import { playerPath, usePlayerPageQuery } from '@/state';
 import { rolesIn } from './pageFigures';
@@ -12,6 +12,7 @@ import Profile from './Profile';
 export default function PlayerScreen(): ReactElement {
     const { id, competition, role } = useLocalSearchParams<{ id: string; competition?: string; role?: string }>();
     const { currentData, error, refetch } = usePlayerPageQuery({ id, competition }, { refetchOnMountOrArgChange: true });
+    useFreshFigures();
     const page = useSavedCopy(playerPath(id, competition), currentData);
     // While another season loads, the one on screen stays.
     const [last, setLast] = useState<PlayerPage>();

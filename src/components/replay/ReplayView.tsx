@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { NotLoaded, Screen, TopBar } from '@/components/common';
 import { DelayControl } from '@/components/game';
-import { useDelay } from '@/hooks';
+import { useDelay, useFreshFigures } from '@/hooks';
 import { t } from '@/locales';
 import ReplayPlayer from './ReplayPlayer';
 import { useGameRecord } from './useGameRecord';
@@ -10,6 +10,7 @@ import { useGameRecord } from './useGameRecord';
 export default function ReplayView(): ReactElement {
     const { id } = useLocalSearchParams<{ id: string }>();
     const source = useGameRecord(id);
+    useFreshFigures(id);
     const { document, error, refresh } = source;
     return (
         <Screen>

@@ -38,7 +38,6 @@ export function participantsOf(scored: ScoredGame): Participant[] {
 
 /** Changes when a game's own progress calls for its history to be read again. A pitch does not. */
 export const historyKeyOf = oncePer((scored: ScoredGame): string => {
-    const { status, coverage, decisions } = scored.game;
-    const roles = participantsOf(scored).reduce((count, member) => count + member.roles.size, 0);
-    return [status, coverage, roles, decisions?.win, decisions?.loss, decisions?.save].join(':');
+    const roles = participantsOf(scored).map(({ playerId, roles }) => `${playerId} ${roles.size}`);
+    return [scored.game.coverage, ...roles.sort()].join();
 });

@@ -75,6 +75,10 @@ export const nearestDaysSchema = z
     .object({ ...dayFields, previous: dateSchema.nullable(), next: dateSchema.nullable() })
     .meta({ id: 'NearestDays' });
 
+export const finalsVersionSchema = z
+    .object({ ...revisionFields, version: z.string().describe('Changes when a final arrives, is corrected or is removed') })
+    .meta({ id: 'FinalsVersion' });
+
 export const calendarSchema = z.object({ games: z.array(gameSchema), teams: z.array(teamSchema) }).meta({ id: 'Calendar' });
 
 export type Tally = z.infer<typeof tallySchema>;
@@ -85,4 +89,5 @@ export type StandingsTrend = z.infer<typeof standingsTrendSchema>;
 export type PostseasonSeries = z.infer<typeof postseasonSeriesSchema>;
 export type TeamSummary = z.infer<typeof teamSummarySchema>;
 export type NearestDays = z.infer<typeof nearestDaysSchema>;
+export type FinalsVersion = z.infer<typeof finalsVersionSchema>;
 export type TeamCalendar = z.infer<typeof calendarSchema>;

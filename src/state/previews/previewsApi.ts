@@ -4,11 +4,11 @@ import { gamePath } from '../scores/resources';
 
 export const previewPath = (gameId: string): string => `${gamePath(gameId)}/preview`;
 
-export const { usePreviewQuery } = api.injectEndpoints({
+export const { gamePreview } = api.injectEndpoints({
     endpoints: (build) => ({
-        preview: build.query<Preview, { gameId: string }>({
+        gamePreview: build.query<Preview, { gameId: string }>({
             query: ({ gameId }) => ({ url: previewPath(gameId) }),
-            providesTags: ['Results'],
+            providesTags: (_preview, _error, { gameId }) => [{ type: 'Game', id: gameId }],
         }),
     }),
-});
+}).endpoints;

@@ -4,6 +4,7 @@ import {
     isUpcoming,
     outcomeFor,
     type DayDocument,
+    type FinalsVersion,
     type GameDocument,
     type HeadedRecord,
     type Revisioned,
@@ -19,7 +20,7 @@ export interface Resource<Document> {
     invalidates?: { tag: CacheTag; keyOf: (document: Document) => string };
 }
 
-/** What a calendar and a game's preview take from a day. */
+/** What a calendar takes from a day. */
 const resultsOf = ({ epoch, games }: DayDocument): string =>
     JSON.stringify([epoch, games.filter(isTopTeamGame).map((game) => [game.id, outcomeFor(game, 'home'), game.probableStarters])]);
 
@@ -38,6 +39,12 @@ export const gameResource = (id: string): Resource<GameDocument> => ({
         return isUpcoming(game) || game.status === 'suspended' ? 'open' : 'settled';
     },
     invalidates: { tag: { type: 'Game', id }, keyOf: historyKeyOf },
+});
+
+export const finalsResource = (gameId?: string): Resource<FinalsVersion> => ({
+    path: gameId ? `/finals/version?game=${encodeURIComponent(gameId)}` : '/finals/version',
+    paceOf: () => 'open',
+    invalidates: { tag: gameId ? { type: 'Game', id: gameId } : 'Results', keyOf: ({ version }) => version },
 });
 
 export type RecordDocument = Revisioned & { record: HeadedRecord };

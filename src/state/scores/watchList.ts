@@ -2,22 +2,34 @@ import type { Dispatch } from '@reduxjs/toolkit';
 import { flushCopies, readCopy, saveCopy } from '@/db';
 import type { Delay, Revisioned } from '@/domain';
 import { DocumentWatcher, type Transport } from '@/services';
-import { api } from '../api';
+import { api, type CacheTag } from '../api';
 import type { Resource } from './resources';
 import { documentChanged, documentReleased } from './scoresSlice';
+
+// All of a game's fans hear the same news at once. Asking at once too, they would hold up its next pitch.
+const REFETCH_SPREAD_MS = 5000;
+
+/** A screen's hold on a document. While the screen is covered, it keeps the document but needs no news of it. */
+interface Viewer {
+    path: string;
+    isCovered: boolean;
+}
 
 interface Watch {
     watcher: Pick<DocumentWatcher<Revisioned>, 'start' | 'stop' | 'refresh'>;
     delay: Delay;
+    isRunning: boolean;
 }
 
 const urlOf = (path: string, delay: Delay): string => (delay ? `${path}${path.includes('?') ? '&' : '?'}delay=${delay}` : path);
 
-/** One watcher for each document on screen, however many screens show it. It feeds the store and the saved copies. */
+/** One watcher for each document, however many screens show it. It feeds the store and the saved copies. */
 export class WatchList {
     private readonly watches = new Map<string, Watch>();
-    private readonly viewers = new Map<string, number>();
-    private isRunning = true;
+    private readonly viewers = new Set<Viewer>();
+    /** Kept after a watch ends, as the replies that rest on them are. */
+    private readonly lastKeys = new Map<string, string>();
+    private isPaused = false;
 
     constructor(
         private readonly transport: Transport,
@@ -25,12 +37,14 @@ export class WatchList {
     ) {}
 
     /** Watches until the returned function is called. */
-    watch<Document extends Revisioned>(resource: Resource<Document>, delay: Delay): () => void {
+    watch<Document extends Revisioned>(resource: Resource<Document>, delay: Delay, isCovered: boolean): () => void {
         const { path } = resource;
-        this.viewers.set(path, (this.viewers.get(path) ?? 0) + 1);
+        const viewer = { path, isCovered };
+        this.viewers.add(viewer);
         if (this.watches.get(path)?.delay !== delay) this.open(resource, delay);
+        this.runThoseInSight();
         // Released a moment later, so that a screen that replaces this one can keep the document.
-        return () => void setTimeout(() => this.release(path));
+        return () => void setTimeout(() => this.release(viewer));
     }
 
     async refresh(path: string): Promise<void> {
@@ -38,18 +52,28 @@ export class WatchList {
     }
 
     restart(): void {
-        this.isRunning = true;
-        this.watches.forEach(({ watcher }) => watcher.start());
+        this.isPaused = false;
+        for (const watch of this.watches.values()) watch.isRunning = false;
+        this.runThoseInSight();
     }
 
     pause(): void {
-        this.isRunning = false;
-        this.watches.forEach(({ watcher }) => watcher.stop());
+        this.isPaused = true;
+        this.runThoseInSight();
         void flushCopies();
     }
 
+    private runThoseInSight(): void {
+        for (const [path, watch] of this.watches) {
+            const isInSight = !this.isPaused && this.viewersOf(path).some(({ isCovered }) => !isCovered);
+            if (isInSight === watch.isRunning) continue;
+            watch.isRunning = isInSight;
+            if (isInSight) watch.watcher.start();
+            else watch.watcher.stop();
+        }
+    }
+
     private open<Document extends Revisioned>({ path, paceOf, invalidates }: Resource<Document>, delay: Delay): void {
-        let lastKey: string | undefined;
         const watcher = new DocumentWatcher<Document>({
             url: urlOf(path, delay),
             transport: this.transport,
@@ -57,27 +81,35 @@ export class WatchList {
             onChange: (watched) => {
                 const { document, updatedAt, isStale } = watched;
                 this.dispatch(documentChanged({ ...watched, path, delay }));
-                if (document && updatedAt && !isStale) saveCopy(path, { data: document, delay, updatedAt });
-                const key = document && invalidates?.keyOf(document);
-                if (key !== lastKey) this.dispatch(api.util.invalidateTags([invalidates?.tag]));
-                lastKey = key;
+                if (!document || !updatedAt || isStale) return;
+                saveCopy(path, { data: document, delay, updatedAt });
+                if (invalidates) this.invalidateOnChange(path, invalidates.keyOf(document), invalidates.tag);
             },
         });
         this.watches.get(path)?.watcher.stop();
-        this.watches.set(path, { watcher, delay });
-        if (this.isRunning) watcher.start();
+        this.watches.set(path, { watcher, delay, isRunning: false });
         void readCopy<Document>(path, delay).then((copy) => {
             if (copy && this.watches.get(path)?.watcher === watcher) watcher.showSaved(copy.data, copy.updatedAt);
         });
     }
 
-    private release(path: string): void {
-        const viewers = (this.viewers.get(path) ?? 1) - 1;
-        if (viewers > 0) return void this.viewers.set(path, viewers);
-        this.viewers.delete(path);
-        this.watches.get(path)?.watcher.stop();
+    private invalidateOnChange(path: string, key: string, tag: CacheTag): void {
+        if (key !== (this.lastKeys.get(path) ?? key))
+            setTimeout(() => this.dispatch(api.util.invalidateTags([tag])), Math.random() * REFETCH_SPREAD_MS);
+        this.lastKeys.set(path, key);
+    }
+
+    private release(viewer: Viewer): void {
+        const { path } = viewer;
+        this.viewers.delete(viewer);
+        this.runThoseInSight();
+        if (this.viewersOf(path).length > 0) return;
         this.watches.delete(path);
         this.dispatch(documentReleased(path));
-        return void flushCopies();
+        void flushCopies();
+    }
+
+    private viewersOf(path: string): Viewer[] {
+        return [...this.viewers].filter((viewer) => viewer.path === path);
     }
 }

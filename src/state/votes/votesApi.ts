@@ -1,9 +1,12 @@
 import type { MvpPoll } from '@/domain';
 import type { ApiProblem } from '@/services';
 import { accountApi } from '../account/accountApi';
-import { api } from '../api';
+import { api, KEPT_FRESH } from '../api';
 import { gamePath } from '../scores/resources';
 import type { RootState } from '../store';
+
+/** Options for a poll whose votes are still coming in. */
+export const COUNTED_LIVE = { ...KEPT_FRESH, pollingInterval: 15_000 };
 
 const isTooLate = (problem: ApiProblem): boolean =>
     problem.kind === 'refused' && problem.status === 403 && problem.code !== 'game_not_final';
@@ -17,7 +20,7 @@ const pollApi = api.injectEndpoints({
     }),
 });
 
-export const { useMvpPollQuery, useVoteForMvpMutation } = pollApi.injectEndpoints({
+export const votesApi = pollApi.injectEndpoints({
     endpoints: (build) => ({
         voteForMvp: build.mutation<'saved' | 'too_late', { gameId: string; playerId: string }>({
             async queryFn({ gameId, playerId }, { dispatch, getState }, _options, send) {
@@ -38,3 +41,5 @@ export const { useMvpPollQuery, useVoteForMvpMutation } = pollApi.injectEndpoint
         }),
     }),
 });
+
+export const { useMvpPollQuery, useVoteForMvpMutation } = votesApi;

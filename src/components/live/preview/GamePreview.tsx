@@ -5,7 +5,7 @@ import { Columns } from '@/components/statLines';
 import { isUpcoming, type ScoredGame } from '@/domain';
 import { useSavedCopy } from '@/hooks';
 import { names, t } from '@/locales';
-import { KEPT_FRESH, previewPath, usePreviewQuery } from '@/state';
+import { gamePreview, previewPath, untilLoaded } from '@/state';
 import HotBatters from './HotBatters';
 import Series from './Series';
 import StarterForm from './StarterForm';
@@ -13,7 +13,9 @@ import StarterForm from './StarterForm';
 /** A game that has not begun: the starters, the clubs' series, who is hot, and the lineups once they are in. */
 export default function GamePreview({ scored }: { scored: ScoredGame }): ReactElement {
     const { game } = scored;
-    const preview = useSavedCopy(previewPath(game.id), usePreviewQuery({ gameId: game.id }, KEPT_FRESH).currentData);
+    const query = { gameId: game.id };
+    const hasFailed = gamePreview.useQueryState(query).error !== undefined;
+    const preview = useSavedCopy(previewPath(game.id), gamePreview.useQuery(query, untilLoaded(hasFailed)).currentData);
     const [first, second] = names.sides.map((side) => {
         const playerId = game.probableStarters[side];
         return playerId && <StarterForm key={side} scored={scored} side={side} playerId={playerId} />;
