@@ -6,6 +6,9 @@ import { t } from '@/locales';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 import { catchUpText } from './catchUpText';
 
+/** Each is a label of its own, since Japanese would otherwise break in the middle of a name. */
+const PHRASE = /[^,;、。]+[,;、。]?\s*/g;
+
 interface CatchUpLineProps {
     missed: MissedPlays;
     teams: Team[];
@@ -19,12 +22,16 @@ export default function CatchUpLine({ missed, teams, onOpen, onClose }: CatchUpL
     return (
         <View style={[styles.line, { backgroundColor: fill, borderColor: border }]}>
             <Tappable testID="catch-up" accessibilityHint={t('live.catchUp.hint')} onPress={onOpen} style={styles.open}>
-                <Label size={13} color={text} numberOfLines={3} style={styles.words}>
+                <View style={styles.words}>
                     <Label size={13} weight="bold" color={text}>
                         {since}
                     </Label>
-                    {news}
-                </Label>
+                    {news.match(PHRASE)?.map((phrase, index) => (
+                        <Label key={index} size={13} color={text}>
+                            {phrase}
+                        </Label>
+                    ))}
+                </View>
                 <Icon name="chevronRight" size={16} color={text} />
             </Tappable>
             <IconButton icon="close" label={t('common.close')} color={text} onPress={onClose} />
@@ -42,5 +49,5 @@ const styles = StyleSheet.create({
         paddingLeft: space.tight,
         paddingVertical: 2,
     },
-    words: { flex: 1 },
+    words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import type { CountMix as Mix } from '@/domain';
 import { t } from '@/locales';
-import { space, useAppTheme } from '@/styles';
+import { useAppTheme } from '@/styles';
 
 const TYPES_SHOWN = 3;
 
@@ -12,7 +12,7 @@ export default function CountMix({ kind, mix }: Mix): ReactElement {
     const { colors } = useAppTheme();
     const total = mix.reduce((sum, { count }) => sum + count, 0);
     return (
-        <View testID="count-mix" style={[styles.mix, { borderTopColor: colors.outlineVariant }]}>
+        <View testID="count-mix" style={styles.mix}>
             <View accessible style={styles.title}>
                 {(['today', kind] as const).map((words) => (
                     <Label key={words} size={11} muted>
@@ -36,7 +36,7 @@ export default function CountMix({ kind, mix }: Mix): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    mix: { borderTopWidth: 1, paddingTop: space.xs, marginLeft: space.xs, gap: 2 },
+    mix: { gap: 2 },
     title: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
     type: { minHeight: 17, flexDirection: 'row', alignItems: 'center' },
     bar: { position: 'absolute', top: 0, bottom: 0, borderRadius: 3 },

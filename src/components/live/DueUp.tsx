@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Label, Panel } from '@/components/common';
 import { gameLineOf, PlayerName } from '@/components/players';
-import { figureOf, playerIn, type Half, type ScoredGame } from '@/domain';
-import { useStatLines } from '@/hooks';
+import { playerIn, type Half, type ScoredGame } from '@/domain';
 import { t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 
@@ -12,30 +11,29 @@ interface DueUpProps {
     half: Half;
 }
 
+/** The next three batters, with their day so far. */
 export default function DueUp({ scored, half }: DueUpProps): ReactElement {
     const { palette } = useAppTheme();
-    const season = useStatLines(scored, 'season');
     const { game, dueUp } = scored;
+    const dayOf = (playerId: string): string => {
+        const { pa, ab, h } = gameLineOf(scored, playerId, 'batting') ?? {};
+        if (ab) return t('live.hitsInAtBats', { h, ab });
+        return pa ? t('live.noAtBat') : t('live.firstTimeUp');
+    };
     return (
         <Panel testID="due-up" style={[styles.panel, { borderColor: palette.emphasis }]}>
             <Eyebrow role="heading" aria-level={2}>
                 {t('live.dueUp', { half: t(`common.inning.${half}`, { inning: game.inning }) })}
             </Eyebrow>
             <View style={styles.batters}>
-                {dueUp.map((playerId) => {
-                    const day = gameLineOf(scored, playerId, 'batting');
-                    const average = figureOf('avg', season.lineOf(playerId, 'batting')?.values);
-                    return (
-                        <View key={playerId} style={styles.batter}>
-                            <PlayerName player={playerIn(scored, playerId)} standalone />
-                            <Label size={12} muted>
-                                {[average, day?.ab && t('live.hitsInAtBats', { h: day.h, ab: day.ab })]
-                                    .filter(Boolean)
-                                    .join(t('live.betweenFigures'))}
-                            </Label>
-                        </View>
-                    );
-                })}
+                {dueUp.map((playerId) => (
+                    <View key={playerId} style={styles.batter}>
+                        <PlayerName player={playerIn(scored, playerId)} standalone />
+                        <Label size={12} muted>
+                            {dayOf(playerId)}
+                        </Label>
+                    </View>
+                ))}
             </View>
         </Panel>
     );

@@ -1,11 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, Panel } from '@/components/common';
-import { appearancesOf, gameLineOf, OutcomeCell } from '@/components/players';
-import { isComplete } from '@/domain';
-import { useHasLargeText } from '@/hooks';
+import { appearancesOf, gameLineOf, Milestones, OutcomeCell } from '@/components/players';
+import { followsRegularSeason, isComplete, type StatRole } from '@/domain';
 import { t } from '@/locales';
-import { space } from '@/styles';
+import { space, useAppTheme } from '@/styles';
 import MatchupNotes from './MatchupNotes';
 import Moments from './Moments';
 import Opponent from './Opponent';
@@ -15,49 +14,61 @@ import StatText from './StatText';
 
 /** Who pitches to whom. An earlier play shows no running figures, since those would be of now and not of then. */
 export default function Matchup(props: ShownAtBatProps): ReactElement {
+    const { colors } = useAppTheme();
     const { scored, shownAtBat } = props;
-    const hasLargeText = useHasLargeText();
     const { batterId, pitcherId, seq } = shownAtBat.plateAppearance;
     const hasFigures = shownAtBat.stage !== 'earlier';
     const day = appearancesOf(scored, batterId).filter((appearance) => appearance.seq <= seq && isComplete(appearance.result));
-    const side = [styles.side, !hasLargeText && styles.column];
+
+    // Each has the card's whole width, so that a long day seldom wraps and moves the chart.
+    const renderPlayer = (role: StatRole, playerId: string, today: ReactNode): ReactElement => (
+        <View style={role === 'batting' && [styles.below, { borderTopColor: colors.outlineVariant }]}>
+            <View style={styles.line}>
+                <Opponent {...props} statRole={role} />
+                {hasFigures && <SeasonText scored={scored} playerId={playerId} line={role} />}
+            </View>
+            {today && (
+                <View style={styles.line}>
+                    {today}
+                    {hasFigures && followsRegularSeason(scored.game) && (
+                        <SeasonText scored={scored} playerId={playerId} line={role} scope="regular" />
+                    )}
+                    {hasFigures && <Milestones scored={scored} playerId={playerId} role={role} />}
+                </View>
+            )}
+        </View>
+    );
+    const outing = hasFigures && <StatText line="outing" figures={{ values: gameLineOf(scored, pitcherId, 'pitching') ?? {} }} />;
+    const results = (
+        <View style={styles.results}>
+            {day.map((appearance) => (
+                <OutcomeCell key={appearance.id} plateAppearance={appearance} />
+            ))}
+            {day.length === 0 && <Label size={12}>{t('live.firstTimeUp')}</Label>}
+        </View>
+    );
 
     return (
         <Panel testID="matchup" style={styles.panel}>
             {hasFigures && <Moments scored={scored} />}
-            <View style={[styles.sides, !hasLargeText && styles.sideBySide]}>
-                <View style={side}>
-                    <Opponent {...props} statRole="pitching" />
-                    {hasFigures && (
-                        <>
-                            <View style={styles.today}>
-                                <StatText line="outing" values={gameLineOf(scored, pitcherId, 'pitching')} />
-                            </View>
-                            <SeasonText scored={scored} playerId={pitcherId} line="pitching" />
-                        </>
-                    )}
-                </View>
-                <View style={side}>
-                    <Opponent {...props} statRole="batting" />
-                    <View style={styles.today}>
-                        {day.map((appearance) => (
-                            <OutcomeCell key={appearance.id} plateAppearance={appearance} />
-                        ))}
-                        {day.length === 0 && <Label size={12}>{t('live.firstTimeUp')}</Label>}
-                    </View>
-                    {hasFigures && <SeasonText scored={scored} playerId={batterId} line="batting" />}
-                </View>
-            </View>
+            {renderPlayer('pitching', pitcherId, outing)}
+            {renderPlayer('batting', batterId, results)}
             {hasFigures && <MatchupNotes {...props} />}
         </Panel>
     );
 }
 
 const styles = StyleSheet.create({
-    panel: { paddingHorizontal: space.tight, paddingVertical: space.md, gap: space.sm },
-    sides: { gap: space.md },
-    sideBySide: { flexDirection: 'row' },
-    side: { flexGrow: 1, gap: 2 },
-    column: { flexBasis: 0 },
-    today: { minHeight: 19, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 3 },
+    panel: { paddingHorizontal: space.tight, paddingVertical: space.sm, gap: space.xs },
+    below: { borderTopWidth: 1, paddingTop: space.xs },
+    line: {
+        minHeight: 20,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        alignContent: 'center',
+        justifyContent: 'space-between',
+        columnGap: space.md,
+    },
+    results: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 3 },
 });

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import { PlayerName } from '@/components/players';
-import { figureOf, NO_FIGURE, playerIn, runnerSituation, type StatLine, type StatRole } from '@/domain';
+import { figureOf, isMeaningful, playerIn, runnerSituation, type StatLine, type StatRole } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 import type { ShownAtBatProps } from './shownAtBat';
 
-/** What a broadcaster would add: their past meetings, his record in this spot, and who comes next. */
-export default function MatchupNotes({ scored, shownAtBat: { plateAppearance, stage } }: ShownAtBatProps): ReactElement {
+/** What a broadcaster would add: who comes next, their past meetings, and his record in this spot. */
+export default function MatchupNotes({ scored, shownAtBat: { plateAppearance, stage } }: ShownAtBatProps): ReactElement | null {
     const { colors } = useAppTheme();
     const { game, dueUp } = scored;
     const { batterId, pitcherId } = plateAppearance;
@@ -17,8 +17,11 @@ export default function MatchupNotes({ scored, shownAtBat: { plateAppearance, st
     const clutch = useStatLines(scored, 'split').lineOf(batterId, 'batting:runners:scoring');
     const isAtBat = stage === 'atBat';
     const hasChance = runnerSituation(isAtBat ? game.runners : plateAppearance.before.runners) === 'scoring';
-    const coming = game.isBetweenHalves && !isAtBat ? null : game.matchup;
-    const nextId = coming && (isAtBat ? dueUp[1] : coming.batterId);
+    const coming = game.matchup;
+    if (!coming) return null;
+    const nextId = isAtBat ? dueUp[1] : coming.batterId;
+    const nextIs = isAtBat ? 'onDeck' : game.isBetweenHalves ? 'leadsOff' : 'upNext';
+    const isRelieved = !game.isBetweenHalves && coming.pitcherId !== pitcherId;
 
     const renderFigure = (title: string, figure: string, line: StatLine | undefined): ReactElement => (
         <Label size={12} muted>
@@ -37,30 +40,32 @@ export default function MatchupNotes({ scored, shownAtBat: { plateAppearance, st
             <PlayerName player={playerIn(scored, playerId)} role={role} size={12} standalone />
         </View>
     );
-    const { pa, h, ab, hr } = meetings?.values ?? {};
-    const record = pa ? [t('live.hitsInAtBats', { h, ab }), hr && t('live.figure.hr', { value: hr })] : [NO_FIGURE];
+    const { h, ab, hr } = meetings?.values ?? {};
+    const record = [t('live.hitsInAtBats', { h, ab }), hr && t('live.figure.hr', { value: hr })].filter(Boolean);
+    const clutchTitle = t(game.phase === 'postseason' ? 'live.scoringPositionInPostseason' : 'live.scoringPosition');
 
     return (
         <View style={[styles.notes, { borderTopColor: colors.outlineVariant }]}>
-            {renderFigure(t('live.headToHead'), record.filter(Boolean).join(t('live.betweenFigures')), pa ? meetings : undefined)}
-            {hasChance &&
-                renderFigure(t('live.scoringPosition'), figureOf('avg', clutch?.values), clutch?.values.ab ? clutch : undefined)}
-            {coming && coming.pitcherId !== pitcherId && renderPlayer(t('live.nowPitching'), coming.pitcherId, 'pitching')}
-            {nextId && renderPlayer(t(isAtBat ? 'live.onDeck' : 'live.upNext'), nextId, 'batting')}
+            {nextId && renderPlayer(t(`live.${nextIs}`), nextId, 'batting')}
+            {isRelieved && renderPlayer(t('live.nowPitching'), coming.pitcherId, 'pitching')}
+            {!isRelieved &&
+                isMeaningful(meetings) &&
+                renderFigure(t('live.headToHead'), record.join(t('live.betweenFigures')), meetings)}
+            {!isRelieved && hasChance && isMeaningful(clutch) && renderFigure(clutchTitle, figureOf('avg', clutch?.values), clutch)}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     notes: {
-        minHeight: 27,
+        minHeight: 25,
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'space-between',
         columnGap: space.md,
         borderTopWidth: 1,
-        paddingTop: space.sm,
+        paddingTop: space.xs,
     },
     player: { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexShrink: 1 },
 });

@@ -13,11 +13,9 @@ export default function Opponent({ scored, shownAtBat, statRole }: ShownAtBatPro
     const isPitcher = statRole === 'pitching';
     return (
         <View style={styles.name}>
-            {!isPitcher && (
-                <Label size={12} weight="semibold" muted>
-                    {t(isPinch ? 'live.pinchHitting' : 'live.batting', { slot })}
-                </Label>
-            )}
+            <Label size={12} weight="semibold" muted style={styles.role}>
+                {isPitcher ? t('live.pitching') : t(isPinch ? 'live.pinchHitting' : 'live.batting', { slot })}
+            </Label>
             <PlayerName
                 player={playerIn(scored, isPitcher ? pitcherId : batterId)}
                 role={statRole}
@@ -32,4 +30,5 @@ export default function Opponent({ scored, shownAtBat, statRole }: ShownAtBatPro
 
 const styles = StyleSheet.create({
     name: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+    role: { minWidth: 24 },
 });

@@ -1,16 +1,14 @@
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { SourceCredit } from '@/components/common';
 import { missedDuring, playsOf, type Absence, type Half, type Play, type ScoredGame } from '@/domain';
-import { useIsTablet } from '@/hooks';
-import { PLAIN_STACK, space } from '@/styles';
 import AtBat from './AtBat';
 import CatchUpLine from './CatchUpLine';
 import { isWorthTelling } from './catchUpText';
 import ChancePanel from './chance/ChancePanel';
 import DueUp from './DueUp';
 import EarlierPlayBar from './EarlierPlayBar';
+import LivePage, { useLiveLayout } from './LivePage';
 import { halfKey, type LogFilter } from './logSections';
 import PlayLog from './PlayLog';
 import PositionMap from './PositionMap';
@@ -41,8 +39,7 @@ export interface PitchByPitchProps {
 export default function PitchByPitch({ scored, jump, absence, onSeek }: PitchByPitchProps): ReactElement {
     const { game, players, teams, log, plateAppearances, lineup, openingWinChance } = scored;
     const { status, inning, half, scheduledInnings, winChance } = game;
-    const isTablet = useIsTablet();
-    const { bottom } = useSafeAreaInsets();
+    const layout = useLiveLayout();
     const { scroller, above, landmarks, scrollTo } = useLogScroll();
     const narrator = useNarrator(scored);
     const plays = useMemo(
@@ -68,9 +65,9 @@ export default function PitchByPitch({ scored, jump, absence, onSeek }: PitchByP
             // A play in the plate appearance that is going on is on show already.
             if (onSeek) onSeek(entry.id);
             else setPickedId(appearance?.result ? entry.id : undefined);
-            if (!isTablet) scrollTo();
+            if (layout === 'single') scrollTo();
         },
-        [onSeek, isTablet, scrollTo]
+        [onSeek, layout, scrollTo]
     );
     const handleCatchUp = (): void => {
         setFilter(missed?.lastSeen ? 'missed' : 'scoring');
@@ -91,7 +88,6 @@ export default function PitchByPitch({ scored, jump, absence, onSeek }: PitchByP
     const hasRecap = isOver && !isReplay && !picked;
     const shownAtBat = hasRecap && !sawTheEnd ? null : shownAtBatOf(scored, picked?.appearance);
     const hasNews = missed && absence !== toldAbsence && !picked && isWorthTelling(missed) && (missed.lastSeen || !isOver);
-    const page = [styles.page, { paddingBottom: isReplay ? space.tight : bottom + space.xl }];
     const story = { plays, narrator, onPick: handlePick };
 
     const outcome = shownAtBat && (
@@ -107,7 +103,7 @@ export default function PitchByPitch({ scored, jump, absence, onSeek }: PitchByP
             )}
             {shownAtBat && (
                 <AtBat scored={scored} shownAtBat={shownAtBat}>
-                    {!isTablet && outcome}
+                    {layout !== 'sideways' && outcome}
                 </AtBat>
             )}
             {hasRecap && (
@@ -119,69 +115,50 @@ export default function PitchByPitch({ scored, jump, absence, onSeek }: PitchByP
             )}
         </>
     );
-    const second = hasRecap ? (
+    const middle = (
         <>
-            <Standouts scored={scored} plays={plays} />
-            <ScoringPlays {...story} />
+            {layout === 'sideways' && outcome}
+            {hasRecap && <Standouts scored={scored} plays={plays} />}
+            {!hasRecap && shownAtBat && (
+                <PositionMap {...fieldSceneOf(scored, shownAtBat)} players={players} weather={scored.weather} />
+            )}
         </>
+    );
+    const last = hasRecap ? (
+        <ScoringPlays {...story} />
     ) : (
-        <>
-            {shownAtBat && <PositionMap {...fieldSceneOf(scored, shownAtBat)} players={players} weather={scored.weather} />}
-            {!isReplay && scored.pitches.length > 0 && <ReplayButton gameId={game.id} />}
-        </>
+        !isReplay && scored.pitches.length > 0 && <ReplayButton gameId={game.id} />
     );
 
     return (
         <View testID="live-tab" style={styles.tab}>
             {picked && (
                 <EarlierPlayBar
-                    entry={picked.entry}
+                    plays={plays}
+                    picked={picked}
+                    onPick={handlePick}
                     isOver={isOver}
                     onLeave={handleLeave}
-                    onBackToLog={isTablet ? undefined : () => scrollTo('picked')}
+                    onBackToLog={layout === 'single' ? () => scrollTo('picked') : undefined}
                 />
             )}
-            <View style={styles.columns}>
-                {isTablet && (
-                    <ScrollView tabIndex={0} style={styles.first} contentContainerStyle={[page, styles.stack, styles.firstPage]}>
-                        {first}
-                    </ScrollView>
-                )}
-                <ScrollView
-                    testID="live-scroll"
-                    tabIndex={0}
-                    style={styles.second}
-                    contentContainerStyle={[page, PLAIN_STACK]}
-                    {...scroller}
-                >
-                    <View {...above} style={[styles.stack, styles.above, above.style]}>
-                        {isTablet ? outcome : first}
-                        {second}
-                    </View>
-                    <PlayLog
-                        {...story}
-                        log={log}
-                        missed={missed?.lastSeen && missed}
-                        isWantedNow={jump !== undefined}
-                        filter={filter}
-                        onFilter={setFilter}
-                        pickedId={picked?.entry.id}
-                        landmarks={landmarks}
-                    />
-                    <SourceCredit credit={game.credit} />
-                </ScrollView>
-            </View>
+            <LivePage {...{ first, middle, last, scroller, above }} pickedId={picked?.entry.id} hasDock={isReplay}>
+                <PlayLog
+                    {...story}
+                    log={log}
+                    missed={missed?.lastSeen && missed}
+                    isWantedNow={jump !== undefined}
+                    filter={filter}
+                    onFilter={setFilter}
+                    pickedId={picked?.entry.id}
+                    landmarks={landmarks}
+                />
+                <SourceCredit credit={game.credit} />
+            </LivePage>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     tab: { flex: 1 },
-    columns: { flex: 1, flexDirection: 'row' },
-    first: { flex: 1, flexGrow: 1.1 },
-    second: { flex: 1 },
-    page: { padding: space.tight },
-    firstPage: { paddingRight: 2 },
-    stack: { gap: space.md },
-    above: { paddingBottom: space.md },
 });

@@ -22,25 +22,15 @@ export default function PlayStory({ play, narrator, showsInning }: PlayStoryProp
         .filter(Boolean)
         .join(t('live.betweenFigures'));
     const details = narrator.details(play);
-    const tag = score && <ScoreTag score={score} teams={narrator.teams} />;
-    const sentence = (
-        <Label weight={score ? 'semibold' : 'regular'} style={!setting && styles.grow}>
-            {narrator.sentence(entry)}
-        </Label>
-    );
     return (
         <View style={styles.story}>
             <View style={styles.first}>
-                {setting ? (
-                    <Label size={12} muted style={styles.grow}>
-                        {setting}
-                    </Label>
-                ) : (
-                    sentence
-                )}
-                {tag}
+                <Label size={12} muted style={styles.grow}>
+                    {setting}
+                </Label>
+                {score && <ScoreTag score={score} teams={narrator.teams} />}
             </View>
-            {setting !== '' && sentence}
+            <Label weight={score ? 'semibold' : 'regular'}>{narrator.sentence(entry)}</Label>
             {details !== '' && (
                 <Label size={12} muted>
                     {details}

@@ -1,18 +1,36 @@
 import type { ReactElement } from 'react';
-import type { ScoredGame } from '@/domain';
+import { followsRegularSeason, isMeaningful, type ScoredGame, type StatLine } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
-import StatText from './StatText';
+import StatText, { type StatTextLine } from './StatText';
+
+/** What a line shrinks to where it has to say which part of the season it covers. */
+const BRIEF: Partial<Record<StatTextLine, StatTextLine>> = { batting: 'briefBatting', pitching: 'briefPitching' };
 
 interface SeasonTextProps {
     scored: ScoredGame;
     playerId: string;
     line: 'batting' | 'pitching' | 'starter' | 'record' | 'saves';
+    /** `regular` goes beside a postseason's own figures. */
+    scope?: 'season' | 'regular';
+}
+
+/** Not with no at-bat or out in it. Of a season that is only partly on record, a rate may say something, but a bare count does not. */
+function saysAnything(figures: StatLine, line: SeasonTextProps['line']): boolean {
+    const { values, partial } = figures;
+    if (line === 'record' || line === 'saves') return !partial;
+    if (line === 'batting') return partial ? isMeaningful(figures) : Boolean(values.ab);
+    return partial?.games !== 0 && values.outs !== 0;
 }
 
 /** It asks for the history itself, so that nothing else is redrawn when that arrives. */
-export default function SeasonText({ scored, playerId, line }: SeasonTextProps): ReactElement {
-    const season = useStatLines(scored, 'season').lineOf(playerId, line === 'batting' ? 'batting' : 'pitching');
-    const note = season?.partial && t('live.partial', { games: season.partial.games });
-    return <StatText line={line} values={season?.values} note={note} muted />;
+export default function SeasonText({ scored, playerId, line, scope = 'season' }: SeasonTextProps): ReactElement | null {
+    const { game } = scored;
+    const figures = useStatLines(scored, scope).lineOf(playerId, line === 'batting' ? 'batting' : 'pitching');
+    if (!figures || !saysAnything(figures, line)) return null;
+    const note = figures.partial && t('live.partial', { games: figures.partial.games });
+    if (!followsRegularSeason(game)) return <StatText line={line} figures={figures} note={note} muted />;
+    const phase = game.phase === 'allstar' ? 'allstar' : 'postseason';
+    const title = t(`live.span.${scope === 'regular' ? scope : phase}`);
+    return <StatText line={BRIEF[line] ?? line} figures={figures} title={title} note={note} muted />;
 }

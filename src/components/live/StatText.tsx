@@ -2,14 +2,14 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Label } from '@/components/common';
-import { figureOf, NO_FIGURE, type Counts } from '@/domain';
+import { countsShown, figureIn, NO_FIGURE, PROVISIONAL_MARK, type CountName, type FigureName, type Figures } from '@/domain';
 import { inningsText, t } from '@/locales';
 
 /** Each line's figures, and then those that it gives only where there are any. */
 const LINES = {
     outing: [['ip', 'h', 'so', 'bb', 'r'], []],
     wholeOuting: [['ip', 'pitches', 'h', 'so', 'bb', 'r'], []],
-    day: [['hitsInAtBats'], ['doubles', 'triples', 'hr', 'rbi', 'walks', 'sb']],
+    day: [['hitsInAtBats'], ['homers', 'triples', 'doubles', 'rbi', 'walks', 'sb']],
     pitching: [['era', 'record'], ['sv']],
     batting: [['avg', 'hr', 'rbi'], []],
     starter: [['record', 'era', 'so'], []],
@@ -18,6 +18,8 @@ const LINES = {
         ['avg', 'hitsInAtBats'],
         ['hr', 'rbi'],
     ],
+    briefBatting: [['avg', 'hr'], []],
+    briefPitching: [['era'], []],
     record: [['record'], []],
     saves: [[], ['sv']],
 } as const;
@@ -25,16 +27,24 @@ const LINES = {
 export type StatTextLine = keyof typeof LINES;
 type Part = (typeof LINES)[StatTextLine][number][number];
 
-function textOf(part: Part, values: Counts): string | null {
+/** Other wordings of a count, for a batter's day. */
+const COUNTED: Partial<Record<Part, CountName>> = { walks: 'bb', homers: 'hr' };
+
+function textOf(part: Part, figures: Figures): string | null {
+    const { values } = figures;
     if (part === 'hitsInAtBats') return values.ab && values.h !== undefined ? t('live.hitsInAtBats', { ...values }) : null;
-    const value = figureOf(part === 'walks' ? 'bb' : part, values);
-    if (value === NO_FIGURE) return null;
-    return part === 'ip' ? inningsText(values.outs ?? 0) : t(`live.figure.${part}`, { ...values, value, count: Number(value) });
+    const marked = figureIn(COUNTED[part] ?? (part as FigureName), figures);
+    if (marked === NO_FIGURE) return null;
+    if (part === 'ip') return inningsText(values.outs ?? 0);
+    // Running text has no footnote to explain a mark, so it uses the word.
+    const value = marked.replace(PROVISIONAL_MARK, '');
+    const text = t(`live.figure.${part}`, { ...values, value, count: Number(value) });
+    return value === marked ? text : t('live.provisional', { text });
 }
 
 interface StatTextProps {
     line: StatTextLine;
-    values: Counts | undefined;
+    figures: Figures;
     /** Says what the figures are of, ahead of them. */
     title?: string;
     /** Says what they rest on, after them. */
@@ -43,10 +53,10 @@ interface StatTextProps {
 }
 
 /** A stat line as running text, which wraps between figures and never within one. An unknown figure is left out. */
-function StatText({ line, values = {}, title, note, muted }: StatTextProps): ReactElement | null {
+function StatText({ line, figures, title, note, muted }: StatTextProps): ReactElement | null {
     const [always, ifAny] = LINES[line];
-    const parts = [...always, ...ifAny.filter((part) => values[part === 'walks' ? 'bb' : part])];
-    const texts = parts.flatMap((part) => textOf(part, values) ?? []);
+    const parts = [...always, ...ifAny.filter((part) => countsShown(figures)[COUNTED[part] ?? (part as CountName)])];
+    const texts = parts.flatMap((part) => textOf(part, figures) ?? []);
     if (texts.length === 0) return null;
     const joined = texts.map((text, index) => (index < texts.length - 1 ? text + t('live.afterFigure') : text));
     return (
@@ -64,8 +74,11 @@ const styles = StyleSheet.create({
     line: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
 });
 
+const isSame = (a: Figures, b: Figures): boolean =>
+    a.era === b.era && shallowEqual(a.values, b.values) && shallowEqual(a.provisional, b.provisional);
+
 // A season's line is worked out anew at each pitch, and seldom differs.
 export default memo(
     StatText,
-    ({ values, ...was }, { values: valuesNow, ...now }) => shallowEqual(values, valuesNow) && shallowEqual(was, now)
+    ({ figures, ...was }, { figures: figuresNow, ...now }) => isSame(figures, figuresNow) && shallowEqual(was, now)
 );

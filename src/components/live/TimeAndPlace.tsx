@@ -4,12 +4,14 @@ import { Eyebrow, Icon, Label, Panel } from '@/components/common';
 import { isUpcoming, type Game, type Weather } from '@/domain';
 import { dates, names, t, weatherText } from '@/locales';
 import { space, useAppTheme } from '@/styles';
+import { dayAndParkText, eventText } from './whenAndWhere';
 
 /** When and where a game is, or was to be. */
 export default function TimeAndPlace({ game, weather }: { game: Game; weather?: Weather }): ReactElement {
     const { colors } = useAppTheme();
     const { status, startTime } = game;
-    const event = [names.wording(game.tournament), names.wording(game.round)].filter(Boolean).join(' · ');
+    const event = eventText(game);
+    const reason = names.wording(game.stoppage);
     const isOff = status === 'postponed' || status === 'cancelled';
     return (
         <Panel testID="time-and-place" style={styles.panel}>
@@ -20,7 +22,7 @@ export default function TimeAndPlace({ game, weather }: { game: Game; weather?: 
                     <Label size={16} weight="semibold" align="center">
                         {t(`live.calledOff.${status}`)}
                     </Label>
-                    {game.stoppage && <Label align="center">{names.wording(game.stoppage)}</Label>}
+                    {reason !== '' && reason !== t(`common.status.${status}`) && <Label align="center">{reason}</Label>}
                 </>
             )}
             {isUpcoming(game) && (
@@ -32,7 +34,7 @@ export default function TimeAndPlace({ game, weather }: { game: Game; weather?: 
                 <Label muted>{t('live.wasToStart', { time: dates.time(startTime) })}</Label>
             )}
             <Label muted align="center">
-                {[dates.day(startTime ?? game.date), names.wording(game.park)].filter(Boolean).join(' · ')}
+                {dayAndParkText(game)}
             </Label>
             {weatherText(weather) !== '' && (
                 <Label size={13} muted align="center">

@@ -13,8 +13,9 @@ export default function WithoutPitches({ scored }: { scored: ScoredGame }): Reac
     const isAhead = isUpcoming(game) || (game.awayScore === null && !isCalledOff(game) && game.status !== 'final');
     return (
         <StatsPage testID="live-tab" credit={game.credit}>
-            <TimeAndPlace game={game} weather={scored.weather} />
-            {!isAhead && !isCalledOff(game) && (
+            {isAhead || isCalledOff(game) ? (
+                <TimeAndPlace game={game} weather={scored.weather} />
+            ) : (
                 <>
                     <GameSummary scored={scored} />
                     <GameActions scored={scored} />

@@ -5,20 +5,23 @@ import { names, t } from '@/locales';
 const FEWEST_QUIET_PLAYS = 3;
 /** By then he has caught up by watching. */
 const SHOWN_FOR_PLAYS = 6;
+const MOST_INNINGS_LISTED = 3;
 
 export const isWorthTelling = ({ lastSeen, plays, runs, playsSince }: MissedPlays): boolean =>
     playsSince < SHOWN_FOR_PLAYS && (runs.away + runs.home > 0 || (lastSeen !== undefined && plays.length >= FEWEST_QUIET_PLAYS));
 
-/** "1 in the 4th, 6 in the 8th" */
+/** "1 in the 4th, 6 in the 8th". Of many innings it names only the biggest. */
 function runsByInning({ plays }: MissedPlays, side: Side): string {
     const scoring = plays.filter(({ entry }) => entry.score && battingSide(entry.half) === side);
     const totals = [...groupBy(scoring, ({ entry }) => entry.inning)].map(([inning, ofInning]) => ({
         inning,
         total: ofInning.at(-1)?.entry.score?.[side] ?? 0,
     }));
-    return totals
-        .map(({ inning, total }, index) => t('live.catchUp.runsIn', { inning, runs: total - (totals[index - 1]?.total ?? 0) }))
-        .join(t('live.catchUp.and'));
+    const innings = totals.map(({ inning, total }, index) => ({ inning, runs: total - (totals[index - 1]?.total ?? 0) }));
+    if (innings.length <= MOST_INNINGS_LISTED)
+        return innings.map((each) => t('live.catchUp.runsIn', each)).join(t('live.catchUp.and'));
+    const [biggest] = innings.sort((a, b) => b.runs - a.runs || b.inning - a.inning);
+    return t('live.catchUp.runsInAll', { ...biggest, total: totals.at(-1)?.total });
 }
 
 /** What happened since he left, or on a first visit how the score came about. */

@@ -11,7 +11,7 @@ const NOTABLE_GAIN = 0.05;
 /** Puts one game's plays into words. It outlives a pitch, so rows that take it are not redrawn. */
 export interface Narrator {
     teams: Team[];
-    /** "Batting 3rd · one out, second and third". Empty for a play between pitches. */
+    /** "Batting 3rd · one out, second and third". Empty for a gap in the plays. */
     setting: (play: Play) => string;
     sentence: (entry: LogEntry) => string;
     /** The batted ball's tracking, who made the outs, and what it did to the chance to win. */
@@ -24,12 +24,14 @@ export function useNarrator({ players, teams }: ScoredGame): Narrator {
         const nameOf = (playerId: string | undefined): string => names.player(players.find(({ id }) => id === playerId));
 
         const setting: Narrator['setting'] = ({ entry, appearance }) => {
-            if (entry.kind !== 'result' || !appearance) return '';
-            const { slot, isPinch, before } = appearance;
+            if (entry.kind === 'gap' || !appearance) return '';
+            const { slot, isPinch, batterId } = appearance;
+            const { before } = entry.kind === 'running' ? entry : appearance;
+            const kind = entry.kind === 'running' ? 'running' : isPinch ? 'pinch' : 'slot';
             const occupied = BASE_NAMES.reduce((bits, base, index) => bits + (before.runners[base] ? 2 ** index : 0), 0);
-            return t(isPinch ? 'live.setting.pinch' : 'live.setting.slot', {
+            return t(`live.setting.${kind}`, {
                 slot,
-                batter: nameOf(entry.batterId),
+                batter: nameOf(batterId),
                 outs: t(`live.setting.outs.${OUTS[before.outs] ?? 'two'}`),
                 bases: t(`live.setting.bases.${BASES[occupied] ?? 'empty'}`),
             });

@@ -12,7 +12,7 @@ import PlottedPitch from './PlottedPitch';
 
 /** Wide enough for a thumb on the narrowest phone. */
 const REACH = 32;
-const HALO = 20;
+const HALO = 19;
 const CROWD = 8;
 
 interface LocationChartProps {
@@ -62,7 +62,9 @@ export default function LocationChart({
                     allowFontScaling={false}
                     style={[styles.viewpoint, batSide === 'L' ? styles.right : styles.left]}
                 >
-                    {offTheBat ? t('tracking.offTheBat', { figures: offTheBat }) : t('pitches.chart.viewpoint')}
+                    {offTheBat
+                        ? t('tracking.offTheBat', { figures: offTheBat })
+                        : t(pitches.length > 0 && plotted.length === 0 ? 'pitches.chart.unlocated' : 'pitches.chart.viewpoint')}
                 </Label>
                 <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`} style={StyleSheet.absoluteFill}>
                     <ChartBackdrop batSide={batSide} helmetColor={helmetColor} />

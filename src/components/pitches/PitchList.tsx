@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import type { Outcome, Player } from '@/domain';
 import { usePlayText } from '@/hooks';
@@ -7,22 +7,27 @@ import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 import PitchRow from './PitchRow';
 import { isDeciding, isPitch, type PitchStep } from './pitchSteps';
 
-/** On a narrower phone, a pitch's type and its speed with a unit would take two lines. */
-const ROOM_FOR_UNIT = 390;
-
 interface PitchListProps {
     steps: PitchStep[];
     outcome: Outcome;
     players: Player[];
     columns?: 1 | 2;
+    isCompact: boolean;
     selectedId?: string;
     onSelect: (pitchId: string) => void;
 }
 
-export default function PitchList({ steps, outcome, players, columns = 1, selectedId, onSelect }: PitchListProps): ReactElement {
+export default function PitchList({
+    steps,
+    outcome,
+    players,
+    columns = 1,
+    isCompact,
+    selectedId,
+    onSelect,
+}: PitchListProps): ReactElement {
     const { describeEntry, describeOutcome } = usePlayText(players);
     const { neutral } = useAppTheme().palette;
-    const isNarrow = useWindowDimensions().width < ROOM_FOR_UNIT;
     // The row has no room for the direction, which the play's sentence gives.
     const ending = describeOutcome({ result: outcome.result, strikeThree: outcome.strikeThree, reached: outcome.reached });
     return (
@@ -33,7 +38,7 @@ export default function PitchList({ steps, outcome, players, columns = 1, select
                         <PitchRow
                             {...step}
                             outcome={isDeciding(step) ? ending : undefined}
-                            isNarrow={isNarrow}
+                            isCompact={isCompact}
                             isSelected={step.id === selectedId}
                             onSelect={onSelect}
                         />

@@ -5,11 +5,22 @@ import type { Pitch } from '@/domain';
 import { pitchTrackingTexts, t } from '@/locales';
 import { space } from '@/styles';
 
+interface PitchReadingProps {
+    pitch: Pitch;
+    /** Where the list is not beside it. */
+    givesResult: boolean;
+}
+
 /** What was measured of one pitch. */
-export default function PitchReading({ pitch }: { pitch: Pitch }): ReactElement {
+export default function PitchReading({ pitch, givesResult }: PitchReadingProps): ReactElement {
     const tracking = pitchTrackingTexts(pitch.tracking);
     return (
         <View testID="pitch-reading" accessible>
+            {givesResult && (
+                <Label size={13} weight="semibold">
+                    {t(`pitches.result.${pitch.result}`)}
+                </Label>
+            )}
             <View style={styles.line}>
                 {pitch.speedKmh !== null && (
                     <Label size={15} weight="bold">

@@ -10,18 +10,19 @@ import type { MarkedPitch } from './pitchSteps';
 interface PitchRowProps extends MarkedPitch {
     /** On the pitch that ends the plate appearance: what came of it, or empty until that is known. */
     outcome?: string;
-    /** Leaves the speed's unit to the chart. */
-    isNarrow: boolean;
+    /** Leaves the speed's unit to the chart, and puts the count in place of the pitcher's running number. */
+    isCompact: boolean;
     isSelected: boolean;
     onSelect: (pitchId: string) => void;
 }
 
-function PitchRow({ outcome, isNarrow, isSelected, onSelect, ...pitch }: PitchRowProps): ReactElement {
+function PitchRow({ outcome, isCompact, isSelected, onSelect, ...pitch }: PitchRowProps): ReactElement {
     const { colors } = useAppTheme();
     const { seq, number, balls, strikes } = pitch;
     const result = outcome || t(`pitches.result.${pitch.result}`);
     const type = t(`pitches.type.${pitch.pitchType ?? 'other'}`);
     const speed = pitch.speedKmh === null ? NO_FIGURE : t('pitches.speed', { speed: pitch.speedKmh });
+    const count = outcome === undefined && `${balls}-${strikes}`;
     return (
         <Tappable
             testID="pitch-row"
@@ -41,7 +42,7 @@ function PitchRow({ outcome, isNarrow, isSelected, onSelect, ...pitch }: PitchRo
             <View style={styles.marker}>
                 <PitchMarker shape={pitch.shape} tone={pitch.tone} seq={seq} />
                 <Label size={11} muted style={styles.number}>
-                    {t('pitches.runningNumber', { number })}
+                    {isCompact ? count : t('pitches.runningNumber', { number })}
                 </Label>
             </View>
             <View style={styles.words}>
@@ -49,15 +50,23 @@ function PitchRow({ outcome, isNarrow, isSelected, onSelect, ...pitch }: PitchRo
                     <Label size={13} weight="semibold" style={styles.result}>
                         {result}
                     </Label>
-                    {outcome === undefined && <Label size={12} muted>{`${balls}-${strikes}`}</Label>}
+                    {count && !isCompact && (
+                        <Label size={12} muted>
+                            {count}
+                        </Label>
+                    )}
                 </View>
                 <View style={styles.details}>
-                    {/* Kana are wide: a size down keeps チェンジアップ and its speed on one line. */}
-                    <Label size={language === 'ja' ? 11 : 12} muted style={styles.detail}>
+                    <Label size={12} muted style={[styles.detail, language === 'ja' && styles.kana]}>
                         {type}
                     </Label>
                     <Label size={12} weight="semibold" style={styles.detail}>
-                        {isNarrow ? (pitch.speedKmh ?? NO_FIGURE) : speed}
+                        {pitch.speedKmh ?? NO_FIGURE}
+                        {pitch.speedKmh !== null && !isCompact && (
+                            <Label size={11} muted>
+                                {t('pitches.unit')}
+                            </Label>
+                        )}
                     </Label>
                 </View>
             </View>
@@ -79,13 +88,15 @@ const styles = StyleSheet.create({
         paddingRight: 3,
         borderRadius: radius.row,
     },
-    marker: { minWidth: 30, alignItems: 'center' },
+    marker: { minWidth: 28, alignItems: 'center' },
     number: { lineHeight: 12 },
     words: { flex: 1 },
     line: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
     result: { flex: 1, lineHeight: 16 },
     details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
     detail: { lineHeight: 14 },
+    // Kana are wide: this keeps チェンジアップ and its speed on one line.
+    kana: { fontSize: 11, letterSpacing: -1 },
 });
 
 export default memo(PitchRow);

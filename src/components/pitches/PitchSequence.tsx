@@ -4,17 +4,22 @@ import { Label } from '@/components/common';
 import { battingSide, teamIdOf, type PlateAppearance, type ScoredGame } from '@/domain';
 import { useHasLargeText } from '@/hooks';
 import { battedBallText, t } from '@/locales';
-import { space } from '@/styles';
-import { LEAST_CHART_WIDTH } from './chartGeometry';
+import { MIN_TARGET, space } from '@/styles';
+import { CANVAS, LEAST_CHART_WIDTH } from './chartGeometry';
 import LocationChart from './LocationChart';
 import PitchList from './PitchList';
 import PitchReading from './PitchReading';
 import { markPitches, pitchSteps } from './pitchSteps';
 
-const ROWS_BESIDE_CHART = 6;
-const ROWS_ABOVE_ASIDE = 4;
-/** A narrower phone has no room for the list beside the chart, and puts the reading there instead. */
-const ROOM_FOR_LIST = 375;
+const ROWS_FOR_ASIDE = 2;
+const READING_HEIGHT = 36;
+/** With less width than `list`, the reading stands beside the chart and the list goes below. With less than `wholeRows`, rows say less. */
+const ROOM_FOR = { list: 324, wholeRows: 354 };
+/** What a page and a card take of a phone's width. It is only the first guess: a tablet's column is measured. */
+const MARGINS = 2 * (space.tight + space.md);
+const WIDEST_CHART = 300;
+/** The most that the chart's width may be of each. The second keeps the zone in view on a phone that is held sideways. */
+const CHART_SHARE = { ofWidth: 0.54, ofWindowHeight: 0.35 };
 
 interface PitchSequenceProps {
     scored: ScoredGame;
@@ -26,7 +31,13 @@ interface PitchSequenceProps {
 /** A plate appearance's chart with its list. A long one's older pitches run on below in two columns, so that all stay in view. */
 export default function PitchSequence({ scored, plateAppearance, aside }: PitchSequenceProps): ReactElement {
     const isStacked = useHasLargeText();
-    const isNarrow = useWindowDimensions().width < ROOM_FOR_LIST && !isStacked;
+    const window = useWindowDimensions();
+    const [width, setWidth] = useState(window.width - MARGINS);
+    const isNarrow = width < ROOM_FOR.list && !isStacked;
+    const isCompact = width < ROOM_FOR.wholeRows;
+    const roomForChart = Math.min(WIDEST_CHART, CHART_SHARE.ofWidth * width, CHART_SHARE.ofWindowHeight * window.height);
+    const chartWidth = Math.max(LEAST_CHART_WIDTH, Math.round(roomForChart));
+    const rowsBesideChart = Math.floor(((chartWidth * CANVAS.height) / CANVAS.width + READING_HEIGHT) / MIN_TARGET);
     const pitches = markPitches(scored, plateAppearance);
     const steps = pitchSteps(pitches, scored.log, plateAppearance.id);
 
@@ -41,14 +52,14 @@ export default function PitchSequence({ scored, plateAppearance, aside }: PitchS
     const selected = pitches.find(({ id }) => id === chosenId) ?? pitches.at(-1);
 
     const battingTeamId = teamIdOf(scored.game, battingSide(plateAppearance.half));
-    const list = { outcome: plateAppearance, players: scored.players, selectedId: selected?.id, onSelect: setChosenId };
-    const beside = isNarrow ? 0 : isStacked ? steps.length : ROWS_BESIDE_CHART;
-    const reading = selected && <PitchReading pitch={selected} />;
+    const list = { outcome: plateAppearance, players: scored.players, isCompact, selectedId: selected?.id, onSelect: setChosenId };
+    const beside = isNarrow ? 0 : isStacked ? steps.length : rowsBesideChart;
+    const reading = selected && <PitchReading pitch={selected} givesResult={isNarrow} />;
 
     return (
-        <View style={styles.sequence}>
+        <View style={styles.sequence} onLayout={({ nativeEvent }) => setWidth(Math.round(nativeEvent.layout.width) || width)}>
             <View style={[styles.sequence, !isStacked && styles.sideBySide]}>
-                <View style={isStacked ? styles.chartAbove : styles.chartBeside}>
+                <View style={isStacked ? styles.chartAbove : { width: chartWidth }}>
                     <LocationChart
                         pitches={pitches}
                         batSide={plateAppearance.batSide}
@@ -70,7 +81,7 @@ export default function PitchSequence({ scored, plateAppearance, aside }: PitchS
                             {t(plateAppearance.result ? 'pitches.noneThrown' : 'pitches.noneYet')}
                         </Label>
                     )}
-                    {(isNarrow || steps.length <= ROWS_ABOVE_ASIDE) && aside}
+                    {(isNarrow || steps.length <= rowsBesideChart - ROWS_FOR_ASIDE) && aside}
                 </View>
             </View>
             {steps.length > beside && <PitchList steps={steps.slice(beside)} columns={2} {...list} />}
@@ -81,8 +92,7 @@ export default function PitchSequence({ scored, plateAppearance, aside }: PitchS
 const styles = StyleSheet.create({
     sequence: { gap: space.xs },
     sideBySide: { flexDirection: 'row' },
-    chartBeside: { width: '54%', minWidth: LEAST_CHART_WIDTH, maxWidth: 300 },
-    chartAbove: { width: '100%', maxWidth: 300, alignSelf: 'center' },
+    chartAbove: { width: '100%', maxWidth: WIDEST_CHART, alignSelf: 'center' },
     side: { justifyContent: 'space-between' },
     sideBesideChart: { flex: 1 },
     reading: { paddingLeft: space.xs },

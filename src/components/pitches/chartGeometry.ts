@@ -12,7 +12,7 @@ export const ZONE = { left: 44, top: 64, width: 122, height: 140 } as const;
 export const LEAST_CHART_WIDTH = Math.ceil((110 * CANVAS.width) / ZONE.width);
 
 /** How far a marker's centre may stray from the zone on each side and still be drawn whole. */
-const ROOM = { left: 26, right: 26, above: 46, below: 44 };
+const ROOM = { left: 24, right: 24, above: 44, below: 40 };
 /** Two markers this far apart both show their numbers. */
 export const MARKER_GAP = 22;
 const NUDGE_STEP = 3;

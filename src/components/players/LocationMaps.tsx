@@ -7,10 +7,8 @@ import { Footnote } from '@/components/statLines';
 import type { Hand, ThrownPitch } from '@/domain';
 import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
-import Legend from './Legend';
 import SmallMarker from './SmallMarker';
-
-const TONES = ['ball', 'strike', 'foul', 'out', 'reached'] as const;
+import ToneLegend from './ToneLegend';
 
 /** Where these pitches went, on one chart for each side of the plate. */
 export default function LocationMaps({ pitches }: { pitches: ThrownPitch[] }): ReactElement {
@@ -65,9 +63,7 @@ export default function LocationMaps({ pitches }: { pitches: ThrownPitch[] }): R
     return (
         <>
             <View style={styles.maps}>{sides.map(renderMap)}</View>
-            <Legend
-                items={TONES.map((tone) => ({ label: t(`players.locations.tone.${tone}`), shape: 'circle', ...colorsOf(tone) }))}
-            />
+            <ToneLegend />
             {located.length < pitches.length && (
                 <Footnote>{t('players.locations.missing', { count: pitches.length - located.length })}</Footnote>
             )}

@@ -10,6 +10,7 @@ export { default as SeasonBrief } from './SeasonBrief';
 export { default as SeasonFigures } from './SeasonFigures';
 export { default as StreakTag } from './StreakTag';
 export { default as ThisGame } from './ThisGame';
+export { default as ToneLegend } from './ToneLegend';
 export { useTopTens } from './useTopTens';
 export { default as ZoneGrid } from './ZoneGrid';
 export { default as RegularSeasonBrief } from './RegularSeasonBrief';

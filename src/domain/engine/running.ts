@@ -2,7 +2,7 @@ import { battingSide } from '../games';
 import type { EventOf } from '../schemas/event.schema';
 import { BASE_NAMES, type Base } from '../vocabulary';
 import { checkAdvances, outsIn, planAdvances, runsIn, stopAtWinningRun, type Advance } from './advances';
-import { awaitsResult, currentAppearance } from './appearances';
+import { awaitsResult, currentAppearance, situationNow } from './appearances';
 import { winChanceAfterPlay } from './chances';
 import { demand, demandIdle, demandPlayable, demandPlayer } from './checks';
 import { runsToWalkOff, settleInning } from './innings';
@@ -36,8 +36,9 @@ export function applyRunning(state: GameState, event: EventOf<'running'>): void 
     beginPlay(state, event);
     currentAppearance(state);
     if (play === 'balk') credit(pitchingLine(defense(state)), 'bk');
+    const before = situationNow(state);
     const played = carryOut(state, event, stopAtWinningRun(state, advances));
-    state.log.push({ ...played, kind: 'running', play, ...(base && { base }), winChance: winChanceAfterPlay(state) });
+    state.log.push({ ...played, kind: 'running', play, ...(base && { base }), before, winChance: winChanceAfterPlay(state) });
     settleInning(state, event.at);
 }
 

@@ -21,6 +21,8 @@ export const winChanceSchema = bySide(fractionSchema).meta({
     description: 'An estimate that ignores who is playing. The rest is the chance of a tie.',
 });
 
+const situationSchema = z.object({ outs: z.int(), runners: runnersSchema });
+
 const outcomeFields = {
     ball: battedBallSchema.optional(),
     strikeThree: z.enum(['swinging', 'called', 'bunt', 'no_pitch']).optional(),
@@ -48,7 +50,7 @@ export const plateAppearanceSchema = z
             .describe('Null while it goes on'),
         ...outcomeFields,
         rbi: z.int().nullable(),
-        before: z.object({ outs: z.int(), runners: runnersSchema }).describe('As things stood for its latest pitch or its result'),
+        before: situationSchema.describe('As things stood for its latest pitch or its result'),
         after: z
             .object({ outs: z.int(), runners: runnersSchema, awayScore: z.int(), homeScore: z.int(), winChance: winChanceSchema })
             .nullable(),
@@ -107,6 +109,7 @@ export const playEntrySchema = z
             kind: z.literal('running'),
             play: z.enum(RUNNING_PLAYS),
             base: baseSchema.optional(),
+            before: situationSchema.describe("Before the play. A result's is in its plate appearance"),
             winChance: chanceAfter,
         }),
     ])

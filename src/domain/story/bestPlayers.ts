@@ -1,12 +1,12 @@
+import { countsShown, type Figures } from '../counts';
 import type { ScoredGame } from '../schemas/document.schema';
 import type { CountName, Counts, Side, StatRole } from '../vocabulary';
 import { homeSwingOf, type Play } from './plays';
 
-export interface Performance {
+export interface Performance extends Figures {
     playerId: string;
     side: Side;
     role: StatRole;
-    values: Counts;
 }
 
 /** Roughly in bases, so that seven strong innings rank with three hits and a home run. */
@@ -32,8 +32,8 @@ const pointsOf = (role: StatRole, values: Counts): number =>
 /** The best games of either side, the best first. It takes only box lines, and weighs the plays where they are known. */
 export function bestPlayers(scored: Pick<ScoredGame, 'batting' | 'pitching'>, plays: Play[], count: number): Performance[] {
     return (['batting', 'pitching'] as const)
-        .flatMap((role) => scored[role].map(({ playerId, side, values }): Performance => ({ playerId, side, role, values })))
-        .map((line) => ({ line, points: pointsOf(line.role, line.values) + POINTS_FOR_THE_GAME * swingBy(line, plays) }))
+        .flatMap((role) => scored[role].map((line): Performance => ({ ...line, role })))
+        .map((line) => ({ line, points: pointsOf(line.role, countsShown(line)) + POINTS_FOR_THE_GAME * swingBy(line, plays) }))
         .filter(({ points }) => points > 0)
         .sort((a, b) => b.points - a.points)
         .slice(0, count)

@@ -32,6 +32,7 @@ export default {
         hbp: 'Hit by pitch',
     },
     speed: '{{speed}} km/h',
+    unit: ' km/h',
     runningNumber: '#{{number}}',
     spoken: 'Pitch {{seq}}: {{result}}, {{type}}, {{speed}}. Count {{balls}}-{{strikes}}. His pitch number {{number}}.',
     spokenLast: 'Pitch {{seq}}: {{result}}, {{type}}, {{speed}}. His pitch number {{number}}.',
@@ -39,6 +40,7 @@ export default {
     noneThrown: 'No pitch was thrown',
     chart: {
         viewpoint: 'From the mound',
+        unlocated: 'No locations reported',
         title: 'Pitch locations, seen from the mound.',
         batter: { R: 'Right-handed batter.', L: 'Left-handed batter.' },
         pitch: 'Pitch {{seq}}: {{place}}.',

@@ -8,7 +8,7 @@ export default {
     seasonSeries: '今季の対戦成績',
     postseasonSeries: 'シリーズの対戦成績',
     ties: '{{ties}}分',
-    wonBy: '{{team}}の勝ち',
+    wonBy: '{{team}} 勝利',
     partial: '今季の一部の試合だけの成績です。',
     hot: '好調な打者',
     lastGames: '直近{{games}}試合',

@@ -51,6 +51,7 @@ it('shows tracking on the chart and in the log, and drops a tapped pitch for the
 it('stays live after a tap on a steal in the plate appearance that is going on', async () => {
     const book = scorebook().play('single').pitches('B').run('steal', '1-2');
     show(book);
+    expect(await lastPlay()).toHaveTextContent(/\w+ batting 2nd · 0 out, on 1st.*steals second/);
     await tapInLog(/steals second/);
     update(book.outs(1).pitches('C'));
     expect(await screen.findAllByTestId('pitch-row')).toHaveLength(1);
@@ -85,6 +86,12 @@ it('tells a newcomer how the score came about', async () => {
     expect(await screen.findByTestId('catch-up')).toHaveTextContent(
         'So far: Tigers 2 in the 1st, 1 in the 2nd; Giants 1 in the 2nd'
     );
+});
+
+it('names only the biggest inning of a side that scored in many', async () => {
+    const book = scorebook().homeRuns(1).halves(2).homeRuns(4).halves(2).homeRuns(1).halves(2).homeRuns(2);
+    show(book, { absence: { backAt: bookmarkOf(book.scored().log) } });
+    expect(await screen.findByTestId('catch-up')).toHaveTextContent('So far: Tigers 8, with 4 in the 2nd');
 });
 
 it('opens a final on its biggest plays, but leaves the last pitch up for one who watched it end', async () => {

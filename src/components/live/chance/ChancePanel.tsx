@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Eyebrow, Icon, Label, Panel, Tappable } from '@/components/common';
+import { Eyebrow, Label, Panel } from '@/components/common';
 import type { Play, WinChance } from '@/domain';
 import { t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
@@ -21,23 +21,11 @@ interface ChancePanelProps extends GraphedGame {
 
 /** The last play, and where it left the chance to win. */
 function ChancePanel({ opening, plays, picked, narrator, onPick, ...game }: ChancePanelProps): ReactElement {
-    const { colors, palette } = useAppTheme();
+    const { colors } = useAppTheme();
     const { teams } = narrator;
     const play = picked ?? plays.at(-1);
     const isOver = game.status === 'final' && play === plays.at(-1);
     const [likeliest, next] = chanceTexts(picked?.chanceAfter ?? game.winChance ?? opening, teams, isOver);
-
-    const renderStep = (from: Play, step: -1 | 1): ReactElement => {
-        const to = plays[plays.indexOf(from) + step];
-        return (
-            <Tappable disabled={!to} onPress={() => to && onPick(to)} style={[styles.step, step === 1 && styles.forward]}>
-                <Icon name={step === 1 ? 'chevronRight' : 'chevronLeft'} size={16} color={palette.accent} />
-                <Label size={13} weight="semibold" color={palette.accent}>
-                    {t(step === 1 ? 'live.nextPlay' : 'live.previousPlay')}
-                </Label>
-            </Tappable>
-        );
-    };
 
     return (
         <Panel style={styles.panel}>
@@ -52,51 +40,40 @@ function ChancePanel({ opening, plays, picked, narrator, onPick, ...game }: Chan
                 </View>
             )}
             <View testID="win-chance" style={styles.chance}>
-                <View style={styles.figures}>
+                <View style={styles.heading}>
                     <Eyebrow>{t('live.chance.title')}</Eyebrow>
-                    <Label size={17} weight="bold">
-                        {likeliest}
-                    </Label>
-                    {next && (
-                        <Label size={12} muted>
-                            {next}
-                        </Label>
-                    )}
-                </View>
-                <View style={styles.graph}>
-                    <ChanceGraph
-                        {...game}
-                        teams={teams}
-                        opening={opening}
-                        plays={plays}
-                        current={play}
-                        height={MIN_TARGET}
-                        onPick={onPick}
-                    />
-                    <Label size={11} muted align="right">
+                    <Label size={11} muted>
                         {t('live.chance.caveat')}
                     </Label>
                 </View>
-            </View>
-            {picked && (
-                <View style={styles.steps}>
-                    {renderStep(picked, -1)}
-                    {renderStep(picked, 1)}
+                <View style={styles.figuresAndGraph}>
+                    <View style={styles.figures}>
+                        <Label size={17} weight="bold">
+                            {likeliest}
+                        </Label>
+                        {next && (
+                            <Label size={12} muted>
+                                {next}
+                            </Label>
+                        )}
+                    </View>
+                    <View style={styles.graph}>
+                        <ChanceGraph {...game} {...{ teams, opening, plays, onPick }} current={play} height={MIN_TARGET} />
+                    </View>
                 </View>
-            )}
+            </View>
         </Panel>
     );
 }
 
 const styles = StyleSheet.create({
-    panel: { paddingHorizontal: space.tight, paddingTop: space.md, paddingBottom: space.xs, gap: space.md },
-    play: { flexDirection: 'row', borderBottomWidth: 1, paddingBottom: space.md },
-    chance: { flexDirection: 'row', gap: space.md },
-    figures: { width: '39%' },
-    graph: { flex: 1, gap: space.xs },
-    steps: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -space.md },
-    step: { minHeight: MIN_TARGET, flexDirection: 'row', alignItems: 'center', gap: 2 },
-    forward: { flexDirection: 'row-reverse' },
+    panel: { paddingHorizontal: space.tight, paddingVertical: space.md, gap: space.sm },
+    play: { flexDirection: 'row', borderBottomWidth: 1, paddingBottom: space.sm },
+    chance: { gap: space.xs },
+    heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+    figuresAndGraph: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+    figures: { width: '42%' },
+    graph: { flex: 1 },
 });
 
 export default memo(ChancePanel);

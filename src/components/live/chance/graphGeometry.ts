@@ -32,9 +32,9 @@ export function graphPoints(game: GraphedGame, opening: WinChance, plays: Play[]
             play,
         }));
     });
-    // A game that is called ends on no play.
-    const end =
-        game.status === 'final' && game.winChance ? [{ x: points.at(-1)?.x ?? 0, y: 100 * homeShareOf(game.winChance) }] : [];
+    // A game that is called ends on no play, and one that needs no last half ends short of the edge.
+    const result = game.status === 'final' && game.winChance;
+    const end = result ? [points.at(-1)?.x ?? 0, 100].map((x) => ({ x, y: 100 * homeShareOf(result) })) : [];
     return [{ x: 0, y: 100 * homeShareOf(opening) }, ...points, ...end];
 }
 

@@ -18,7 +18,7 @@ export default function HotBatters({ scored, hot }: { scored: ScoredGame; hot: P
                         player={playerIn(scored, player.id) ?? player}
                         statRole="batting"
                     >
-                        <StatText line="form" title={t('preview.lastGames', { games })} values={values} muted />
+                        <StatText line="form" title={t('preview.lastGames', { games })} figures={{ values }} muted />
                     </PlayerLine>
                 ))}
         </Section>

@@ -36,10 +36,8 @@ export default function Series({ scored, series }: { scored: ScoredGame; series:
                     {dates.shortDay(date)}
                 </Label>
                 <Label size={13} weight="bold">{`${score[left]}–${score[right]}`}</Label>
-                <Label size={11} weight="semibold" muted>
-                    {winner
-                        ? t('preview.wonBy', { team: names.mark(teamOn(scored, winner)) ?? teamOn(scored, winner).letter })
-                        : t('common.outcome.tie')}
+                <Label size={11} weight="semibold" muted numberOfLines={1}>
+                    {winner ? t('preview.wonBy', { team: teamOn(scored, winner).letter }) : t('common.outcome.tie')}
                 </Label>
             </Tappable>
         );

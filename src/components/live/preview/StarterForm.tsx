@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
+import { Milestones } from '@/components/players';
 import { DecisionTag, Section } from '@/components/statLines';
-import { otherSide, playerIn, teamOn, type ScoredGame, type Side } from '@/domain';
+import { followsRegularSeason, otherSide, playerIn, teamOn, type ScoredGame, type Side } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { dates, names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
@@ -36,13 +37,17 @@ export default function StarterForm({ scored, side, playerId }: StarterFormProps
         >
             <PlayerLine team={teamOn(scored, side)} player={playerIn(scored, playerId)} statRole="pitching">
                 <SeasonText scored={scored} playerId={playerId} line="starter" />
+                {followsRegularSeason(scored.game) && (
+                    <SeasonText scored={scored} playerId={playerId} line="starter" scope="regular" />
+                )}
             </PlayerLine>
+            <Milestones scored={scored} playerId={playerId} role="pitching" />
             {versus && Boolean(versus.values.g) && (
                 <View accessible style={row}>
                     <Label size={12} weight="bold">
                         {t('preview.versus', { team: names.team(opponent) })}
                     </Label>
-                    <StatText line="versus" values={versus.values} note={versus.partial && t('preview.onRecord')} />
+                    <StatText line="versus" figures={versus} note={versus.partial && t('preview.onRecord')} />
                 </View>
             )}
             {outings.map(({ key, date, opponent: faced, values }) => (
@@ -53,7 +58,7 @@ export default function StarterForm({ scored, side, playerId }: StarterFormProps
                         </Label>
                         <DecisionTag counts={values} />
                     </View>
-                    <StatText line="outing" values={values} />
+                    <StatText line="outing" figures={{ values }} />
                 </View>
             ))}
         </Section>

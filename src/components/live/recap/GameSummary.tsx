@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HomeRuns } from '@/components/boxScore';
-import { Label, LineScore, Panel } from '@/components/common';
+import { Eyebrow, Label, LineScore, Panel } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import { DecisionTag } from '@/components/statLines';
 import { outcomeFor, playerIn, type ScoredGame } from '@/domain';
@@ -9,6 +9,7 @@ import { t } from '@/locales';
 import { space } from '@/styles';
 import Moments from '../Moments';
 import SeasonText from '../SeasonText';
+import { dayAndParkText, eventText } from '../whenAndWhere';
 import BareScore from './BareScore';
 
 const DECISIONS = [
@@ -26,6 +27,12 @@ export default function GameSummary({ scored }: { scored: ScoredGame }): ReactEl
     });
     return (
         <Panel testID="game-summary" style={styles.panel}>
+            <View style={styles.occasion}>
+                {eventText(game) !== '' && <Eyebrow>{eventText(game)}</Eyebrow>}
+                <Label size={11} muted>
+                    {dayAndParkText(game)}
+                </Label>
+            </View>
             {game.lineScore.away.innings.length > 0 ? <LineScore game={game} teams={teams} /> : <BareScore scored={scored} />}
             <Moments scored={scored} />
             {outcomeFor(game, 'home') === 'tie' && <Label weight="semibold">{t('live.tie')}</Label>}
@@ -54,6 +61,7 @@ export default function GameSummary({ scored }: { scored: ScoredGame }): ReactEl
 
 const styles = StyleSheet.create({
     panel: { padding: space.tight, gap: space.md },
+    occasion: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
     decisions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.md },
     decision: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -16,15 +16,15 @@ export default function Performances({ scored, title, testID, lines }: Performan
     if (lines.length === 0) return null;
     return (
         <Section title={title} testID={testID}>
-            {lines.map(({ playerId, side, role, values }) => (
+            {lines.map(({ playerId, side, role, ...figures }) => (
                 <PlayerLine
                     key={`${role} ${side} ${playerId}`}
                     team={teamOn(scored, side)}
                     player={playerIn(scored, playerId)}
                     statRole={role}
-                    tag={<DecisionTag counts={values} />}
+                    tag={<DecisionTag counts={figures.values} />}
                 >
-                    <StatText line={role === 'pitching' ? 'wholeOuting' : 'day'} values={values} muted />
+                    <StatText line={role === 'pitching' ? 'wholeOuting' : 'day'} figures={figures} muted />
                 </PlayerLine>
             ))}
         </Section>
