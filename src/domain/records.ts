@@ -21,10 +21,16 @@ export const numberEvents = (bodies: EventBody[]): GameEvent[] =>
 const resumesPlay = (event: GameEvent): boolean =>
     event.kind === 'status' ? event.status === 'live' : ['pitch', 'call', 'result', 'running'].includes(event.kind);
 
-/** Whether the log has gone on from where it was, and not merely been corrected or sent for the first time. */
-function hasPlayedOn(before: GameEvent[] = [], after: GameEvent[] = []): boolean {
+/** A report of a suspension or a postponement holds only until play goes on. */
+const isHalted = ({ report }: GameRecord): boolean => report?.status === 'suspended' || report?.status === 'postponed';
+
+/** Whether the log has gone on since the report, and not merely been corrected. */
+function hasPlayedOn({ report, events: before = [] }: GameRecord, after: GameEvent[] = []): boolean {
     const [last, latest] = [before.findLast(resumesPlay), after.findLast(resumesPlay)];
-    return !!last && !!latest && latest.order > last.order && !before.some(({ id }) => id === latest.id);
+    if (!latest) return false;
+    // A suspended game's log that comes for the first time holds the plays from before the suspension.
+    if (!last) return before.length > 0 || report?.status === 'postponed';
+    return latest.order > last.order && !before.some(({ id }) => id === latest.id);
 }
 
 /** Lines that are added replace those of the same players, and the rest stay. */
@@ -47,8 +53,8 @@ export function mergeUpdate(record: GameRecord, update: GameUpdate): GameRecord 
         for (const id of update.withdraw ?? []) byId.delete(id);
         merged.events = inOrderOfPlay([...byId.values()]);
     }
-    // A report has no place in the log, so only here is it known that play came after its suspension.
-    if (!update.report && record.report?.status === 'suspended' && hasPlayedOn(record.events, merged.events)) {
+    // A report has no place in the log, so only here is it known that play came after it.
+    if (!update.report && record.report && isHalted(record) && hasPlayedOn(record, merged.events)) {
         const { note: _note, ...report } = record.report;
         merged.report = { ...report, status: 'live' };
     }
@@ -65,8 +71,8 @@ export function changeBetween(before: GameRecord, after: GameRecord): GameUpdate
     for (const { id } of after.events ?? []) gone.delete(id);
     if (put.length > 0) change.put = put;
     if (gone.size > 0) change.withdraw = [...gone.keys()];
-    // Said again, or the new plays would lift it.
-    if (change.put && after.report?.status === 'suspended') change.report = after.report;
+    // The report is repeated, or `mergeUpdate` would take the new plays for a resumption.
+    if (change.put && isHalted(after)) change.report = after.report;
     return Object.keys(change).length > 1 ? change : null;
 }
 

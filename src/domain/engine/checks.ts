@@ -36,11 +36,6 @@ export function demandKnown(state: GameState, playerId: string): void {
     demand(state.players.has(playerId), 'unknown_player', `${playerId} is not among the game's players`, playerId);
 }
 
-/** For a rule that a released engine did not have. It refuses a new event, while a stored one is still scored as it was. */
-export function objectUnless(state: GameState, condition: unknown, code: RefusalCode, reason: string): void {
-    demand(condition || state.isLenient, code, reason);
-}
-
 export function demandPlayer(state: GameState, side: Side, playerId: string): void {
     demandKnown(state, playerId);
     const reason = `${playerId} does not play for the ${side} team. A man who plays for both is listed in \`players\` once for each`;

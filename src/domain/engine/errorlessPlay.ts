@@ -40,6 +40,10 @@ function scoresFromSecond(play: EventOf<'result'>, advance: Advance, advances: A
     return play.result === 'single' && advance.from === 2 && !isInfieldHit && advances.some(tookExtraBase);
 }
 
+/** Rule 9.04(a): a man on third ordinarily scores on a ground ball, unless the play was at the plate. */
+const scoresFromThird = ({ ball, errors }: EventOf<'result'>): boolean =>
+    ball?.path !== 'fly' && ball?.path !== 'line' && !errors?.includes('C');
+
 /** Rule 9.16(f): where it is in doubt how far a runner would have gone, the pitcher has the benefit. */
 function basesWithoutMisplay(play: Play, advance: Advance, advances: Advance[]): number {
     if (play.kind === 'running') return advance.steals || basesAssured(play);
@@ -49,7 +53,7 @@ function basesWithoutMisplay(play: Play, advance: Advance, advances: Advance[]):
     if (play.result === 'strikeout') return advance.steals ?? 0;
     // Had the catch let a man score, it would be a sacrifice fly.
     if (CATCHES.includes(play.result)) return 0;
-    if (play.result === 'error') return Number(advance.from < 3 && isForced(advance, advances));
+    if (play.result === 'error') return Number(advance.from === 3 ? scoresFromThird(play) : isForced(advance, advances));
     return 1;
 }
 

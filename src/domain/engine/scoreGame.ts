@@ -14,7 +14,7 @@ function refuse(fault: ImpossiblePlay): void {
     throw fault;
 }
 
-/** For a record that a server has accepted, perhaps with an earlier and less strict engine. It always scores. */
+/** For a record that a server has already accepted. It never throws: an event that the engine now refuses is skipped. */
 export const scoreStoredGame = (record: HeadedRecord): ScoredGame => scoreGame(record, () => {});
 
 /** Folds a game's record into everything that a fan sees. Throws `ImpossiblePlay`, unless `onFault` lets the event pass. */
@@ -24,7 +24,7 @@ export function scoreGame(record: HeadedRecord, onFault: (fault: ImpossiblePlay)
     // The record's own list comes too, since it has a man who plays for both sides once for each.
     const scorer = new Scorer(header, [...(record.players ?? []), ...players], record.id);
     for (const event of inOrderOfPlay(record.events ?? [])) {
-        const fault = scorer.applyStored(event);
+        const fault = scorer.offer(event);
         if (fault) onFault(fault);
     }
 

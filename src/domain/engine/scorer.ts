@@ -55,21 +55,7 @@ export class Scorer {
         }
     }
 
-    /** For an event that an earlier engine accepted. Gives today's objection, if any, and skips only what cannot be applied. */
-    applyStored(event: GameEvent): ImpossiblePlay | null {
-        try {
-            this.apply(event);
-            return null;
-        } catch (fault) {
-            if (!(fault instanceof ImpossiblePlay)) throw fault;
-            Object.assign(this.state, { isLenient: true });
-            this.offer(event);
-            Object.assign(this.state, { isLenient: false });
-            return fault;
-        }
-    }
-
-    /** Applies a possible event. Of an impossible one it gives the refusal instead. */
+    /** Like `apply`, but returns the refusal instead of throwing it. */
     offer(event: GameEvent): ImpossiblePlay | null {
         try {
             this.apply(event);

@@ -20,7 +20,7 @@ export interface Run {
     from: 0 | Base;
     playerId: string;
     pitcherId: string;
-    /** The engine's own judgment can still turn to earned until the half ends. */
+    /** Unless it is stated, a later play of the half may still make it true. */
     isEarned: boolean;
     /** The feed or the rules have settled `isEarned`. */
     isStated: boolean;
@@ -83,8 +83,6 @@ export interface OpenAppearance {
 }
 
 export interface GameState {
-    /** Set while a stored event is applied in spite of `objectUnless`. */
-    isLenient?: boolean;
     gameId: string;
     header: Header;
     players: ReadonlyMap<string, Player>;

@@ -1,4 +1,4 @@
-import { isCalledOff, isUpcoming } from '../games';
+import { isCalledOff, isUnderWay, isUpcoming } from '../games';
 import type { Decisions, Wording } from '../schemas/basics.schema';
 import type { Game } from '../schemas/document.schema';
 import type { Report } from '../schemas/feed.schema';
@@ -48,7 +48,9 @@ function reportedInnings(official: Report, { header }: GameState): Verdict['repo
 
 export function verdictOf(state: GameState, report: Report | undefined): Verdict {
     const logIsSilent = state.plays === 0 && isUpcoming(state);
-    const overrules = report && (['final', 'cancelled'].includes(report.status) || (logIsSilent && !isUpcoming(report)));
+    const isRainedOff = report?.status === 'postponed' && isUnderWay(state);
+    const overrules =
+        report && (['final', 'cancelled'].includes(report.status) || isRainedOff || (logIsSilent && !isUpcoming(report)));
     const official = overrules ? report : undefined;
     // The log still has the score and the situation in which play stopped.
     const suspension = report?.status === 'suspended' && state.status === 'live' ? report : undefined;

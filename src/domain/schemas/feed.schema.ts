@@ -131,7 +131,7 @@ const reportSchema = z
     .meta({
         id: 'Report',
         description:
-            'The official state and score. A final or a no-game here overrules the log; a suspension does until play goes on.',
+            'The official state and score. A final or a no-game here overrules the log; a suspension or postponement does until play goes on.',
     });
 
 const playerLineFields = { playerId: idSchema, batting: battingSchema.optional(), pitching: pitchingSchema.optional() };

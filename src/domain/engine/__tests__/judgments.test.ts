@@ -37,10 +37,18 @@ describe('earned runs that the feed leaves unjudged', () => {
         ],
         ['leave out a batter whose foul fly was dropped', 0, (book) => book.run('error', '', { errors: ['C'] }).homeRuns(1)],
         ['leave out a run that needed a passed ball', 0, (book) => book.play('triple').run('passed_ball', '3-H').outs(3)],
+        ['count a run on a wild ball four', 1, (book) => book.play('triple').play('walk', '3-H')],
         [
-            'take that run in once a hit would have scored it',
+            'count a man who stole third on ball four, and scored on a fly',
             1,
-            (book) => book.play('triple').run('passed_ball', '3-H').play('single'),
+            (book) => book.play('double').play('walk', '2-3').play('sacrifice_fly', '3-H'),
+        ],
+        ['count a man who scores from third on a fumbled ground ball', 1, (book) => book.play('triple').play('error', '3-H', E6)],
+        ['leave him out with two away', 0, (book) => book.outs(2).play('triple').play('error', '3-H', E6)],
+        [
+            'leave out a run that a walk forces in only because of an error',
+            0,
+            (book) => book.play('walk').play('walk').play('error', '2-3 1-2', E6).play('walk'),
         ],
         [
             'give the pitcher the doubt over a base taken on an error',
@@ -63,6 +71,13 @@ describe('earned runs that the feed leaves unjudged', () => {
         ],
     ])('%s', (_title, expected, write) => {
         expect(earnedRuns(write(scorebook()))).toEqual([expected]);
+    });
+
+    it.each([
+        ['mlb', 1],
+        ['pro', 0],
+    ])('in a game of genre %s, number %i when a hit would have scored the run that a passed ball let in', (genre, expected) => {
+        expect(earnedRuns(scorebook({ genre }).play('triple').run('passed_ball', '3-H').play('single'))).toEqual([expected]);
     });
 
     it('give a reliever no benefit from an out that was missed before he came in', () => {
@@ -90,7 +105,9 @@ describe('runs batted in that the feed leaves unjudged', () => {
         ['a hit', 2, () => loaded().play('single', '3-H 2-H 1-2')],
         ['a ground out', 1, () => loaded().play('ground_out', '3-H 2-3 1-2')],
         ['a grounded double play', 0, () => loaded().play('double_play', '3-H 2-3 1-x')],
-        ['an error', 0, () => loaded().play('error', '3-H 2-3 1-2', E6)],
+        ['a fumbled ground ball', 1, () => loaded().play('error', '3-H 2-H 1-2', E6)],
+        ['a fumbled ground ball with two out', 0, () => loaded().outs(2).play('error', '3-H 2-3 1-2', E6)],
+        ['a dropped pop-up', 0, () => loaded().play('error', '3-H 2-3 1-2', { ...E6, ball: { path: 'fly' } })],
         ['a hit that an error lengthens', 2, () => loaded().play('single', '3-H 2-H 1-H B-3', { errors: ['RF'] })],
         ['a catch and a wild throw', 0, () => loaded().play('line_out', '3-H', E6)],
         ['a walk that forces a run in', 1, () => loaded().play('walk', '3-H 2-H')],

@@ -98,6 +98,19 @@ describe('any game', () => {
         fc.assert(property, RUNS);
     });
 
+    it('has only earned runs in a half with no error, passed ball, interference or placed runner', () => {
+        const isMisplay = ({ kind, result, play, errors }) =>
+            errors || ['error', 'passed_ball', 'interference', 'placed_runner'].includes(result ?? play ?? kind);
+        const property = fc.property(games, (book) => {
+            const { log } = book.state;
+            const misplayed = new Set(log.filter(isMisplay).map(({ inning, half }) => half + inning));
+            const clean = new Set(log.filter(({ inning, half }) => !misplayed.has(half + inning)).map(({ id }) => id));
+            const plays = withJudgments(withoutJudgments(book.record())).filter(({ id }) => clean.has(id));
+            expect(plays.filter(({ moves }) => moves?.some(({ earned }) => earned === false))).toEqual([]);
+        });
+        fc.assert(property, RUNS);
+    });
+
     it('leaves each runner on a base of his own', () => {
         const property = fc.property(games, (book) => {
             for (const { moves = [], outs } of book.state.log) {

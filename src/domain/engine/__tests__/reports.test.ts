@@ -60,10 +60,31 @@ describe('a suspension reported for a game with plays', () => {
         expect(scoreGame(resumed).game).toMatchObject({ status: 'live', stoppage: null });
     });
 
+    it('ends with the first pitch, when it came before any', () => {
+        const book = scorebook();
+        const stopped = { ...book.record(), report };
+        expect(scoreGame(mergeUpdate(stopped, book.pitches('B').record())).game.status).toBe('live');
+    });
+
     it('holds over late plays that come with it, also once they are stored', () => {
         const book = scorebook().pitches('B');
         const before = { ...book.record(), report };
         const after = mergeUpdate(before, { ...book.pitches('B').record(), report });
         expect(scoreGame(mergeUpdate(before, changeBetween(before, after))).game.status).toBe('suspended');
+    });
+});
+
+describe('a postponement that is reported', () => {
+    const report = { status: 'postponed' };
+    const played = scorebook().homeRuns(1).record();
+
+    it('calls off a game with plays', () => {
+        const { game, batting } = scoreGame(mergeUpdate(played, { id: played.id, report }));
+        expect([game.status, game.awayScore, batting]).toEqual(['postponed', null, []]);
+    });
+
+    it('gives way to the plays that come after it', () => {
+        const { game } = scoreGame(mergeUpdate({ id: played.id, header: played.header, report }, played));
+        expect([game.status, game.awayScore]).toEqual(['live', 1]);
     });
 });
