@@ -70,6 +70,12 @@ it.each<[string, string, Scorebook]>([
         trailing().halves(16).outs(1).play('walk').homeRuns(1),
     ],
     ['Morioka walks with the bases loaded. Fujii scores.', '森岡、先制押し出し四球！', loaded().play('walk', 'B-1 1-2 2-3 3-H')],
+    [
+        "Sano grounds into a fielder's choice to short. Fujii is out.",
+        '佐野、ショートゴロ。藤井はアウト',
+        scorebook().play('double').play('fielders_choice', '2-x', to('SS')),
+    ],
+    ['Fujii is out on the bases.', '藤井は走塁死', onFirst().run('other', '1-x')],
     ['Fujii is caught stealing.', '藤井は盗塁失敗', onFirst().run('caught_stealing', '1-x')],
     ['Pitching change: Koga replaces Kitano', '投手交代：北野 → 古賀', onFirst().substitute('home', 'pitcher', 'p2')],
     ['Rain delay', '降雨のため中断', onFirst().status('suspended', { note: { en: 'Rain delay', ja: '降雨のため中断' } })],

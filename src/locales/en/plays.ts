@@ -138,6 +138,7 @@ export default {
         triple_play: 'hits into a triple play{{toward}}',
         force_out: 'grounds into a force out{{toward}}',
         fielders_choice: "reaches on a fielder's choice",
+        fielders_choice_out: "grounds into a fielder's choice{{toward}}",
         error: 'reaches on {{error}}',
     },
     /** For a play that drives in runs. Japanese counts them in its name. */
@@ -149,7 +150,8 @@ export default {
         walk: 'walks with the bases loaded',
         hit_by_pitch: 'is hit by a pitch with the bases loaded',
     },
-    runs: { '1': 'RBI', '2': 'two-run', '3': 'three-run', '4': 'four-run' },
+    runs: { '1': '', '2': 'two-run', '3': 'three-run', '4': 'four-run' },
+    oneRunHit: 'RBI',
     homer: { '1': 'solo home run', '2': 'two-run homer', '3': 'three-run homer', '4': 'grand slam' },
     swing: {
         opening: '',
@@ -168,9 +170,9 @@ export default {
         comeback_walk_off: ' to win it',
     },
     headline: {
-        single: '{{runs}} single by {{batter}}',
-        double: '{{runs}} double by {{batter}}',
-        triple: '{{runs}} triple by {{batter}}',
+        single: '{{runs}}{{oneRun}} single by {{batter}}',
+        double: '{{runs}}{{oneRun}} double by {{batter}}',
+        triple: '{{runs}}{{oneRun}} triple by {{batter}}',
         home_run: '{{homer}} by {{batter}}',
         walk: 'bases-loaded walk to {{batter}}',
         hit_by_pitch: '{{batter}} hit with the bases loaded',
@@ -211,6 +213,7 @@ export default {
         out: '{{runner}} is out',
         forced: '{{runner}} is out at {{base}}',
         steals: { '2': '{{runner}} steals second', '3': '{{runner}} steals third' },
+        thrownOut: '{{runner}} is out on the bases',
         caught: '{{runner}} is caught stealing',
         pickedOff: '{{runner}} is picked off {{base}}',
     },

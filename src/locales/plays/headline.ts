@@ -11,7 +11,8 @@ const CAUSES = [
 /** A scoring play in the few words of an alert: "two-run triple by Morishita", 森下が2点三塁打. */
 export function headlineOf(t: TFunction, { runs, rbi, cause }: AlertScoring, batter: string): string {
     const feat = BATTERS_OWN.find((each) => each === cause);
-    if (feat && rbi > 0) return t(`plays.headline.${feat}`, { ...countWords(t, rbi), batter });
+    if (feat && rbi > 0)
+        return t(`plays.headline.${feat}`, { ...countWords(t, rbi), batter, oneRun: rbi === 1 ? t('plays.oneRunHit') : '' });
     const known = CAUSES.find((each) => each === cause);
     return t('plays.headline.runs', { count: runs, cause: known ? t(`plays.cause.${known}`) : '' });
 }

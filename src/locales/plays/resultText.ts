@@ -91,9 +91,11 @@ export function describeResult(voice: Voice, entry: Result, omitBatter: boolean)
     const phrase = phraseOf(result, entry);
     const runPhrase = rbi > 0 ? RUN_PHRASES.find((each) => each === phrase) : undefined;
     const words = { ...direction(t, result, ball), error: errorWords(t, errors[0] ?? ball?.position, ball) };
+    // Japanese calls it a fielder's choice only when everyone is safe.
+    const isRunnerRetired = result === 'fielders_choice' && moves.some(({ to }) => to === 'out');
     const play = runPhrase
         ? t(`plays.runResult.${runPhrase}`, { ...words, ...runWords(t, entry) })
-        : t(`plays.result.${phrase}`, words);
+        : t(`plays.result.${isRunnerRetired ? 'fielders_choice_out' : phrase}`, words);
     const lead = {
         text: t(`plays.lead.${omitBatter ? 'unnamed' : 'named'}`, { batter: nameOf(entry.batterId), play }),
         isRun: !!runPhrase,
@@ -108,7 +110,7 @@ export function describeResult(voice: Voice, entry: Result, omitBatter: boolean)
         ...(result === 'home_run' ? [] : describeRuns(voice, 'battedIn', battedIn, others.length > 0 ? undefined : swing)),
         ...describeErrors(t, errors.slice(result === 'error' ? 1 : 0)),
         ...describeRuns(voice, 'scores', others, swing),
-        // Nobody cares either where the others stood when the game ended.
+        // After a walk-off, the other runners' moves are left out.
         ...(swing?.endsWith('walk_off') ? [] : describeMoves(voice, told, entry)),
     ];
 }

@@ -45,6 +45,7 @@ function describeRunner({ t, nameOf }: Voice, { play, errors }: EntryOf<'running
     if (from === 0) return null;
     if (to === 'out') {
         if (play === 'pickoff') return t('plays.move.pickedOff', { runner, base: t(`plays.base.${from}`) });
+        if (play === 'other') return t('plays.move.thrownOut', { runner });
         return play === 'caught_stealing' ? t('plays.move.caught', { runner }) : null;
     }
     return play === 'steal' && !errors?.length && to === from + 1 && to !== 4
