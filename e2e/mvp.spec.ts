@@ -67,7 +67,7 @@ test('a vote that comes too late says that it was not counted, above the results
 test("a gateway's 200 is no sign-in, and a saved vote shows although every later read fails", async ({ page, server }) => {
     await openVote(page, server, 1);
     await page.getByRole('radio').first().click();
-    await page.route(/auth\/anonymous/, (route) => route.fulfill({ json: { ok: true } }), { times: 1 });
+    await page.route(/auth\/anonymous/, (route) => route.fulfill({ json: { token: 'request-7' } }), { times: 1 });
     await button(page, 'Sign in anonymously to vote').click();
     await expect(page.getByText("Your vote couldn't be sent.")).toBeVisible();
 
@@ -127,7 +127,7 @@ test('the vote opens after a 3-3 tie, and a starter who batted on after being re
 
 for (const [kind, body] of [
     ['is not JSON', '<h1>Wi-Fi sign-in</h1>'],
-    ['breaks the screen', '{"status":"closed","results":1}'],
+    ['breaks the screen', '{"status":"closed","results":[null],"myVote":null}'],
 ]) {
     test(`Retry recovers at once from a reply that ${kind}`, async ({ page, server }) => {
         await page.route(/games\/test-1\/mvp/, (route) => route.fulfill({ body }), { times: 1 });

@@ -4,8 +4,8 @@ import type { Settings } from '@/db';
 import { callBackend, type ApiProblem } from '@/services';
 
 interface ApiRequest extends AxiosRequestConfig {
-    /** A field that the backend's reply always has. A gateway's own 200 lacks it, and counts as a failure. */
-    expects?: string;
+    /** Recognises the backend's reply. Any other, such as a gateway's own 200, counts as a failure. */
+    expects?: (reply: Record<string, unknown>) => boolean;
 }
 
 /**
@@ -16,7 +16,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiProblem> = async ({ expects
     const { delay } = (getState() as { preferences: Settings }).preferences;
     const params = type === 'query' ? { delay, ...request.params } : request.params;
     const reply = await callBackend<Record<string, unknown> | null>({ ...request, signal, params });
-    return expects && !reply.error && !reply.data?.[expects] ? { error: { kind: 'unreachable' } } : reply;
+    return expects && !reply.error && !expects(reply.data ?? {}) ? { error: { kind: 'unreachable' } } : reply;
 };
 
 /** Each topic adds its calls with `injectEndpoints`. A call is an axios request, and its error an `ApiProblem`. */

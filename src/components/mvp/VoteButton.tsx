@@ -27,6 +27,6 @@ export default function VoteButton({ gameId, choice, onVoted, onTooLate }: VoteB
     }
 
     if (!isSignedIn && !choice) return <SignInButton label={t('mvp.signIn')} />;
-    const label = t(isSignedIn ? 'mvp.submit' : 'mvp.signIn');
+    const label = t(isSignedIn ? 'mvp.submit' : 'mvp.signInAndVote');
     return <SendButton label={label} failure={t('mvp.failed')} mutation={mutation} disabled={!choice} onSend={handleSend} />;
 }

@@ -2,6 +2,7 @@ export default {
     title: 'MVP Vote',
     prompt: 'Choose one player. You can change your vote until 30 minutes after the game ends.',
     signIn: 'Sign in anonymously to vote',
+    signInAndVote: 'Sign in anonymously to vote',
     submit: 'Submit',
     saved: 'Your vote is saved.',
     failed: "Your vote couldn't be sent. Try again.",

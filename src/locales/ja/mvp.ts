@@ -3,7 +3,8 @@ import type en from '../en/mvp';
 export default {
     title: 'MVP投票',
     prompt: '選手を1人選んでください。試合終了の30分後まで変更できます。',
-    signIn: '匿名でログインして投票',
+    signIn: '匿名でログイン',
+    signInAndVote: '匿名でログインして投票',
     submit: '投票する',
     saved: '投票を受け付けました。',
     failed: '投票を送信できませんでした。もう一度お試しください。',

@@ -2,6 +2,8 @@ import { readInstallId } from '@/db';
 import { api } from '../api';
 import { keepToken } from './accountSlice';
 
+const JWT = /^[\w-]+\.[\w-]+\.[\w-]+$/;
+
 export const accountApi = api.injectEndpoints({
     endpoints: (build) => ({
         signIn: build.mutation<null, void>({
@@ -9,7 +11,7 @@ export const accountApi = api.injectEndpoints({
                 const { data, error } = await send({
                     method: 'POST',
                     url: '/auth/anonymous',
-                    expects: 'token',
+                    expects: ({ token }) => JWT.test(String(token)),
                     data: { installId: await readInstallId() },
                 });
                 if (error) return { error };

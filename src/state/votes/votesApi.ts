@@ -11,10 +11,12 @@ export const COUNTED_LIVE = { ...KEPT_FRESH, pollingInterval: 15_000 };
 const isTooLate = (problem: ApiProblem): boolean =>
     problem.kind === 'refused' && problem.status === 403 && problem.code !== 'game_not_final';
 
+const isPoll = (reply: Record<string, unknown>): boolean => Array.isArray(reply.results) && 'myVote' in reply;
+
 const pollApi = api.injectEndpoints({
     endpoints: (build) => ({
         mvpPoll: build.query<MvpPoll, string>({
-            query: (gameId) => ({ url: `${gamePath(gameId)}/mvp`, expects: 'results' }),
+            query: (gameId) => ({ url: `${gamePath(gameId)}/mvp`, expects: isPoll }),
             providesTags: ['Vote', 'User'],
         }),
     }),
@@ -24,7 +26,7 @@ export const votesApi = pollApi.injectEndpoints({
     endpoints: (build) => ({
         voteForMvp: build.mutation<'saved' | 'too_late', { gameId: string; playerId: string }>({
             async queryFn({ gameId, playerId }, { dispatch, getState }, _options, send) {
-                const request = { method: 'POST', url: `${gamePath(gameId)}/mvp`, data: { playerId }, expects: 'results' };
+                const request = { method: 'POST', url: `${gamePath(gameId)}/mvp`, data: { playerId }, expects: isPoll };
                 let reply = (getState() as RootState).account.token === null ? undefined : await send(request);
                 // A token that is missing, or that the server no longer accepts, is replaced, once.
                 if (!reply || (reply.error?.kind === 'refused' && reply.error.status === 401)) {
