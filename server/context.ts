@@ -109,6 +109,8 @@ export interface Feature {
      * games of a long batch a few at a time, in the batches that follow.
      */
     derivedTables?: TableName[];
+    /** Work that the clock brings. It runs at the start, and then every minute. A failure is logged. */
+    everyMinute?(): Promise<void>;
     /** Tables with a `game_id`, whose rows go when their game is removed. */
     gameTables?: TableName[];
     /** The columns that a delay compares with the clock. Times in them that lie ahead of it are pulled back. */

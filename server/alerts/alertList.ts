@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { ALERT_LIFE_MS, topicOf, type AlertList, type Delay } from '@/domain';
 import type { ServerContext, Timed } from '../context';
 
@@ -51,7 +51,7 @@ async function readRecent({ db, clock }: ServerContext, delay: Delay): Promise<R
     };
 }
 
-/** Cuts each fan's list from the recent alerts. One new alert has every watched list read again, and they share one query. */
+/** Filters the recent alerts for each fan. */
 export class AlertLists {
     private readonly nextReads = new Map<Delay, Promise<RecentAlerts>>();
 
@@ -72,11 +72,11 @@ export class AlertLists {
         return { value: { epoch: this.context.epoch, revision, cursor, alerts }, expiresAt: recent.expiresAt };
     }
 
-    /** It begins after everyone who shares it has asked, so it is never too old for one of them. */
+    /** Callers in one pass of the event loop share a query. It starts after the last of them, so none gets stale rows. */
     private nextRead(delay: Delay): Promise<RecentAlerts> {
         const read =
             this.nextReads.get(delay) ??
-            nextTurn().then(() => {
+            yieldToEventLoop().then(() => {
                 this.nextReads.delete(delay);
                 return readRecent(this.context, delay);
             });

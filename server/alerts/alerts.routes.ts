@@ -1,13 +1,13 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { gameAlertsOf, isTeamItem, TOPICS, type Alert, type Notice } from '@/domain';
+import { gameAlertsOf, isCalledOff, isTeamItem, TOPICS, type Alert, type Notice } from '@/domain';
 import { noticeBatchSchema } from '@/domain/schemas';
 import type { Feature, ServerContext } from '../context';
 import { requireGames } from '../games/requireGames';
 import { delaySchema, parseInput } from '../http';
 import { AlertLists } from './alertList';
-import { storeAlerts } from './alerts.service';
-import { schoolDayAlerts } from './schoolDay.service';
+import { forgetAlerts, storeAlerts } from './alerts.service';
+import { morningSchedule, schoolDayAlerts } from './schoolDay.service';
 
 const topicsSchema = z
     .string()
@@ -46,8 +46,13 @@ export function alertsFeature(context: ServerContext): Feature {
         },
         arrivalTimes: [['alerts', 'created_at']],
         counters: [['alerts', async (db) => (await db.selectFrom('alerts_head').selectAll().executeTakeFirstOrThrow()).position]],
+        everyMinute: morningSchedule(context),
         async onGamesChanged(batch) {
             const { db, changes, now } = batch;
+            // A game that is called off may be played under the same id, even on the same day.
+            for (const { scored, previousGame } of changes) {
+                if (previousGame && !isCalledOff(previousGame) && isCalledOff(scored.game)) await forgetAlerts(db, scored.game.id);
+            }
             const alerts = changes.flatMap((change) => gameAlertsOf({ ...change, now }));
             await storeAlerts(db, [...alerts, ...(await schoolDayAlerts(batch))], now);
         },

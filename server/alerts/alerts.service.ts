@@ -1,4 +1,5 @@
-import { topicOf, type Alert } from '@/domain';
+import { sql } from 'kysely';
+import { alertIdPrefixOf, topicOf, type Alert } from '@/domain';
 import { rowChunks, selectIn, type Db } from '../db';
 
 /** Far longer than an alert is shown, since its row is what keeps it from being told twice. */
@@ -22,7 +23,8 @@ export async function storeAlerts(db: Db, alerts: Alert[], now: number): Promise
         position: first + index,
         topic: topicOf(alert.key, alert.teamId),
         created_at: now,
-        alert: JSON.stringify(alert),
+        // The position keeps it apart from an earlier alert that was forgotten.
+        alert: JSON.stringify({ ...alert, id: `${first + index}:${alert.id}` }),
     }));
     for (const chunk of rowChunks(rows)) {
         await db
@@ -34,5 +36,15 @@ export async function storeAlerts(db: Db, alerts: Alert[], now: number): Promise
     await db
         .deleteFrom('alerts')
         .where('created_at', '<', now - KEPT_MS)
+        .execute();
+}
+
+/** Frees the ids of a game's alerts, so that each can be told again. The alerts themselves stay in the list. */
+export async function forgetAlerts(db: Db, gameId: string): Promise<void> {
+    const prefix = alertIdPrefixOf(gameId);
+    await db
+        .updateTable('alerts')
+        .set((row) => ({ id: row.cast<string>('position', 'text') }))
+        .where(sql`substr(id, 1, ${sql.lit(prefix.length)})`, '=', prefix)
         .execute();
 }

@@ -1,4 +1,4 @@
-import { isCurrent, isSchoolGame, japanDate, japanMidnight, schoolDayAlertsOf, type Alert } from '@/domain';
+import { hasSameScore, isCurrent, isSchoolGame, japanDate, japanMidnight, schoolDayAlertsOf, type Alert } from '@/domain';
 import type { ChangedBatch, Listing, ServerContext } from '../context';
 import type { Db } from '../db';
 import { storeAlerts } from './alerts.service';
@@ -19,13 +19,14 @@ async function alertsOfDay(db: Db, date: string): Promise<Alert[]> {
     );
 }
 
-/** The day's alerts, if one of its high-school games has just been listed, or has changed its status. */
+/** The day's alerts, if one of its high-school games has just been listed, or has changed its status or its final score. */
 export async function schoolDayAlerts({ db, changes, now }: ChangedBatch): Promise<Alert[]> {
     const today = japanDate(now);
     const dates = changes.flatMap(({ scored: { game }, previousGame }) => {
-        if (!isSchoolGame(game) || (game.status === previousGame?.status && game.date === previousGame.date)) return [];
+        const isAsBefore = game.status === previousGame?.status && game.date === previousGame.date;
+        if (!isSchoolGame(game) || (isAsBefore && (game.status !== 'final' || hasSameScore(game, previousGame)))) return [];
         if (game.resumeDates.includes(today)) return [today];
-        // A game that goes on past midnight ends its own day.
+        // A game that goes on past midnight counts toward the day on which it began.
         return game.date === today || (game.date < today && previousGame?.status === 'live' && isCurrent(game, now))
             ? [game.date]
             : [];

@@ -1,7 +1,7 @@
 // Schemas are exported as types only: the app must not bundle zod. Import them from `@/domain/schemas`.
 export type * from './schemas';
-export { gameAlertsOf } from './alerts/gameAlerts';
-export { ALERT_LIFE_MS, isCurrent, isSeenToEnd } from './alerts/gameNews';
+export { alertIdPrefixOf, gameAlertsOf } from './alerts/gameAlerts';
+export { ALERT_LIFE_MS, hasSameScore, isCurrent, isSeenToEnd } from './alerts/gameNews';
 export * from './alerts/schoolDay';
 export * from './alerts/items';
 export * from './ballot';

@@ -3,10 +3,13 @@ const DAY_MS = 24 * HOUR_MS;
 // Japan has kept no summer time since 1951.
 const JAPAN_OFFSET_MS = 9 * HOUR_MS;
 
+const inJapan = (instant: string | number): string => new Date(new Date(instant).getTime() + JAPAN_OFFSET_MS).toISOString();
+
 /** The date in Japan at an instant, as YYYY-MM-DD. */
-export function japanDate(instant: string | number): string {
-    return new Date(new Date(instant).getTime() + JAPAN_OFFSET_MS).toISOString().slice(0, 10);
-}
+export const japanDate = (instant: string | number): string => inJapan(instant).slice(0, 10);
+
+/** The time in Japan at an instant, as HH:MM. */
+export const japanClock = (instant: string | number): string => inJapan(instant).slice(11, 16);
 
 /** The instant at which a date begins in Japan, in epoch milliseconds. */
 export function japanMidnight(date: string): number {

@@ -1,3 +1,6 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { AlertList, NotifKey } from '@/domain';
 import { scorebook } from '@/domain/testing';
 import { startTestServer, type TestServer } from '../../testing';
@@ -19,6 +22,13 @@ describe('a call that is overturned', () => {
         await server.feed(now().halves(17).homeRuns(1).record());
         await server.feed(now().halves(18).homeRuns(1).finish().record());
         expect(await scenes('fav_game_result')).toMatchObject([{ score: { away: 0, home: 1 } }, { score: { away: 1, home: 0 } }]);
+    });
+
+    it('gives the result again each time that a final score is corrected, even back to the first', async () => {
+        const { id, header } = scorebook();
+        await server.feed({ id, header });
+        for (const away of [3, 1, 3, 3]) await server.feed({ id, report: { status: 'final', score: { away, home: 2 } } });
+        expect((await scenes('fav_game_result')).map((scene) => scene?.score?.away)).toEqual([3, 1, 3]);
     });
 
     it.each([true, false])('tells the next batter who makes the same score (taken back in between: %s)', async (isSeenGone) => {
@@ -62,6 +72,14 @@ describe('before the first pitch', () => {
         for (const key of ['fav_probable_starters', 'fav_lineup', 'fav_game_start'] as const)
             expect(await told(key)).toHaveLength(1);
     });
+
+    it('tells them afresh, under new ids, when it is played on the same day with a new log', async () => {
+        const book = () => now({ startTime: new Date(server.clock.now + HOUR_MS).toISOString() });
+        const steps = [book(), book().pitches('B'), book().pitches('B').status('cancelled'), book(), book().pitches('B')];
+        for (const step of steps) await server.feed(step.record());
+        for (const key of ['fav_probable_starters', 'fav_lineup', 'fav_game_start'] as const)
+            expect(new Set((await told(key)).map(({ id }) => id)).size).toBe(2);
+    });
 });
 
 it('says whose pitcher is changed', async () => {
@@ -69,6 +87,14 @@ it('says whose pitcher is changed', async () => {
     expect(await scenes('fav_pitching_change')).toMatchObject([
         { side: 'home', players: [{ shortName: 'Koga' }, { shortName: 'Kitano' }] },
     ]);
+});
+
+it("tells the runs that a checkpoint adds, also the fielding side's", async () => {
+    const book = now().homeRuns(1);
+    await server.feed(book.record());
+    await server.feed(book.add({ kind: 'checkpoint', inning: 2, half: 'bottom', homeScore: 2 }).record());
+    expect(await scenes('fav_runs_allowed')).toMatchObject([{ side: 'home', scoring: { runs: 2, swing: 'comeback' } }]);
+    expect(await told('fav_runs_scored')).toHaveLength(1);
 });
 
 describe('a game fed by score alone', () => {
@@ -93,14 +119,39 @@ describe('a game fed by score alone', () => {
 
 describe("high school's day", () => {
     const game = (id: string, date = '2027-07-10') => ({ id, header: scorebook({ genre: 'highschool', date }).header });
-    const final = (id: string) => ({ id, report: { status: 'final' as const, score: { away: 3, home: 1 } } });
+    const final = (id: string, away = 3) => ({ id, report: { status: 'final' as const, score: { away, home: 1 } } });
 
     it('has one schedule, and its results once the last game is over', async () => {
         await server.feed(game('a'), game('b'), game('tomorrow', '2027-07-11'));
         await server.feed(final('a'));
-        expect(await told('hs_today_schedule', null)).toMatchObject([{ day: { games: 2 } }]);
+        expect(await told('hs_today_schedule', null)).toMatchObject([{ text: { ja: '18:00 阪神 対 巨人\n18:00 阪神 対 巨人' } }]);
         expect(await told('hs_today_results', null)).toEqual([]);
         await server.feed(final('b'));
-        expect(await told('hs_today_results', null)).toMatchObject([{ day: { games: 2, named: [{ score: { away: 3 } }, {}] } }]);
+        expect(await told('hs_today_results', null)).toMatchObject([{ text: { en: 'Tigers 3-1 Giants\nTigers 3-1 Giants' } }]);
+    });
+
+    it('has its results again when a score is corrected', async () => {
+        for (const update of [game('a'), final('a'), final('a', 0)]) await server.feed(update);
+        expect((await told('hs_today_results', null)).map(({ text }) => text?.en)).toEqual([
+            'Tigers 3-1 Giants',
+            'Tigers 0-1 Giants',
+        ]);
+    });
+
+    it('has its schedule in the morning, for games that were listed days before', async () => {
+        const dataDir = mkdtempSync(join(tmpdir(), 'alerts-'));
+        const scheduleAt = async (instant: string) => {
+            await server.close();
+            server = await startTestServer({ dataDir, clock: () => Date.parse(instant) });
+            return told('hs_today_schedule', null);
+        };
+        await scheduleAt('2027-07-08T12:00:00+09:00');
+        await server.feed(...[...'abcdef'].map((id) => game(id)));
+        expect(await scheduleAt('2027-07-10T06:59:00+09:00')).toEqual([]);
+        expect(await scheduleAt('2027-07-10T07:00:00+09:00')).toMatchObject([
+            { text: { en: expect.stringMatching(/18:00 JST\nand 2 more$/) } },
+        ]);
+        await server.close();
+        rmSync(dataDir, { recursive: true });
     });
 });

@@ -1,5 +1,5 @@
-import { gameAlertKindOf, type Alert, type AlertDay, type AlertScene, type AlertScoring, type NotifKey } from '@/domain';
-import { dates, names, scoreText, t } from '@/locales';
+import { gameAlertKindOf, type Alert, type AlertScene, type AlertScoring, type NotifKey } from '@/domain';
+import { names, scoreText, t } from '@/locales';
 import { headlineOf } from '@/locales/playText';
 import type { PushMessage } from './usePush';
 
@@ -43,17 +43,8 @@ function peopleText(key: NotifKey, { teams, side, players }: AlertScene): string
     return t(kind === 'chance' ? 'alerts.chance' : 'alerts.forTeam', { team, players: all.join(t('alerts.comma')) });
 }
 
-function dayText({ games, named }: AlertDay): string {
-    const lines = named.map((game) =>
-        [!game.score && game.startTime && dates.time(game.startTime), matchText(game)].filter(Boolean).join(' ')
-    );
-    if (games > named.length) lines.push(t('alerts.andMore', { more: games - named.length }));
-    return lines.join('\n');
-}
-
-function wordsOf({ key, text, scene, day }: Alert): Words {
+function wordsOf({ key, text, scene }: Alert): Words {
     const title = t(`alerts.items.${key}`);
-    if (day) return { title, body: dayText(day) };
     if (!scene) return { title, body: names.wording(text) };
     if (scene.scoring) return runWords(key, scene, scene.scoring);
     return { title, body: [standingText(scene), peopleText(key, scene)].filter(Boolean).join('\n') };

@@ -1,10 +1,20 @@
-import { battingSide, isUpcoming, runnerSituation } from '../games';
+import { battingSide, isCalledOff, isUpcoming, runnerSituation } from '../games';
 import { isComplete } from '../results';
 import type { GameEvent } from '../schemas/event.schema';
 import { SIDES } from '../vocabulary';
-import { freshEvents, isCurrent, isFollowed, isRecent, isSeenToEnd, scoreIn, startOf, wasYetToStart } from './gameNews';
+import {
+    freshEvents,
+    hasSameScore,
+    isCurrent,
+    isFollowed,
+    isRecent,
+    isSeenToEnd,
+    scoreIn,
+    startOf,
+    wasYetToStart,
+} from './gameNews';
 import type { AlertCause, GameNews } from './gameNews';
-import { runCausesOf } from './runCauses';
+import { runCausesOf, scoreBefore } from './runCauses';
 
 const PROGRESS_INNINGS = 3;
 
@@ -29,8 +39,9 @@ function* beforePlay(news: GameNews, fresh: GameEvent[]): Generator<AlertCause> 
 function hasJustBegun(news: GameNews, freshIds: Set<string>): boolean {
     const { game, pitches } = news.scored;
     if (game.status !== 'live') return false;
-    if (pitches[0]) return freshIds.has(pitches[0].id);
-    return wasYetToStart(news) && isCurrent(game, news.now) && (news.previousGame !== null || game.inning === 1);
+    if (pitches[0] && freshIds.has(pitches[0].id)) return true;
+    const isReportedLive = pitches.length === 0 && news.previousGame !== null;
+    return wasYetToStart(news) && isCurrent(game, news.now) && (game.inning === 1 || isReportedLive);
 }
 
 function* pitchingChanges({ scored: { log } }: GameNews, freshIds: Set<string>): Generator<AlertCause> {
@@ -38,7 +49,8 @@ function* pitchingChanges({ scored: { log } }: GameNews, freshIds: Set<string>):
         if (entry.kind !== 'substitution' || entry.role !== 'pitcher' || !freshIds.has(entry.id)) continue;
         const { side, playerId, replacedId, inning, half } = entry;
         const playerIds = replacedId ? [playerId, replacedId] : [playerId];
-        yield { kind: 'pitching_change', side, mark: playerId, when: inning > 0 ? { inning, half } : undefined, playerIds };
+        const moment = inning > 0 && { when: { inning, half }, score: scoreBefore(entry, log) };
+        yield { ...moment, kind: 'pitching_change', side, mark: playerId, playerIds };
     }
 }
 
@@ -48,7 +60,7 @@ function* situation({ scored: { game, plateAppearances }, previousGame }: GameNe
     if (game.status !== 'live' || !inning || !half) return;
     const moment = { when: { inning, half }, score: scoreIn(game) };
     const finished = inning - 1;
-    if (finished > 0 && finished % PROGRESS_INNINGS === 0 && half === 'top' && previousGame?.inning !== inning) {
+    if (finished > 0 && finished % PROGRESS_INNINGS === 0 && previousGame?.inning !== inning) {
         yield { ...moment, kind: 'progress', mark: `${finished}` };
     }
     if (!matchup) return;
@@ -59,20 +71,22 @@ function* situation({ scored: { game, plateAppearances }, previousGame }: GameNe
     yield { ...atBat, kind: 'jp_at_bat', mark: `${matchup.batterId}.${appearances.length}` };
 }
 
-/** A final whose score is put right is told again. */
+/** Told at the final, and again whenever a correction changes its score. */
 function* result(news: GameNews, fresh: GameEvent[]): Generator<AlertCause> {
-    const { scored, previousGame, now } = news;
+    const { scored, previousGame, revision, now } = news;
     const { game } = scored;
-    if (game.status !== 'final' || (game.endedAt && !isRecent(game.endedAt, now) && previousGame?.status !== 'final')) return;
-    const isNews =
-        previousGame?.status === 'final'
-            ? isCurrent(game, now) && SIDES.some((side) => game[`${side}Score`] !== previousGame[`${side}Score`])
-            : isSeenToEnd(news) || fresh.length > 0;
-    if (isNews) yield { kind: 'game_result', score: scoreIn(game), mark: `${game.awayScore}-${game.homeScore}` };
+    if (game.status !== 'final') return;
+    const final = { kind: 'game_result', score: scoreIn(game) } as const;
+    if (previousGame?.status === 'final') {
+        if (isCurrent(game, now) && !hasSameScore(game, previousGame)) yield { ...final, mark: `@${revision}` };
+    } else if ((!game.endedAt || isRecent(game.endedAt, now)) && (isSeenToEnd(news) || fresh.length > 0)) {
+        yield { ...final, mark: [game.awayScore, game.homeScore, game.inning].join('.') };
+    }
 }
 
-/** What a change to a game is worth telling. An old game gives nothing. */
+/** What a change to a game is worth telling. An old game, or one that is called off, gives nothing. */
 export function* alertCausesOf(news: GameNews): Generator<AlertCause> {
+    if (isCalledOff(news.scored.game)) return;
     const fresh = freshEvents(news);
     const freshIds = new Set(fresh.map(({ id }) => id));
 

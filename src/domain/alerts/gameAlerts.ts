@@ -1,5 +1,5 @@
 import { findClub } from '../clubs';
-import { isCalledOff, playerIn, teamOn } from '../games';
+import { playerIn, teamOn } from '../games';
 import type { Alert } from '../schemas/alert.schema';
 import type { Player } from '../schemas/basics.schema';
 import type { ScoredGame } from '../schemas/document.schema';
@@ -24,12 +24,14 @@ function audiencesOf(
     });
 }
 
+/** How the id of each of a game's alerts begins. */
+export const alertIdPrefixOf = (gameId: string): string => `${gameId}@`;
+
 export function gameAlertsOf(news: GameNews): Alert[] {
     const { scored } = news;
     const { id: gameId, isReplay, startTime, date } = scored.game;
-    // A replay keeps its id from one showing to the next, and so does a game that is called off and played later.
-    const timesCalledOff = scored.log.filter((entry) => entry.kind === 'status' && isCalledOff(entry)).length;
-    const showing = `${gameId}@${isReplay ? startTime : date}+${timesCalledOff}`;
+    // A replay keeps its id from one showing to the next, and so does a game that is moved to another day.
+    const showing = alertIdPrefixOf(gameId) + (isReplay ? startTime : date);
     const teams = { away: teamOn(scored, 'away'), home: teamOn(scored, 'home') };
     const previousGame = isReplay && news.previousGame?.startTime !== startTime ? null : news.previousGame;
     return [...alertCausesOf({ ...news, previousGame })].flatMap((cause) => {

@@ -12,6 +12,7 @@ const CURRENT_MS = 12 * 3_600_000;
 /** One change to a game. */
 export interface GameNews {
     scored: ScoredGame;
+    revision: number;
     previousGame: Game | null;
     /** Those that are new or replaced. */
     events: GameEvent[];
@@ -20,7 +21,7 @@ export interface GameNews {
 
 export interface AlertCause extends Omit<AlertScene, 'teams' | 'players'> {
     kind: GameAlertKind;
-    /** Tells it from others of its kind by what happened, not by event id, so that a corrected play is not told twice. */
+    /** Distinguishes it from others of its kind. It is made from what happened, not from event ids, so that a corrected play is told once. */
     mark?: string;
     /** Whose fans it is for; both sides' if left out. */
     audience?: Side;
@@ -31,7 +32,7 @@ export const isRecent = (instant: string, now: number): boolean => now - Date.pa
 export const startOf = (game: Game): number =>
     game.startTime ? Date.parse(game.startTime) : japanMidnight(game.date) + CURRENT_MS;
 
-/** Whether the game is today's, give or take a night. */
+/** Whether the game starts within 12 hours of now, or resumes today. */
 export const isCurrent = (game: Game, now: number): boolean =>
     Math.abs(now - startOf(game)) <= CURRENT_MS || game.resumeDates.includes(japanDate(now));
 
@@ -39,7 +40,7 @@ export const isCurrent = (game: Game, now: number): boolean =>
 export const wasYetToStart = ({ previousGame }: GameNews): boolean =>
     previousGame === null || isUpcoming(previousGame) || isCalledOff(previousGame);
 
-/** Whether it is a game of today that was known already, and that has not now come whole. */
+/** Whether a current game is being fed as it is played: it was stored before, and has not jumped from unplayed to final. */
 export const isFollowed = ({ scored: { game }, previousGame, now }: GameNews): boolean =>
     previousGame !== null && (game.status !== 'final' || isUnderWay(previousGame)) && isCurrent(game, now);
 
@@ -53,3 +54,5 @@ export const isSeenToEnd = ({ scored: { game }, previousGame, now }: GameNews): 
 
 export const scoreIn = ({ awayScore: away, homeScore: home }: Game): AlertCause['score'] =>
     away === null || home === null ? undefined : { away, home };
+
+export const hasSameScore = (a: Game, b: Game): boolean => a.awayScore === b.awayScore && a.homeScore === b.homeScore;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isTeamItem, NOTICE_KEYS, NOTIF_KEYS } from '../alerts/items';
 import { findClub } from '../clubs';
 import { HALVES, PLAY_RESULTS, RUNNING_PLAYS, SIDES, SWINGS } from '../vocabulary';
-import { bySide, idSchema, instantSchema, playerSchema, teamSchema, wordingSchema } from './basics.schema';
+import { bySide, idSchema, playerSchema, teamSchema, wordingSchema } from './basics.schema';
 import { revisionFields } from './document.schema';
 
 const noticeSchema = z
@@ -25,15 +25,6 @@ const scoringSchema = z.object({
     swing: z.enum(SWINGS).optional(),
 });
 
-const daySchema = z
-    .object({
-        games: z.int(),
-        named: z
-            .array(z.object({ teams: bySide(teamSchema), startTime: instantSchema.nullable(), score: bySide(z.int()).optional() }))
-            .describe('The first few'),
-    })
-    .describe("What the app words a day's high-school schedule or results from");
-
 const alertSchema = z
     .object({
         id: z.string().describe('The same for the same occurrence, however often it is sent'),
@@ -41,7 +32,7 @@ const alertSchema = z
         key: z.enum(NOTIF_KEYS),
         teamId: idSchema.nullable(),
         gameId: idSchema.nullable(),
-        text: wordingSchema.optional().describe("A notice's words"),
+        text: wordingSchema.optional().describe("The words of a notice, or of a day's high-school schedule or results"),
         scene: z
             .object({
                 teams: bySide(teamSchema),
@@ -53,7 +44,6 @@ const alertSchema = z
             })
             .optional()
             .describe('What the app words a game alert from'),
-        day: daySchema.optional(),
     })
     .meta({ id: 'Alert' });
 
@@ -66,9 +56,8 @@ export const alertListSchema = z
     .meta({ id: 'AlertList' });
 
 export type Notice = z.infer<typeof noticeSchema>;
-/** It gets its position when it is stored. */
+/** It gets its position when it is stored. Until then, its id serves to tell it only once. */
 export type Alert = Omit<z.infer<typeof alertSchema>, 'position'>;
 export type AlertScene = NonNullable<Alert['scene']>;
 export type AlertScoring = z.infer<typeof scoringSchema>;
-export type AlertDay = z.infer<typeof daySchema>;
 export type AlertList = z.infer<typeof alertListSchema>;
