@@ -34,6 +34,9 @@ module.exports = {
             displayName: 'node',
             testEnvironment: 'node',
             testMatch: ['<rootDir>/{src/domain,src/components,server,feeds,cli,scripts}/**/__tests__/**/*.test.ts'],
+            transform: { '\\.ts$': '<rootDir>/jest.transform.js' },
+            // In jest's sandbox each use of a global is a slow look-up, unless it is named here.
+            sandboxInjectedGlobals: ['Array', 'Boolean', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
         },
         phone('ios', [SCREEN_TESTS, '<rootDir>/src/{db,hooks,locales,services,state,styles}/**/__tests__/*.test.ts']),
         phone('android', [SCREEN_TESTS]),

@@ -124,7 +124,8 @@ describe('limits', () => {
         };
         const statuses = await Promise.all(Array.from({ length: 150 }, fan));
         expect(new Set(statuses.flat())).toEqual(new Set([200]));
-        expect(await server.get('/games/test-1/mvp')).toMatchObject({ totalVotes: 150 });
+        // All are taken, but one address counts for no more than this.
+        expect(await server.get('/games/test-1/mvp')).toMatchObject({ totalVotes: 100 });
     });
 
     it('refuses a body that cannot be read', async () => {
