@@ -28,6 +28,10 @@ export interface OpenedFile {
     file: SourceFile;
 }
 
+/** An address stands for one file, or for two days' if it holds `{date}`. */
+export const filesAt = (template: string): FoundFile[] =>
+    addressesAt(template, Date.now()).map((address) => ({ path: labelOf(address), address, isNamed: true, stamp: '' }));
+
 /** Files in folders at any depth, by name, without the hidden ones. One that cannot be reached is listed, and fails when opened. */
 export async function findFiles(paths: string[]): Promise<FoundFile[]> {
     const found = new Map<string, FoundFile>();
@@ -51,13 +55,8 @@ export async function findFiles(paths: string[]): Promise<FoundFile[]> {
         }
     }
 
-    for (const path of paths) {
-        if (!isAddress(path)) await visit(path, true);
-        else
-            for (const address of addressesAt(path, Date.now()))
-                found.set(address.href, { path: labelOf(address), address, isNamed: true, stamp: '' });
-    }
-    return [...found.values()];
+    for (const path of paths) if (!isAddress(path)) await visit(path, true);
+    return [...found.values(), ...paths.filter(isAddress).flatMap(filesAt)];
 }
 
 /** A feed cut off before it says what it is must not pass for another kind of file. */

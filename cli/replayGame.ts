@@ -4,7 +4,7 @@ import type { GameRecord, GameUpdate } from '@/domain';
 import { isAddress } from '../feeds/address';
 import type { FeedClient } from '../feeds/feedClient';
 import { retry } from '../feeds/retry';
-import { describeFailure, findFiles, openFile } from './files';
+import { describeFailure, filesAt, openFile } from './files';
 import { chooseGame, replayIdOf, replayScript } from './replayScript';
 import type { ScriptStep } from './replayScript';
 import { startProgress, terminal } from './terminal';
@@ -17,12 +17,13 @@ export interface ReplayOptions {
 const RETRIES = { tries: 6, waitMs: 1000 };
 
 async function readGames(typed: string, stop: AbortSignal): Promise<GameUpdate[]> {
-    const [{ path, address } = { path: typed }] = isAddress(typed) ? await findFiles([typed]) : [];
+    const [download] = isAddress(typed) ? filesAt(typed) : [];
+    const found = download ?? { path: typed, isNamed: true };
     try {
-        const opened = await openFile({ path, address, isNamed: true }, stop);
+        const opened = await openFile(found, stop);
         return opened?.source.read(opened.file).games ?? [];
     } catch (error) {
-        throw new Error(describeFailure(path, error), { cause: error });
+        throw new Error(describeFailure(found.path, error), { cause: error });
     }
 }
 

@@ -11,8 +11,9 @@ export type FileOutcome = 'imported' | 'skipped' | 'failed';
 /** Gives the server's epoch, once it is known to be one that takes imports. */
 export async function checkServer(client: FeedClient): Promise<string> {
     const { epoch, isDemo } = await client.get<{ epoch: string; isDemo: boolean }>('/health');
-    if (isDemo)
+    if (isDemo) {
         throw new Error('This server runs the demo league, which takes no imports. Stop it and run "serve" without --demo.');
+    }
     return epoch;
 }
 

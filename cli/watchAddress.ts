@@ -72,9 +72,8 @@ export class AddressWatch {
         if (!schedule || !isDue || this.followed.has(key)) return;
         this.followed.add(key);
         const url = site.resolve(link.href, schedule);
-        if (!url)
-            return terminal.warn(`${labelOf(schedule)}: the link of ${link.gameId} leads to another site, so it is not followed`);
-        this.follow(site, url, link).then((hasEnded) => hasEnded || this.followed.delete(key), this.fail);
+        if (url) this.follow(site, url, link).then((hasEnded) => hasEnded || this.followed.delete(key), this.fail);
+        else terminal.warn(`${labelOf(schedule)}: the link of ${link.gameId} leads to another site, so it is not followed`);
     }
 
     /** False if the game outlasted it. */

@@ -20,11 +20,13 @@ export interface Edition {
     digest: string;
 }
 
-export const isAddress = (path: string): boolean => /^https?:\/\//i.test(path);
+export const isAddress = (path: string): boolean => /^[a-z]{2,}:\/\//i.test(path);
 
 function parseAddress(text: string): URL {
     // The text is not repeated, since it may hold a password.
-    if (!URL.canParse(text)) throw new Error('An address is malformed. Write it like https://example.com/games.json');
+    if (!/^https?:/i.test(text) || !URL.canParse(text)) {
+        throw new Error('An address is malformed. Write it like https://example.com/games.json');
+    }
     return new URL(text);
 }
 

@@ -8,6 +8,8 @@ const MAX_MEGABYTES = 128;
 export const MAX_FILE_BYTES = MAX_MEGABYTES * 2 ** 20;
 export const TOO_LARGE = `it is larger than ${MAX_MEGABYTES} MB`;
 const GZIP_MARK = Buffer.from([0x1f, 0x8b]);
+/** What Excel saves. Given no list, the library takes any bytes for something, and names come out garbled. */
+const ENCODINGS: Encoding.Encoding[] = ['UTF8', 'UTF16', 'SJIS'];
 
 const CAUSES: Record<string, string> = {
     ENOENT: 'there is no such file',
@@ -22,11 +24,14 @@ function unreadable(error: unknown): UnreadableFile {
     return new UnreadableFile(CAUSES[code] ?? message, { cause: error });
 }
 
-/** Unzips and decodes. Excel saves Shift_JIS or UTF-16, as well as UTF-8. Throws an `UnreadableFile` that names the cause. */
+/** Unzips and decodes. Throws an `UnreadableFile` that names the cause. */
 export function textOf(stored: Buffer): string {
     try {
         const bytes = stored.subarray(0, 2).equals(GZIP_MARK) ? gunzipSync(stored, { maxOutputLength: MAX_FILE_BYTES }) : stored;
-        return Encoding.convert(bytes, { to: 'UNICODE', type: 'string' }).replace(/^\uFEFF/, '');
+        if (bytes.length === 0) return '';
+        const from = Encoding.detect(bytes, ENCODINGS);
+        if (!from) throw new Error('it is not UTF-8, UTF-16 or Shift_JIS text; save it as UTF-8');
+        return Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' }).replace(/^\uFEFF/, '');
     } catch (error) {
         throw unreadable(error);
     }

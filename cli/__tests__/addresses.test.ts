@@ -69,6 +69,10 @@ describe('import of an address', () => {
         expect(rig.printed.join()).not.toMatch(/fan|cret|hush/);
     });
 
+    it('does not repeat a mistyped address, which may hold a password', async () => {
+        await expect(importFiles(client(), ['htps://fan:secret@127.0.0.1/'], never)).rejects.toThrow(/^An address is malformed/);
+    });
+
     it('refuses a reply that is too large, and a redirect to another site', async () => {
         const other = await startSite({});
         const site = await startSite({

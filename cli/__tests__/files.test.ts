@@ -88,10 +88,19 @@ describe('a file as Excel saves it', () => {
         ['Shift_JIS', Buffer.from(Encoding.convert(Encoding.stringToCode(box), 'SJIS', 'UNICODE'))],
         ['UTF-16 with tabs', Buffer.from(`\uFEFF${box.replaceAll(',', '\t')}`, 'utf16le')],
         ['a sep= row', `sep=;\r\n${box.replaceAll(',', ';')}`],
+        ['a stray control character', `\u0001\n${box}`],
         ['a title', `"2031" season, box lines\n\n${box}`],
     ])('is read like a clean one: %s', async (_, file) => {
         await importInOrder(schedule({}), file);
         expect(await gameOf('npb-77')).toMatchObject({ players: [{ name: '髙﨑 一' }], batting: [{ values: { h: 2 } }] });
+    });
+
+    it.each([
+        ['with question marks for its Japanese', box.replace('髙﨑　一', '????'), 'turned into question marks'],
+        ['in two encodings', Buffer.concat([Buffer.from([0xe9, 0x0a]), Buffer.from(box)]), 'not UTF-8, UTF-16 or Shift_JIS'],
+    ])('is refused, and garbles no name: %s', async (_, file, cause) => {
+        expect(await importFiles(client(), [write('box.csv', file)], never)).toBe(false);
+        expect(rig.printed[0]).toContain(cause);
     });
 });
 
@@ -106,6 +115,15 @@ describe("MLB's schedules", () => {
             teams: [{ shortName: 'Mariners', letter: 'SEA' }, { shortNameJa: 'ドジャース' }],
             players: [{ shortName: 'De La Hoya', teamId: 'mlb-136' }],
         });
+    });
+
+    it.each(['AL Wild Card #1', 'NYY/BOS', 'Higher Seed League Champion'])('leave out a game against "%s"', async (name) => {
+        const bracket = madeUpSchedule({}, { gamePk: 2 }).replace(
+            '"id":136,"name":"Seattle Mariners"',
+            `"id":5517,"name":"${name}"`
+        );
+        await importInOrder(bracket);
+        expect(rig.printed.join()).toMatch(/mlb-1: left out until its teams are decided.*mlb-2 added/);
     });
 
     it('keep a final when an earlier file comes after it', async () => {

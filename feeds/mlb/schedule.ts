@@ -45,6 +45,12 @@ type ListedGame = z.infer<typeof listedGame>;
 
 const scheduleSchema = z.object({ dates: z.array(z.object({ date: z.iso.date().nullish(), games: z.array(listedGame) })) });
 
+// A place in a bracket that is still open has a name such as "AL Higher Seed" or "NYY/BOS".
+const OPEN_PLACE = /\b(Seed|Champion|Winner|Runner-up|Wild Card)\b|^[A-Z]{2,3}\/[A-Z]{2,3}$/i;
+
+const isUndecided = ({ teams: { away, home } }: ListedGame): boolean =>
+    away.team.id === home.team.id || [away, home].some(({ team }) => OPEN_PLACE.test(team.name));
+
 export const isSchedule = (json: string): boolean => /^\s*\{/.test(json) && /"dates"\s*:\s*\[/.test(json);
 
 function fixtureOf({ gameType, gameDate, officialDate, resumedFrom, teams, ...game }: ListedGame): Fixture {
@@ -139,7 +145,7 @@ export function readSchedule({ text, writtenAt = 0 }: SourceFile): FileContents 
         // A game that was put off or suspended is listed on each of its days, and the last says how it stands.
         const game = entries.reduce((latest, entry) => ((entry.gameDate ?? '') >= (latest.gameDate ?? '') ? entry : latest));
         const gameId = idOf({ id: game.gamePk });
-        if (game.teams.away.team.id === game.teams.home.team.id) {
+        if (isUndecided(game)) {
             contents.remarks.push(`${gameId}: left out until its teams are decided`);
             continue;
         }

@@ -82,6 +82,9 @@ export function readRows<Column extends string>(
     columns: readonly Column[],
     optional: readonly Column[] = []
 ): Row<Column>[] {
+    if (text.includes('??') && !/\p{sc=Han}/u.test(text)) {
+        throw new UnreadableFile('its Japanese was turned into question marks when it was saved; save the original as "CSV UTF-8"');
+    }
     const [heading, ...records] = parseRecords(text, headingLineOf(text, columns) ?? 0);
     const names = heading?.cells.map((name) => name.trim().toLowerCase()) ?? [];
     const places = new Map([...columns, ...optional].map((column) => [column, names.indexOf(column.toLowerCase())]));
