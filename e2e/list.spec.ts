@@ -241,6 +241,21 @@ test.describe('on a phone', () => {
         await expect(page.getByTestId('pin-hint')).toHaveCount(0);
     });
 
+    test("the MLB tab opens on the Japanese players' lines, which move with the play", async ({ page, server }) => {
+        const withJapanese = (book: Scorebook, playerId: string) => ({
+            ...book.record(),
+            players: book.players.map((player) => ({ ...player, isJapanese: player.id === playerId })),
+        });
+        const live = scorebook({ id: 'live', genre: 'mlb' }).pitches('B');
+        await server.feed(withJapanese(live, 'npb-5-b1'), withJapanese(scorebook({ id: 'later', genre: 'mlb' }), 'npb-1-b1'));
+        await page.goto(`${server.url}/?genre=mlb`);
+        await expect(page.getByTestId('japanese-players')).toContainText(
+            /Fujii.*0–0 vs Giants.*In the lineup.*Still to play \w+ 18:00/
+        );
+        await server.feed(withJapanese(live.homeRuns(1), 'npb-5-b1'));
+        await expect(page.getByTestId('japanese-player')).toContainText(/1–0 vs Giants.*1-for-1.*HR/);
+    });
+
     test("an empty day offers the genre's nearest days with games", async ({ page, server }) => {
         await feed(
             server,
@@ -273,6 +288,23 @@ test.describe('on a phone', () => {
         await feed(server, ...['2027-07-08', '2027-07-09'].map((date) => scorebook({ id: date, date }).homeRuns(1).finish()));
         await openAsTigersFan(page, server);
         await page.goto(`${server.url}/?date=2027-07-08`);
-        await expect(page.getByRole('button', { name: 'Next Jul 9 18:00 at Giants' })).toBeVisible();
+        await expect(page.getByRole('button', { name: 'Next Fri, Jul 9 18:00 at Giants' })).toBeVisible();
+    });
+});
+
+test.describe('in Japanese', () => {
+    test.use({ timezoneId: 'Asia/Tokyo', locale: 'ja-JP' });
+
+    test('the longest name stays on one line on any phone, before the game and beside ten runs', async ({ page, server }) => {
+        const away = CLUBS.find(({ id }) => id === 'npb-12');
+        await feed(server, scorebook({ id: 'rout', away }).homeRuns(10), scorebook({ id: 'later', away }));
+        await page.goto(server.url);
+        const heights = () =>
+            page.getByText('ソフトバンク', { exact: true }).evaluateAll((names) => names.map((name) => name.clientHeight));
+        for (const width of [320, 360, 375, 390, 412]) {
+            await page.setViewportSize({ width, height: 844 });
+            await expect.poll(async () => (await card(page, 'rout').boundingBox())?.width).toBe(width - 20);
+            expect((await heights()).map((height) => height < 24)).toEqual([true, true]);
+        }
     });
 });

@@ -7,12 +7,13 @@ interface Dates {
     day: (date: string, seenFrom?: string) => string;
     /** A date, or an instant's day on the device. It has its year where that is not the year of `seenFrom`. */
     shortDay: (dateOrInstant: string, seenFrom?: string) => string;
+    weekday: (dateOrInstant: string) => string;
     /** The name of a date's month, in short. */
     month: (dateOrMonth: string) => string;
     /** An instant on the device's clock, or "TBD" for none. */
     time: (instant: string | number | null) => string;
-    /** The weekday of a game's start on the device, or null where that is the game's own day in Japan. */
-    otherWeekday: (game: Pick<Game, 'date' | 'startTime'>) => string | null;
+    /** A game's start on the device's clock. Its date is Japan's, so a start that falls on another day here has its weekday. */
+    start: (game: Pick<Game, 'date' | 'startTime'>) => string;
     /** An instant's day on the device, or null where that is the device's today. */
     otherDay: (instant: string | number) => string | null;
 }
@@ -20,6 +21,7 @@ interface Dates {
 const format = (value: string | number, pattern: string): string => dayjs(value).locale(language).format(pattern);
 const shortDay = (value: string | number, seenFrom = value): string =>
     format(value, t(dayjs(seenFrom).isSame(value, 'year') ? 'common.formats.shortDay' : 'common.formats.shortDayWithYear'));
+const weekday: Dates['weekday'] = (value) => format(value, 'ddd');
 const time: Dates['time'] = (instant) => (instant === null ? t('common.timeUnknown') : format(instant, t('common.formats.time')));
 
 export const dates: Dates = {
@@ -33,8 +35,10 @@ export const dates: Dates = {
             )
         ),
     shortDay,
+    weekday,
     month: (value) => format(value, 'MMM'),
     time,
-    otherWeekday: ({ date, startTime }) => (startTime && !dayjs(startTime).isSame(date, 'day') ? format(startTime, 'ddd') : null),
+    start: ({ date, startTime }) =>
+        startTime && !dayjs(startTime).isSame(date, 'day') ? `${weekday(startTime)} ${time(startTime)}` : time(startTime),
     otherDay: (instant) => (dayjs().isSame(instant, 'day') ? null : shortDay(instant, Date.now())),
 };

@@ -11,6 +11,7 @@ export {
     notifChosen,
     pinChosen,
     pinHintDismissed,
+    pinnedClubOf,
     pushTokenChanged,
 } from './preferences/preferencesSlice';
 export { gamePreview, previewPath } from './previews/previewsApi';

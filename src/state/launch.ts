@@ -1,11 +1,12 @@
 import { getLinkingURL, parse } from 'expo-linking';
-import { isDate, japanDate } from '@/domain';
+import { isDate, japanDate, type Revisioned } from '@/domain';
 import { observeDevice } from '@/services';
 import { restoreAccount } from './account/accountSlice';
 import { deviceChanged } from './device/deviceSlice';
-import { restorePreferences } from './preferences/preferencesSlice';
-import { dayResource } from './scores/resources';
+import { pinnedClubOf, restorePreferences } from './preferences/preferencesSlice';
+import { dayResource, type Resource } from './scores/resources';
 import { watchDocument } from './scores/watching';
+import { standingsResource, summaryResource } from './standings/standingsResources';
 import { createAppStore, type AppStore } from './store';
 
 // Long enough for the slowest phone to draw the list, which then takes over the watch.
@@ -19,13 +20,25 @@ function openingDate(): string | undefined {
     return isDate(queryParams?.date) ? queryParams.date : japanDate(Date.now());
 }
 
+/** All that the list draws, so that its cards don't grow under the fan's eyes as the standings come in. */
+function giveHeadStart({ dispatch, getState }: AppStore, date: string): void {
+    const { preferences } = getState();
+    const watch = <Document extends Revisioned>(resource: Resource<Document>): void => {
+        setTimeout(dispatch(watchDocument(resource, preferences.delay)), HEAD_START_MS);
+    };
+    const club = pinnedClubOf(preferences);
+    watch(dayResource(date));
+    watch(standingsResource(date));
+    if (club) watch(summaryResource(club.id, date));
+}
+
 function start(): AppStore {
     const store = createAppStore();
-    const { dispatch, getState } = store;
+    const { dispatch } = store;
     void Promise.all([dispatch(restorePreferences()), dispatch(restoreAccount())]).then(() => {
         observeDevice((change) => dispatch(deviceChanged(change)));
         const date = openingDate();
-        if (date) setTimeout(dispatch(watchDocument(dayResource(date), getState().preferences.delay)), HEAD_START_MS);
+        if (date) giveHeadStart(store, date);
         dispatch(deviceChanged({ isRestored: true }));
     });
     return store;

@@ -1,10 +1,9 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, OutcomeMark } from '@/components/common';
 import type { TeamCalendar } from '@/domain';
 import { useToday } from '@/hooks';
-import { language, t } from '@/locales';
+import { dates, t } from '@/locales';
 import { space } from '@/styles';
 import DayCell from './DayCell';
 import { dayEntries } from './dayEntries';
@@ -27,7 +26,7 @@ export default function MonthGrid({ month, teamId, calendar }: MonthGridProps): 
             <View aria-hidden style={styles.week}>
                 {weeks[0]?.map((date) => (
                     <Label key={date} size={12} muted align="center" maxFontSizeMultiplier={1.2} style={styles.column}>
-                        {dayjs(date).locale(language).format('ddd')}
+                        {dates.weekday(date)}
                     </Label>
                 ))}
             </View>

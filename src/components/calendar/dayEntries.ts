@@ -19,8 +19,7 @@ export function dayEntries({ games, teams }: TeamCalendar, teamId: string, date:
         const opponent = teams.find(({ id }) => id === teamIdOf(game, otherSide(side)));
         const outcome = outcomeFor(game, side);
         const { status } = game;
-        // The cell's day is Japan's, and abroad the start can fall on another.
-        const start = [dates.otherWeekday(game), dates.time(game.startTime)].filter(Boolean).join(' ');
+        const start = dates.start(game);
         const isToCome = status === 'scheduled' || status === 'lineup_set';
         const score = outcome && `${scoreOf(game, side)}–${scoreOf(game, otherSide(side))}`;
         const gist = score ?? (isToCome ? start : t(`calendar.status.${status}`));

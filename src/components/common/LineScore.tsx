@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { battingSide, HALVES, isUnderWay, SIDES, teamIdOf, type Game, type Half, type Team } from '@/domain';
 import { useIsTablet, useOwnSwipes } from '@/hooks';
-import { t } from '@/locales';
+import { names, t } from '@/locales';
 import { MIN_TARGET, PLAIN_STACK, radius, useAppTheme } from '@/styles';
 import Label from './Label';
 import { lineScoreCells } from './lineScoreCells';
@@ -13,6 +13,8 @@ const ROW_HEIGHT = 22;
 const COLUMN_WIDTH = 18;
 const TOTAL_WIDTH = 23;
 const ROOMY_TOTAL_WIDTH = 36;
+
+const markOf = (team: Team | undefined): string | undefined => team && (names.mark(team) ?? team.letter);
 
 interface LineScoreProps {
     game: Game;
@@ -83,7 +85,7 @@ export default function LineScore({ game, teams, onPressHalf }: LineScoreProps):
                 {SIDES.map((side) => (
                     <View key={side} style={cell}>
                         <Label size={12} weight="bold" muted>
-                            {teams.find(({ id }) => id === teamIdOf(game, side))?.letter}
+                            {markOf(teams.find(({ id }) => id === teamIdOf(game, side)))}
                         </Label>
                     </View>
                 ))}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton, Label, Tappable } from '@/components/common';
+import { openStandings } from '@/components/standings';
 import { addDays } from '@/domain';
 import { dates, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
@@ -19,7 +20,6 @@ export default function DateBar({ route: { date, isToday, genre, showDate } }: D
     const { colors, palette } = useAppTheme();
     const { width, fontScale } = useWindowDimensions();
     const isRoomy = width / Math.min(fontScale, LARGEST_TEXT) >= ROOM_FOR_DATE;
-    const linkedDate = isToday ? undefined : date;
     // With room to spare the sides are equal, which centres the date.
     const side = [styles.side, isRoomy && styles.equalSide];
     const day = (
@@ -31,10 +31,7 @@ export default function DateBar({ route: { date, isToday, genre, showDate } }: D
         <View style={[styles.bar, { backgroundColor: colors.surface }]}>
             <View style={side}>
                 {genre === 'pro' && (
-                    <Tappable
-                        onPress={() => router.navigate({ pathname: '/standings', params: { date: linkedDate } })}
-                        style={styles.standings}
-                    >
+                    <Tappable onPress={() => openStandings(date)} style={styles.standings}>
                         <Label size={13} weight="semibold" color={palette.accent} maxFontSizeMultiplier={LARGEST_TEXT}>
                             {t('standings.title')}
                         </Label>
@@ -59,7 +56,9 @@ export default function DateBar({ route: { date, isToday, genre, showDate } }: D
                         icon="calendar"
                         label={t('gameList.calendar')}
                         color={colors.primary}
-                        onPress={() => router.navigate({ pathname: '/calendar', params: { month: linkedDate?.slice(0, 7) } })}
+                        onPress={() =>
+                            router.navigate({ pathname: '/calendar', params: { month: isToday ? undefined : date.slice(0, 7) } })
+                        }
                     />
                 )}
             </View>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label, Placeholder, Tappable } from '@/components/common';
@@ -18,7 +19,8 @@ interface EmptyDayProps {
 /** Says that there are no games, and offers the nearest days that have some. */
 export default function EmptyDay({ genre, date, onShowDate }: EmptyDayProps): ReactElement {
     const { colors, palette } = useAppTheme();
-    const nearest = useLiveDocument(useMemo(() => nearestDaysResource(genre, date), [genre, date])).document;
+    const resource = useMemo(() => nearestDaysResource(genre, date), [genre, date]);
+    const nearest = useLiveDocument(resource, !useIsFocused()).document;
 
     const renderWay = (way: (typeof WAYS)[number]): ReactElement | undefined => {
         const day = nearest?.[way];

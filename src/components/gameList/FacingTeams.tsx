@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TeamBadge } from '@/components/common';
-import type { Side } from '@/domain';
+import { scoreOf, type Side } from '@/domain';
 import { names } from '@/locales';
 import { teamListed, type CardData } from './cardData';
 import { FACING, facingRoom } from './cardLayout';
@@ -23,8 +23,13 @@ export default function FacingTeams({ card, width }: FacingTeamsProps): ReactEle
         return (
             <View style={[styles.side, side === right && styles.mirrored]}>
                 {team && <TeamBadge team={team} size={FACING.badge} />}
-                <TeamName card={card} side={side} room={facingRoom(width)} arrangement={side === left ? 'below' : 'belowRight'} />
-                <Runs game={game} side={side} size={24} style={styles.runs} />
+                <TeamName
+                    card={card}
+                    side={side}
+                    room={facingRoom(width, scoreOf(game, side) ?? 0)}
+                    arrangement={side === left ? 'below' : 'belowRight'}
+                />
+                <Runs game={game} side={side} size={FACING.runs} style={styles.runs} />
             </View>
         );
     };

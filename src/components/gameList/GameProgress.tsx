@@ -15,20 +15,19 @@ interface GameProgressProps {
 
 function Start({ game }: GameProgressProps): ReactElement {
     const park = names.wording(game.park);
-    // The list's day is Japan's, and abroad the start can fall on another.
-    const time = [dates.otherWeekday(game), dates.time(game.startTime)].filter(Boolean).join(' ');
     return (
         <>
             <Label size={16} weight="bold" align="center" muted={game.stoppage !== null}>
-                {time}
+                {dates.start(game)}
             </Label>
             {game.stoppage ? (
-                <Tag tone="warning">{t('gameList.startDelayed')}</Tag>
+                <Tag tone="warning">{t('game.startDelayed')}</Tag>
             ) : game.status === 'lineup_set' ? (
                 <StatusTag game={game} />
             ) : (
                 park !== '' && (
-                    <Label size={11} muted align="center" numberOfLines={1}>
+                    // A name with no space would break in the middle.
+                    <Label size={11} muted align="center" numberOfLines={park.includes(' ') ? 2 : 1}>
                         {park}
                     </Label>
                 )

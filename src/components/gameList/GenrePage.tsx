@@ -67,7 +67,9 @@ function GenrePage({ genre, latest, club, onRefresh, onShowDate, onCardsMoved }:
     const pinned = club && gameToPin(games, club.id);
     const listed = useMemo(() => games.filter((game) => game !== pinned), [games, pinned]);
     const isFacing = canFace(teamsOf(listed, day), width);
-    const withJapanese = games.filter(({ japanesePlayers }) => japanesePlayers?.length).map((game) => cardDataOf(game, day));
+    const withJapanese = games
+        .filter(({ japanesePlayers }) => japanesePlayers?.length)
+        .map((game) => cardDataOf(game, day, history));
 
     const renderGame = ({ item }: { item: Game }): ReactElement => (
         <Cell game={item} day={day} history={history} columns={columns} width={width} isFacing={isFacing} />

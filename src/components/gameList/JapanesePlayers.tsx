@@ -1,64 +1,91 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Eyebrow, Label, Panel, Tappable, TeamBadge } from '@/components/common';
-import { isUpcoming, type Game, type JapanesePlayer } from '@/domain';
-import { dates, names, t } from '@/locales';
+import { Eyebrow, Label, OutcomeMark, Panel, Tappable, TeamBadge } from '@/components/common';
+import { progressText } from '@/components/game';
+import { isUpcoming, otherSide, outcomeFor, scoreOf, type JapanesePlayer } from '@/domain';
+import { names, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import { isSameCard, openGame, playerListed, teamListed, type CardData } from './cardData';
 import { CARD_PADDING } from './cardLayout';
-import { playerLines } from './cardText';
-
-function progressText(game: Game): string {
-    if (isUpcoming(game)) return dates.time(game.startTime);
-    const { status, inning, half } = game;
-    return status === 'live' && inning && half ? t(`common.inningShort.${half}`, { inning }) : t(`common.status.${status}`);
-}
+import CardLine, { Mention } from './CardLine';
+import PlayerDay from './PlayerDay';
 
 interface PlayerRowProps {
     card: CardData;
     player: JapanesePlayer;
 }
 
+const keyOf = ({ card, player }: PlayerRowProps): string => `${card.game.id} ${player.playerId} ${player.side}`;
+
+/** His team's side of the game: "○ 4–3 vs D-backs". */
+function HisGame({ card, player: { side } }: PlayerRowProps): ReactElement {
+    const { palette } = useAppTheme();
+    const { game } = card;
+    const [outcome, opponent] = [outcomeFor(game, side), teamListed(card, otherSide(side))];
+    const score = { ours: scoreOf(game, side), theirs: scoreOf(game, otherSide(side)), team: opponent && names.team(opponent) };
+    return (
+        <View style={styles.game}>
+            {outcome ? (
+                <View accessible role="img" aria-label={t(`common.outcome.${outcome}`)}>
+                    <OutcomeMark outcome={outcome} />
+                </View>
+            ) : (
+                <Label size={11} weight="bold" muted color={game.status === 'live' ? palette.live : undefined}>
+                    {progressText(game)}
+                </Label>
+            )}
+            <Label size={11} muted>
+                {t(score.ours === null ? 'gameList.day.against' : 'gameList.day.scoreAgainst', score)}
+            </Label>
+        </View>
+    );
+}
+
 const PlayerRow = memo(
     function PlayerRow({ card, player }: PlayerRowProps): ReactElement {
-        const { colors, palette } = useAppTheme();
-        const { game } = card;
+        const { colors } = useAppTheme();
         const team = teamListed(card, player.side);
         return (
             <Tappable
                 testID="japanese-player"
-                onPress={() => openGame(game)}
+                onPress={() => openGame(card.game)}
                 style={[styles.row, { borderTopColor: colors.outlineVariant }]}
             >
                 {team && <TeamBadge team={team} />}
                 <View style={styles.day}>
-                    <Label weight="semibold">{names.fullPlayer(playerListed(card, player.playerId))}</Label>
-                    {playerLines(player, game).map((line) => (
-                        <Label key={line} size={12}>
-                            {line}
-                        </Label>
-                    ))}
+                    <CardLine style={styles.head}>
+                        <Label weight="semibold">{names.fullPlayer(playerListed(card, player.playerId))}</Label>
+                        <HisGame card={card} player={player} />
+                    </CardLine>
+                    <PlayerDay card={card} player={player} />
                 </View>
-                <Label size={11} weight="bold" muted color={game.status === 'live' ? palette.live : undefined}>
-                    {progressText(game)}
-                </Label>
             </Tappable>
         );
     },
     (before, now) => isSameCard(before.card, now.card)
 );
 
-/** How each Japanese player in the majors is doing today, in the order of the games below. */
+/** How each Japanese player in the majors is doing today. Those whose games are to come share a line, to keep the games in sight. */
 export default function JapanesePlayers({ cards }: { cards: CardData[] }): ReactElement {
+    const rows = cards.flatMap((card) => card.game.japanesePlayers?.map((player) => ({ card, player })) ?? []);
+    const later = rows.filter(({ card }) => isUpcoming(card.game));
     return (
         <Panel testID="japanese-players" style={styles.panel}>
             <Eyebrow role="heading" style={styles.title}>
                 {t('gameList.japanesePlayers')}
             </Eyebrow>
-            {cards.flatMap((card) =>
-                card.game.japanesePlayers?.map((player) => (
-                    <PlayerRow key={`${card.game.id} ${player.playerId} ${player.side}`} card={card} player={player} />
-                ))
+            {rows.map((row) => !later.includes(row) && <PlayerRow key={keyOf(row)} {...row} />)}
+            {later.length > 0 && (
+                <CardLine isRuled style={styles.later}>
+                    {later.map(({ card, player }, index) => (
+                        <Mention
+                            key={keyOf({ card, player })}
+                            lead={index === 0 ? t('gameList.day.later') : undefined}
+                            name={names.player(playerListed(card, player.playerId))}
+                            tail={progressText(card.game)}
+                        />
+                    ))}
+                </CardLine>
             )}
         </Panel>
     );
@@ -72,8 +99,11 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: space.md,
         minHeight: MIN_TARGET,
-        paddingVertical: space.xs,
+        paddingVertical: space.sm,
         borderTopWidth: 1,
     },
-    day: { flex: 1 },
+    day: { flex: 1, gap: 1 },
+    later: { justifyContent: 'flex-start', columnGap: space.lg, rowGap: space.xs, marginTop: 0, paddingBottom: space.tight },
+    head: { marginTop: 0 },
+    game: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

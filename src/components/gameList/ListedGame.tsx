@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Panel, Tappable } from '@/components/common';
+import { Label, Panel, Tappable } from '@/components/common';
 import { names } from '@/locales';
 import { space } from '@/styles';
 import { isSameCard, openGame, playerListed, type CardData } from './cardData';
 import { CARD_PADDING, type CardLayout } from './cardLayout';
-import CardLine, { Mention } from './CardLine';
-import { playerLines } from './cardText';
+import CardLine from './CardLine';
 import FacingTeams from './FacingTeams';
 import OccasionLine from './OccasionLine';
 import PeopleLine from './PeopleLine';
+import PlayerDay from './PlayerDay';
 import StackedTeams from './StackedTeams';
 
 interface ListedGameProps extends CardLayout {
@@ -25,11 +25,15 @@ function ListedGame({ card, width, isFacing }: ListedGameProps): ReactElement {
                 {isFacing ? <FacingTeams card={card} width={width} /> : <StackedTeams card={card} width={width} />}
                 <PeopleLine card={card} isFacing={isFacing} />
                 {game.japanesePlayers?.map((player, index) => (
-                    <CardLine key={player.playerId + player.side} isRuled={index === 0} style={index === 0 && styles.japanese}>
-                        <Mention
-                            name={names.player(playerListed(card, player.playerId))}
-                            tail={playerLines(player, game).join(' / ')}
-                        />
+                    <CardLine
+                        key={player.playerId + player.side}
+                        isRuled={index === 0}
+                        style={[styles.player, index === 0 && styles.firstPlayer]}
+                    >
+                        <Label size={13} weight="semibold">
+                            {names.player(playerListed(card, player.playerId))}
+                        </Label>
+                        <PlayerDay card={card} player={player} muted />
                     </CardLine>
                 ))}
             </Panel>
@@ -45,5 +49,6 @@ export default memo(
 const styles = StyleSheet.create({
     target: { flexGrow: 1 },
     card: { flex: 1, paddingHorizontal: CARD_PADDING, paddingVertical: space.md },
-    japanese: { marginTop: space.sm, paddingTop: space.sm },
+    player: { flexWrap: 'nowrap', justifyContent: 'flex-start' },
+    firstPlayer: { marginTop: space.sm, paddingTop: space.sm },
 });

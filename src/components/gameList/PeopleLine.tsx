@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Label } from '@/components/common';
-import { figureOf, isUpcoming, SIDES, type Side } from '@/domain';
+import { battingSide, figureOf, isUpcoming, otherSide, SIDES, type Side } from '@/domain';
 import { names, t } from '@/locales';
 import { useAppTheme } from '@/styles';
 import { playerListed, type CardData } from './cardData';
 import CardLine, { Mention, MentionGroup } from './CardLine';
-import { batterText, DECISIONS, homeRunsOf } from './cardText';
+import { batterText, DECISIONS, homeRunNumber, homeRunsOf } from './cardText';
 import NamedMoment from './NamedMoment';
 
 interface PeopleLineProps {
@@ -50,8 +51,8 @@ function Starters({ card, isFacing, isPinned }: PeopleLineProps): ReactElement |
     );
 }
 
-function Duel({ card, isPinned }: PeopleLineProps): ReactElement | null {
-    const { battingSide } = useAppTheme().palette;
+function Duel({ card, isFacing, isPinned }: PeopleLineProps): ReactElement | null {
+    const { palette } = useAppTheme();
     const { game } = card;
     const { matchup } = game;
     const moment = isPinned ? undefined : game.moments[0];
@@ -60,8 +61,11 @@ function Duel({ card, isPinned }: PeopleLineProps): ReactElement | null {
     const batter = playerListed(card, matchup?.batterId);
     // A moment takes the place of whichever of the two it is less about.
     const isBattersMoment = moment?.kind === 'walk_off_chance' || moment?.kind === 'cycle';
+    const atBat = battingSide(game.half ?? 'top');
+    // Each man stands under his own team.
+    const startsAtRight = isFacing && (isBattersMoment ? atBat : otherSide(atBat)) === names.sides[1];
     return (
-        <CardLine isRuled={isPinned}>
+        <CardLine isRuled={isPinned} style={startsAtRight && styles.mirrored}>
             {matchup && !isBattersMoment && (
                 <Mention
                     lead={t('gameList.pitcher')}
@@ -73,7 +77,7 @@ function Duel({ card, isPinned }: PeopleLineProps): ReactElement | null {
                 <Mention
                     lead={t('gameList.batter')}
                     name={names.player(batter)}
-                    color={batter?.bats ? battingSide[batter.bats] : undefined}
+                    color={batter?.bats ? palette.battingSide[batter.bats] : undefined}
                     tail={batterText(matchup)}
                 />
             )}
@@ -104,7 +108,7 @@ function Decisions({ card, isPinned }: PeopleLineProps): ReactElement | null {
                 <Mention
                     lead={t('gameList.homeRun')}
                     name={homeRun.name}
-                    tail={[homeRun.number, more.length > 0 && t('gameList.moreHomeRuns', { more: more.length })]
+                    tail={[homeRunNumber(homeRun), more.length > 0 && t('gameList.moreHomeRuns', { more: more.length })]
                         .filter(Boolean)
                         .join(' ')}
                 />
@@ -118,3 +122,7 @@ export default function PeopleLine(props: PeopleLineProps): ReactElement {
     if (isUpcoming(props.card.game)) return <Starters {...props} />;
     return props.card.game.status === 'final' ? <Decisions {...props} /> : <Duel {...props} />;
 }
+
+const styles = StyleSheet.create({
+    mirrored: { flexDirection: 'row-reverse' },
+});

@@ -15,22 +15,16 @@ export default function TitleBar({ isDemo }: TitleBarProps): ReactElement {
     const { top } = useSafeAreaInsets();
     return (
         <View style={[styles.bar, { backgroundColor: fill, paddingTop: top + space.xs }]}>
-            <Label
-                role="heading"
-                size={18}
-                weight="semibold"
-                color={text}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={styles.title}
-            >
-                {t('common.appName')}
-            </Label>
-            {isDemo && (
-                <Tag tone="warning" maxFontSizeMultiplier={1.2}>
-                    {t('common.demoData')}
-                </Tag>
-            )}
+            <View style={styles.name}>
+                <Label role="heading" size={18} weight="semibold" color={text} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                    {t('common.appName')}
+                </Label>
+                {isDemo && (
+                    <Tag tone="warning" maxFontSizeMultiplier={1.2}>
+                        {t('common.demoData')}
+                    </Tag>
+                )}
+            </View>
             <IconButton icon="search" label={t('search.title')} color={text} onPress={() => router.navigate('/search')} />
             <IconButton icon="menu" label={t('menu.title')} color={text} onPress={() => router.navigate('/menu')} />
         </View>
@@ -39,5 +33,5 @@ export default function TitleBar({ isDemo }: TitleBarProps): ReactElement {
 
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xs, paddingLeft: space.xl },
-    title: { flex: 1 },
+    name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
 });

@@ -10,12 +10,15 @@ export interface CardLayout {
 }
 
 export const CARD_PADDING = 10;
-export const FACING = { middle: 72, score: 28, badge: 26, gap: 5 } as const;
+/** `score` is the room for one figure of runs, with its gap. */
+export const FACING = { middle: 72, score: 25, runs: 24, badge: 26, gap: 5 } as const;
 
 const LARGEST_NAME = 15;
 const SMALLEST_NAME = 11;
 const SMALLEST_FACING_NAME = 12;
 const WIDEST_RECORD = 70;
+// Widths are rounded to whole pixels, so a name that only just fits may not.
+const SLACK = 2;
 // From U+2E80 on, characters are square. Latin letters and figures average well under this.
 const SQUARE = /[\u2e80-\uffff]/;
 const NARROW_SHARE = 0.58;
@@ -26,9 +29,13 @@ export const textWidth = (text: string, size: number): number =>
 
 /** The size at which a name stays on one line. */
 export const nameSize = (name: string, room: number): number =>
-    Math.max(SMALLEST_NAME, Math.min(LARGEST_NAME, Math.floor(room / textWidth(name, 1))));
+    Math.max(SMALLEST_NAME, Math.min(LARGEST_NAME, Math.floor((room - SLACK) / textWidth(name, 1))));
 
-export const facingRoom = (width: number): number => (width - FACING.middle) / 2 - FACING.score - FACING.badge - FACING.gap;
+/** What is left for a facing team's name, between its badge and its runs. */
+export function facingRoom(width: number, runs = 0): number {
+    const score = Math.max(FACING.score, textWidth(String(runs), FACING.runs) + FACING.gap);
+    return (width - FACING.middle) / 2 - score - FACING.badge - FACING.gap;
+}
 
 /** All of a page's cards look alike, so one long name stacks them all. */
 export function canFace(teams: Team[], width: number): boolean {

@@ -1,7 +1,7 @@
 import { recordText } from '@/components/standings';
 import { gamesIn, isTopTeamGame, outcomeFor, standingOf, teamIdOf, withOutcome } from '@/domain';
-import type { Counts, Game, JapanesePlayer, Side, Tally } from '@/domain';
-import { dates, inningsText, names, t } from '@/locales';
+import type { Game, Side, Tally } from '@/domain';
+import { dates, names, t } from '@/locales';
 import { playerListed, type CardData } from './cardData';
 
 /** What sets a game apart from the day's others: "Japan Series · Game 3". Empty for most. */
@@ -31,57 +31,30 @@ export function teamRecordText(card: CardData, side: Side): string | undefined {
     return isTopTeamGame(card.game) ? t('standings.record', { replace: record }) : recordText(record);
 }
 
-/** The game's home runs in order, each with its number in the hitter's season where that is known. */
-export function homeRunsOf(card: CardData): { side: Side; name: string; number?: string }[] {
+interface HomeRun {
+    playerId: string;
+    side: Side;
+    name: string;
+    /** Its number in the hitter's season, where that is known. The mark says that games are missing from the count. */
+    ofSeason?: { number: number; mark: string };
+}
+
+export function homeRunsOf(card: CardData): HomeRun[] {
     const { game, history } = card;
     return game.homeRuns.map(({ playerId, side }, index) => {
         const season = history?.homeRunHitters.find((each) => each.gameId === game.id && each.playerId === playerId);
         const today = game.homeRuns.slice(0, index + 1).filter((each) => each.playerId === playerId).length;
-        const number = season && t('gameList.homeRunNumber', { number: season.before + today, mark: season.partial ? '*' : '' });
-        return { side, name: names.player(playerListed(card, playerId)), number };
+        const ofSeason = season && { number: season.before + today, mark: season.partial ? '*' : '' };
+        return { playerId, side, name: names.player(playerListed(card, playerId)), ofSeason };
     });
 }
 
-const joinFigures = (parts: (string | number | false | undefined)[]): string =>
-    parts.filter(Boolean).join(t('gameList.line.between'));
-
-function pitchingText({ outs, h, r, so }: Counts, decision: string | undefined): string {
-    if (outs === undefined) return t('gameList.line.toStart');
-    return joinFigures([
-        inningsText(outs),
-        h !== undefined && t('gameList.line.hitsAllowed', { h }),
-        so !== undefined && t('gameList.line.strikeouts', { so }),
-        r !== undefined && t('gameList.line.runsAllowed', { r }),
-        decision,
-    ]);
-}
-
-function battingText({ ab, h, hr, rbi, bb, sb }: Counts, game: Game): string {
-    const done = joinFigures([
-        ab && h !== undefined && t('gameList.batterToday', { atBats: ab, hits: h }),
-        hr && t('gameList.line.homeRuns', { hr }),
-        rbi && t('gameList.line.rbi', { rbi }),
-        bb && t('gameList.line.walks', { bb }),
-        sb && t('gameList.line.steals', { sb }),
-    ]);
-    return done || t(game.status === 'final' ? 'gameList.line.noAtBat' : 'gameList.line.inLineup');
-}
+export const homeRunNumber = ({ ofSeason }: HomeRun): string | undefined => ofSeason && t('gameList.homeRunNumber', ofSeason);
 
 export const DECISIONS = ['win', 'loss', 'save'] as const;
-
-/** A line for each role that he has in the game: "7.0 IP · 1 H · 9 K · 0 R", "2-for-4 · 1 HR". */
-export function playerLines({ playerId, batting, pitching }: JapanesePlayer, game: Game): string[] {
-    const decision = DECISIONS.find((each) => game.decisions?.[each] === playerId);
-    // A pitcher who is in the order and has not batted has nothing to tell as a batter.
-    const hasBatted = batting && (!pitching || Boolean(batting.pa));
-    return [
-        ...(pitching ? [pitchingText(pitching, decision && t(`gameList.line.decision.${decision}`))] : []),
-        ...(hasBatted ? [battingText(batting, game)] : []),
-    ];
-}
 
 /** Nothing for a batter who has only walked or sacrificed: "0-for-0" tells a fan less than his name alone. */
 export function batterText({ batterAppearances, batterAtBats, batterHits }: NonNullable<Game['matchup']>): string | undefined {
     if (batterAppearances === 0) return t('live.firstTimeUp');
-    return batterAtBats > 0 ? t('gameList.batterToday', { hits: batterHits, atBats: batterAtBats }) : undefined;
+    return batterAtBats > 0 ? t('live.hitsInAtBats', { h: batterHits, ab: batterAtBats }) : undefined;
 }

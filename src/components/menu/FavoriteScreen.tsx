@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, TeamBadge } from '@/components/common';
-import { CLUBS, type Team } from '@/domain';
+import { CLUB_LEAGUES, CLUBS, type Team } from '@/domain';
 import { names, t } from '@/locales';
 import { favoriteChosen, pinChosen, useAppDispatch, useAppSelector } from '@/state';
 import { space, useAppTheme } from '@/styles';
@@ -9,8 +9,6 @@ import MenuPage from './MenuPage';
 import MenuRow from './MenuRow';
 import MenuSection from './MenuSection';
 import SwitchRow from './SwitchRow';
-
-const TOP_LEAGUES = ['pro_central', 'pro_pacific'] as const;
 
 export default function FavoriteScreen(): ReactElement {
     const { palette } = useAppTheme();
@@ -45,7 +43,7 @@ export default function FavoriteScreen(): ReactElement {
             </MenuSection>
             <View role="radiogroup" aria-label={t('menu.favorite')} style={styles.choices}>
                 <MenuSection>{renderChoice()}</MenuSection>
-                {TOP_LEAGUES.map((league) => (
+                {CLUB_LEAGUES.map((league) => (
                     <MenuSection key={league} title={t(`common.league.${league}`)}>
                         {CLUBS.filter((club) => club.league === league).map((club) => renderChoice(club))}
                     </MenuSection>

@@ -1,13 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Eyebrow, Label, NotLoaded, Panel, Placeholder, Screen, StaleNotice, TopBar } from '@/components/common';
+import { Eyebrow, Icon, Label, NotLoaded, Panel, Placeholder, Screen, StaleNotice, Tappable, TopBar } from '@/components/common';
 import { climaxPlaces, CLUB_LEAGUES, findClub, isDate, type DayHistory, type League, type StandingsTrend } from '@/domain';
 import { useIsTablet, useLiveDocument, useToday } from '@/hooks';
 import { dates, t } from '@/locales';
 import { standingsResource, trendResource, useAppSelector } from '@/state';
-import { space } from '@/styles';
+import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import RaceGraph from './RaceGraph';
 import StandingsTable from './StandingsTable';
 
@@ -22,6 +22,7 @@ interface LeaguePanelProps {
 }
 
 function LeaguePanel({ league, history, trend, favoriteId, width }: LeaguePanelProps): ReactElement {
+    const { colors, palette } = useAppTheme();
     const { fontScale } = useWindowDimensions();
     const rows = history.standings.filter((row) => row.league === league);
     const places = climaxPlaces(history.season ?? 0, league);
@@ -39,6 +40,16 @@ function LeaguePanel({ league, history, trend, favoriteId, width }: LeaguePanelP
                     <RaceGraph trend={trend} teamIds={rows.map(({ teamId }) => teamId)} chosenId={favoriteId} width={inner} />
                 </>
             )}
+            <Tappable
+                role="link"
+                onPress={() => router.navigate({ pathname: '/leaders', params: { league, season: history.season } })}
+                style={[styles.leaders, { borderTopColor: colors.outlineVariant }]}
+            >
+                <Label size={13} weight="semibold" color={palette.accent}>
+                    {t('leaders.title')}
+                </Label>
+                <Icon name="chevronRight" size={14} color={palette.accent} />
+            </Tappable>
         </Panel>
     );
 }
@@ -48,8 +59,10 @@ export default function StandingsScreen(): ReactElement {
     const params = useLocalSearchParams<{ date?: string }>();
     const today = useToday();
     const date = isDate(params.date) ? params.date : today;
-    const standings = useLiveDocument(useMemo(() => standingsResource(date), [date]));
-    const trend = useLiveDocument(useMemo(() => trendResource(date), [date])).document;
+    const isCovered = !useIsFocused();
+    const resources = useMemo(() => ({ table: standingsResource(date), trend: trendResource(date) }), [date]);
+    const standings = useLiveDocument(resources.table, isCovered);
+    const trend = useLiveDocument(resources.trend, isCovered).document;
     const favoriteId = useAppSelector(({ preferences }) => preferences.favoriteTeamId);
     const insets = useSafeAreaInsets();
     const pageWidth = useWindowDimensions().width - insets.left - insets.right - 2 * PADDING;
@@ -57,6 +70,7 @@ export default function StandingsScreen(): ReactElement {
 
     const renderPage = (history: DayHistory): ReactElement => {
         if (history.season === null) return <Placeholder title={t('standings.empty')} />;
+        const isFinal = history.standings.every(({ gamesLeft }) => gamesLeft === 0);
         const leagues = findClub(favoriteId)?.league === 'pro_pacific' ? [...CLUB_LEAGUES].reverse() : CLUB_LEAGUES;
         return (
             <ScrollView tabIndex={0} contentContainerStyle={[styles.page, { paddingBottom: insets.bottom + PADDING }]}>
@@ -66,7 +80,9 @@ export default function StandingsScreen(): ReactElement {
                         {t('standings.ofSeason', { season: history.season })}
                     </Label>
                     <Label size={12} muted>
-                        {t('standings.asOf', { day: dates.day(date) })}
+                        {isFinal
+                            ? t('standings.final')
+                            : t('standings.asOf', { day: dates.shortDay(date, String(history.season)) })}
                     </Label>
                 </View>
                 <View style={styles.leagues}>
@@ -107,7 +123,15 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.xs,
     },
     leagues: { flexDirection: 'row', flexWrap: 'wrap', gap: PADDING },
-    panel: { padding: PADDING, gap: space.xs },
+    panel: { padding: PADDING, paddingBottom: 0, gap: space.xs },
     inset: { paddingHorizontal: space.xs },
+    leaders: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        minHeight: MIN_TARGET,
+        paddingHorizontal: space.xs,
+        borderTopWidth: 1,
+    },
     graphTitle: { marginTop: space.lg },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
 import { climaxPlaces, findClub, formatAverage, NO_FIGURE, type DayHistory, type League, type Standing } from '@/domain';
@@ -11,12 +11,16 @@ const COLUMNS = [
     { name: 'losses', width: 26, figure: (row: Standing) => row.losses },
     { name: 'ties', width: 22, figure: (row: Standing) => row.ties },
     { name: 'share', width: 40, figure: (row: Standing) => formatAverage(row.wins, row.wins + row.losses) },
-    { name: 'behind', width: 34, figure: (row: Standing) => (row.place === 1 ? NO_FIGURE : row.gamesBehind.toFixed(1)) },
+    { name: 'behind', width: 36, figure: (row: Standing) => (row.place === 1 ? NO_FIGURE : row.gamesBehind.toFixed(1)) },
     { name: 'left', width: 30, figure: (row: Standing) => row.gamesLeft ?? NO_FIGURE },
 ] as const;
 // In a narrower table, ソフトバンク would wrap beside its badge.
 const ROOM_FOR_BADGES = 325;
-const LARGEST_TEXT = 1.15;
+
+// The columns' widths are fixed, so their text can grow only a little.
+const TableText = (label: ComponentProps<typeof Label>): ReactElement => (
+    <Label size={13} maxFontSizeMultiplier={1.15} {...label} />
+);
 
 interface StandingsTableProps {
     league: League;
@@ -43,7 +47,7 @@ export default function StandingsTable({ league, history, chosenId, width }: Sta
         if (!team) return undefined;
         const isChosen = team.id === chosenId;
         const weight = isChosen ? 'bold' : 'regular';
-        const note = achievementOf(row);
+        const [achievement, streak] = [achievementOf(row), streakText(row)];
         return (
             <View
                 key={team.id}
@@ -52,33 +56,30 @@ export default function StandingsTable({ league, history, chosenId, width }: Sta
             >
                 <View role="none" style={[styles.row, isChosen && { backgroundColor: palette.warning.fill }]}>
                     <View role="rowheader" style={styles.team}>
-                        <Label size={13} weight="semibold" muted maxFontSizeMultiplier={LARGEST_TEXT}>
+                        <TableText weight="semibold" muted>
                             {row.place}
-                        </Label>
+                        </TableText>
                         {width >= ROOM_FOR_BADGES && <TeamBadge team={team} size={24} />}
                         <View style={styles.name}>
-                            <Label size={13} weight={isChosen ? 'bold' : 'semibold'} maxFontSizeMultiplier={LARGEST_TEXT}>
-                                {names.team(team)}
-                            </Label>
-                            {Boolean(note ?? streakText(row)) && (
-                                <Label size={11} muted color={note && palette.warning.text} maxFontSizeMultiplier={LARGEST_TEXT}>
-                                    {note ?? streakText(row)}
-                                </Label>
-                            )}
+                            <TableText weight={isChosen ? 'bold' : 'semibold'}>{names.team(team)}</TableText>
+                            <View style={styles.notes}>
+                                {achievement && (
+                                    <TableText size={11} weight="semibold" color={palette.warning.text}>
+                                        {achievement}
+                                    </TableText>
+                                )}
+                                {streak && (
+                                    <TableText size={11} muted>
+                                        {streak}
+                                    </TableText>
+                                )}
+                            </View>
                         </View>
                     </View>
                     {COLUMNS.map(({ name, width: cellWidth, figure }) => (
-                        <Label
-                            key={name}
-                            role="cell"
-                            size={13}
-                            weight={weight}
-                            align="right"
-                            maxFontSizeMultiplier={LARGEST_TEXT}
-                            style={{ width: cellWidth }}
-                        >
+                        <TableText key={name} role="cell" weight={weight} align="right" style={{ width: cellWidth }}>
                             {figure(row)}
-                        </Label>
+                        </TableText>
                     ))}
                 </View>
             </View>
@@ -88,22 +89,21 @@ export default function StandingsTable({ league, history, chosenId, width }: Sta
     return (
         <View role="table">
             <View role="row" style={[styles.row, styles.head]}>
-                <Label role="columnheader" size={12} weight="bold" maxFontSizeMultiplier={LARGEST_TEXT} style={styles.name}>
+                <TableText role="columnheader" size={12} weight="bold" style={styles.name}>
                     {t(league === 'pro_central' ? 'common.league.pro_central' : 'common.league.pro_pacific')}
-                </Label>
+                </TableText>
                 {COLUMNS.map(({ name, width: cellWidth }) => (
-                    <Label
+                    <TableText
                         key={name}
                         role="columnheader"
                         size={11}
                         weight="bold"
                         muted
                         align="right"
-                        maxFontSizeMultiplier={LARGEST_TEXT}
                         style={{ width: cellWidth }}
                     >
                         {t(`standings.column.${name}`)}
-                    </Label>
+                    </TableText>
                 ))}
             </View>
             {history.standings.filter((row) => row.league === league).map(renderRow)}
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
-        minHeight: MIN_TARGET - space.xs,
+        minHeight: MIN_TARGET,
         paddingHorizontal: space.xs,
         borderRadius: radius.row,
     },
@@ -123,4 +123,5 @@ const styles = StyleSheet.create({
     belowLine: { borderTopWidth: 1.5, marginTop: 2, paddingTop: 2 },
     team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
     name: { flex: 1 },
+    notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

@@ -33,10 +33,15 @@ function headlineOf({ magic, pennant, climaxSeries }: Standing): RaceNews['headl
     return pennant === 'out' ? { text: t('standings.pennant.out'), tone: 'neutral' } : undefined;
 }
 
-/** The club to measure against: the leader's is second, and with the pennant gone it is the one across the Climax Series line. */
+/**
+ * The club to measure against. It is the one across the Climax Series line once the pennant is gone, and in the run-in for a club
+ * below that line. Else it is the leader, whose own is second.
+ */
 function rivalOf(standing: Standing, table: Standing[], places: number): Standing | undefined {
     const index = table.indexOf(standing);
-    if (standing.pennant === 'out' && standing.climaxSeries === 'open') return table[index < places ? places : places - 1];
+    const isChasing = index >= places && (standing.gamesLeft ?? Infinity) <= COUNTDOWN_FROM;
+    if (standing.climaxSeries === 'open' && (standing.pennant === 'out' || isChasing))
+        return table[index < places ? places : places - 1];
     return table[index === 0 ? 1 : 0];
 }
 

@@ -3,19 +3,13 @@ import { clubsOfLeague, recordAgainst, recordOf, winningShare, type ClubSeason }
 /** More is better. `level` holds the clubs that nothing has parted so far, this one included. */
 type Measure = (season: ClubSeason, level: ClubSeason[]) => number;
 
+const clubOf = ({ club }: ClubSeason): ClubSeason['club'] => club;
+
 const percentage: Measure = (season) => winningShare(recordOf(season));
 const wins: Measure = (season) => recordOf(season).wins;
 const withinLeague: Measure = (season) => winningShare(recordAgainst(season, clubsOfLeague(season.club.league)));
 const lastYear: Measure = ({ lastPlace = 0 }) => -lastPlace;
-
-const headToHead: Measure = (season, level) => {
-    const record = recordAgainst(
-        season,
-        level.map(({ club }) => club)
-    );
-    // A club that has yet to meet the others is neither ahead of them nor behind.
-    return record.wins + record.losses === 0 ? 0.5 : winningShare(record);
-};
+const headToHead: Measure = (season, level) => winningShare(recordAgainst(season, level.map(clubOf)));
 
 const CENTRAL_ORDER = [percentage, wins, headToHead, withinLeague, lastYear];
 const PACIFIC_ORDER = [percentage, headToHead, withinLeague, lastYear];

@@ -1,6 +1,7 @@
 export default {
     title: 'Standings',
     asOf: 'As of {{day}}',
+    final: 'Final standings',
     ofSeason: '{{season}} season',
     column: { wins: 'W', losses: 'L', ties: 'T', share: 'Pct', behind: 'GB', left: 'Left' },
     climaxLine: 'The top {{places}}, above the line, reach the Climax Series (CS).',

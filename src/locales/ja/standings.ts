@@ -3,6 +3,7 @@ import type en from '../en/standings';
 export default {
     title: '順位表',
     asOf: '{{day}}時点',
+    final: '最終順位',
     ofSeason: '{{season}}年',
     column: { wins: '勝', losses: '敗', ties: '分', share: '勝率', behind: '差', left: '残' },
     climaxLine: '線より上の{{places}}球団がクライマックスシリーズに進出',

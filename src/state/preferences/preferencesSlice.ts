@@ -1,8 +1,11 @@
 import { createAsyncThunk, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { DEFAULT_SETTINGS, readSettings } from '@/db';
-import type { Delay, NotifKey } from '@/domain';
+import { DEFAULT_SETTINGS, readSettings, type Settings } from '@/db';
+import { findClub, type Delay, type NotifKey, type Team } from '@/domain';
 
 export const restorePreferences = createAsyncThunk('preferences/restore', readSettings);
+
+export const pinnedClubOf = ({ pinFavorite, favoriteTeamId }: Settings): Team | undefined =>
+    pinFavorite ? findClub(favoriteTeamId) : undefined;
 
 export const preferencesSlice = createSlice({
     name: 'preferences',

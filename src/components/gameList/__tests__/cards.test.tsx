@@ -34,8 +34,8 @@ function pinned(games: ScoredGame[], history?: DayHistory, summary?: TeamSummary
     return screen.getByTestId('pinned');
 }
 
-function listed(scored: ScoredGame) {
-    renderInApp(<ListedGame card={cardDataOf(scored.game, dayOf([scored]))} width={350} isFacing />);
+function listed(scored: ScoredGame, history?: DayHistory) {
+    renderInApp(<ListedGame card={cardDataOf(scored.game, dayOf([scored]), history)} width={350} isFacing />);
     return screen.getByTestId(`game-${scored.game.id}`);
 }
 
@@ -73,6 +73,7 @@ describe('the pinned card', () => {
         ['the magic number and the games left', 'npb-5', 20, /Magic number 5.*25 to play/],
         ['the pennant', 'npb-5', 21, /Pennant won/],
         ['the Climax Series line once the pennant is gone', 'npb-3', 19, /Pennant out of reach.*19\.0 behind 3rd/],
+        ['that line to a club below it in the run-in', 'npb-3', 15, /BayStars 4thHide.*15\.0 behind 3rd/],
         ['a Climax Series place', 'npb-1', 22, /CS place won/],
     ])('tells %s', (_, teamId, rounds, text) => {
         expect(pinned([], historyAfter(rounds), NO_SUMMARY, teamId)).toHaveTextContent(text);
@@ -99,8 +100,16 @@ describe('the pinned card', () => {
     it("gives a doubleheader's second game as the next, and then the first as the latest result", () => {
         const first = scorebook({ id: 'first', startTime: '2027-07-10T04:00:00Z' }).homeRuns(1);
         const second = scorebook({ id: 'second', startTime: '2027-07-10T09:00:00Z' }).scored();
-        expect(pinned([first.scored(), second], undefined, NO_SUMMARY)).toHaveTextContent(/NextJul 10/);
+        expect(pinned([first.scored(), second], undefined, NO_SUMMARY)).toHaveTextContent(/NextSat, Jul 10/);
         expect(pinned([first.finish().scored(), second], undefined, NO_SUMMARY)).toHaveTextContent(/Jul 10Win 1–0/);
+    });
+
+    it('says that its latest result was in the preseason', () => {
+        const { game, teams } = scorebook({ phase: 'exhibition', tournament: { en: 'Preseason' } })
+            .homeRuns(1)
+            .finish()
+            .scored();
+        expect(pinned([], undefined, { ...NO_SUMMARY, previous: game, teams })).toHaveTextContent(/Jul 10.*at GiantsPreseason/);
     });
 
     it('gives the year of a game from another year', () => {
@@ -127,6 +136,7 @@ describe('a card in the list', () => {
         const details = { recordsBefore: { away: { wins: 29, losses: 19 }, home: { wins: 26, losses: 22 } } };
         const scored = scoreGame({ ...record, players, details });
         expect(scored.game.japanesePlayers).toHaveLength(2);
-        expect(listed(scored)).toHaveTextContent(/30–19.*26–23.*Fujii 1-for-4 · 1\sHR · 1\sRBI.*Oda 9\.0\sIP · 0\sH/);
+        const history = historyAfter(1, { homeRunHitters: [{ gameId: scored.game.id, playerId: 'npb-5-b1', before: 16 }] });
+        expect(listed(scored, history)).toHaveTextContent(/30–19.*26–23.*Fujii1-for-4\W+HR\W+1\sRBI\(17th HR\)Oda9\.0\sIP\W+0\sH/);
     });
 });

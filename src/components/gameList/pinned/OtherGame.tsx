@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Label, OutcomeMark, Tappable } from '@/components/common';
+import { Icon, Label, OutcomeMark, Tag, Tappable } from '@/components/common';
 import { otherSide, outcomeFor, scoreOf, sideOfTeam, type Game, type Team } from '@/domain';
 import { dates, names, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
@@ -16,7 +16,7 @@ interface OtherGameProps {
     isNext?: boolean;
 }
 
-/** "Jul 9 ○ **Win 5–3** at Giants", or "Next **Jul 11 14:00** vs Carp". A past day's card tells no later result. */
+/** "Jul 9 ○ **Win 5–3** at Giants", or "Next **Sun, Jul 11 14:00** vs Carp". A past day's card tells no later result. */
 export default function OtherGame({ club, game, teams, date, isNext }: OtherGameProps): ReactElement {
     const { colors } = useAppTheme();
     const side = sideOfTeam(game, club.id) ?? 'home';
@@ -28,14 +28,21 @@ export default function OtherGame({ club, game, teams, date, isNext }: OtherGame
         ours: scoreOf(game, side),
         theirs: scoreOf(game, otherSide(side)),
     };
-    const start = `${dates.shortDay(game.startTime ?? game.date, date)} ${dates.time(game.startTime)}`;
+    const day = game.startTime ?? game.date;
+    const start = t('gameList.pinned.start', {
+        day: dates.shortDay(day, date),
+        weekday: dates.weekday(day),
+        time: dates.time(game.startTime),
+    });
     const gist = isNext ? start : outcome ? t('gameList.pinned.result', score) : t('common.status.final');
     const place = { team: opponent && names.team(opponent), park: names.wording(game.park) };
     const tail = t(`gameList.pinned.${place.park ? 'atPark' : 'meeting'}.${side}`, place);
+    // Or its result would pass for one that counts.
+    const exhibition = game.phase === 'exhibition' ? names.wording(game.tournament) : '';
     return (
         <Tappable
             // In Japanese the result is only a drawn mark.
-            aria-label={[lead, outcome ? t('gameList.pinned.spokenResult', score) : gist, tail].join(' ')}
+            aria-label={[lead, outcome ? t('gameList.pinned.spokenResult', score) : gist, tail, exhibition].join(' ').trim()}
             onPress={() => openGame(game)}
             style={[styles.row, { borderTopColor: colors.outlineVariant }]}
         >
@@ -48,6 +55,7 @@ export default function OtherGame({ club, game, teams, date, isNext }: OtherGame
                 <Label size={12} muted style={styles.tail}>
                     {tail}
                 </Label>
+                {exhibition !== '' && <Tag style={styles.exhibition}>{exhibition}</Tag>}
             </View>
             <Icon name="chevronRight" size={14} />
         </Tappable>
@@ -55,7 +63,15 @@ export default function OtherGame({ club, game, teams, date, isNext }: OtherGame
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: MIN_TARGET, borderTopWidth: 1 },
-    gist: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        minHeight: MIN_TARGET,
+        paddingVertical: space.sm,
+        borderTopWidth: 1,
+    },
+    gist: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs, rowGap: 2 },
     tail: { flexShrink: 1 },
+    exhibition: { paddingVertical: 0 },
 });

@@ -20,7 +20,7 @@ import { names, t } from '@/locales';
 import { space } from '@/styles';
 import { openGame, teamListed, type CardData } from '../cardData';
 import CardLine, { Mention, MentionGroup } from '../CardLine';
-import { homeRunsOf } from '../cardText';
+import { homeRunNumber, homeRunsOf } from '../cardText';
 import NamedMoment from '../NamedMoment';
 import OccasionLine from '../OccasionLine';
 import PeopleLine from '../PeopleLine';
@@ -59,8 +59,8 @@ function HomeRunLine({ card }: Pick<PinnedGameProps, 'card'>): ReactElement | nu
         const lead = t('gameList.pinned.homeRuns', { team: names.team(team) });
         return (
             <MentionGroup key={side}>
-                {ours.map(({ name, number }, index) => (
-                    <Mention key={index} lead={index === 0 ? lead : undefined} name={name} tail={number} />
+                {ours.map((homeRun, index) => (
+                    <Mention key={index} lead={index === 0 ? lead : undefined} name={homeRun.name} tail={homeRunNumber(homeRun)} />
                 ))}
             </MentionGroup>
         );
@@ -79,8 +79,15 @@ export default function PinnedGame({ club, card, summary, width }: PinnedGamePro
 
     // The whole face takes a tap, but only its head is a button, so that a screen reader can step through the rest.
     return (
-        <Tappable testID={`game-${game.id}`} role="none" accessible={false} tabIndex={-1} onPress={handleOpen}>
-            <Tappable onPress={handleOpen}>
+        <Tappable
+            testID={`game-${game.id}`}
+            role="none"
+            accessible={false}
+            tabIndex={-1}
+            onPress={handleOpen}
+            style={styles.growing}
+        >
+            <Tappable onPress={handleOpen} style={styles.growing}>
                 <OccasionLine card={card} />
                 <StackedTeams
                     card={card}
@@ -126,8 +133,10 @@ export default function PinnedGame({ club, card, summary, width }: PinnedGamePro
 }
 
 const styles = StyleSheet.create({
+    // On a tablet the card is as tall as the table beside it.
+    growing: { flexGrow: 1, justifyContent: 'center' },
     block: { marginTop: space.md },
-    innings: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
+    innings: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', marginTop: space.sm },
     moments: { justifyContent: 'flex-start' },
     sentence: { flexWrap: 'nowrap', alignItems: 'flex-start', columnGap: space.md },
     play: { flex: 1 },

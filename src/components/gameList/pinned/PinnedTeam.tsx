@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '@/components/common';
-import { raceNewsOf, StandingsTable, type RaceNews } from '@/components/standings';
+import { openStandings, raceNewsOf, StandingsTable, type RaceNews } from '@/components/standings';
 import { gamesAround, isUnderWay, isUpcoming, standingOf, type Game, type Team } from '@/domain';
-import { useIsTablet, useToday } from '@/hooks';
+import { useIsTablet } from '@/hooks';
 import { names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 import { cardDataOf, type ListedDay } from '../cardData';
@@ -37,7 +36,6 @@ function isPastSeason({ day, history, summary }: ListedDay, game: Game | undefin
 export default function PinnedTeam({ club, listed, game, width, onHide }: PinnedTeamProps): ReactElement {
     const { palette } = useAppTheme();
     const isTablet = useIsTablet();
-    const today = useToday();
     const { day, history, summary } = listed;
     const standing = standingOf(history, club.id);
     const isPast = isPastSeason(listed, game);
@@ -52,13 +50,15 @@ export default function PinnedTeam({ club, listed, game, width, onHide }: Pinned
     const showsNext = around.next !== undefined || !game || !(isUpcoming(game) || isUnderWay(game));
     const otherGames = { club, date: day.date, teams: [...day.teams, ...(summary?.teams ?? [])] };
 
-    const handleOpenStandings = (): void =>
-        router.navigate({ pathname: '/standings', params: { date: day.date === today ? undefined : day.date } });
-
     return (
         <View style={styles.row}>
             <Panel testID="pinned" style={[styles.card, { borderColor: palette.emphasis }]}>
-                <PinnedHeading title={title} headline={news.headline} onOpenStandings={handleOpenStandings} onHide={onHide} />
+                <PinnedHeading
+                    title={title}
+                    headline={news.headline}
+                    onOpenStandings={() => openStandings(day.date)}
+                    onHide={onHide}
+                />
                 <View style={styles.face}>
                     {game ? (
                         <PinnedGame club={club} card={cardDataOf(game, day, history)} summary={summary} width={width} />

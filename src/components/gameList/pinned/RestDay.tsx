@@ -28,6 +28,6 @@ export default function RestDay({ club, standing }: RestDayProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+    row: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: space.sm },
     record: { flexGrow: 1 },
 });
