@@ -34,7 +34,7 @@ export class Confinement {
             const { id } = sent[side];
             const teamIn = ({ header }: GameRecord) => [header?.away, header?.home].find((team) => team?.id === id);
             const games = this.othersGames().where((game) => game.or([game('away_id', '=', id), game('home_id', '=', id)]));
-            header[side] = await this.kept(sent[side], teamIn, games);
+            header[side] = await this.allowedEntry(sent[side], teamIn, games);
         }
         return header;
     }
@@ -48,7 +48,7 @@ export class Confinement {
             this.db.selectFrom('game_players').select('game_id').where('player_id', '=', sent.id)
         );
         // A club's player may turn out for its farm team.
-        return { ...(await this.kept(sent, playerIn, games)), teamId: sent.teamId };
+        return { ...(await this.allowedEntry(sent, playerIn, games)), teamId: sent.teamId };
     }
 
     private othersGames() {
@@ -56,7 +56,8 @@ export class Confinement {
         return this.db.selectFrom('games').select(['id', 'revision']).where('date', 'is not', null).where('id', 'not in', own);
     }
 
-    private async kept<Entry>(
+    /** What was sent, unless one of `games` has this team or player too: then the entry that is stored, in this game or in that. */
+    private async allowedEntry<Entry>(
         sent: Entry,
         entryIn: (record: GameRecord) => Entry | undefined,
         games: ReturnType<Confinement['othersGames']>

@@ -47,7 +47,8 @@ describe("a scorer's code", () => {
         for (const path of ['games', 'players', 'notices', 'videos', 'scorers', 'scorers/games']) {
             expect((await server.post(`/feed/${path}`, {}, as(code))).status).toBe(401);
         }
-        expect((await write({ ...handGame().record(), box: { players: [], lines: [] } })).status).toBe(400);
+        const box = { players: [], lines: [] };
+        for (const part of [{ box }, { putBox: box }]) expect((await write({ ...handGame().record(), ...part })).status).toBe(400);
         expect(await write(handGame().record(), {}, server.feedKey)).toMatchObject(refusal(401, 'wrong_scorer_code'));
     });
 

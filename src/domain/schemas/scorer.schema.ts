@@ -36,7 +36,17 @@ export const savedTeamSchema = z
 export const scorerWriteSchema = z.strictObject({
     device: idSchema.describe('The same for all that one phone sends'),
     takeOver: z.boolean().optional().describe('Shuts out whoever wrote the game last'),
-    game: gameUpdateSchema.omit({ box: true, before: true }),
+    game: gameUpdateSchema.pick({
+        id: true,
+        version: true,
+        header: true,
+        details: true,
+        players: true,
+        report: true,
+        events: true,
+        put: true,
+        withdraw: true,
+    }),
 });
 
 export type NewScorer = z.infer<typeof newScorerSchema>;
