@@ -29,6 +29,12 @@ describe('a feed body of millions of tiny values', () => {
         });
     });
 
+    it.each([0, { x: 0 }])('is also known by an object of very many fields, each %j', (value) => {
+        const objectOf = (length: number) => Object.fromEntries(Array.from({ length }, (_, index) => [`f${index}`, value]));
+        expect(isTooDense(Buffer.from(JSON.stringify(objectOf(2000))), Infinity)).toBe(true);
+        expect(isTooDense(Buffer.from(JSON.stringify(Array(100).fill(objectOf(100)))), Infinity)).toBe(false);
+    });
+
     it('is told from text that only holds brackets and commas', () => {
         expect(isTooDense(Buffer.from(JSON.stringify(['"{},'.repeat(100), '\\', '{},'.repeat(100)])), 10)).toBe(false);
     });
