@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { openPostgres } from './postgres';
@@ -21,5 +21,10 @@ export function openStorage(options: StorageOptions, logger: Logger): Storage {
     if (url) return openPostgres(url, logger);
     if (!options.dataDir) return openSqlite(IN_MEMORY, logger);
     mkdirSync(options.dataDir, { recursive: true, mode: 0o700 });
-    return openSqlite(sqliteFile(options.dataDir, options.isDemo), logger);
+    const file = sqliteFile(options.dataDir, options.isDemo);
+    const isNew = !existsSync(file);
+    const storage = openSqlite(file, logger);
+    // A mistyped DATA_DIR, or a disk that is not mounted, looks just like a first start.
+    if (isNew && !options.isDemo) logger.info({ file }, 'made a new, empty database');
+    return storage;
 }

@@ -102,15 +102,11 @@ export function openPostgres(url: string, logger: Logger): Storage {
         },
         async check() {
             // Before the start there may be no tables yet.
-            const answer = (stopListening ? sql`select from feed_head` : sql`select`).execute(db);
-            const problem = await Promise.race([
-                answer.then(
-                    () => null,
-                    ({ message, code }: NodeJS.ErrnoException) => message || code
-                ),
-                after(CHECK_MS).then(() => 'it does not answer'),
-            ]);
-            if (problem !== null) throw new StorageFailure(`The PostgreSQL database in DATABASE_URL cannot be used: ${problem}`);
+            const probe = stopListening ? sql`select from feed_head` : sql`select`;
+            const silence = after(CHECK_MS).then(() => Promise.reject(new Error('it does not answer')));
+            await Promise.race([probe.execute(db), silence]).catch(({ message, code }: NodeJS.ErrnoException) => {
+                throw new StorageFailure(`The PostgreSQL database in DATABASE_URL cannot be used: ${message || code}`);
+            });
         },
         async announce(transaction) {
             await sql`notify ${sql.id(CHANNEL)}`.execute(transaction);

@@ -101,7 +101,9 @@ export function openSqlite(file: string, logger: Logger): Storage {
     try {
         const db = new Kysely<Tables>({
             dialect: new DurableDialect(reusingStatements(connectEvenIfFull(file, logger))),
-            log: (event) => void (event.level === 'error' && isDamage(event.error) && onDisk?.noteDamage()),
+            log(event) {
+                if (event.level === 'error' && isDamage(event.error)) onDisk?.noteDamage();
+            },
         });
         return {
             db,

@@ -48,32 +48,33 @@ function createDatabase(file: string): void {
     renameSync(unfinished, file);
 }
 
-/** A new file may be given a deleted one's inode, hence the birth time too. */
-const fingerprintOf = ({ ino, birthtimeNs }: BigIntStats): string => `${ino}:${birthtimeNs}`;
+/** SQLite answers from its cache and its journal, and would not notice any of this for a long time. */
+function inspect(file: string, earlier?: BigIntStats): BigIntStats {
+    const stats = statSync(file, { bigint: true, throwIfNoEntry: false });
+    if (!stats) throw failure(file, 'is missing');
+    if (earlier && stats.ino !== earlier.ino) throw failure(file, 'was replaced while it was being served');
+    if (stats.size < (earlier?.size ?? 1n)) throw failure(file, `has been cut to ${stats.size} bytes`);
+    return stats;
+}
 
 /** Locks the file, and makes it on a first start. Where a server has run before, a missing or empty one is refused. */
 export function claimFile(file: string): ClaimedFile {
     const isFirstStart = !existsSync(lockFileOf(file));
     const lock = lockAgainstOtherServers(file);
-    let size = 1n;
-    let fingerprint: string | undefined;
-    let isDamaged = false;
-
-    // SQLite answers from its cache and its journal, and would not notice any of this for a long time.
-    function inspect(): string {
-        const stats = statSync(file, { bigint: true, throwIfNoEntry: false });
-        if (!stats) throw failure(file, 'is missing');
-        if (stats.size < size) throw failure(file, `has been cut to ${stats.size} bytes`);
-        if (fingerprint && fingerprint !== fingerprintOf(stats)) throw failure(file, 'was replaced while it was being served');
-        if (isDamaged) throw failure(file, 'is damaged');
-        size = stats.size;
-        return fingerprintOf(stats);
-    }
-
     try {
         if (isFirstStart && !existsSync(file)) createDatabase(file);
-        fingerprint = inspect();
-        return { fingerprint, check: () => void inspect(), noteDamage: () => (isDamaged = true), release: () => lock.close() };
+        let stats = inspect(file);
+        let isDamaged = false;
+        return {
+            // A new file may be given a deleted one's inode, hence the birth time too.
+            fingerprint: `${stats.ino}:${stats.birthtimeNs}`,
+            check() {
+                stats = inspect(file, stats);
+                if (isDamaged) throw failure(file, 'is damaged');
+            },
+            noteDamage: () => (isDamaged = true),
+            release: () => lock.close(),
+        };
     } catch (error) {
         lock.close();
         throw error;

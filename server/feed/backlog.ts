@@ -3,6 +3,7 @@ import { rowChunks } from '../db';
 import { keyOf, scoredOf, type GameStore, type StoredGame } from '../games/gameStore';
 import type { Batch } from './batches';
 import { storeDecisions, tellFeatures } from './landing';
+import type { Revision } from './revisions';
 
 /*
  * Filling the derived tables is most of a long batch's work. So such a batch stores only its games, and leaves them in a
@@ -14,7 +15,8 @@ export const GAMES_PER_SHORT_BATCH = 20;
 export const derivesTables = ({ derivedTables }: Feature): boolean => derivedTables !== undefined;
 
 /** A game that is there already keeps its entry, since that is still what the features last heard of it. */
-export async function addToBacklog({ db }: Batch, changes: GameChange[]): Promise<void> {
+export async function addToBacklog({ db }: Batch, revisions: Revision[]): Promise<void> {
+    const changes = revisions.flatMap(({ listed }) => listed ?? []);
     const entries = changes.map(({ record, previousGame }) => ({
         game_id: record.id,
         previous_game: JSON.stringify(previousGame),
@@ -58,13 +60,7 @@ export async function workOnBacklog(
         return [{ revision, record, fed, scored: scoredOf(game, record), previousGame: JSON.parse(row.previous_game), events: [] }];
     });
     await storeDecisions(batch, gameStore, await tellFeatures(features.filter(derivesTables), batch, changes));
-    await db
-        .deleteFrom('feed_backlog')
-        .where(
-            'game_id',
-            'in',
-            rows.map(({ id }) => id)
-        )
-        .execute();
+    const ids = rows.map(({ id }) => id);
+    await db.deleteFrom('feed_backlog').where('game_id', 'in', ids).execute();
     return true;
 }

@@ -4,7 +4,7 @@ import { selectIn, type Db, type Tables } from '../db';
 import { unknownGame, type GameStore, type StoredGame } from '../games/gameStore';
 import { ApiError } from '../http';
 import { siftByVersion } from './partVersions';
-import { hasPlay, isScorer, refuseSecondWriter, touchesPlay, type Writer } from './writers';
+import { hasPlay, isScorer, refuseSecondWriter, sharesVersions, touchesPlay, type Writer } from './writers';
 
 /** What is known of a game's senders. It can move with no new revision. */
 export type Sending = Pick<Tables['games'], 'versions' | 'writer' | 'written_at' | 'needs_whole_log'>;
@@ -58,24 +58,23 @@ export type Outcome = Omit<GameReceipt, 'id' | 'revision'>;
 /** Merges one update into the draft, or throws its refusal. */
 export function applyUpdate(draft: Draft, sent: GameUpdate, writer: Writer, now: number): Outcome {
     const { sending } = draft;
-    // A phone's versions are its own, and so are those of a feed that takes over.
-    const isOwnCount = sending.writer !== writer.key && (writer.takeOver || isScorer(writer.key) || isScorer(sending.writer));
-    const known = isOwnCount ? {} : JSON.parse(sending.versions);
+    const isComparable = sharesVersions(writer, sending.writer);
+    const known = isComparable ? JSON.parse(sending.versions) : {};
     const { update, versions, isAnyPartStale, isTie, boxLines } = siftByVersion(sent, known, draft.fed.box);
     const merged = mergeUpdate(draft.fed, update);
     const change = changeBetween(draft.fed, merged);
 
-    const isWritingPlay =
-        writer.takeOver ||
-        isScorer(writer.key) ||
-        (change !== null && touchesPlay(change) && (hasPlay(merged) || sending.writer !== null));
-    if (isWritingPlay) refuseSecondWriter(draft.row, writer, now);
+    // Listing a game, or adding its details, is open to all and holds nobody off.
+    const changesPlay = change !== null && touchesPlay(change) && (hasPlay(merged) || sending.writer !== null);
+    const isClaim = changesPlay || writer.takeOver || isScorer(writer.key);
+    if (isClaim) refuseSecondWriter(draft.row, writer, now);
     checkLog(merged, sent, sending);
+    const isLogWhole = sent.events && (sent.version ?? Infinity) >= (versions.log?.version ?? 0);
     draft.sending = {
         ...sending,
-        ...((isWritingPlay || !isOwnCount) && { versions: JSON.stringify(versions) }),
-        ...(isWritingPlay && { writer: writer.key, written_at: now }),
-        ...(update.events && { needs_whole_log: 0 }),
+        ...((isClaim || isComparable) && { versions: JSON.stringify(versions) }),
+        ...(isClaim && { writer: writer.key, written_at: now }),
+        ...(isLogWhole && { needs_whole_log: 0 }),
     };
     if (!change) return { outcome: isAnyPartStale ? 'stale' : 'unchanged', boxLines };
 

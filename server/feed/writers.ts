@@ -26,6 +26,10 @@ export const scorerWriter = (scorerId: string, device: string, takeOver = false)
 
 export const isScorer = (writerKey: string | null): boolean => writerKey?.startsWith(SCORER) ?? false;
 
+/** Whether his versions can be compared with the last writer's. A phone counts its own, and so does a feed that takes over. */
+export const sharesVersions = ({ key, takeOver }: Writer, lastWriter: string | null): boolean =>
+    key === lastWriter || !(takeOver || isScorer(key) || isScorer(lastWriter));
+
 /** A schedule's header and details may come from anywhere, at any time. */
 export const touchesPlay = ({ events, put, withdraw, report, players }: GameUpdate): boolean =>
     Boolean(events ?? put ?? withdraw ?? report ?? players);

@@ -1,12 +1,15 @@
 import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import type { GameDocument } from '@/domain';
 import { scorebook } from '@/domain/testing';
 import { readFeedKey } from '../../config/feedKey';
+import { createLogger } from '../../config/logger';
 import { startServer, type ServerOptions } from '../../server';
 import { startTestServer, type TestServer } from '../../testing';
 import { temporaryFolder } from '../../testing/serverProcess';
 import { backUp, restore } from '../backUp';
+import { openStorage } from '../openStorage';
 
 let folder: ReturnType<typeof temporaryFolder>;
 let dataDir: string;
@@ -94,6 +97,27 @@ describe('a database that is away or damaged', () => {
         expect(await server.request('/health')).toMatchObject(unavailable);
         expect(await server.post('/feed/games', { games: [scorebook().record()] })).toMatchObject(unavailable);
     });
+
+    it('fails the health check once a query has met damage', async () => {
+        await (await start()).close();
+        const storage = openStorage({ dataDir }, createLogger('silent'));
+        try {
+            scribble(join(dataDir, 'scores.db'));
+            await sql`pragma shrink_memory`.execute(storage.db);
+            await expect(storage.db.selectFrom('games').selectAll().execute()).rejects.toMatchObject({ code: 'SQLITE_CORRUPT' });
+            await expect(storage.check()).rejects.toThrow('is damaged');
+        } finally {
+            await storage.close();
+        }
+    });
+
+    it('is made anew, with a line in the log, when its whole folder is gone', async () => {
+        const lines: string[] = [];
+        const logger = createLogger('info', { write: (line) => lines.push(JSON.parse(line).msg) });
+        await (await start({ logger })).close();
+        await start({ logger });
+        expect(lines.filter((line) => line.includes('database'))).toEqual(['made a new, empty database']);
+    });
 });
 
 describe('a restore', () => {
@@ -103,7 +127,7 @@ describe('a restore', () => {
     /** The backup has one pitch, and the database two. */
     async function backUpAndGoOn() {
         const server = await start();
-        await server.feed(book.record());
+        await server.feed({ ...book.record(), version: 5 });
         const then = await server.get<GameDocument>('/games/test-1');
         const backup = backUp(dataDir);
         await server.feed(pitch(10));
@@ -140,18 +164,23 @@ describe('a restore', () => {
         expect((await (await start()).get<GameDocument>('/games/test-1')).pitches).toHaveLength(2);
     });
 
-    it('refuses a put, also after a restart, until the whole log is sent again', async () => {
-        const { server, backup } = await backUpAndGoOn();
-        await server.close();
-        restore(dataDir, backup);
-        await (await start()).close();
+    it.each([undefined, 5, 6])(
+        'refuses a put, also after a restart, until the whole log comes with version %s',
+        async (version) => {
+            const { server, backup } = await backUpAndGoOn();
+            await server.close();
+            restore(dataDir, backup);
+            await (await start()).close();
 
-        const restored = await start();
-        const refused = { status: 409, body: { error: { code: 'whole_log_needed', gameId: 'test-1' } } };
-        expect(await restored.post('/feed/games', { games: [pitch(11)] })).toMatchObject(refused);
-        expect(await restored.feed(book.record())).toMatchObject([{ outcome: 'unchanged' }]);
-        expect(await restored.feed(pitch(11))).toMatchObject([{ outcome: 'updated' }]);
-    });
+            const restored = await start();
+            const refused = { status: 409, body: { error: { code: 'whole_log_needed', gameId: 'test-1' } } };
+            expect(await restored.post('/feed/games', { games: [pitch(11)] })).toMatchObject(refused);
+            expect(await restored.feed({ ...book.record(), version: 4 })).toMatchObject([{ outcome: 'stale' }]);
+            expect(await restored.post('/feed/games', { games: [pitch(11)] })).toMatchObject(refused);
+            expect(await restored.feed({ ...book.record(), version })).toMatchObject([{ outcome: 'unchanged' }]);
+            expect(await restored.feed(pitch(11))).toMatchObject([{ outcome: 'updated' }]);
+        }
+    );
 
     it('of a plain copy of the file has a new epoch too', async () => {
         const first = await start();

@@ -56,6 +56,18 @@ async function startCable(databaseUrl: string) {
         }
     });
 
+    it('gets 503s once its database has been dropped', async () => {
+        const database = await createDatabase(postgres.url);
+        const server = await startTestServer({ databaseUrl: database.url, logLevel: 'silent' });
+        try {
+            await database.drop();
+            expect((await server.request('/health')).status).toBe(503);
+            expect((await server.post('/feed/games', { games: [scorebook().record()] })).status).toBe(503);
+        } finally {
+            await server.close();
+        }
+    });
+
     it('stops the start, with the cause, when the database is not there', async () => {
         await expect(startTestServer({ databaseUrl: `${databaseUrl}_gone` })).rejects.toThrow(/DATABASE_URL.*does not exist/);
     });
