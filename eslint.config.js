@@ -30,14 +30,14 @@ const SERVER_LAYERS = [
     ['feed', 'stats'],
     ['alerts', 'feedback', 'health', 'previews', 'scorers', 'standings', 'videos', 'votes'],
 ];
-const SERVER_ZONES = SERVER_LAYERS.flatMap((layer, index) =>
-    layer.map((folder) => ({
+const SERVER_ASSEMBLY = ['app.ts', 'features.ts', 'index.ts', 'server.ts', 'testing'];
+const SERVER_ZONES = SERVER_LAYERS.flatMap((layer, index) => {
+    const notBelow = [...SERVER_LAYERS.slice(index).flat(), ...SERVER_ASSEMBLY];
+    return layer.map((folder) => ({
         target: `server/${folder}`,
-        from: SERVER_LAYERS.slice(index).flatMap((others) =>
-            others.filter((other) => other !== folder).map((other) => `server/${other}`)
-        ),
-    }))
-);
+        from: notBelow.filter((other) => other !== folder).map((other) => `server/${other}`),
+    }));
+});
 
 function importsOnly(mayImport) {
     const zones = Object.entries(mayImport).map(([folder, allowed]) => ({
