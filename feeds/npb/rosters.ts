@@ -3,7 +3,7 @@ import type { Hand, Position, RosterEntry } from '@/domain';
 import { dateSchema } from '@/domain/schemas';
 import { oneLine, parseJson, UnreadableFile, type FileContents, type SourceFile } from '../source';
 import { npbId } from './people';
-import { readRows } from './table';
+import { readRows, type Row } from './table';
 
 export const ROSTER_COLUMNS = [
     'person_id',
@@ -44,14 +44,23 @@ const directorySchema = z.array(
     })
 );
 
+/** The day of a player's latest move, as 20260326, or 0 if he has made none. A spreadsheet may have saved it as 2026/3/26. */
+function moveDayIn(row: Row<(typeof ROSTER_COLUMNS)[number]>): number {
+    const text = row.decimal('announce_date');
+    if (!text) return 0;
+    const [, year, month, day] =
+        /^(20\d\d)[-/]?(\d\d?)[-/]?(\d\d?)(\.0+)?$/.exec(text) ?? row.refuse('announce_date', 'a day such as 20260326');
+    return Number(year) * 10_000 + Number(month) * 100 + Number(day);
+}
+
 /** A game's own files name its players, so a roster adds their shirts, usual positions and readings. */
 export function readRoster({ text }: SourceFile): FileContents {
     const rows = readRows(text, ROSTER_COLUMNS, ['player_name_kanji'])
         .filter((row) => PLAYING_STAFF.includes(row.number('staff_kind_id') ?? 0))
         // A player who moved has several rows, of which the latest counts.
-        .sort((a, b) => a.text('announce_date').localeCompare(b.text('announce_date'), 'en', { numeric: true }));
+        .sort((a, b) => moveDayIn(a) - moveDayIn(b));
     // The source files today's roster under past seasons too. Its latest move shows which year the shirts are from.
-    const latestMove = Number(/^20\d\d/.exec(rows.at(-1)?.text('announce_date') ?? '')?.[0] ?? 0);
+    const latestMove = Math.floor((rows.map(moveDayIn).at(-1) ?? 0) / 10_000);
     const remarks = new Set<string>();
     const entries = rows.flatMap((row): RosterEntry[] => {
         const season = row.number('season', 2200) ?? 0;

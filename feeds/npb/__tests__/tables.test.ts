@@ -163,6 +163,12 @@ describe('rosters', () => {
         );
     });
 
+    test('are refused where the day of a move is no date, since the year of the shirts rests on it', () => {
+        const row = { person_id: 3, season: 2031, staff_kind_id: 4, announce_date: '2.03E+07' };
+        expect(() => read(csv(ROSTER_COLUMNS, [row]))).toThrow('line 2: announce_date is "2.03E+07"');
+        expect(read(csv(ROSTER_COLUMNS, [{ ...row, announce_date: '2033/7/1' }])).remarks.join()).toContain('moves of 2033');
+    });
+
     test("take a player's reading, birth date, hometown and schools from the directory", () => {
         const codes = { PersonInfoID: 3, BattingType: null, PitchingArm: null, StaffKind: 1, PositionType: null, BackNumber: null };
         const life = {
