@@ -8,15 +8,20 @@ import { FINALS_TABLES, FOR_EVER } from './stats.tables';
 
 const LONGEST_DELAY_MS = Math.max(...DELAYS) * 1000;
 
-/** Closes the games' current rows, and drops those that no delay reaches any more. */
+async function dropRowsClosedBefore(db: Db, time: number): Promise<void> {
+    const closed = await db.selectFrom('history_games').select('game_id').where('valid_to', '<', time).execute();
+    for (const ids of chunksOf(closed.map(({ game_id }) => game_id))) {
+        for (const table of FINALS_TABLES)
+            await db.deleteFrom(table).where('game_id', 'in', ids).where('valid_to', '<', time).execute();
+    }
+}
+
+/** Closes the games' current rows, and drops any game's that no delay reaches any more. */
 async function retire(db: Db, gameIds: string[], now: number): Promise<void> {
+    if (gameIds.length === 0) return;
+    await dropRowsClosedBefore(db, now - LONGEST_DELAY_MS);
     for (const ids of chunksOf(gameIds)) {
         for (const table of FINALS_TABLES) {
-            await db
-                .deleteFrom(table)
-                .where('game_id', 'in', ids)
-                .where('valid_to', '<', now - LONGEST_DELAY_MS)
-                .execute();
             await db
                 .updateTable(table)
                 .set({ valid_to: now })

@@ -72,10 +72,16 @@ describe('removing a game', () => {
         const folder = temporaryFolder();
         await server.close();
         server = await startTestServer({ dataDir: folder.path, isDemo });
-        await server.feed({ ...final('old'), header: { ...final('old').header, isDemo } });
-        await remove('old');
+        for (const record of [final('old'), final('later')]) {
+            await server.feed({ ...record, header: { ...record.header, isDemo } });
+            await remove(record.id);
+            server.clock.now += 121_000;
+        }
         const db = readSqlite(sqliteFile(folder.path, isDemo));
-        expect(await db.selectFrom('game_changes').select('revision').execute()).toHaveLength(rows);
+        const rowsIn = (table: 'game_changes' | 'history_lines') =>
+            db.selectFrom(table).selectAll().where('game_id', '=', 'old').execute();
+        expect(await rowsIn('game_changes')).toHaveLength(rows);
+        expect(await rowsIn('history_lines')).toEqual([]);
         await Promise.all([db.destroy(), server.close()]);
         folder.remove();
     });
