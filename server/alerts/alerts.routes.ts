@@ -7,7 +7,7 @@ import { requireGames } from '../games/requireGames';
 import { delaySchema, parseInput } from '../http';
 import { AlertLists } from './alertList';
 import { forgetAlerts, storeAlerts } from './alerts.service';
-import { morningSchedule, schoolDayAlerts } from './schoolDay.service';
+import { schoolDayAlerts, timedRoundUps } from './schoolDay.service';
 
 const topicsSchema = z
     .string()
@@ -46,7 +46,7 @@ export function alertsFeature(context: ServerContext): Feature {
         },
         arrivalTimes: [['alerts', 'created_at']],
         counters: [['alerts', async (db) => (await db.selectFrom('alerts_head').selectAll().executeTakeFirstOrThrow()).position]],
-        everyMinute: morningSchedule(context),
+        everyMinute: timedRoundUps(context),
         async onGamesChanged(batch) {
             const { db, changes, now } = batch;
             // A game that is called off may be played under the same id, even on the same day.

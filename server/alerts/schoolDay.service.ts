@@ -1,11 +1,12 @@
-import { hasSameScore, isCurrent, isSchoolGame, japanDate, japanMidnight, schoolDayAlertsOf, type Alert } from '@/domain';
+import { hasSameScore, isCurrent, isSchoolGame, japanClock, japanDate, schoolDayAlertsOf, type Alert } from '@/domain';
 import type { ChangedBatch, Listing, ServerContext } from '../context';
 import type { Db } from '../db';
 import { storeAlerts } from './alerts.service';
 
-const MORNING_MS = 7 * 3_600_000;
+const MORNING = '07:00';
+const EVENING = '21:00';
 
-async function alertsOfDay(db: Db, date: string): Promise<Alert[]> {
+async function listingsOn(db: Db, date: string): Promise<Listing[]> {
     const rows = await db
         .selectFrom('game_days')
         .innerJoin('games', 'games.id', 'game_days.game_id')
@@ -13,10 +14,7 @@ async function alertsOfDay(db: Db, date: string): Promise<Alert[]> {
         .where('game_days.date', '=', date)
         .where('game_days.is_overnight', '=', 0)
         .execute();
-    return schoolDayAlertsOf(
-        date,
-        rows.flatMap(({ listing }): Listing[] => (listing ? [JSON.parse(listing)] : []))
-    );
+    return rows.flatMap(({ listing }): Listing[] => (listing ? [JSON.parse(listing)] : []));
 }
 
 /** The day's alerts, if one of its high-school games has just been listed, or has changed its status or its final score. */
@@ -32,21 +30,24 @@ export async function schoolDayAlerts({ db, changes, now }: ChangedBatch): Promi
             : [];
     });
     const alerts: Alert[] = [];
-    for (const date of new Set(dates)) alerts.push(...(await alertsOfDay(db, date)));
+    for (const date of new Set(dates)) alerts.push(...schoolDayAlertsOf(date, await listingsOn(db, date)));
     return alerts;
 }
 
-/** Games that were listed days ago don't change in the morning, so the clock has to bring their schedule. */
-export function morningSchedule({ clock, publish }: ServerContext): () => Promise<void> {
-    let toldOn = '';
+/**
+ * The round-ups that no change brings. In the morning it is the schedule of games that were listed days ago. In the evening it
+ * is the results, which a game that nobody finished scoring would hold back for good.
+ */
+export function timedRoundUps({ db, clock, publish }: ServerContext): () => Promise<void> {
+    let lastDone = '';
     return async () => {
         const now = Math.floor(clock());
-        const today = japanDate(now);
-        if (toldOn === today || now < japanMidnight(today) + MORNING_MS) return;
-        await publish(async (db) => {
-            const schedule = (await alertsOfDay(db, today)).filter(({ key }) => key === 'hs_today_schedule');
-            await storeAlerts(db, schedule, now);
-        });
-        toldOn = today;
+        const [today, time] = [japanDate(now), japanClock(now)];
+        const key = time < EVENING ? 'hs_today_schedule' : 'hs_today_results';
+        if (time < MORNING || lastDone === today + key) return;
+        const games = (await listingsOn(db, today)).filter(({ game }) => time < EVENING || game.status === 'final');
+        const alerts = schoolDayAlertsOf(today, games).filter((alert) => alert.key === key);
+        if (alerts.length > 0) await publish((transaction) => storeAlerts(transaction, alerts, now));
+        lastDone = today + key;
     };
 }

@@ -138,19 +138,20 @@ describe("high school's day", () => {
         ]);
     });
 
-    it('has its schedule in the morning, for games that were listed days before', async () => {
+    it('has its schedule at 07:00 for games listed days before, and its results at 21:00 though some never ended', async () => {
         const dataDir = mkdtempSync(join(tmpdir(), 'alerts-'));
-        const scheduleAt = async (instant: string) => {
+        const toldAt = async (day: number, time: string) => {
             await server.close();
-            server = await startTestServer({ dataDir, clock: () => Date.parse(instant) });
-            return told('hs_today_schedule', null);
+            server = await startTestServer({ dataDir, clock: () => Date.parse(`2027-07-${day}T${time}:00+09:00`) });
+            return (await server.get<AlertList>('/alerts')).alerts.map(({ text }) => text?.en);
         };
-        await scheduleAt('2027-07-08T12:00:00+09:00');
-        await server.feed(...[...'abcdef'].map((id) => game(id)));
-        expect(await scheduleAt('2027-07-10T06:59:00+09:00')).toEqual([]);
-        expect(await scheduleAt('2027-07-10T07:00:00+09:00')).toMatchObject([
-            { text: { en: expect.stringMatching(/18:00 JST\nand 2 more$/) } },
-        ]);
+        await toldAt(10, '12:00');
+        await server.feed(...[...'abcdef'].map((id) => game(id, '2027-07-12')));
+        expect(await toldAt(12, '06:59')).toEqual([]);
+        expect(await toldAt(12, '07:00')).toEqual([expect.stringMatching(/Tigers at Giants, 18:00 JST\nand 2 more$/)]);
+        await server.feed(final('a'));
+        expect(await toldAt(12, '20:59')).toEqual([]);
+        expect(await toldAt(12, '21:00')).toEqual(['Tigers 3-1 Giants']);
         await server.close();
         rmSync(dataDir, { recursive: true });
     });

@@ -2,7 +2,7 @@ import { isHit, RESULT_RULES } from '../results';
 import type { EventOf, RunnerMove } from '../schemas/event.schema';
 import type { Outcome } from '../schemas/play.schema';
 import type { Base, PlayResult } from '../vocabulary';
-import { isForced, LEAD_RUNNER_FIRST, planAdvances, runsIn, stopAtWinningRun, type Advance } from './advances';
+import { isForced, LEAD_RUNNER_FIRST, outsIn, planAdvances, runsIn, stopAtWinningRun, type Advance } from './advances';
 import { closeAppearance, currentAppearance, situationNow } from './appearances';
 import { demandPlayable } from './checks';
 import { runsToWalkOff, settleInning } from './innings';
@@ -31,11 +31,15 @@ function planPlay(state: GameState, { result, moves = [] }: EventOf<'result'>): 
     return [...planAdvances(state, moves, usualEnd), batter];
 }
 
-/** A runner doubled off, or thrown out with no need to run while the batter is out too, was not cut down in the batter's place. */
+/** Whether a runner was put out in the batter's place. With the batter out too, that takes a force, and not a man doubled off. */
 function isFieldersChoice({ result, ball }: EventOf<'result'>, advances: Advance[]): boolean {
     const wasCaught = result === 'sacrifice_fly' || ball?.path === 'line' || ball?.path === 'fly';
-    const isForceOut = (advance: Advance): boolean => advance.from > 0 && advance.to === 'out' && isForced(advance, advances);
-    return !!RESULT_RULES[result].needsRunner && !wasCaught && (advances.at(-1)?.to !== 'out' || advances.some(isForceOut));
+    if (!RESULT_RULES[result].needsRunner || wasCaught) return false;
+    if (advances.at(-1)?.to !== 'out') return true;
+    const forced = advances.filter((advance) => advance.from > 0 && isForced(advance, advances));
+    // Where the feed gives no path, a forced runner who stayed on his base shows that the ball was caught.
+    const wasOnGround = ball?.path !== undefined || forced.every(({ from, to }) => to !== from);
+    return wasOnGround && outsIn(forced) > 0;
 }
 
 /** Rule 9.16(g): a pitcher whose runner is cut down by a fielder's choice answers for the next one instead. */

@@ -18,7 +18,7 @@ const forBoth = <T>(of: (side: Side) => T): BySide<T> => ({ away: of('away'), ho
 const inEnglish = (wording: Wording): string => wording.en ?? wording.ja ?? '';
 
 export const isInPlay = (state: GameState, verdict: Verdict): boolean =>
-    isUnderWay(verdict) && state.hasStarted && hasLineups(state);
+    isUnderWay(verdict) && state.hasStarted && hasLineups(state) && !verdict.isLogShort;
 
 function matchupOf(state: GameState): Game['matchup'] {
     const { batterId, pitcherId, batSide } = state.appearance?.record ?? opponentsNow(state);
@@ -68,7 +68,7 @@ function lineScoreRow(state: GameState, verdict: Verdict, official: OfficialLine
     const logged = innings > 0 && !verdict.isLogShort && !reported ? team : null;
     const given = reported?.lineScore?.[side];
     const ours = official.filter((line) => line.side === side);
-    // A half that was called off before it ended has no zero: the side never had its full turn.
+    // A half that was called off before it ended has no zero: the side never had its three outs.
     const { lastHalf } = state;
     const isCutShort = verdict.status === 'final' && lastHalf && !lastHalf.isOver && battingSide(lastHalf.half) === side;
     const runsIn = (index: number): number | null => {

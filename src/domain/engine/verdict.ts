@@ -12,7 +12,7 @@ export interface Verdict extends Pick<Game, 'ending' | 'isCalled' | 'endedAt'> {
     score: BySide<number> | null;
     stoppage: Wording | null;
     decisions: Decisions | null;
-    /** The report ends a game whose log stops short, so the log's totals are not the game's. */
+    /** The report tells of play beyond the end of the log, so the log's totals are not the game's. */
     isLogShort: boolean;
     /** What the report says of the innings, where the log does not tell them. */
     reported: (Progress & Pick<Report, 'lineScore'>) | null;
@@ -31,7 +31,8 @@ function endedEarly({ lastHalf, endedByRules }: Progress, { header }: GameState)
 
 function stopsShort(state: GameState, official: Report | undefined): boolean {
     const { lastHalf, header, teams } = state;
-    if (!official || !lastHalf || state.status === 'final') return false;
+    if (!official || state.status === 'final') return false;
+    if (!lastHalf) return state.hasStarted;
     const hasItsScore = SIDES.every((side) => (reportedScore(official)?.[side] ?? teams[side].runs) === teams[side].runs);
     return !hasItsScore || (!official.called && lastHalf.inning < header.rules.innings);
 }
@@ -46,12 +47,16 @@ function reportedInnings(official: Report, { header }: GameState): Verdict['repo
     return progress.lastHalf && !isCalledOff(official) ? { ...progress, lineScore: official.lineScore } : null;
 }
 
+/** Whether the report's status and score count, rather than the log's. */
+function overrules(report: Report, state: GameState): boolean {
+    if (report.status === 'final' || report.status === 'cancelled') return true;
+    if (isUpcoming(report)) return false;
+    if (!isUnderWay(state)) return isUpcoming(state);
+    return report.status === 'postponed' || (state.plays === 0 && state.status === 'live' && !!reportedScore(report));
+}
+
 export function verdictOf(state: GameState, report: Report | undefined): Verdict {
-    const logIsSilent = state.plays === 0 && isUpcoming(state);
-    const isRainedOff = report?.status === 'postponed' && isUnderWay(state);
-    const overrules =
-        report && (['final', 'cancelled'].includes(report.status) || isRainedOff || (logIsSilent && !isUpcoming(report)));
-    const official = overrules ? report : undefined;
+    const official = report && overrules(report, state) ? report : undefined;
     // The log still has the score and the situation in which play stopped.
     const suspension = report?.status === 'suspended' && state.status === 'live' ? report : undefined;
     const { status } = official ?? suspension ?? state;

@@ -23,6 +23,11 @@ describe("the first pitcher's runner, put out in a double play", () => {
         expect(runs(book.play('double_play', '3-x', { ball: { path } }).homeRuns(1))).toEqual([0, 2]);
     });
 
+    it('costs him nothing when he is doubled off second while the man on first holds, with no path', () => {
+        const book = scorebook().play('single').substitute('home', 'pitcher', 'p2').play('walk');
+        expect(runs(book.play('double_play', '2-x').homeRuns(1))).toEqual([0, 2]);
+    });
+
     it('leaves him the next runner when he was forced', () => {
         const book = scorebook().play('single').substitute('home', 'pitcher', 'p2').play('walk');
         expect(runs(book.play('double_play', '2-x 1-2').homeRuns(1))).toEqual([1, 1]);

@@ -19,6 +19,12 @@ describe('a game of which only the runs are reported', () => {
         });
     });
 
+    it('has them too after lineups and a start in the log', () => {
+        const report = { status: 'live', lineScore: rows([0, 2], [0]) };
+        const { game, batting } = scoreGame({ ...scorebook().status('live').record(), report });
+        expect([game, batting]).toMatchObject([{ coverage: 'score', awayScore: 2, inning: 2, matchup: null }, []]);
+    });
+
     it('shows the inning that it names, and no line score without one', () => {
         const game = reported({ status: 'live', inning: 5, half: 'bottom', score: { away: 2, home: 0 } });
         expect(game).toMatchObject({ inning: 5, half: 'bottom', lineScore: { away: { innings: [], runs: 2 } } });
