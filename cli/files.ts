@@ -59,7 +59,7 @@ export async function findFiles(paths: string[]): Promise<FoundFile[]> {
     return [...found.values(), ...paths.filter(isAddress).flatMap(filesAt)];
 }
 
-/** A feed cut off before it says what it is must not pass for another kind of file. */
+/** A truncated feed must be reported as damaged, not skipped as another kind of file. */
 function refuseIfDamaged({ path, text }: SourceFile): void {
     if (DATA_FILE.test(path) && text.trim() === '') throw new UnreadableFile('it is empty');
     if (JSON_FILE.test(path)) parseJson(text);

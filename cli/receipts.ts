@@ -4,7 +4,7 @@ import { counted } from './terminal';
 const MOST_NAMED = 10;
 const OUTCOME_WORDS = { created: 'added', updated: 'updated', unchanged: 'unchanged', stale: 'stale (a newer version is stored)' };
 
-/** A file may update a game several times. A change counts first, and then its last update, which holds its substance. */
+/** A file may update a game several times. Any outcome that changed the game is reported, or else the last. */
 function outcomesOf(accepted: GameReceipt[]): Map<string, GameReceipt['outcome']> {
     const outcomes = new Map<string, GameReceipt['outcome']>();
     for (const { id, outcome } of accepted) {

@@ -2,7 +2,7 @@ import { hasHeader, japanDate, mergeUpdate, scoreGame } from '@/domain';
 import type { GameEvent, GameRecord, GameUpdate, HeadedRecord } from '@/domain';
 
 const UNTIMED_PACE_MS = 20_000;
-// Nobody wants to sit through the rain delay again.
+// Long waits, such as a rain delay, are cut short.
 const LONGEST_WAIT_MS = 5 * 60_000;
 // A file's times can be equal or out of order.
 const SHORTEST_WAIT_MS = 3000;

@@ -56,7 +56,7 @@ export class AddressWatch {
             try {
                 taken = await this.take(site, url, taken);
             } finally {
-                // Also while the schedule fails, since its games start all the same.
+                // This runs even when the schedule cannot be fetched, since its games still start.
                 for (const link of taken.links ?? []) this.followIfDue(site, link, taken);
             }
         };
@@ -87,7 +87,7 @@ export class AddressWatch {
         const retrying = this.retrying(() => url, signal);
         await repeat(look, retrying);
         await sleep(CORRECTIONS_AFTER_WAITS * this.everyMs, undefined, { signal }).catch(() => {});
-        // A final that was overturned is followed on.
+        // If the final was overturned, the game is followed again.
         if (!signal.aborted) await repeat(look, retrying);
         return taken.isSettled === true || !deadline.aborted;
     }

@@ -16,7 +16,7 @@ const MOST_REDIRECTS = 5;
 export interface Edition {
     etag: string | null;
     lastModified: string | null;
-    /** For a server that sends neither. */
+    /** For a server that sends neither an ETag nor a date. */
     digest: string;
 }
 

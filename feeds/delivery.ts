@@ -13,7 +13,7 @@ export interface Delivered {
     refused: { id: string; refusal: FeedRefusal }[];
 }
 
-/** Any other refusal, such as a wrong key, would meet everything else that is sent too. */
+/** Any other refusal, such as a wrong key, would apply to every batch. */
 export const isFaultOfContent = (error: unknown): error is FeedRefusal =>
     error instanceof FeedRefusal && (FAULTS_OF_CONTENT.includes(error.status) || CONFLICTS_OF_ONE_GAME.includes(error.code ?? ''));
 

@@ -11,7 +11,7 @@ export interface Retrying {
     signal: AbortSignal;
     /** Left out, there is no limit. */
     tries?: number;
-    /** Told of the first fault of a run, and of each that differs from the one before. */
+    /** Called for the first fault, and for each that differs from the one before. */
     onFault?: (fault: PassingFault) => void;
     onRecovery?: () => void;
 }

@@ -102,7 +102,7 @@ export async function createApp(options: AppOptions): Promise<App> {
     };
     changeFeed.subscribe(refresh);
 
-    // Every cached document was read by the wrong time.
+    // After the clock is set back, every cached document has to be read again.
     const followClockBack = (): Promise<void> => pullBackArrivals(context, batches, features).then(() => refresh(cache.topics()));
     onSetBack(followClockBack);
     await followClockBack();

@@ -119,7 +119,7 @@ export function importGame(feed: LiveFeed): ImportedGame {
 
     const record: HeadedRecord = { id: idOf({ id: feed.gamePk }), header, details: detailsOf(feed), players, events: log.events };
     const scored = scoreGame(record);
-    // The log tells how the game stands. This report, which says nothing, takes the place of a schedule's.
+    // The log gives the game's status. This neutral report replaces any that a schedule has sent.
     const report = { status: 'scheduled' };
     const update = checked(gameUpdateSchema, {
         ...record,

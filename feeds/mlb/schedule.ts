@@ -120,7 +120,7 @@ function updatesOf(game: ListedGame, header: Header, report: Report, writtenAt: 
     const { away, home } = game.teams;
     const stage = stageOf(report);
     const version = scheduleVersion(stage, writtenAt);
-    const listing = {
+    const fixture = {
         id: idOf({ id: game.gamePk }),
         version,
         header,
@@ -131,8 +131,8 @@ function updatesOf(game: ListedGame, header: Header, report: Report, writtenAt: 
         },
         before: stage === 'upcoming' && header.phase === 'regular' ? startersLines(game) : [],
     };
-    const result = { id: listing.id, version: report.status === 'final' ? finalScoreVersion(writtenAt) : version, report };
-    return [listing, result].map((update) => checked(gameUpdateSchema, update));
+    const result = { id: fixture.id, version: report.status === 'final' ? finalScoreVersion(writtenAt) : version, report };
+    return [fixture, result].map((update) => checked(gameUpdateSchema, update));
 }
 
 /** MLB's list of games for a day, a team or a season, with their starters, records and scores. */

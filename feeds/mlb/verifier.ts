@@ -86,7 +86,7 @@ export function createVerifier(): Verifier {
             if (!isLiveFeed(text)) return void findings.remarks.push(`${path} is a schedule, which has no plays to compare`);
             const feed = parseLiveFeed(text);
             const { scored, remarks } = importGame(feed);
-            // A repair takes figures from the file, so agreement after one proves less.
+            // Repairs are reported, since they copy figures from the file and so weaken the comparison.
             findings.remarks.push(...remarks.map((remark) => `${scored.game.id}: ${remark}`));
             const comparisons = isFinished(feed.gameData.status)
                 ? [

@@ -57,7 +57,7 @@ export function restore(dataDir: string, backup: string): string | undefined {
     const target = sqliteFile(dataDir);
     let kept: string | undefined;
 
-    // The journal goes along: it has the latest writes, and would damage any other database that it met.
+    // The journal moves with the file: it holds the latest writes, and would corrupt a different database left beside it.
     function setAside(): void {
         const files = [target, `${target}-wal`, `${target}-shm`].filter(existsSync);
         if (files.length === 0) return;

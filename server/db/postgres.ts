@@ -69,7 +69,7 @@ async function keepListening(settings: ClientConfig, logger: Logger, onNews: () 
 
     await connect();
     const poll = setInterval(() => {
-        // Said again, so that a sound connection is never silent. A failure shows as the connection's end.
+        // Repeated as a keep-alive, so that a healthy connection never times out. A failure shows as the connection's end.
         client.query(`listen ${CHANNEL}`).catch(() => {});
         onNews();
     }, SAFETY_POLL_MS);
@@ -86,7 +86,7 @@ export function openPostgres(url: string, logger: Logger): Storage {
     const settings = connectionSettings(url, sockets);
     const pool = new Pool(settings);
     pool.on('error', (error) => logger.warn({ err: error }, 'lost an idle database connection'));
-    // A connection lost in use fails its next query. Unheard, the event would end the process.
+    // A connection lost in use fails its next query. With no listener, the error event would end the process.
     pool.on('connect', (client) => client.on('error', () => {}));
     const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
     let stopListening: (() => Promise<void>) | undefined;
@@ -112,7 +112,7 @@ export function openPostgres(url: string, logger: Logger): Storage {
             await sql`notify ${sql.id(CHANNEL)}`.execute(transaction);
         },
         async listen(onNews) {
-            // Not before: a start may wait for minutes while another server upgrades the database.
+            // Only after start-up, which may wait for minutes while another server upgrades the database.
             pool.on('acquire', (client) => cutOffWhenSilent(client as unknown as Client, SILENCE_MS));
             pool.on('release', (_error, client) => cutOffWhenSilent(client as unknown as Client, 0));
             stopListening = await keepListening(settings, logger, onNews);

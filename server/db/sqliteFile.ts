@@ -40,7 +40,7 @@ export function lockAgainstOtherServers(file: string): Sqlite.Database {
 /** The database holds the signing secret and fans' feedback. SQLite gives its journals the same mode. */
 export const createOwnerOnly = (file: string): void => closeSync(openSync(file, 'w', 0o600));
 
-/** It appears with its header written, so that an empty file always means damage. */
+/** The file is created with its header already written, so that an empty file always means damage. */
 function createDatabase(file: string): void {
     const unfinished = `${file}.part`;
     createOwnerOnly(unfinished);

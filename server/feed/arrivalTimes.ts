@@ -3,10 +3,10 @@ import type { Db, TimeColumn } from '../db';
 import { LONGEST_DELAY_MS } from '../games/games.service';
 import type { Batch, Batches } from './batches';
 
-/** Servers' clocks differ, and are corrected, by this much in the ordinary way. */
+/** The clock drift and correction that is normal between servers. */
 const SKEW_MS = 5000;
 
-/** Stands still through a small step back, so that nothing shown is taken back. It follows a larger one, and reports it. */
+/** A clock that ignores a small step back, so that nothing already shown is hidden again. A larger step is followed and reported. */
 export function watchClock(source: Clock): { clock: Clock; onSetBack(listener: () => unknown): void } {
     let latest = 0;
     let listener: (() => unknown) | undefined;
@@ -34,7 +34,7 @@ async function pullBack({ db, now, sequence }: Batch, columns: TimeColumn[]): Pr
         .where('game_id', 'in', db.selectFrom('games').select('id').where('arrived_at', '>', limit))
         .where('arrived_at', '>', limit)
         .execute();
-    // With this batch's number, every server reads these games again.
+    // Giving them this batch's number makes every server read these games again.
     await db.updateTable('games').set({ sequence }).where('arrived_at', '>', limit).execute();
     for (const [table, column] of columns) {
         const time = db.dynamic.ref(column);
@@ -54,7 +54,7 @@ async function pullBack({ db, now, sequence }: Batch, columns: TimeColumn[]): Pr
 export async function pullBackArrivals({ db, clock, logger }: ServerContext, batches: Batches, features: Feature[]): Promise<void> {
     const columns: TimeColumn[] = [['games', 'arrived_at'], ...features.flatMap(({ arrivalTimes = [] }) => arrivalTimes)];
     try {
-        // A batch that began by the wrong time may still be under way.
+        // A batch that began while the clock was wrong may still be running.
         await batches.settled();
         const ahead: TimeColumn[] = [];
         for (const column of columns) if (await hasTimesAfter(db, column, Math.floor(clock()) + SKEW_MS)) ahead.push(column);

@@ -14,7 +14,7 @@ export const GAMES_PER_SHORT_BATCH = 20;
 
 export const derivesTables = ({ derivedTables }: Feature): boolean => derivedTables !== undefined;
 
-/** A game that is there already keeps its entry, since that is still what the features last heard of it. */
+/** A game already in the backlog keeps its entry, which is still the last state that the features saw. */
 export async function addToBacklog({ db }: Batch, revisions: Revision[]): Promise<void> {
     const changes = revisions.flatMap(({ listed }) => listed ?? []);
     const entries = changes.map(({ record, previousGame }) => ({

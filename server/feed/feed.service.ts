@@ -80,7 +80,7 @@ export class FeedService {
     removeGame(id: string): Promise<void> {
         const { context, batches, gameStore, features } = this.parts;
         return batches.run(async (batch) => {
-            // The features must have heard of the game as it stands, or they would not know what to take back.
+            // The backlog is cleared first, so that the features undo the game's latest state.
             while (await workOnBacklog(batch, gameStore, features));
             const [open] = await openDrafts(batch.db, gameStore, [id]);
             if (!open?.row || open.row.is_removed) throw notFound(`game ${id}`);
@@ -100,7 +100,7 @@ export class FeedService {
         const { gameStore, features } = this.parts;
         for (const { draft, revision } of plans.values()) {
             if (revision) revision.storedGame.sequence = batch.sequence;
-            // A takeover, or a newer version of the same content, makes no revision but must still hold others off.
+            // A takeover, or a newer version of the same content, makes no revision, but its writer and versions must be stored.
             else if (draft.row && !isEqual(draft.sending, sendingOf(draft.row))) {
                 await batch.db.updateTable('games').set(draft.sending).where('id', '=', draft.row.id).execute();
             }
@@ -112,7 +112,7 @@ export class FeedService {
     }
 }
 
-/** How a removed game is told to the features: as one that was never played, which counts toward nothing. */
+/** The features get a removed game as an unplayed one, which counts toward nothing. */
 function strippedOfPlay({ stored }: Draft): GameChange[] {
     if (!stored.record) return [];
     const record = { id: stored.id, header: stored.record.header };

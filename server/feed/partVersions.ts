@@ -42,7 +42,7 @@ function withEdits({ since, events }: Edits, { put = [], withdraw = [] }: GameUp
     return versions.size > REMEMBERED_EVENTS ? { since: version + 1, events: [] } : { since, events: [...versions] };
 }
 
-/** Of an edit that newer ones overtook, the events that none of them touched. */
+/** Keeps those events of a late edit that no newer edit has touched. */
 function stillNews({ put, withdraw }: GameUpdate, version: number, { since, events }: Edits): Partial<GameUpdate> {
     const versions = new Map(events);
     const isNews = (id: string): boolean => version >= since && version > (versions.get(id) ?? -1);

@@ -13,7 +13,7 @@ import { dayRowsOf, listedColumns, playerRowsOf, storeGameRows } from './revisio
 
 const GAMES_IN_HAND = 100;
 
-/** Told before the first game, and after each handful. */
+/** Called before the first game, and after each chunk of games. */
 export type RebuildProgress = (done: number, total: number) => void;
 
 function asChange({ stored, row }: Draft): GameChange[] {
@@ -76,7 +76,7 @@ export async function rebuildIfOutdated(
     await db.transaction().execute(async (transaction) => {
         const batch = await beginBatch(transaction, clock);
         if (isCurrent(batch.derivedVersion)) return;
-        // The others act on news, such as alerts, and must not hear of old games again.
+        // The other features, such as alerts, must not be passed old games again.
         const deriving = features.filter(derivesTables);
         await rebuildGames(batch, deriving, onProgress);
         await transaction.updateTable('feed_head').set({ derived_version: DERIVED_VERSION }).execute();

@@ -30,7 +30,7 @@ export const isScorer = (writerKey: string | null): boolean => writerKey?.starts
 export const sharesVersions = ({ key, takeOver }: Writer, lastWriter: string | null): boolean =>
     key === lastWriter || !(takeOver || isScorer(key) || isScorer(lastWriter));
 
-/** A schedule's header and details may come from anywhere, at any time. */
+/** Any writer may change a game's header and details. */
 export const touchesPlay = ({ events, put, withdraw, report, players }: GameUpdate): boolean =>
     Boolean(events ?? put ?? withdraw ?? report ?? players);
 

@@ -52,7 +52,7 @@ export async function storeRoster(db: Db, entries: RosterEntry[], sequence: numb
     for (const entry of entries) {
         const key = `${entry.id} ${entry.season}`;
         const known = changed.get(key) ?? history.entryOf(entry.id, entry.season, sequence);
-        // Null says that this source doesn't know, which must not wipe what another does.
+        // A null means that this source does not know the field, and must not erase a value from another.
         const merged = {
             ...known,
             ...Object.fromEntries(Object.entries(entry).filter(([, value]) => value !== null)),

@@ -31,7 +31,7 @@ export class JsonBody {
             ...otherHeaders,
             etag: this.etag,
             'cache-control': 'no-cache',
-            // Or going back to a screen that shares its address with a call would show the cached reply.
+            // Without this, going back to a screen that shares its address with a call would show the cached JSON.
             vary: 'Accept, Accept-Encoding',
         };
         // Express's own check gives up on `Cache-Control: no-cache`, which `fetch` adds to every conditional request.

@@ -12,7 +12,7 @@ import type { DocumentCache, Edition } from './documentCache';
 import { serveSharedSocket } from './sharedSocket';
 import { Watcher } from './watcher';
 
-// The clock is looked at, not slept on, since it may be set from outside.
+// The clock is polled, rather than a timer set, since it may jump.
 const TICK_MS = 50;
 const GOING_AWAY = 1001;
 

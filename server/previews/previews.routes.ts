@@ -17,7 +17,7 @@ export function previewsFeature(context: ServerContext): Feature {
         const { delay } = parseInput(querySchema, request.query);
         const { value } = await context.games.state(id, delay);
         const view = await viewAt(delay);
-        // A replay stands where its original does.
+        // A replay uses its original's place in the season.
         const game = { ...value.scored.game, ...value.record.header.replayOf };
         sendJson(request, response, await view.remember([id, value.revision], () => previewOf(view, game)));
     });

@@ -41,7 +41,7 @@ async function seriesOf(view: View, earlier: History, game: Game): Promise<Previ
     };
 }
 
-/** As the first of these games that names him has it. The game ahead may name nobody yet. */
+/** Each player is taken from the first of these games that names him, since the coming game may name nobody yet. */
 async function playerFrom(view: View, gameIds: string[], playerId: string): Promise<Player | undefined> {
     for (const gameId of gameIds) {
         const player = playerIn((await view.games.state(gameId, view.delay)).value.scored, playerId);

@@ -24,7 +24,7 @@ interface ScorerParts {
     feed: FeedService;
 }
 
-/** A new game becomes his. Any other must be his already. */
+/** A scorer owns a game that he creates, and may write no game that he does not own. */
 async function claimGame(db: Db, scorer: ScorersTable, { row, fed: { id: gameId } }: Draft): Promise<void> {
     if (!row && gameId.startsWith(HAND_SCORED_PREFIX)) return allowGames(db, scorer, [gameId]);
     const own = db.selectFrom('scorer_games').selectAll().where('code_hash', '=', scorer.code_hash).where('game_id', '=', gameId);

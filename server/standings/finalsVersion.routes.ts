@@ -39,7 +39,7 @@ export function finalsVersionFeature(context: ServerContext): Feature {
     async function read({ game: id, delay }: z.infer<typeof querySchema>): Promise<Timed<FinalsVersion>> {
         const { value: revision, expiresAt } = await newsRevision(context, delay);
         const stored = id === undefined ? undefined : (await context.games.state(id, delay)).value;
-        // A replay stands where its original does.
+        // A replay uses its original's place in the season.
         const game = stored && { ...stored.scored.game, ...stored.record.header.replayOf };
         return { value: { epoch: context.epoch, revision, ...(await versionOf(await viewAt(delay), game)) }, expiresAt };
     }

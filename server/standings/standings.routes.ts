@@ -65,7 +65,7 @@ export function standingsFeature(context: ServerContext): Feature {
         router,
         documents,
         onGamesChanged: noteNews,
-        // So that it hears of a long batch's games as the finals' tables do, and not before.
+        // Listed as derived, so that it gets a long batch's games at the same time as the history tables.
         derivedTables: [],
         arrivalTimes: [['season_news', 'arrived_at']],
         counters: [['season', latestNews]],

@@ -9,7 +9,7 @@ import { finalsThrough, LAST_DATE, resultsOf, tableOf } from './standings.servic
 
 // From the first day of a postseason to the end of the winter.
 const POSTSEASON_LOOK_BACK_DAYS = 180;
-// Enough to look past a spell of rain and a day of replays.
+// Enough games to skip a run of rainouts and a day of replays.
 const GAMES_AHEAD = 40;
 
 const playedBy = (teamId: string): RawBuilder<boolean> => sql`(away_id = ${teamId} or home_id = ${teamId})`;

@@ -106,7 +106,7 @@ export async function historyOf(
     scope: StatScope,
     participants = participantsOf(scored)
 ): Promise<StatLine[]> {
-    // A replay stands where its original does.
+    // A replay uses its original's place in the season.
     const game = { ...scored.game, ...record.header.replayOf };
     const span = { before: gameOrderOf(game), without: game.id };
     if (scope === 'game' || participants.length === 0) return [];

@@ -27,8 +27,8 @@ export function fairCount(tallies: Tally[], crowded: (Tally & { address: string 
     const crowds = [...groupBy(crowded, ({ address }) => address).values()];
     const ceiling = ceilingFor(sum(tallies), crowds.map(sum));
     const excess = crowds.flatMap((crowd) => {
-        const cast = Math.max(sum(crowd), ceiling);
-        return crowd.map(({ playerId, votes }) => ({ playerId, votes: votes - Math.floor((votes * ceiling) / cast) }));
+        const sent = Math.max(sum(crowd), ceiling);
+        return crowd.map(({ playerId, votes }) => ({ playerId, votes: votes - Math.floor((votes * ceiling) / sent) }));
     });
     const counted = tallies
         .map(({ playerId, votes }) => ({ playerId, votes: votes - sum(excess.filter((each) => each.playerId === playerId)) }))

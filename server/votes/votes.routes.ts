@@ -16,7 +16,7 @@ export function votesFeature(context: ServerContext): Feature {
         return value.scored;
     }
 
-    /** A household's IPv6 addresses count as one. The hash differs from game to game, so it follows nobody. */
+    /** A household's IPv6 addresses count as one. The hash differs from game to game, so it cannot track anyone. */
     function addressOf(request: Request, gameId: string): string {
         const hash = createHmac('sha256', context.secret).update(`${gameId} ${ipKeyGenerator(request.ip ?? '')}`);
         return hash.digest('base64url').slice(0, 16);

@@ -18,7 +18,7 @@ async function replace(gameId: string, bookmark: Bookmark): Promise<Bookmark | u
     return all.find((each) => each.gameId === gameId);
 }
 
-/** Notes how far the fan has followed a game, and resolves to how far that was before. */
+/** Stores the fan's bookmark in a game, and resolves to the previous one. */
 export function moveBookmark(gameId: string, bookmark: Bookmark): Promise<Bookmark | undefined> {
     const moved = queue.then(() => replace(gameId, bookmark));
     queue = moved;

@@ -24,7 +24,7 @@ const tried = new Set<string>();
 let due: ReturnType<typeof setTimeout> | undefined;
 let writing = Promise.resolve();
 
-/** Whether a copy shows nothing that a fan watching with this delay is yet to see. */
+/** Whether a copy is old enough to show at this delay without spoiling anything. */
 function spoilsNothing(copy: Omit<SavedCopy<unknown>, 'data'>, delay: Delay): boolean {
     return copy.delay >= delay || Date.now() - copy.updatedAt >= (delay - copy.delay) * 1000;
 }

@@ -7,7 +7,7 @@ const VERSION = 1;
 export interface Settings {
     favoriteTeamId: string | null;
     pinFavorite: boolean;
-    /** She has waved away the list's line that leads to choosing a team. */
+    /** The fan has dismissed the list's hint to choose a team. */
     isPinHintDismissed: boolean;
     delay: Delay;
     /** Only the items that the fan has touched. */
@@ -38,7 +38,7 @@ const readStored = async (): Promise<Record<string, unknown>> => {
     return typeof stored === 'object' ? { ...stored } : {};
 };
 
-/** Read field by field, so that one bad or missing field costs no other. */
+/** Each field is read by itself, so that a bad or missing one does not reset the others. */
 export async function readSettings(): Promise<Settings> {
     const stored = await readStored();
     const valid = Object.entries(IS_VALID).flatMap(([field, isValid]) => (isValid(stored[field]) ? [[field, stored[field]]] : []));

@@ -12,7 +12,7 @@ export function addCounts(a: Counts, b: Counts): Counts {
     return sum;
 }
 
-/** The sum of no lines knows no count. */
+/** With no lines, every count is unknown. */
 export const sumCounts = (lines: Counts[]): Counts => (lines.length > 0 ? lines.reduce(addCounts) : {});
 
 /** A stat line's counts, and what stands in for those that are unknown. */

@@ -26,7 +26,7 @@ function decimal(fraction: Fraction, places: number): string {
     return known(units, (units / 10 ** places).toFixed(places));
 }
 
-/** `.300` or `1.000`: batting averages, winning percentages and their kin. */
+/** `.300` or `1.000`: batting averages, winning percentages and similar rates. */
 export const formatAverage = (part: number, whole: number): string => decimal([part, whole], 3).replace(/^0/, '');
 
 export const formatPercent = (part: number, whole: number): string => decimal([100 * part, whole], 0).replace(/\d$/, '$&%');

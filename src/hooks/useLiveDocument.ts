@@ -32,7 +32,7 @@ export function useLiveDocument<Document extends Revisioned>(
     const watched = useAppSelector(
         ({ scores }) => {
             const found = resource ? (scores[resource.path] as WatchedDocument<Document> | undefined) : undefined;
-            // One read at a shorter delay would spoil the game.
+            // A document that was read at a shorter delay would spoil the game.
             return found && found.delay >= delay ? found : undefined;
         },
         (shown, next) => shown === next || (isCovered && shown?.document !== undefined && shown.path === next?.path)

@@ -4,7 +4,7 @@ import { historyPath, linesBefore, untilLoaded } from '@/state';
 import { useSavedCopy } from './useSavedCopy';
 
 export interface StatLines {
-    /** Once `ready` it stays so: lines on screen outlive a refetch and a failure. */
+    /** Once `ready`, it stays so through a refetch or a failure. */
     status: 'loading' | 'failed' | 'ready';
     /** No player has a line from earlier games. */
     isEmpty: boolean;
@@ -26,7 +26,7 @@ const FAILED = withoutLines('failed');
 /** A screen shows a few of a game's fifty players, so a line is worked out only when it is asked for. */
 function linesOnDemand(scope: StatScope, before: StatLine[], scored: ScoredGame): StatLines {
     const byPlayer = new Map<string, StatLine[]>();
-    // Until a newcomer's history arrives, his season is unknown: this game alone would pass for it.
+    // Until a new player's history arrives, his season line is withheld, or this game's figures would be shown as his season's.
     const isKnown = (line: StatLine): boolean =>
         scope !== 'season' || before.some(({ playerId, key }) => playerId === line.playerId && key === line.key);
     const linesOf: StatLines['linesOf'] = (playerId) => {

@@ -8,7 +8,7 @@ export { headlineOf } from './plays/headline';
 export { describeOutcome } from './plays/resultText';
 
 export interface Telling {
-    /** For a place that has named the batter already. English, whose sentence needs him, names him again. */
+    /** Set where the batter's name is already shown. English keeps it all the same, as the sentence's subject. */
     omitBatter?: boolean;
 }
 

@@ -2,7 +2,7 @@ export interface Term {
     /** As a column's heading. */
     short: string;
     name: string;
-    /** Empty where the name says it all. */
+    /** Empty where the name needs no explanation. */
     meaning: string;
 }
 

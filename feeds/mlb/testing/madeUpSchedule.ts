@@ -1,4 +1,4 @@
-interface Listing {
+interface MadeUpGame {
     gamePk?: number;
     gameDate?: string;
     link?: string;
@@ -9,8 +9,8 @@ interface Listing {
 }
 
 /** A schedule file, in MLB's format, of games between the clubs of `madeUpFeed`. */
-export function madeUpSchedule(...listings: Listing[]): string {
-    const games = listings.map(({ gamePk = 1, gameDate = '2025-06-02T02:10:00Z', link, state = 'S', score, more }) => ({
+export function madeUpSchedule(...madeUp: MadeUpGame[]): string {
+    const games = madeUp.map(({ gamePk = 1, gameDate = '2025-06-02T02:10:00Z', link, state = 'S', score, more }) => ({
         gamePk,
         link: link ?? `/games/${gamePk}`,
         gameType: 'R',

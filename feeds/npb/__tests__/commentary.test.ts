@@ -41,7 +41,7 @@ describe('a pitch', () => {
         expect(follow([...LEAD_OFF, line]).last?.result).toBe(result);
     });
 
-    test('does not end the turn when the same batter sees the next one', () => {
+    test('does not end the plate appearance when the same batter sees the next one', () => {
         const { game, log } = follow([...LEAD_OFF, '1球目:ファウルフライ', '北野(捕):ファウルフライを落球', '2球目:ボール 1-1']);
         expect(game).toMatchObject({ outs: 0, balls: 1, strikes: 1, lineScore: { home: { errors: 1 } } });
         expect(log).toContainEqual(expect.objectContaining({ play: 'error', errors: ['C'] }));
@@ -190,7 +190,7 @@ describe('a change', () => {
         expect(remarks).toEqual([]);
     });
 
-    test('of two at once takes their places in the order from their next turns', () => {
+    test('of two at once takes their places in the order from their next plate appearances', () => {
         const lines = [
             ...quietHalves(4, { hasHitter: false }),
             '3回表 巨0-0神',
@@ -318,7 +318,7 @@ describe('rows that skip something', () => {
         expect(remarks).toEqual([expect.stringMatching(/^npb-77: line 7 .*count before it is set to 1-1/)]);
     });
 
-    test('seat the runners and credit nobody with the missing turn', () => {
+    test('seat the runners and credit nobody with the missing plate appearance', () => {
         const { last, battingOf, remarks } = follow([
             ...LEAD_OFF,
             '1球目:ボール 1-0',

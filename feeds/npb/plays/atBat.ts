@@ -22,7 +22,7 @@ export function writePitch(book: Book, line: LineOf<'pitch'>): void {
     const result = callOf(line) ?? (count && (count.balls > balls ? 'ball' : undefined));
     if (!result) return book.remark(line, 'left out, since neither its words nor its code are known');
 
-    // A count that says nothing of the pitch still keeps it from being ball four or strike three.
+    // Where the row gives no count after it, the pitch is kept from being ball four or strike three.
     const after = count ?? {
         balls: Math.min(balls + Number(result === 'ball'), 3),
         strikes: Math.min(strikes + Number(result !== 'ball'), 2),

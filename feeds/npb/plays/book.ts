@@ -42,7 +42,7 @@ export class Book {
         return this.lines[this.cursor];
     }
 
-    /** The next pitch, if it is in the same half. Its row numbers those whom the lines before it only name. */
+    /** The next pitch, if it is in the same half. Its row has the ids of players whom earlier lines only name. */
     pitchAfter(line: Line): LineOf<'pitch'> | undefined {
         const pitch = this.ahead.find((later) => later.kind === 'pitch');
         return pitch && isSameHalf(pitch.at, line.at) ? pitch : undefined;

@@ -31,7 +31,7 @@ export function writeChanges(book: Book, line: LineOf<'changes'>): void {
     }
 }
 
-/** Of two with one name: the one whom the next pitch numbers, else one in the order if he moves and a fresh one if he enters. */
+/** Picks between namesakes: the one whose id is on the next pitch, else one in the order for a move, or an unused one for an entry. */
 function playerIn(book: Book, side: Side, change: Change, number: number | undefined): string | undefined {
     const team = book.state.teams[side];
     const namesakes = book.roster.named(side, change.name);
@@ -55,7 +55,7 @@ function writePinch(book: Book, line: LineOf<'changes'>, change: Extract<Change,
     }
 }
 
-/** Those who enter share out the places in the order of those who are left with no position. */
+/** New fielders take the batting slots of the players who no longer have a position. */
 function withSlots(book: Book, told: Posting[]): Posting[] {
     const team = defense(book.state);
     const isPosted = (id: string) => told.some(({ playerId }) => playerId === id);

@@ -76,7 +76,7 @@ class Sheet {
     people(): Person[] {
         const people: Person[] = [...this.seen.values()].map(({ votes, ...person }) => {
             const ownName = person.fullName ?? [...this.listed].find(([, number]) => number === person.number)?.[0];
-            // Where a change went untold, a player is seen under the name of the one before him.
+            // Where the commentary missed a substitution, a player appears under the name of the one he replaced.
             const names = [...votes].sort(([, a], [, b]) => b - a).map(([name]) => name);
             const fitting = names.find((name) => ownName?.replace(' ', '').includes(name));
             const isTaken = (name: string) =>

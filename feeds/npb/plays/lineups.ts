@@ -11,7 +11,7 @@ interface Appearance {
     number?: number;
 }
 
-/** A side's turns at bat. A change seldom says where a player bats, but his next turn does. */
+/** A side's plate appearances. A change seldom says where a player bats, but his next plate appearance does. */
 export function appearancesOf(lines: Line[], side: Side, firstSlot = 1): Appearance[] {
     const appearances: Appearance[] = [];
     let slot = firstSlot;

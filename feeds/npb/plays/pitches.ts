@@ -36,7 +36,7 @@ const CALLS_BY_CODE: Record<number, PitchResult | undefined> = {
     118: 'ball',
 };
 
-/** The call on a pitch that does not end the plate appearance. Where the words and the code differ, the words are the later. */
+/** The call on a pitch that does not end the plate appearance. Where the words and the code differ, the words are newer and win. */
 export function callOf({ words, row }: LineOf<'pitch'>): PitchResult | undefined {
     const said = meaningOf(words, CALLS_BY_WORDS);
     return said ?? CALLS_BY_CODE[row.number('presult') ?? 0] ?? (words.endsWith('ストライク') ? 'called_strike' : undefined);

@@ -75,11 +75,11 @@ interface Guess extends Pick<Puzzle, 'runs' | 'outs' | 'bases'> {
 const guesses = (runs: number[], outs: number[], bases: Puzzle['bases'][], isAsTold: boolean): Guess[] =>
     runs.flatMap((run) => outs.flatMap((out) => bases.map((held) => ({ runs: run, outs: out, bases: held, isAsTold }))));
 
-/** What a play may have come to: by all that is told; then by the outs and bases, as when an earlier run went untold; then by neither. */
+/** Possible ends of a play, best first: matching all that the line says, then only its outs and bases, then neither. */
 function guessesAt(book: Book, { line, told }: Play, usualOuts: number): Guess[] {
     const after = situationAfter(book, line);
     const toldOuts = told?.outs ?? after?.outs;
-    // Outs go untold when there is no new one.
+    // The commentary leaves out the outs when they have not changed.
     const likelyOuts = told?.bases ? [0, usualOuts] : [usualOuts, 0];
     const outs = toldOuts === undefined ? likelyOuts : [toldOuts - book.state.outs];
 
@@ -88,7 +88,7 @@ function guessesAt(book: Book, { line, told }: Play, usualOuts: number): Guess[]
     const runs = told?.score ? told.score[book.batting] - offense(book.state).runs : untoldRuns;
     const anyRuns = [addedRuns, 0, 1, 2, 3, 4];
 
-    // Bases go untold when they are empty, unchanged or no longer matter.
+    // It leaves out the bases when they are empty, unchanged or no longer matter.
     const bases = told?.bases ? [told.bases] : [after?.bases ?? [], runs === 0 ? occupiedBases(book) : [], undefined];
     return [
         ...guesses([runs], outs, bases, true),

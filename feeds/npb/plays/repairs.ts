@@ -42,7 +42,7 @@ export function alignSituation(book: Book, line: Line, { outs = book.state.outs,
     });
 }
 
-/** Those already on base if they are as many; else whom the next pitch's row names, and then the latest batters. */
+/** Picks the runners: those on base if their number fits, else those on the next pitch's row, and then the latest batters. */
 function runnersOn(book: Book, line: Line, bases: Base[]): Runners {
     const team = offense(book.state);
     const known = occupiedBases(book).flatMap((base) => book.state.bases[base]?.playerId ?? []);

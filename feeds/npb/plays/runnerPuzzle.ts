@@ -51,7 +51,7 @@ function movesWith(out: From[], { starts, runs, bases, batterBases }: Puzzle): R
     return starts.map((from) => ({ from, to: out.includes(from) ? 'out' : (ends[safe.indexOf(from)] as RunnerMove['to']) }));
 }
 
-/** Nobody goes further than he is pushed. */
+/** Each runner advances only as far as he has to. */
 function leastAdvance(starts: From[], batterBases: number): number[] {
     return starts.reduceRight<number[]>((behind, start) => [Math.max(start || batterBases, (behind[0] ?? 0) + 1), ...behind], []);
 }

@@ -28,7 +28,7 @@ function writeLine(book: Book, line: Line): void {
     if (line.kind === 'half' || line.kind === 'batter' || line.kind === 'pitch') alignHalf(book, line);
     if (line.kind === 'half') return alignScore(book, line, line.score);
     if (!isSameHalf(book.state, line.at) || book.state.status === 'final') {
-        // What follows a winning run or a third out may only say it again.
+        // Lines after a winning run or a third out may merely repeat it.
         if (line.kind !== 'action' || !line.told) book.remark(line, 'left out, since its half-inning is over');
         return;
     }

@@ -70,8 +70,11 @@ describe('figures of simulated games', () => {
         const sideOf = new Map(game.lineup.map(({ playerId, side }) => [playerId, side]));
         const expected: Record<string, { pa: number; ab: number; h: number; so: number }> = {};
         for (const each of [...earlier.filter((other) => other.game.season >= 2024), game]) {
-            for (const { result, ...turn } of each.plateAppearances) {
-                const [batter, pitcher] = [turn.chargedBatterId ?? turn.batterId, turn.chargedPitcherId ?? turn.pitcherId];
+            for (const { result, ...appearance } of each.plateAppearances) {
+                const [batter, pitcher] = [
+                    appearance.chargedBatterId ?? appearance.batterId,
+                    appearance.chargedPitcherId ?? appearance.pitcherId,
+                ];
                 if (!isComplete(result) || !sideOf.has(batter) || !sideOf.has(pitcher)) continue;
                 const line = (expected[`${batter} ${pitcher}`] ??= { pa: 0, ab: 0, h: 0, so: 0 });
                 line.pa++;

@@ -34,7 +34,7 @@ let gamesShown = 0;
 /** Each has its own id, so that no test is given another's saved history. */
 const newGame = (options: Parameters<typeof scorebook>[0] = {}) => scorebook({ id: `test-${++gamesShown}`, ...options });
 
-/** Panels are redrawn in turn, and each turn needs an `act` of its own. */
+/** Panels are redrawn one after another, and each redraw needs its own `act`. */
 async function settle(ms = 500) {
     for (const wait of [ms, 20, 20, 20, 20, 20]) await act(() => jest.advanceTimersByTimeAsync(wait));
 }

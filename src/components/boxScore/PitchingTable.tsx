@@ -29,7 +29,7 @@ import UnknownDecisions from './UnknownDecisions';
 import { useRegularColumn } from './useRegularColumn';
 
 const MAIN = ['ip', 'h', 'r', 'er'] as const;
-/** They come before the ERA only where it then still fits. */
+/** These columns come before the ERA only if it still fits on screen. */
 const CONTROL = ['so', 'bb'] as const;
 const ROOMY_WIDTH = 360;
 /** Written out under each name, so that the pitch count never scrolls away. */

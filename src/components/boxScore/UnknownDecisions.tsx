@@ -10,7 +10,7 @@ interface UnknownDecisionsProps {
     lines: Counts[];
 }
 
-/** A pitcher with no tag would otherwise seem to have earned none. */
+/** Says which decisions are unknown, since a pitcher with no tag would seem to have earned none. */
 export default function UnknownDecisions({ game, side, lines }: UnknownDecisionsProps): ReactElement | null {
     const names = unknownDecisions(game, side, lines).map((name) => t(`boxScore.decisions.${name}`));
     if (names.length === 0) return null;

@@ -34,7 +34,7 @@ export function batterLinesOf({ lineup, batting }: ScoredGame, side: Side): Batt
             positions,
             figures: figuresOf(playerId),
         }))
-        // A player who leaves and comes back has one line for both spells.
+        // A player who leaves and comes back has one line for both stints.
         .filter(({ playerId }, index, lines) => lines.findIndex((line) => line.playerId === playerId) === index);
 
     const positionsOf = (playerId: string): Position[] => ours.find((entry) => entry.playerId === playerId)?.positions ?? [];
@@ -60,7 +60,7 @@ export function knownColumns<Name extends CountName>(columns: readonly Name[], l
 
 const DECISIONS_AT_STAKE = { win: ['w', 'sv', 'hld'], loss: ['l', 'hld'], tie: ['hld'] } as const;
 
-/** Those that a side's pitchers could have earned in a professional final, and that the source does not settle. */
+/** The decisions that a side's pitchers could have earned in a professional final, and that the source does not settle. */
 export function unknownDecisions(game: Game, side: Side, lines: Counts[]): ('w' | 'l' | 'sv' | 'hld')[] {
     const outcome = outcomeFor(game, side);
     if (!outcome || (game.genre !== 'pro' && game.genre !== 'mlb')) return [];

@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
     table: { flexDirection: 'row' },
     scroller: { borderRightWidth: 1 },
     innings: { flexGrow: 1 },
-    // Not around buttons, which a browser would shrink to their figures.
+    // Not applied around buttons, which a browser would shrink to their text.
     column: { ...PLAIN_STACK },
     inning: { flex: 1 },
     cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tag },

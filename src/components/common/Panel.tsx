@@ -6,7 +6,7 @@ import { radius, SELF_CONTAINED, space, useAppTheme } from '@/styles';
 /** The styles that arrange a view's children, and so belong to a card's inner view. */
 const ARRANGING = /^(padding|gap|rowGap|columnGap|flexDirection|flexWrap|alignItems|justifyContent)/;
 
-/** A card gives each of its children props of its own, such as `index`. This keeps them from ours. */
+/** Paper's card passes props such as `index` to its children. This wrapper keeps them from reaching ours. */
 const Contents = ({ children }: PropsWithChildren): ReactNode => children;
 
 /** Paper's card, styled like a plain view. To fill its row's height on iOS it needs `flex`: `flexGrow` does not reach inside. */

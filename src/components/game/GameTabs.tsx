@@ -32,7 +32,7 @@ function Page({ tab, scored, jump, absence, isShown }: PageProps & { isShown: bo
     const [drawn, setDrawn] = useState(scored);
     if (isShown && drawn !== scored) setDrawn(scored);
     const Content = PAGES[tab];
-    // A page that comes back into sight slides in at once, and catches up in slices.
+    // A page that comes back into sight slides in at once, and is then updated by a deferred render.
     return useDeferredValue(
         useMemo(() => <Content scored={drawn} jump={jump} absence={absence} />, [Content, drawn, jump, absence])
     );

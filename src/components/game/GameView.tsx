@@ -15,7 +15,7 @@ export default function GameView(): ReactElement {
     useAwake(latest.document?.game.status === 'live' && isFocused);
     const isInForeground = useAppSelector(({ device }) => device.isInForeground);
     const absence = useAbsence(latest.document, isFocused && isInForeground && !latest.isStale);
-    // The store's news is drawn in one go, which would hold up a touch. Deferred, a pitch is drawn in slices.
+    // A store update renders synchronously, which would delay a touch. A deferred render can be interrupted.
     const source = useDeferredValue(latest);
     return (
         <GameFrame

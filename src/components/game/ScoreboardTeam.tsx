@@ -5,7 +5,7 @@ import type { Side, Team } from '@/domain';
 import { names } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 
-/** The strip can't grow as far as other text, and the Live tab says the same in words that can. */
+/** The strip limits text scaling. The Live tab gives the same facts in text that scales fully. */
 export const LARGEST_TEXT = 1.3;
 
 interface ScoreboardTeamProps {

@@ -38,7 +38,7 @@ export function Mention({ lead, name, color, tail }: MentionProps): ReactElement
     );
 }
 
-/** Mentions that belong together, at one end of a line. */
+/** A group of items at one end of a card's line. */
 export function MentionGroup({ children }: { children: ReactNode }): ReactElement {
     return <View style={styles.group}>{children}</View>;
 }

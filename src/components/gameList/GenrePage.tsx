@@ -30,7 +30,7 @@ interface GenrePageProps {
     club?: Team;
     onRefresh: () => Promise<unknown>;
     onShowDate: (date: string) => void;
-    /** A tap has put other cards where the finger is. */
+    /** True just after a tap has moved the cards, so that a second tap is ignored. */
     onCardsMoved: () => void;
 }
 

@@ -11,7 +11,7 @@ import NamedMoment from './NamedMoment';
 
 interface PeopleLineProps {
     card: CardData;
-    /** The teams above it face each other. */
+    /** Whether the teams above it are side by side. */
     isFacing?: boolean;
     /** The pinned card has lines of its own for moments and home runs. */
     isPinned?: boolean;
@@ -59,7 +59,7 @@ function Duel({ card, isFacing, isPinned }: PeopleLineProps): ReactElement | nul
     if (!matchup && !moment) return null;
 
     const batter = playerListed(card, matchup?.batterId);
-    // A moment takes the place of whichever of the two it is less about.
+    // A moment's tag replaces the pitcher or the batter, whichever it concerns less.
     const isBattersMoment = moment?.kind === 'walk_off_chance' || moment?.kind === 'cycle';
     const atBat = battingSide(game.half ?? 'top');
     // Each man stands under his own team.

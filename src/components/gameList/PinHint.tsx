@@ -7,7 +7,7 @@ import { pinChosen, pinHintDismissed, useAppDispatch } from '@/state';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 
 interface PinHintProps {
-    /** The cards are about to move up under her finger. */
+    /** Hiding moves the cards up under the finger. */
     onDismiss: () => void;
 }
 

@@ -11,7 +11,7 @@ export interface ListedDay {
     summary?: TeamSummary;
 }
 
-/** All that one card draws, and no more: another game's pitch leaves it the same. */
+/** Only the data that one card draws, so that another game's pitch does not redraw it. */
 export interface CardData {
     game: Game;
     /** The list's date, which may be later than the game's. */

@@ -5,7 +5,7 @@ import { standingsResource, summaryResource } from '@/state';
 import type { ListedDay } from './cardData';
 import type { ListRoute } from './useListRoute';
 
-/** Until a new today can be had, the day before stays: as midnight passes, or on opening the app with no connection. */
+/** Yesterday's list stays until today's has loaded, as at midnight or when the app opens offline. */
 function useDayOrEve({ date, isToday }: ListRoute, isCovered: boolean): LiveDocument<DayDocument> {
     const day = useDay(date, isCovered);
     const [lastShown, setLastShown] = useState<{ date: string; isToday: boolean }>();

@@ -11,7 +11,7 @@ export interface Steady<Value> {
     onScroll: () => void;
 }
 
-/** Holds back news while a list is touched or scrolling: any of it may reorder the cards, or add a line to one. */
+/** Holds back updates while a list is touched or scrolling, since they may reorder or resize the cards. */
 export function useSteady<Value>(latest: Value): Steady<Value> {
     const [isHeld, setIsHeld] = useState(false);
     const [shown, setShown] = useState(latest);

@@ -7,7 +7,7 @@ import type { ShownAtBatProps } from './shownAtBat';
 /** On a shorter screen the matchup would push the strike zone out of sight. */
 const ROOM_FOR_MATCHUP = 660;
 
-/** The matchup and its pitches, and then the children: what came of them. */
+/** The matchup and its pitches, followed by the children, which show the result. */
 export default function AtBat({ children, ...props }: ShownAtBatProps & { children: ReactNode }): ReactElement {
     const isShort = useWindowDimensions().height < ROOM_FOR_MATCHUP;
     return (

@@ -12,7 +12,7 @@ import SeasonText from './SeasonText';
 import type { ShownAtBatProps } from './shownAtBat';
 import StatText from './StatText';
 
-/** Who pitches to whom. An earlier play shows no running figures, since those would be of now and not of then. */
+/** Who pitches to whom. An earlier play shows no running figures, since they would be the current ones. */
 export default function Matchup(props: ShownAtBatProps): ReactElement {
     const { colors } = useAppTheme();
     const { scored, shownAtBat } = props;

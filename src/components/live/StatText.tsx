@@ -45,9 +45,9 @@ function textOf(part: Part, figures: Figures): string | null {
 interface StatTextProps {
     line: StatTextLine;
     figures: Figures;
-    /** Says what the figures are of, ahead of them. */
+    /** A label before the figures. */
     title?: string;
-    /** Says what they rest on, after them. */
+    /** A note after the figures, on the games behind them. */
     note?: string;
     muted?: boolean;
 }

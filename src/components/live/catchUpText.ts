@@ -3,7 +3,7 @@ import { names, t } from '@/locales';
 
 /** Away for fewer plays, with no run among them, he has missed nothing that the screen does not show. */
 const FEWEST_QUIET_PLAYS = 3;
-/** By then he has caught up by watching. */
+/** After this long, the catch-up line is no longer needed. */
 const SHOWN_FOR_PLAYS = 6;
 const MOST_INNINGS_LISTED = 3;
 

@@ -49,7 +49,7 @@ export function useNarrator({ players, teams }: ScoredGame): Narrator {
             return [battedBallText(ball), fielders.join(' → '), swing].filter(Boolean).join(' · ');
         };
 
-        // The setting above it has named the batter.
+        // The line above it has already named the batter.
         const sentence: Narrator['sentence'] = (entry) => describeEntry(entry, { omitBatter: true });
         return { teams, setting, sentence, details };
     }, [players, teams, describeEntry]);

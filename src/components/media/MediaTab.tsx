@@ -17,7 +17,7 @@ export default function MediaTab({ scored: { game } }: MediaTabProps): ReactElem
     const { currentData, error, refetch } = useVideosQuery(game.id, KEPT_FRESH);
     if (!currentData) return <NotLoaded error={error} onRetry={refetch} />;
 
-    // The game is live and the list is not, so a stream that has ended goes at once.
+    // The game's status is fresher than the video list, so it decides when a stream has ended.
     const videos = currentData.filter(({ kind }) => kind !== 'stream' || game.hasLiveStream);
     if (videos.length === 0) return <Placeholder icon="play" title={t('game.noVideos')} />;
     return (

@@ -41,7 +41,7 @@ const TONES: Record<Exclude<PitchResult, 'in_play'>, MarkerTone> = {
     hbp: 'reached',
 };
 
-/** Seen from the mound, a right-hander's glove side is the left. With his hand unknown, no way is pointed. */
+/** Seen from the mound, a right-hander's glove side is the left. With his hand unknown, the marker has no direction. */
 export function shapeOf(pitchType: PitchType | null, hand: Hand | null): MarkerShape {
     const family = pitchType ? FAMILIES[pitchType] : 'square';
     if (family !== 'gloveSide' && family !== 'armSide') return family;

@@ -8,7 +8,7 @@ import { radius, space, useAppTheme } from '@/styles';
 import Legend from './Legend';
 
 const TALLEST_BAR = 64;
-/** The scale is the same for everyone up to a laborious inning, so that an easy one looks easy. */
+/** The scale reaches at least this many pitches, so that a short inning gets a short bar. */
 const LONG_INNING = 25;
 
 export default function InningBars({ outing }: { outing: ThrownPitch[] }): ReactElement {

@@ -26,7 +26,7 @@ export function gameLineOf(scored: ScoredGame, playerId: string, role: StatRole)
     return lines.length > 0 ? sumFigures(lines).values : undefined;
 }
 
-/** Those that go on his record, so a strikeout stays with the batter who left at two strikes. */
+/** The plate appearances charged to him, so a strikeout stays with the batter who left at two strikes. */
 export const appearancesOf = ({ plateAppearances }: ScoredGame, playerId: string, side?: Side): PlateAppearance[] =>
     plateAppearances.filter(
         ({ batterId, chargedBatterId, half }) => (chargedBatterId ?? batterId) === playerId && (!side || battingSide(half) === side)

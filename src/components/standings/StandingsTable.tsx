@@ -31,7 +31,7 @@ interface StandingsTableProps {
     width: number;
 }
 
-/** What is out of reach is news on a club's own card. Here it would only fill the foot of the table. */
+/** Eliminations are shown on a club's own card, and left out of the table. */
 function achievementOf({ magic, climaxSeries }: Standing): string | undefined {
     if (magic !== null) return t(magic === 0 ? 'standings.short.pennant' : 'standings.short.magic', { magic });
     return climaxSeries === 'won' ? t('standings.climaxSeries.won') : undefined;

@@ -4,10 +4,10 @@ import { t } from '@/locales';
 import type { Tone } from '@/styles';
 
 const SHORTEST_STREAK = 2;
-// Fans begin to count down in August.
+// Games left are shown from about August.
 const COUNTDOWN_FROM = 50;
 
-/** The little that a glance has room for, of all that could be said of a club's season. */
+/** The one or two most important facts about a club's season. */
 export interface RaceNews {
     headline?: { text: string; tone: Tone };
     streak?: string;
@@ -24,7 +24,7 @@ export function streakText({ streak, gamesLeft }: Standing): string | undefined 
     return t(streak > 0 ? 'standings.streak.wins' : 'standings.streak.losses', { games: Math.abs(streak) });
 }
 
-/** The best that is won or counted down to, else the most that is out of reach. */
+/** The best thing that the club has clinched or has a magic number for, or else what it is eliminated from. */
 function headlineOf({ magic, pennant, climaxSeries }: Standing): RaceNews['headline'] {
     if (pennant === 'won') return { text: t('standings.pennant.won'), tone: 'title' };
     if (magic !== null) return { text: t('standings.magic', { magic }), tone: 'warning' };

@@ -12,7 +12,7 @@ const COLUMNS = {
     plays: { batting: BATTING, pitching: ['avg', 'ab', 'h', 'hr', 'so', 'ops', 'bb'] },
     games: { batting: BATTING, pitching: ['era', 'g', 'record', 'ip', 'so', 'bb', 'whip'] },
 } as const;
-/** Among a player's splits, one with no line is one that he has never been in. */
+/** A split with no line is a situation that the player has never been in. */
 const NEVER = { values: zeroCounts(BATTING_COUNTS) };
 
 export interface Split {

@@ -7,6 +7,6 @@ export type TermName = keyof typeof figures.batting;
 
 /** How each figure is headed, named and explained. A pitcher's H is not a batter's. */
 export function termsOf(role: StatRole): Record<TermName, Term> {
-    // Straight from the bundle: a table asks for a hundred of these at a time.
+    // Read from the locale bundle rather than through `t`, since a table asks for a hundred at a time.
     return i18n.getResource(language, 'translation', `figures.${role}`);
 }

@@ -18,7 +18,7 @@ import { runCausesOf, scoreBefore } from './runCauses';
 
 const PROGRESS_INNINGS = 3;
 
-/** These stay news until the game is under way, whenever they were announced. */
+/** Starters and lineups are told at any time before the game is under way, however long ago they were announced. */
 function* beforePlay(news: GameNews, fresh: GameEvent[]): Generator<AlertCause> {
     const { game, lineup } = news.scored;
     const probables = SIDES.flatMap((side) => game.probableStarters[side] ?? []);
@@ -54,7 +54,7 @@ function* pitchingChanges({ scored: { log } }: GameNews, freshIds: Set<string>):
     }
 }
 
-/** These invite the fan to watch, so they are told only while they still hold. */
+/** Progress, chances and at-bats are told only while they describe the game as it stands. */
 function* situation({ scored: { game, plateAppearances }, previousGame }: GameNews): Generator<AlertCause> {
     const { inning, half, matchup } = game;
     if (game.status !== 'live' || !inning || !half) return;

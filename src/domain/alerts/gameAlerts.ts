@@ -8,7 +8,7 @@ import { alertCausesOf } from './alertCauses';
 import type { AlertCause, GameNews } from './gameNews';
 import { NOTIF_KEYS } from './items';
 
-/** Who is told, as item names. A name that is no item, such as a farm game's run, is told to nobody. */
+/** The notification items that a cause belongs to. The caller drops names that are no item, such as a farm game's runs. */
 function audiencesOf(
     scored: ScoredGame,
     { kind, audience }: AlertCause,

@@ -61,7 +61,7 @@ function latestScoringHalf({ lineScore }: Game, side: Side): AlertCause['when'] 
     return inning > 0 ? { inning, half: side === 'away' ? 'top' : 'bottom' } : undefined;
 }
 
-/** Runs of which no play tells: all that is known is that the score has risen. */
+/** Runs known only from a rise in the score, as a report or a checkpoint gives it. */
 function* unexplainedRuns(before: BySide<number>, score: BySide<number>, news: GameNews): Generator<AlertCause> {
     const { game } = news.scored;
     const told = previousScoreOf(news);

@@ -17,7 +17,7 @@ export function displacedFielder(team: TeamState): Stint | undefined {
     return displaced.length === 1 ? displaced[0] : undefined;
 }
 
-/** His stint: the one that he has, or has only just left, or a new one. */
+/** Gives a player's stint: his current one, one that ended in this same break, or else a new one. */
 export function joinGame(state: GameState, team: TeamState, playerId: string): Stint {
     const present = team.stints.find((stint) => stint.playerId === playerId && (stint.leftAt ?? state.plays) === state.plays);
     const stint = placeInOrder(team, playerId) ??
@@ -54,7 +54,7 @@ function seat(team: TeamState, stint: Stint, slot: number): void {
     team.stints = [...team.stints.filter((other) => other !== stint), stint];
 }
 
-/** One who turns out to stay in the game keeps his slot, and the man who was given it takes the other. */
+/** If a replaced fielder moves to another position instead, he keeps his slot, and the newcomer takes the vacated one. */
 export function giveSlotBack(team: TeamState, stint: Stint, ownSlot: number): void {
     const newcomer = team.order[ownSlot - 1];
     if (!newcomer || newcomer === stint || stint.slot === null) return;

@@ -44,7 +44,8 @@ function withProvisional(state: GameState, role: StatRole, line: PlayerLines[num
 }
 
 export function playerLines(state: GameState, verdict: Verdict, official: OfficialLine[], role: StatRole): PlayerLines {
-    const hasOwnLines = !isCalledOff(verdict) && (state.plays > 0 || (state.hasStarted && verdict.status !== 'final' && !verdict.isLogShort));
+    const hasOwnLines =
+        !isCalledOff(verdict) && (state.plays > 0 || (state.hasStarted && verdict.status !== 'final' && !verdict.isLogShort));
     return SIDES.flatMap((side) => {
         const team = state.teams[side];
         const own = role === 'batting' ? team.batting : pitchersOf(team, verdict.status === 'final');

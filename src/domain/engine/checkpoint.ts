@@ -57,7 +57,7 @@ function moveToHalf(state: GameState, target: { inning: number; half: Half }): v
     if (steps > 0) correctOuts(state, 3);
     changeSides(state);
     Object.assign(state, target);
-    // Going back takes away a third out that the source did not mean.
+    // Going back to an earlier half means that its third out was a mistake, which `correctOuts` then takes away.
     if (steps < 0) state.outs = 3;
 }
 

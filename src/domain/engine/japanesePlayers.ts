@@ -2,7 +2,7 @@ import { isCalledOff } from '../games';
 import type { JapanesePlayer, ScoredGame } from '../schemas/document.schema';
 import { SIDES, type CountName, type Counts } from '../vocabulary';
 
-// None of these moves with a mere pitch, which every fan on the list would be sent.
+// Pitch counts are left out, or every pitch would send an update to everyone on the list.
 const BATTING: CountName[] = ['pa', 'ab', 'h', 'hr', 'rbi', 'bb', 'sb'];
 const PITCHING: CountName[] = ['outs', 'h', 'r', 'so', 'bb'];
 

@@ -12,14 +12,14 @@ import type { Verdict } from './verdict';
 const NO_HITTER_FROM_INNING = 6;
 const MOST_NOTABLE_FIRST: Moment['kind'][] = ['walk_off_chance', 'perfect_game', 'no_hitter', 'cycle', 'shutout'];
 
-/** Also one who was then thrown out going for more. */
+/** This includes a batter who was thrown out trying for an extra base. */
 const gotOnBase = ({ result, reached }: PlateAppearance): boolean =>
     Boolean(reached) || (isComplete(result) && RESULT_RULES[result].batterTo !== 'out');
 
 const appearancesOf = (state: GameState, side: Side): PlateAppearance[] =>
     state.plateAppearances.filter(({ half }) => battingSide(half) === side);
 
-/** The best that a side's pitching still holds. A game cut short gives no no-hitter, but does give a shutout. */
+/** The best feat that a side's pitchers still have going. A game cut short gives no no-hitter, but does give a shutout. */
 function pitchingMoment(state: GameState, verdict: Verdict, lineScore: Game['lineScore'], side: Side): Moment[] {
     const { innings } = state.header.rules;
     const isFinal = verdict.status === 'final';

@@ -6,7 +6,7 @@ import type { Base, BySide, Counts, FieldPosition, GameStatus, Half, Position } 
 
 export interface Runner {
     playerId: string;
-    /** Whose run and steals they are: another's, for a temporary runner. */
+    /** Who is credited with his run and steals. For a temporary runner, that is the player he stands in for. */
     creditTo: string;
     /** The pitcher who answers for him. */
     chargedTo: string;
@@ -28,7 +28,7 @@ export interface Run {
 
 /** A runner as he would stand had there been no error or passed ball in this half. */
 export interface Shadow {
-    /** Where he really is: 0 at bat, 4 once he has scored. */
+    /** The real runner's base: 0 at bat, 4 once he has scored. */
     realBase: number;
     /** Null if he would not be on base at all. */
     base: number | null;
@@ -45,7 +45,7 @@ export interface Stint {
     slot: number | null;
     positions: Position[];
     isStarter: boolean;
-    /** The game's `plays` when he left, or null while he is in. */
+    /** The value of `GameState.plays` when he left, or null while he is in. */
     leftAt: number | null;
 }
 

@@ -75,7 +75,7 @@ function takeMound(state: GameState, team: TeamState, stint: Stint): string | nu
     const favoursBatter = state.balls >= 2 && state.balls > state.strikes;
     if (state.appearance && team === defense(state) && favoursBatter) state.appearance.walkOwnerId ??= relievedId;
     for (const other of team.stints) if (other.playerId === relievedId && other.slot === null) other.leftAt ??= state.plays;
-    // Until a batter comes up, the only runners are a tie-break's, and they are the new man's.
+    // A pitcher who enters before the half's first batter answers for the tie-break runners.
     const latest = state.plateAppearances.at(-1);
     if (team === defense(state) && (latest?.inning !== state.inning || latest.half !== state.half)) {
         for (const runner of runnersOn(state.bases)) if (runner.isPlaced) runner.chargedTo = stint.playerId;

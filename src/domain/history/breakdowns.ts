@@ -7,7 +7,7 @@ import { STAT_ROLES, type Contribution } from './contributions';
 /** The scopes that are sums over games. */
 export type SummedScope = Exclude<StatScope, 'game' | 'last5' | 'streak' | 'regular'>;
 
-/** What a player is up against in a game. */
+/** The team and the players that a player faces in a game. */
 interface Opposition {
     phase: Phase;
     opponentId?: string;
@@ -20,16 +20,16 @@ export interface Played {
     appearances: AppearanceSum[];
 }
 
-/** Lines that divide one player's record in one way. A line's key is the prefix and its group. */
+/** One split of a player's record, such as by hand. A line's key is the prefix and its group. */
 export interface Breakdown {
     role: StatRole;
     prefix: string;
-    /** Set where it divides plate appearances, and not game lines. */
+    /** Set for a split of plate appearances, rather than of game lines. */
     circumstance?: keyof Circumstances;
     /** Head-to-head is counted for the pitcher, and filed under the batter. */
     isFiledUnderGroup?: boolean;
     namesOpponent?: boolean;
-    /** Whether it has no group for this plate appearance, though it should count them all. */
+    /** Whether a split that should cover every plate appearance cannot place this one. */
     misses?(appearance: AppearanceSum): boolean;
     /** The groups that a game can add to. */
     groupsOpenIn(opposition: Opposition): readonly string[];

@@ -29,7 +29,7 @@ export interface GameContribution extends Contribution {
 
 export const roleKey = (playerId: string, role: StatRole): string => `${playerId} ${role}`;
 
-/** Each player's share of a game so far. Before its start, and once it is called off, nobody has one. */
+/** Each player's figures in a game so far. Empty before the start, and for a game that is called off. */
 export function contributionsOf(scored: ScoredGame): GameContribution[] {
     const { game } = scored;
     if (game.status !== 'final' && !isUnderWay(game)) return [];

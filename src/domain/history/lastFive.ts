@@ -18,7 +18,7 @@ export interface Outing extends Figures {
     opponent: Team | undefined;
 }
 
-/** Decisions that come from running totals are known to the game alone, since they can change with any other game. */
+/** Decisions derived from running totals are read from the game, not the line, since any other game can change them. */
 export function withDecisions({ playerId, role, values, game }: Outing): Counts {
     if (role === 'batting' || !game.decisions) return values;
     return { ...values, ...decisionCountsOf(game.decisions, playerId, game.awayScore === game.homeScore) };

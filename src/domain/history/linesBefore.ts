@@ -17,7 +17,7 @@ function breakdownLines(scope: SummedScope, breakdown: Breakdown, trackRecord: T
     const opponents = breakdown.isFiledUnderGroup ? past.participants.filter((other) => other.side !== side) : [];
     const sums = breakdown.sumByGroup(trackRecord);
 
-    // A line that this game may open has to exist already, to carry the mark.
+    // A group that this game may add to gets an empty line now, so that it too is marked as partial.
     if (partial || scope === 'season') {
         const opposingBatterIds = opponents.filter(({ roles }) => roles.has('batting')).map((other) => other.playerId);
         const opposition = { phase: game.phase, opponentId: teamIdOf(game, otherSide(side)), opposingBatterIds };

@@ -36,7 +36,7 @@ export function participantsOf(scored: ScoredGame): Participant[] {
     return [...participants.values()];
 }
 
-/** Changes when a game's own progress calls for its history to be read again. A pitch does not. */
+/** A key that changes when the game's history must be fetched again. A pitch does not change it. */
 export const historyKeyOf = oncePer((scored: ScoredGame): string => {
     const roles = participantsOf(scored).map(({ playerId, roles }) => `${playerId} ${roles.size}`);
     return [scored.game.coverage, ...roles.sort()].join();

@@ -51,7 +51,7 @@ export const officialEraOf = (games: PitchedGame[]): number | undefined =>
 
 interface Rise extends RunningTotals {
     playerId: string;
-    /** No stored game that could have raised it unseen lies between this one and his last. */
+    /** Since his last game, no stored game lacks the box score that would show a rise in his totals. */
     isUnbroken: boolean;
 }
 

@@ -41,7 +41,7 @@ function settle(line: StatLine, breakdowns: Breakdown[], today: Map<string, Cont
         const played = breakdown && today.get(roleKey(breakdown.isFiledUnderGroup ? line.key : line.playerId, breakdown.role));
         settled.partial = { games: line.partial.games + (played ? gamesCovered(breakdown, played) : 0) };
     }
-    // With no game to rest on, a zero would only mean that nothing is known.
+    // With no games behind it, a zero would pass off an unknown figure as a known one.
     return { ...settled, values: settled.partial?.games === 0 ? {} : { ...line.values, ...(isFinal && official) } };
 }
 

@@ -38,7 +38,7 @@ export interface TrackRecord extends Played {
     today: GameContribution[];
     /** His season line before the game, where the feed gives it. */
     stated: Counts | undefined;
-    /** That line speaks of more than is stored. */
+    /** That line counts more games than are stored. */
     isShort: boolean;
     /** Games of his teams in which he may have played. */
     gaps: Gap[];

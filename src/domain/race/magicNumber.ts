@@ -4,7 +4,7 @@ import type { ClubSeason } from './clubSeason';
 import { finish, finishWithAll, gamesLeftOf, type Contender } from './contender';
 import { standsAbove } from './tieBreaks';
 
-/** The worst way to win so many more: never against the rival, and outside the league first, since that breaks no tie. */
+/** The least useful way to win this many more games: none against the rival, and interleague games first, since they break no tie. */
 function finishWithWins(contender: Contender, wins: number, rival: ClubSeason): ClubSeason {
     const others = CLUBS.filter(({ id }) => id !== rival.club.id);
     const isInLeague = ({ league }: Team): number => Number(league === rival.club.league);

@@ -1,6 +1,6 @@
 import { clubsOfLeague, recordAgainst, recordOf, winningShare, type ClubSeason } from './clubSeason';
 
-/** More is better. `level` holds the clubs that nothing has parted so far, this one included. */
+/** More is better. `level` holds the clubs that are still tied, this one included. */
 type Measure = (season: ClubSeason, level: ClubSeason[]) => number;
 
 const clubOf = ({ club }: ClubSeason): ClubSeason['club'] => club;

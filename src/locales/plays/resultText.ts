@@ -62,7 +62,7 @@ export function describeOutcome(t: TFunction, { result, ...how }: Outcome): stri
     return t(`plays.outcome.${phraseOf(result, how)}`, { ...direction(t, result, how.ball), error });
 }
 
-/** A move that anyone who hears the result takes for granted. */
+/** A move that the result implies, such as one base on a single. It is left out of the text. */
 function goesWithoutSaying({ result, ball, moves }: Result, { from, to }: Move): boolean {
     const { batterTo, isAward } = RESULT_RULES[result];
     if (from === 0) return to === batterTo || (to === 1 && result === 'strikeout');

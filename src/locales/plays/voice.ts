@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Wording } from '@/domain';
 
-/** What it takes to put a play into the fan's language. */
+/** The translation and naming functions for the fan's language. */
 export interface Voice {
     t: TFunction;
     nameOf: (playerId: string) => string;

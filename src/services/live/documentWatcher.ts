@@ -14,7 +14,7 @@ export type Pace = 'live' | 'open' | 'settled';
 
 export interface Watched<Document> {
     document?: Document;
-    /** When the backend last vouched for the document, in epoch milliseconds. */
+    /** When the backend last confirmed the document, in epoch milliseconds. */
     updatedAt: number | null;
     isStale: boolean;
     /** Why the latest request failed. */
@@ -48,7 +48,7 @@ export class DocumentWatcher<Document extends Revisioned> {
         if (!this.watched.document) this.publish({ document, updatedAt, isStale: true });
     }
 
-    /** Starts afresh. Whatever is on screen counts as stale until the backend vouches for it. */
+    /** Starts afresh. Whatever is on screen counts as stale until the backend confirms it. */
     start(): void {
         this.stop();
         if (this.watched.document) this.publish({ isStale: true });
@@ -145,7 +145,7 @@ export class DocumentWatcher<Document extends Revisioned> {
     }
 
     private miss(error: ApiProblem): void {
-        // A request that timed out has waited out a tick of its own.
+        // A request that timed out has already used up one poll interval.
         this.misses += error.kind === 'timeout' && !this.announced ? 2 : 1;
         const isOld = this.misses >= MISSES_UNTIL_STALE && this.watched.document !== undefined;
         this.publish({ error, isStale: this.watched.isStale || isOld });

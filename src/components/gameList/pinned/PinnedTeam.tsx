@@ -45,7 +45,7 @@ export default function PinnedTeam({ club, listed, game, width, onHide }: Pinned
 
     const around = gamesAround(day.games, club.id, game);
     const [previous, next] = [around.previous ?? summary?.previous, around.next ?? summary?.next];
-    // Until the day's game begins, the last result is the news. While it is on, only another game that day is.
+    // Before the day's game, the last result is shown. During it, only another game of that day is.
     const showsPrevious = !game || isUpcoming(game);
     const showsNext = around.next !== undefined || !game || !(isUpcoming(game) || isUnderWay(game));
     const otherGames = { club, date: day.date, teams: [...day.teams, ...(summary?.teams ?? [])] };

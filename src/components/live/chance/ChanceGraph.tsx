@@ -19,7 +19,7 @@ interface ChanceGraphProps extends GraphedGame {
     height: number;
     /** Gets a dot. */
     current?: Play;
-    /** Get their numbers, and the graph gets its innings. */
+    /** These plays are numbered on the graph, which then also labels its innings. */
     ranked?: Play[];
     onPick: (play: Play) => void;
 }
@@ -69,7 +69,7 @@ export default function ChanceGraph({
                     role="button"
                     aria-label={t('live.chance.graph')}
                     onLayout={({ nativeEvent }) => (touch.current.width = nativeEvent.layout.width)}
-                    // A keyboard or a screen reader presses no one place, and gets the latest play.
+                    // A press by keyboard or screen reader has no position, so it opens the latest play.
                     onPressIn={({ nativeEvent }) => (touch.current.x = nativeEvent.locationX ?? touch.current.width)}
                     onPress={handlePress}
                     style={{ height }}

@@ -1,7 +1,7 @@
 import type { Team, WinChance } from '@/domain';
 import { names, t } from '@/locales';
 
-/** A tie is worth a mention from here. */
+/** The smallest chance of a tie that is mentioned. */
 const LIKELY_TIE = 0.1;
 
 /** The likeliest ending, "Tigers 74%", and then a tie or the likelier side where that is in doubt. Nothing is 100% until it is over. */
