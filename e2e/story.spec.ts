@@ -50,3 +50,35 @@ test('a start delayed by rain shows a banner in place of its time', async ({ pag
     await expect(page.getByRole('status')).toHaveText('Start delayed by rain');
     await expect(page.getByTestId('inning')).toHaveText('Delayed');
 });
+
+test('the matchup tells of a hitting streak, and leaves out a sample that says nothing', async ({ page, park }) => {
+    const days = [3, 4, 5, 6, 7, 8, 9].map((day) =>
+        scorebook({ id: `day-${day}`, date: `2027-07-0${day}` })
+            .homeRuns(1)
+            .finish()
+    );
+    await park.server.feed(...days.map((day) => day.record()));
+    const book = scorebook().pitches('B');
+    await park.open(book);
+    await expect(page.getByTestId('matchup')).toContainText(/Hit in 7\+? straight.*Head to head 7-for-28/);
+    await park.send(book.play('single'));
+    await expect(page.getByTestId('matchup')).toContainText(/Hit in 8\+? straight/);
+    await park.send(book.substitute('home', 'pitcher', 'p2').pitches('B'));
+    await expect(page.getByTestId('matchup')).toContainText('1 pitch');
+    await expect(page.getByTestId('matchup')).not.toContainText(/Head to head|ERA/);
+});
+
+test('a postseason figure says so', async ({ page, park }) => {
+    await park.open(scorebook({ phase: 'postseason' }).outs(1).homeRuns(1));
+    await expect(page.getByTestId('matchup')).toContainText(/Postseason\s*ERA\s27.00.*Postseason\s*1.000/);
+});
+
+test('the steps between earlier plays stay in one place', async ({ page, park }) => {
+    await park.open(scorebook().pitches('FFFFFFFF').play('double').play('walk').pitches('B'));
+    await page.getByTestId('log-play').last().click();
+    const next = page.getByRole('button', { name: 'Next play' });
+    const before = await next.boundingBox();
+    await next.click();
+    await expect(page.getByTestId('last-play')).toContainText('walks');
+    expect(await next.boundingBox()).toEqual(before);
+});

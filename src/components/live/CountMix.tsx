@@ -38,7 +38,7 @@ export default function CountMix({ kind, mix }: Mix): ReactElement {
 const styles = StyleSheet.create({
     mix: { gap: 2 },
     title: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
-    type: { minHeight: 17, flexDirection: 'row', alignItems: 'center' },
+    type: { minHeight: 17, flexDirection: 'row', alignItems: 'center', paddingRight: 3 },
     bar: { position: 'absolute', top: 0, bottom: 0, borderRadius: 3 },
     name: { flex: 1, paddingLeft: 3 },
 });

@@ -28,9 +28,12 @@ export default function SeasonText({ scored, playerId, line, scope = 'season' }:
     const { game } = scored;
     const figures = useStatLines(scored, scope).lineOf(playerId, line === 'batting' ? 'batting' : 'pitching');
     if (!figures || !saysAnything(figures, line)) return null;
-    const note = figures.partial && t('live.partial', { games: figures.partial.games });
-    if (!followsRegularSeason(game)) return <StatText line={line} figures={figures} note={note} muted />;
+
     const phase = game.phase === 'allstar' ? 'allstar' : 'postseason';
-    const title = t(`live.span.${scope === 'regular' ? scope : phase}`);
-    return <StatText line={BRIEF[line] ?? line} figures={figures} title={title} note={note} muted />;
+    const title = followsRegularSeason(game) ? t(`live.span.${scope === 'regular' ? scope : phase}`) : undefined;
+    const shown = (title && BRIEF[line]) || line;
+    // The source's own ERA covers the games that are not on record.
+    const isWhole = shown === 'briefPitching' && figures.era !== undefined;
+    const note = figures.partial && !isWhole ? t('live.partial', { games: figures.partial.games }) : undefined;
+    return <StatText line={shown} figures={figures} title={title} note={note} muted />;
 }

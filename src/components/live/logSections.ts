@@ -1,4 +1,4 @@
-import type { Half, LogEntry, Play } from '@/domain';
+import { groupBy, isPlay, type Half, type LogEntry, type Play } from '@/domain';
 
 export type LogFilter = 'all' | 'scoring' | 'missed';
 
@@ -16,7 +16,7 @@ export const halfKey = (inning: number, half: Half): string => `${half}-${inning
 const isDetail = (entry: LogEntry): boolean =>
     entry.kind === 'call' ||
     (entry.kind === 'note' && entry.topic === 'mound_visit') ||
-    (entry.kind === 'running' && entry.play === 'pickoff_throw' && entry.moves.length === 0);
+    (entry.kind === 'running' && !isPlay(entry));
 
 export const scoreAfter = (entry: LogEntry): { away: number; home: number } | undefined =>
     'score' in entry ? entry.score : undefined;
@@ -28,13 +28,9 @@ export function logSections(log: LogEntry[], filter: LogFilter, missed: Play[] =
         scoring: (entry) => scoreAfter(entry) !== undefined,
         missed: ({ id }) => missed.some(({ entry }) => entry.id === id),
     };
-    const sections = new Map<string, LogSection>();
-    for (const entry of log.filter(isWanted[filter]).reverse()) {
-        const { inning, half } = entry;
-        const key = halfKey(inning, half);
-        const section = sections.get(key) ?? { key, inning, half, entries: [] };
-        section.entries.push(entry);
-        sections.set(key, section);
-    }
-    return [...sections.values()];
+    const byHalf = groupBy(log.filter(isWanted[filter]).reverse(), ({ inning, half }) => halfKey(inning, half));
+    return [...byHalf].map(([key, entries]) => {
+        const { inning, half } = entries[0] as LogEntry;
+        return { key, inning, half, entries };
+    });
 }

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
         borderRadius: radius.row,
     },
     marker: { minWidth: 28, alignItems: 'center' },
-    number: { lineHeight: 12 },
+    number: { lineHeight: 12, letterSpacing: -0.5 },
     words: { flex: 1 },
     line: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
     result: { flex: 1, lineHeight: 16 },

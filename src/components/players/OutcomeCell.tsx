@@ -49,5 +49,5 @@ export default function OutcomeCell({ plateAppearance, showsInning }: OutcomeCel
 
 const styles = StyleSheet.create({
     cell: { flexDirection: 'row', borderRadius: radius.tag, overflow: 'hidden' },
-    part: { paddingHorizontal: 4, paddingVertical: 2 },
+    part: { paddingHorizontal: 4, paddingVertical: 2, lineHeight: 14 },
 });

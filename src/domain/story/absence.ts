@@ -1,6 +1,6 @@
 import type { LogEntry } from '../schemas/play.schema';
 import type { BySide, Side } from '../vocabulary';
-import { isPlay, type Play } from './plays';
+import { isPlay, latestScoreIn, type Play } from './plays';
 
 /** How far a fan has followed a game. The id outlasts corrections to other plays, and the count outlasts the play's withdrawal. */
 export interface Bookmark {
@@ -34,8 +34,7 @@ function playsUpTo(plays: Play[], bookmark: Bookmark | undefined): Play[] {
     return plays.slice(0, found === -1 ? (bookmark?.plays ?? 0) : found + 1);
 }
 
-const scoreAfter = (plays: Play[]): BySide<number> =>
-    plays.findLast(({ entry }) => entry.score)?.entry.score ?? { away: 0, home: 0 };
+const scoreAfter = (plays: Play[]): BySide<number> => latestScoreIn(plays.map(({ entry }) => entry));
 
 /** Null while it is level. */
 export const leaderOf = ({ away, home }: BySide<number>): Side | null => (away === home ? null : away > home ? 'away' : 'home');

@@ -1,7 +1,7 @@
 import { fieldersDuring } from '../fielders';
 import type { ScoredGame } from '../schemas/document.schema';
 import type { EntryOf, LogEntry, PlateAppearance, WinChance } from '../schemas/play.schema';
-import type { Side } from '../vocabulary';
+import type { BySide, Side } from '../vocabulary';
 
 /** An entry of the log that moved the game on, with what it takes to tell of it. */
 export interface Play {
@@ -60,10 +60,13 @@ export const biggestPlays = (plays: Play[], count: number): Play[] =>
         .sort((a, b) => Math.abs(homeSwingOf(b)) - Math.abs(homeSwingOf(a)))
         .slice(0, count);
 
+export const latestScoreIn = (entries: Play['entry'][]): BySide<number> =>
+    entries.findLast(({ score }) => score)?.score ?? { away: 0, home: 0 };
+
 /** Whether the plays tell the whole of a final: none is skipped, and they reach its end. */
 export function tellsWholeGame({ game, log }: Pick<ScoredGame, 'game' | 'log'>): boolean {
     const entries = log.filter(isPlay);
-    const score = entries.findLast((entry) => entry.score)?.score ?? { away: 0, home: 0 };
+    const score = latestScoreIn(entries);
     const reachesEnd = game.isCalled || (entries.at(-1)?.inning ?? 0) >= game.scheduledInnings;
     return (
         reachesEnd && score.away === game.awayScore && score.home === game.homeScore && entries.every(({ kind }) => kind !== 'gap')

@@ -12,6 +12,7 @@ export type GraphedGame = Pick<Game, 'status' | 'inning' | 'half' | 'scheduledIn
 export const EVEN = 50;
 /** A half that is still going leaves room for at least this many plays, so that its line does not jump ahead. */
 const USUAL_PLAYS_IN_HALF = 4;
+const USUAL_SWING = 3;
 
 export const inningsOf = ({ status, inning, scheduledInnings }: GraphedGame): number =>
     status === 'final' ? (inning ?? scheduledInnings) : Math.max(inning ?? 0, scheduledInnings);
@@ -52,7 +53,11 @@ export function areaPath(points: GraphPoint[], keep: (y: number, even: number) =
     return `${linePath(outline)}V${EVEN}H0Z`;
 }
 
-export function playNearest(points: GraphPoint[], x: number): Play | undefined {
-    const distance = (point: GraphPoint): number => Math.abs(point.x - x);
-    return points.filter(({ play }) => play).sort((a, b) => distance(a) - distance(b))[0]?.play;
+/** Plays lie closer together than a finger can aim, so one that moved the line further draws a tap from further away. */
+export function playNearest(points: GraphPoint[], tappedX: number): Play | undefined {
+    const candidates = points.flatMap(({ x, y, play }, index) => {
+        const swing = Math.abs(y - (points[index - 1]?.y ?? y));
+        return play ? { play, distance: Math.abs(x - tappedX) / (USUAL_SWING + swing) } : [];
+    });
+    return candidates.sort((a, b) => a.distance - b.distance)[0]?.play;
 }
