@@ -49,18 +49,24 @@ function importsOnly(mayImport) {
 
 const refuse = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
 
+// Expo names over a thousand globals, which `import/no-cycle` would serialise at each step of its search. TypeScript needs none.
+const withGlobalsForJavaScriptOnly = ({ languageOptions: { globals = {}, ...languageOptions } = {}, ...config }) => [
+    { ...config, languageOptions },
+    { files: config.files ?? ['**/*.js'], languageOptions: { globals } },
+];
+
 module.exports = defineConfig([
     { ignores: ['dist', '.expo', '.cache', '.data', 'android', 'ios', 'test-results', 'playwright-report', 'example.*'] },
-    expo,
+    expo.flatMap(withGlobalsForJavaScriptOnly),
     prettier,
     {
-        settings: { 'import/internal-regex': '^@/' },
+        settings: { 'import/internal-regex': '^@/', 'import/ignore': ['node_modules'] },
         rules: {
             eqeqeq: ['error', 'always', { null: 'ignore' }],
             'no-console': ['error', { allow: ['warn', 'error'] }],
             'no-debugger': 'error',
             'prefer-const': 'error',
-            'import/no-cycle': ['error', { ignoreExternal: true }],
+            'import/no-cycle': ['error', { disableScc: true }],
             'import/order': [
                 'error',
                 {
