@@ -30,8 +30,9 @@ for (const platform of ['ios', 'android']) {
     for (const screen of SCREENS) {
         test(`the ${platform} bundle opens ${titleOf(screen)}`, async ({ league }) => {
             bundle ??= new Script(readFileSync(bundleFile(platform), 'utf8'), { filename: platform });
-            const { views, errors, switchOff } = launch(bundle, screen.path, league.url);
+            const { views, errors, switchOff } = launch(bundle, screen.path, league.url, screen.isFirstRun ? {} : league.stored);
             try {
+                if (screen.typed) await expect.poll(() => views.type(screen.typed), QUICKLY).toBe(true);
                 for (const name of screen.presses ?? []) await expect.poll(() => views.press(name), QUICKLY).toBe(true);
                 await expect.poll(() => views.text, QUICKLY).toMatch(screen.shows);
             } finally {

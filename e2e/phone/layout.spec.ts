@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { buildSync } from 'esbuild';
-import { NOW, STORED, test } from './league';
+import { NOW, test } from './league';
 import { SCREENS, titleOf } from './screens';
 
 const WINDOWS = {
@@ -22,8 +22,9 @@ test.use({ bypassCSP: true, reducedMotion: 'reduce' });
 for (const screen of SCREENS) {
     test(`Yoga lays out ${titleOf(screen)} as Chromium does`, async ({ page, league }) => {
         await page.clock.setSystemTime(NOW);
-        await page.addInitScript((stored) => Object.assign(localStorage, stored), STORED);
+        if (!screen.isFirstRun) await page.addInitScript((stored) => Object.assign(localStorage, stored), league.stored);
         await page.goto(league.url + screen.path);
+        if (screen.typed) await page.getByRole('textbox').first().fill(screen.typed);
         for (const name of screen.presses ?? [])
             await page.getByRole('button', { name }).or(page.getByRole('radio', { name })).last().click();
         await expect(page.locator('body')).toContainText(screen.shows);

@@ -47,6 +47,13 @@ export class NativeViews {
         }
     }
 
+    /** False if there is no text field. */
+    type(text: string) {
+        const field = this.all.find(({ type }) => type.includes('TextInput'));
+        if (field) this.dispatch(field.fiber, 'topChange', { text, eventCount: 1 });
+        return field !== undefined;
+    }
+
     /** False if there is no such button. */
     press(name: RegExp) {
         const button = this.all.findLast(

@@ -1,6 +1,6 @@
 import { createContext, runInContext, type Script } from 'node:vm';
 import appConfig from '../../app.config';
-import { NOW, STORED } from './league';
+import { NOW } from './league';
 import { expoModules, reactNativeModules } from './nativeModules';
 import { NativeViews } from './nativeViews';
 
@@ -17,7 +17,7 @@ const PRELUDE = `
     };`;
 
 /** Starts a release bundle from a link, on a stand-in for all that is native. Its requests go to `backendUrl`. */
-export function launch(bundle: Script, path: string, backendUrl: string) {
+export function launch(bundle: Script, path: string, backendUrl: string, stored: Record<string, string>) {
     const views = new NativeViews();
     const errors: string[] = [];
     const startedAt = performance.now();
@@ -30,7 +30,7 @@ export function launch(bundle: Script, path: string, backendUrl: string) {
     const clear = (id: number) => clearTimeout(timers[id - 1]);
     const device = {
         link: `${appConfig.scheme}:/${path}`,
-        stored: STORED,
+        stored,
         backendUrl,
         emit: (name, event) => isOn && globals.__rctDeviceEventEmitter.emit(name, event),
     };
