@@ -96,8 +96,8 @@ export class GameStore {
     /** Only for what is committed: a revision that is rolled back will be made again with other content. */
     keep(storedGame: StoredGame): void {
         this.cache.set(keyOf(storedGame), storedGame);
-        // The one before stays for readers with a delay. Older ones would only crowd out other games.
-        this.cache.delete(keyOf({ id: storedGame.id, revision: storedGame.revision - 2 }));
+        // The last few stay for readers with a delay. Older ones would only crowd out other games.
+        this.cache.delete(keyOf({ id: storedGame.id, revision: storedGame.revision - LOOK_BACK }));
     }
 
     /** By game id. */

@@ -118,9 +118,14 @@ export async function historyOf(
 
     const seasons = scope === 'vsPitcher3y' ? headToHeadCompetitions(game) : [[competitionOf(game)]];
     const earlier = view.narrowed({ ...span, competitions: seasons.flat() });
-    const playerIds = participants.map(({ playerId }) => playerId);
+    const playerIds = participants.map(({ playerId }) => playerId).sort();
     const lines = earlier.lines.where('player_id', 'in', playerIds);
-    const finals = await finalsIn(earlier.finals);
+    // These are most of the work, and a pitch changes neither.
+    const finals = await view.remember(['finals', span, seasons], () => finalsIn(earlier.finals));
+    const summed = scope === 'last5' || scope === 'streak' ? 'season' : scope;
+    const sums = await view.remember(['sums', summed, span, seasons, playerIds], () =>
+        sumsFor(BREAKDOWNS[summed], earlier, playerIds)
+    );
     const thisGame: ScheduledGame = {
         competition: competitionOf(game),
         gameOrder: span.before,
@@ -135,7 +140,7 @@ export async function historyOf(
         record,
         scored,
         participants,
-        ...(await sumsFor(BREAKDOWNS[scope === 'last5' || scope === 'streak' ? 'season' : scope], earlier, playerIds)),
+        ...sums,
         pitchedGames: scope === 'season' || scope === 'special' ? await pitchedGamesIn(lines) : [],
         gaps: gapsIn([...finals, thisGame]),
         teams: new Map([...opponents, ...scored.teams].filter(({ id }) => !findClub(id)).map((team) => [team.id, team])),
