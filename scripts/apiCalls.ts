@@ -31,6 +31,14 @@ export const CALLS: Call[] = [
         gives: schemas.finalsVersionSchema,
         note: `Says when to ask for figures again. With \`game=\`, for that game's alone. ${LIVE}`,
     },
+    { call: 'GET /players?q=', gives: schemas.playerSearchSchema, note: '[Search](figures.md#search)' },
+    { call: 'GET /players/{id}', gives: schemas.playerPageSchema, note: "[A player's page](figures.md#a-players-page)" },
+    { call: 'GET /leaders?season=&league=&role=&stat=', gives: schemas.leadersSchema, note: '[Leaders](figures.md#leaders)' },
+    {
+        call: 'GET /leaders/top?season=&league=&date=',
+        gives: schemas.topTensSchema,
+        note: 'The top of each title. `date` is optional',
+    },
     { call: 'GET /standings?date=', gives: schemas.dayHistorySchema, note: LIVE },
     { call: 'GET /standings/trend?date=', gives: schemas.standingsTrendSchema, note: `Games behind through the season. ${LIVE}` },
     {

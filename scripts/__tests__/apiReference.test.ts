@@ -16,6 +16,11 @@ const QUERIES: Record<string, string> = {
     month: '2027-07',
     after: '0',
     topics: 'general_news',
+    q: 'Fujii',
+    season: '2027',
+    league: 'pro_central',
+    role: 'batting',
+    stat: 'hr',
 };
 const BODIES: Record<string, object> = {
     '/auth/anonymous': {},
@@ -69,6 +74,7 @@ describe('the API page', () => {
     it.each(CALLS)('describes what $call takes and gives', async ({ call, takes, gives }) => {
         const [method, pattern = ''] = call.split(' ');
         const path = pattern
+            .replace('/players/{id}', `/players/${playerId}`)
             .replace('{id}', pattern.includes('/teams') ? book.header.away.id : book.id)
             .replace(/(\w+)=/g, (_, name) => `${name}=${QUERIES[name]}`);
         const bearer = path.startsWith('/feed/') ? server.feedKey : path.startsWith('/scorer') ? scorerCode : token;

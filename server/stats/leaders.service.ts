@@ -3,6 +3,7 @@ import {
     CLUBS_BY_LEAGUE,
     countsShown,
     isProvisional,
+    isRate,
     pennantRaceOf,
     rankAmong,
     rankedValue,
@@ -10,8 +11,8 @@ import {
     sumCounts,
     TITLES,
     TOP_RANKS,
+    unroundedValue,
     valueOf,
-    isRate,
     type Leader,
     type Leaders,
     type LeaderStat,
@@ -19,7 +20,17 @@ import {
     type StatRole,
     type TopTens,
 } from '@/domain';
-import { coverageOf, gameOrdersOfDay, gapsIn, isMostlyStored, STAT_ROLES, type Coverage, type Gap } from '@/domain/history';
+import {
+    closingGaps,
+    coverageOf,
+    dateOfGameOrder,
+    gameOrdersOfDay,
+    gapsIn,
+    isMostlyStored,
+    STAT_ROLES,
+    type Coverage,
+    type Gap,
+} from '@/domain/history';
 import { finalsIn, teamsOf, type StoredFinal } from './finals';
 import { playersById } from './players.service';
 import { seasonsIn, type Season } from './seasons';
@@ -28,9 +39,8 @@ import type { History, View } from './view';
 const LISTED_RANKS = 30;
 /** A figure is ranked once it is known for this share of the players. */
 const KNOWN_SHARE = 0.9;
-const FEWEST_GAMES = 5;
-/** Where the feed gives season lines, a club's latest games are enough, if they take in all its regulars and starters. */
-const FEWEST_GAMES_WITH_STATED_LINES = 10;
+/** For each club, on average. With games missing it takes more, to be sure of having seen all its regulars and starters. */
+const FEWEST_GAMES = { whole: 5, partial: 10 };
 
 export interface LeagueQuery {
     league: RankedLeague;
@@ -47,7 +57,8 @@ interface Schedule {
 }
 
 /** A league's season in one role. */
-interface Table extends Pick<Leaders, 'games' | 'gamesPlayed' | 'isPartial' | 'isRanked'> {
+interface Table {
+    coverage: Pick<Leaders, 'games' | 'gamesPlayed' | 'through' | 'isPartial' | 'isRanked'>;
     role: StatRole;
     finals: StoredFinal[];
     clubGames: Record<string, number>;
@@ -72,19 +83,28 @@ function tableOf(view: View, query: LeagueQuery, role: StatRole): Promise<Table>
         const teamIds = clubs.map(({ teamId }) => teamId);
         const seasons = clubs.length > 0 ? await seasonsIn(history.lines.where('team_id', 'in', teamIds), role, gaps) : [];
         const hasAllClubs = clubs.length >= CLUBS_BY_LEAGUE[query.league];
-        const isCovered = ({ teamId, games, played }: Schedule['clubs'][number]): boolean =>
-            isMostlyStored({ games, played }) ||
-            (games >= FEWEST_GAMES_WITH_STATED_LINES && seasons.some((each) => each.teamId === teamId && each.total.statedOn));
-        const [games, gamesPlayed] = [sum(clubs.map((club) => club.games)), sum(clubs.map((club) => club.played))];
+        // Where the feed gives season lines, a club's latest games stand for the earlier ones.
+        const isCovered = (club: Schedule['clubs'][number]): boolean =>
+            isMostlyStored(club) ||
+            (club.games >= FEWEST_GAMES.partial && seasons.some(({ teamId, total }) => teamId === club.teamId && total.statedOn));
+        const later = query.date ? [] : teamIds.flatMap((teamId) => closingGaps(teamId, finals, gaps, view.year));
+        const games = sum(clubs.map((club) => club.games));
+        const gamesPlayed = sum([...clubs.map((club) => club.played), ...later.map((gap) => gap.games)]);
+        const isPartial = !hasAllClubs || games < gamesPlayed;
+        const hasEnough = games >= FEWEST_GAMES[isPartial ? 'partial' : 'whole'] * clubs.length;
+        const latest = finals.findLast(({ hasLines, leagues }) => hasLines && Object.values(leagues).includes(query.league));
         return {
             role,
             finals,
             seasons,
             clubGames: Object.fromEntries(clubs.map(({ teamId, played }) => [teamId, played])),
-            games,
-            gamesPlayed,
-            isPartial: !hasAllClubs || games < gamesPlayed,
-            isRanked: hasAllClubs && games >= FEWEST_GAMES * clubs.length && clubs.every(isCovered),
+            coverage: {
+                games,
+                gamesPlayed,
+                through: latest ? dateOfGameOrder(latest.gameOrder) : null,
+                isPartial,
+                isRanked: hasAllClubs && hasEnough && clubs.every(isCovered),
+            },
         };
     });
 }
@@ -97,16 +117,24 @@ function isKnown({ role, seasons }: Table, stat: LeaderStat): boolean {
 
 function leadersIn(table: Table, stat: LeaderStat, lastRank: number): Leader[] {
     const { role, seasons, clubGames } = table;
-    if (!table.isRanked || !isKnown(table, stat)) return [];
-    const entries = seasons.flatMap(({ playerId, teamId, total }) => {
-        const value = rankedValue(role, stat, total, clubGames[teamId] ?? 0);
-        return value === null ? [] : { playerId, teamId, value, isProvisional: isProvisional(stat, total) || undefined };
+    if (!table.coverage.isRanked || !isKnown(table, stat)) return [];
+    const entries = seasons.flatMap((season) => {
+        const value = rankedValue(role, stat, season.total, clubGames[season.teamId] ?? 0);
+        return value === null ? [] : { ...season, value, exact: unroundedValue(stat, season.total) ?? value };
     });
     const values = entries.map(({ value }) => value);
+    const better = byMerit(role, stat);
     return entries
-        .map((entry) => ({ rank: rankAmong(role, stat, entry.value, values), ...entry }))
-        .filter(({ rank }) => rank <= lastRank)
-        .sort((a, b) => byMerit(role, stat)(a.value, b.value) || a.playerId.localeCompare(b.playerId));
+        .sort((a, b) => better(a.value, b.value) || better(a.exact, b.exact) || a.playerId.localeCompare(b.playerId))
+        .map(({ playerId, teamId, value, total }) => ({
+            rank: rankAmong(role, stat, value, values),
+            playerId,
+            teamId,
+            value,
+            isProvisional: isProvisional(stat, total) || undefined,
+            values: total.values,
+        }))
+        .filter(({ rank }) => rank <= lastRank);
 }
 
 async function storedSeasons(view: View, league: RankedLeague): Promise<number[]> {
@@ -128,24 +156,24 @@ export async function leadersOf(
     const seasons = await view.remember(['seasons', league], () => storedSeasons(view, league));
     const season = asked.season ?? seasons[0] ?? null;
     const table = await tableOf(view, { league, season: season ?? 0 }, role);
-    const { games, gamesPlayed, isPartial, isRanked } = table;
     const leaders = leadersIn(table, stat, LISTED_RANKS);
     const players = await playersById(
-        view.db,
+        view,
         leaders.map(({ playerId }) => playerId)
     );
     const teams = (await teamsOf(view, table.finals)).filter(({ id }) => leaders.some(({ teamId }) => teamId === id));
-    const coverage = { games, gamesPlayed, isPartial, isRanked, isKnown: isKnown(table, stat) };
-    return { season, seasons, league, role, stat, ...coverage, leaders, players, teams };
+    return { season, seasons, league, role, stat, ...table.coverage, isKnown: isKnown(table, stat), leaders, players, teams };
 }
 
 export async function topTensOf(view: View, query: LeagueQuery): Promise<TopTens> {
     const reply: TopTens = { boards: [], clubGames: {}, totals: { batting: {}, pitching: {} } };
     for (const role of STAT_ROLES) {
         const table = await tableOf(view, query, role);
-        if (!table.isRanked) continue;
-        const known = TITLES[role].filter((stat) => isKnown(table, stat));
-        reply.boards.push(...known.map((stat) => ({ role, stat, leaders: leadersIn(table, stat, TOP_RANKS + 1) })));
+        if (!table.coverage.isRanked) continue;
+        for (const stat of TITLES[role].filter((each) => isKnown(table, each))) {
+            const leaders = leadersIn(table, stat, TOP_RANKS + 1).map(({ playerId, value }) => ({ playerId, value }));
+            reply.boards.push({ role, stat, leaders });
+        }
         reply.clubGames = table.clubGames;
         reply.totals[role] = sumCounts(table.seasons.map(({ total }) => countsShown(total)));
     }

@@ -4,10 +4,14 @@ import {
     byUsage,
     isUnderWay,
     isUpcoming,
+    otherSide,
     outcomeFor,
     PHASES,
+    playerIn,
+    scoreOf,
     valueOf,
     type Figures,
+    type Game,
     type PlayerGame,
     type PlayerPage,
     type SeasonRow,
@@ -17,6 +21,8 @@ import {
 import {
     BREAKDOWNS,
     byZone,
+    closingGaps,
+    competitionOf,
     gameOrderOf,
     gamesCovered,
     gapsIn,
@@ -70,15 +76,17 @@ function gamesOf(outings: Outings, role: StatRole): PlayerGame[] {
             );
         const era = isFirstRun && row.running_era !== null ? row.running_era / 100 : undefined;
         const season = row.season_line ? (JSON.parse(row.season_line) as Figures) : { ...summed, era };
-        const isHome = row.team_id === game.homeTeamId;
+        const side = row.team_id === game.homeTeamId ? 'home' : 'away';
         return {
             gameId: game.id,
             date: game.date,
             role,
             teamId: row.team_id,
             opponentId: row.opponent_id,
-            isHome,
-            outcome: outcomeFor(game, isHome ? 'home' : 'away'),
+            isHome: side === 'home',
+            outcome: outcomeFor(game, side),
+            runsFor: scoreOf(game, side),
+            runsAgainst: scoreOf(game, otherSide(side)),
             values: withDecisions(outing),
             provisional,
             seasonRate: valueOf(role === 'batting' ? 'avg' : 'era', season),
@@ -122,8 +130,9 @@ async function pitchMixIn({ pitchTypes }: History, playerId: string): Promise<Pl
     return rows.sort(byUsage);
 }
 
-/** The game that he is in, else his latest of today that has begun, else his next of today. */
-async function todayGameOf(view: View, playerId: string, today: string): Promise<string | null> {
+/** The game that he is in, else his latest final of today, else his next game of today. */
+async function todayGameOf(view: View, playerId: string): Promise<Game | undefined> {
+    const { today } = view;
     const rows = await view.db
         .selectFrom('game_days')
         .innerJoin('game_players', 'game_players.game_id', 'game_days.game_id')
@@ -139,13 +148,15 @@ async function todayGameOf(view: View, playerId: string, today: string): Promise
         .map(({ game }) => game)
         .filter((game) => !game.isReplay && (game.date === today || game.resumeDates.includes(today) || isUnderWay(game)))
         .sort((a, b) => gameOrderOf(a) - gameOrderOf(b));
-    return (games.findLast(isUnderWay) ?? games.findLast(({ status }) => status === 'final') ?? games.find(isUpcoming))?.id ?? null;
+    const game = games.findLast(isUnderWay) ?? games.findLast(({ status }) => status === 'final') ?? games.find(isUpcoming);
+    if (!game) return undefined;
+    // Behind a delay, the game may not name him yet.
+    const { value } = await view.games.state(game.id, view.delay);
+    return playerIn(value.scored, playerId) && game;
 }
 
 /** A competition in which he has no final gives way to his latest regular season. */
-export async function playerPageOf(view: View, playerId: string, today: string, asked?: string): Promise<PlayerPage> {
-    const found = await findPlayer(view.db, playerId);
-    if (!found) throw notFound(`player ${playerId}`);
+async function figuresOf(view: View, playerId: string, asked?: string): Promise<Omit<PlayerPage, 'player' | 'todayGameId'>> {
     const lines = view.lines.where('player_id', '=', playerId);
     const hisTeams = lines.select('team_id');
     const finals = await finalsIn(
@@ -153,7 +164,9 @@ export async function playerPageOf(view: View, playerId: string, today: string, 
             .where('competition', 'in', lines.select('competition'))
             .where((row) => row.or([row('away_id', 'in', hisTeams), row('home_id', 'in', hisTeams)]))
     );
-    const seasons = await seasonRowsOf(lines, gapsIn(finals));
+    const gaps = gapsIn(finals);
+    const later = (await hisTeams.distinct().execute()).flatMap(({ team_id }) => closingGaps(team_id, finals, gaps, view.year));
+    const seasons = await seasonRowsOf(lines, [...gaps, ...later]);
     const competition = seasons.some((row) => row.competition === asked) ? asked : usualCompetition(seasons);
 
     const history = view.narrowed({ competitions: [competition ?? ''] });
@@ -165,16 +178,27 @@ export async function playerPageOf(view: View, playerId: string, today: string, 
         if (total) splits.push(...(await splitsOf(history, playerId, role, Boolean(total.partial ?? total.statedOn))));
     }
     const teamIds = new Set([...seasons.map(({ teamId }) => teamId), ...rows.map(({ opponent_id }) => opponent_id)]);
-    const teams = (await teamsOf(view, finals)).filter(({ id }) => teamIds.has(id) && id !== found.team.id);
     return {
-        player: found.player,
-        teams: [found.team, ...teams],
+        teams: (await teamsOf(view, finals)).filter(({ id }) => teamIds.has(id)),
         seasons,
         competition: competition ?? null,
         games: STAT_ROLES.flatMap((role) => gamesOf(outings, role)),
         splits,
         pitchMix: await pitchMixIn(history, playerId),
-        todayGameId: await todayGameOf(view, playerId, today),
         credit: outings.at(-1)?.game.credit ?? null,
+    };
+}
+
+export async function playerPageOf(view: View, playerId: string, competition?: string): Promise<PlayerPage> {
+    const found = await findPlayer(view, playerId);
+    if (!found) throw notFound(`player ${playerId}`);
+    const figures = await view.remember(['player', playerId, competition], () => figuresOf(view, playerId, competition));
+    const today = await todayGameOf(view, playerId);
+    return {
+        player: found.player,
+        ...figures,
+        competition: figures.competition ?? (today ? competitionOf(today) : null),
+        teams: [found.team, ...figures.teams.filter(({ id }) => id !== found.team.id)],
+        todayGameId: today?.id ?? null,
     };
 }

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { japanDate, LEADER_STATS, LONGEST_SEARCH, RANKED_LEAGUES, STAT_ROLES, TITLES } from '@/domain';
+import { LEADER_STATS, LONGEST_SEARCH, RANKED_LEAGUES, STAT_ROLES, TITLES } from '@/domain';
 import { dateSchema } from '@/domain/schemas';
 import type { Feature, ServerContext } from '../context';
 import { delaySchema, idParamsSchema, invalid, parseInput, sendJson } from '../http';
@@ -31,14 +31,14 @@ export function playersFeature(context: ServerContext): Feature {
     const router = Router();
 
     router.get('/players', async (request, response) => {
-        const { q } = parseInput(searchQuerySchema, request.query);
-        sendJson(request, response, await searchPlayers(context.db, q));
+        const { q, delay } = parseInput(searchQuerySchema, request.query);
+        sendJson(request, response, await searchPlayers(await viewAt(delay), q));
     });
 
     router.get('/players/:id', async (request, response) => {
         const { id } = parseInput(idParamsSchema, request.params);
         const { competition, delay } = parseInput(pageQuerySchema, request.query);
-        sendJson(request, response, await playerPageOf(await viewAt(delay), id, japanDate(context.clock()), competition));
+        sendJson(request, response, await playerPageOf(await viewAt(delay), id, competition));
     });
 
     router.get('/leaders', async (request, response) => {
@@ -54,5 +54,10 @@ export function playersFeature(context: ServerContext): Feature {
         sendJson(request, response, await topTensOf(await viewAt(delay), query));
     });
 
-    return { router, onGamesChanged: indexPlayers, derivedTables: ['history_players'] };
+    return {
+        router,
+        onGamesChanged: indexPlayers,
+        derivedTables: ['history_players'],
+        arrivalTimes: [['history_players', 'arrived_at']],
+    };
 }

@@ -7,7 +7,7 @@ const VARIANT_PAIRS =
 const USUAL_KANJI = new Map(VARIANT_PAIRS.split(' ').map((pair) => [...pair] as [string, string]));
 
 /** In lower-case Latin letters, digits and kanji, whatever width, accents or kana it was written with. */
-export const wordsOf = (text: string): string[] =>
+const wordsOf = (text: string): string[] =>
     toRomaji(text.normalize('NFKC').replaceAll('・', ' '))
         .toLowerCase()
         .normalize('NFD')
@@ -16,17 +16,46 @@ export const wordsOf = (text: string): string[] =>
         .split(/\s+/)
         .filter(Boolean);
 
-/** One spelling for the ways to write a Japanese sound: Ohtani and Ootani, Homma and Honma, Moinelo and Moinero. */
-export const soundOf = (word: string): string =>
+const KUNREI: Record<string, string> = { shi: 'si', sh: 'sy', chi: 'ti', ch: 'ty', tsu: 'tu', fu: 'hu', ji: 'zi', j: 'zy' };
+
+/** One spelling for the ways to write a Japanese sound: Ohtani and Ootani, Homma and Honma, Tsuji and Tuzi, Moinelo and Moinero. */
+const soundOf = (word: string): string =>
     word
         .replace(/o(?:[ou]+|h(?![aeiouy]))/g, 'o')
         .replace(/([aeiu])\1+/g, '$1')
         .replace(/m(?=[bmp])/g, 'n')
+        .replace(/shi?|chi?|tsu|fu|ji?/g, (letters) => KUNREI[letters] ?? letters)
         .replaceAll('l', 'r');
 
-/** What a search looks in: each word of each of his names, and each name without spaces in both orders. A space is on both sides of each. */
+/** What a search looks in: each word of each of his names, and each name without spaces in both orders, as written and as it sounds. */
 export function searchTextOf({ name, nameJa, nameKana, shortName, shortNameJa }: Player): string {
     const names = [...new Set([name, nameJa, nameKana, shortName, shortNameJa])].map((each) => wordsOf(each ?? ''));
-    const spellings = names.flatMap((words) => [...words, words.join(''), words.toReversed().join('')]);
-    return ` ${[...new Set(spellings.filter(Boolean).map(soundOf))].join(' ')} `;
+    const spellings = names.flatMap((words) => [...words, words.join(''), words.toReversed().join('')]).filter(Boolean);
+    return ` ${[...new Set([...spellings, ...spellings.map(soundOf)])].join(' ')} `;
+}
+
+/** `LIKE` patterns for one typed word, any of which will do. A word has only letters, so nothing typed can act as a pattern. */
+type Patterns = (word: string) => string[];
+
+const SHORTEST_ENDING = 3;
+
+/** Kanji may stand anywhere in a name. Letters begin it, or end it, since a reading can come with no space before the given name. */
+export const anyMatch: Patterns = (word) =>
+    /\p{sc=Han}/u.test(word)
+        ? [`%${word}%`]
+        : [...new Set([word, soundOf(word)])].flatMap((each) =>
+              each.length < SHORTEST_ENDING ? `% ${each}%` : [`% ${each}%`, `%${each} %`]
+          );
+
+const wholeName: Patterns = (word) => [`% ${word} %`];
+const soundsAlike: Patterns = (word) => wholeName(soundOf(word));
+const beginning: Patterns = (word) => [`% ${word}%`];
+
+/** The best first. */
+export const BETTER_MATCHES = [wholeName, soundsAlike, beginning];
+
+/** "Oda17" is a name and a number. */
+export function parseSearch(text: string): { words: string[]; numbers: string[] } {
+    const parts = [...new Set(wordsOf(text).flatMap((word) => word.match(/\d+|\D+/g) ?? []))];
+    return { words: parts.filter((part) => /\D/.test(part)), numbers: parts.filter((part) => /\d/.test(part)) };
 }

@@ -91,6 +91,8 @@ export interface HistoryPlayersTable {
     season: number;
     is_club_game: number;
     game_order: number;
+    /** When a game first named him. */
+    arrived_at: number;
     /** A `Player` and his `Team` as JSON. */
     player: string;
     team: string;

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Delay } from '@/domain';
+import { japanDate, type Delay } from '@/domain';
 import type { GameReader, Listing, ServerContext } from '../context';
 import type { Db, Tables } from '../db';
 import { FOR_EVER } from './stats.tables';
@@ -31,6 +31,9 @@ export interface View extends History {
     delay: Delay;
     /** What arrived after this is held back. */
     moment: number;
+    /** In Japan. */
+    today: string;
+    year: number;
     narrowed(span: Span): History;
     /** Keeps what `read` gives until a final changes. Whatever else it depends on must be in the key. */
     remember<Value extends object>(key: unknown[], read: () => Promise<Value>): Promise<Value>;
@@ -68,12 +71,16 @@ export function createViews({ db, games, clock }: ServerContext): (delay: Delay)
         const head = await db.selectFrom('history_head').selectAll().executeTakeFirstOrThrow();
         // While a change is held back, the clock alone can alter an answer. Otherwise every delay has the same.
         const heldBack = head.changed_at > moment && [delay, await nextChangeAfter(db, moment)];
+        const today = japanDate(clock());
+        const year = Number(today.slice(0, 4));
         const isVisible = sql<boolean>`valid_from <= ${moment} and valid_to > ${moment}`;
         return {
             db,
             games,
             delay,
             moment,
+            today,
+            year,
             ...historyWhere(db, isVisible),
             narrowed: ({ competitions, before = FOR_EVER, without = '' }) =>
                 historyWhere(
@@ -81,7 +88,7 @@ export function createViews({ db, games, clock }: ServerContext): (delay: Delay)
                     sql`${isVisible} and competition in (${sql.join(competitions)}) and game_order < ${before} and game_id <> ${without}`
                 ),
             remember<Value extends object>(key: unknown[], read: () => Promise<Value>) {
-                const name = JSON.stringify([head.version, heldBack, ...key]);
+                const name = JSON.stringify([head.version, heldBack, year, ...key]);
                 const known = reads.get(name) as Promise<Value> | undefined;
                 if (known) return known;
                 const reading = read();

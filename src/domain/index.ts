@@ -14,7 +14,7 @@ export * from './fielders';
 export * from './figures';
 export * from './games';
 export { participantsOf, historyKeyOf, type Participant } from './history/participants';
-export { competitionOf, followsRegularSeason } from './history/competitions';
+export { competitionOf, followsRegularSeason, settingOf } from './history/competitions';
 export { STAT_ROLES } from './history/contributions';
 export { groupBy } from './history/groupBy';
 export { streakOf } from './history/streaks';

@@ -2,7 +2,7 @@ import type { Figures } from './counts';
 import { valueOf, type FigureName } from './figures';
 import { competitionOf } from './history/competitions';
 import type { TopTens } from './schemas/players.schema';
-import { BATTING_COUNTS, PITCHING_COUNTS, type Counts, type StatRole } from './vocabulary';
+import { BATTING_COUNTS, PITCHING_COUNTS, type Counts, type League, type Phase, type StatRole } from './vocabulary';
 
 /** The leagues that have leaders, and how many clubs each has. */
 export const CLUBS_BY_LEAGUE = { pro_central: 6, pro_pacific: 6, mlb: 30 } as const;
@@ -27,6 +27,10 @@ const OUTS_PER_INNING = 3;
 export const pennantRaceOf = (league: RankedLeague, season: number): string =>
     competitionOf({ season, genre: league === 'mlb' ? 'mlb' : 'pro', isFarm: false, phase: 'regular' });
 
+/** The league that a team's players are ranked in. Only a top team's regular season has one. */
+export const rankedLeagueOf = ({ phase }: { phase: Phase }, team: { league: League } | undefined): RankedLeague | undefined =>
+    phase === 'regular' || phase === 'interleague' ? RANKED_LEAGUES.find((league) => league === team?.league) : undefined;
+
 export const isRate = (role: StatRole, stat: FigureName): boolean => (RATES[role] as readonly FigureName[]).includes(stat);
 
 /** Rule 9.22: 3.1 plate appearances, or one inning, for each of his club's games. */
@@ -37,6 +41,12 @@ const qualifies = (role: StatRole, { pa = 0, outs = 0 }: Counts, clubGames: numb
 export function rankedValue(role: StatRole, stat: FigureName, line: Figures, clubGames: number): number | null {
     const value = valueOf(stat, line);
     return (isRate(role, stat) ? qualifies(role, line.values, clubGames) : value !== 0) ? value : null;
+}
+
+/** The two rates that a title is decided by, which orders those who are level as written. */
+export function unroundedValue(stat: FigureName, { values: { h, ab, er, outs } }: Figures): number | undefined {
+    if (stat === 'avg' && h !== undefined && ab) return h / ab;
+    return stat === 'era' && er !== undefined && outs ? (27 * er) / outs : undefined;
 }
 
 /** Sorts the better of two values first. Only a pitcher's rates are better low. */

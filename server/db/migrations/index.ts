@@ -11,6 +11,7 @@ import * as historyColumns from './008_history_columns';
 import * as seasonNews from './009_season_news';
 import * as alertTopics from './010_alert_topics';
 import * as voteAddresses from './011_vote_addresses';
+import * as playerArrivals from './012_player_arrivals';
 
 const MIGRATIONS: Record<string, Migration> = {
     '001_games': games,
@@ -24,6 +25,7 @@ const MIGRATIONS: Record<string, Migration> = {
     '009_season_news': seasonNews,
     '010_alert_topics': alertTopics,
     '011_vote_addresses': voteAddresses,
+    '012_player_arrivals': playerArrivals,
 };
 
 export const newerRelease = (): Error =>

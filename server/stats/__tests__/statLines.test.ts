@@ -183,3 +183,16 @@ it('answers 304 until a figure moves, 400 for an unknown scope and 404 for an un
     expect(await statusOf(path)).toBe(200);
     expect([await statusOf('/games/07-10/stats?scope=career'), await statusOf('/games/none/stats')]).toEqual([400, 404]);
 });
+
+describe('a postseason game', () => {
+    it("has the regular season's lines to set beside its own", async () => {
+        await feed(won('07-01'), won('07-02'), won('07-10', { phase: 'postseason' }));
+        expect((await line('07-10', 'regular'))?.values).toMatchObject({ g: 2, hr: 2 });
+        expect(await line('07-02', 'regular')).toBeUndefined();
+    });
+
+    it('is partial where its number in the series shows that earlier games are missing', async () => {
+        await feed(won('07-10', { phase: 'postseason', round: { ja: '第６戦' } }));
+        expect((await line('07-10', 'season'))?.partial).toEqual({ games: 1 });
+    });
+});

@@ -1,10 +1,15 @@
 import { otherSide } from '../games';
+import { meetingsIn } from '../race/seasonRules';
 import type { HeadedRecord } from '../records';
 import type { Game } from '../schemas/document.schema';
 import { SIDES, type BySide, type Phase, type Side } from '../vocabulary';
+import { settingOf } from './competitions';
+import { groupBy } from './groupBy';
 
 /** The fewest games that take a club through the Climax Series. */
 const GAMES_BEFORE_JAPAN_SERIES = 3;
+/** MLB drops a late rainout that decides nothing. */
+const MOST_UNPLAYED_GAMES = 2;
 
 /** A game, with what it shows of the games before it. */
 export interface ScheduledGame {
@@ -80,3 +85,22 @@ export function coverageOf(teamId: string, finals: ScheduledGame[], gaps: Gap[])
 }
 
 export const isMostlyStored = ({ games, played }: Coverage): boolean => games >= 0.9 * played;
+
+/** How many games each club plays, or 0 where that is not fixed. */
+function scheduledGames({ genre, isFarm, phase, season }: ReturnType<typeof settingOf>): number {
+    if (isFarm || phase !== 'regular') return 0;
+    if (genre === 'mlb') return season === 2020 ? 60 : 162;
+    const { inLeague, interleague } = meetingsIn(season);
+    return genre === 'pro' ? 5 * inLeague + 6 * interleague : 0;
+}
+
+/** The games that a team played after its last stored one, in each season of an earlier year. No later game can reveal those. */
+export function closingGaps(teamId: string, finals: ScheduledGame[], gaps: Gap[], year: number): Gap[] {
+    return [...groupBy(finals, ({ competition }) => competition)].flatMap(([competition, its]) => {
+        const setting = settingOf(competition);
+        const itsGaps = gaps.filter((gap) => gap.competition === competition);
+        const games = scheduledGames(setting) - coverageOf(teamId, its, itsGaps).played;
+        const isCutShort = setting.season < year && games > MOST_UNPLAYED_GAMES;
+        return isCutShort ? { teamId, competition, phase: setting.phase, gameOrder: Infinity, games } : [];
+    });
+}

@@ -42,6 +42,8 @@ const playerGameSchema = z
         opponentId: idSchema,
         isHome: z.boolean(),
         outcome: z.enum(['win', 'loss', 'tie']).nullable().describe("His team's"),
+        runsFor: z.int().nullable(),
+        runsAgainst: z.int().nullable(),
         values: figureFields.values,
         provisional: figureFields.provisional,
         seasonRate: z.number().nullable().describe('His average or ERA after this game'),
@@ -62,7 +64,7 @@ export const playerPageSchema = z
         player: playerSchema,
         teams: z.array(teamSchema).describe('His own and his opponents'),
         seasons: z.array(seasonRowSchema).describe('The latest first'),
-        competition: z.string().nullable().describe('The one that the rest is about; null before his first final'),
+        competition: z.string().nullable().describe('The one that the rest is about; null with no final and no game today'),
         games: z.array(playerGameSchema).describe('In order of play'),
         splits: z.array(statLineSchema).describe('By hand, runners and zone, for both roles'),
         pitchMix: z.array(pitchTypeUsageSchema).describe('The most thrown first'),
@@ -78,12 +80,14 @@ const leaderSchema = z
         teamId: idSchema,
         value: z.number().describe('A rate is rounded as it is written'),
         isProvisional: z.boolean().optional(),
+        values: countsSchema.describe('His season in this league'),
     })
     .meta({ id: 'Leader' });
 
 const coverageFields = {
     games: z.int().describe("How many of the league's games have players' lines, counted once for each of its clubs in them"),
     gamesPlayed: z.int().describe('How many its clubs are known to have played, counted in the same way'),
+    through: dateSchema.nullable().describe('The day of the latest game that is counted'),
     isPartial: z.boolean(),
     isRanked: z.boolean().describe('False where too little is stored to rank anyone'),
 };
@@ -106,7 +110,13 @@ export const leadersSchema = z
 export const topTensSchema = z
     .object({
         boards: z
-            .array(z.object({ role: roleSchema, stat: statSchema, leaders: z.array(leaderSchema) }))
+            .array(
+                z.object({
+                    role: roleSchema,
+                    stat: statSchema,
+                    leaders: z.array(leaderSchema.pick({ playerId: true, value: true })),
+                })
+            )
             .describe('Ranks 1 to 11 of each title, so that a line which has moved since can still be placed in the top ten'),
         clubGames: z.record(idSchema, z.int()).describe('For the qualifying minimum'),
         totals: z.object({ batting: countsSchema, pitching: countsSchema }).describe("The league's; empty unless it is ranked"),
