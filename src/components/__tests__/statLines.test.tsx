@@ -41,7 +41,7 @@ async function settle(ms = 500) {
 
 function serve(history: StatLine[] | 'nothing') {
     jest.mocked(callBackend).mockImplementation(async ({ url }) =>
-        history === 'nothing'
+        history === 'nothing' || url === '/leaders/top'
             ? { error: { kind: 'unreachable' } }
             : { data: history.filter(({ scope }) => url?.endsWith(`=${scope}`)) }
     );

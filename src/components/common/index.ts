@@ -19,6 +19,7 @@ export { default as SourceCredit } from './SourceCredit';
 export { default as StaleNotice } from './StaleNotice';
 export { default as StatusTag } from './StatusTag';
 export { default as SwipeTabs } from './SwipeTabs';
+export { default as TabStrip } from './TabStrip';
 export { default as Tag } from './Tag';
 export { default as Tappable } from './Tappable';
 export { default as TeamBadge } from './TeamBadge';

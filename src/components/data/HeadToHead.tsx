@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OutcomeCell, appearancesOf } from '@/components/players';
 import { FigureTiles, Footnote, HistoryNote, Section } from '@/components/statLines';
-import { isComplete, type ScoredGame } from '@/domain';
+import { isComplete, isMeaningful, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
 import { space } from '@/styles';
@@ -17,17 +17,19 @@ export default function HeadToHead({ scored, batterId, pitcherId }: HeadToHeadPr
     const { status, lineOf } = useStatLines(scored, 'vsPitcher3y');
     const line = lineOf(batterId, pitcherId);
     const hasMet = Boolean(line?.values.pa);
-    // Walks alone give no average to show.
-    const hasAtBats = Boolean(line?.values.ab);
+    // An at-bat or two are worth telling as counts, but make no average.
+    const hasAverage = line && isMeaningful({ values: line.values });
     const today = appearancesOf(scored, batterId).filter(
         (appearance) => (appearance.chargedPitcherId ?? appearance.pitcherId) === pitcherId && isComplete(appearance.result)
     );
     return (
         <Section title={t('data.headToHead.title')} aside={<Footnote>{t('data.headToHead.span')}</Footnote>} testID="head-to-head">
-            {(hasAtBats || status === 'loading') && (
+            {(hasAverage || status === 'loading') && (
                 <FigureTiles role="batting" line={line} lead={['avg', 'ab', 'h', 'hr']} rest={['pa', 'rbi', 'bb', 'so', 'ops']} />
             )}
-            {hasMet && !hasAtBats && <FigureTiles role="batting" line={line} lead={['pa', 'bb', 'hbp']} />}
+            {hasMet && !hasAverage && (
+                <FigureTiles role="batting" line={line} lead={line?.values.ab ? ['ab', 'h', 'hr', 'bb'] : ['pa', 'bb', 'hbp']} />
+            )}
             {today.length > 0 && (
                 <View style={styles.today}>
                     <Footnote>{t('players.today')}</Footnote>

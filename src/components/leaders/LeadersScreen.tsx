@@ -2,14 +2,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FilterPills, IconButton, Notice, NotLoaded, Screen, TopBar } from '@/components/common';
-import { termsOf } from '@/components/statLines';
-import { findClub, RANKED_LEAGUES, STAT_ROLES, TITLES } from '@/domain';
-import { useFreshFigures, useSavedCopy } from '@/hooks';
+import { IconButton, Screen, TabStrip, TopBar } from '@/components/common';
+import { Columns, PillStrip, RolePills } from '@/components/statLines';
+import { findClub, RANKED_LEAGUES, STAT_ROLES, TITLES, type LeaderStat, type StatRole } from '@/domain';
+import { useFreshFigures, useIsTablet } from '@/hooks';
 import { t } from '@/locales';
-import { leadersPath, useAppSelector, useLeadersQuery, type LeadersQuery } from '@/state';
+import { useAppSelector, type LeadersQuery } from '@/state';
 import { space } from '@/styles';
-import LeaderTable from './LeaderTable';
+import Board from './Board';
+import { useLeaders } from './useLeaders';
 
 /** What the address asks for. Whatever it leaves out or gets wrong is the usual choice: at first, the league of the fan's club. */
 function useChoices(): LeadersQuery {
@@ -26,15 +27,24 @@ function useChoices(): LeadersQuery {
 
 export default function LeadersScreen(): ReactElement {
     const { bottom } = useSafeAreaInsets();
+    const isTablet = useIsTablet();
     const query = useChoices();
-    const { league, role, stat } = query;
-    const { currentData, error, refetch } = useLeadersQuery(query);
+    const { table } = useLeaders(query);
     useFreshFigures();
-    const table = useSavedCopy(leadersPath(query), currentData);
     // The seasons stay while another table loads.
     const [seasons, setSeasons] = useState<number[]>([]);
     if (table && table.seasons !== seasons) setSeasons(table.seasons);
-    const terms = termsOf(role);
+    // The address names one role's title, and the other role keeps its last.
+    const [earlier, setEarlier] = useState<Record<StatRole, LeaderStat>>({ batting: 'avg', pitching: 'era' });
+    const stats = { ...earlier, [query.role]: query.stat };
+
+    const choose = (role: StatRole, stat = stats[role]): void => {
+        setEarlier(stats);
+        router.setParams({ role, stat });
+    };
+    const renderBoard = (role: StatRole): ReactElement => (
+        <Board key={role} query={{ ...query, role, stat: stats[role] }} onChoose={(stat) => choose(role, stat)} />
+    );
 
     return (
         <Screen>
@@ -42,55 +52,30 @@ export default function LeadersScreen(): ReactElement {
                 title={t('leaders.title')}
                 right={<IconButton icon="search" label={t('search.title')} onPress={() => router.navigate('/search')} />}
             />
+            <TabStrip
+                tabs={RANKED_LEAGUES.map((key) => ({ key, label: t(`leaders.leagues.${key}`) }))}
+                value={query.league}
+                onChange={(league) => router.setParams({ league })}
+            />
             <ScrollView testID="leaders" tabIndex={0} contentContainerStyle={[styles.page, { paddingBottom: bottom + space.xl }]}>
-                <View>
-                    <View style={styles.choices}>
-                        <FilterPills
-                            label={t('leaders.league')}
-                            options={RANKED_LEAGUES.map((value) => ({ value, label: t(`leaders.leagues.${value}`) }))}
-                            value={league}
-                            onChange={(value) => router.setParams({ league: value })}
+                <View style={styles.choices}>
+                    {seasons.length > 0 && (
+                        <PillStrip
+                            label={t('playerPage.season')}
+                            options={seasons.map((value) => ({ value, label: String(value) }))}
+                            value={query.season ?? seasons[0] ?? 0}
+                            onChange={(season) => router.setParams({ season })}
                         />
-                        {seasons.length > 0 && (
-                            <FilterPills
-                                label={t('playerPage.season')}
-                                options={seasons.map((value) => ({ value, label: String(value) }))}
-                                value={query.season ?? seasons[0] ?? 0}
-                                onChange={(value) => router.setParams({ season: value })}
-                            />
-                        )}
-                    </View>
-                    <View style={styles.choices}>
-                        <FilterPills
-                            label={t('players.role.label')}
-                            options={STAT_ROLES.map((value) => ({ value, label: t(`players.role.${value}`) }))}
-                            value={role}
-                            onChange={(value) => router.setParams({ role: value, stat: TITLES[value][0] })}
-                        />
-                        <FilterPills
-                            label={t('leaders.figure')}
-                            options={TITLES[role].map((value) => ({ value, label: t(`leaders.titles.${value}`) }))}
-                            value={stat}
-                            onChange={(value) => router.setParams({ stat: value })}
-                        />
-                    </View>
+                    )}
+                    {!isTablet && <RolePills roles={STAT_ROLES} value={query.role} onChange={choose} />}
                 </View>
-                {table && error && <Notice tone="warning">{t('playerPage.stale')}</Notice>}
-                {table ? <LeaderTable table={table} title={terms[stat].name} /> : <NotLoaded error={error} onRetry={refetch} />}
+                {isTablet ? <Columns left={renderBoard('batting')} right={renderBoard('pitching')} /> : renderBoard(query.role)}
             </ScrollView>
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
-    page: {
-        flexGrow: 1,
-        width: '100%',
-        maxWidth: 640,
-        alignSelf: 'center',
-        padding: space.tight,
-        paddingTop: space.xs,
-        gap: space.md,
-    },
-    choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.lg },
+    page: { flexGrow: 1, padding: space.tight, paddingTop: space.xs, gap: 2 },
+    choices: { flexDirection: 'row', columnGap: space.lg },
 });

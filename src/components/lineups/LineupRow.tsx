@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label, Tag } from '@/components/common';
 import { PlayerName } from '@/components/players';
-import type { LineupEntry, Player } from '@/domain';
+import { NO_FIGURE, type LineupEntry, type Player } from '@/domain';
 import { positionsText, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import type { LineupList, Standing } from './lineupGroups';
@@ -69,7 +69,9 @@ function LineupRow({ entry, player, figure, regularFigure, list, standing }: Lin
                     align="right"
                     aria-label={`${t('figures.phase.regular')} ${regularFigure}`}
                     style={{ minWidth: REGULAR_WIDTH * fontScale }}
-                >{`(${regularFigure})`}</Label>
+                >
+                    {regularFigure !== NO_FIGURE && `(${regularFigure})`}
+                </Label>
             )}
         </View>
     );

@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SeasonFigures, StreakTag } from '@/components/players';
-import { Footnote, Section } from '@/components/statLines';
-import { isNotableStreak, streakOf, type PlayerPage, type SeasonRow, type StatRole } from '@/domain';
+import { Footnote, PageLink, Section } from '@/components/statLines';
+import { isNotableStreak, rankedLeagueOf, streakOf, type PlayerPage, type SeasonRow, type StatRole } from '@/domain';
 import { dates, t } from '@/locales';
+import { space } from '@/styles';
 import { chosenRows } from './pageFigures';
 
 interface ChosenSeasonProps {
@@ -18,31 +20,45 @@ export default function ChosenSeason({ page, role, live }: ChosenSeasonProps): R
     const line = live ?? rows.at(-1);
     if (!line) {
         return (
-            <Section title={t('figures.phase.regular')}>
+            <Section title={t(`players.role.${role}`)}>
                 <Footnote>{t(page.competition ? `playerPage.noLine.${role}` : 'figures.none')}</Footnote>
             </Section>
         );
     }
     const teams = page.teams.filter(({ id }) => [line, ...rows].some(({ teamId }) => teamId === id));
-    const latestTeamId = rows.findLast(({ teamId }) => teamId)?.teamId ?? line.teamId;
+    const latestTeamId = line.teamId ?? rows.findLast(({ teamId }) => teamId)?.teamId;
     // A total over two leagues is in the table of neither.
     const isOfOneLeague = new Set(teams.map(({ league }) => league)).size === 1;
+    const team = isOfOneLeague ? teams.find(({ id }) => id === latestTeamId) : undefined;
+    const league = rankedLeagueOf(line, team);
     const isCurrent = !page.todayGameId && line.competition === page.seasons[0]?.competition && !line.partial && !line.statedOn;
     const streak = streakOf(
         role,
         page.games.filter((game) => game.role === role)
     );
+    const hasStreak = isCurrent && isNotableStreak(role, streak);
     return (
         <SeasonFigures
-            title={t(`figures.phase.${line.phase}`)}
+            title={[line.season, line.isFarm && t('common.farm'), t(`figures.phase.${line.phase}`)].filter(Boolean).join(' ')}
             playerId={page.player.id}
             {...{ role, line }}
             setting={line}
             status="ready"
-            team={isOfOneLeague ? teams.find(({ id }) => id === latestTeamId) : undefined}
+            team={team}
+            aside={
+                league && (
+                    <View style={styles.link}>
+                        <PageLink
+                            onPress={() => router.push({ pathname: '/leaders', params: { league, season: line.season, role } })}
+                        >
+                            {t('playerPage.leaders')}
+                        </PageLink>
+                    </View>
+                )
+            }
             isInFull
         >
-            {isCurrent && isNotableStreak(role, streak) && (
+            {hasStreak && (
                 <View style={styles.streak}>
                     <StreakTag role={role} streak={streak} />
                 </View>
@@ -54,4 +70,5 @@ export default function ChosenSeason({ page, role, live }: ChosenSeasonProps): R
 
 const styles = StyleSheet.create({
     streak: { flexDirection: 'row' },
+    link: { marginVertical: -space.lg },
 });

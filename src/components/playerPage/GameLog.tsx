@@ -1,24 +1,20 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import {
-    cellsOf,
-    Footnote,
-    GAME_COLUMNS,
-    GameHeading,
-    ProvisionalNote,
-    Section,
-    StatTable,
-    Toggle,
-    type StatRow,
-} from '@/components/statLines';
+import { cellsOf, Footnote, GameHeading, ProvisionalNote, Section, StatTable, Toggle, type StatRow } from '@/components/statLines';
 import { formatValue, NO_FIGURE, type PlayerGame, type PlayerPage, type StatRole } from '@/domain';
 import { t } from '@/locales';
 import { useAppTheme } from '@/styles';
 import RowLink from './RowLink';
 
 const GAMES_AT_FIRST = 5;
-/** His rate after the game comes after this many of the game's own columns. */
-const BEFORE_THE_RATE = { batting: 4, pitching: 5 };
+/** On either side of his rate after the game, and its result. */
+const COLUMNS = {
+    batting: { before: ['ab', 'h', 'hr', 'rbi'], after: ['bb', 'so', 'r', 'sb'] },
+    pitching: { before: ['ip', 'er', 'so'], after: ['pitches', 'h', 'r', 'bb', 'hr'] },
+} as const;
+
+const resultOf = ({ outcome, runsFor, runsAgainst }: PlayerGame): string =>
+    outcome ? t(`playerPage.games.result.${outcome}`, { score: `${runsFor}–${runsAgainst}` }) : NO_FIGURE;
 
 interface GameLogProps {
     page: PlayerPage;
@@ -32,7 +28,7 @@ export default function GameLog({ page, role, games }: GameLogProps): ReactEleme
     const [showsAll, setShowsAll] = useState(false);
     const shown = games.slice(showsAll ? 0 : -GAMES_AT_FIRST).reverse();
     const rate = role === 'batting' ? 'avg' : 'era';
-    const [before, after] = [GAME_COLUMNS[role].slice(0, BEFORE_THE_RATE[role]), GAME_COLUMNS[role].slice(BEFORE_THE_RATE[role])];
+    const { before, after } = COLUMNS[role];
 
     const rowOf = (game: PlayerGame): StatRow => ({
         key: `${game.gameId} ${game.teamId}`,
@@ -53,6 +49,7 @@ export default function GameLog({ page, role, games }: GameLogProps): ReactEleme
         cells: [
             ...cellsOf(before, game),
             game.seasonRate === null ? NO_FIGURE : formatValue(rate, game.seasonRate),
+            resultOf(game),
             ...cellsOf(after, game),
         ],
     });
@@ -67,10 +64,10 @@ export default function GameLog({ page, role, games }: GameLogProps): ReactEleme
             <StatTable
                 label={t(`playerPage.games.${role}`)}
                 role={role}
-                columns={[...before, rate, ...after]}
+                columns={[...before, rate, 'result', ...after]}
                 keyColumn={role === 'batting' ? 'h' : 'ip'}
                 lastEssential={rate}
-                minHeadingWidth={role === 'batting' ? 104 : 124}
+                minHeadingWidth={role === 'batting' ? 104 : 120}
                 rows={shown.map(rowOf)}
             />
             <Footnote>{t(`playerPage.games.key.${role}`)}</Footnote>

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FilterPills, Notice, SourceCredit } from '@/components/common';
+import { Notice, SourceCredit } from '@/components/common';
 import { PitchMix, ZoneGrid } from '@/components/players';
-import { Columns, HistoryNote, Section } from '@/components/statLines';
-import type { PlayerPage, StatRole } from '@/domain';
+import { Columns, HistoryNote, PillStrip, RolePills, Section } from '@/components/statLines';
+import { settingOf, type PlayerPage, type StatRole } from '@/domain';
 import { t } from '@/locales';
 import { space } from '@/styles';
 import ChosenSeason from './ChosenSeason';
@@ -33,6 +33,7 @@ export default function PlayerFigures({ page, roles, role, isStale, header }: Pl
     const splits = page.splits.filter(({ key }) => key.startsWith(role));
     const zones = splits.filter(({ scope }) => scope === 'zone');
     const years = mainCompetitions(page);
+    const chosenYear = page.competition && settingOf(page.competition).season;
 
     const handleChoose = (competition: string): void => {
         router.setParams({ competition });
@@ -46,7 +47,7 @@ export default function PlayerFigures({ page, roles, role, isStale, header }: Pl
             ) : (
                 <ChosenSeason page={page} role={role} />
             )}
-            {total && <RateGraph page={page} season={total} games={games} />}
+            {total && <RateGraph key={`graph ${page.competition}`} page={page} season={total} games={games} />}
             {total && <GameLog key={page.competition} page={page} role={role} games={games} />}
         </>
     );
@@ -73,20 +74,15 @@ export default function PlayerFigures({ page, roles, role, isStale, header }: Pl
                 {(years.length > 1 || roles.length > 1) && (
                     <View style={styles.choices}>
                         {years.length > 1 && (
-                            <FilterPills
+                            <PillStrip
                                 label={t('playerPage.season')}
                                 options={years.map(({ competition, season }) => ({ value: competition, label: String(season) }))}
-                                value={page.competition ?? ''}
+                                value={years.find(({ season }) => season === chosenYear)?.competition ?? ''}
                                 onChange={handleChoose}
                             />
                         )}
                         {roles.length > 1 && (
-                            <FilterPills
-                                label={t('players.role.label')}
-                                options={roles.map((value) => ({ value, label: t(`players.role.${value}`) }))}
-                                value={role}
-                                onChange={(value) => router.setParams({ role: value })}
-                            />
+                            <RolePills roles={roles} value={role} onChange={(value) => router.setParams({ role: value })} />
                         )}
                     </View>
                 )}
@@ -99,11 +95,5 @@ export default function PlayerFigures({ page, roles, role, isStale, header }: Pl
 
 const styles = StyleSheet.create({
     body: { padding: space.tight, gap: space.md },
-    choices: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'space-between',
-        columnGap: space.lg,
-        marginVertical: -space.sm,
-    },
+    choices: { flexDirection: 'row', columnGap: space.lg, marginVertical: -space.sm },
 });

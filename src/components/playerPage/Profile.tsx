@@ -2,9 +2,10 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
+import { readingOf } from '@/components/players';
 import type { PlayerPage } from '@/domain';
 import { useToday } from '@/hooks';
-import { language, names, t } from '@/locales';
+import { names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 
 const joined = (parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
@@ -13,9 +14,9 @@ const joined = (parts: (string | false | null | undefined)[]): string => parts.f
 export default function Profile({ page: { player, teams } }: { page: PlayerPage }): ReactElement {
     const { fill, text, dim } = useAppTheme().palette.scoreboard;
     const today = useToday();
-    const { number, position, bats, throws, birthDate, hometown, school, nameKana } = player;
+    const { number, position, bats, throws, birthDate, hometown, school } = player;
     const team = teams.find(({ id }) => id === player.teamId);
-    const hasOwnReading = language === 'ja' && /\p{Script=Han}/u.test(names.fullPlayer(player));
+    const reading = readingOf(player);
     const facts = [
         joined([
             throws && t(`players.throws.${throws}`),
@@ -28,9 +29,9 @@ export default function Profile({ page: { player, teams } }: { page: PlayerPage 
         <View testID="profile" style={[styles.band, { backgroundColor: fill }]}>
             {team && <TeamBadge team={team} size={40} />}
             <View style={styles.text}>
-                {hasOwnReading && nameKana && (
+                {reading && (
                     <Label size={11} color={dim}>
-                        {nameKana}
+                        {reading}
                     </Label>
                 )}
                 <Label size={15} weight="bold" color={text}>

@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { Label } from '@/components/common';
 import { useTopTens } from '@/components/players';
 import { Footnote, Section } from '@/components/statLines';
 import { formatValue, valueOf, type PlayerGame, type PlayerPage, type SeasonRow } from '@/domain';
-import { t } from '@/locales';
+import { dates, t } from '@/locales';
 import { useAppTheme } from '@/styles';
-import { monthName } from './monthName';
 import { rateGeometry } from './rateGeometry';
 
 const PLOT = { left: 36, right: 8, top: 8, height: 104, below: 22 };
@@ -20,10 +19,11 @@ interface RateGraphProps {
     games: PlayerGame[];
 }
 
-/** His average or ERA after each game, against the league's. */
+/** His average or ERA after each game, against the league's. A touch reads off the nearest game's. */
 export default function RateGraph({ page, season, games }: RateGraphProps): ReactElement | null {
     const { colors, palette } = useAppTheme();
     const [width, setWidth] = useState(0);
+    const [touchedX, setTouchedX] = useState<number>();
     const { role } = season;
     const rate = role === 'batting' ? 'avg' : 'era';
     const totals = useTopTens(
@@ -41,11 +41,16 @@ export default function RateGraph({ page, season, games }: RateGraphProps): Reac
     const rates = games.flatMap(({ seasonRate }) => (seasonRate === null ? [] : formatValue(rate, seasonRate)));
     const title = t(`playerPage.graph.${role}`);
     const named = months.filter(({ x }, index) => xOf(months[index + 1]?.x ?? Infinity) - xOf(x) >= MONTH_WIDTH);
+    const distanceTo = ({ x }: { x: number }): number => Math.abs(xOf(x) - (touchedX ?? xOf(1)));
+    const marked = points.reduce((nearest, point) => (distanceTo(point) <= distanceTo(nearest) ? point : nearest));
+    const handleTouch = ({ nativeEvent }: GestureResponderEvent): void => setTouchedX(nativeEvent.locationX);
     return (
         <Section
             title={title}
             aside={
-                leagueRate !== null && <Footnote>{t('playerPage.graph.league', { rate: formatValue(rate, leagueRate) })}</Footnote>
+                <Label size={12} weight="semibold">
+                    {t('playerPage.graph.point', { day: dates.shortDay(marked.date), rate: formatValue(rate, marked.rate) })}
+                </Label>
             }
             testID="rate-graph"
         >
@@ -59,6 +64,9 @@ export default function RateGraph({ page, season, games }: RateGraphProps): Reac
                     last: rates.at(-1),
                 })}
                 onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+                onStartShouldSetResponder={() => true}
+                onResponderGrant={handleTouch}
+                onResponderMove={handleTouch}
                 style={styles.graph}
             >
                 {width > 0 && (
@@ -77,9 +85,14 @@ export default function RateGraph({ page, season, games }: RateGraphProps): Reac
                                 strokeWidth={2}
                                 strokeLinejoin="round"
                             />
-                            {points.slice(-1).map(({ x, y }) => (
-                                <Circle key="latest" cx={xOf(x)} cy={yOf(y)} r={4} fill={palette.emphasis} />
-                            ))}
+                            <Circle
+                                cx={xOf(marked.x)}
+                                cy={yOf(marked.y)}
+                                r={5}
+                                fill={palette.emphasis}
+                                stroke={colors.surface}
+                                strokeWidth={1.5}
+                            />
                         </Svg>
                         {rules.map(({ value, y }) => (
                             <Label
@@ -100,17 +113,19 @@ export default function RateGraph({ page, season, games }: RateGraphProps): Reac
                                 allowFontScaling={false}
                                 style={[styles.label, { bottom: 0, left: Math.min(xOf(x), width - MONTH_WIDTH) }]}
                             >
-                                {monthName(month)}
+                                {dates.month(month)}
                             </Label>
                         ))}
                     </>
                 )}
             </View>
+            {leagueRate !== null && <Footnote>{t('playerPage.graph.league', { rate: formatValue(rate, leagueRate) })}</Footnote>}
         </Section>
     );
 }
 
 const styles = StyleSheet.create({
-    graph: { height: PLOT.top + PLOT.height + PLOT.below },
+    // A touch's place is measured from the view that it lands on.
+    graph: { height: PLOT.top + PLOT.height + PLOT.below, pointerEvents: 'box-only' },
     label: { position: 'absolute', lineHeight: 2 * HALF_A_LINE },
 });

@@ -1,14 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { FilterPills } from '@/components/common';
-import { HistoryNote, Section, situationsOf, SplitTable, type Split } from '@/components/statLines';
+import { HistoryNote, PillStrip, Section, situationsOf, SplitTable, type Split } from '@/components/statLines';
 import { isMeaningful, sumFigures, type PlayerGame, type PlayerPage, type SeasonRow, type StatLine } from '@/domain';
-import { names, t } from '@/locales';
-import { monthName } from './monthName';
+import { dates, names, t } from '@/locales';
 import { sumsBy } from './pageFigures';
 
-const KINDS = ['hand', 'runners', 'opponent', 'month', 'ground'] as const;
-type Kind = (typeof KINDS)[number];
+const OF_PLAYS = ['hand', 'runners'] as const;
+const OF_GAMES = ['month', 'opponent', 'ground'] as const;
+type Kind = (typeof OF_PLAYS | typeof OF_GAMES)[number];
 
 interface SeasonSplitsProps {
     page: PlayerPage;
@@ -20,7 +18,7 @@ interface SeasonSplitsProps {
 
 function splitsOfGames(kind: Kind, games: PlayerGame[], { teams }: PlayerPage): Split[] {
     if (kind === 'month')
-        return sumsBy(games, ({ date }) => date.slice(0, 7)).map(([key, line]) => ({ key, name: monthName(key), line }));
+        return sumsBy(games, ({ date }) => date.slice(0, 7)).map(([key, line]) => ({ key, name: dates.month(key), line }));
     if (kind === 'ground') {
         const homeFirst = [...games].sort((a, b) => Number(b.isHome) - Number(a.isHome));
         return sumsBy(homeFirst, ({ isHome }) => t(isHome ? 'playerPage.splits.home' : 'playerPage.splits.away')).map(
@@ -40,19 +38,18 @@ export default function SeasonSplits({ page, season, games, lines }: SeasonSplit
     const linesBy = (kind: Kind): StatLine[] => lines.filter(({ key }) => key.includes(`:${kind}:`));
     const hasEnough = (kind: Kind): boolean => isMeaningful({ ...sumFigures(linesBy(kind)), partial: linesBy(kind)[0]?.partial });
     const [picked, setPicked] = useState<Kind>();
-    const kind = picked ?? (hasEnough('hand') ? 'hand' : 'opponent');
+    const kinds = hasEnough('hand') ? ([...OF_PLAYS, ...OF_GAMES] as const) : ([...OF_GAMES, ...OF_PLAYS] as const);
+    const kind = picked ?? kinds[0];
     const label = t(`playerPage.splits.${kind}`);
     const isPartial = season.partial ?? season.statedOn;
     return (
         <Section title={t('playerPage.splits.title')} testID="season-splits">
-            <View style={styles.pills}>
-                <FilterPills
-                    label={t('playerPage.splits.title')}
-                    options={KINDS.map((value) => ({ value, label: t(`playerPage.splits.${value}`) }))}
-                    value={kind}
-                    onChange={setPicked}
-                />
-            </View>
+            <PillStrip
+                label={t('playerPage.splits.title')}
+                options={kinds.map((value) => ({ value, label: t(`playerPage.splits.${value}`) }))}
+                value={kind}
+                onChange={setPicked}
+            />
             {kind === 'hand' || kind === 'runners' ? (
                 <>
                     {hasEnough(kind) && (
@@ -73,8 +70,3 @@ export default function SeasonSplits({ page, season, games, lines }: SeasonSplit
         </Section>
     );
 }
-
-const styles = StyleSheet.create({
-    // Above the table's headings, whose targets reach up this far.
-    pills: { zIndex: 1 },
-});

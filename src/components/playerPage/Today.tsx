@@ -1,14 +1,14 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Label, StatusTag, Tappable } from '@/components/common';
 import { ThisGame } from '@/components/players';
-import { competitionOf, isUnderWay, playerIn, teamOn, scoreOf, type PlayerPage, type ScoredGame, type StatRole } from '@/domain';
-import { useGame, useStatLines } from '@/hooks';
+import { playerIn, teamOn, scoreOf, type PlayerPage, type ScoredGame, type StatRole } from '@/domain';
+import { useFreshFigures, useGame, useStatLines } from '@/hooks';
 import { names, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import ChosenSeason from './ChosenSeason';
-import { chosenRows } from './pageFigures';
+import { withToday } from './pageFigures';
 
 interface TodayProps {
     page: PlayerPage;
@@ -18,29 +18,14 @@ interface TodayProps {
 /** The chosen season with the game so far in it, if that is the game's season, and then his day. */
 function WithGame({ page, role, scored }: TodayProps & { scored: ScoredGame }): ReactElement {
     const { accent } = useAppTheme().palette;
-    const { game, lineup } = scored;
+    const { game } = scored;
     const playerId = page.player.id;
     const line = useStatLines(scored, 'season').lineOf(playerId, role);
-    const stored = chosenRows(page, role).at(-1);
-    const isUnstored = isUnderWay(game) || !page.games.some(({ gameId }) => gameId === game.id);
-    const hasStarted =
-        isUnderWay(game) && lineup.some((entry) => entry.playerId === playerId && entry.isStarter && entry.positions[0] === 'P');
-    const live = stored &&
-        line &&
-        isUnstored &&
-        competitionOf(game) === page.competition && {
-            ...stored,
-            values: line.values,
-            provisional: line.provisional,
-            era: line.era,
-            partial: line.partial,
-            starts: stored.starts === null ? null : stored.starts + Number(hasStarted),
-            statedOn: undefined,
-        };
+    const live = withToday(page, role, scored, line);
     const teams = names.sides.map((side) => [names.team(teamOn(scored, side)), scoreOf(game, side)].join(' ').trim());
     return (
         <>
-            <ChosenSeason page={page} role={role} live={live || undefined} />
+            <ChosenSeason page={page} role={role} live={live} />
             <ThisGame scored={scored} playerId={playerId} role={role} title={t('playerPage.today')}>
                 <Tappable
                     role="link"
@@ -59,8 +44,8 @@ function WithGame({ page, role, scored }: TodayProps & { scored: ScoredGame }): 
 }
 
 export default function Today({ page, role, gameId }: TodayProps & { gameId: string }): ReactElement {
-    const { document: scored } = useGame(gameId);
-    // Behind a delay, the game may not name him yet.
+    const { document: scored } = useGame(gameId, !useIsFocused());
+    useFreshFigures(gameId);
     return scored && playerIn(scored, page.player.id) ? (
         <WithGame {...{ page, role, scored }} />
     ) : (

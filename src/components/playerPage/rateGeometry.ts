@@ -9,7 +9,7 @@ const MOST_STEPS = 4;
 
 export interface RateGeometry {
     /** From 0 to 1 on both axes, from the top left. A rate off the scale is held at its edge. */
-    points: { x: number; y: number }[];
+    points: { x: number; y: number; date: string; rate: number }[];
     rules: { value: number; y: number }[];
     months: { month: string; x: number }[];
     leagueY: number | null;
@@ -35,7 +35,7 @@ export function rateGeometry(games: PlayerGame[], leagueRate: number | null): Ra
     const yOf = (rate: number): number => 1 - Math.min(1, Math.max(0, (rate / step - bottom) / count));
     const xOf = (time: number): number => Math.max(0, (time - first.time) / (last.time - first.time));
     return {
-        points: known.map(({ time, rate }) => ({ x: xOf(time), y: yOf(rate) })),
+        points: known.map(({ date, time, rate }) => ({ x: xOf(time), y: yOf(rate), date, rate })),
         rules: Array.from({ length: count + 1 }, (_, index) => ({ value: (bottom + index) * step, y: 1 - index / count })),
         months: [...new Set(known.map(({ date }) => date.slice(0, 7)))].map((month) => ({
             month,

@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Label, Tappable, TeamBadge } from '@/components/common';
 import type { Player, StatRole, Team } from '@/domain';
 import { names } from '@/locales';
+import { useAppSelector } from '@/state';
 import { space, useAppTheme } from '@/styles';
 
 interface PlayerRowProps {
     player: Player;
     team: Team | undefined;
+    /** Beside his name. */
+    reading?: string;
     /** Under his name, after his team. */
     facts?: (string | false | undefined)[];
     /** What his page opens on. */
@@ -17,21 +20,23 @@ interface PlayerRowProps {
     right: ReactNode;
 }
 
-/** A player in a list. It opens his page. */
-export default function PlayerRow({ player, team, facts = [], opens, left, right }: PlayerRowProps): ReactElement {
-    const { colors } = useAppTheme();
+/** A player in a list, tinted if he is of the fan's club. It opens his page. */
+export default function PlayerRow({ player, team, reading, facts = [], opens, left, right }: PlayerRowProps): ReactElement {
+    const { colors, palette } = useAppTheme();
+    const isOfFavorite = useAppSelector(({ preferences }) => preferences.favoriteTeamId === team?.id);
     return (
         <Tappable
             role="link"
             testID={`player-${player.id}`}
             onPress={() => router.push({ pathname: '/player/[id]', params: { id: player.id, ...opens } })}
-            style={[styles.row, { borderColor: colors.outlineVariant }]}
+            style={[styles.row, { borderColor: colors.outlineVariant }, isOfFavorite && { backgroundColor: palette.warning.fill }]}
         >
             {left}
             {team && <TeamBadge team={team} />}
             <View style={styles.who}>
                 <Label size={15} weight="semibold">
                     {names.fullPlayer(player)}
+                    {reading && <Label size={12} muted>{`  ${reading}`}</Label>}
                 </Label>
                 <Label size={12} muted>
                     {[team && names.team(team), ...facts].filter(Boolean).join(' · ')}
@@ -48,6 +53,8 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: space.tight,
         paddingVertical: space.md,
+        paddingHorizontal: space.sm,
+        marginHorizontal: -space.sm,
         borderTopWidth: StyleSheet.hairlineWidth,
     },
     who: { flex: 1 },

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FilterPills, Icon, Label, Sheet, Tappable } from '@/components/common';
+import { FilterPills, Sheet } from '@/components/common';
+import { PageLink } from '@/components/statLines';
 import { competitionOf, type Player, type ScoredGame, type StatRole } from '@/domain';
 import { names, t } from '@/locales';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { space } from '@/styles';
 import BattingPage from './BattingPage';
 import PitchingPage from './PitchingPage';
 import { rolesOf } from './playerFacts';
@@ -19,7 +20,6 @@ interface PlayerSheetProps {
 }
 
 export default function PlayerSheet({ scored, player, firstRole, onClose }: PlayerSheetProps): ReactElement {
-    const { accent } = useAppTheme().palette;
     const name = names.fullPlayer(player);
     const [picked, setPicked] = useState(firstRole);
     const roles = rolesOf(scored, player.id);
@@ -32,22 +32,17 @@ export default function PlayerSheet({ scored, player, firstRole, onClose }: Play
     return (
         <Sheet testID="player-sheet" label={name} header={<PlayerHeading scored={scored} player={player} />} onClose={onClose}>
             <View style={styles.top}>
-                {roles.length > 1 ? (
+                {roles.length > 1 && (
                     <FilterPills
                         label={t('players.role.label')}
                         options={roles.map((value) => ({ value, label: t(`players.role.${value}`) }))}
                         value={role}
                         onChange={setPicked}
                     />
-                ) : (
-                    <View />
                 )}
-                <Tappable role="link" testID="player-page-link" onPress={handleOpenPage} style={styles.link}>
-                    <Label size={13} weight="semibold" color={accent}>
-                        {t('players.openPage')}
-                    </Label>
-                    <Icon name="chevronRight" size={16} color={accent} />
-                </Tappable>
+                <PageLink testID="player-page-link" onPress={handleOpenPage}>
+                    {t('players.openPage')}
+                </PageLink>
             </View>
             <Page key={role} scored={scored} playerId={player.id} />
         </Sheet>
@@ -59,8 +54,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
-        justifyContent: 'space-between',
+
         marginVertical: -space.md,
     },
-    link: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TARGET, paddingLeft: space.md },
 });

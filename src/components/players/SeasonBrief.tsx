@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Footnote } from '@/components/statLines';
+import { StyleSheet, View } from 'react-native';
 import { followsRegularSeason } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
-import { briefText } from './briefText';
+import Brief from './Brief';
 import RegularSeasonBrief from './RegularSeasonBrief';
 import type { RoleProps } from './roleProps';
 
@@ -12,16 +11,21 @@ import type { RoleProps } from './roleProps';
 export default function SeasonBrief({ scored, playerId, role }: RoleProps): ReactElement {
     const line = useStatLines(scored, 'season').lineOf(playerId, role);
     const { game } = scored;
-    const figures = briefText(role, line);
-    const brief = followsRegularSeason(game)
-        ? t('players.brief.named', { span: t(`figures.phase.${game.phase}`), brief: figures })
-        : figures;
     return (
-        <View>
+        <View style={styles.briefs}>
             {line && Boolean(line.values.ab ?? line.values.outs) && (
-                <Footnote>{line.partial ? t('players.brief.partial', { brief, games: line.partial.games }) : brief}</Footnote>
+                <Brief
+                    role={role}
+                    line={line}
+                    span={followsRegularSeason(game) ? t(`figures.phase.${game.phase}`) : undefined}
+                    note={line.partial && t('players.brief.partial', line.partial)}
+                />
             )}
             <RegularSeasonBrief scored={scored} playerId={playerId} role={role} />
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    briefs: { flexShrink: 1 },
+});

@@ -16,6 +16,7 @@ const MORE = {
 
 interface SeasonFiguresProps {
     title: string;
+    aside: ReactNode;
     playerId: string;
     role: StatRole;
     setting: Setting;
@@ -30,16 +31,11 @@ interface SeasonFiguresProps {
 
 /** A season as tiles, with his rank under each figure that is in the league's top ten. */
 export default function SeasonFigures(props: SeasonFiguresProps): ReactElement {
-    const { title, playerId, role, setting, status, line, team, date, isInFull, children } = props;
+    const { title, aside, playerId, role, setting, status, line, team, date, isInFull, children } = props;
     const topTens = useTopTens(setting, team, date);
     const ranks = topTens && team && line && ranksOf(topTens, { playerId, role, teamId: team.id }, line);
-    const { season, isFarm } = setting;
     return (
-        <Section
-            title={title}
-            aside={<Footnote>{isFarm ? `${season} · ${t('common.farm')}` : String(season)}</Footnote>}
-            testID="season-line"
-        >
+        <Section title={title} aside={aside} testID="season-line">
             <FigureTiles
                 role={role}
                 line={line}

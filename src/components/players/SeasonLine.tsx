@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Footnote } from '@/components/statLines';
 import { playerIn } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
@@ -16,6 +17,7 @@ export default function SeasonLine({ scored, playerId, role }: RoleProps): React
         <SeasonFigures
             title={t(`figures.season.${game.phase}`)}
             {...{ playerId, role, status, team }}
+            aside={<Footnote>{game.isFarm ? `${game.season} · ${t('common.farm')}` : String(game.season)}</Footnote>}
             setting={game}
             line={lineOf(playerId, role)}
             date={game.date}

@@ -6,6 +6,7 @@ export { default as PitchMix } from './PitchMix';
 export { gameLineOf, gameLinesOf, positionsOf, appearancesOf } from './playerFacts';
 export { default as PlayerName } from './PlayerName';
 export { default as PlayerSheetHost } from './PlayerSheetHost';
+export { readingOf } from './reading';
 export { default as SeasonBrief } from './SeasonBrief';
 export { default as SeasonFigures } from './SeasonFigures';
 export { default as StreakTag } from './StreakTag';

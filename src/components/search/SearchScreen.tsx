@@ -5,12 +5,12 @@ import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, NotLoaded, Placeholder, Screen, TopBar } from '@/components/common';
-import { PlayerRow } from '@/components/players';
+import { PlayerRow, readingOf } from '@/components/players';
 import { Footnote } from '@/components/statLines';
 import { LONGEST_SEARCH, type PlayerSearch } from '@/domain';
 import { t } from '@/locales';
 import { useSearchPlayersQuery } from '@/state';
-import { space } from '@/styles';
+import { radius, space } from '@/styles';
 
 function Found({ players, teams, lastSeasons, hasMore }: PlayerSearch): ReactElement {
     if (players.length === 0) return <Placeholder icon="search" title={t('search.none')} detail={t('search.hint')} />;
@@ -21,6 +21,7 @@ function Found({ players, teams, lastSeasons, hasMore }: PlayerSearch): ReactEle
                     key={player.id}
                     player={player}
                     team={teams.find(({ id }) => id === player.teamId)}
+                    reading={readingOf(player)}
                     facts={[
                         player.number !== null && `#${player.number}`,
                         player.position && t(`players.positionName.${player.position}`),
@@ -56,6 +57,7 @@ export default function SearchScreen(): ReactElement {
                 <TextInput
                     testID="player-search"
                     mode="outlined"
+                    outlineStyle={styles.outline}
                     aria-label={t('search.field')}
                     placeholder={t('search.field')}
                     defaultValue=""
@@ -83,4 +85,5 @@ export default function SearchScreen(): ReactElement {
 const styles = StyleSheet.create({
     column: { width: '100%', maxWidth: 640, alignSelf: 'center', paddingHorizontal: space.xl },
     field: { paddingVertical: space.lg },
+    outline: { borderRadius: radius.card },
 });

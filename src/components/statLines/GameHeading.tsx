@@ -5,12 +5,6 @@ import type { Counts, Team } from '@/domain';
 import { dates, names, t } from '@/locales';
 import DecisionTag from './DecisionTag';
 
-/** What a table of a player's games shows of each. */
-export const GAME_COLUMNS = {
-    batting: ['ab', 'h', 'hr', 'rbi', 'bb', 'so', 'r', 'sb'],
-    pitching: ['ip', 'pitches', 'h', 'r', 'er', 'so', 'bb', 'hr'],
-} as const;
-
 interface GameHeadingProps {
     date: string | undefined;
     opponent: Team | undefined;
@@ -19,7 +13,7 @@ interface GameHeadingProps {
     color?: string;
 }
 
-/** Heads a row of such a table: whom he played and when, and a pitcher's decision. */
+/** Heads a row in a table of a player's games: whom he played and when, and a pitcher's decision. */
 export default function GameHeading({ date, opponent, counts, isAway, color }: GameHeadingProps): ReactElement {
     const day = date && dates.shortDay(date);
     const team = opponent && names.team(opponent);

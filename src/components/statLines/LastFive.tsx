@@ -4,13 +4,18 @@ import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
 import { cellsOf } from './cells';
 import Footnote from './Footnote';
-import GameHeading, { GAME_COLUMNS } from './GameHeading';
+import GameHeading from './GameHeading';
 import HistoryNote from './HistoryNote';
 import ProvisionalNote from './ProvisionalNote';
 import Section from './Section';
 import StatTable from './StatTable';
 import type { StatRow } from './TableRow';
 import { termsOf } from './terms';
+
+const COLUMNS = {
+    batting: ['ab', 'h', 'hr', 'rbi', 'bb', 'so', 'r', 'sb'],
+    pitching: ['ip', 'pitches', 'h', 'r', 'er', 'so', 'bb', 'hr'],
+} as const;
 
 interface LastFiveProps {
     scored: ScoredGame;
@@ -24,7 +29,7 @@ export default function LastFive({ scored, playerId, role, aside }: LastFiveProp
     const { status, linesOf } = useStatLines(scored, 'last5');
     const lines = linesOf(playerId).filter(({ key }) => key.startsWith(role));
     const title = t(`figures.lastFive.${role}`);
-    const columns = GAME_COLUMNS[role];
+    const columns = COLUMNS[role];
 
     const rowOf = (line: StatLine): StatRow => ({
         key: line.key,

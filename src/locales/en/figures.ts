@@ -39,6 +39,7 @@ const terms = {
     whip: term('WHIP', 'Walks and hits per inning'),
     soPer9: term('K/9', 'Strikeouts per nine innings'),
     bbPer9: term('BB/9', 'Walks per nine innings'),
+    result: term('Result', "His team's result"),
     starts: term('GS', 'Games started'),
     regularRate: term('REG', 'Regular-season average'),
     w: term('W', 'Wins'),

@@ -7,7 +7,13 @@ export default {
     titles: {
         avg: 'AVG', hr: 'HR', rbi: 'RBI', h: 'Hits', sb: 'SB', ops: 'OPS', era: 'ERA', w: 'Wins', so: 'K', sv: 'Saves', hld: 'Holds',
     },
-    partial: "Only {{share}} of this league's games are on record in full, so a figure may be short of the official one.",
+    // prettier-ignore
+    behind: {
+        g: '{{value}} G', ab: '{{value}} AB', h: '{{value}} H', hr: '{{value}} HR', rbi: '{{value}} RBI', avg: '{{value}} AVG',
+        obp: '{{value}} OBP', slg: '{{value}} SLG', ip: '{{value}} IP', l: '{{value}} L', soPer9: '{{value}} K/9',
+    },
+    through: 'Through {{day}}',
+    partial: "{{share}} of this league's games are on record in full, so a figure may be short of the official one.",
     minimum: {
         batting: "Needs 3.1 plate appearances for each of his club's games.",
         pitching: "Needs an inning for each of his club's games.",

@@ -2,6 +2,7 @@ export default {
     title: 'Player',
     season: 'Season',
     seasons: 'Seasons',
+    leaders: 'Leaders',
     today: 'Today',
     age: 'Age {{age}}',
     hometown: 'From {{place}}',
@@ -13,7 +14,8 @@ export default {
     graph: {
         batting: 'Average through the season',
         pitching: 'ERA through the season',
-        league: 'Dashed: league {{rate}}',
+        league: "The dashed line is the league's {{rate}}.",
+        point: '{{day}}: {{rate}}',
         spoken: '{{title}}, over {{games}} games: {{halfway}} halfway, and {{last}} after the last',
     },
     games: {
@@ -21,6 +23,7 @@ export default {
         pitching: 'Outings',
         all: 'All {{games}}',
         fewer: 'Latest five',
+        result: { win: 'W {{score}}', loss: 'L {{score}}', tie: 'T {{score}}' },
         key: {
             batting: 'AVG is his average after that game, and @ a game away. Tap a date for its box score.',
             pitching: 'ERA is his ERA after that game, and @ a game away. Tap a date for its box score.',

@@ -56,10 +56,10 @@ export default {
         at_bat: cell('At bat', 'At bat'),
     },
     brief: {
-        named: '{{span}} {{brief}}',
+        regular: 'Regular season',
         batting: '{{avg}} · {{hr}} HR',
         pitching: 'ERA {{era}} · {{record}}',
-        partial: '{{brief}} ({{games}} G on record)',
+        partial: '({{games}} G on record)',
     },
     rbi: '{{rbi}} RBI',
     inning: '{{inning, ordinal}}',

@@ -36,6 +36,7 @@ const terms = {
     whip: term('WHIP', 'WHIP', '（与四球＋被安打）÷ 投球回'),
     soPer9: term('K/9', '奪三振率', '9イニングあたりの奪三振。'),
     bbPer9: term('BB/9', '与四球率', '9イニングあたりの与四球。'),
+    result: term('結果', 'チームの結果'),
     starts: term('先発', '先発登板数'),
     regularRate: term('公式戦', 'レギュラーシーズンの打率'),
     w: term('勝', '勝利'),

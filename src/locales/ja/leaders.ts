@@ -4,12 +4,18 @@ export default {
     title: '個人成績ランキング',
     league: 'リーグ',
     figure: '項目',
-    leagues: { pro_central: 'セ', pro_pacific: 'パ', mlb: 'MLB' },
+    leagues: { pro_central: 'セ・リーグ', pro_pacific: 'パ・リーグ', mlb: 'MLB' },
     // prettier-ignore
     titles: {
         avg: '打率', hr: '本塁打', rbi: '打点', h: '安打', sb: '盗塁', ops: 'OPS',
         era: '防御率', w: '勝利', so: '奪三振', sv: 'セーブ', hld: 'ホールド',
     },
+    // prettier-ignore
+    behind: {
+        g: '{{value}}試合', ab: '{{value}}打数', h: '{{value}}安打', hr: '{{value}}本', rbi: '{{value}}打点', avg: '打率{{value}}',
+        obp: '出塁率{{value}}', slg: '長打率{{value}}', ip: '{{value}}回', l: '{{value}}敗', soPer9: 'K/9 {{value}}',
+    },
+    through: '{{day}}まで',
     partial: '個人成績の記録がある試合は全体の{{share}}のため、公式記録と異なる場合があります。',
     minimum: {
         batting: '規定打席（チーム試合数×3.1）以上の選手が対象です。',

@@ -57,10 +57,10 @@ export default {
         at_bat: cell('打席中', '打席中'),
     },
     brief: {
-        named: '{{span}} {{brief}}',
+        regular: '公式戦',
         batting: '{{avg}} · {{hr}}本',
         pitching: '防御率 {{era}} · {{record}}',
-        partial: '{{brief}}（記録{{games}}試合）',
+        partial: '（記録{{games}}試合）',
     },
     rbi: '{{rbi}}打点',
     inning: '{{inning}}回',

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Footnote } from '@/components/statLines';
+import { figureIn, type FigureName, type StatLine, type StatRole } from '@/domain';
+import { t } from '@/locales';
+import { space } from '@/styles';
+
+interface BriefProps {
+    role: StatRole;
+    line: StatLine;
+    /** What the figures are of, where that is not plain. */
+    span?: string;
+    note?: string;
+}
+
+/** A season in two figures. In a narrow place the line breaks between its parts, and not among the figures. */
+export default function Brief({ role, line, span, note }: BriefProps): ReactElement {
+    const of = (name: FigureName): string => figureIn(name, line);
+    return (
+        <View style={styles.parts}>
+            {span && <Footnote>{span}</Footnote>}
+            <Footnote>
+                {t(`players.brief.${role}`, { avg: of('avg'), hr: of('hr'), era: of('era'), record: of('record') })}
+            </Footnote>
+            {note && <Footnote>{note}</Footnote>}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+});

@@ -1,0 +1,9 @@
+import { toRomaji } from 'wanakana';
+import type { Player } from '@/domain';
+import { language, names } from '@/locales';
+
+/** How to say a name that is shown in kanji: in kana, or for English in Latin letters. */
+export function readingOf(player: Player): string | undefined {
+    if (!player.nameKana || !/\p{Script=Han}/u.test(names.fullPlayer(player))) return undefined;
+    return language === 'ja' ? player.nameKana : toRomaji(player.nameKana).replace(/(^|\s)\w/g, (first) => first.toUpperCase());
+}
