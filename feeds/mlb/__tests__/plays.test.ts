@@ -135,6 +135,17 @@ describe('substitutions', () => {
         expect([read.batter(102)?.so, read.batter(113)?.so]).toEqual([1, 0]);
     });
 
+    it('gives a line for each team to a man who is traded in mid-count, while the game is suspended', () => {
+        const book = madeUpFeed().pitch('F').substitute('defensive_substitution', 101, 'C', 8, 'home');
+        book.feed.liveData.boxscore.teams.home.players.ID101 = { person: { id: 101 }, battingOrder: '801' };
+        book.substitute('offensive_substitution', 113, 'PH', 1).pitch('S S').end('strikeout', 'B-x');
+        const { batting } = readCleanly(book.strikeouts(15).single());
+        expect(batting.filter(({ playerId }) => playerId === 'mlb-101')).toMatchObject([
+            { side: 'away', values: { g: 1, pa: 0 } },
+            { side: 'home', values: { g: 1, h: 1 } },
+        ]);
+    });
+
     it('gives a pinch runner his run', () => {
         const book = madeUpFeed().single().substitute('offensive_substitution', 113, 'PR', 1).pitch('E').end('triple', '1-H B-3');
         expect(readCleanly(book).batter(113)?.r).toBe(1);

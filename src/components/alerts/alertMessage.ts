@@ -20,7 +20,9 @@ function standingText({ when, ...scene }: AlertScene): string {
 
 function runWords(key: NotifKey, scene: AlertScene, scoring: AlertScoring): Words {
     const { swing } = scoring;
-    const headline = headlineOf(t, scoring, names.player(scene.players[0]));
+    const play = headlineOf(t, scoring, names.player(scene.players[0]));
+    const headline =
+        scoring.cause || !scene.side ? play : t('alerts.run.byTeam', { runs: play, team: names.team(scene.teams[scene.side]) });
     const isAgainst = gameAlertKindOf(key) === 'runs_allowed';
     const words = {
         item: t(`alerts.items.${key}`),

@@ -10,6 +10,7 @@ export default {
         title: '{{item}}',
         titleAgainst: '{{item}}',
         body: '{{standing}}\n{{headline}}{{swing}}',
+        byTeam: '{{runs}} for {{team}}',
         scored: 'Run',
         allowed: 'Run',
     },

@@ -1,4 +1,4 @@
-import { gameAlertsOf } from '@/domain';
+import { gameAlertsOf, scoreGame } from '@/domain';
 import { scorebook } from '@/domain/testing';
 import { alertMessage } from '../alertMessage';
 
@@ -16,4 +16,11 @@ it.each([
     ['fav_pitching_change', 'npb-1', '投手交代', '巨0-1神（1回裏）\n阪神：織田 → 遠藤'],
 ])('words %s for %s as a Japanese score page does', (key, teamId, title, body) => {
     expect(alertMessage(alerts.findLast((alert) => alert.key === key && alert.teamId === teamId)!)).toMatchObject({ title, body });
+});
+
+it('names the team when only the score tells of its runs', () => {
+    const reported = (away: number) =>
+        scoreGame({ id: book.id, header: book.header, report: { status: 'live', score: { away, home: 0 } } });
+    const [alert] = gameAlertsOf({ scored: reported(2), revision: 2, previousGame: reported(0).game, events: [], now: NOW });
+    expect(alertMessage(alert!)).toMatchObject({ title: '【先制】阪神が2点！', body: '巨0-2神' });
 });
