@@ -7,7 +7,7 @@ import { isSameCard, openGame, playerListed, type CardData } from './cardData';
 import { CARD_PADDING, type CardLayout } from './cardLayout';
 import CardLine from './CardLine';
 import FacingTeams from './FacingTeams';
-import OccasionLine from './OccasionLine';
+import GameLabel from './GameLabel';
 import PeopleLine from './PeopleLine';
 import PlayerDay from './PlayerDay';
 import StackedTeams from './StackedTeams';
@@ -21,7 +21,7 @@ function ListedGame({ card, width, isFacing }: ListedGameProps): ReactElement {
     return (
         <Tappable testID={`game-${game.id}`} onPress={() => openGame(game)} style={styles.target}>
             <Panel style={styles.card}>
-                <OccasionLine card={card} />
+                <GameLabel card={card} />
                 {isFacing ? <FacingTeams card={card} width={width} /> : <StackedTeams card={card} width={width} />}
                 <PeopleLine card={card} isFacing={isFacing} />
                 {game.japanesePlayers?.map((player, index) => (

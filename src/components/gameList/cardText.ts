@@ -5,7 +5,7 @@ import { dates, names, t } from '@/locales';
 import { playerListed, type CardData } from './cardData';
 
 /** What sets a game apart from the day's others: "Japan Series · Game 3". Empty for most. */
-export function occasionText({ game, date }: CardData): string {
+export function gameLabelText({ game, date }: CardData): string {
     return [
         names.wording(game.tournament),
         names.wording(game.round),

@@ -7,7 +7,7 @@ import { useAppTheme } from '@/styles';
 
 const TYPES_SHOWN = 3;
 
-/** What the pitcher has gone to today in counts like this one. */
+/** The pitch types that the pitcher has thrown today in counts like this one. */
 export default function CountMix({ kind, mix }: Mix): ReactElement {
     const { colors } = useAppTheme();
     const total = mix.reduce((sum, { count }) => sum + count, 0);

@@ -2,7 +2,7 @@ import type { LogEntry } from '../schemas/play.schema';
 import type { BySide, Side } from '../vocabulary';
 import { isPlay, latestScoreIn, type Play } from './plays';
 
-/** How far a fan has followed a game. The id outlasts corrections to other plays, and the count outlasts the play's withdrawal. */
+/** How far a fan has followed a game. The id finds the play after corrections; the count is the fallback if it is withdrawn. */
 export interface Bookmark {
     playId?: string;
     plays: number;

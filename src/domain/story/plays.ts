@@ -3,7 +3,7 @@ import type { ScoredGame } from '../schemas/document.schema';
 import type { EntryOf, LogEntry, PlateAppearance, WinChance } from '../schemas/play.schema';
 import type { BySide, Side } from '../vocabulary';
 
-/** An entry of the log that moved the game on, with what it takes to tell of it. */
+/** A play from the log, with the context needed to describe it. */
 export interface Play {
     entry: EntryOf<'result' | 'running' | 'gap'>;
     appearance?: PlateAppearance;
@@ -15,7 +15,7 @@ export interface Play {
 
 export type PlaySource = Pick<ScoredGame, 'log' | 'plateAppearances' | 'lineup' | 'openingWinChance'>;
 
-/** A throw to a base that nobody left is no play. */
+/** A pickoff throw on which nobody moved is left out. */
 export const isPlay = (entry: LogEntry): entry is Play['entry'] =>
     entry.kind === 'running'
         ? entry.play !== 'pickoff_throw' || entry.moves.length > 0
@@ -53,7 +53,7 @@ export function gainOf(play: Play): { side: Side; gain: number } {
     return { side, gain: play.chanceAfter[side] - play.chanceBefore[side] };
 }
 
-/** The plays that moved the game most, the biggest first. A gap stands for plays that nobody can tell of. */
+/** The plays that moved the game most, the biggest first. Gaps in the log are left out. */
 export const biggestPlays = (plays: Play[], count: number): Play[] =>
     plays
         .filter(({ entry }) => entry.kind !== 'gap')

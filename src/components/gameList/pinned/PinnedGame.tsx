@@ -21,8 +21,8 @@ import { space } from '@/styles';
 import { openGame, teamListed, type CardData } from '../cardData';
 import CardLine, { Mention, MentionGroup } from '../CardLine';
 import { homeRunNumber, homeRunsOf } from '../cardText';
+import GameLabel from '../GameLabel';
 import NamedMoment from '../NamedMoment';
-import OccasionLine from '../OccasionLine';
 import PeopleLine from '../PeopleLine';
 import StackedTeams from '../StackedTeams';
 import StartingNine from './StartingNine';
@@ -88,7 +88,7 @@ export default function PinnedGame({ club, card, summary, width }: PinnedGamePro
             style={styles.growing}
         >
             <Tappable onPress={handleOpen} style={styles.growing}>
-                <OccasionLine card={card} />
+                <GameLabel card={card} />
                 <StackedTeams
                     card={card}
                     width={width}

@@ -27,7 +27,7 @@ export default function GameSummary({ scored }: { scored: ScoredGame }): ReactEl
     });
     return (
         <Panel testID="game-summary" style={styles.panel}>
-            <View style={styles.occasion}>
+            <View style={styles.heading}>
                 {eventText(game) !== '' && <Eyebrow>{eventText(game)}</Eyebrow>}
                 <Label size={11} muted>
                     {dayAndParkText(game)}
@@ -61,7 +61,7 @@ export default function GameSummary({ scored }: { scored: ScoredGame }): ReactEl
 
 const styles = StyleSheet.create({
     panel: { padding: space.tight, gap: space.md },
-    occasion: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+    heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
     decisions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.md },
     decision: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

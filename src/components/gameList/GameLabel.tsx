@@ -4,11 +4,11 @@ import { Label, Tag } from '@/components/common';
 import { t } from '@/locales';
 import { space } from '@/styles';
 import type { CardData } from './cardData';
-import { occasionText } from './cardText';
+import { gameLabelText } from './cardText';
 
 /** The line above the teams, which an ordinary game does without. */
-export default function OccasionLine({ card }: { card: CardData }): ReactElement | null {
-    const text = occasionText(card);
+export default function GameLabel({ card }: { card: CardData }): ReactElement | null {
+    const text = gameLabelText(card);
     if (!text && !card.game.isFarm) return null;
     return (
         <View style={styles.line}>
