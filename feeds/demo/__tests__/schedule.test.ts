@@ -27,18 +27,18 @@ function liveSpans(timeline: Timeline): [number, number][] {
 }
 
 describe.each([
-    ['New Year', '2026-12-31'],
-    ['a farm postponement', farm.find(({ isRainedOff }) => isRainedOff)!.date],
-    ['a farm rain delay', farm.find(({ rainDelay }) => rainDelay)!.date],
-])('the days around %s', (_name, date) => {
+    ['New Year', '2026-12-31', fixturesOn, GENRES],
+    ['a farm postponement', farm.find(({ isRainedOff }) => isRainedOff)!.date, farmFixtures, ['pro']],
+    ['a farm rain delay', farm.find(({ rainDelay }) => rainDelay)!.date, farmFixtures, ['pro']],
+])('the days around %s', (_name, date, fixturesOf, genres) => {
     const timelines = days(addDays(date, -1), 3)
-        .flatMap(fixturesOn)
+        .flatMap(fixturesOf)
         .map((fixture) => new Timeline(fixture));
     const spans = new Map(timelines.map((timeline) => [timeline, liveSpans(timeline)]));
     const liveAt = (time: number) => timelines.filter((game) => spans.get(game)!.some(([from, to]) => from <= time && time < to));
     const minutes = Array.from({ length: 48 * 60 }, (_, minute) => japanMidnight(date) + minute * MINUTE_MS);
 
-    it.each(GENRES)('have a live %s game at every minute', (genre) => {
+    it.each(genres)('have a live %s game at every minute', (genre) => {
         const shownAt = (time: number) => liveAt(time).find(({ fixture: { billing } }) => billing.genre === genre);
         expect(minutes.filter((time) => !shownAt(time))).toEqual([]);
         for (const time of minutes.filter((_, minute) => minute % 180 === 1))
@@ -150,9 +150,9 @@ describe('a day of the whole league', () => {
         expect(records.filter(isTracked)).toEqual(records.filter(({ header }) => !header.isFarm && header.genre !== 'highschool'));
     });
 
-    it('has a Japanese player in every MLB team', () => {
+    it('has about as many Japanese players in MLB as a real day', () => {
         const players = records.filter(({ header }) => header.genre === 'mlb').flatMap((record) => record.players!);
-        expect(new Set(players.filter(({ isJapanese }) => isJapanese).map(({ teamId }) => teamId)).size).toBe(16);
+        expect(Math.abs(players.filter(({ isJapanese }) => isJapanese).length - 8)).toBeLessThanOrEqual(2);
     });
 
     it('sends only winners on to the next round of a knockout', () => {
