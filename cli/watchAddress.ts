@@ -25,8 +25,9 @@ interface Taken extends Pick<FileContents, 'links' | 'isSettled'> {
 
 /** Keeps asking an address for its file. Where that is a schedule, each game's own file is followed while the game is on. */
 export class AddressWatch {
-    /** Games that are being followed, or were followed to their end. A new start or a new database makes a new key. */
-    private readonly followed = new Set<string>();
+    private readonly followedIds = new Set<string>();
+    /** By database, game and start, so that a game is followed again if it is put off to another day, or the database is new. */
+    private readonly ended = new Set<string>();
     private readonly sites = new Map<string, Site>();
     private lastInLine: Promise<unknown> = Promise.resolve();
     private fail: (error: unknown) => void = () => {};
@@ -69,11 +70,18 @@ export class AddressWatch {
     private followIfDue(site: Site, link: GameLink, { url: schedule, epoch }: Taken): void {
         const key = [epoch, link.gameId, link.startsAt].join();
         const isDue = link.stage !== 'upcoming' || link.startsAt - Date.now() <= FOLLOW_FROM_MS;
-        if (!schedule || !isDue || this.followed.has(key)) return;
-        this.followed.add(key);
+        if (!schedule || !isDue || this.followedIds.has(link.gameId) || this.ended.has(key)) return;
         const url = site.resolve(link.href, schedule);
-        if (url) this.follow(site, url, link).then((hasEnded) => hasEnded || this.followed.delete(key), this.fail);
-        else terminal.warn(`${labelOf(schedule)}: the link of ${link.gameId} leads to another site, so it is not followed`);
+        if (!url) {
+            terminal.warn(`${labelOf(schedule)}: the link of ${link.gameId} leads to another site, so it is not followed`);
+            this.ended.add(key);
+            return;
+        }
+        this.followedIds.add(link.gameId);
+        this.follow(site, url, link).then((hasEnded) => {
+            this.followedIds.delete(link.gameId);
+            if (hasEnded) this.ended.add(key);
+        }, this.fail);
     }
 
     /** False if the game outlasted it. */

@@ -149,6 +149,15 @@ describe('import --watch of a schedule', () => {
         expect(rig.printed.filter((line) => line.includes('mlb-4 leads to another site'))).toHaveLength(1);
     });
 
+    it('follows a game only once when its start moves', async () => {
+        const site = await startSite({
+            '/schedule': [file(madeUpSchedule({})), file(madeUpSchedule({ gameDate: '2025-06-02T03:00:00.000Z' }))],
+            '/games/1': [file(madeUpFeed().pitch('B').text())],
+        });
+        await whileWatching(`${site.url}/schedule`, () => until(() => site.requestsTo('/schedule').length > 10));
+        expect(site.requestsTo('/games/1').filter(({ headers }) => !headers['if-none-match'])).toHaveLength(1);
+    });
+
     it('asks no sooner than Retry-After says', async () => {
         const site = await startSite({ '/schedule': [status(429, { 'retry-after': '1' }), file(madeUpSchedule())] });
         await whileWatching(`${site.url}/schedule`, () => until(() => site.requests.length > 1));
