@@ -1,6 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { ALERT_LIFE_MS, topicOf, type AlertList, type Delay } from '@/domain';
 import type { ServerContext, Timed } from '../context';
+import { unknownGames } from '../games/requireGames';
 
 /** More than the alerts of any ten minutes. */
 const REVISIONS_PER_ALERT = 1_000_000;
@@ -37,6 +38,9 @@ async function readRecent({ db, clock }: ServerContext, delay: Delay): Promise<R
     const heldBack = delay > 0 ? rows.find((row) => row.created_at > shownUntil) : undefined;
     const cursor = Math.min(head.position, (heldBack?.position ?? Infinity) - 1);
     const recent = rows.filter(({ position }) => position <= cursor);
+    const alerts: AlertList['alerts'] = recent.map(({ position, alert }) => ({ ...JSON.parse(alert), position }));
+    const gameIds = new Set(alerts.flatMap(({ gameId }) => gameId ?? []));
+    const removed = new Set<string | null>(await unknownGames(db, [...gameIds]));
     const latest = await db
         .selectFrom('alerts')
         .select(({ fn }) => ['topic', fn.max('position').as('position')])
@@ -46,7 +50,7 @@ async function readRecent({ db, clock }: ServerContext, delay: Delay): Promise<R
     return {
         cursor,
         cursors: new Map(latest.map(({ topic, position }) => [topic, position])),
-        alerts: recent.map(({ position, alert }) => ({ ...JSON.parse(alert), position })),
+        alerts: alerts.filter(({ gameId }) => !removed.has(gameId)),
         expiresAt: Math.min(heldBack?.created_at ?? Infinity, (recent[0]?.created_at ?? Infinity) + ALERT_LIFE_MS) + delayMs,
     };
 }

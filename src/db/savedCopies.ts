@@ -57,6 +57,11 @@ export function saveCopy(path: string, copy: SavedCopy<unknown>): void {
     if (!tried.has(PREFIX + path)) due ??= setTimeout(flushCopies, SETTLE_MS);
 }
 
+export function dropCopy(path: string): void {
+    unwritten.delete(PREFIX + path);
+    writing = writing.then(() => AsyncStorage.removeItem(PREFIX + path)).catch(() => {});
+}
+
 /** For when a screen closes, or the app leaves the foreground. */
 export function flushCopies(): Promise<void> {
     clearTimeout(due);

@@ -1,4 +1,4 @@
-export type { ApiProblem } from './apiProblem';
+export { isGone, type ApiProblem } from './apiProblem';
 export * from './crashReports';
 export * from './device';
 export * from './http';

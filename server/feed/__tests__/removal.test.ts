@@ -1,4 +1,4 @@
-import type { DayDocument, GameDocument, MvpPoll } from '@/domain';
+import type { AlertList, DayDocument, GameDocument, MvpPoll } from '@/domain';
 import { scorebook } from '@/domain/testing';
 import { sqliteFile } from '../../db/openStorage';
 import { readSqlite } from '../../db/sqlite';
@@ -30,6 +30,14 @@ describe('removing a game', () => {
         for (const rest of ['', '?delay=120', '/record', '/stats', '/videos', '/mvp']) {
             expect((await server.request(`/games/mistake${rest}`)).status).toBe(404);
         }
+    });
+
+    it('keeps its alerts from a fan who is watching with a delay', async () => {
+        await server.feed(final('kept'), final('mistake'));
+        await remove('mistake');
+        server.clock.now += 30_000;
+        const { alerts } = await server.get<AlertList>('/alerts?delay=30');
+        expect(new Set(alerts.map(({ gameId }) => gameId))).toEqual(new Set(['kept']));
     });
 
     it('takes it off an open list, at any delay', async () => {

@@ -1,6 +1,6 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { LiveMessage, Revisioned } from '@/domain';
-import type { ApiProblem } from '../apiProblem';
+import { isGone, type ApiProblem } from '../apiProblem';
 import { applyPatch } from './applyPatch';
 import type { DropCause } from './sharedSocket';
 import type { Transport } from './transport';
@@ -45,7 +45,7 @@ export class DocumentWatcher<Document extends Revisioned> {
 
     /** Shows a copy from earlier, marked stale, unless the backend has answered already. */
     showSaved(document: Document, updatedAt: number): void {
-        if (!this.watched.document) this.publish({ document, updatedAt, isStale: true });
+        if (!this.watched.document && !isGone(this.watched.error)) this.publish({ document, updatedAt, isStale: true });
     }
 
     /** Starts afresh. Whatever is on screen counts as stale until the backend confirms it. */
@@ -98,7 +98,8 @@ export class DocumentWatcher<Document extends Revisioned> {
         const isOvertaken = this.request?.isOvertaken;
         this.request = undefined;
 
-        if (error) this.miss(error);
+        if (error && isGone(error)) this.discard(error);
+        else if (error) this.miss(error);
         // A proxy's own JSON is no document, and must be neither drawn nor saved.
         else if (data && typeof data.epoch !== 'string') this.miss({ kind: 'unreachable' });
         else if (data && !this.hasReached(data)) this.accept(copyWithStructuralSharing(this.watched.document, data));
@@ -142,6 +143,11 @@ export class DocumentWatcher<Document extends Revisioned> {
         this.held = document;
         this.misses = 0;
         this.publish({ document, updatedAt: Date.now(), isStale: false, error: null });
+    }
+
+    private discard(error: ApiProblem): void {
+        this.held = undefined;
+        this.publish({ document: undefined, updatedAt: null, isStale: false, error });
     }
 
     private miss(error: ApiProblem): void {

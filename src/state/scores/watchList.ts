@@ -1,7 +1,7 @@
 import type { Dispatch } from '@reduxjs/toolkit';
-import { flushCopies, readCopy, saveCopy } from '@/db';
+import { dropCopy, flushCopies, readCopy, saveCopy } from '@/db';
 import type { Delay, Revisioned } from '@/domain';
-import { DocumentWatcher, type Transport } from '@/services';
+import { DocumentWatcher, isGone, type Transport } from '@/services';
 import { api, type CacheTag } from '../api';
 import type { Resource } from './resources';
 import { documentChanged, documentReleased } from './scoresSlice';
@@ -79,8 +79,9 @@ export class WatchList {
             transport: this.transport,
             paceOf,
             onChange: (watched) => {
-                const { document, updatedAt, isStale } = watched;
+                const { document, updatedAt, isStale, error } = watched;
                 this.dispatch(documentChanged({ ...watched, path, delay }));
+                if (isGone(error)) dropCopy(path);
                 if (!document || !updatedAt || isStale) return;
                 saveCopy(path, { data: document, delay, updatedAt });
                 if (invalidates) this.invalidateOnChange(path, invalidates.keyOf(document), invalidates.tag);
