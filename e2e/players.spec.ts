@@ -25,7 +25,9 @@ test("four taps and a name lead from the list to a box score of a player's earli
 test("a sheet leads to the player's page, where today's runs move a provisional ERA", async ({ page, server }) => {
     const book = scorebook().pitches('B');
     await server.feed(won('2027-07-09'), book.record());
-    await page.goto(`${server.url}/game/${book.id}?tab=box`);
+    await page.goto(`${server.url}/?date=2027-07-10`);
+    await page.getByTestId(`game-${book.id}`).click();
+    await page.getByRole('tab', { name: 'Box Score' }).click();
     await page
         .getByTestId('pitching-home')
         .getByRole('button', { name: /Kitano/ })
@@ -39,6 +41,9 @@ test("a sheet leads to the player's page, where today's runs move a provisional 
     await expect(season).toContainText('Provisional');
     await page.goBack();
     await expect(page.getByTestId('box-score')).toBeVisible();
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await expect(page).toHaveURL(/date=2027-07-10/);
+    await expect(page.getByTestId(`game-${book.id}`)).toBeVisible();
 });
 
 test("the leaders open from a link, a leader's page shows his rank, and axe finds nothing", async ({ page, server }) => {

@@ -87,7 +87,7 @@ function tableOf(view: View, query: LeagueQuery, role: StatRole): Promise<Table>
         const isCovered = (club: Schedule['clubs'][number]): boolean =>
             isMostlyStored(club) ||
             (club.games >= FEWEST_GAMES.partial && seasons.some(({ teamId, total }) => teamId === club.teamId && total.statedOn));
-        const later = query.date ? [] : teamIds.flatMap((teamId) => closingGaps(teamId, finals, gaps, view.year));
+        const later = query.date ? [] : teamIds.flatMap((teamId) => closingGaps(teamId, finals, gaps, view.today));
         const games = sum(clubs.map((club) => club.games));
         const gamesPlayed = sum([...clubs.map((club) => club.played), ...later.map((gap) => gap.games)]);
         const isPartial = !hasAllClubs || games < gamesPlayed;

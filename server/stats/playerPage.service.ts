@@ -165,7 +165,7 @@ async function figuresOf(view: View, playerId: string, asked?: string): Promise<
             .where((row) => row.or([row('away_id', 'in', hisTeams), row('home_id', 'in', hisTeams)]))
     );
     const gaps = gapsIn(finals);
-    const later = (await hisTeams.distinct().execute()).flatMap(({ team_id }) => closingGaps(team_id, finals, gaps, view.year));
+    const later = (await hisTeams.distinct().execute()).flatMap(({ team_id }) => closingGaps(team_id, finals, gaps, view.today));
     const seasons = await seasonRowsOf(lines, [...gaps, ...later]);
     const competition = seasons.some((row) => row.competition === asked) ? asked : usualCompetition(seasons);
 

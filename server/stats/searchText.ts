@@ -37,15 +37,15 @@ export function searchTextOf({ name, nameJa, nameKana, shortName, shortNameJa }:
 /** `LIKE` patterns for one typed word, any of which will do. A word has only letters, so nothing typed can act as a pattern. */
 type Patterns = (word: string) => string[];
 
-const SHORTEST_ENDING = 3;
+/** Fewer letters than this would match a great many names by sound or by ending. */
+const FEWEST_LOOSE_LETTERS = 3;
 
 /** Kanji may stand anywhere in a name. Letters begin it, or end it, since a reading can come with no space before the given name. */
-export const anyMatch: Patterns = (word) =>
-    /\p{sc=Han}/u.test(word)
-        ? [`%${word}%`]
-        : [...new Set([word, soundOf(word)])].flatMap((each) =>
-              each.length < SHORTEST_ENDING ? `% ${each}%` : [`% ${each}%`, `%${each} %`]
-          );
+export const anyMatch: Patterns = (word) => {
+    if (/\p{sc=Han}/u.test(word)) return [`%${word}%`];
+    const loose = [word, soundOf(word)].filter(({ length }) => length >= FEWEST_LOOSE_LETTERS);
+    return [...new Set([`% ${word}%`, ...loose.flatMap((each) => [`% ${each}%`, `%${each} %`]), `% ${soundOf(word)} %`])];
+};
 
 const wholeName: Patterns = (word) => [`% ${word} %`];
 const soundsAlike: Patterns = (word) => wholeName(soundOf(word));

@@ -33,7 +33,6 @@ export interface View extends History {
     moment: number;
     /** In Japan. */
     today: string;
-    year: number;
     narrowed(span: Span): History;
     /** Keeps what `read` gives until a final changes. Whatever else it depends on must be in the key. */
     remember<Value extends object>(key: unknown[], read: () => Promise<Value>): Promise<Value>;
@@ -72,7 +71,6 @@ export function createViews({ db, games, clock }: ServerContext): (delay: Delay)
         // While a change is held back, the clock alone can alter an answer. Otherwise every delay has the same.
         const heldBack = head.changed_at > moment && [delay, await nextChangeAfter(db, moment)];
         const today = japanDate(clock());
-        const year = Number(today.slice(0, 4));
         const isVisible = sql<boolean>`valid_from <= ${moment} and valid_to > ${moment}`;
         return {
             db,
@@ -80,7 +78,6 @@ export function createViews({ db, games, clock }: ServerContext): (delay: Delay)
             delay,
             moment,
             today,
-            year,
             ...historyWhere(db, isVisible),
             narrowed: ({ competitions, before = FOR_EVER, without = '' }) =>
                 historyWhere(
@@ -88,7 +85,7 @@ export function createViews({ db, games, clock }: ServerContext): (delay: Delay)
                     sql`${isVisible} and competition in (${sql.join(competitions)}) and game_order < ${before} and game_id <> ${without}`
                 ),
             remember<Value extends object>(key: unknown[], read: () => Promise<Value>) {
-                const name = JSON.stringify([head.version, heldBack, year, ...key]);
+                const name = JSON.stringify([head.version, heldBack, today, ...key]);
                 const known = reads.get(name) as Promise<Value> | undefined;
                 if (known) return known;
                 const reading = read();

@@ -62,6 +62,11 @@ describe("a player's page", () => {
         expect((await page()).seasons.map(({ partial }) => partial)).toEqual([undefined, { games: 1 }]);
     });
 
+    it('leaves unmarked a season that has run on into this year', async () => {
+        await feed(won('07-01', { season: 2026 }));
+        expect((await page()).seasons.map(({ partial }) => partial)).toEqual([undefined]);
+    });
+
     it("takes the feed's season line where it speaks of more games than are stored", async () => {
         await feed({ ...won('07-01'), before: [{ playerId: LEAD_OFF, batting: { g: 70, ab: 296, h: 89 } }] });
         const { seasons, games } = await page();

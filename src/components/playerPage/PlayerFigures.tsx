@@ -73,7 +73,7 @@ export default function PlayerFigures({ page, roles, role, isStale, header }: Pl
                 {isStale && <Notice tone="warning">{t('playerPage.stale')}</Notice>}
                 {(years.length > 1 || roles.length > 1) && (
                     <View style={styles.choices}>
-                        {years.length > 1 && (
+                        {years.length > 0 && (
                             <PillStrip
                                 label={t('playerPage.season')}
                                 options={years.map(({ competition, season }) => ({ value: competition, label: String(season) }))}

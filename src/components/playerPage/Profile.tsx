@@ -7,14 +7,17 @@ import type { PlayerPage } from '@/domain';
 import { useToday } from '@/hooks';
 import { names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
+import { rolesIn } from './pageFigures';
 
 const joined = (parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
 /** Who he is, as far as the source says. */
-export default function Profile({ page: { player, teams } }: { page: PlayerPage }): ReactElement {
+export default function Profile({ page }: { page: PlayerPage }): ReactElement {
     const { fill, text, dim } = useAppTheme().palette.scoreboard;
     const today = useToday();
-    const { number, position, bats, throws, birthDate, hometown, school } = player;
+    const { player, teams } = page;
+    const position = player.position ?? (rolesIn(page)[0] === 'pitching' ? 'P' : null);
+    const { number, bats, throws, birthDate, hometown, school } = player;
     const team = teams.find(({ id }) => id === player.teamId);
     const reading = readingOf(player);
     const facts = [

@@ -10,7 +10,7 @@ import { useAppTheme } from '@/styles';
 import { rateGeometry } from './rateGeometry';
 
 const PLOT = { left: 36, right: 8, top: 8, height: 104, below: 22 };
-const MONTH_WIDTH = 28;
+const MONTH_WIDTH = 24;
 const HALF_A_LINE = 7;
 
 interface RateGraphProps {
@@ -40,7 +40,7 @@ export default function RateGraph({ page, season, games }: RateGraphProps): Reac
     const across = (y: number): Record<'x1' | 'x2' | 'y1' | 'y2', number> => ({ x1: xOf(0), x2: xOf(1), y1: yOf(y), y2: yOf(y) });
     const rates = games.flatMap(({ seasonRate }) => (seasonRate === null ? [] : formatValue(rate, seasonRate)));
     const title = t(`playerPage.graph.${role}`);
-    const named = months.filter(({ x }, index) => xOf(months[index + 1]?.x ?? Infinity) - xOf(x) >= MONTH_WIDTH);
+    const named = months.filter(({ x }, index) => xOf(months[index + 1]?.x ?? 1) - xOf(x) >= MONTH_WIDTH);
     const distanceTo = ({ x }: { x: number }): number => Math.abs(xOf(x) - (touchedX ?? xOf(1)));
     const marked = points.reduce((nearest, point) => (distanceTo(point) <= distanceTo(nearest) ? point : nearest));
     const handleTouch = ({ nativeEvent }: GestureResponderEvent): void => setTouchedX(nativeEvent.locationX);
@@ -111,7 +111,7 @@ export default function RateGraph({ page, season, games }: RateGraphProps): Reac
                                 size={11}
                                 muted
                                 allowFontScaling={false}
-                                style={[styles.label, { bottom: 0, left: Math.min(xOf(x), width - MONTH_WIDTH) }]}
+                                style={[styles.label, { bottom: 0, left: xOf(x) }]}
                             >
                                 {dates.month(month)}
                             </Label>

@@ -25,10 +25,9 @@ export default function PlayerSheet({ scored, player, firstRole, onClose }: Play
     const roles = rolesOf(scored, player.id);
     const role = roles.find((each) => each === picked) ?? roles[0] ?? 'batting';
     const Page = role === 'pitching' ? PitchingPage : BattingPage;
-    const handleOpenPage = (): void => {
-        onClose();
+    // The sheet closes by itself once its screen is covered.
+    const handleOpenPage = (): void =>
         router.push({ pathname: '/player/[id]', params: { id: player.id, competition: competitionOf(scored.game), role } });
-    };
     return (
         <Sheet testID="player-sheet" label={name} header={<PlayerHeading scored={scored} player={player} />} onClose={onClose}>
             <View style={styles.top}>

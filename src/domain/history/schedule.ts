@@ -1,15 +1,18 @@
 import { otherSide } from '../games';
+import { addDays } from '../japanTime';
 import { meetingsIn } from '../race/seasonRules';
 import type { HeadedRecord } from '../records';
 import type { Game } from '../schemas/document.schema';
 import { SIDES, type BySide, type Phase, type Side } from '../vocabulary';
-import { settingOf } from './competitions';
+import { gameOrdersOfDay, settingOf } from './competitions';
 import { groupBy } from './groupBy';
 
 /** The fewest games that take a club through the Climax Series. */
 const GAMES_BEFORE_JAPAN_SERIES = 3;
 /** MLB drops a late rainout that decides nothing. */
 const MOST_UNPLAYED_GAMES = 2;
+/** A season can run past New Year, and is not over until it has had no game for this long. */
+const LONGEST_BREAK_DAYS = 30;
 
 /** A game, with what it shows of the games before it. */
 export interface ScheduledGame {
@@ -95,12 +98,15 @@ function scheduledGames({ genre, isFarm, phase, season }: ReturnType<typeof sett
 }
 
 /** The games that a team played after its last stored one, in each season of an earlier year. No later game can reveal those. */
-export function closingGaps(teamId: string, finals: ScheduledGame[], gaps: Gap[], year: number): Gap[] {
+export function closingGaps(teamId: string, finals: ScheduledGame[], gaps: Gap[], today: string): Gap[] {
+    const lately = gameOrdersOfDay(addDays(today, -LONGEST_BREAK_DAYS)).first;
     return [...groupBy(finals, ({ competition }) => competition)].flatMap(([competition, its]) => {
         const setting = settingOf(competition);
         const itsGaps = gaps.filter((gap) => gap.competition === competition);
         const games = scheduledGames(setting) - coverageOf(teamId, its, itsGaps).played;
-        const isCutShort = setting.season < year && games > MOST_UNPLAYED_GAMES;
-        return isCutShort ? { teamId, competition, phase: setting.phase, gameOrder: Infinity, games } : [];
+        const isOver = setting.season < Number(today.slice(0, 4)) && its.every(({ gameOrder }) => gameOrder < lately);
+        return isOver && games > MOST_UNPLAYED_GAMES
+            ? { teamId, competition, phase: setting.phase, gameOrder: Infinity, games }
+            : [];
     });
 }

@@ -1,5 +1,6 @@
+import { scoreGame, type Box } from '@/domain';
 import { scorebook } from '@/domain/testing';
-import { lineupGroups } from '../lineupGroups';
+import { lineupGroups, standingOf } from '../lineupGroups';
 
 const scored = scorebook().substitute('away', 'pinch_hitter', 's1').outs(1).substitute('home', 'pitcher', 'p2').scored();
 const rolesIn = (side: 'away' | 'home', list: 'order' | 'battery' | 'bench') =>
@@ -24,4 +25,32 @@ it('keeps the pitchers in turn after a double switch puts a reliever into the or
 
 it('puts those already used at the end of the bench', () => {
     expect(rolesIn('away', 'bench')).toEqual(['s2', 's3', 'p2', 'p3', 'p4', 's1']);
+});
+
+it('sets the starters apart, by position, where a box score gives no order', () => {
+    const { id, header, players } = scorebook();
+    const lines = [
+        { playerId: 'npb-5-b1', position: 'CF', isStarter: true },
+        { playerId: 'npb-5-b2', position: 'PH', laterPositions: ['C'], isStarter: false },
+        { playerId: 'npb-5-b8', position: 'C', isStarter: true },
+    ].map((line) => ({ ...line, batting: { ab: 1, h: 0 } })) as Box['lines'];
+    const groups = lineupGroups(
+        scoreGame({ id, header, report: { status: 'final', score: { away: 0, home: 1 } }, box: { players, lines } }),
+        'away'
+    );
+    expect(
+        [groups.order, groups.substitutes, groups.battery].map((list) => list.map(({ playerId }) => playerId.slice(-2)))
+    ).toEqual([['b8', 'b1'], ['b2'], ['b8', 'b2']]);
+});
+
+it('says of a two-way player who is relieved that he still bats', () => {
+    const game = scorebook({ lineups: false })
+        .lineup('away')
+        .lineup('home', { pitcherId: 'npb-1-b9' })
+        .outs(1)
+        .substitute('home', 'pitcher', 'p2')
+        .outs(1)
+        .scored();
+    const { battery, order } = lineupGroups(game, 'home');
+    expect([standingOf(game, 'battery', battery[0]!), standingOf(game, 'order', order[8]!)]).toEqual(['stillBatting', undefined]);
 });
