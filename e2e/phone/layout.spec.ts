@@ -5,6 +5,7 @@ import { SCREENS, titleOf } from './screens';
 
 const WINDOWS = {
     upright: { width: 390, height: 844 },
+    small: { width: 320, height: 568 },
     sideways: { width: 844, height: 390 },
     tablet: { width: 1194, height: 834 },
 };
@@ -33,7 +34,11 @@ for (const screen of SCREENS) {
 
         for (const [name, size] of Object.entries(WINDOWS)) {
             await page.setViewportSize(size);
-            expect.soft(await page.evaluate('yoga.findDifferences()'), name).toEqual([]);
+            // Polled, since a view that measures itself takes a few draws to fit a new window.
+            await expect
+                .configure({ soft: true })
+                .poll(() => page.evaluate('yoga.findDifferences()'), name)
+                .toEqual([]);
         }
     });
 }

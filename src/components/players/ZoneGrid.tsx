@@ -100,5 +100,6 @@ const styles = StyleSheet.create({
     cell: { flex: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center', borderRadius: 2 },
     edges: { flexDirection: 'row', justifyContent: 'space-between' },
     mirrored: { flexDirection: 'row-reverse' },
-    key: { flexGrow: 1, flexShrink: 1, gap: space.md },
+    // Yoga never wraps the one child of a row that may both grow and shrink.
+    key: { flexGrow: 1, gap: space.md },
 });

@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
         borderTopWidth: StyleSheet.hairlineWidth,
         paddingTop: space.md,
     },
-    value: { flexGrow: 1, flexShrink: 1, gap: space.md },
+    value: { flexGrow: 1, maxWidth: '100%', gap: space.md },
 });
