@@ -2,7 +2,7 @@ export { runsIn } from './advances';
 export { awaitsResult } from './appearances';
 export { ImpossiblePlay, type RefusalCode } from './checks';
 export { isDecidedAfter } from './innings';
-export { withJudgments } from './judgments';
+export { judged, withJudgments } from './judgments';
 export { scoreGame, scoreStoredGame } from './scoreGame';
 export { Scorer } from './scorer';
 export { batterOf, defense, hasLineups, namedRunners, offense, runnersOn, slotHeldBy } from './state';

@@ -12,7 +12,8 @@ function withEarned(moves: RunnerMove[], runs: Run[]): RunnerMove[] {
     });
 }
 
-function judged(event: GameEvent, state: GameState): GameEvent {
+/** An event with the runs batted in and earned runs that `state` has for it, once its half is over. */
+export function judged(event: GameEvent, state: GameState): GameEvent {
     const runs = state.runs.filter(({ eventId }) => eventId === event.id);
     const entry = runs.length > 0 && state.log.find(({ id }) => id === event.id);
     if (!entry) return event;

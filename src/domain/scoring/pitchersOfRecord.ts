@@ -16,49 +16,9 @@ interface Outing {
     lostLead: boolean;
 }
 
-interface Outings {
-    bySide: BySide<Outing[]>;
-    /** The two pitchers of the latest go-ahead run. */
-    goAhead?: { win: Outing | undefined; lossId: string };
-    state: GameState;
-}
-
 const SAVE_LEAD = 3;
 
 const leadOf = ({ teams }: GameState, side: Side): number => teams[side].runs - teams[otherSide(side)].runs;
-
-function noteNewPitchers({ bySide, state }: Outings): void {
-    for (const side of SIDES) {
-        const { pitcherId } = state.teams[side];
-        if (state.plays === 0) bySide[side].length = 0;
-        if (!pitcherId || bySide[side].at(-1)?.pitcherId === pitcherId) continue;
-        const runnersOnEntry = state.teams[side] === defense(state) ? occupiedBases(state).length : 0;
-        bySide[side].push({ pitcherId, leadOnEntry: leadOf(state, side), runnersOnEntry, outs: 0, runs: 0, lostLead: false });
-    }
-}
-
-function follow(outings: Outings, scorer: Scorer, event: GameEvent): void {
-    const { bySide, state } = outings;
-    const batting = battingSide(state.half);
-    const { bases } = state;
-    const { pitcherId, pitching } = defense(state);
-    const before = { lead: leadOf(state, batting), outs: pitching.get(pitcherId)?.outs ?? 0 };
-    scorer.apply(event);
-
-    const outing = bySide[otherSide(batting)].at(-1);
-    const lead = leadOf(state, batting);
-    if (outing) {
-        outing.outs += (pitching.get(pitcherId)?.outs ?? 0) - before.outs;
-        outing.runs += Math.max(lead - before.lead, 0);
-        outing.lostLead ||= before.lead < 0 && lead >= 0;
-    }
-    if (before.lead <= 0 && lead > 0) {
-        const entry = state.log.at(-1);
-        const from = entry && 'moves' in entry ? entry.moves.filter(({ to }) => to === 4)[-before.lead]?.from : undefined;
-        outings.goAhead = { win: bySide[batting].at(-1), lossId: (from && bases[from]?.chargedTo) || pitcherId };
-    }
-    noteNewPitchers(outings);
-}
 
 /** Rule 9.17(b): a starter who leaves too soon yields the win, here to the reliever who did most. */
 function winningOuting([starter, ...relievers]: Outing[], ofRecord: Outing | undefined): Outing | undefined {
@@ -79,23 +39,67 @@ function isHold(outing: Outing, isJapan: boolean): boolean {
     return isSaveWorthy(outing) || (!isJapan && outing.leadOnEntry <= SAVE_LEAD);
 }
 
-/** The win, loss, save and holds of a finished game. School games have neither saves nor holds. */
-export function proposeDecisions({ header, players = [], events = [] }: Omit<HeadedRecord, 'id'>): Decisions {
-    const scorer = new Scorer(header, players);
-    const outings: Outings = { bySide: { away: [], home: [] }, state: scorer.state };
-    for (const event of events) follow(outings, scorer, event);
+/** Applies a game's events to its scorer, and notes what each pitcher found and left. */
+export class Outings {
+    private readonly bySide: BySide<Outing[]> = { away: [], home: [] };
+    /** The two pitchers of the latest go-ahead run. */
+    private goAhead?: { win: Outing | undefined; lossId: string };
 
-    const { bySide, goAhead, state } = outings;
-    const winner = SIDES.find((side) => leadOf(state, side) > 0);
-    // After missed play, the log may not hold the run that decided the game.
-    const decider = winner && goAhead?.win && bySide[winner].includes(goAhead.win) ? goAhead : undefined;
-    const win = winner && winningOuting(bySide[winner], decider?.win);
-    const decided = { win: win?.pitcherId ?? null, loss: decider?.lossId ?? null };
-    if (header.genre === 'highschool') return { ...decided, save: null, holds: null };
+    constructor(private readonly scorer: Scorer) {}
 
-    const finisher = win && bySide[winner].at(-1);
-    const holds = SIDES.flatMap((side) => bySide[side].slice(1, -1))
-        .filter((outing) => outing !== win && outing.pitcherId !== decided.loss && isHold(outing, header.genre === 'pro'))
-        .map(({ pitcherId }) => pitcherId);
-    return { ...decided, save: finisher && finisher !== win && isSaveWorthy(finisher) ? finisher.pitcherId : null, holds };
+    apply(event: GameEvent): void {
+        const { state } = this.scorer;
+        const batting = battingSide(state.half);
+        const { pitcherId, pitching } = defense(state);
+        const before = { lead: leadOf(state, batting), outs: pitching.get(pitcherId)?.outs ?? 0, runs: state.runs.length };
+        this.scorer.apply(event);
+
+        const outing = this.bySide[otherSide(batting)].at(-1);
+        const lead = leadOf(state, batting);
+        if (outing) {
+            outing.outs += (pitching.get(pitcherId)?.outs ?? 0) - before.outs;
+            outing.runs += Math.max(lead - before.lead, 0);
+            outing.lostLead ||= before.lead < 0 && lead >= 0;
+        }
+        if (before.lead <= 0 && lead > 0) {
+            const goAheadRun = state.runs[before.runs - before.lead];
+            this.goAhead = { win: this.bySide[batting].at(-1), lossId: goAheadRun?.pitcherId ?? pitcherId };
+        }
+        if ('side' in event) this.notePitcher(event.side);
+    }
+
+    /** The win, loss, save and holds of the finished game. School games have neither saves nor holds. */
+    proposeDecisions(): Decisions {
+        const { bySide, goAhead } = this;
+        const { state } = this.scorer;
+        const { genre } = state.header;
+        const winner = SIDES.find((side) => leadOf(state, side) > 0);
+        // After missed play, the log may not hold the run that decided the game.
+        const decider = winner && goAhead?.win && bySide[winner].includes(goAhead.win) ? goAhead : undefined;
+        const win = winner && winningOuting(bySide[winner], decider?.win);
+        const decided = { win: win?.pitcherId ?? null, loss: decider?.lossId ?? null };
+        if (genre === 'highschool') return { ...decided, save: null, holds: null };
+
+        const finisher = win && bySide[winner].at(-1);
+        const isSave = finisher && finisher !== win && !finisher.lostLead && isSaveWorthy(finisher);
+        const holds = SIDES.flatMap((side) => bySide[side].slice(1, -1))
+            .filter((outing) => outing !== win && outing.pitcherId !== decided.loss && isHold(outing, genre === 'pro'))
+            .map(({ pitcherId }) => pitcherId);
+        return { ...decided, save: isSave ? finisher.pitcherId : null, holds };
+    }
+
+    private notePitcher(side: Side): void {
+        const { state } = this.scorer;
+        const { pitcherId } = state.teams[side];
+        if (state.plays === 0) this.bySide[side] = [];
+        if (this.bySide[side].at(-1)?.pitcherId === pitcherId) return;
+        const runnersOnEntry = side === battingSide(state.half) ? 0 : occupiedBases(state).length;
+        this.bySide[side].push({ pitcherId, leadOnEntry: leadOf(state, side), runnersOnEntry, outs: 0, runs: 0, lostLead: false });
+    }
+}
+
+export function proposeDecisions({ header, players = [], events = [] }: HeadedRecord): Decisions {
+    const outings = new Outings(new Scorer(header, players));
+    for (const event of events) outings.apply(event);
+    return outings.proposeDecisions();
 }

@@ -7,7 +7,7 @@ export type ResultBody = EventBody<EventOf<'result'>>;
 export type RunningBody = EventBody<EventOf<'running'>>;
 export type PlayBody = ResultBody | RunningBody;
 
-type Field = Pick<GameState, 'bases' | 'outs'>;
+export type Field = Pick<GameState, 'bases' | 'outs'>;
 
 const OUTFIELD: FieldPosition[] = ['LF', 'CF', 'RF'];
 const PATHS: Partial<Record<PlayResult, BattedBall['path']>> = {
@@ -24,6 +24,7 @@ const PATHS: Partial<Record<PlayResult, BattedBall['path']>> = {
 export const occupiedBases = ({ bases }: Field): Base[] => ([3, 2, 1] as const).filter((base) => bases[base]);
 
 const moveUp = (from: Base, bases = 1): RunnerMove => ({ from, to: Math.min(from + bases, 4) as Base | 4 });
+const everyoneUp = (field: Field, bases = 1): RunnerMove[] => occupiedBases(field).map((from) => moveUp(from, bases));
 
 /** The runners who must move when `base` is taken from behind: first, for the batter. */
 function pushedFrom(field: Field, base: number): RunnerMove[] {
@@ -41,7 +42,8 @@ function cutDown(field: Field, runnersOut: number, outsMade: number, ball: Batte
     return [...others, ...retired.map((from): RunnerMove => ({ from, to: 'out' }))];
 }
 
-function usualMoves(field: Field, result: PlayResult, ball: BattedBall): RunnerMove[] {
+/** What the runners on base usually do on a result. */
+export function usualMoves(field: Field, result: PlayResult, ball: BattedBall): RunnerMove[] {
     const occupied = occupiedBases(field);
     const { batterTo, isAward } = RESULT_RULES[result];
     if (isAward) return pushedFrom(field, 1);
@@ -59,7 +61,7 @@ function usualMoves(field: Field, result: PlayResult, ball: BattedBall): RunnerM
         case 'sacrifice_fly':
             return occupied.slice(0, 1).map((from) => moveUp(from, 3));
         default:
-            return batterTo === 'out' ? [] : occupied.map((from) => moveUp(from, batterTo));
+            return batterTo === 'out' ? [] : everyoneUp(field, batterTo);
     }
 }
 
@@ -101,9 +103,11 @@ export function proposeRunning(field: Field, play: RunningPlay, base: Base): Run
         case 'wild_pitch':
         case 'passed_ball':
         case 'balk':
-            return { kind: 'running', play, moves: occupiedBases(field).map((from) => moveUp(from)) };
+            return { kind: 'running', play, moves: everyoneUp(field) };
+        case 'error':
+            return { kind: 'running', play, moves: everyoneUp(field), errors: [null] };
         default:
-            return { kind: 'running', play, moves: pushedFrom(field, base), ...(play === 'error' && { errors: [null] }) };
+            return { kind: 'running', play, moves: pushedFrom(field, base) };
     }
 }
 
