@@ -12,7 +12,7 @@ export function bareEntryText(state: GameState, { events }: Entry): string {
     if (event?.kind === 'result') return describeOutcome(t, event);
     if (event?.kind === 'running') return say(`running.${event.play}`);
     if (event?.kind === 'call') return say(`other.${event.call}`);
-    if (event?.kind === 'substitution') return `${say('menu.changes')}: ${nameIn(state, event.playerId)}`;
+    if (event?.kind === 'substitution') return `${say(`role.${event.role}`)} · ${nameIn(state, event.playerId)}`;
     if (event?.kind === 'placed_runner') return say('due.tieBreak');
     if (event?.kind === 'status') return t(`plays.status.${event.status}`);
     if (event?.kind === 'note') return t(`plays.note.${event.topic}`);
@@ -27,6 +27,7 @@ export function entryText(state: GameState, entry: ScoredEntry): string {
     if (last?.kind === 'pitch') {
         return [bareEntryText(state, entry), ...pitchDetailsText(last), `${after.balls}-${after.strikes}`].join(' · ');
     }
+    if (last?.kind === 'status' && last.note) return `${bareEntryText(state, entry)} · ${names.wording(last.note)}`;
     if (told.length === 0 || last?.kind === 'checkpoint') return bareEntryText(state, entry);
     const voice = { t, nameOf: (playerId: string) => nameIn(state, playerId), wording: names.wording };
     const text = told.map((each) => describeEntry(voice, each)).join(' · ');

@@ -1,6 +1,8 @@
+import type { SerializedError } from '@reduxjs/toolkit';
 import type { GameState, Header, ImpossiblePlay, Player, Pitch, Side } from '@/domain';
 import type { Situation } from '@/domain/scoring';
 import { names, t } from '@/locales';
+import { basesText } from '@/locales/basesText';
 import { say } from '@/locales/scorerText';
 import type { ApiProblem } from '@/state';
 
@@ -18,8 +20,8 @@ export function serverRefusalText(code: string): string {
     return worded ? say(`problem.${worded}`) : say('problem.refused', { code });
 }
 
-export const problemText = (problem: ApiProblem): string =>
-    problem.kind === 'refused' && problem.status < 500
+export const problemText = (problem: ApiProblem | SerializedError): string =>
+    'kind' in problem && problem.kind === 'refused' && problem.status < 500
         ? serverRefusalText(problem.code ?? String(problem.status))
         : say('problem.unreachable');
 
@@ -38,16 +40,13 @@ export function numberedName(player: Player): string {
 export const versusText = ({ away, home }: Pick<Header, Side>): string =>
     say('versus', { away: names.team(away), home: names.team(home) });
 
-export const standingText = ({ header, teams }: GameState): string =>
-    say('log.score', {
-        away: names.team(header.away),
-        home: names.team(header.home),
-        awayRuns: teams.away.runs,
-        homeRuns: teams.home.runs,
-    });
+export const scoreText = ({ away, home }: Header, awayRuns: number | null, homeRuns: number | null): string =>
+    say('log.score', { away: names.team(away), home: names.team(home), awayRuns, homeRuns });
 
-export const placeText = ({ inning, half, outs }: Situation): string =>
-    `${t(`common.inning.${half}`, { inning })} · ${say('log.outs', { count: outs })}`;
+export const standingText = ({ header, teams }: GameState): string => scoreText(header, teams.away.runs, teams.home.runs);
+
+export const placeText = ({ inning, half, outs, runners }: Situation): string =>
+    `${t(`common.inning.${half}`, { inning })} · ${say('log.outs', { count: outs })} · ${basesText(runners)}`;
 
 export const pitchDetailsText = ({ pitchType, speedKmh }: Partial<Pick<Pitch, 'pitchType' | 'speedKmh'>>): string[] => [
     ...(pitchType ? [t(`pitches.type.${pitchType}`)] : []),

@@ -29,6 +29,8 @@ export const COMPETITIONS: Record<Competition, Preset> = {
     national: NATIONAL,
 };
 
+export const COMPETITION_NAMES = Object.keys(COMPETITIONS) as Competition[];
+
 const TEAM_COLORS = ['#1d4ed8', '#b91c1c', '#15803d', '#7c3aed', '#c2410c', '#0f766e', '#334e68', '#9d174d'];
 
 export function withTeamName(
@@ -61,9 +63,8 @@ export const teamsMatching = (teams: Team[], typed: string): Team[] =>
 export const teamNamed = (teams: Team[], typed: string): Team | undefined =>
     teams.find((team) => namesOf(team).includes(folded(typed)));
 
-/** A competition's rules for a game of that many innings. The extra innings and the tie-break move with its end. */
-export function rulesOf(competition: Competition, innings: number): RuleSet {
-    const rules: RuleSet = RULE_SETS[competition];
+/** The rules for a game of that many innings. The extra innings and the tie-break move with its end. */
+export function withInnings(rules: RuleSet, innings: number): RuleSet {
     const shift = innings - rules.innings;
     return {
         ...rules,

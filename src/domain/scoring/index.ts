@@ -4,6 +4,7 @@ export * from './dueChanges';
 export * from './entries';
 export * from './knockOn';
 export * from './lineupCards';
+export * from './ownJudgments';
 export * from './pitchersOfRecord';
 export * from './randomId';
 export * from './runsOnly';

@@ -108,7 +108,9 @@ function withLineup(record: HeadedRecord, side: Side, card: LineupCard, now: str
     const batters = card.slice(0, 9).map(({ player, position }) => ({ playerId: player.id, position }));
     const pitcherId = card.find(({ position }) => position === 'P')?.player.id ?? '';
     const bench = old?.bench?.filter((id) => !card.some(({ player }) => player.id === id));
-    const players = card.map(({ player }) => player);
+    const players = card.map(({ player }, index) =>
+        isKnown(player) ? player : withName(player, '', '', player.id === pitcherId ? undefined : index + 1)
+    );
     const body = { kind: 'lineup', side, batters, pitcherId, ...(bench && { bench }) } as const;
     return writeEntry(withPlayers(record, players), [body], now, old && { entryId: old.id });
 }

@@ -1,2 +1,2 @@
 export * from './scorebook';
-export { withoutJudgments } from './withoutJudgments';
+export { withoutJudgments } from '../scoring/ownJudgments';

@@ -9,7 +9,7 @@ import {
     type Scoresheet,
 } from '@/db/scoring';
 import { plainScorerCode, SIDES, type HeadedRecord, type SavedTeam } from '@/domain';
-import { mergeSavedTeams, randomId, savedTeamOf } from '@/domain/scoring';
+import { mergeSavedTeams, randomId, savedTeamOf, withOwnJudgments } from '@/domain/scoring';
 import type { ApiProblem } from '@/services';
 import { isAllSent, Outbox, type OutboxState } from './outbox';
 import { scorerCalls } from './scorerCalls';
@@ -101,9 +101,16 @@ export class Desk {
         if (error) return error;
         const { box: _, before: __, ...record } = data.record;
         await Promise.all(SIDES.map((side) => this.learnTeam(record.header[side].id)));
-        // Going on from this phone's own version keeps a request of its that is still on the way from passing for the latest.
-        const version = this.outboxes.get(gameId)?.state.version ?? 0;
-        this.add({ record, version, sentVersion: version, sent: null, changedAt: Date.now(), refusal: null });
+        // The server may hold a version of this phone's that the phone has since forgotten. The clock is above any of those.
+        const version = Math.max(this.outboxes.get(gameId)?.state.version ?? 0, Date.now());
+        this.add({
+            record: withOwnJudgments(record),
+            version,
+            sentVersion: version,
+            sent: null,
+            changedAt: Date.now(),
+            refusal: null,
+        });
         return undefined;
     }
 
@@ -116,7 +123,7 @@ export class Desk {
     }
 
     /** Drops a game from this phone, but remembers its teams. */
-    private forget(gameId: string): void {
+    forget(gameId: string): void {
         const savedTeams = this.state ? savedTeamsOf(this.state) : this.settings.savedTeams;
         this.outboxes.get(gameId)?.close();
         this.outboxes.delete(gameId);

@@ -17,6 +17,7 @@ export interface OutboxPorts {
 }
 
 const RETRY_MS = [1000, 2000, 4000, 8000, 15_000];
+const NO_ANSWER: ApiProblem = { kind: 'unreachable' };
 
 const isPassing = (problem: ApiProblem): boolean => problem.kind !== 'refused' || problem.status >= 500 || problem.status === 429;
 
@@ -39,6 +40,7 @@ export class Outbox {
     /** What the server is known to hold. After a restart or a lost reply nothing is known, and the whole game is sent. */
     private confirmed: HeadedRecord | null = null;
     private storing: Promise<void> = Promise.resolve();
+    private sending: Promise<void> = Promise.resolve();
     private isSending = false;
     private isClosed = false;
     private failures = 0;
@@ -64,8 +66,23 @@ export class Outbox {
     }
 
     /** Sends what is unsent, without waiting for the next try. */
-    async flush(): Promise<void> {
-        if (this.isSending) return;
+    flush(): Promise<void> {
+        if (!this.isSending) this.sending = this.sendUntilDone();
+        return this.sending;
+    }
+
+    /** Replaces the other writer's log with this one. It is tried only once, lest it strike when he has scored much more. */
+    async takeBack(): Promise<ApiProblem | undefined> {
+        return isShutOut(this.state) && !this.isSending ? this.sendLatest(true) : undefined;
+    }
+
+    /** Stores and sends nothing more. */
+    close(): void {
+        this.isClosed = true;
+        clearTimeout(this.retry);
+    }
+
+    private async sendUntilDone(): Promise<void> {
         clearTimeout(this.retry);
         while (!this.isClosed && !isAllSent(this.state) && !isShutOut(this.state)) {
             const { version } = this.state;
@@ -83,17 +100,6 @@ export class Outbox {
         }
     }
 
-    /** Replaces the other writer's log with this one. It is tried only once, lest it strike when he has scored much more. */
-    async takeBack(): Promise<ApiProblem | undefined> {
-        return isShutOut(this.state) && !this.isSending ? this.sendLatest(true) : undefined;
-    }
-
-    /** Stores and sends nothing more. */
-    close(): void {
-        this.isClosed = true;
-        clearTimeout(this.retry);
-    }
-
     private async sendLatest(takeOver: boolean): Promise<ApiProblem | undefined> {
         const { record, version } = this.state;
         const whole = { ...record, events: withJudgments(record) };
@@ -101,13 +107,15 @@ export class Outbox {
         this.confirmed = null;
         this.isSending = true;
         await this.storing;
-        const { data, error } = await this.ports.send({ id: record.id, ...update, version }, takeOver);
+        const reply = await this.ports.send({ id: record.id, ...update, version }, takeOver);
         this.isSending = false;
 
+        // A gateway's own 200 is no receipt.
+        const error = reply.error ?? (reply.data?.id === record.id ? undefined : NO_ANSWER);
         this.show({ hasSignal: !error || !isPassing(error) });
         if (error) return error;
         // The server holds a later version than any that this phone wrote.
-        if (data.outcome === 'stale') return { kind: 'refused', status: 409, code: 'other_writer' };
+        if (reply.data?.outcome === 'stale') return { kind: 'refused', status: 409, code: 'other_writer' };
         this.confirmed = whole;
         this.failures = 0;
         this.keep({ sentVersion: version, sent: version === this.state.version ? null : record, refusal: null });

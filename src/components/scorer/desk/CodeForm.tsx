@@ -1,22 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { Label } from '@/components/common';
 import { say } from '@/locales/scorerText';
-import { desk } from '@/state/scoring';
+import { useEnterCodeMutation } from '@/state/scoring';
 import { Key, KeyRow, TextField } from '../parts';
-import { useAttempt } from './useAttempt';
+import { problemText } from '../wording';
 
 export default function CodeForm({ onAccepted }: { onAccepted?: () => void }): ReactElement {
     const [code, setCode] = useState('');
-    const { isBusy, fault, attempt } = useAttempt();
+    const [enterCode, { isLoading, error }] = useEnterCodeMutation();
     const handleSubmit = async (): Promise<void> => {
-        if (await attempt(() => desk.signIn(code))) onAccepted?.();
+        if (!(await enterCode(code)).error) onAccepted?.();
     };
     return (
         <>
             <Label muted>{say('code.hint')}</Label>
             <TextField
                 title={say('code.label')}
-                fault={fault}
+                fault={error && problemText(error)}
                 value={code}
                 onChangeText={setCode}
                 onSubmitEditing={handleSubmit}
@@ -24,7 +24,7 @@ export default function CodeForm({ onAccepted }: { onAccepted?: () => void }): R
                 autoComplete="off"
             />
             <KeyRow>
-                <Key tone="main" label={say('code.submit')} disabled={isBusy || !code.trim()} onPress={handleSubmit} />
+                <Key tone="main" label={say('code.submit')} disabled={isLoading || !code.trim()} onPress={handleSubmit} />
             </KeyRow>
         </>
     );

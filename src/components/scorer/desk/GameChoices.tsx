@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Icon, Label, Notice } from '@/components/common';
 import { MenuRow, MenuSection } from '@/components/menu';
 import { oncePer, scoreGame, type Game, type Team } from '@/domain';
 import { dates, t } from '@/locales';
 import { say } from '@/locales/scorerText';
-import type { ApiProblem } from '@/state';
-import { desk } from '@/state/scoring';
+import { useFreshDeskQuery } from '@/state/scoring';
 import { FormPage, Key, KeyRow } from '../parts';
 import SendingTag from '../play/SendingTag';
 import { useDesk } from '../useDesk';
@@ -28,14 +27,13 @@ function renderGame(game: Game, teams: Team[], right: ReactNode): ReactElement |
 /** The games on this phone, those that the operator has given him, and a way to make another. */
 export default function GameChoices(): ReactElement {
     const { sheets, listing, code } = useDesk();
-    const [problem, setProblem] = useState<ApiProblem>();
+    const { error } = useFreshDeskQuery({ code });
     const [isChangingCode, setIsChangingCode] = useState(false);
-    useEffect(() => void desk.refresh().then(setProblem), [code]);
     const listed = listing?.games.filter(({ id }) => !sheets.some(({ record }) => record.id === id)) ?? [];
 
     return (
         <FormPage isFirst>
-            {problem?.kind === 'refused' && <Notice>{problemText(problem)}</Notice>}
+            {error && 'kind' in error && error.kind === 'refused' && <Notice>{problemText(error)}</Notice>}
             <KeyRow>
                 <Key tone="main" label={say('desk.newGame')} onPress={() => open('new')} />
             </KeyRow>

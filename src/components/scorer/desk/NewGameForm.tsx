@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Label } from '@/components/common';
-import { addDays, CLUBS, HAND_SCORED_PREFIX, SIDES, type RuleSet, type Side } from '@/domain';
+import { addDays, CLUBS, HAND_SCORED_PREFIX, RULE_SETS, SIDES, type Side } from '@/domain';
 import {
+    COMPETITION_NAMES,
     COMPETITIONS,
     newHeader,
     newTeam,
     randomId,
-    rulesOf,
+    withInnings,
     startTimeOf,
     teamNamed,
     tidyText,
-    type Competition,
 } from '@/domain/scoring';
 import { useToday } from '@/hooks';
 import { say } from '@/locales/scorerText';
@@ -19,13 +18,8 @@ import { desk, savedTeamsOf } from '@/state/scoring';
 import { Choice, FormPage, Key, KeyRow, TextField } from '../parts';
 import { useDesk } from '../useDesk';
 import PlaceFields, { withPlace, type Place } from './PlaceFields';
+import { CompetitionChoice, InningsChoice } from './RuleFields';
 import TeamField from './TeamField';
-
-function rulesText({ maxInnings, tieBreak, mercy }: RuleSet): string {
-    const length = maxInnings ? say('rules.maxInnings', { innings: maxInnings }) : say('rules.noLimit');
-    const placed = tieBreak ? [say('rules.tieBreak', { inning: tieBreak.fromInning })] : [];
-    return [length, ...placed, ...mercy.map((rule) => say('rules.mercy', rule))].join(' ');
-}
 
 export default function NewGameForm(): ReactElement {
     const state = useDesk();
@@ -39,7 +33,7 @@ export default function NewGameForm(): ReactElement {
     const known = [...saved, ...CLUBS.filter((club) => !saved.some(({ id }) => id === club.id))].filter(({ league }) =>
         COMPETITIONS[competition].leagues.includes(league)
     );
-    const rules = rulesOf(competition, form.innings);
+    const rules = withInnings(RULE_SETS[competition], form.innings);
     const date = addDays(today, form.daysAhead);
     const startTime = startTimeOf(date, form.time);
     const identity = (side: Side): string => teamNamed(known, form[side])?.id ?? tidyText(form[side]);
@@ -68,16 +62,12 @@ export default function NewGameForm(): ReactElement {
     );
     return (
         <FormPage title={say('desk.newGame')} footer={footer}>
-            <Choice
-                title={say('setUp.competition')}
-                options={Object.keys(COMPETITIONS) as Competition[]}
-                labelOf={(each) => say(`competition.${each}`)}
+            <CompetitionChoice
+                options={COMPETITION_NAMES}
                 value={competition}
+                rules={rules}
                 onChange={(each) => desk.choose({ competition: each })}
             />
-            <Label size={13} muted>
-                {rulesText(rules)}
-            </Label>
             {SIDES.map((side) => (
                 <TeamField
                     key={side}
@@ -101,15 +91,9 @@ export default function NewGameForm(): ReactElement {
                 value={form.time}
                 onChangeText={(time) => edit({ time })}
                 keyboardType="numbers-and-punctuation"
-                placeholder="13:30"
+                placeholder="--:--"
             />
-            <Choice
-                title={say('setUp.innings')}
-                options={[5, 7, 9]}
-                labelOf={String}
-                value={form.innings}
-                onChange={(innings) => edit({ innings })}
-            />
+            <InningsChoice value={form.innings} onChange={(innings) => edit({ innings })} />
             <PlaceFields typed={place} onChange={setPlace} />
         </FormPage>
     );

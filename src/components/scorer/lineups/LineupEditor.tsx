@@ -1,12 +1,13 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FIELD_POSITIONS, SIDES, type BySide, type Header, type Player, type Position, type Side } from '@/domain';
+import { FIELD_POSITIONS, type BySide, type Header, type Player, type Position, type Side } from '@/domain';
 import { withBatter, withPosition, type LineupCard } from '@/domain/scoring';
-import { names, t } from '@/locales';
+import { t } from '@/locales';
 import { say } from '@/locales/scorerText';
-import { Choice, Key, KEY_GAP, KeyRow } from '../parts';
+import { Choice, KEY_GAP } from '../parts';
 import LineupLine from './LineupLine';
 import PlayerPicker from './PlayerPicker';
+import SideKeys from './SideKeys';
 import { useSquads } from './useSquads';
 
 interface LineupEditorProps {
@@ -49,20 +50,14 @@ export default function LineupEditor({ header, cards, onChange }: LineupEditorPr
 
     return (
         <View style={styles.editor}>
-            <KeyRow>
-                {SIDES.map((each) => (
-                    <Key
-                        key={each}
-                        caption={say(`side.${each}`)}
-                        label={names.team(header[each])}
-                        isOn={each === side}
-                        onPress={() => {
-                            setOpen(null);
-                            setSide(each);
-                        }}
-                    />
-                ))}
-            </KeyRow>
+            <SideKeys
+                header={header}
+                value={side}
+                onChange={(each) => {
+                    setOpen(null);
+                    setSide(each);
+                }}
+            />
             {card.map(({ player, position }, index) => (
                 <Fragment key={`${index}-${player.id}`}>
                     <LineupLine

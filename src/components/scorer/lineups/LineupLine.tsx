@@ -1,13 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import type { Player, Position } from '@/domain';
-import { hasName, tidyText, withName } from '@/domain/scoring';
 import { t } from '@/locales';
 import { say } from '@/locales/scorerText';
-import { Input, Key, KEY_GAP } from '../parts';
+import { Key, KEY_GAP } from '../parts';
 import { numberedName } from '../wording';
-import { NUMBER_INPUT } from './PlayerPicker';
+import NameInputs from './NameInputs';
 
 interface LineupLineProps {
     /** 10 for a pitcher who does not bat. */
@@ -21,13 +20,7 @@ interface LineupLineProps {
 }
 
 export default function LineupLine({ slot, player, position, isRemembered, onRename, onOpen }: LineupLineProps): ReactElement {
-    const [typed, setTyped] = useState({ number: player.number ?? '', name: hasName(player) ? player.name : '' });
     const line = slot > 9 ? say('matchup.pitcher') : say('player.line', { slot });
-    const handleType = (change: Partial<typeof typed>): void => {
-        const next = { ...typed, ...change };
-        setTyped(next);
-        onRename(withName(player, tidyText(next.name), tidyText(next.number), slot));
-    };
     return (
         <View style={styles.line}>
             <Label weight="bold" muted align="center" style={styles.slot}>
@@ -41,24 +34,7 @@ export default function LineupLine({ slot, player, position, isRemembered, onRen
                 onPress={() => onOpen('position')}
                 style={styles.fixed}
             />
-            {!isRemembered && (
-                <>
-                    <Input
-                        {...NUMBER_INPUT}
-                        accessibilityLabel={say('player.numberOf', { line })}
-                        placeholder={say('player.number')}
-                        value={typed.number}
-                        onChangeText={(number) => handleType({ number })}
-                    />
-                    <Input
-                        accessibilityLabel={say('player.nameOf', { line })}
-                        placeholder={say('player.name')}
-                        value={typed.name}
-                        onChangeText={(name) => handleType({ name })}
-                        style={styles.wide}
-                    />
-                </>
-            )}
+            {!isRemembered && <NameInputs line={line} player={player} onRename={onRename} />}
             <Key
                 aria-label={say('player.pick', { line, player: numberedName(player) })}
                 label={isRemembered ? numberedName(player) : '…'}

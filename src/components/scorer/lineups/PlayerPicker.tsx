@@ -6,8 +6,7 @@ import { newPlayer, tidyText } from '@/domain/scoring';
 import { say } from '@/locales/scorerText';
 import { Chip, Input, KEY_GAP, Wrap } from '../parts';
 import { numberedName } from '../wording';
-
-export const NUMBER_INPUT = { inputMode: 'numeric', maxLength: 4, style: { width: 68 } } as const;
+import { NUMBER_INPUT } from './NameInputs';
 
 interface PlayerPickerProps {
     team: Team;

@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import { Label, Tag } from '@/components/common';
+import { MenuRow, MenuSection } from '@/components/menu';
 import { battingSide, FIELD_POSITIONS, otherSide, SIDES, type Position, type Side } from '@/domain';
 import { openPositions, takingPosition } from '@/domain/scoring';
-import { names, t } from '@/locales';
+import { t } from '@/locales';
 import { say } from '@/locales/scorerText';
 import PlayerPicker from '../lineups/PlayerPicker';
-import { Choice, Key, KeyList, KeyRow } from '../parts';
+import SideKeys from '../lineups/SideKeys';
+import { Choice, Key, KeyRow } from '../parts';
 import { useBook } from '../play/useBook';
 import { nameIn } from '../wording';
 import { useCandidates } from './useCandidates';
@@ -29,22 +32,22 @@ export default function ChangesPage(given: { side?: Side; slot?: number }): Reac
     if (!slot || !stint) {
         return (
             <>
-                <Choice
-                    title={say('menu.team')}
-                    options={SIDES}
-                    labelOf={(each) => names.team(state.header[each])}
-                    value={side}
-                    onChange={setSide}
-                />
-                <KeyList>
+                <SideKeys header={state.header} value={side} onChange={setSide} />
+                <MenuSection>
                     {order.map(({ playerId, positions }, index) => (
-                        <Key
+                        <MenuRow
                             key={playerId}
-                            label={`${index + 1} · ${nameIn(state, playerId)} · ${t(`players.position.${positions.at(-1) ?? 'PH'}`)}`}
+                            left={
+                                <Label weight="bold" muted>
+                                    {index + 1}
+                                </Label>
+                            }
+                            title={nameIn(state, playerId)}
+                            right={<Tag>{t(`players.position.${positions.at(-1) ?? 'PH'}`)}</Tag>}
                             onPress={() => setSlot(index + 1)}
                         />
                     ))}
-                </KeyList>
+                </MenuSection>
             </>
         );
     }

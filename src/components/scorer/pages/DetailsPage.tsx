@@ -1,10 +1,20 @@
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
-import { findClub, SIDES, type BySide, type HeadedRecord, type Side, type Team } from '@/domain';
-import { tidyText, withSidesSwapped, withTeamName } from '@/domain/scoring';
+import { findClub, RULE_SETS, SIDES, type BySide, type HeadedRecord, type RuleSet, type Side, type Team } from '@/domain';
+import {
+    COMPETITION_NAMES,
+    COMPETITIONS,
+    tidyText,
+    withInnings,
+    withSidesSwapped,
+    withTeamName,
+    type Competition,
+} from '@/domain/scoring';
 import { names } from '@/locales';
 import { say } from '@/locales/scorerText';
 import PlaceFields, { withPlace, type Place } from '../desk/PlaceFields';
-import { Key, KeyList, TextField } from '../parts';
+import { CompetitionChoice, InningsChoice } from '../desk/RuleFields';
+import { Key, KeyList, TextField, useUnsaved } from '../parts';
 import { useBook } from '../play/useBook';
 import { useFinish } from './useFinish';
 
@@ -14,13 +24,17 @@ export default function DetailsPage(): ReactElement {
     const { header } = record;
     const [typed, setTyped] = useState<Partial<BySide<string>>>({});
     const [place, setPlace] = useState<Place>({});
+    const [rules, setRules] = useState(header.rules);
+    useUnsaved(Object.keys({ ...typed, ...place }).length > 0);
+    const competitions = COMPETITION_NAMES.filter((each) => COMPETITIONS[each].genre === header.genre);
+    const rulesOf = (competition: Competition): RuleSet => withInnings(RULE_SETS[competition], rules.innings);
     const teamOf = (side: Side): Team => {
         const name = tidyText(typed[side] ?? '');
         return name ? withTeamName(header[side], name) : header[side];
     };
     const edited = (): HeadedRecord => ({
         ...record,
-        header: { ...withPlace(header, place), away: teamOf('away'), home: teamOf('home') },
+        header: { ...withPlace(header, place), rules, away: teamOf('away'), home: teamOf('home') },
     });
     return (
         <>
@@ -34,6 +48,13 @@ export default function DetailsPage(): ReactElement {
                 />
             ))}
             <PlaceFields header={header} typed={place} onChange={setPlace} />
+            <CompetitionChoice
+                options={competitions}
+                value={competitions.find((each) => isEqual(rulesOf(each), rules))}
+                rules={rules}
+                onChange={(each) => setRules(rulesOf(each))}
+            />
+            <InningsChoice value={rules.innings} onChange={(innings) => setRules(withInnings(rules, innings))} />
             <KeyList>
                 <Key tone="main" label={say('save')} onPress={() => amend(edited())} />
                 <Key label={say('setUp.swap')} onPress={() => amend(withSidesSwapped(edited()))} />

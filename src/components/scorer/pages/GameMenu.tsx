@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { Icon } from '@/components/common';
+import { MenuRow, MenuSection, SwitchRow } from '@/components/menu';
 import { isRunsOnly } from '@/domain/scoring';
 import { say } from '@/locales/scorerText';
 import { desk, isShutOut } from '@/state/scoring';
-import { Key, KeyList } from '../parts';
 import { useBook } from '../play/useBook';
 import { usePages } from '../play/usePages';
 import { useDesk } from '../useDesk';
@@ -19,15 +20,24 @@ export default function GameMenu(): ReactElement {
     const hasPlays = !isRunsOnly(record);
     return (
         <>
-            <KeyList>
+            <Stoppages />
+            <MenuSection>
                 {PAGES.filter((name) => hasPlays || name === 'details').map((name) => (
-                    <Key key={name} label={say(`menu.${name}`)} onPress={() => openPage({ name })} />
+                    <MenuRow
+                        key={name}
+                        title={say(`menu.${name}`)}
+                        right={<Icon name="chevronRight" size={20} />}
+                        onPress={() => openPage({ name })}
+                    />
                 ))}
                 {hasPlays && (
-                    <Key label={say('menu.mirror')} isOn={isMirrored} onPress={() => desk.choose({ isMirrored: !isMirrored })} />
+                    <SwitchRow
+                        title={say('menu.mirror')}
+                        value={isMirrored}
+                        onChange={(isOn) => desk.choose({ isMirrored: isOn })}
+                    />
                 )}
-            </KeyList>
-            <Stoppages />
+            </MenuSection>
         </>
     );
 }

@@ -3,7 +3,7 @@ import { NOTE_TOPICS } from '@/domain';
 import { tidyText } from '@/domain/scoring';
 import { language, t } from '@/locales';
 import { say } from '@/locales/scorerText';
-import { Choice, Key, KeyRow, TextField } from '../parts';
+import { Choice, Key, KeyRow, TextField, useUnsaved } from '../parts';
 import { useFinish } from './useFinish';
 
 const TOPICS = [...NOTE_TOPICS, 'overturned', 'upheld'] as const;
@@ -12,6 +12,7 @@ export default function NotePage(): ReactElement {
     const { enter } = useFinish();
     const [topic, setTopic] = useState<(typeof TOPICS)[number]>('mound_visit');
     const [typed, setTyped] = useState('');
+    useUnsaved(typed !== '');
     const handleSave = (): void => {
         const text = tidyText(typed);
         const about =

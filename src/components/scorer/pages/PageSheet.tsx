@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Label, Notice, Sheet } from '@/components/common';
 import { say } from '@/locales/scorerText';
+import { UnsavedContext } from '../parts';
 import { useBook } from '../play/useBook';
 import { usePages, type Page } from '../play/usePages';
 import ChangesPage from './ChangesPage';
@@ -35,6 +36,7 @@ function titleOf(page: Page): string {
 function renderPage(page: Page): ReactElement {
     if (page.name === 'substitute') return <SubstitutePage role={page.role} base={page.base} />;
     if (page.name === 'changes') return <ChangesPage side={page.side} slot={page.slot} />;
+    if (page.name === 'count') return <SituationPage isCountOnly />;
     const Plain = PLAIN_PAGES[page.name];
     return <Plain />;
 }
@@ -43,6 +45,12 @@ function renderPage(page: Page): ReactElement {
 export default function PageSheet({ page }: { page: Page }): ReactElement {
     const { refusal, dismissRefusal } = useBook();
     const openPage = usePages();
+    const [isUnsaved, setIsUnsaved] = useState(false);
+    const [isLeaving, setIsLeaving] = useState(false);
+    const close = (): void => {
+        dismissRefusal();
+        openPage(null);
+    };
     const title = titleOf(page);
     const header = (
         <>
@@ -50,15 +58,12 @@ export default function PageSheet({ page }: { page: Page }): ReactElement {
                 {title}
             </Label>
             {refusal && <Notice tone="danger">{refusal}</Notice>}
+            {isUnsaved && isLeaving && <Notice action={{ label: say('review.discard'), onPress: close }}>{say('unsaved')}</Notice>}
         </>
     );
-    const handleClose = (): void => {
-        dismissRefusal();
-        openPage(null);
-    };
     return (
-        <Sheet testID="scorer-page" label={title} header={header} onClose={handleClose}>
-            {renderPage(page)}
+        <Sheet testID="scorer-page" label={title} header={header} onClose={isUnsaved ? () => setIsLeaving(true) : close}>
+            <UnsavedContext value={setIsUnsaved}>{renderPage(page)}</UnsavedContext>
         </Sheet>
     );
 }

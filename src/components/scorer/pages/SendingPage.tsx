@@ -1,22 +1,52 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Label, Notice } from '@/components/common';
 import { say } from '@/locales/scorerText';
-import { desk, isAllSent, isShutOut, unsentOf } from '@/state/scoring';
+import { desk, isAllSent, isShutOut, unsentOf, useTakeBackMutation, useTakeOverMutation } from '@/state/scoring';
 import CodeForm from '../desk/CodeForm';
-import { useAttempt } from '../desk/useAttempt';
 import { Key, KeyList } from '../parts';
 import { useBook } from '../play/useBook';
-import { serverRefusalText } from '../wording';
+import { problemText, serverRefusalText } from '../wording';
 
-/** What is unsent and why, and the ways on for a phone that has been shut out. */
+const WAYS_ON = ['fromServer', 'fromHere'] as const;
+
+/** Either way loses somebody's plays, so he is told whose before he goes on. */
+function WaysOn(): ReactElement {
+    const { sheet } = useBook();
+    const [way, setWay] = useState<(typeof WAYS_ON)[number]>();
+    const [goOn, { isLoading, error }] = { fromServer: useTakeOverMutation(), fromHere: useTakeBackMutation() }[
+        way ?? 'fromServer'
+    ];
+    return (
+        <>
+            <KeyList>
+                {WAYS_ON.map((each) => (
+                    <Key key={each} role="radio" label={say(`sending.${each}`)} isOn={way === each} onPress={() => setWay(each)} />
+                ))}
+            </KeyList>
+            {way && (
+                <>
+                    <Notice>
+                        {way === 'fromHere' ? say('sending.loseOthers') : say('sending.loseOwn', { count: unsentOf(sheet).count })}
+                    </Notice>
+                    {error && <Notice tone="danger">{problemText(error)}</Notice>}
+                    <KeyList>
+                        <Key tone="danger" label={say('sending.sure')} disabled={isLoading} onPress={() => goOn(sheet.record.id)} />
+                    </KeyList>
+                </>
+            )}
+        </>
+    );
+}
+
+/** What is unsent, and why. */
 export default function SendingPage(): ReactElement {
     const { sheet } = useBook();
     const { refusal, record } = sheet;
-    const { isBusy, fault, attempt } = useAttempt();
-    const [way, setWay] = useState<'fromServer' | 'fromHere'>();
-    const handleTakeOver = (): void =>
-        void attempt(() => (way === 'fromHere' ? desk.takeBack(record.id) : desk.takeOver(record.id)));
-
+    const handleForget = (): void => {
+        router.dismissTo('/score');
+        desk.forget(record.id);
+    };
     return (
         <>
             {!sheet.isStored && <Notice tone="danger">{say('sending.notStoredDetail')}</Notice>}
@@ -26,23 +56,13 @@ export default function SendingPage(): ReactElement {
                 <Label>{say(isAllSent(sheet) ? 'sending.allSentDetail' : 'sending.waiting')}</Label>
             )}
             {refusal?.endsWith('_scorer_code') && <CodeForm />}
-            <KeyList>
-                {isShutOut(sheet)
-                    ? (['fromServer', 'fromHere'] as const).map((each) => (
-                          <Key key={each} label={say(`sending.${each}`)} isOn={way === each} onPress={() => setWay(each)} />
-                      ))
-                    : !isAllSent(sheet) && <Key tone="quiet" label={say('sending.now')} onPress={() => desk.sendAll()} />}
-            </KeyList>
-            {isShutOut(sheet) && way && (
-                <>
-                    <Notice>
-                        {way === 'fromHere' ? say('sending.loseOthers') : say('sending.loseOwn', { count: unsentOf(sheet).count })}
-                    </Notice>
-                    {fault && <Notice tone="danger">{fault}</Notice>}
-                    <KeyList>
-                        <Key tone="main" label={say('sending.sure')} disabled={isBusy} onPress={handleTakeOver} />
-                    </KeyList>
-                </>
+            {isShutOut(sheet) ? (
+                <WaysOn />
+            ) : (
+                <KeyList>
+                    {!isAllSent(sheet) && <Key tone="quiet" label={say('sending.now')} onPress={() => desk.sendAll()} />}
+                    {refusal === 'game_removed' && <Key tone="danger" label={say('sending.forget')} onPress={handleForget} />}
+                </KeyList>
             )}
         </>
     );

@@ -14,7 +14,7 @@ const NEW_HALF = { outs: 0, balls: 0, strikes: 0, runners: { first: null, second
 const SLOTS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 
 /** For a wrong count, or after play that he missed. */
-export default function SituationPage(): ReactElement {
+export default function SituationPage({ isCountOnly }: { isCountOnly?: boolean }): ReactElement {
     const { state } = useBook();
     const { enter } = useFinish();
     const [now, setNow] = useState(() => ({ ...situationOf(state), away: state.teams.away.runs, home: state.teams.home.runs }));
@@ -31,11 +31,23 @@ export default function SituationPage(): ReactElement {
             />
         </KeyRow>
     );
-    return (
+    const count = (
         <>
-            {save}
             <Stepper name={say('situation.balls')} value={now.balls} range={[0, 3]} onChange={(balls) => set({ balls })} />
             <Stepper name={say('situation.strikes')} value={now.strikes} range={[0, 2]} onChange={(strikes) => set({ strikes })} />
+            <Stepper name={say('situation.outs')} value={now.outs} range={[0, 2]} onChange={(outs) => set({ outs })} />
+        </>
+    );
+    if (isCountOnly) {
+        return (
+            <>
+                {count}
+                {save}
+            </>
+        );
+    }
+    return (
+        <>
             <Stepper
                 name={say('situation.inning')}
                 value={now.inning}
@@ -49,7 +61,7 @@ export default function SituationPage(): ReactElement {
                 value={now.half}
                 onChange={(half) => half !== now.half && moveTo(now.inning, half)}
             />
-            <Stepper name={say('situation.outs')} value={now.outs} range={[0, 2]} onChange={(outs) => set({ outs })} />
+            {count}
             {SIDES.map((side) => (
                 <Stepper
                     key={side}
@@ -82,6 +94,7 @@ export default function SituationPage(): ReactElement {
                     />
                 );
             })}
+            {save}
         </>
     );
 }

@@ -6,7 +6,7 @@ interface ChoiceProps<Value> {
     title: string;
     options: readonly Value[];
     labelOf: (value: Value) => string;
-    value: Value;
+    value: Value | undefined;
     onChange: (value: Value) => void;
 }
 
@@ -14,7 +14,13 @@ export default function Choice<Value>({ title, options, labelOf, value, onChange
     return (
         <Wrap title={title}>
             {options.map((option) => (
-                <Chip key={String(option)} label={labelOf(option)} isOn={option === value} onPress={() => onChange(option)} />
+                <Chip
+                    key={String(option)}
+                    role="radio"
+                    label={labelOf(option)}
+                    isOn={option === value}
+                    onPress={() => onChange(option)}
+                />
             ))}
         </Wrap>
     );

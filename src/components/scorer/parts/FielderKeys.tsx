@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Tag } from '@/components/common';
 import { FIELD_POSITIONS, type FieldPosition } from '@/domain';
 import { t } from '@/locales';
 import { radius, useAppTheme } from '@/styles';
@@ -13,8 +14,10 @@ const ROWS: { positions: FieldPosition[]; inset: `${number}%` }[] = [
     { positions: ['P', 'C'], inset: '24%' },
 ];
 
+const numberOf = (position: FieldPosition): string => String(FIELD_POSITIONS.indexOf(position) + 1);
+
 interface FielderKeysProps {
-    chosen?: (FieldPosition | undefined)[];
+    chosen?: FieldPosition[];
     onPress: (position: FieldPosition) => void;
 }
 
@@ -28,7 +31,7 @@ export default function FielderKeys({ chosen = [], onPress }: FielderKeysProps):
                         <Key
                             key={position}
                             aria-label={t(`players.positionName.${position}`)}
-                            caption={String(FIELD_POSITIONS.indexOf(position) + 1)}
+                            caption={numberOf(position)}
                             label={t(`players.position.${position}`)}
                             tone={chosen.includes(position) ? 'main' : 'plain'}
                             onPress={() => onPress(position)}
@@ -36,11 +39,17 @@ export default function FielderKeys({ chosen = [], onPress }: FielderKeysProps):
                     ))}
                 </KeyRow>
             ))}
+            {chosen.length > 1 && (
+                <Tag numberOfLines={1} style={styles.relay}>
+                    {chosen.map(numberOf).join('-')}
+                </Tag>
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    field: { flexGrow: 3, justifyContent: 'space-evenly', gap: KEY_GAP, borderRadius: radius.row },
-    row: { flexGrow: 1, maxHeight: 64 },
+    field: { flexGrow: 3, justifyContent: 'space-evenly', gap: KEY_GAP, borderRadius: radius.row, paddingVertical: 2 },
+    relay: { position: 'absolute', left: KEY_GAP, bottom: KEY_GAP, maxWidth: '22%' },
+    row: { flexGrow: 1, maxHeight: 72 },
 });

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Label, Tappable } from '@/components/common';
-import { MIN_TARGET, radius, space, useAppTheme, type AppTheme, type Tint } from '@/styles';
+import { MIN_TARGET, radius, useAppTheme, type AppTheme, type Tint } from '@/styles';
 
 export type KeyTone = 'plain' | 'main' | 'quiet' | 'ball' | 'strike' | 'foul' | 'hit' | 'danger' | 'warning';
 
@@ -11,7 +11,7 @@ interface KeyProps extends Omit<ComponentProps<typeof Tappable>, 'children'> {
     caption?: string;
     tone?: KeyTone;
     size?: number;
-    /** Makes it a switch. */
+    /** Makes it a switch, unless it has another role. */
     isOn?: boolean;
 }
 
@@ -56,6 +56,5 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         borderRadius: radius.row,
         borderWidth: 1,
-        paddingHorizontal: space.xs / 2,
     },
 });

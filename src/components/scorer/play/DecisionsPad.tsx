@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { Label, LineScore, Panel } from '@/components/common';
+import { LineScore, Panel } from '@/components/common';
 import { otherSide, SIDES, type Decisions, type Side } from '@/domain';
 import { proposeDecisions, recordBefore } from '@/domain/scoring';
 import { say } from '@/locales/scorerText';
-import { Chip, Choice, Key, KeyRow, Wrap } from '../parts';
+import { Chip, Choice, Heading, Key, KeyRow, Wrap } from '../parts';
 import { nameIn } from '../wording';
 import { useBook } from './useBook';
 
@@ -43,9 +43,7 @@ export default function DecisionsPad(): ReactElement {
             </Panel>
             {state.status === 'final' && (winner || (holds && relievers.length > 0)) && (
                 <>
-                    <Label role="heading" size={16} weight="bold">
-                        {say('decisions.title')}
-                    </Label>
+                    <Heading>{say('decisions.title')}</Heading>
                     {winner && renderChoice('win', pitchersOf(winner))}
                     {winner && renderChoice('loss', pitchersOf(otherSide(winner)))}
                     {winner && holds && renderChoice('save', pitchersOf(winner).slice(1).slice(-1))}

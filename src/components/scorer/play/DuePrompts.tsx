@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { Label } from '@/components/common';
 import { battingSide, otherSide, type EventBody, type EventOf } from '@/domain';
 import { takingPosition, type OpenPosition } from '@/domain/scoring';
+import { t } from '@/locales';
 import { say } from '@/locales/scorerText';
-import { FielderKeys, Key, KeyGrid, KeyRow } from '../parts';
+import { FielderKeys, Heading, Key, KeyGrid, KeyRow } from '../parts';
 import { nameIn } from '../wording';
 import { useBook } from './useBook';
 import { usePages } from './usePages';
@@ -13,9 +14,7 @@ export function TieBreakPrompt({ placed }: { placed: EventBody<EventOf<'placed_r
     const openPage = usePages();
     return (
         <>
-            <Label role="heading" size={17} weight="bold" align="center">
-                {say('due.tieBreak')}
-            </Label>
+            <Heading>{say('due.tieBreak')}</Heading>
             {placed.map(({ base, playerId }) => (
                 <Label key={base} size={16} align="center">
                     {`${say(`base.${base}`)} · ${nameIn(state, playerId)}`}
@@ -29,6 +28,17 @@ export function TieBreakPrompt({ placed }: { placed: EventBody<EventOf<'placed_r
     );
 }
 
+export function ResumePrompt(): ReactElement {
+    const { state, enter } = useBook();
+    const openPage = usePages();
+    return (
+        <KeyGrid title={t(`plays.status.${state.status}`)} columns={1}>
+            <Key label={say('due.callOff')} onPress={() => openPage({ name: 'menu' })} />
+            <Key size={16} tone="main" label={say('due.resume')} onPress={() => enter([{ kind: 'status', status: 'live' }])} />
+        </KeyGrid>
+    );
+}
+
 export function PositionPrompt({ open, onLater }: { open: OpenPosition; onLater: () => void }): ReactElement {
     const { state, enter } = useBook();
     const openPage = usePages();
@@ -36,10 +46,11 @@ export function PositionPrompt({ open, onLater }: { open: OpenPosition; onLater:
     const side = otherSide(battingSide(state.half));
     return (
         <>
-            <Label role="heading" size={16} weight="bold" align="center">
-                {say('due.position', { player: nameIn(state, playerId) })}
-            </Label>
-            <FielderKeys chosen={[usual]} onPress={(position) => enter([takingPosition(side, playerId, position, slot)])} />
+            <Heading>{say('due.position', { player: nameIn(state, playerId) })}</Heading>
+            <FielderKeys
+                chosen={usual && [usual]}
+                onPress={(position) => enter([takingPosition(side, playerId, position, slot)])}
+            />
             <KeyRow>
                 <Key label={say('due.later')} onPress={onLater} />
                 <Key label={say('due.replace')} onPress={() => openPage({ name: 'changes', side, slot })} />

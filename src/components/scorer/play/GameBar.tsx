@@ -18,16 +18,22 @@ export default function GameBar(): ReactElement {
     const { top } = useSafeAreaInsets();
     const { sheet, record, state, target, aim } = useBook();
     const openPage = usePages();
+    const warning = { color: palette.warning.text, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
     return (
         <View style={[styles.bar, { paddingTop: top, backgroundColor: target ? palette.warning.fill : colors.surface }]}>
             {target ? (
                 <>
                     <IconButton icon="close" label={say('cancel')} color={palette.warning.text} onPress={() => aim(null)} />
-                    <Label weight="bold" color={palette.warning.text} numberOfLines={1} style={styles.middle}>
-                        {say(target.isInsertion ? 'edit.inserting' : 'edit.changing', {
-                            entry: bareEntryText(state, target.entry),
-                        })}
-                    </Label>
+                    <View style={styles.middle}>
+                        <Label weight="bold" {...warning}>
+                            {say(target.isInsertion ? 'edit.inserting' : 'edit.changing', {
+                                entry: bareEntryText(state, target.entry),
+                            })}
+                        </Label>
+                        <Label size={11} {...warning}>
+                            {say('edit.hint')}
+                        </Label>
+                    </View>
                 </>
             ) : (
                 <>

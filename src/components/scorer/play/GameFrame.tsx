@@ -33,7 +33,7 @@ export default function GameFrame({ sheet, children }: GameFrameProps): ReactEle
                     <Scoreboard scored={book.scored} />
                     <View style={[styles.board, { paddingBottom: bottom + space.sm }]}>
                         {isShutOut(sheet) ? (
-                            <PadBody>
+                            <PadBody isText>
                                 <SendingPage />
                             </PadBody>
                         ) : (

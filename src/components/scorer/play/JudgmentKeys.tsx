@@ -23,7 +23,8 @@ export default function JudgmentKeys({ play, entry, after, onChange, onAddError 
     const { state } = useBook();
     const told = entry?.told.at(-1);
     const runs = after.runs.filter(({ eventId }) => eventId === told?.id);
-    const pitchers = [...defense(state).pitching.keys()];
+    const inThisHalf = state.plateAppearances.filter(({ inning, half }) => inning === state.inning && half === state.half);
+    const pitchers = [...new Set([...inThisHalf, ...runs, defense(state)].map(({ pitcherId }) => pitcherId))];
     const { moves = [], errors = [] } = play;
     const judge = (move: RunnerMove): void => {
         const given = moves.find(({ from }) => from === move.from);

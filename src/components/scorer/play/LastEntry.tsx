@@ -30,6 +30,6 @@ export default function LastEntry(): ReactElement {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: KEY_GAP },
-    entry: { flex: 1 },
+    entry: { flex: 1, paddingHorizontal: KEY_GAP },
     key: { flexGrow: 0, width: 72 },
 });

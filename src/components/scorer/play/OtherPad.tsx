@@ -10,7 +10,7 @@ export default function OtherPad({ pad: { enterPitch, enterCall, go } }: { pad: 
     const { state, enter } = useBook();
     const openPage = usePages();
     const actions = {
-        situation: () => openPage({ name: 'situation' }),
+        situation: () => openPage({ name: 'count' }),
         droppedFoul: () => go({ name: 'check', lead: [], play: { kind: 'running', play: 'error', errors: [null] } }),
         clockBall: () => enterCall('ball', 'clock'),
         clockStrike: () => enterCall('strike', 'clock'),

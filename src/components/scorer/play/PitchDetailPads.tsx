@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Label } from '@/components/common';
 import { PITCH_TYPES } from '@/domain';
 import { t } from '@/locales';
 import { say } from '@/locales/scorerText';
@@ -36,18 +35,13 @@ export function SpeedPad({ pad: { describe } }: { pad: Pad }): ReactElement {
         <Key key={digit} size={20} label={digit} onPress={() => handleDigit(digit)} />
     );
     return (
-        <>
-            <Label size={28} weight="bold" align="center">
-                {t('pitches.speed', { speed: typed || '–' })}
-            </Label>
-            <KeyGrid columns={3}>
-                {[
-                    ...DIGITS.map(renderDigit),
-                    <Key key="clear" tone="quiet" label={say('pitch.noSpeed')} onPress={() => describe({ speedKmh: undefined })} />,
-                    renderDigit('0'),
-                    <Key key="back" tone="quiet" aria-label={say('undo')} label="←" onPress={() => setTyped(typed.slice(0, -1))} />,
-                ]}
-            </KeyGrid>
-        </>
+        <KeyGrid title={t('pitches.speed', { speed: typed || '–' })} columns={3}>
+            {[
+                ...DIGITS.map(renderDigit),
+                <Key key="clear" tone="quiet" label={say('pitch.noSpeed')} onPress={() => describe({ speedKmh: undefined })} />,
+                renderDigit('0'),
+                <Key key="back" tone="quiet" label={say('pitch.erase')} onPress={() => setTyped(typed.slice(0, -1))} />,
+            ]}
+        </KeyGrid>
     );
 }

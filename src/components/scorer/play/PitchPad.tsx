@@ -1,21 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '@/locales';
 import { say } from '@/locales/scorerText';
 import { Key, KEY_GAP, KeyRow } from '../parts';
 import { nameIn } from '../wording';
 import TapChart from './TapChart';
 import { useBook } from './useBook';
+import { useIsTall } from './useIsTall';
 import type { Pad } from './usePad';
 import { usualPitchTypes } from './usualPitchTypes';
-
-const TALL_PHONE = 700;
 
 /** Type, place and speed are optional, and come first. The result's tap saves. */
 export default function PitchPad({ pad }: { pad: Pad }): ReactElement {
     const { state } = useBook();
     const { details, describe, go, enterPitch } = pad;
-    const results = useWindowDimensions().height >= TALL_PHONE && styles.tall;
+    const results = useIsTall() && styles.tall;
     const usual = usualPitchTypes(state);
     const rare = details.pitchType && !usual.includes(details.pitchType) ? details.pitchType : null;
     return (
@@ -75,6 +74,6 @@ export default function PitchPad({ pad }: { pad: Pad }): ReactElement {
 
 const styles = StyleSheet.create({
     chartRow: { flexGrow: 1, flexDirection: 'row', gap: KEY_GAP },
-    side: { width: '28%', gap: KEY_GAP },
-    tall: { height: 76 },
+    side: { width: '25%', gap: KEY_GAP },
+    tall: { height: 88 },
 });

@@ -6,7 +6,7 @@ import { t } from '@/locales';
 import { space } from '@/styles';
 import { Key, KeyRow } from '../parts';
 import DecisionsPad from './DecisionsPad';
-import { PositionPrompt, TieBreakPrompt } from './DuePrompts';
+import { PositionPrompt, ResumePrompt, TieBreakPrompt } from './DuePrompts';
 import EditKeys from './EditKeys';
 import InPlayPad from './InPlayPad';
 import LastEntry from './LastEntry';
@@ -37,6 +37,7 @@ export default function PlayBoard(): ReactElement {
         if (step.name === 'inPlay') return <InPlayPad pad={pad} />;
         if (step.name === 'other') return <OtherPad pad={pad} />;
         if (step.name === 'runner') return <RunnerPad pad={pad} base={step.base} />;
+        if (!target && (state.status === 'suspended' || state.status === 'postponed')) return <ResumePrompt />;
         const open = openPositions(state).find(({ playerId }) => !putOff.includes(playerId));
         if (open && (!target || target.entry.events[0]?.kind === 'substitution')) {
             return <PositionPrompt open={open} onLater={() => setPutOff([...putOff, open.playerId])} />;
@@ -55,12 +56,12 @@ export default function PlayBoard(): ReactElement {
 
     return (
         <>
-            {!isOver && <MatchupKeys />}
+            {!isOver && step.name !== 'check' && <MatchupKeys />}
             {step.name === 'check' ? (
                 <RunnerCheck pad={pad} lead={step.lead} play={step.play} />
             ) : (
                 <>
-                    <PadBody>{renderKeys()}</PadBody>
+                    <PadBody isText={isOver}>{renderKeys()}</PadBody>
                     {renderBottom()}
                 </>
             )}

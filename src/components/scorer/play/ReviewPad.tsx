@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Label, Notice, Panel } from '@/components/common';
-import { bridge, shiftsBetween, writeEntry, type Entry, type Shift } from '@/domain/scoring';
+import { bridge, editsBetween, shiftsBetween, writeEntry, type Entry, type Shift } from '@/domain/scoring';
 import { say } from '@/locales/scorerText';
 import { space } from '@/styles';
 import { bareEntryText, entryText } from '../entryText';
-import { Key, KeyRow } from '../parts';
+import { Heading, Key, KeyRow } from '../parts';
 import { placeText, refusalText, standingText } from '../wording';
+import EndGamePrompt from './EndGamePrompt';
 import PadBody from './PadBody';
 import { useBook } from './useBook';
 
@@ -17,7 +18,8 @@ export default function ReviewPad(): ReactElement {
     const { record, saved, reading, amend, aim, settle } = useBook();
     const { refused, state } = reading;
     const shifts = shiftsBetween(saved, reading);
-    const bridged = bridge(record, saved, reading);
+    const rewritten = editsBetween(saved, reading);
+    const bridged = (refused || shifts.length > 0) && bridge(record, saved);
     const endsGame = !refused && state.status === 'final' && saved.state.status !== 'final';
     const reopensGame = !refused && state.status !== 'final' && saved.state.status === 'final';
     const score = { was: standingText(saved.state), now: standingText(state) };
@@ -25,22 +27,30 @@ export default function ReviewPad(): ReactElement {
 
     const refusedText = (entry: Entry): string => {
         const was = saved.entries.find(({ id }) => id === entry.id);
-        return was ? `${placeText(was.before)} · ${entryText(saved.state, was)}` : bareEntryText(state, entry);
+        return was ? `${placeText(was.before)}\n${entryText(saved.state, was)}` : bareEntryText(state, entry);
     };
     const renderShift = ({ was, now }: Shift): ReactElement => (
         <Panel key={was.id} style={styles.shift}>
-            <Label size={13} muted style={styles.old}>{`${placeText(was.before)} · ${entryText(saved.state, was)}`}</Label>
-            <Label size={13} weight="semibold">{`${placeText(now.before)} · ${entryText(state, now)}`}</Label>
+            <Label size={13} muted style={styles.old}>{`${placeText(was.before)}\n${entryText(saved.state, was)}`}</Label>
+            <Label size={13} weight="semibold">{`${placeText(now.before)}\n${entryText(state, now)}`}</Label>
         </Panel>
     );
 
+    if (endsGame && shifts.length === 0) {
+        return (
+            <PadBody isText>
+                {latest && <Heading>{entryText(state, latest)}</Heading>}
+                <EndGamePrompt score={score.now} onAnswer={settle} />
+            </PadBody>
+        );
+    }
     return (
         <>
-            <PadBody>
+            <PadBody isText>
                 <Label size={13} muted>
                     {say('review.unsent')}
                 </Label>
-                {endsGame && latest && <Label weight="semibold">{entryText(state, latest)}</Label>}
+                {rewritten.map(renderShift)}
                 {endsGame && <Notice>{say('review.endsGame', { score: score.now })}</Notice>}
                 {reopensGame && <Notice>{say('review.reopensGame')}</Notice>}
                 {!refused && !endsGame && score.was !== score.now && <Notice>{say('review.score', score)}</Notice>}
@@ -65,9 +75,9 @@ export default function ReviewPad(): ReactElement {
                         <Key label={say('review.bridge')} onPress={() => amend(bridged)} />
                     </KeyRow>
                 )}
-                {shifts.length > 0 && (
+                {(shifts.length > 0 || !refused) && (
                     <Label role="heading" weight="bold">
-                        {say('review.shifts', { count: shifts.length })}
+                        {shifts.length > 0 ? say('review.shifts', { count: shifts.length }) : say('review.noShifts')}
                     </Label>
                 )}
                 {shifts.slice(0, MOST_SHOWN).map(renderShift)}
@@ -86,6 +96,6 @@ export default function ReviewPad(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    shift: { padding: space.md, gap: 2 },
+    shift: { padding: space.md, gap: space.sm },
     old: { textDecorationLine: 'line-through' },
 });

@@ -7,11 +7,12 @@ import { t } from '@/locales';
 import { say } from '@/locales/scorerText';
 import { MIN_TARGET } from '@/styles';
 import { entryText } from '../entryText';
-import { FielderKeys, Key, KEY_GAP, KeyRow } from '../parts';
+import { FielderKeys, Heading, Key, KEY_GAP, KeyRow } from '../parts';
 import { nameIn, refusalText } from '../wording';
 import JudgmentKeys from './JudgmentKeys';
 import PadBody from './PadBody';
 import { useBook } from './useBook';
+import { useIsTall } from './useIsTall';
 import type { Pad } from './usePad';
 
 const ENDS = [1, 2, 3, 4, 'out'] as const;
@@ -25,14 +26,14 @@ interface RunnerCheckProps {
 /** A row for each man, set to his usual move, over the play as fans would read it. */
 export default function RunnerCheck({ pad: { go }, lead, play }: RunnerCheckProps): ReactElement {
     const { state, record, preview, enter } = useBook();
-    const [isAddingError, setIsAddingError] = useState(false);
+    const isTall = useIsTall();
+    const [isNamingError, setIsNamingError] = useState(play.errors?.at(-1) === null);
     const change = (next: PlayBody): void => go({ name: 'check', lead, play: next });
 
     const trial = readLog(preview([...lead, play]));
     const entry = trial.entries.findLast(({ events }) => events.some((event) => !record.events?.includes(event)));
-    const isNamingError = isAddingError || play.errors?.at(-1) === null;
     const handleError = (position: FieldPosition): void => {
-        setIsAddingError(false);
+        setIsNamingError(false);
         change({ ...play, errors: [...(play.errors ?? []).filter(Boolean), position].slice(0, 9) });
     };
 
@@ -45,7 +46,7 @@ export default function RunnerCheck({ pad: { go }, lead, play }: RunnerCheckProp
                 <Label size={13} weight="bold" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.name}>
                     {name}
                 </Label>
-                <KeyRow style={styles.ends}>
+                <KeyRow style={[styles.ends, isTall && styles.tall]}>
                     {ENDS.map((to) =>
                         to !== 'out' && to < from ? (
                             <View key={to} />
@@ -64,30 +65,35 @@ export default function RunnerCheck({ pad: { go }, lead, play }: RunnerCheckProp
         );
     };
 
+    if (isNamingError) {
+        return (
+            <>
+                <PadBody>
+                    <Heading>{say('check.whoseError')}</Heading>
+                    <FielderKeys onPress={handleError} />
+                </PadBody>
+                <KeyRow>
+                    <Key tone="quiet" label={t('common.back')} onPress={() => setIsNamingError(false)} />
+                </KeyRow>
+            </>
+        );
+    }
     return (
         <>
             <PadBody>
                 {occupiedBases(state).map(renderRunner)}
                 {play.kind === 'result' && renderRunner(0)}
                 {entry ? (
-                    <Label size={13} weight="medium" accessibilityLiveRegion="polite">
-                        {entryText(trial.state, entry)}
-                    </Label>
+                    <Notice tone="neutral">{entryText(trial.state, entry)}</Notice>
                 ) : (
                     trial.refused && <Notice tone="danger">{refusalText(trial.state, trial.refused.error)}</Notice>
-                )}
-                {isNamingError && (
-                    <>
-                        <Label weight="bold">{say('check.whoseError')}</Label>
-                        <FielderKeys onPress={handleError} />
-                    </>
                 )}
                 <JudgmentKeys
                     play={play}
                     entry={entry}
                     after={trial.state}
                     onChange={change}
-                    onAddError={() => setIsAddingError(!isAddingError)}
+                    onAddError={() => setIsNamingError(true)}
                 />
             </PadBody>
             <KeyRow>
@@ -100,6 +106,7 @@ export default function RunnerCheck({ pad: { go }, lead, play }: RunnerCheckProp
 
 const styles = StyleSheet.create({
     runner: { flexDirection: 'row', alignItems: 'center', gap: KEY_GAP },
-    name: { flex: 1 },
+    name: { flex: 1, paddingLeft: KEY_GAP },
+    tall: { height: 64 },
     ends: { width: '77%', minWidth: ENDS.length * (MIN_TARGET + KEY_GAP) - KEY_GAP },
 });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Label } from '@/components/common';
 import { RUNNING_PLAYS, type Base, type RunningPlay } from '@/domain';
 import { needsRunnerCheck, proposeRunning } from '@/domain/scoring';
 import { say } from '@/locales/scorerText';
@@ -21,25 +20,18 @@ export default function RunnerPad({ pad: { go }, base }: { pad: Pad; base: Base 
         else enter([play]);
     };
     return (
-        <>
-            <Label role="heading" size={16} weight="bold" align="center">
-                {`${say(`base.${base}`)} · ${nameIn(state, state.bases[base]?.playerId)}`}
-            </Label>
-            <KeyGrid columns={2}>
-                {[
-                    ...RUNNING_PLAYS.map((play) => (
-                        <Key key={play} label={say(`running.${play}`)} onPress={() => handlePlay(play)} />
-                    )),
-                    ...ROLES.map((role) => (
-                        <Key
-                            key={role}
-                            tone="quiet"
-                            label={say(`role.${role}`)}
-                            onPress={() => openPage({ name: 'substitute', role, base })}
-                        />
-                    )),
-                ]}
-            </KeyGrid>
-        </>
+        <KeyGrid title={`${say(`base.${base}`)} · ${nameIn(state, state.bases[base]?.playerId)}`} columns={2}>
+            {[
+                ...RUNNING_PLAYS.map((play) => <Key key={play} label={say(`running.${play}`)} onPress={() => handlePlay(play)} />),
+                ...ROLES.map((role) => (
+                    <Key
+                        key={role}
+                        tone="quiet"
+                        label={say(`role.${role}`)}
+                        onPress={() => openPage({ name: 'substitute', role, base })}
+                    />
+                )),
+            ]}
+        </KeyGrid>
     );
 }

@@ -79,9 +79,9 @@ export function useOpenBook(sheet: OutboxState): Book {
             setWork({ ...work, refusal: refusalText(now.state, refused.error) });
             return false;
         }
-        const endsGame = now.state.status === 'final' && saved.state.status !== 'final';
-        const changesResult = saved.state.status === 'final' && now.state.status !== 'final';
-        if (refused || endsGame || changesResult || shiftsBetween(saved, now).length > 0) setWork({ draft: next });
+        const movesFinal = (now.state.status === 'final') !== (saved.state.status === 'final');
+        const hasLaterPlays = entry && (work.target?.isInsertion || entry.id !== saved.entries.at(-1)?.id);
+        if (refused || work.draft || movesFinal || hasLaterPlays || shiftsBetween(saved, now).length > 0) setWork({ draft: next });
         else desk.write(next);
         return true;
     }

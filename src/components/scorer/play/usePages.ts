@@ -5,7 +5,7 @@ export type PinchRole = Exclude<EventOf<'substitution'>['role'], 'fielder'>;
 
 /** What the sheet over the pad shows. */
 export type Page =
-    | { name: 'log' | 'menu' | 'sending' | 'situation' | 'lineups' | 'names' | 'details' | 'note' }
+    | { name: 'log' | 'menu' | 'sending' | 'count' | 'situation' | 'lineups' | 'names' | 'details' | 'note' }
     | { name: 'changes'; side?: Side; slot?: number }
     | { name: 'substitute'; role: PinchRole; base?: Base };
 

@@ -1,13 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { Label, LineScore, Notice, Panel } from '@/components/common';
-import type { Report } from '@/domain';
+import { Label, LineScore, Panel } from '@/components/common';
+import { battingSide, type Report } from '@/domain';
 import { finalReportOf, halfAt, halvesOf, isLastHalf, reportOf, reportUndone } from '@/domain/scoring';
 import { names, t } from '@/locales';
 import { say } from '@/locales/scorerText';
 import { desk } from '@/state/scoring';
 import { Key, KeyGrid, KeyRow } from '../parts';
+import EndGamePrompt from '../play/EndGamePrompt';
 import PadBody from '../play/PadBody';
 import { useBook } from '../play/useBook';
+import { scoreText } from '../wording';
 
 const DIGITS = Array.from({ length: 10 }, (_, digit) => digit);
 const MOST_RUNS = 99;
@@ -37,15 +39,6 @@ export default function RunsBoard(): ReactElement {
 
     const renderNext = (): ReactElement => {
         if (earlier !== null) return <Key tone="main" label={say('runs.done')} onPress={() => setEarlier(null)} />;
-        if (isEnding) {
-            return (
-                <Key
-                    tone="main"
-                    label={say('review.endGame')}
-                    onPress={() => write(finalReportOf(header, halves, new Date().toISOString()))}
-                />
-            );
-        }
         return (
             <Key
                 tone="main"
@@ -57,8 +50,22 @@ export default function RunsBoard(): ReactElement {
     };
 
     const { inning, half } = halfAt(index);
-    const { awayScore: awayRuns, homeScore: homeRuns } = scored.game;
-    const score = say('log.score', { away: names.team(header.away), home: names.team(header.home), awayRuns, homeRuns });
+    const title = say('runs.heading', {
+        half: t(`common.inning.${half}`, { inning }),
+        team: names.team(header[battingSide(half)]),
+    });
+    if (isEnding) {
+        return (
+            <PadBody isText>
+                <EndGamePrompt
+                    score={scoreText(header, scored.game.awayScore, scored.game.homeScore)}
+                    onAnswer={(isOver) =>
+                        isOver ? write(finalReportOf(header, halves, new Date().toISOString())) : setIsEnding(false)
+                    }
+                />
+            </PadBody>
+        );
+    }
     return (
         <>
             <PadBody>
@@ -69,47 +76,36 @@ export default function RunsBoard(): ReactElement {
                         onPressHalf={(pressed, side) => setEarlier((pressed - 1) * 2 + Number(side === 'bottom'))}
                     />
                 </Panel>
-                {isEnding ? (
-                    <Notice>{say('review.endsGame', { score })}</Notice>
-                ) : (
-                    <Label size={13} muted>
+                {halves.length > 1 && (
+                    <Label size={13} muted align="center">
                         {say('runs.hint')}
                     </Label>
                 )}
                 {index >= 0 && (!isFinal || earlier !== null) && (
-                    <>
-                        <Label role="heading" size={17} weight="bold" align="center">
-                            {say('runs.heading', { half: t(`common.inning.${half}`, { inning }) })}
-                        </Label>
-                        <KeyGrid columns={5}>
-                            {[
-                                ...DIGITS.map((runs) => (
-                                    <Key
-                                        key={runs}
-                                        size={18}
-                                        label={String(runs)}
-                                        isOn={halves[index] === runs}
-                                        onPress={() => setRuns(runs)}
-                                    />
-                                )),
+                    <KeyGrid title={title} columns={5}>
+                        {[
+                            ...DIGITS.map((runs) => (
                                 <Key
-                                    key="one"
+                                    key={runs}
                                     size={18}
-                                    tone="hit"
-                                    label={say('runs.addOne')}
-                                    onPress={() => setRuns((halves[index] ?? 0) + 1)}
-                                />,
-                            ]}
-                        </KeyGrid>
-                    </>
+                                    label={String(runs)}
+                                    isOn={halves[index] === runs}
+                                    onPress={() => setRuns(runs)}
+                                />
+                            )),
+                            <Key
+                                key="one"
+                                size={18}
+                                tone="hit"
+                                label={say('runs.addOne')}
+                                onPress={() => setRuns((halves[index] ?? 0) + 1)}
+                            />,
+                        ]}
+                    </KeyGrid>
                 )}
             </PadBody>
             <KeyRow>
-                <Key
-                    tone="quiet"
-                    label={say(isEnding ? 'cancel' : 'undo')}
-                    onPress={isEnding ? () => setIsEnding(false) : handleUndo}
-                />
+                <Key tone="quiet" label={say('undo')} onPress={handleUndo} />
                 {renderNext()}
             </KeyRow>
         </>
