@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     mirrored: { flexDirection: 'row-reverse' },
     runs: { minWidth: FACING.score - FACING.gap, textAlign: 'center' },
     middle: { minWidth: FACING.middle, alignItems: 'center', gap: 1 },
-    withoutRuns: { width: FACING.middle + 2 * FACING.score },
+    withoutRuns: { width: FACING.middle + 2 * FACING.score, paddingHorizontal: FACING.gap },
 });

@@ -34,9 +34,9 @@ export default {
         stage: { first: 'CS first stage', final: 'CS final', japan: 'Japan Series' },
         won: { first: 'Into the CS final', final: 'Into the Japan Series', japan: 'Champions of Japan' },
         lost: { first: 'Out in the first stage', final: 'Out in the CS final', japan: 'Runners-up' },
-        headStart: 'With the {{wins}}-win advantage',
+        headStart: 'Includes the {{wins}}-win advantage',
         oneToWin: 'One win away',
         mustWin: 'Facing elimination',
-        decider: 'Winner takes the series',
+        decider: 'Next win takes it',
     },
 };

@@ -38,7 +38,7 @@ export default {
         lost: { first: 'CSファースト敗退', final: 'CSファイナル敗退', japan: '日本シリーズ敗退' },
         headStart: 'アドバンテージ{{wins}}勝を含む',
         oneToWin: '王手',
-        mustWin: '負ければ敗退',
+        mustWin: 'あと1敗で敗退',
         decider: 'ともに王手',
     },
 } satisfies typeof en;

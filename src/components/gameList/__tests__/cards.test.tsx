@@ -82,9 +82,9 @@ describe('the pinned card', () => {
     it.each([
         [
             { stage: 'final', wins: 3, losses: 0, headStart: 1, winsNeeded: 1, opponentWinsNeeded: 4 },
-            /CS final 3–0.*One win away · With the 1-win/,
+            /CS final 3–0.*One win away · Includes the 1-win/,
         ],
-        [{ stage: 'japan', wins: 3, losses: 3, winsNeeded: 1, opponentWinsNeeded: 1 }, /Japan Series 3–3.*Winner takes the series/],
+        [{ stage: 'japan', wins: 3, losses: 3, winsNeeded: 1, opponentWinsNeeded: 1 }, /Japan Series 3–3.*Next win takes it/],
         [{ stage: 'japan', wins: 4, losses: 3, winsNeeded: 0, opponentWinsNeeded: 1 }, /Champions of Japan.*Japan Series 4–3/],
     ] as const)('tells how a series stands: %j', (series, text) => {
         const postseason: PostseasonSeries = { opponentId: 'npb-11', ties: 0, headStart: 0, ...series };
