@@ -1,9 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import { CLUBS } from '@/domain';
+import { chunksOf, CLUBS } from '@/domain';
 import { scorebook, type Scorebook } from '@/domain/testing';
 import { seasonRecords } from '@/domain/testing/seasons';
-import { chunksOf } from '../server/db';
 import { type TestServer } from '../server/testing';
 import { test } from './fixtures';
 

@@ -1,3 +1,4 @@
+import { chunksOf } from '@/domain';
 import { FEED_LIMITS } from '@/domain/schemas';
 import type { BatchReceipt, GameUpdate, RosterEntry } from '@/domain/schemas';
 import { PassingFault } from './retry';
@@ -93,9 +94,7 @@ export function createFeedClient({ url, key, writer, takeOver }: ClientOptions):
             return receipt;
         },
         async sendRoster(entries) {
-            for (let start = 0; start < entries.length; start += FEED_LIMITS.rosterEntriesPerBatch) {
-                await post('/feed/players', { players: entries.slice(start, start + FEED_LIMITS.rosterEntriesPerBatch) });
-            }
+            for (const players of chunksOf(entries, FEED_LIMITS.rosterEntriesPerBatch)) await post('/feed/players', { players });
         },
     };
 }

@@ -1,6 +1,7 @@
 import type { RequestListener } from 'node:http';
 import express from 'express';
 import type { Logger } from 'pino';
+import { MINUTE_MS } from '@/domain';
 import type { Limits } from './config/limits';
 import type { Clock, Feature, ServerContext, Topic } from './context';
 import { loadIdentity } from './db/identity';
@@ -13,7 +14,6 @@ import { feedRoutes } from './feed/feed.routes';
 import { FeedService } from './feed/feed.service';
 import { admitFeeds } from './feed/feedKey.middleware';
 import { rebuildIfOutdated, type RebuildProgress } from './feed/rebuild';
-import { gameDocuments } from './games/games.routes';
 import { GamesService } from './games/games.service';
 import { GameStore } from './games/gameStore';
 import { notFound } from './http';
@@ -93,8 +93,8 @@ export async function createApp(options: AppOptions): Promise<App> {
     api.use((_request, _response, next) => next(notFound('such address'))).use(answerErrors(logger));
 
     const cache = new DocumentCache(clock);
-    const findDocument = documentFinder([gameDocuments(context, games), ...features.flatMap(({ documents }) => documents ?? [])]);
-    const documents = serveDocuments(findDocument, cache, API_HEADERS, logger);
+    const findDocument = documentFinder(features.flatMap(({ documents }) => documents ?? []));
+    const documents = serveDocuments(findDocument, cache, logger);
     const hub = new Hub({ context, cache, findDocument });
     const refresh = (topics: ReadonlySet<Topic>): void => {
         cache.invalidate(topics);
@@ -112,7 +112,7 @@ export async function createApp(options: AppOptions): Promise<App> {
             await everyMinute?.().catch((err: unknown) => logger.warn({ err }, 'a timed task failed'));
     }
     await doChores();
-    const chores = setInterval(() => void doChores(), 60_000).unref();
+    const chores = setInterval(() => void doChores(), MINUTE_MS).unref();
 
     return {
         handleRequest: (request, response) => documents(request, response, () => api(request, response)),

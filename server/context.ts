@@ -2,9 +2,10 @@ import type { KeyObject } from 'node:crypto';
 import type { ParsedUrlQuery } from 'node:querystring';
 import type { Router } from 'express';
 import type { Logger } from 'pino';
-import type { Decisions, Delay, Game, GameEvent, GameRecord, HeadedRecord, Player, Revisioned, ScoredGame, Team } from '@/domain';
+import type { Decisions, Game, GameEvent, GameRecord, HeadedRecord, Player, Revisioned, ScoredGame, Team } from '@/domain';
 import type { Limits } from './config/limits';
 import type { Db, TableName, TimeColumn } from './db';
+import type { GamesService } from './games/games.service';
 
 /** Gives the time in epoch milliseconds. */
 export type Clock = () => number;
@@ -32,14 +33,6 @@ export interface Timed<Value> {
     expiresAt: number;
 }
 
-/** Cached reads of stored games. Not for use inside a transaction. */
-export interface GameReader {
-    /** Throws a 404 for a game that is unknown or has no header. */
-    state(id: string, delay: Delay): Promise<Timed<ScoredRevision>>;
-    /** In the order asked for, without the games that are unknown or have no header. */
-    listings(ids: string[], delay: Delay): Promise<Timed<Listing[]>>;
-}
-
 export interface ServerContext {
     db: Db;
     clock: Clock;
@@ -48,7 +41,7 @@ export interface ServerContext {
     epoch: string;
     secret: KeyObject;
     isDemo: boolean;
-    games: GameReader;
+    games: GamesService;
     /** Throws unless the database is there and sound. */
     checkStorage(): Promise<void>;
     /** A transaction outside the feed's batches. Once it commits, every server looks for what has changed. */
@@ -72,8 +65,6 @@ export interface ChangedBatch {
     db: Db;
     /** A removed game comes with nothing but its header. */
     changes: GameChange[];
-    /** The batch's number, which only rises. */
-    sequence: number;
     now: number;
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { groupBy, isCalledOff, japanMidnight, SIDES } from '@/domain';
+import { groupBy, isCalledOff, japanMidnight, SIDES, uniqueById } from '@/domain';
 import type { BySide, GameUpdate, Header, Player, Report, Side } from '@/domain';
 import { gameUpdateSchema } from '@/domain/schemas';
 import { parseJson } from '../source';
@@ -96,7 +96,7 @@ function playersOf({ teams, decisions }: ListedGame, { score }: Report): Player[
         { ...won, man: decisions?.save },
         { ...lost, man: decisions?.loser },
     ];
-    return [...new Map(named.flatMap(({ man, team }) => (man ? [[man.id, playerOf(man, team)]] : []))).values()];
+    return uniqueById(named.flatMap(({ man, team }) => (man ? playerOf(man, team) : [])));
 }
 
 /** The lines are as of the day when the file was made, so they are the ones before a game only until it begins. */

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import { alertIdPrefixOf, topicOf, type Alert } from '@/domain';
-import { rowChunks, selectIn, type Db } from '../db';
+import { alertIdPrefixOf, DAY_MS, topicOf, type Alert } from '@/domain';
+import { selectIn, type Db } from '../db';
+import { insertRows } from '../db/chunks';
 
 /** Far longer than an alert is shown, since its row is what keeps it from being told twice. */
-const KEPT_MS = 7 * 24 * 3_600_000;
+const KEPT_MS = 7 * DAY_MS;
 
 /** Leaves out those that are already there, and drops the old. Needs a transaction. */
 export async function storeAlerts(db: Db, alerts: Alert[], now: number): Promise<void> {
@@ -26,13 +27,7 @@ export async function storeAlerts(db: Db, alerts: Alert[], now: number): Promise
         // The position keeps it apart from an earlier alert that was forgotten.
         alert: JSON.stringify({ ...alert, id: `${first + index}:${alert.id}` }),
     }));
-    for (const chunk of rowChunks(rows)) {
-        await db
-            .insertInto('alerts')
-            .values(chunk)
-            .onConflict((conflict) => conflict.column('id').doNothing())
-            .execute();
-    }
+    await insertRows(db, 'alerts', rows, (conflict) => conflict.column('id').doNothing());
     await db
         .deleteFrom('alerts')
         .where('created_at', '<', now - KEPT_MS)

@@ -1,5 +1,5 @@
 import type { Feature, GameChange } from '../context';
-import { rowChunks } from '../db';
+import { insertRows } from '../db';
 import { keyOf, scoredOf, type GameStore, type StoredGame } from '../games/gameStore';
 import type { Batch } from './batches';
 import { storeDecisions, tellFeatures } from './landing';
@@ -21,13 +21,7 @@ export async function addToBacklog({ db }: Batch, revisions: Revision[]): Promis
         game_id: record.id,
         previous_game: JSON.stringify(previousGame),
     }));
-    for (const rows of rowChunks(entries)) {
-        await db
-            .insertInto('feed_backlog')
-            .values(rows)
-            .onConflict((conflict) => conflict.doNothing())
-            .execute();
-    }
+    await insertRows(db, 'feed_backlog', entries, (conflict) => conflict.doNothing());
 }
 
 /** Passes on the earliest few games, as they stand now, and says whether there were any. `atHand` saves folding them again. */

@@ -1,8 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import isEqual from 'fast-deep-equal';
-import { scoreStoredGame, type GameReceipt, type GameUpdate, type RosterEntry } from '@/domain';
+import { chunksOf, scoreStoredGame, type GameReceipt, type GameUpdate, type RosterEntry } from '@/domain';
 import type { Feature, GameChange, ServerContext } from '../context';
-import { chunksOf } from '../db';
 import { scoredOf, type GameStore, type StoredGame } from '../games/gameStore';
 import { gamesTouchedBy, rosterVersion, storeRoster } from '../games/roster.service';
 import { notFound } from '../http';

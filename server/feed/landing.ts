@@ -7,11 +7,10 @@ import { storeRevisions } from './revisionRows';
 import { scoreDrafts, type Revision } from './revisions';
 
 /** Lets the features act on games that are already written, and gives the decisions that they hand back. */
-export async function tellFeatures(features: Feature[], batch: Batch, changes: GameChange[]): Promise<DerivedDecisions[]> {
-    const { db, sequence, now } = batch;
+export async function tellFeatures(features: Feature[], { db, now }: Batch, changes: GameChange[]): Promise<DerivedDecisions[]> {
     const derived: DerivedDecisions[] = [];
     if (changes.length === 0) return derived;
-    for (const feature of features) derived.push(...((await feature.onGamesChanged?.({ db, changes, sequence, now })) ?? []));
+    for (const feature of features) derived.push(...((await feature.onGamesChanged?.({ db, changes, now })) ?? []));
     return derived;
 }
 

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import type { GameReceipt, GameUpdate } from '@/domain';
+import { chunksOf, type GameReceipt, type GameUpdate } from '@/domain';
 import type { ServerContext } from '../context';
-import { chunksOf, type Db } from '../db';
+import { type Db } from '../db';
 import type { GameStore } from '../games/gameStore';
 import { ApiError } from '../http';
 import { applyUpdate, openDrafts, type Draft, type Outcome } from './drafts';

@@ -1,8 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import isEqual from 'fast-deep-equal';
-import { DERIVED_VERSION, type Decisions } from '@/domain';
+import { chunksOf, DERIVED_VERSION, type Decisions } from '@/domain';
 import type { Feature, GameChange, ServerContext } from '../context';
-import { chunksOf } from '../db';
 import { newerRelease } from '../db/migrations';
 import { GameStore, scoredOf } from '../games/gameStore';
 import { derivesTables } from './backlog';

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { Game, GameRecord, ScoredGame } from '@/domain';
 import { competitionOf } from '@/domain/history';
-import { insertRows, rowChunks, type Db, type Tables } from '../db';
+import { insertRows, type Db, type Tables } from '../db';
 import { listingOf } from '../games/gameStore';
 import { listedDaysOf } from '../games/listedDays';
 import { playerIdsOf } from '../games/roster.service';
@@ -61,34 +61,14 @@ export async function storeGameRows(
     db: Db,
     { games, days, players }: { games: GameRow[]; days: Tables['game_days'][]; players: Tables['game_players'][] }
 ): Promise<void> {
-    for (const rows of rowChunks(games)) {
-        const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== 'id') as (keyof GameRow)[];
-        await db
-            .insertInto('games')
-            .values(rows)
-            .onConflict((conflict) =>
-                conflict
-                    .column('id')
-                    .doUpdateSet(({ ref }) => Object.fromEntries(columns.map((name) => [name, ref(`excluded.${name}`)])))
-            )
-            .execute();
-    }
-    for (const rows of rowChunks(days)) {
-        await db
-            .insertInto('game_days')
-            .values(rows)
-            .onConflict((conflict) =>
-                conflict.columns(['date', 'game_id']).doUpdateSet({ is_overnight: 0 }).where('excluded.is_overnight', '=', 0)
-            )
-            .execute();
-    }
-    for (const rows of rowChunks(players)) {
-        await db
-            .insertInto('game_players')
-            .values(rows)
-            .onConflict((conflict) => conflict.doNothing())
-            .execute();
-    }
+    const columns = Object.keys(games[0] ?? {}).filter((column) => column !== 'id') as (keyof GameRow)[];
+    await insertRows(db, 'games', games, (conflict) =>
+        conflict.column('id').doUpdateSet(({ ref }) => Object.fromEntries(columns.map((name) => [name, ref(`excluded.${name}`)])))
+    );
+    await insertRows(db, 'game_days', days, (conflict) =>
+        conflict.columns(['date', 'game_id']).doUpdateSet({ is_overnight: 0 }).where('excluded.is_overnight', '=', 0)
+    );
+    await insertRows(db, 'game_players', players, (conflict) => conflict.doNothing());
 }
 
 /** Writes each revision, with the change that took its game there. */

@@ -1,10 +1,9 @@
-import { isUpcoming, type GameRecord, type GameStatus, type GameUpdate } from '@/domain';
+import { HOUR_MS, isUpcoming, MINUTE_MS, type GameRecord, type GameStatus, type GameUpdate } from '@/domain';
 import type { Tables } from '../db';
 import { ApiError } from '../http';
 
-const MINUTE_MS = 60_000;
 // Long enough for a rain delay, or for a scorer with no signal all game.
-const HELD_MS = 6 * 60 * MINUTE_MS;
+const HELD_MS = 6 * HOUR_MS;
 // Long enough that a second feed, running behind, cannot take back the final.
 const HELD_AFTER_END_MS = 30 * MINUTE_MS;
 const ENDS: (GameStatus | null)[] = ['final', 'cancelled', 'postponed'];

@@ -2,6 +2,7 @@ import { hash, randomUUID } from 'node:crypto';
 import { Router } from 'express';
 import { feedbackSchema } from '@/domain/schemas';
 import type { Feature, ServerContext } from '../context';
+import { insertRows } from '../db/chunks';
 import { parseInput } from '../http';
 import { readJson } from '../http/body.middleware';
 import { limitPerMinute } from '../http/rateLimit.middleware';
@@ -12,11 +13,8 @@ export function feedbackFeature({ db, clock, limits }: ServerContext): Feature {
     const router = Router().post('/feedback', ...guards, async (request, response) => {
         const { id = randomUUID(), ...fields } = parseInput(feedbackSchema, request.body);
         const message = JSON.stringify({ id, ...fields });
-        await db
-            .insertInto('feedback')
-            .values({ digest: hash('sha256', message), sent_at: clock(), message })
-            .onConflict((conflict) => conflict.doNothing())
-            .execute();
+        const row = { digest: hash('sha256', message), sent_at: clock(), message };
+        await insertRows(db, 'feedback', [row], (conflict) => conflict.doNothing());
         response.status(201).json({ id });
     });
     return { router };

@@ -1,31 +1,19 @@
-import { japanMidnight, type DayDocument, type Delay, type Game } from '@/domain';
+import { japanMidnight, listedStartOf, uniqueById, type DayDocument, type Delay, type Game } from '@/domain';
 import type { ServerContext, Timed } from '../context';
-import { HEAD_COLUMNS, type GamesService } from './games.service';
+import { HEAD_COLUMNS } from './games.service';
 import { listedDaysOf } from './listedDays';
 
-// With no fixed start, a game comes after those that have one.
-const startOf = ({ startTime }: Game): number => (startTime ? Date.parse(startTime) : Number.MAX_SAFE_INTEGER);
-
 const byStart = (a: Game, b: Game): number =>
-    startOf(a) - startOf(b) || (a.gameNumber ?? 0) - (b.gameNumber ?? 0) || (a.id < b.id ? -1 : 1);
-
-const onceEach = <Item extends { id: string }>(items: Item[]): Item[] => [
-    ...new Map(items.map((item) => [item.id, item])).values(),
-];
+    listedStartOf(a) - listedStartOf(b) || (a.gameNumber ?? 0) - (b.gameNumber ?? 0) || (a.id < b.id ? -1 : 1);
 
 /**
- * A day's revision is the sum of the revisions of every game that it has ever held, plus one for each. That rises with each change at any delay,
- * and is the same on every server, with no counter to keep.
+ * A day's revision is the sum of the revisions of every game that it has ever held, plus one for each. So it rises with each
+ * change at any delay, and is the same on every server.
  */
-export async function readDay(
-    context: ServerContext,
-    games: GamesService,
-    date: string,
-    delay: Delay
-): Promise<Timed<DayDocument>> {
+export async function readDay({ db, clock, epoch, games }: ServerContext, date: string, delay: Delay): Promise<Timed<DayDocument>> {
     const midnight = japanMidnight(date);
-    const hasBegun = context.clock() >= midnight;
-    const heads = await context.db
+    const hasBegun = clock() >= midnight;
+    const heads = await db
         .selectFrom('game_days')
         .innerJoin('games', 'games.id', 'game_days.game_id')
         .select(HEAD_COLUMNS)
@@ -39,12 +27,12 @@ export async function readDay(
 
     return {
         value: {
-            epoch: context.epoch,
+            epoch,
             revision: visible.value.reduce((sum, { revision }) => sum + revision + 1, 0),
             date,
             games: listings.map(({ game }) => game),
-            teams: onceEach(listings.flatMap(({ teams }) => teams)),
-            players: onceEach(listings.flatMap(({ players }) => players)),
+            teams: uniqueById(listings.flatMap(({ teams }) => teams)),
+            players: uniqueById(listings.flatMap(({ players }) => players)),
         },
         expiresAt: Math.min(visible.expiresAt, hasBegun ? Infinity : midnight),
     };

@@ -1,9 +1,9 @@
 import { LRUCache } from 'lru-cache';
-import { hasHeader, mergeUpdate, playersNamedBy, scoreStoredGame, withRoster } from '@/domain';
+import { groupBy, hasHeader, mergeUpdate, playersNamedBy, scoreStoredGame, withRoster } from '@/domain';
 import type { Decisions, GameRecord, GameUpdate, HeadedRecord, ScoredGame } from '@/domain';
 import type { Listing } from '../context';
 import { selectIn, type Db, type Tables } from '../db';
-import { playerIdsOf, RosterHistory } from './roster.service';
+import { entriesFor, playerIdsOf, rosterRowsOf } from './roster.service';
 
 // Counted in events and players, which take under a kilobyte each once scored.
 const CACHE_SIZE = 50_000;
@@ -43,11 +43,11 @@ export function listingOf({ game, teams, players }: ScoredGame): Listing {
 
 export async function withRosters(db: Db, games: Folded[]): Promise<StoredGame[]> {
     const playerIds = games.flatMap(({ fed }) => (fed.header ? playerIdsOf(fed) : []));
-    const roster = await RosterHistory.load(db, playerIds);
+    const roster = await rosterRowsOf(db, playerIds);
     return games.map((game) => {
         const { fed, sequence, derivedDecisions } = game;
         if (!hasHeader(fed)) return { ...game, record: null };
-        return { ...game, record: withDerivedDecisions(withRoster(fed, roster.entriesFor(fed, sequence)), derivedDecisions) };
+        return { ...game, record: withDerivedDecisions(withRoster(fed, entriesFor(roster, fed, sequence)), derivedDecisions) };
     });
 }
 
@@ -123,9 +123,9 @@ export class GameStore {
 }
 
 async function fold(db: Db, spans: { from: Folded; to: number }[]): Promise<Folded[]> {
-    const rowsByGame = new Map(spans.map(({ from }): [string, Tables['game_changes'][]] => [from.id, []]));
+    const gameIds = spans.map(({ from }) => from.id);
     const after = Math.min(...spans.map(({ from }) => from.revision));
-    const rows = await selectIn([...rowsByGame.keys()], (ids) =>
+    const rows = await selectIn(gameIds, (ids) =>
         db
             .selectFrom('game_changes')
             .selectAll()
@@ -135,7 +135,7 @@ async function fold(db: Db, spans: { from: Folded; to: number }[]): Promise<Fold
             .orderBy('revision')
             .execute()
     );
-    for (const row of rows) rowsByGame.get(row.game_id)?.push(row);
+    const rowsByGame = groupBy(rows, ({ game_id }) => game_id);
     return spans.map(({ from, to }) =>
         advance(from, rowsByGame.get(from.id)?.filter(({ revision }) => revision > from.revision && revision <= to) ?? [])
     );

@@ -1,36 +1,31 @@
 import { z } from 'zod';
-import { japanDate, type Delay, type Revisioned } from '@/domain';
+import { japanDate, type Delay } from '@/domain';
 import { dateSchema, idSchema } from '@/domain/schemas';
-import type { DocumentRoute, DocumentSource, ScoredRevision, ServerContext } from '../context';
+import type { DocumentRoute, DocumentSource, ServerContext } from '../context';
 import { delaySchema, notFound, parseInput } from '../http';
 import { readDay } from './days.service';
-import type { GamesService } from './games.service';
 
 const GAMES_PATH = /^\/games(?:\/([^/]+)(\/record)?)?\/?$/;
 
 const querySchema = z.object({ date: dateSchema.optional(), delay: delaySchema });
 
 /** `/games?date=`, `/games/{id}` and `/games/{id}/record`. */
-export function gameDocuments(context: ServerContext, games: GamesService): DocumentRoute {
-    const { epoch, clock } = context;
+export function gameDocuments(context: ServerContext): DocumentRoute {
+    const { epoch, clock, games } = context;
 
     function daySource(date: string, delay: Delay): DocumentSource {
-        return { key: `day ${date} ${delay}`, topic: `day:${date}`, read: () => readDay(context, games, date, delay) };
+        return { key: `day ${date} ${delay}`, topic: `day:${date}`, read: () => readDay(context, date, delay) };
     }
 
     function gameSource(id: string, delay: Delay, isRecord: boolean): DocumentSource {
-        const documentOf = ({ revision, record, scored }: ScoredRevision): Revisioned => ({
-            epoch,
-            revision,
-            ...(isRecord ? { record } : scored),
-        });
         return {
             key: `${isRecord ? 'record' : 'game'} ${id} ${delay}`,
             topic: `game:${id}`,
             async read() {
                 if (!idSchema.safeParse(id).success) throw notFound('game with such an id');
                 const { value, expiresAt } = await games.state(id, delay);
-                return { value: documentOf(value), expiresAt };
+                const content = isRecord ? { record: value.record } : value.scored;
+                return { value: { epoch, revision: value.revision, ...content }, expiresAt };
             },
         };
     }

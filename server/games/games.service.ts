@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { DELAYS, scoreGame, type Delay, type HeadedRecord } from '@/domain';
-import type { Clock, GameReader, ScoredRevision, Listing, Timed } from '../context';
+import type { Clock, ScoredRevision, Listing, Timed } from '../context';
 import { selectIn, type Db, type Tables } from '../db';
 import { notFound } from '../http';
 import { keyOf, listingOf, scoredOf, type GameRevision, type GameStore } from './gameStore';
@@ -23,8 +23,8 @@ function withHeaderAlone({ id, header }: HeadedRecord, revision: number): Scored
     return { revision, record, scored: scoreGame(record) };
 }
 
-/** Reads games as they stand, or as they stood some seconds ago. */
-export class GamesService implements GameReader {
+/** Reads games as they stand, or as they stood some seconds ago. Not for use inside a transaction. */
+export class GamesService {
     private readonly cachedListings = new LRUCache<string, Listing>({ max: CACHED_LISTINGS });
 
     constructor(
@@ -33,6 +33,7 @@ export class GamesService implements GameReader {
         private readonly gameStore: GameStore
     ) {}
 
+    /** Throws a 404 for a game that is unknown or has no header. */
     async state(id: string, delay: Delay): Promise<Timed<ScoredRevision>> {
         const { value, expiresAt } = await this.visibleRevisions(await this.headsOf([id]), delay);
         const [state] = await this.statesAt(value);
@@ -40,6 +41,7 @@ export class GamesService implements GameReader {
         return { value: state, expiresAt };
     }
 
+    /** In the order asked for, without the games that are unknown or have no header. */
     async listings(ids: string[], delay: Delay): Promise<Timed<Listing[]>> {
         const { value, expiresAt } = await this.visibleRevisions(await this.headsOf(ids), delay);
         const byId = await this.listingsAt(value);

@@ -1,57 +1,42 @@
 import isEqual from 'fast-deep-equal';
-import type { GameRecord, RosterEntry } from '@/domain';
-import { insertRows, selectIn, type Db } from '../db';
+import { groupBy, type GameRecord, type HeadedRecord, type RosterEntry } from '@/domain';
+import { insertRows, selectIn, type Db, type Tables } from '../db';
 
 const EVERY_SEASON = 0;
 
-interface Edition {
-    sequence: number;
-    entry: RosterEntry;
-}
+/** Every row that the roster has ever had for some players, oldest first, by player. */
+type RosterRows = Map<string, Tables['roster'][]>;
 
 export const playerIdsOf = ({ players = [], box }: GameRecord): string[] => [
     ...new Set([...players, ...(box?.players ?? [])].map(({ id }) => id)),
 ];
 
-/** Every edition of the roster entries of some players. */
-export class RosterHistory {
-    private readonly editionsByPlayer = new Map<string, Edition[]>();
-
-    static async load(db: Db, playerIds: string[]): Promise<RosterHistory> {
-        const history = new RosterHistory();
-        const rows = await selectIn([...new Set(playerIds)], (ids) =>
-            db.selectFrom('roster').selectAll().where('player_id', 'in', ids).orderBy('sequence').execute()
-        );
-        for (const { player_id: id, sequence, entry } of rows) {
-            history.editionsByPlayer.set(id, [...(history.editionsByPlayer.get(id) ?? []), { sequence, entry: JSON.parse(entry) }]);
-        }
-        return history;
-    }
-
-    /** His entry for a season, or the one for every season, as it stood once that batch had landed. */
-    entryOf(playerId: string, season: number | undefined, sequence: number): RosterEntry | undefined {
-        const editions = this.editionsByPlayer.get(playerId);
-        return editions?.findLast((edition) => edition.entry.season === season && edition.sequence <= sequence)?.entry;
-    }
-
-    entriesFor(record: GameRecord, sequence: number): RosterEntry[] {
-        const ids = playerIdsOf(record);
-        return [record.header?.season, undefined].flatMap((season) =>
-            ids.flatMap((id) => this.entryOf(id, season, sequence) ?? [])
-        );
-    }
+export async function rosterRowsOf(db: Db, playerIds: string[]): Promise<RosterRows> {
+    const rows = await selectIn([...new Set(playerIds)], (ids) =>
+        db.selectFrom('roster').selectAll().where('player_id', 'in', ids).orderBy('sequence').execute()
+    );
+    return groupBy(rows, ({ player_id }) => player_id);
 }
+
+/** His entry for a season, or the one for every season, as it stood once that batch had landed. */
+function entryOf(roster: RosterRows, playerId: string, sequence: number, season = EVERY_SEASON): RosterEntry | undefined {
+    const row = roster.get(playerId)?.findLast((each) => each.season === season && each.sequence <= sequence);
+    return row && JSON.parse(row.entry);
+}
+
+export const entriesFor = (roster: RosterRows, record: HeadedRecord, sequence: number): RosterEntry[] =>
+    playerIdsOf(record).flatMap((id) =>
+        [record.header.season, EVERY_SEASON].flatMap((season) => entryOf(roster, id, sequence, season) ?? [])
+    );
 
 /** Adds each entry's fields to what is known of that player and season, and gives the entries that were news. */
 export async function storeRoster(db: Db, entries: RosterEntry[], sequence: number): Promise<RosterEntry[]> {
-    const history = await RosterHistory.load(
-        db,
-        entries.map(({ id }) => id)
-    );
+    const playerIds = entries.map(({ id }) => id);
+    const roster = await rosterRowsOf(db, playerIds);
     const changed = new Map<string, RosterEntry>();
     for (const entry of entries) {
         const key = `${entry.id} ${entry.season}`;
-        const known = changed.get(key) ?? history.entryOf(entry.id, entry.season, sequence);
+        const known = changed.get(key) ?? entryOf(roster, entry.id, sequence, entry.season);
         // A null means that this source does not know the field, and must not erase a value from another.
         const merged = {
             ...known,

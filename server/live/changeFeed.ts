@@ -2,8 +2,6 @@ import type { Logger } from 'pino';
 import type { Feature, Topic } from '../context';
 import type { Db } from '../db';
 
-export type { Topic };
-
 const RETRY_MS = 500;
 
 /** Finds what has changed since it last looked, whichever server wrote it, and tells its listeners. */

@@ -1,7 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
-import type { DocumentSource } from '../context';
-import type { Topic } from './changeFeed';
+import type { DocumentSource, Topic } from '../context';
 import { Channel, type ChannelParts } from './channel';
 import type { Edition } from './documentCache';
 import type { Watcher } from './watcher';

@@ -1,8 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { entityTagOf } from '@/domain';
-import type { Clock, DocumentSource } from '../context';
+import type { Clock, DocumentSource, Topic } from '../context';
 import { JsonBody } from '../http';
-import type { Topic } from './changeFeed';
 
 const CACHE_BYTES = 32 * 1024 * 1024;
 const CACHE_ENTRIES = 2000;

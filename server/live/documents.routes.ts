@@ -1,8 +1,9 @@
-import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from 'node:http';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { parse as parseQuery } from 'node:querystring';
 import type { Logger } from 'pino';
 import type { DocumentRoute, DocumentSource } from '../context';
 import { sendError, toApiError } from '../http/errors.middleware';
+import { API_HEADERS } from '../http/headers.middleware';
 import { isLinkToScreen } from '../http/screenLinks';
 import type { DocumentCache } from './documentCache';
 
@@ -24,21 +25,16 @@ export function documentFinder(routes: DocumentRoute[]): FindDocument {
 }
 
 /** Polls are nearly all of the traffic, and passing through Express would cost several times what answering them does. */
-export function serveDocuments(
-    find: FindDocument,
-    cache: DocumentCache,
-    headers: OutgoingHttpHeaders,
-    logger: Logger
-): Interceptor {
+export function serveDocuments(find: FindDocument, cache: DocumentCache, logger: Logger): Interceptor {
     return async (request, response, next) => {
         // The app is one page, and finds its screen from the browser's own address.
         if (isLinkToScreen(request)) request.url = '/';
         try {
             const source = request.method === 'GET' || request.method === 'HEAD' ? find(request.url ?? '') : null;
             if (!source) return next();
-            (cache.peek(source) ?? (await cache.current(source))).body.send(request, response, headers);
+            (cache.peek(source) ?? (await cache.current(source))).body.send(request, response, API_HEADERS);
         } catch (error) {
-            sendError(response, toApiError(error, logger), headers);
+            sendError(response, toApiError(error, logger), API_HEADERS);
         }
     };
 }

@@ -2,6 +2,7 @@ import { createHmac, hash, randomBytes } from 'node:crypto';
 import { groupBy, plainScorerCode, type NewScorer, type ScorerList } from '@/domain';
 import type { ServerContext } from '../context';
 import type { Db } from '../db';
+import { insertRows } from '../db/chunks';
 import { unknownGames } from '../games/requireGames';
 import { ApiError, notFound } from '../http';
 import type { ScorersTable } from './scorers.tables';
@@ -41,10 +42,7 @@ export async function addScorer(db: Db, name: string, now: number, code = codeFr
     if (await withName(db, name)) {
         throw new ApiError(409, 'name_taken', `"${name}" has a code already. Revoke it, or choose another name.`);
     }
-    await db
-        .insertInto('scorers')
-        .values({ code_hash: hashOf(code), name, created_at: now, revoked_at: null })
-        .execute();
+    await insertRows(db, 'scorers', [{ code_hash: hashOf(code), name, created_at: now, revoked_at: null }]);
     return { name, code };
 }
 
@@ -62,11 +60,8 @@ export async function revokeScorer(db: Db, name: string, now: number): Promise<v
 }
 
 export async function allowGames(db: Db, { code_hash }: ScorersTable, gameIds: string[]): Promise<void> {
-    await db
-        .insertInto('scorer_games')
-        .values(gameIds.map((id) => ({ code_hash, game_id: id })))
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
+    const rows = gameIds.map((id) => ({ code_hash, game_id: id }));
+    await insertRows(db, 'scorer_games', rows, (conflict) => conflict.doNothing());
 }
 
 export async function giveGames(db: Db, name: string, gameIds: string[]): Promise<void> {

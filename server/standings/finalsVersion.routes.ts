@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { z } from 'zod';
 import type { FinalsVersion, Game } from '@/domain';
-import { gameOrderOf, gameOrdersOfDay } from '@/domain/history';
+import { gameInSeason, gameOrderOf, gameOrdersOfDay } from '@/domain/history';
 import { idSchema } from '@/domain/schemas';
 import type { Feature, ServerContext, Timed } from '../context';
 import { delaySchema, parseInput } from '../http';
@@ -38,9 +38,7 @@ export function finalsVersionFeature(context: ServerContext): Feature {
 
     async function read({ game: id, delay }: z.infer<typeof querySchema>): Promise<Timed<FinalsVersion>> {
         const { value: revision, expiresAt } = await newsRevision(context, delay);
-        const stored = id === undefined ? undefined : (await context.games.state(id, delay)).value;
-        // A replay uses its original's place in the season.
-        const game = stored && { ...stored.scored.game, ...stored.record.header.replayOf };
+        const game = id === undefined ? undefined : gameInSeason((await context.games.state(id, delay)).value);
         return { value: { epoch: context.epoch, revision, ...(await versionOf(await viewAt(delay), game)) }, expiresAt };
     }
 

@@ -1,5 +1,14 @@
 import { sql, type RawBuilder } from 'kysely';
-import { addDays, findClub, isCalledOff, outcomesOf, postseasonSeriesOf, recordsByOpponent, sideOfTeam } from '@/domain';
+import {
+    addDays,
+    findClub,
+    isCalledOff,
+    outcomesOf,
+    postseasonSeriesOf,
+    recordsByOpponent,
+    sideOfTeam,
+    uniqueById,
+} from '@/domain';
 import type { Revisioned, Team, TeamCalendar, TeamSummary } from '@/domain';
 import { gameOrderOf, gameOrdersOfDay, isOfficial, RECENT_GAMES } from '@/domain/history';
 import type { Listing } from '../context';
@@ -34,9 +43,7 @@ async function gamesOf(view: View, teamId: string, [from, to]: [string, string],
         .sort((a, b) => gameOrderOf(a.game) - gameOrderOf(b.game));
 }
 
-function teamsOf(listings: (Listing | undefined)[]): Team[] {
-    return [...new Map(listings.flatMap((listing) => listing?.teams ?? []).map((team) => [team.id, team])).values()];
-}
+const teamsOf = (listings: (Listing | undefined)[]): Team[] => uniqueById(listings.flatMap((listing) => listing?.teams ?? []));
 
 export async function calendarOf(view: View, teamId: string, month: string): Promise<TeamCalendar> {
     await checkKnown(view, teamId);

@@ -1,7 +1,7 @@
 import type { Decisions } from '@/domain';
 import { decisionsFromTotals, type FinishedGame } from '@/domain/history';
 import type { DerivedDecisions } from '../context';
-import { chunksOf, insertRows, selectIn, type Db } from '../db';
+import { keyChunks, insertRows, selectIn, type Db } from '../db';
 import { FOR_EVER } from './stats.tables';
 
 async function finishedGames(db: Db, competition: string): Promise<FinishedGame[]> {
@@ -43,7 +43,7 @@ export async function deriveDecisions(db: Db, competitions: string[]): Promise<D
     const [before, after] = [new Set(stored.map(textOf)), new Set(rows.map(textOf))];
     const goneIds = stored.filter((row) => !after.has(textOf(row))).map(({ game_id }) => game_id);
     const added = rows.filter((row) => !before.has(textOf(row)));
-    for (const ids of chunksOf(goneIds)) await db.deleteFrom('history_decisions').where('game_id', 'in', ids).execute();
+    for (const ids of keyChunks(goneIds)) await db.deleteFrom('history_decisions').where('game_id', 'in', ids).execute();
     await insertRows(db, 'history_decisions', added);
 
     const changedIds = new Set([...goneIds, ...added.map(({ game_id }) => game_id)]);

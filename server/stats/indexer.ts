@@ -1,16 +1,14 @@
-import { DELAYS } from '@/domain';
 import { countsForHistory } from '@/domain/history';
 import type { ChangedBatch, DerivedDecisions } from '../context';
-import { chunksOf, insertRows, selectIn, type Db } from '../db';
+import { keyChunks, insertRows, selectIn, type Db } from '../db';
+import { LONGEST_DELAY_MS } from '../games/games.service';
 import { deriveDecisions } from './decisions';
 import { finalRowsOf, type FinalRows } from './finalRows';
 import { FINALS_TABLES, FOR_EVER } from './stats.tables';
 
-const LONGEST_DELAY_MS = Math.max(...DELAYS) * 1000;
-
 async function dropRowsClosedBefore(db: Db, time: number): Promise<void> {
     const closed = await db.selectFrom('history_games').select('game_id').where('valid_to', '<', time).execute();
-    for (const ids of chunksOf(closed.map(({ game_id }) => game_id))) {
+    for (const ids of keyChunks(closed.map(({ game_id }) => game_id))) {
         for (const table of FINALS_TABLES)
             await db.deleteFrom(table).where('game_id', 'in', ids).where('valid_to', '<', time).execute();
     }
@@ -20,7 +18,7 @@ async function dropRowsClosedBefore(db: Db, time: number): Promise<void> {
 async function retire(db: Db, gameIds: string[], now: number): Promise<void> {
     if (gameIds.length === 0) return;
     await dropRowsClosedBefore(db, now - LONGEST_DELAY_MS);
-    for (const ids of chunksOf(gameIds)) {
+    for (const ids of keyChunks(gameIds)) {
         for (const table of FINALS_TABLES) {
             await db
                 .updateTable(table)

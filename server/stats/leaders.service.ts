@@ -9,6 +9,7 @@ import {
     rankedValue,
     SIDES,
     sumCounts,
+    sumOf,
     TITLES,
     TOP_RANKS,
     unroundedValue,
@@ -65,8 +66,6 @@ interface Table {
     seasons: Season[];
 }
 
-const sum = (numbers: number[]): number => numbers.reduce((total, each) => total + each, 0);
-
 async function scheduleOf(view: View, { league, season, date }: LeagueQuery): Promise<Schedule> {
     const before = date === undefined ? undefined : gameOrdersOfDay(date).last + 1;
     const history = view.narrowed({ competitions: [pennantRaceOf(league, season)], before });
@@ -88,8 +87,8 @@ function tableOf(view: View, query: LeagueQuery, role: StatRole): Promise<Table>
             isMostlyStored(club) ||
             (club.games >= FEWEST_GAMES.partial && seasons.some(({ teamId, total }) => teamId === club.teamId && total.statedOn));
         const later = query.date ? [] : teamIds.flatMap((teamId) => closingGaps(teamId, finals, gaps, view.today));
-        const games = sum(clubs.map((club) => club.games));
-        const gamesPlayed = sum([...clubs.map((club) => club.played), ...later.map((gap) => gap.games)]);
+        const games = sumOf(clubs.map((club) => club.games));
+        const gamesPlayed = sumOf([...clubs.map((club) => club.played), ...later.map((gap) => gap.games)]);
         const isPartial = !hasAllClubs || games < gamesPlayed;
         const hasEnough = games >= FEWEST_GAMES[isPartial ? 'partial' : 'whole'] * clubs.length;
         const latest = finals.findLast(({ hasLines, leagues }) => hasLines && Object.values(leagues).includes(query.league));

@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import { sql, type ExpressionBuilder } from 'kysely';
-import { fillPlayer, profilesOf, type Player, type PlayerSearch, type Team } from '@/domain';
+import { fillPlayer, profilesOf, uniqueById, type Player, type PlayerSearch, type Team } from '@/domain';
 import { gameOrderOf, isOfficial } from '@/domain/history';
 import type { ChangedBatch, GameChange } from '../context';
-import { chunksOf, insertRows, selectIn, type Tables } from '../db';
+import { keyChunks, insertRows, selectIn, type Tables } from '../db';
 import { anyMatch, BETTER_MATCHES, parseSearch, searchTextOf } from './searchText';
 import type { HistoryPlayersTable } from './stats.tables';
 import type { View } from './view';
@@ -74,7 +74,7 @@ export async function indexPlayers({ db, changes, now }: ChangedBatch): Promise<
             player: JSON.stringify(player),
             team: JSON.stringify(team),
         }));
-    for (const ids of chunksOf(changed.map(({ player_id }) => player_id))) {
+    for (const ids of keyChunks(changed.map(({ player_id }) => player_id))) {
         await db.deleteFrom('history_players').where('player_id', 'in', ids).execute();
     }
     await insertRows(db, 'history_players', changed);
@@ -119,7 +119,7 @@ export async function searchPlayers(view: View, text: string): Promise<PlayerSea
     const found = rows.slice(0, MOST_FOUND).map(sightingIn);
     return {
         players: found.map(({ player }) => player),
-        teams: [...new Map(found.map(({ team }) => [team.id, team])).values()],
+        teams: uniqueById(found.map(({ team }) => team)),
         lastSeasons: Object.fromEntries(found.map(({ player, season }) => [player.id, season])),
         hasMore: rows.length > MOST_FOUND,
     };

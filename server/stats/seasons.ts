@@ -1,5 +1,5 @@
-import { sumFigures, type Figures, type SeasonRow, type StatRole } from '@/domain';
-import { dateOfGameOrder, groupBy, officialEraOf, recordOf, type Gap, type PitchedGame } from '@/domain/history';
+import { groupBy, sumFigures, type Figures, type SeasonRow, type StatRole } from '@/domain';
+import { dateOfGameOrder, officialEraOf, recordOf, type Gap, type PitchedGame } from '@/domain/history';
 import { pitchedGamesIn, sumLines, type LineSum } from './sums';
 import type { View } from './view';
 

@@ -3,6 +3,7 @@ import {
     BREAKDOWNS,
     competitionOf,
     coverageOf,
+    gameInSeason,
     gameOrderOf,
     gamesPlayedBefore,
     gapsIn,
@@ -106,8 +107,7 @@ export async function historyOf(
     scope: StatScope,
     participants = participantsOf(scored)
 ): Promise<StatLine[]> {
-    // A replay uses its original's place in the season.
-    const game = { ...scored.game, ...record.header.replayOf };
+    const game = gameInSeason({ record, scored });
     const span = { before: gameOrderOf(game), without: game.id };
     if (scope === 'game' || participants.length === 0) return [];
     if (scope === 'special' && !isSpecialPhase(game.phase)) return [];

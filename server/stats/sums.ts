@@ -1,9 +1,8 @@
 import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
-import type { CountName, Counts, Figures, StatRole } from '@/domain';
+import { groupBy, type CountName, type Counts, type Figures, type StatRole } from '@/domain';
 import {
     APPEARANCE_COUNTS,
     COUNT_NAMES,
-    groupBy,
     roleKey,
     runningTotalsOf,
     type AppearanceSum,

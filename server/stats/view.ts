@@ -1,7 +1,7 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { japanDate, type Delay } from '@/domain';
-import type { GameReader, Listing, ServerContext } from '../context';
+import type { Listing, ServerContext } from '../context';
 import type { Db, Tables } from '../db';
 import { FOR_EVER } from './stats.tables';
 
@@ -27,7 +27,7 @@ interface Span {
 /** The stored games as a reader with a delay may see them. */
 export interface View extends History {
     db: Db;
-    games: GameReader;
+    games: ServerContext['games'];
     delay: Delay;
     /** What arrived after this is held back. */
     moment: number;

@@ -2,6 +2,7 @@ import { Router } from 'express';
 import type { Delay, Video } from '@/domain';
 import { videoBatchSchema } from '@/domain/schemas';
 import type { Feature, ServerContext } from '../context';
+import { insertRows } from '../db/chunks';
 import { requireGames } from '../games/requireGames';
 import { delayQuerySchema, idParamsSchema, invalid, parseInput, sendJson } from '../http';
 
@@ -18,13 +19,9 @@ async function store({ db, clock }: ServerContext, videos: Video[]): Promise<voi
         position,
         video: JSON.stringify(video),
     }));
-    await db
-        .insertInto('videos')
-        .values(rows)
-        .onConflict((conflict) =>
-            conflict.column('id').doUpdateSet(({ ref }) => ({ game_id: ref('excluded.game_id'), video: ref('excluded.video') }))
-        )
-        .execute();
+    await insertRows(db, 'videos', rows, (conflict) =>
+        conflict.column('id').doUpdateSet(({ ref }) => ({ game_id: ref('excluded.game_id'), video: ref('excluded.video') }))
+    );
 }
 
 async function videosOf({ db, clock, games }: ServerContext, gameId: string, delay: Delay): Promise<Video[]> {

@@ -1,26 +1,20 @@
 import type { Db, Tables } from '../db';
+import { insertRows } from '../db/chunks';
 
 type Move = Tables['mvp_tallies'];
 
 async function tallyByAddress(db: Db, gameId: string, address: string, moves: Move[], isNewVoter: boolean): Promise<void> {
     if (isNewVoter) {
-        await db
-            .insertInto('mvp_addresses')
-            .values({ game_id: gameId, address, votes: 1 })
-            .onConflict((conflict) =>
-                conflict.columns(['game_id', 'address']).doUpdateSet((row) => ({ votes: row('mvp_addresses.votes', '+', 1) }))
-            )
-            .execute();
+        await insertRows(db, 'mvp_addresses', [{ game_id: gameId, address, votes: 1 }], (conflict) =>
+            conflict.columns(['game_id', 'address']).doUpdateSet((row) => ({ votes: row('mvp_addresses.votes', '+', 1) }))
+        );
     }
-    await db
-        .insertInto('mvp_address_tallies')
-        .values(moves.map((move) => ({ ...move, address })))
-        .onConflict((conflict) =>
-            conflict
-                .columns(['game_id', 'address', 'player_id'])
-                .doUpdateSet((row) => ({ votes: row('mvp_address_tallies.votes', '+', row.ref('excluded.votes')) }))
-        )
-        .execute();
+    const rows = moves.map((move) => ({ ...move, address }));
+    await insertRows(db, 'mvp_address_tallies', rows, (conflict) =>
+        conflict
+            .columns(['game_id', 'address', 'player_id'])
+            .doUpdateSet((row) => ({ votes: row('mvp_address_tallies.votes', '+', row.ref('excluded.votes')) }))
+    );
 }
 
 /** Stores a vote and keeps the tallies in step. It stays with the address of the user's first vote. Needs a transaction. */
@@ -46,13 +40,9 @@ export async function storeVote(db: Db, vote: Omit<Tables['mvp_votes'], 'replace
     // In one order for everyone, or two opposite changes of mind could deadlock.
     moves.sort((a, b) => (a.player_id < b.player_id ? -1 : 1));
     if (address) await tallyByAddress(db, gameId, address, moves, replacedId === null);
-    await db
-        .insertInto('mvp_tallies')
-        .values(moves)
-        .onConflict((conflict) =>
-            conflict
-                .columns(['game_id', 'player_id'])
-                .doUpdateSet((row) => ({ votes: row('mvp_tallies.votes', '+', row.ref('excluded.votes')) }))
-        )
-        .execute();
+    await insertRows(db, 'mvp_tallies', moves, (conflict) =>
+        conflict
+            .columns(['game_id', 'player_id'])
+            .doUpdateSet((row) => ({ votes: row('mvp_tallies.votes', '+', row.ref('excluded.votes')) }))
+    );
 }

@@ -1,11 +1,12 @@
-import { ballotOf, isSeenToEnd, SIDES, type Game, type MvpPoll, type ScoredGame } from '@/domain';
+import { ballotOf, isSeenToEnd, MINUTE_MS, SIDES, type Game, type MvpPoll, type ScoredGame } from '@/domain';
 import type { ChangedBatch, ServerContext } from '../context';
 import type { Db } from '../db';
+import { insertRows } from '../db/chunks';
 import { ApiError, invalid } from '../http';
 import { fairCount, FREE_VOTES_PER_ADDRESS } from './fairCount';
 import { storeVote } from './storeVote';
 
-const OPEN_FOR_MS = 30 * 60_000;
+const OPEN_FOR_MS = 30 * MINUTE_MS;
 
 interface Vote {
     userId: string;
@@ -19,11 +20,8 @@ const candidatesOf = (scored: ScoredGame): string[] => SIDES.flatMap((side) => b
 export async function noteEnds({ db, changes, now }: ChangedBatch): Promise<void> {
     for (const change of changes) {
         if (change.scored.game.endedAt || !isSeenToEnd({ ...change, now })) continue;
-        await db
-            .insertInto('seen_ends')
-            .values({ game_id: change.record.id, ended_at: now })
-            .onConflict((conflict) => conflict.column('game_id').doUpdateSet({ ended_at: now }))
-            .execute();
+        const end = { game_id: change.record.id, ended_at: now };
+        await insertRows(db, 'seen_ends', [end], (conflict) => conflict.column('game_id').doUpdateSet(end));
     }
 }
 

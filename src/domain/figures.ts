@@ -8,7 +8,7 @@ export const NO_FIGURE = '–';
 /** Follows a figure that rests on the engine's own earned runs or RBI. */
 export const PROVISIONAL_MARK = '*';
 
-const OUTS_PER_INNING = 3;
+export const OUTS_PER_INNING = 3;
 const OUTS_PER_GAME = 27;
 
 /** Rates stay fractions until they are written, since floating point would round a half such as 1.005 down. */

@@ -1,5 +1,6 @@
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 // Japan has kept no summer time since 1951.
 const JAPAN_OFFSET_MS = 9 * HOUR_MS;
 

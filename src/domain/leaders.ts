@@ -1,5 +1,5 @@
 import type { Figures } from './counts';
-import { valueOf, type FigureName } from './figures';
+import { OUTS_PER_INNING, valueOf, type FigureName } from './figures';
 import { competitionOf } from './history/competitions';
 import type { TopTens } from './schemas/players.schema';
 import { BATTING_COUNTS, PITCHING_COUNTS, type Counts, type League, type Phase, type StatRole } from './vocabulary';
@@ -22,7 +22,6 @@ export type LeaderStat = (typeof LEADER_STATS)[StatRole][number];
 export const LONGEST_SEARCH = 100;
 export const TOP_RANKS = 10;
 const PLATE_APPEARANCES_PER_GAME = 3.1;
-const OUTS_PER_INNING = 3;
 
 export const pennantRaceOf = (league: RankedLeague, season: number): string =>
     competitionOf({ season, genre: league === 'mlb' ? 'mlb' : 'pro', isFarm: false, phase: 'regular' });

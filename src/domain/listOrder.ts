@@ -14,11 +14,11 @@ const LIST_RANK: Record<GameStatus, number> = {
 const PIN_RANK: Record<GameStatus, number> = { ...LIST_RANK, live: -1 };
 
 /** A game with no fixed start follows those that have one. */
-const startOf = ({ startTime }: Game): number => (startTime ? Date.parse(startTime) : Number.MAX_SAFE_INTEGER);
+export const listedStartOf = ({ startTime }: Game): number => (startTime ? Date.parse(startTime) : Number.MAX_SAFE_INTEGER);
 const farmLast = (a: Game, b: Game): number => Number(a.isFarm) - Number(b.isFarm);
 const byId = (a: Game, b: Game): number => a.id.length - b.id.length || (a.id < b.id ? -1 : 1);
 const bySchedule = (a: Game, b: Game): number =>
-    startOf(a) - startOf(b) || farmLast(a, b) || (a.gameNumber ?? 0) - (b.gameNumber ?? 0) || byId(a, b);
+    listedStartOf(a) - listedStartOf(b) || farmLast(a, b) || (a.gameNumber ?? 0) - (b.gameNumber ?? 0) || byId(a, b);
 
 /** Under way, to come by start time, final, called off. Among games that have begun, the top teams lead the farm. */
 export function inListOrder(games: readonly Game[]): Game[] {

@@ -1,3 +1,4 @@
+import { groupBy, sumOf } from './lists';
 import type { ScoredGame } from './schemas/document.schema';
 import type { Pitch, PlateAppearance } from './schemas/play.schema';
 import type { PlayerPage } from './schemas/players.schema';
@@ -18,6 +19,10 @@ export interface InningWorkload {
     strikes: number;
 }
 
+/** It ends the plate appearance, and so leaves no count. */
+export const isDeciding = ({ result, balls, strikes }: Pitch): boolean =>
+    result === 'in_play' || result === 'hbp' || balls === 4 || strikes === 3;
+
 /** Every pitch that one man threw in a game, in order, also those in a plate appearance that another began or finished. */
 export function outingOf({ pitches, plateAppearances, players }: ScoredGame, pitcherId: string): ThrownPitch[] {
     const byId = new Map(plateAppearances.map((plateAppearance) => [plateAppearance.id, plateAppearance]));
@@ -29,26 +34,20 @@ export function outingOf({ pitches, plateAppearances, players }: ScoredGame, pit
     });
 }
 
-function groupPitches<Key>(outing: ThrownPitch[], keyOf: (thrown: ThrownPitch) => Key): [Key, Pitch[]][] {
-    const groups = new Map<Key, Pitch[]>();
-    for (const thrown of outing) groups.set(keyOf(thrown), [...(groups.get(keyOf(thrown)) ?? []), thrown.pitch]);
-    return [...groups];
-}
-
 /** The most thrown first, and pitches of unknown type last. */
 export const byUsage = (a: PitchTypeUsage, b: PitchTypeUsage): number =>
     Number(a.pitchType === null) - Number(b.pitchType === null) || b.count - a.count;
 
 export function pitchMixOf(outing: ThrownPitch[]): PitchTypeUsage[] {
-    return groupPitches(outing, ({ pitch }) => pitch.pitchType)
+    return [...groupBy(outing, ({ pitch }) => pitch.pitchType)]
         .map(([pitchType, pitches]) => {
-            const speeds = pitches.flatMap(({ speedKmh }) => speedKmh ?? []);
+            const speeds = pitches.flatMap(({ pitch }) => pitch.speedKmh ?? []);
             return {
                 pitchType,
                 count: pitches.length,
-                whiffs: pitches.filter(({ result }) => result === 'swinging_strike').length,
+                whiffs: pitches.filter(({ pitch }) => pitch.result === 'swinging_strike').length,
                 timed: speeds.length,
-                speedSum: speeds.reduce((sum, speed) => sum + speed, 0),
+                speedSum: sumOf(speeds),
                 topSpeed: speeds.length > 0 ? Math.max(...speeds) : null,
             };
         })
@@ -56,9 +55,9 @@ export function pitchMixOf(outing: ThrownPitch[]): PitchTypeUsage[] {
 }
 
 export function workloadByInning(outing: ThrownPitch[]): InningWorkload[] {
-    return groupPitches(outing, ({ plateAppearance }) => plateAppearance.inning).map(([inning, pitches]) => ({
+    return [...groupBy(outing, ({ plateAppearance }) => plateAppearance.inning)].map(([inning, pitches]) => ({
         inning,
         pitches: pitches.length,
-        strikes: pitches.filter(({ result }) => result !== 'ball' && result !== 'hbp').length,
+        strikes: pitches.filter(({ pitch }) => pitch.result !== 'ball' && pitch.result !== 'hbp').length,
     }));
 }

@@ -21,6 +21,7 @@ export const DELAYS = [0, 15, 30, 60, 120] as const;
 
 /** In the scorer's order: a fielder's number is his index plus one. */
 export const FIELD_POSITIONS = ['P', 'C', '1B', '2B', '3B', 'SS', 'LF', 'CF', 'RF'] as const;
+export const OUTFIELD: readonly FieldPosition[] = ['LF', 'CF', 'RF'];
 export const POSITIONS = [...FIELD_POSITIONS, 'DH', 'PH', 'PR', 'IF', 'OF'] as const;
 
 export const PITCH_TYPES = [

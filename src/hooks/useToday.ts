@@ -1,8 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { japanDate } from '@/domain';
-
-const MINUTE_MS = 60_000;
+import { japanDate, MINUTE_MS } from '@/domain';
 
 // Checks each minute rather than once at midnight, since timers stop while a device sleeps.
 function subscribe(notify: () => void): () => void {

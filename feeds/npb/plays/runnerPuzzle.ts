@@ -1,4 +1,4 @@
-import type { Base, RunnerMove } from '@/domain';
+import { sumOf, type Base, type RunnerMove } from '@/domain';
 
 type From = RunnerMove['from'];
 
@@ -25,7 +25,7 @@ export function solve(puzzle: Puzzle): RunnerMove[] | undefined {
     const [best] = choices(puzzle.starts, puzzle.outs)
         .map((out) => movesWith(out, puzzle))
         .filter((moves) => moves !== undefined)
-        .map((moves) => ({ moves, cost: sum(moves.map((move) => costOf(move, puzzle))) }))
+        .map((moves) => ({ moves, cost: sumOf(moves.map((move) => costOf(move, puzzle))) }))
         .filter(({ cost }) => cost !== AGAINST_WORDS)
         .sort((a, b) => a.cost - b.cost);
     return best?.moves.filter(({ from, to }) => from !== to);
@@ -36,10 +36,8 @@ function choices(starts: From[], size: number): From[][] {
     if (size <= 0) return size === 0 ? [[]] : [];
     return starts
         .flatMap((start, index) => choices(starts.slice(0, index), size - 1).map((rest) => [start, ...rest]))
-        .sort((a, b) => sum(a) - sum(b));
+        .sort((a, b) => sumOf(a) - sumOf(b));
 }
-
-const sum = (numbers: number[]): number => numbers.reduce((total, number) => total + number, 0);
 
 function movesWith(out: From[], { starts, runs, bases, batterBases }: Puzzle): RunnerMove[] | undefined {
     const safe = starts.filter((start) => !out.includes(start));

@@ -1,6 +1,6 @@
+import { chunksOf } from '@/domain';
 import type { DayHistory, NearestDays, StandingsTrend, TeamSummary } from '@/domain';
 import { seasonRecords } from '@/domain/testing/seasons';
-import { chunksOf } from '../../db';
 import { LEAD_OFF, onDay, scoreOnly, serverPerTest, TIGERS, won } from '../../stats/__tests__/games';
 import { eventually, follow } from '../../testing';
 

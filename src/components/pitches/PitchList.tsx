@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
-import type { Outcome, Player } from '@/domain';
+import { isDeciding, type Outcome, type Player } from '@/domain';
 import { usePlayText } from '@/hooks';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 import PitchRow from './PitchRow';
-import { isDeciding, isPitch, type PitchStep } from './pitchSteps';
+import { isPitch, type PitchStep } from './pitchSteps';
 
 interface PitchListProps {
     steps: PitchStep[];

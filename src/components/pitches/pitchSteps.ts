@@ -32,7 +32,3 @@ export function pitchSteps(pitches: MarkedPitch[], log: LogEntry[], paId: string
     const after = (seq: number): LogEntry[] => entries.filter(({ afterPitch = 0 }) => afterPitch === seq);
     return [...after(0), ...pitches.flatMap((pitch) => [pitch, ...after(pitch.seq)])].reverse();
 }
-
-/** It ends the plate appearance, and so leaves no count. */
-export const isDeciding = ({ result, balls, strikes }: Pitch): boolean =>
-    result === 'in_play' || result === 'hbp' || balls === 4 || strikes === 3;

@@ -3,7 +3,8 @@ import { FigureTiles, Footnote, HistoryNote, ProvisionalNote, Section, type Show
 import { ranksOf, type StatLine, type StatRole, type Team } from '@/domain';
 import type { StatLines } from '@/hooks';
 import { t } from '@/locales';
-import { useTopTens, type Setting } from './useTopTens';
+import type { Setting } from '../../domain/history/competitions';
+import { useTopTens } from './useTopTens';
 
 const TILES = {
     batting: { lead: ['avg', 'obp', 'slg', 'ops'], rest: ['g', 'ab', 'h', 'hr', 'rbi', 'sb'] },

@@ -1,8 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { rankedLeagueOf, type Game, type Team, type TopTens } from '@/domain';
+import { rankedLeagueOf, type Team, type TopTens } from '@/domain';
 import { useTopTensQuery } from '@/state';
-
-export type Setting = Pick<Game, 'season' | 'phase' | 'isFarm' | 'genre'>;
+import type { Setting } from '../../domain/history/competitions';
 
 /** The top of a team's league through a day, or so far. */
 export function useTopTens({ season, phase }: Setting, team: Team | undefined, date?: string): TopTens | undefined {

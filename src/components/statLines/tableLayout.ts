@@ -1,3 +1,5 @@
+import { sumOf } from '@/domain';
+
 /** The space between columns, the roomiest first. */
 const GUTTERS = [12, 10, 8, 6] as const;
 const NARROWEST_TEXT = 20;
@@ -24,9 +26,8 @@ interface TableContent {
     essentialColumns?: number;
 }
 
-const sum = (widths: number[]): number => widths.reduce((total, width) => total + width, 0);
 const headingWidthOf = (text: string): number =>
-    sum([...text].map((letter) => (letter > '\u2e7f' ? WIDE_HEADING_LETTER : NARROW_HEADING_LETTER)));
+    sumOf([...text].map((letter) => (letter > '\u2e7f' ? WIDE_HEADING_LETTER : NARROW_HEADING_LETTER)));
 
 /** Sizes the columns to their text, and gives the names what is left by the columns that fit whole, so no figure is cut in two. */
 export function layOutTable(content: TableContent, width: number, fontScale: number): TableLayout {
@@ -37,13 +38,13 @@ export function layOutTable(content: TableContent, width: number, fontScale: num
     const widthsWith = (gutter: number): number[] => texts.map((text) => Math.ceil((text + gutter) * fontScale));
     const room = Math.max(width - minHeadingWidth * fontScale, width * FIGURES_SHARE);
     const needed =
-        GUTTERS.map(widthsWith).find((widths) => sum(widths.slice(0, essentialColumns)) <= room) ?? widthsWith(GUTTERS[0]);
-    const padding = Math.max(0, Math.min(MOST_PADDING, Math.floor((room - sum(needed)) / needed.length / 2)));
+        GUTTERS.map(widthsWith).find((widths) => sumOf(widths.slice(0, essentialColumns)) <= room) ?? widthsWith(GUTTERS[0]);
+    const padding = Math.max(0, Math.min(MOST_PADDING, Math.floor((room - sumOf(needed)) / needed.length / 2)));
     const columnWidths = needed.map((columnWidth) => columnWidth + padding);
-    const edges = columnWidths.map((_, column) => sum(columnWidths.slice(0, column + 1)));
+    const edges = columnWidths.map((_, column) => sumOf(columnWidths.slice(0, column + 1)));
     const fitsWidest = edges.find((edge) => edge >= Math.max(...columnWidths)) ?? 0;
     const shown = Math.max(fitsWidest, edges.findLast((edge) => edge <= room) ?? 0);
-    const hidden = sum(columnWidths) - shown;
+    const hidden = sumOf(columnWidths) - shown;
     const stops = [0, ...edges.slice(0, edges.findIndex((edge) => edge >= hidden) + 1)];
     return { headingWidth: width - shown, columnWidths, stops: hidden > 0 ? stops : [0] };
 }

@@ -1,11 +1,10 @@
 import { isHit, RESULT_RULES } from '../results';
 import type { EventOf } from '../schemas/event.schema';
-import type { FieldPosition, PlayResult } from '../vocabulary';
+import { OUTFIELD, type PlayResult } from '../vocabulary';
 import { isForced, outsIn, type Advance } from './advances';
 
 export type Play = EventOf<'result' | 'running'>;
 
-const OUTFIELD: (FieldPosition | undefined)[] = ['LF', 'CF', 'RF'];
 const CATCHES: PlayResult[] = ['fly_out', 'line_out', 'foul_out'];
 
 const hasError = ({ errors = [] }: Play): boolean => errors.length > 0;

@@ -1,3 +1,4 @@
+import { groupBy } from '../lists';
 import { fillPlayer } from '../records';
 import type { Player } from '../schemas/basics.schema';
 import type { GameRecord } from '../schemas/feed.schema';
@@ -16,11 +17,10 @@ function withLetterMore(name: string, shortName: string, player: Player): string
 
 function tellApart(players: Player[], short: 'shortName' | 'shortNameJa', full: 'name' | 'nameJa'): Player[] {
     const lengthen = (list: Player[], longer: typeof withLetterMore): Player[] => {
-        const uses = new Map<string | undefined, number>();
-        for (const player of list) uses.set(player[short], (uses.get(player[short]) ?? 0) + 1);
+        const namesakes = groupBy(list, (player) => player[short]);
         return list.map((player) => {
             const [name, shortName] = [player[full], player[short]];
-            return name && shortName && uses.get(shortName) !== 1
+            return name && shortName && namesakes.get(shortName)?.length !== 1
                 ? { ...player, [short]: longer(name, shortName, player) }
                 : player;
         });

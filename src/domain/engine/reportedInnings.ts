@@ -1,14 +1,15 @@
 import { battingSide } from '../games';
+import { sumOf } from '../lists';
 import { winningLead } from '../ruleSets';
 import type { Report, RuleSet } from '../schemas/feed.schema';
 import type { BySide, Half } from '../vocabulary';
 import type { GameState } from './state';
 
-const sum = (innings: (number | null)[]): number => innings.reduce((total: number, runs) => total + (runs ?? 0), 0);
+const runsOver = (innings: (number | null)[]): number => sumOf(innings.map((runs) => runs ?? 0));
 
 /** A report's score, as given or as its line score adds up. */
 export function reportedScore({ score, lineScore }: Pick<Report, 'score' | 'lineScore'>): BySide<number> | undefined {
-    return lineScore ? { away: sum(lineScore.away.innings), home: sum(lineScore.home.innings) } : score;
+    return lineScore ? { away: runsOver(lineScore.away.innings), home: runsOver(lineScore.home.innings) } : score;
 }
 
 /** The latest half for which a line score has a number. */

@@ -47,21 +47,17 @@ export class Scorer {
 
     /** Throws `ImpossiblePlay`, and then nothing has changed. */
     apply(event: GameEvent): void {
-        try {
-            (HANDLERS[event.kind] as (state: GameState, event: GameEvent) => void)(this.state, event);
-        } catch (error) {
-            if (error instanceof ImpossiblePlay) error.eventId = event.id;
-            throw error;
-        }
+        const refusal = this.offer(event);
+        if (refusal) throw refusal;
     }
 
     /** Like `apply`, but returns the refusal instead of throwing it. */
     offer(event: GameEvent): ImpossiblePlay | null {
         try {
-            this.apply(event);
+            (HANDLERS[event.kind] as (state: GameState, event: GameEvent) => void)(this.state, event);
             return null;
         } catch (error) {
-            if (error instanceof ImpossiblePlay) return error;
+            if (error instanceof ImpossiblePlay) return Object.assign(error, { eventId: event.id });
             throw error;
         }
     }

@@ -1,5 +1,6 @@
 import { zeroCounts } from '../counts';
 import { batSideFacing, battingSide, playerIn, runnerSituation, type RunnerSituation } from '../games';
+import { isDeciding } from '../outing';
 import { battingCountsOf, isComplete } from '../results';
 import type { ScoredGame } from '../schemas/document.schema';
 import type { Pitch, PlateAppearance } from '../schemas/play.schema';
@@ -35,8 +36,7 @@ function thirdOf(coordinate: number): number {
 
 function cellOf(pitch: Pitch | undefined): ZoneCell | null {
     if (!pitch || pitch.zoneX === null || pitch.zoneY === null) return null;
-    const endedIt = pitch.result === 'in_play' || pitch.result === 'hbp' || pitch.balls === 4 || pitch.strikes === 3;
-    return (endedIt && ZONE_CELLS[thirdOf(pitch.zoneY) * 3 + thirdOf(pitch.zoneX)]) || null;
+    return (isDeciding(pitch) && ZONE_CELLS[thirdOf(pitch.zoneY) * 3 + thirdOf(pitch.zoneX)]) || null;
 }
 
 /** The hands of the two players who are charged with it, which are not always the two who finished it. */

@@ -1,5 +1,6 @@
-import { addFigures, zeroCounts, type Figures } from '../counts';
+import { sumFigures, zeroCounts, type Figures } from '../counts';
 import { RUNNER_SITUATIONS } from '../games';
+import { groupBy } from '../lists';
 import { BATTING_COUNTS, HANDS, PITCHING_COUNTS, type Counts, type Phase, type StatRole, type StatScope } from '../vocabulary';
 import { NO_APPEARANCES, ZONE_CELLS, type AppearanceSum, type Circumstances } from './appearances';
 import { STAT_ROLES, type Contribution } from './contributions';
@@ -43,14 +44,7 @@ export const noCountsOf = ({ circumstance, role }: Breakdown): Counts =>
 
 /** Leaves out the items that have no group. */
 function sumsOf<Item extends Figures>(items: Item[], groupOf: (item: Item) => string | null | undefined): Map<string, Figures> {
-    const sums = new Map<string, Figures>();
-    for (const item of items) {
-        const group = groupOf(item);
-        if (group == null) continue;
-        const sum = sums.get(group);
-        sums.set(group, sum ? addFigures(sum, item) : { values: item.values, provisional: item.provisional });
-    }
-    return sums;
+    return new Map([...groupBy(items, groupOf)].flatMap(([group, its]) => (group == null ? [] : [[group, sumFigures(its)]])));
 }
 
 function ofLines(

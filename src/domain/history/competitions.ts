@@ -1,10 +1,10 @@
-import { japanMidnight } from '../japanTime';
-import type { Game } from '../schemas/document.schema';
+import { japanMidnight, MINUTE_MS } from '../japanTime';
+import type { HeadedRecord } from '../records';
+import type { Game, ScoredGame } from '../schemas/document.schema';
 
-const MINUTE_MS = 60_000;
 const HEAD_TO_HEAD_SEASONS = 3;
 
-type Setting = Pick<Game, 'season' | 'genre' | 'isFarm' | 'phase'>;
+export type Setting = Pick<Game, 'season' | 'genre' | 'isFarm' | 'phase'>;
 
 /** Games add up only within one of these: a season, a level and a phase, where interleague play is regular season. */
 export function competitionOf({ season, genre, isFarm, phase }: Setting): string {
@@ -27,6 +27,12 @@ export function gameOrderOf({ date, gameNumber, startTime }: Pick<Game, 'date' |
 }
 
 export const dateOfGameOrder = (gameOrder: number): string => String(gameOrder).replace(/(....)(..)(..).*/, '$1-$2-$3');
+
+/** A replay takes its original's id, date and start, and so its place in the season. Any other game is as it is. */
+export const gameInSeason = ({ record, scored }: { record: HeadedRecord; scored: ScoredGame }): Game => ({
+    ...scored.game,
+    ...record.header.replayOf,
+});
 
 /** Whether later games' figures include this one. */
 export const countsForHistory = (game: Game): boolean => game.status === 'final' && !game.isReplay;

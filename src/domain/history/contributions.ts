@@ -1,10 +1,10 @@
 import type { Figures } from '../counts';
 import { isUnderWay, otherSide, teamIdOf } from '../games';
+import { groupBy } from '../lists';
 import { oncePer } from '../oncePer';
 import type { ScoredGame } from '../schemas/document.schema';
 import type { Phase, StatRole } from '../vocabulary';
 import { chargedAppearancesOf, type AppearanceSum } from './appearances';
-import { groupBy } from './groupBy';
 
 export const STAT_ROLES: readonly StatRole[] = ['batting', 'pitching'];
 

@@ -4,7 +4,6 @@ export * from './participants';
 export * from './competitions';
 export * from './contributions';
 export * from './breakdowns';
-export * from './groupBy';
 export * from './lastFive';
 export * from './linesBefore';
 export * from './runningTotals';

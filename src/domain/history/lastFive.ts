@@ -1,10 +1,10 @@
 import { decisionCountsOf, type Figures } from '../counts';
+import { groupBy } from '../lists';
 import type { Team } from '../schemas/basics.schema';
 import type { Game } from '../schemas/document.schema';
 import type { StatLine } from '../schemas/history.schema';
 import type { Counts, StatRole } from '../vocabulary';
 import { roleKey } from './contributions';
-import { groupBy } from './groupBy';
 import { trackRecordsOf, type Past } from './trackRecords';
 
 export const RECENT_GAMES = 5;

@@ -24,14 +24,13 @@ function breakdownLines(scope: SummedScope, breakdown: Breakdown, trackRecord: T
         for (const group of breakdown.groupsOpenIn(opposition))
             if (!sums.has(group)) sums.set(group, { values: noCountsOf(breakdown) });
     }
-    const lines: StatLine[] = [];
-    for (const [group, figures] of sums) {
-        if (breakdown.isFiledUnderGroup && !opponents.some((other) => other.playerId === group)) continue;
-        const address = addressOf(breakdown, playerId, group);
-        const opponent = breakdown.namesOpponent ? past.teams.get(group) : undefined;
-        lines.push({ playerId: address.playerId, scope, key: address.key, ...figures, partial, opponent });
-    }
-    return lines;
+    return [...sums]
+        .filter(([group]) => !breakdown.isFiledUnderGroup || opponents.some((other) => other.playerId === group))
+        .map(([group, figures]) => {
+            const address = addressOf(breakdown, playerId, group);
+            const opponent = breakdown.namesOpponent ? past.teams.get(group) : undefined;
+            return { playerId: address.playerId, scope, key: address.key, ...figures, partial, opponent };
+        });
 }
 
 /** The line of a whole competition: the feed's where it gives one, and with the official record and ERA. */
@@ -54,13 +53,10 @@ function wholeLine(summed: StatLine, { role, today, stated }: TrackRecord, { rec
 export function linesBefore(scope: SummedScope, past: Past): StatLine[] {
     const { phase } = past.scored.game;
     const isWhole = scope === 'season' || (scope === 'special' && phase !== 'interleague');
-    const lines: StatLine[] = [];
-    for (const trackRecord of trackRecordsOf(past, scope === 'special' ? phase : undefined)) {
-        for (const breakdown of BREAKDOWNS[scope]) {
-            if (breakdown.role !== trackRecord.role) continue;
-            for (const line of breakdownLines(scope, breakdown, trackRecord, past))
-                lines.push(isWhole ? wholeLine(line, trackRecord, past) : line);
-        }
-    }
-    return lines;
+    return trackRecordsOf(past, scope === 'special' ? phase : undefined).flatMap((trackRecord) =>
+        BREAKDOWNS[scope]
+            .filter(({ role }) => role === trackRecord.role)
+            .flatMap((breakdown) => breakdownLines(scope, breakdown, trackRecord, past))
+            .map((line) => (isWhole ? wholeLine(line, trackRecord, past) : line))
+    );
 }

@@ -1,11 +1,11 @@
 import { otherSide } from '../games';
 import { addDays } from '../japanTime';
+import { groupBy } from '../lists';
 import { meetingsIn } from '../race/seasonRules';
 import type { HeadedRecord } from '../records';
 import type { Game } from '../schemas/document.schema';
 import { SIDES, type BySide, type Phase, type Side } from '../vocabulary';
 import { gameOrdersOfDay, settingOf } from './competitions';
-import { groupBy } from './groupBy';
 
 /** The fewest games that take a club through the Climax Series. */
 const GAMES_BEFORE_JAPAN_SERIES = 3;

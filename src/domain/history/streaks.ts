@@ -1,7 +1,7 @@
+import { groupBy } from '../lists';
 import type { StatLine } from '../schemas/history.schema';
 import type { Counts, StatRole } from '../vocabulary';
 import { roleKey } from './contributions';
-import { groupBy } from './groupBy';
 import { trackRecordsOf, type Past } from './trackRecords';
 
 export const NO_STREAK: Record<StatRole, Counts> = { batting: { g: 0 }, pitching: { g: 0, outs: 0 } };

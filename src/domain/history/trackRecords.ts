@@ -1,5 +1,6 @@
 import { sumCounts } from '../counts';
 import { teamIdOf } from '../games';
+import { groupBy } from '../lists';
 import type { Team } from '../schemas/basics.schema';
 import type { ScoredGame } from '../schemas/document.schema';
 import type { GameRecord } from '../schemas/feed.schema';
@@ -8,7 +9,6 @@ import type { AppearanceSum } from './appearances';
 import type { Played } from './breakdowns';
 import { competitionOf } from './competitions';
 import { contributionsByRole, roleKey, STAT_ROLES, type Contribution, type GameContribution } from './contributions';
-import { groupBy } from './groupBy';
 import type { Participant } from './participants';
 import type { PitchedGame } from './runningTotals';
 import type { Gap } from './schedule';

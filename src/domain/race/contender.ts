@@ -1,4 +1,5 @@
 import { CLUBS } from '../clubs';
+import { sumOf } from '../lists';
 import type { Team } from '../schemas/basics.schema';
 import type { Tally } from '../schemas/standings.schema';
 import { gamesIn, NO_GAMES, sumTallies, type ClubSeason } from './clubSeason';
@@ -18,7 +19,7 @@ export function contenderOf(season: ClubSeason, meetings: Meetings): Contender {
     return { ...season, left: Object.fromEntries(others.map((other) => [other.id, leftAgainst(other)])) };
 }
 
-export const gamesLeftOf = ({ left }: Contender): number => Object.values(left).reduce((sum, games) => sum + games, 0);
+export const gamesLeftOf = ({ left }: Contender): number => sumOf(Object.values(left));
 
 /** A game between two of the table's clubs is half of one for each. */
 export function gamesLeftIn(table: Contender[]): number {

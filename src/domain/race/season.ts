@@ -1,6 +1,6 @@
 import { CLUBS } from '../clubs';
 import { isCalledOff, isUpcoming } from '../games';
-import { groupBy } from '../history/groupBy';
+import { groupBy } from '../lists';
 import type { Game } from '../schemas/document.schema';
 import type { League } from '../vocabulary';
 import { clubsOfLeague, type Result } from './clubSeason';

@@ -1,4 +1,4 @@
-import { groupBy } from '../history/groupBy';
+import { groupBy } from '../lists';
 import type { DayHistory, Standing, StandingsTrend, Tally } from '../schemas/standings.schema';
 import type { League } from '../vocabulary';
 import { clubsOfLeague, gamesBehind, gamesIn, NO_GAMES, outcomesOf, recordOf, recordsByOpponent, streakOf } from './clubSeason';

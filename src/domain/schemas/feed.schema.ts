@@ -233,7 +233,6 @@ export type Box = z.infer<typeof boxSchema>;
 /** Everything that the feeds have said of one game. */
 export type GameRecord = z.infer<typeof gameRecordSchema>;
 export type GameUpdate = z.infer<typeof gameUpdateSchema>;
-export type GameBatch = z.infer<typeof gameBatchSchema>;
 export type GameReceipt = z.infer<typeof gameReceiptSchema>;
 export type BatchReceipt = z.infer<typeof batchReceiptSchema>;
 export type RosterEntry = z.infer<typeof rosterEntrySchema>;

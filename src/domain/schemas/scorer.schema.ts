@@ -54,18 +54,3 @@ export type ScorerList = z.infer<typeof scorerListSchema>;
 export type ScorerDesk = z.infer<typeof scorerDeskSchema>;
 export type SavedTeam = z.infer<typeof savedTeamSchema>;
 export type ScorerWrite = z.infer<typeof scorerWriteSchema>;
-
-export type ScorerRefusalCode =
-    | 'wrong_scorer_code'
-    | 'revoked_scorer_code'
-    | 'not_your_game'
-    | 'other_writer'
-    | 'whole_log_needed'
-    | 'game_removed'
-    | 'impossible_play'
-    | 'header_missing'
-    | 'too_many_events'
-    | 'invalid_request'
-    | 'too_large'
-    | 'too_many_requests'
-    | 'storage_unavailable';

@@ -1,7 +1,7 @@
 import type { GameState } from '../engine';
 import { RESULT_RULES } from '../results';
 import type { BattedBall, EventBody, EventOf, RunnerMove } from '../schemas/event.schema';
-import type { Base, FieldPosition, PitchResult, PlayResult, RunningPlay } from '../vocabulary';
+import { OUTFIELD, type Base, type FieldPosition, type PitchResult, type PlayResult, type RunningPlay } from '../vocabulary';
 
 export type ResultBody = EventBody<EventOf<'result'>>;
 export type RunningBody = EventBody<EventOf<'running'>>;
@@ -9,7 +9,6 @@ export type PlayBody = ResultBody | RunningBody;
 
 export type Field = Pick<GameState, 'bases' | 'outs'>;
 
-const OUTFIELD: FieldPosition[] = ['LF', 'CF', 'RF'];
 const PATHS: Partial<Record<PlayResult, BattedBall['path']>> = {
     ground_out: 'ground',
     force_out: 'ground',

@@ -1,3 +1,4 @@
+import { sumOf } from '../lists';
 import type { Header } from '../schemas/feed.schema';
 import type { Base, BySide, Genre } from '../vocabulary';
 import { RUNS_TO_COME } from './runsToCome';
@@ -10,12 +11,10 @@ const RUNS_PER_NINE: Record<Genre, number> = { mlb: 4.4, pro: 3.4, highschool: 4
 /** The home team scores this share more than the level, and the visitor this share less. */
 const HOME_EDGE = 0.04;
 
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
-
 /** Moves a row of the table to another scoring level: each further run becomes `tilt` times as likely as it was. */
 function tilted(counts: number[], tilt: number): number[] {
     const weights = counts.map((count, runs) => count * tilt ** runs);
-    const total = sum(weights);
+    const total = sumOf(weights);
     return weights.map((weight) => weight / total);
 }
 
@@ -24,11 +23,11 @@ function runChancesAt(runsPerNine: number): RunChances {
     let [low, high] = [0, 2];
     while (high - low > 1e-6) {
         const tilt = (low + high) / 2;
-        if (9 * sum(tilted(wholeInning, tilt).map((chance, runs) => chance * runs)) < runsPerNine) low = tilt;
+        if (9 * sumOf(tilted(wholeInning, tilt).map((chance, runs) => chance * runs)) < runsPerNine) low = tilt;
         else high = tilt;
     }
     const table = RUNS_TO_COME.map((rows) => rows.map((counts) => tilted(counts, low)));
-    return (outs, bases) => table[outs]?.[sum(bases.map((base) => 2 ** (base - 1)))] ?? [1];
+    return (outs, bases) => table[outs]?.[sumOf(bases.map((base) => 2 ** (base - 1)))] ?? [1];
 }
 
 export type Competition = Pick<Header, 'genre' | 'phase'>;

@@ -1,5 +1,14 @@
 import type { TFunction } from 'i18next';
-import { isHit, RESULT_RULES, type BattedBall, type EntryOf, type FieldPosition, type Outcome, type PlayResult } from '@/domain';
+import {
+    isHit,
+    OUTFIELD,
+    RESULT_RULES,
+    type BattedBall,
+    type EntryOf,
+    type FieldPosition,
+    type Outcome,
+    type PlayResult,
+} from '@/domain';
 import { describeErrors, describeMoves, describeRuns, isRun, type Move } from './runnerText';
 import type { Sentence, Voice } from './voice';
 
@@ -13,7 +22,6 @@ type Phrase =
     | `${'ground' | 'line' | 'fly'}_double_play`
     | `strikeout_${NonNullable<Outcome['strikeThree']> | 'reached'}`;
 
-const OUTFIELD: FieldPosition[] = ['LF', 'CF', 'RF'];
 // prettier-ignore
 const RUN_PHRASES = [
     'single', 'infield_single', 'bunt_single', 'bloop_single', 'dribbled_single', 'double', 'ground_rule_double', 'triple',
