@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Tappable } from '@/components/common';
@@ -17,14 +17,15 @@ interface PlayRowProps {
     showsInning?: boolean;
     /** In place of the dot that tells a hit. */
     marker?: ReactNode;
+    ref?: Ref<View>;
 }
 
 /** A play in a list. It opens to its pitches. */
-function PlayRow({ play, narrator, onPick, testID, isPicked, showsInning, marker }: PlayRowProps): ReactElement {
+function PlayRow({ play, narrator, onPick, testID, isPicked, showsInning, marker, ref }: PlayRowProps): ReactElement {
     const { colors, palette } = useAppTheme();
     const isSafeHit = play.entry.kind === 'result' && isHit(play.entry.result);
     return (
-        <View style={{ backgroundColor: isPicked ? colors.primaryContainer : colors.surface }}>
+        <View ref={ref} style={{ backgroundColor: isPicked ? colors.primaryContainer : colors.surface }}>
             <Tappable
                 testID={testID}
                 accessibilityHint={t('live.log.hint')}
