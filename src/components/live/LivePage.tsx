@@ -60,7 +60,7 @@ export default function LivePage({
                 contentContainerStyle={[page, PLAIN_STACK]}
                 {...scroller}
             >
-                <View {...above} style={[styles.stack, styles.above, above.style]}>
+                <View {...above} style={[styles.stack, (layout !== 'upright' || Boolean(last)) && styles.above, above.style]}>
                     {layout === 'single' && first}
                     {layout !== 'upright' && middle}
                     {last}

@@ -7,6 +7,8 @@ import StatText, { type StatTextLine } from './StatText';
 /** What a line shrinks to where it has to say which part of the season it covers. */
 const BRIEF: Partial<Record<StatTextLine, StatTextLine>> = { batting: 'briefBatting', pitching: 'briefPitching' };
 
+const FEWEST_OUTINGS = 3;
+
 interface SeasonTextProps {
     scored: ScoredGame;
     playerId: string;
@@ -15,12 +17,12 @@ interface SeasonTextProps {
     scope?: 'season' | 'regular';
 }
 
-/** Not with no at-bat or out in it. Of a season that is only partly on record, a rate may say something, but a bare count does not. */
+/** A line needs an at-bat or an out. If the season is only partly on record, a rate needs more, and a bare count is left out. */
 function saysAnything(figures: StatLine, line: SeasonTextProps['line']): boolean {
-    const { values, partial } = figures;
+    const { values, partial, era } = figures;
     if (line === 'record' || line === 'saves') return !partial;
     if (line === 'batting') return partial ? isMeaningful(figures) : Boolean(values.ab);
-    return partial?.games !== 0 && values.outs !== 0;
+    return values.outs !== 0 && (!partial || era !== undefined || partial.games >= FEWEST_OUTINGS);
 }
 
 /** It asks for the history itself, so that nothing else is redrawn when that arrives. */
