@@ -25,8 +25,8 @@ export const NO_GAMES: Tally = { wins: 0, losses: 0, ties: 0 };
 const COUNTED_AS = { win: 'wins', loss: 'losses', tie: 'ties' } as const;
 
 export const gamesIn = ({ wins, losses, ties }: Tally): number => wins + losses + ties;
-/** Ties are left out. With no win or loss yet, a club is neither ahead nor behind. */
-export const winningShare = ({ wins, losses }: Tally): number => (wins + losses === 0 ? 0.5 : wins / (wins + losses));
+/** Ties are left out. */
+export const winningShare = ({ wins, losses }: Tally): number => (wins === 0 ? 0 : wins / (wins + losses));
 export const gamesBehind = (tally: Tally, leader: Tally): number => (leader.wins - tally.wins + tally.losses - leader.losses) / 2;
 
 export const sumTallies = (tallies: Tally[]): Tally =>

@@ -9,7 +9,12 @@ const percentage: Measure = (season) => winningShare(recordOf(season));
 const wins: Measure = (season) => recordOf(season).wins;
 const withinLeague: Measure = (season) => winningShare(recordAgainst(season, clubsOfLeague(season.club.league)));
 const lastYear: Measure = ({ lastPlace = 0 }) => -lastPlace;
-const headToHead: Measure = (season, level) => winningShare(recordAgainst(season, level.map(clubOf)));
+
+const headToHead: Measure = (season, level) => {
+    const record = recordAgainst(season, level.map(clubOf));
+    // A club that has yet to meet the others is neither ahead of them nor behind.
+    return record.wins + record.losses === 0 ? 0.5 : winningShare(record);
+};
 
 const CENTRAL_ORDER = [percentage, wins, headToHead, withinLeague, lastYear];
 const PACIFIC_ORDER = [percentage, headToHead, withinLeague, lastYear];
