@@ -40,6 +40,7 @@ test.describe('on a 320 x 568 phone', () => {
         test(`the whole zone is in view and 110 wide at /game/<id>${path}`, async ({ page, park }) => {
             await park.open(busySixth(), path);
             await expect(page.getByTestId('strike-zone')).toBeInViewport({ ratio: 1 });
+            if (!path) await expect(page.getByTestId('moment')).toBeInViewport();
             expect((await page.getByTestId('strike-zone').boundingBox())!.width).toBeGreaterThanOrEqual(110);
         });
     }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, Panel } from '@/components/common';
 import { appearancesOf, gameLineOf, Milestones, OutcomeCell } from '@/components/players';
@@ -6,14 +6,13 @@ import { followsRegularSeason, isComplete, type StatRole } from '@/domain';
 import { t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 import MatchupNotes from './MatchupNotes';
-import Moments from './Moments';
 import Opponent from './Opponent';
 import SeasonText from './SeasonText';
 import type { ShownAtBatProps } from './shownAtBat';
 import StatText from './StatText';
 
-/** Who pitches to whom. An earlier play shows no running figures, since they would be the current ones. */
-export default function Matchup(props: ShownAtBatProps): ReactElement {
+/** Who pitches to whom, under the children. An earlier play shows no running figures, since they would be the current ones. */
+export default function Matchup({ children, ...props }: PropsWithChildren<ShownAtBatProps>): ReactElement {
     const { colors } = useAppTheme();
     const { scored, shownAtBat } = props;
     const { batterId, pitcherId, seq } = shownAtBat.plateAppearance;
@@ -50,7 +49,7 @@ export default function Matchup(props: ShownAtBatProps): ReactElement {
 
     return (
         <Panel testID="matchup" style={styles.panel}>
-            {hasFigures && <Moments scored={scored} />}
+            {children}
             {renderPlayer('pitching', pitcherId, outing)}
             {renderPlayer('batting', batterId, results)}
             {hasFigures && <MatchupNotes {...props} />}

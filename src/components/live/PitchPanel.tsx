@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '@/components/common';
 import { PitchSequence } from '@/components/pitches';
@@ -6,18 +6,11 @@ import { ToneLegend } from '@/components/players';
 import { mixInCount, outingOf } from '@/domain';
 import { space, useAppTheme } from '@/styles';
 import CountMix from './CountMix';
-import Opponent from './Opponent';
 import type { ShownAtBatProps } from './shownAtBat';
 
-interface PitchPanelProps extends ShownAtBatProps {
-    /** Where the matchup is out of sight below it. */
-    namesOpponents?: boolean;
-}
-
-/** Every pitch of the plate appearance on show. */
-export default function PitchPanel({ namesOpponents, ...props }: PitchPanelProps): ReactElement {
+/** Every pitch of the plate appearance on show, under the children. */
+export default function PitchPanel({ scored, shownAtBat, children }: PropsWithChildren<ShownAtBatProps>): ReactElement {
     const { colors } = useAppTheme();
-    const { scored, shownAtBat } = props;
     const { plateAppearance, stage } = shownAtBat;
     const soFar = outingOf(scored, plateAppearance.pitcherId).filter((thrown) => thrown.plateAppearance.seq <= plateAppearance.seq);
     const mix = mixInCount(soFar, stage === 'atBat' ? scored.game : undefined);
@@ -28,12 +21,7 @@ export default function PitchPanel({ namesOpponents, ...props }: PitchPanelProps
     );
     return (
         <Panel style={styles.panel}>
-            {namesOpponents && (
-                <View style={styles.opponents}>
-                    <Opponent {...props} statRole="pitching" />
-                    <Opponent {...props} statRole="batting" />
-                </View>
-            )}
+            {children}
             <PitchSequence scored={scored} plateAppearance={plateAppearance} aside={aside} />
         </Panel>
     );
@@ -42,5 +30,4 @@ export default function PitchPanel({ namesOpponents, ...props }: PitchPanelProps
 const styles = StyleSheet.create({
     panel: { padding: space.md, gap: space.sm },
     aside: { borderTopWidth: 1, paddingTop: space.xs, marginLeft: space.xs },
-    opponents: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
 });

@@ -36,7 +36,8 @@ export function catchUpText(missed: MissedPlays, teams: Team[]): { since: string
         return { since: t('live.catchUp.soFar'), news: bySide.join(t('live.catchUp.betweenTeams')) };
     }
 
-    const since = t('live.catchUp.since', { inning: lastSeen.entry.inning });
+    // The inning of the first play that he missed: after a third out, the scoreboard had already moved on.
+    const since = t('live.catchUp.since', { inning: plays[0]?.entry.inning });
     if (scorers.length === 0) return { since, news: t('live.catchUp.quiet', { plays: plays.length }) };
     const scored = scorers
         .map((side) => t('live.catchUp.scored', { team: nameOf(side), runs: runs[side] }))

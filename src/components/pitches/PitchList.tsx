@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
-import { isDeciding, type Outcome, type Player } from '@/domain';
+import { isDeciding, type Player } from '@/domain';
 import { usePlayText } from '@/hooks';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 import PitchRow from './PitchRow';
@@ -9,7 +9,8 @@ import { isPitch, type PitchStep } from './pitchSteps';
 
 interface PitchListProps {
     steps: PitchStep[];
-    outcome: Outcome;
+    /** What came of the plate appearance, or empty until that is known. */
+    ending: string;
     players: Player[];
     columns?: 1 | 2;
     isCompact: boolean;
@@ -19,17 +20,15 @@ interface PitchListProps {
 
 export default function PitchList({
     steps,
-    outcome,
+    ending,
     players,
     columns = 1,
     isCompact,
     selectedId,
     onSelect,
 }: PitchListProps): ReactElement {
-    const { describeEntry, describeOutcome } = usePlayText(players);
+    const { describeEntry } = usePlayText(players);
     const { neutral } = useAppTheme().palette;
-    // The row has no room for the direction, which the play's sentence gives.
-    const ending = describeOutcome({ result: outcome.result, strikeThree: outcome.strikeThree, reached: outcome.reached });
     return (
         <View style={styles.list}>
             {steps.map((step) => (

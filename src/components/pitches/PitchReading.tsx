@@ -8,17 +8,17 @@ import { space } from '@/styles';
 interface PitchReadingProps {
     pitch: Pitch;
     /** Where the list is not beside it. */
-    givesResult: boolean;
+    result?: string;
 }
 
 /** What was measured of one pitch. */
-export default function PitchReading({ pitch, givesResult }: PitchReadingProps): ReactElement {
+export default function PitchReading({ pitch, result }: PitchReadingProps): ReactElement {
     const tracking = pitchTrackingTexts(pitch.tracking);
     return (
         <View testID="pitch-reading" accessible>
-            {givesResult && (
+            {result !== undefined && (
                 <Label size={13} weight="semibold">
-                    {t(`pitches.result.${pitch.result}`)}
+                    {result}
                 </Label>
             )}
             <View style={styles.line}>

@@ -6,6 +6,7 @@ import { language, t } from '@/locales';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 import PitchMarker from './PitchMarker';
 import type { MarkedPitch } from './pitchSteps';
+import { resultText } from './resultText';
 
 interface PitchRowProps extends MarkedPitch {
     /** On the pitch that ends the plate appearance: what came of it, or empty until that is known. */
@@ -19,7 +20,7 @@ interface PitchRowProps extends MarkedPitch {
 function PitchRow({ outcome, isCompact, isSelected, onSelect, ...pitch }: PitchRowProps): ReactElement {
     const { colors } = useAppTheme();
     const { seq, number, balls, strikes } = pitch;
-    const result = outcome || t(`pitches.result.${pitch.result}`);
+    const result = resultText(pitch, outcome);
     const type = t(`pitches.type.${pitch.pitchType ?? 'other'}`);
     const speed = pitch.speedKmh === null ? NO_FIGURE : t('pitches.speed', { speed: pitch.speedKmh });
     const count = outcome === undefined && `${balls}-${strikes}`;

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label } from '@/components/common';
 import { battingSide, teamIdOf, type PlateAppearance, type ScoredGame } from '@/domain';
-import { useHasLargeText } from '@/hooks';
+import { useHasLargeText, usePlayText } from '@/hooks';
 import { battedBallText, t } from '@/locales';
 import { MIN_TARGET, space } from '@/styles';
 import { CANVAS, LEAST_CHART_WIDTH } from './chartGeometry';
@@ -10,6 +10,7 @@ import LocationChart from './LocationChart';
 import PitchList from './PitchList';
 import PitchReading from './PitchReading';
 import { markPitches, pitchSteps } from './pitchSteps';
+import { resultText } from './resultText';
 
 const ROWS_FOR_ASIDE = 2;
 const READING_HEIGHT = 36;
@@ -51,10 +52,12 @@ export default function PitchSequence({ scored, plateAppearance, aside }: PitchS
     }
     const selected = pitches.find(({ id }) => id === chosenId) ?? pitches.at(-1);
 
+    // There is no room for the ball's direction, which the play's sentence gives.
+    const ending = usePlayText(scored.players).describeOutcome({ ...plateAppearance, ball: undefined });
     const battingTeamId = teamIdOf(scored.game, battingSide(plateAppearance.half));
-    const list = { outcome: plateAppearance, players: scored.players, isCompact, selectedId: selected?.id, onSelect: setChosenId };
+    const list = { ending, players: scored.players, isCompact, selectedId: selected?.id, onSelect: setChosenId };
     const beside = isNarrow ? 0 : isStacked ? steps.length : rowsBesideChart;
-    const reading = selected && <PitchReading pitch={selected} givesResult={isNarrow} />;
+    const reading = selected && <PitchReading pitch={selected} result={isNarrow ? resultText(selected, ending) : undefined} />;
 
     return (
         <View style={styles.sequence} onLayout={({ nativeEvent }) => setWidth(Math.round(nativeEvent.layout.width) || width)}>

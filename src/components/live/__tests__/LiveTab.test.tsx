@@ -80,6 +80,13 @@ it('tells a fan who comes back what he missed, opens those plays, and marks wher
     expect(screen.getAllByTestId('log-play')).toHaveLength(4);
 });
 
+it('names the inning that the scoreboard showed when he left between two innings', async () => {
+    const book = scorebook().halves(14);
+    const leftAt = bookmarkOf(book.scored().log);
+    show(book.homeRuns(1), { absence: { leftAt, backAt: bookmarkOf(book.scored().log) } });
+    expect(await screen.findByTestId('catch-up')).toHaveTextContent(/Since you left in the 8th/);
+});
+
 it('tells a newcomer how the score came about', async () => {
     const book = scorebook().homeRuns(2).halves(2).homeRuns(1).halves(1).homeRuns(1);
     show(book, { absence: { backAt: bookmarkOf(book.scored().log) } });
