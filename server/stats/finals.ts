@@ -9,6 +9,9 @@ export interface StoredFinal extends ScheduledGame {
     leagues: BySide<League>;
 }
 
+export const playedBy = (finals: View['finals'], teamIds: string[]): View['finals'] =>
+    finals.where((row) => row.or(teamIds.flatMap((id) => [row('away_id', '=', id), row('home_id', '=', id)])));
+
 /** In order of play. */
 export async function finalsIn(finals: View['finals']): Promise<StoredFinal[]> {
     const rows = await finals

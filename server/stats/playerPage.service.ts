@@ -33,7 +33,7 @@ import {
     type Gap,
 } from '@/domain/history';
 import { notFound } from '../http';
-import { finalsIn, outingsOf, teamsOf } from './finals';
+import { finalsIn, outingsOf, playedBy, teamsOf } from './finals';
 import { findPlayer } from './players.service';
 import { seasonsIn } from './seasons';
 import { sumAppearances, sumLines } from './sums';
@@ -158,14 +158,10 @@ async function todayGameOf(view: View, playerId: string): Promise<Game | undefin
 /** A competition in which he has no final gives way to his latest regular season. */
 async function figuresOf(view: View, playerId: string, asked?: string): Promise<Omit<PlayerPage, 'player' | 'todayGameId'>> {
     const lines = view.lines.where('player_id', '=', playerId);
-    const hisTeams = lines.select('team_id');
-    const finals = await finalsIn(
-        view.finals
-            .where('competition', 'in', lines.select('competition'))
-            .where((row) => row.or([row('away_id', 'in', hisTeams), row('home_id', 'in', hisTeams)]))
-    );
+    const ownTeamIds = (await lines.select('team_id').distinct().execute()).map(({ team_id }) => team_id);
+    const finals = await finalsIn(playedBy(view.finals, ownTeamIds).where('competition', 'in', lines.select('competition')));
     const gaps = gapsIn(finals);
-    const later = (await hisTeams.distinct().execute()).flatMap(({ team_id }) => closingGaps(team_id, finals, gaps, view.today));
+    const later = ownTeamIds.flatMap((teamId) => closingGaps(teamId, finals, gaps, view.today));
     const seasons = await seasonRowsOf(lines, [...gaps, ...later]);
     const competition = seasons.some((row) => row.competition === asked) ? asked : usualCompetition(seasons);
 

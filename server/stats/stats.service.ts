@@ -24,7 +24,7 @@ import {
     type StreakGame,
 } from '@/domain/history';
 import type { ScoredRevision } from '../context';
-import { finalsIn, outingsOf, teamsOf } from './finals';
+import { finalsIn, outingsOf, playedBy, teamsOf } from './finals';
 import { seasonsIn } from './seasons';
 import type { HistoryLinesTable } from './stats.tables';
 import { countsIn, pitchedGamesIn, sumAppearances, sumLines } from './sums';
@@ -79,6 +79,14 @@ async function sumsFor(
     return sums;
 }
 
+/** Whether any of these seasons, each a list of competitions, has no final at all. */
+async function lacksAny({ finals }: History, seasons: string[][]): Promise<boolean> {
+    const samples = await Promise.all(
+        seasons.map((names) => finals.where('competition', 'in', names).select('game_id').limit(1).executeTakeFirst())
+    );
+    return samples.includes(undefined);
+}
+
 /** The regular season's lines, to set beside those of a postseason or all-star game. */
 async function regularLines(earlier: History, participants: Participant[]): Promise<StatLine[]> {
     const finals = await finalsIn(earlier.finals);
@@ -121,11 +129,15 @@ export async function historyOf(
     const playerIds = participants.map(({ playerId }) => playerId).sort();
     const lines = earlier.lines.where('player_id', 'in', playerIds);
     // These are most of the work, and a pitch changes neither.
-    const finals = await view.remember(['finals', span, seasons], () => finalsIn(earlier.finals));
     const summed = scope === 'last5' || scope === 'streak' ? 'season' : scope;
     const sums = await view.remember(['sums', summed, span, seasons, playerIds], () =>
         sumsFor(BREAKDOWNS[summed], earlier, playerIds)
     );
+    const teamIds = [...new Set([game.awayTeamId, game.homeTeamId, ...sums.lines.map(({ teamId }) => teamId)])];
+    const { finals, lacksSeason } = await view.remember(['finals', span, seasons, teamIds], async () => ({
+        finals: await finalsIn(playedBy(earlier.finals, teamIds)),
+        lacksSeason: await lacksAny(earlier, seasons.slice(1)),
+    }));
     const thisGame: ScheduledGame = {
         competition: competitionOf(game),
         gameOrder: span.before,
@@ -144,7 +156,7 @@ export async function historyOf(
         pitchedGames: scope === 'season' || scope === 'special' ? await pitchedGamesIn(lines) : [],
         gaps: gapsIn([...finals, thisGame]),
         teams: new Map([...opponents, ...scored.teams].filter(({ id }) => !findClub(id)).map((team) => [team.id, team])),
-        lacksSeason: seasons.slice(1).some((names) => !finals.some(({ competition }) => names.includes(competition))),
+        lacksSeason,
     };
     if (scope === 'last5') return lastFiveLines(past, await outingsOf(view, await latestRows(view, lines)));
     return scope === 'streak' ? streakLines(past, await streakGamesIn(lines)) : linesBefore(scope, past);
