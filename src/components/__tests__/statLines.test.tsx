@@ -9,6 +9,7 @@ import { BATTING_COUNTS, PITCHING_COUNTS, scoreGame, zeroCounts, type Outcome, t
 import { scorebook } from '@/domain/testing';
 import { i18n } from '@/locales';
 import { callBackend } from '@/services/http';
+import { api, createAppStore } from '@/state';
 import { renderInApp } from './renderInApp';
 
 jest.mock('@/services/http');
@@ -34,9 +35,9 @@ let gamesShown = 0;
 /** Each has its own id, so that no test is given another's saved history. */
 const newGame = (options: Parameters<typeof scorebook>[0] = {}) => scorebook({ id: `test-${++gamesShown}`, ...options });
 
-/** Panels are redrawn one after another, and each redraw needs its own `act`. */
+/** A reply and the redraw that it causes each need an `act`. */
 async function settle(ms = 500) {
-    for (const wait of [ms, 20, 20, 20, 20, 20]) await act(() => jest.advanceTimersByTimeAsync(wait));
+    for (const wait of [ms, 20]) await act(() => jest.advanceTimersByTimeAsync(wait));
 }
 
 function serve(history: StatLine[] | 'nothing') {
@@ -47,13 +48,13 @@ function serve(history: StatLine[] | 'nothing') {
     );
 }
 
-async function show(Tab: ComponentType<{ scored: ScoredGame }>, first: ScoredGame) {
+async function show(Tab: ComponentType<{ scored: ScoredGame }>, first: ScoredGame, store = createAppStore()) {
     const page = (scored: ScoredGame) => (
         <PlayerSheetHost scored={scored}>
             <Tab scored={scored} />
         </PlayerSheetHost>
     );
-    const { rerender } = renderInApp(page(first));
+    const { rerender } = renderInApp(page(first), store);
     await settle();
     return async (scored: ScoredGame) => {
         rerender(page(scored));
@@ -105,11 +106,16 @@ describe('the box score', () => {
     });
 
     it('picks up a correction to an earlier game, and keeps its figures through a failed fetch', async () => {
-        await show(BoxScoreTab, newGame().play('single').scored());
+        const [store, book] = [createAppStore(), newGame().play('single')];
+        const hearOfChange = async () => {
+            act(() => void store.dispatch(api.util.invalidateTags([{ type: 'Game', id: book.id }])));
+            await settle();
+        };
+        await show(BoxScoreTab, book.scored(), store);
         serve([{ ...HISTORY[0]!, values: batting({ pa: 99, ab: 99, h: 30 }) }]);
-        await settle(120_000);
+        await hearOfChange();
         serve('nothing');
-        await settle(120_000);
+        await hearOfChange();
         expect(screen.getByLabelText('Batting average .310')).toBeTruthy();
     });
 
@@ -193,7 +199,7 @@ describe('the player sheet', () => {
         const book = newGame({ lineups: false }).lineup('away', { pitcherId: 'npb-5-b9' }).lineup('home');
         await show(BoxScoreTab, book.homeRuns(8).pitches('BC').play('double').halves(1).play('strikeout').scored());
         await press(screen.getByText('Tigers'));
-        await press(screen.getByLabelText('Nomura, Bats right'));
+        await press(panel('batting-away').getByLabelText('Nomura, Bats right'));
         await press(screen.getByTestId('appearance-row'));
         expect(screen.getAllByTestId('pitch-row')).toHaveLength(3);
 

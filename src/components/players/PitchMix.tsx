@@ -4,11 +4,14 @@ import { Label } from '@/components/common';
 import { shapeOf } from '@/components/pitches';
 import { StatTable, type StatRow } from '@/components/statLines';
 import { formatMean, formatPercent, NO_FIGURE, type Hand, type PitchTypeUsage } from '@/domain';
-import { t } from '@/locales';
+import { language, t } from '@/locales';
 import { useAppTheme } from '@/styles';
 import Swatch from './Swatch';
 
 const COLUMNS = ['thrown', 'share', 'meanSpeed', 'topSpeed', 'whiffs'] as const;
+
+/** Japanese has the longer names, and the shorter headings. */
+const NAME_WIDTH = language === 'ja' ? 116 : 92;
 
 export default function PitchMix({ mix, hand }: { mix: PitchTypeUsage[]; hand: Hand | null }): ReactElement {
     const { colors } = useAppTheme();
@@ -35,7 +38,7 @@ export default function PitchMix({ mix, hand }: { mix: PitchTypeUsage[]; hand: H
             keyColumn="share"
             lastEssential="whiffs"
             rows={mix.map(rowOf)}
-            minHeadingWidth={92}
+            minHeadingWidth={NAME_WIDTH}
         />
     );
 }

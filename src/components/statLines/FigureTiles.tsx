@@ -22,12 +22,15 @@ interface FigureTilesProps {
     ranks?: Partial<Record<ShownFigure, number>>;
 }
 
-const ROWS = { lead: { size: 24, minWidth: 64 }, rest: { size: 16, minWidth: MIN_TARGET } };
+const ROOMY_WIDTH = 360;
+const ROWS = { lead: { size: 24, minWidth: 64 }, narrowLead: { size: 20, minWidth: 64 }, rest: { size: 16, minWidth: MIN_TARGET } };
 
 /** A stat line as figures over their captions. A tap explains one. */
 export default function FigureTiles({ role, line, lead, spellsOut, rest, more, ranks }: FigureTilesProps): ReactElement {
     const { colors, palette } = useAppTheme();
-    const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+    const window = useWindowDimensions();
+    const fontScale = Math.min(window.fontScale, 2);
+    const leadRow = window.width < ROOMY_WIDTH ? ROWS.narrowLead : ROWS.lead;
     const terms = termsOf(role);
     const [explained, setExplained] = useState<ShownFigure>();
 
@@ -62,7 +65,7 @@ export default function FigureTiles({ role, line, lead, spellsOut, rest, more, r
     return (
         <View style={styles.rows}>
             <View style={styles.row}>
-                {lead.map((name) => renderTile(name, ROWS.lead, terms[name][spellsOut ? 'name' : 'short']))}
+                {lead.map((name) => renderTile(name, leadRow, terms[name][spellsOut ? 'name' : 'short']))}
             </View>
             {[rest, more].map(
                 (row, index) =>
