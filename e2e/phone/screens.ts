@@ -90,9 +90,9 @@ export const SCREENS: Screen[] = [
     scorersSheet([/^Game menu/, /^Substitutions/], /Giants/),
     scorersSheet([/^Game menu/, /^Set inning/], /Missed outs/),
     scorersSheet([/^Game menu/, /^Mend the starting/], /Save/),
-    scorersSheet([/^Game menu/, /^Players' names/], /keeps the name/),
+    scorersSheet([/^Game menu/, /^Players' names/], /Throws/),
     scorersSheet([/^Game menu/, /^Add a note/], /Topic/i),
-    scorersSheet([/^Game menu/, /^Teams and ballpark/], /Save/),
+    scorersSheet([/^Game menu/, /^Teams, ballpark/], /Save/),
 ];
 
 export const titleOf = ({ path, isFirstRun, presses = [] }: Screen) =>

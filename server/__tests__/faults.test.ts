@@ -69,8 +69,9 @@ describe('a server process', () => {
         await start();
     });
     afterEach(async () => {
-        closeScreens();
+        // In this order, since a socket is closed from a timer.
         jest.useRealTimers();
+        closeScreens();
         await server.stop();
         folder.remove();
     });

@@ -53,7 +53,7 @@ it('reads a calendar again when a game of the day ends, and not when it only goe
 });
 
 it("reads a user's own data again when he signs out", async () => {
-    backend.mockResolvedValue({ data: { results: [] } });
+    backend.mockResolvedValue({ data: { results: [], myVote: null } });
     const { store } = await show(() => useMvpPollQuery('game'));
     await act(() => store.dispatch(signOut()));
     await waitFor(() => expect(backend).toHaveBeenCalledTimes(2));
