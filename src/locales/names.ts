@@ -1,20 +1,6 @@
 import type { Player, Side, Team, Wording } from '@/domain';
 import { language } from './i18n';
 
-interface Names {
-    /** The short name: "Tigers", 阪神. */
-    team: (team: Team) => string;
-    fullTeam: (team: Team) => string;
-    /** The one character that Japanese prints beside a score, for those clubs that have one. */
-    mark: (team: Team) => string | undefined;
-    /** The scoreboard name. An unknown player is a dash. */
-    player: (player: Player | undefined) => string;
-    fullPlayer: (player: Player | undefined) => string;
-    wording: (wording: Wording | null | undefined) => string;
-    /** Japanese names the home team first, English the visitor. */
-    sides: readonly [Side, Side];
-}
-
 const UNKNOWN = '–';
 
 // prettier-ignore
@@ -23,24 +9,19 @@ const CLUB_MARKS: Record<string, string> = {
     'npb-7': '西', 'npb-8': '日', 'npb-9': 'ロ', 'npb-11': 'オ', 'npb-12': 'ソ', 'npb-376': '楽',
 };
 
-const ENGLISH: Names = {
-    team: (team) => team.shortName,
-    fullTeam: (team) => team.name,
-    mark: () => undefined,
-    player: (player) => player?.shortName ?? UNKNOWN,
-    fullPlayer: (player) => player?.name ?? UNKNOWN,
-    wording: (wording) => wording?.en ?? wording?.ja ?? '',
-    sides: ['away', 'home'],
-};
+const ifJapanese = (text: string | undefined): string | undefined => (language === 'ja' ? text : undefined);
 
-const JAPANESE: Names = {
-    team: (team) => team.shortNameJa ?? team.shortName,
-    fullTeam: (team) => team.nameJa ?? team.name,
-    mark: (team) => CLUB_MARKS[team.id],
-    player: (player) => player?.shortNameJa ?? ENGLISH.player(player),
-    fullPlayer: (player) => player?.nameJa ?? ENGLISH.fullPlayer(player),
-    wording: (wording) => wording?.ja ?? ENGLISH.wording(wording),
-    sides: ['home', 'away'],
+/** Teams, players and a feed's wordings in the fan's language. */
+export const names = {
+    /** The short name: "Tigers", 阪神. */
+    team: (team: Team): string => ifJapanese(team.shortNameJa) ?? team.shortName,
+    fullTeam: (team: Team): string => ifJapanese(team.nameJa) ?? team.name,
+    /** The one character that Japanese prints beside a score, for those clubs that have one. */
+    mark: (team: Team): string | undefined => ifJapanese(CLUB_MARKS[team.id]),
+    /** The scoreboard name. An unknown player is a dash. */
+    player: (player: Player | undefined): string => ifJapanese(player?.shortNameJa) ?? player?.shortName ?? UNKNOWN,
+    fullPlayer: (player: Player | undefined): string => ifJapanese(player?.nameJa) ?? player?.name ?? UNKNOWN,
+    wording: (wording: Wording | null | undefined): string => ifJapanese(wording?.ja) ?? wording?.en ?? wording?.ja ?? '',
+    /** Japanese names the home team first, English the visitor. */
+    sides: (language === 'ja' ? ['home', 'away'] : ['away', 'home']) as [Side, Side],
 };
-
-export const names = language === 'ja' ? JAPANESE : ENGLISH;

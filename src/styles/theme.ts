@@ -126,13 +126,6 @@ const darkPalette: Palette = {
     danger: tint('#7f1d1d', '#fecaca', '#991b1b'),
 };
 
-export interface AppTheme {
-    dark: boolean;
-    /** By Material's roles, which is how Paper takes them. */
-    colors: Omit<MD3Theme['colors'], 'shadow'>;
-    palette: Palette;
-}
-
 const flat = (surface: string): MD3Theme['colors']['elevation'] => ({
     level0: 'transparent',
     level1: surface,
@@ -142,7 +135,8 @@ const flat = (surface: string): MD3Theme['colors']['elevation'] => ({
     level5: surface,
 });
 
-export const lightTheme: AppTheme = {
+/** `colors` has those of Material's roles that the app and its Paper components use. */
+export const lightTheme = {
     dark: false,
     palette: lightPalette,
     colors: {
@@ -150,16 +144,7 @@ export const lightTheme: AppTheme = {
         onPrimary: WHITE,
         primaryContainer: navy[100],
         onPrimaryContainer: navy[800],
-        secondary: grey[600],
-        onSecondary: WHITE,
-        secondaryContainer: navy[100],
-        onSecondaryContainer: navy[800],
-        tertiary: '#16a34a',
-        onTertiary: WHITE,
-        tertiaryContainer: '#dcfce7',
-        onTertiaryContainer: '#166534',
         background: grey[50],
-        onBackground: grey[900],
         surface: WHITE,
         onSurface: grey[900],
         surfaceVariant: grey[100],
@@ -170,8 +155,6 @@ export const lightTheme: AppTheme = {
         outlineVariant: grey[200],
         error: '#C62828',
         onError: WHITE,
-        errorContainer: '#fee2e2',
-        onErrorContainer: '#991b1b',
         inverseSurface: navy[800],
         inverseOnSurface: WHITE,
         inversePrimary: navy[200],
@@ -181,6 +164,8 @@ export const lightTheme: AppTheme = {
     },
 };
 
+export type AppTheme = typeof lightTheme;
+
 export const darkTheme: AppTheme = {
     dark: true,
     palette: darkPalette,
@@ -189,16 +174,7 @@ export const darkTheme: AppTheme = {
         onPrimary: grey[900],
         primaryContainer: navy[700],
         onPrimaryContainer: navy[100],
-        secondary: grey[400],
-        onSecondary: grey[900],
-        secondaryContainer: navy[700],
-        onSecondaryContainer: navy[100],
-        tertiary: '#4ade80',
-        onTertiary: grey[900],
-        tertiaryContainer: '#166534',
-        onTertiaryContainer: '#dcfce7',
         background: grey[900],
-        onBackground: grey[50],
         surface: grey[800],
         onSurface: grey[50],
         surfaceVariant: grey[700],
@@ -209,8 +185,6 @@ export const darkTheme: AppTheme = {
         outlineVariant: grey[700],
         error: '#f87171',
         onError: grey[900],
-        errorContainer: '#991b1b',
-        onErrorContainer: '#fee2e2',
         inverseSurface: navy[100],
         inverseOnSurface: navy[900],
         inversePrimary: navy[700],

@@ -17,7 +17,6 @@ export default {
     relieves: '{{team}}: {{player}} replaces {{replaced}}',
     chance: '{{team}}: {{players}} bats with a runner in scoring position',
     forTeam: '{{team}}: {{players}}',
-    andMore: 'and {{more}} more',
     comma: ', ',
     reminder: '{{game}} starts at {{time}}',
     groups: {

@@ -1,6 +1,5 @@
 export default {
     title: 'League leaders',
-    league: 'League',
     figure: 'Figure',
     leagues: { pro_central: 'Central', pro_pacific: 'Pacific', mlb: 'MLB' },
     // prettier-ignore

@@ -5,7 +5,6 @@ export default {
     launch: '{{degrees}}°',
     carry: '{{meters}} m',
     offTheBat: 'Hit {{figures}}',
-    weather: 'Weather',
     sky: {
         clear: 'Clear',
         partly_cloudy: 'Partly cloudy',

@@ -19,7 +19,6 @@ export default {
     relieves: '{{team}}：{{replaced}} → {{player}}',
     chance: '{{team}}、得点圏に走者を置いて{{players}}',
     forTeam: '{{team}}：{{players}}',
-    andMore: 'ほか{{more}}試合',
     comma: '、',
     reminder: '{{game}} {{time}}試合開始',
     groups: {

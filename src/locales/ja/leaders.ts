@@ -2,7 +2,6 @@ import type en from '../en/leaders';
 
 export default {
     title: '個人成績ランキング',
-    league: 'リーグ',
     figure: '項目',
     leagues: { pro_central: 'セ・リーグ', pro_pacific: 'パ・リーグ', mlb: 'MLB' },
     // prettier-ignore

@@ -7,7 +7,6 @@ export default {
     launch: '{{degrees}}°',
     carry: '{{meters}}m',
     offTheBat: '打球 {{figures}}',
-    weather: '天候',
     sky: { clear: '晴れ', partly_cloudy: '晴れ時々曇り', cloudy: '曇り', drizzle: '小雨', rain: '雨', snow: '雪', indoors: '屋内' },
     temperature: '{{celsius}}℃',
     wind: '{{direction}}風{{speed}}m/s',
