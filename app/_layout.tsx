@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AppFrame } from '@/components/frame';
+import { AppProviders, GestureRoot, Screens } from '@/components/frame';
 import { startCrashReports } from '@/services';
 import { launch } from '@/state';
 
@@ -7,5 +7,11 @@ startCrashReports();
 const store = launch();
 
 export default function RootLayout(): ReactElement {
-    return <AppFrame store={store} />;
+    return (
+        <GestureRoot>
+            <AppProviders store={store}>
+                <Screens />
+            </AppProviders>
+        </GestureRoot>
+    );
 }

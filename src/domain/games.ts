@@ -12,7 +12,7 @@ export const teamIdOf = (game: Game, side: Side): string => (side === 'away' ? g
 export const scoreOf = (game: Game, side: Side): number | null => (side === 'away' ? game.awayScore : game.homeScore);
 
 export const teamOn = ({ teams }: ScoredGame, side: Side): Team => teams[side === 'away' ? 0 : 1] as Team;
-export const playerIn = ({ players }: ScoredGame, playerId: string | undefined): Player | undefined =>
+export const playerIn = ({ players }: { players: Player[] }, playerId: string | null | undefined): Player | undefined =>
     players.find(({ id }) => id === playerId);
 
 /** A switch hitter takes the side opposite the pitcher's hand. */

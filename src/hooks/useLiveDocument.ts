@@ -1,7 +1,16 @@
-import { useCallback, useEffect, useMemo } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { Revisioned } from '@/domain';
 import type { Watched } from '@/services';
-import { refreshDocument, useAppDispatch, useAppSelector, watchDocument, type Resource, type WatchedDocument } from '@/state';
+import {
+    finalsResource,
+    refreshDocument,
+    useAppDispatch,
+    useAppSelector,
+    watchDocument,
+    type Resource,
+    type WatchedDocument,
+} from '@/state';
 import { useDelay } from './useDelay';
 
 export interface LiveDocument<Document> extends Watched<Document> {
@@ -11,9 +20,12 @@ export interface LiveDocument<Document> extends Watched<Document> {
 const NOTHING_YET: Watched<never> = { updatedAt: null, isStale: false, error: null };
 
 /** Holds a document, if there is one, at the fan's delay. While `isCovered`, it is kept, but not kept fresh. */
-export function useWatch<Document extends Revisioned>(resource: Resource<Document> | null, isCovered: boolean): void {
+function useWatch<Document extends Revisioned>(wanted: Resource<Document> | null, isCovered: boolean): void {
     const dispatch = useAppDispatch();
     const delay = useDelay();
+    // A resource is known by its path, so a caller may make it anew at each render.
+    const [resource, setResource] = useState(wanted);
+    if (wanted?.path !== resource?.path) setResource(wanted);
     useEffect(
         () => (resource ? dispatch(watchDocument(resource, delay, isCovered)) : undefined),
         [dispatch, resource, delay, isCovered]
@@ -27,22 +39,23 @@ export function useLiveDocument<Document extends Revisioned>(
 ): LiveDocument<Document> {
     const dispatch = useAppDispatch();
     const delay = useDelay();
+    const path = resource?.path;
     useWatch(resource, isCovered);
 
     const watched = useAppSelector(
         ({ scores }) => {
-            const found = resource ? (scores[resource.path] as WatchedDocument<Document> | undefined) : undefined;
+            const found = path ? (scores[path] as WatchedDocument<Document> | undefined) : undefined;
             // A document that was read at a shorter delay would spoil the game.
             return found && found.delay >= delay ? found : undefined;
         },
         (shown, next) => shown === next || (isCovered && shown?.document !== undefined && shown.path === next?.path)
     );
-    const refresh = useCallback(
-        async () => (resource ? dispatch(refreshDocument(resource.path)) : undefined),
-        [dispatch, resource]
-    );
+    const refresh = useCallback(async () => (path ? dispatch(refreshDocument(path)) : undefined), [dispatch, path]);
     return useMemo(() => {
         const { document, updatedAt, isStale, error } = watched ?? NOTHING_YET;
         return { document, updatedAt, isStale, error, refresh };
     }, [watched, refresh]);
 }
+
+/** Has a screen's figures across games read again when the backend says that they changed: one game's, or else everyone's. */
+export const useFreshFigures = (gameId?: string): void => useWatch(finalsResource(gameId), !useIsFocused());

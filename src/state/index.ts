@@ -19,7 +19,6 @@ export * from './scores/resources';
 export type { WatchedDocument } from './scores/scoresSlice';
 export * from './scores/watching';
 export * from './standings/calendarApi';
-export * from './standings/standingsResources';
 export * from './stats/playersApi';
 export { historyPath, linesBefore } from './stats/statsApi';
 export * from './store';

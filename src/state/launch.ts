@@ -4,9 +4,8 @@ import { observeDevice } from '@/services';
 import { restoreAccount } from './account/accountSlice';
 import { deviceChanged } from './device/deviceSlice';
 import { pinnedClubOf, restorePreferences } from './preferences/preferencesSlice';
-import { dayResource, type Resource } from './scores/resources';
+import { dayResource, standingsResource, summaryResource, type Resource } from './scores/resources';
 import { watchDocument } from './scores/watching';
-import { standingsResource, summaryResource } from './standings/standingsResources';
 import { createAppStore, type AppStore } from './store';
 
 // Long enough for the slowest phone to draw the list, which then takes over the watch.

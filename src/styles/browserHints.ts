@@ -1,7 +1,7 @@
 import { Platform, type ViewStyle } from 'react-native';
 
 // A phone needs none of these: it lays out only what has changed, and draws only what is on screen.
-const onWeb = (style: object): ViewStyle | undefined => Platform.select({ web: style });
+export const onWeb = (style: object): ViewStyle | undefined => Platform.select({ web: style });
 
 /** Keeps the browser from anchoring the scroll position to this view when the page grows. */
 export const NO_ANCHOR = onWeb({ overflowAnchor: 'none' });

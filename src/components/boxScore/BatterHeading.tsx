@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import { PlayerName } from '@/components/players';
@@ -13,7 +13,7 @@ interface BatterHeadingProps {
     positions: Position[];
 }
 
-function BatterHeading({ player, order, isSubstitute, positions }: BatterHeadingProps): ReactElement {
+export default function BatterHeading({ player, order, isSubstitute, positions }: BatterHeadingProps): ReactElement {
     const played = positionsText(positions);
     return (
         <>
@@ -33,8 +33,6 @@ function BatterHeading({ player, order, isSubstitute, positions }: BatterHeading
         </>
     );
 }
-
-export default memo(BatterHeading);
 
 const styles = StyleSheet.create({
     order: { minWidth: 10 },

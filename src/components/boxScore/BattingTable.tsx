@@ -1,7 +1,8 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { appearancesOf } from '@/components/players';
-import { cellsOf, Footnote, ProvisionalNote, SeasonRateNote, StatTable, type StatRow } from '@/components/statLines';
+import { cellsOf, ProvisionalNote, SeasonRateNote, StatTable, type StatRow } from '@/components/statLines';
 import { figureIn, isUpcoming, playerIn, sumFigures, teamOn, type Figures, type ScoredGame, type Side } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { names, t } from '@/locales';

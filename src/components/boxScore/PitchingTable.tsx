@@ -1,16 +1,8 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { PlayerName } from '@/components/players';
-import {
-    cellsOf,
-    DecisionTag,
-    Footnote,
-    ProvisionalNote,
-    SeasonRateNote,
-    Section,
-    StatTable,
-    type StatRow,
-} from '@/components/statLines';
+import { cellsOf, DecisionTag, ProvisionalNote, SeasonRateNote, Section, StatTable, type StatRow } from '@/components/statLines';
 import {
     countsShown,
     figureIn,
@@ -24,8 +16,7 @@ import {
 } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { names, t } from '@/locales';
-import { knownColumns } from './boxLines';
-import UnknownDecisions from './UnknownDecisions';
+import { knownColumns, unknownDecisions } from './boxLines';
 import { useRegularColumn } from './useRegularColumn';
 
 const MAIN = ['ip', 'h', 'r', 'er'] as const;
@@ -69,6 +60,10 @@ export default function PitchingTable({ scored, side }: { scored: ScoredGame; si
         cells: cellsFor({ values, provisional }, playerId),
         detail: workloadOf(values),
     }));
+    // A pitcher with no tag would seem to have earned no decision.
+    const undecided = unknownDecisions(scored.game, side, allValues)
+        .map((name) => t(`boxScore.decisions.${name}`))
+        .join(t('boxScore.listSeparator'));
     const total = sumFigures(lines);
     if (lines.length > 1) {
         rows.push({
@@ -93,7 +88,7 @@ export default function PitchingTable({ scored, side }: { scored: ScoredGame; si
             />
             <ProvisionalNote lines={lines.flatMap((line) => [line, season.lineOf(line.playerId, 'pitching')])} />
             {lines.some((line) => countsShown(line).er === undefined) && <Footnote>{t('boxScore.noEarnedRuns')}</Footnote>}
-            <UnknownDecisions game={scored.game} lines={allValues} side={side} />
+            {undecided !== '' && <Footnote>{t('boxScore.decisions.unknown', { names: undecided })}</Footnote>}
             <SeasonRateNote game={scored.game} season={season} role="pitching" lines={lines} />
         </Section>
     );

@@ -1,6 +1,5 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { Tappable } from '@/components/common';
 import { OutcomeCell, useOpenPlayer } from '@/components/players';
 import type { PlateAppearance } from '@/domain';
@@ -12,7 +11,7 @@ interface ResultCellsProps {
 }
 
 /** A batter's results in turn. A tap opens his sheet, where each is spelled out. */
-function ResultCells({ playerId, appearances }: ResultCellsProps): ReactElement {
+export default function ResultCells({ playerId, appearances }: ResultCellsProps): ReactElement {
     const openPlayer = useOpenPlayer();
     return (
         <Tappable onPress={() => openPlayer?.(playerId, 'batting')} style={styles.cells}>
@@ -22,8 +21,6 @@ function ResultCells({ playerId, appearances }: ResultCellsProps): ReactElement 
         </Tappable>
     );
 }
-
-export default memo(ResultCells, (a, b) => a.playerId === b.playerId && shallowEqual(a.appearances, b.appearances));
 
 const styles = StyleSheet.create({
     cells: {

@@ -1,6 +1,7 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { Label, LineScore, Panel, TeamBadge } from '@/components/common';
-import { cellsOf, Footnote, Section, StatTable, type StatRow } from '@/components/statLines';
+import { cellsOf, Section, StatTable, type StatRow } from '@/components/statLines';
 import { SIDES, teamOn, type Counts, type ScoredGame, type Side } from '@/domain';
 import { names, t } from '@/locales';
 import { knownColumns } from './boxLines';

@@ -1,3 +1,4 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, OutcomeMark } from '@/components/common';
@@ -42,16 +43,12 @@ export default function MonthGrid({ month, teamId, calendar }: MonthGridProps): 
                 </View>
             ))}
             <View style={styles.legend}>
-                <Label size={12} muted>
-                    {t(hasGames ? 'calendar.legend' : 'calendar.empty')}
-                </Label>
+                <Footnote>{t(hasGames ? 'calendar.legend' : 'calendar.empty')}</Footnote>
                 {hasGames &&
                     OUTCOMES.map((outcome) => (
                         <View key={outcome} style={styles.mark}>
                             <OutcomeMark outcome={outcome} />
-                            <Label size={12} muted>
-                                {t(`common.outcome.${outcome}`)}
-                            </Label>
+                            <Footnote>{t(`common.outcome.${outcome}`)}</Footnote>
                         </View>
                     ))}
             </View>

@@ -25,11 +25,7 @@ export default function SwipeTabs<Key extends string>({
 }: SwipeTabsProps<Key>): ReactElement {
     const { width } = useWindowDimensions();
     const isStill = useReducedMotion();
-    const routes = useMemo(() => [...tabs], [tabs]);
-    const index = Math.max(
-        0,
-        routes.findIndex(({ key }) => key === value)
-    );
+    const index = tabs.findIndex(({ key }) => key === value);
 
     const [swipe, setSwipe] = useState<'dragging' | 'gliding' | null>(null);
     useEffect(() => {
@@ -46,8 +42,8 @@ export default function SwipeTabs<Key extends string>({
             onSwipeStart={() => dropsHidden && setSwipe('dragging')}
             onSwipeEnd={() => dropsHidden && setSwipe('gliding')}
             initialLayout={{ width }}
-            navigationState={{ index, routes }}
-            onIndexChange={(next) => onChange(routes[next]?.key ?? value)}
+            navigationState={{ index, routes: tabs }}
+            onIndexChange={(next) => onChange(tabs[next]?.key ?? value)}
             renderTabBar={() => strip}
             renderScene={({ route }) => (
                 <View style={styles.page} {...(route.key !== value && OFF_SCREEN)}>

@@ -6,7 +6,7 @@ import Label from './Label';
 import Tappable from './Tappable';
 
 export interface TabStripProps<Key extends string> {
-    tabs: readonly { key: Key; label: string }[];
+    tabs: { key: Key; label: string }[];
     value: Key;
     onChange: (key: Key) => void;
 }

@@ -1,5 +1,6 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement, ReactNode } from 'react';
-import { FigureTiles, Footnote, HistoryNote, Section } from '@/components/statLines';
+import { FigureTiles, HistoryNote, Section } from '@/components/statLines';
 import type { ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';

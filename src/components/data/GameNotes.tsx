@@ -1,5 +1,6 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
-import { Fact, Footnote, Section } from '@/components/statLines';
+import { Fact, Section } from '@/components/statLines';
 import type { LogEntry, ScoredGame } from '@/domain';
 import { usePlayText } from '@/hooks';
 import { t } from '@/locales';

@@ -1,7 +1,8 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OutcomeCell, appearancesOf } from '@/components/players';
-import { FigureTiles, Footnote, HistoryNote, Section } from '@/components/statLines';
+import { FigureTiles, HistoryNote, Section } from '@/components/statLines';
 import { isComplete, isMeaningful, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';

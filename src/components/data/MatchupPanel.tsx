@@ -1,7 +1,8 @@
+import Footnote from '../common/Footnote';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, Tappable } from '@/components/common';
-import { Footnote, Section } from '@/components/statLines';
+import { Section } from '@/components/statLines';
 import { STAT_ROLES, type Participant, type ScoredGame, type StatRole } from '@/domain';
 import { t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';

@@ -1,3 +1,4 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label, Sheet, Tappable } from '@/components/common';
@@ -53,9 +54,7 @@ export default function PlayerPicker({ scored, role, matchup, onPick, onClose }:
                     )}
                 </Label>
                 {isChosen && <Icon name="check" size={20} color={palette.accent} />}
-                <Label size={12} muted>
-                    {place}
-                </Label>
+                <Footnote>{place}</Footnote>
             </Tappable>
         );
     };

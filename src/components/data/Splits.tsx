@@ -1,6 +1,7 @@
+import Footnote from '../common/Footnote';
 import { useState, type ReactElement } from 'react';
 import { PlayerName } from '@/components/players';
-import { Footnote, HistoryNote, Section, situationsOf, SplitTable, Subheading, Toggle, type Split } from '@/components/statLines';
+import { HistoryNote, Section, situationsOf, SplitTable, Subheading, Toggle, type Split } from '@/components/statLines';
 import { isMeaningful, playerIn, splitOpponentOf, sumFigures, type ScoredGame, type StatRole } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { names, t } from '@/locales';

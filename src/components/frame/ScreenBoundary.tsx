@@ -1,4 +1,4 @@
-import { Component, type ReactElement, type ReactNode } from 'react';
+import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { Placeholder, Screen, TopBar } from '@/components/common';
 import { t } from '@/locales';
 import { api, useAppDispatch } from '@/state';
@@ -22,12 +22,8 @@ function BrokenScreen({ error, onRetry }: { error: Error; onRetry: () => void })
     );
 }
 
-interface ScreenBoundaryProps {
-    children: ReactNode;
-}
-
 /** Goes around each screen, so that one which throws leaves the others, and the way back to them, working. */
-export default class ScreenBoundary extends Component<ScreenBoundaryProps, { error: Error | null }> {
+export default class ScreenBoundary extends Component<PropsWithChildren, { error: Error | null }> {
     override state = { error: null };
 
     static getDerivedStateFromError(thrown: unknown): { error: Error } {

@@ -1,2 +1,4 @@
-export { default as AppFrame } from './AppFrame';
+export { default as AppProviders } from './AppProviders';
+export { default as GestureRoot } from './GestureRoot';
 export { default as NotFoundScreen } from './NotFoundScreen';
+export { default as Screens } from './Screens';

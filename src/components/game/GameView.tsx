@@ -1,7 +1,7 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, type ReactElement } from 'react';
-import { useAwake, useFreshFigures, useGame } from '@/hooks';
-import { useAppSelector } from '@/state';
+import { useAwake, useFreshFigures, useLiveDocument } from '@/hooks';
+import { gameResource, useAppSelector } from '@/state';
 import GameFrame from './GameFrame';
 import { GAME_TABS } from './GameTabs';
 import { useAbsence } from './useAbsence';
@@ -10,7 +10,7 @@ import { useAbsence } from './useAbsence';
 export default function GameView(): ReactElement {
     const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
     const isFocused = useIsFocused();
-    const latest = useGame(id, !isFocused);
+    const latest = useLiveDocument(gameResource(id), !isFocused);
     useFreshFigures(id);
     useAwake(latest.document?.game.status === 'live' && isFocused);
     const isInForeground = useAppSelector(({ device }) => device.isInForeground);

@@ -1,9 +1,10 @@
+import { useLiveDocument } from '@/hooks';
+import { dayResource } from '@/state';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Label, Tappable } from '@/components/common';
 import { isUnderWay, scoreOf, teamIdOf, type Game } from '@/domain';
-import { useDay } from '@/hooks';
 import { names, t } from '@/locales';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 import { progressText } from './progressText';
@@ -14,7 +15,7 @@ const MOST_SHOWN = 16;
 /** The day's other games of the same kind. */
 export default function OtherGames({ game }: { game: Game }): ReactElement | null {
     const { colors, palette } = useAppTheme();
-    const day = useDay(game.resumeDates.at(-1) ?? game.date).document;
+    const day = useLiveDocument(dayResource(game.resumeDates.at(-1) ?? game.date)).document;
     const isAlike = (other: Game): boolean =>
         other.isFarm === game.isFarm && names.wording(other.tournament) === names.wording(game.tournament);
     const others = (day?.games ?? [])

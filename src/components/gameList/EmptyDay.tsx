@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label, Placeholder, Tappable } from '@/components/common';
 import type { Genre } from '@/domain';
@@ -19,8 +19,7 @@ interface EmptyDayProps {
 /** Says that there are no games, and offers the nearest days that have some. */
 export default function EmptyDay({ genre, date, onShowDate }: EmptyDayProps): ReactElement {
     const { colors, palette } = useAppTheme();
-    const resource = useMemo(() => nearestDaysResource(genre, date), [genre, date]);
-    const nearest = useLiveDocument(resource, !useIsFocused()).document;
+    const nearest = useLiveDocument(nearestDaysResource(genre, date), !useIsFocused()).document;
 
     const renderWay = (way: (typeof WAYS)[number]): ReactElement | undefined => {
         const day = nearest?.[way];

@@ -2,10 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Label, OutcomeMark, Panel, Tappable, TeamBadge } from '@/components/common';
 import { progressText } from '@/components/game';
-import { isUpcoming, otherSide, outcomeFor, scoreOf, type JapanesePlayer } from '@/domain';
+import { isUpcoming, otherSide, outcomeFor, playerIn, scoreOf, type JapanesePlayer } from '@/domain';
 import { names, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
-import { isSameCard, openGame, playerListed, teamListed, type CardData } from './cardData';
+import { isSameCard, openGame, teamListed, type CardData } from './cardData';
 import { CARD_PADDING } from './cardLayout';
 import CardLine, { Mention } from './CardLine';
 import PlayerDay from './PlayerDay';
@@ -54,7 +54,7 @@ const PlayerRow = memo(
                 {team && <TeamBadge team={team} />}
                 <View style={styles.day}>
                     <CardLine style={styles.head}>
-                        <Label weight="semibold">{names.fullPlayer(playerListed(card, player.playerId))}</Label>
+                        <Label weight="semibold">{names.fullPlayer(playerIn(card, player.playerId))}</Label>
                         <HisGame card={card} player={player} />
                     </CardLine>
                     <PlayerDay card={card} player={player} />
@@ -81,7 +81,7 @@ export default function JapanesePlayers({ cards }: { cards: CardData[] }): React
                         <Mention
                             key={keyOf({ card, player })}
                             lead={index === 0 ? t('gameList.day.later') : undefined}
-                            name={names.player(playerListed(card, player.playerId))}
+                            name={names.player(playerIn(card, player.playerId))}
                             tail={progressText(card.game)}
                         />
                     ))}

@@ -1,9 +1,10 @@
+import { playerIn } from '@/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Label, Panel, Tappable } from '@/components/common';
 import { names } from '@/locales';
 import { space } from '@/styles';
-import { isSameCard, openGame, playerListed, type CardData } from './cardData';
+import { isSameCard, openGame, type CardData } from './cardData';
 import { CARD_PADDING, type CardLayout } from './cardLayout';
 import CardLine from './CardLine';
 import FacingTeams from './FacingTeams';
@@ -31,7 +32,7 @@ function ListedGame({ card, width, isFacing }: ListedGameProps): ReactElement {
                         style={[styles.player, index === 0 && styles.firstPlayer]}
                     >
                         <Label size={13} weight="semibold">
-                            {names.player(playerListed(card, player.playerId))}
+                            {names.player(playerIn(card, player.playerId))}
                         </Label>
                         <PlayerDay card={card} player={player} muted />
                     </CardLine>

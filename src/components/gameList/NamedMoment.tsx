@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { MomentTag } from '@/components/common';
-import type { Moment } from '@/domain';
+import { playerIn, type Moment } from '@/domain';
 import { names } from '@/locales';
-import { playerListed, type CardData } from './cardData';
+import { type CardData } from './cardData';
 import { Mention, MentionGroup } from './CardLine';
 
 interface NamedMomentProps {
@@ -14,7 +14,7 @@ interface NamedMomentProps {
 export default function NamedMoment({ card, moment }: NamedMomentProps): ReactElement {
     const { matchup, decisions } = card.game;
     const shownId = moment.kind === 'cycle' ? matchup?.batterId : (matchup?.pitcherId ?? decisions?.win);
-    const player = moment.playerId === shownId ? undefined : playerListed(card, moment.playerId);
+    const player = moment.playerId === shownId ? undefined : playerIn(card, moment.playerId);
     return (
         <MentionGroup>
             {player && <Mention name={names.player(player)} />}

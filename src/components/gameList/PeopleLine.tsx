@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Label } from '@/components/common';
-import { battingSide, figureOf, isUpcoming, otherSide, SIDES, type Side } from '@/domain';
+import { battingSide, figureOf, isUpcoming, otherSide, playerIn, SIDES, type Side } from '@/domain';
 import { names, t } from '@/locales';
 import { useAppTheme } from '@/styles';
-import { playerListed, type CardData } from './cardData';
+import { type CardData } from './cardData';
 import CardLine, { Mention, MentionGroup } from './CardLine';
 import { batterText, DECISIONS, homeRunNumber, homeRunsOf } from './cardText';
 import NamedMoment from './NamedMoment';
@@ -32,7 +32,7 @@ function Starters({ card, isFacing, isPinned }: PeopleLineProps): ReactElement |
         return (
             <Mention
                 lead={lead}
-                name={starterId ? names.player(playerListed(card, starterId)) : t('common.timeUnknown')}
+                name={starterId ? names.player(playerIn(card, starterId)) : t('common.timeUnknown')}
                 tail={figures && t(wording, figures)}
             />
         );
@@ -58,7 +58,7 @@ function Duel({ card, isFacing, isPinned }: PeopleLineProps): ReactElement | nul
     const moment = isPinned ? undefined : game.moments[0];
     if (!matchup && !moment) return null;
 
-    const batter = playerListed(card, matchup?.batterId);
+    const batter = playerIn(card, matchup?.batterId);
     // A moment's tag replaces the pitcher or the batter, whichever it concerns less.
     const isBattersMoment = moment?.kind === 'walk_off_chance' || moment?.kind === 'cycle';
     const atBat = battingSide(game.half ?? 'top');
@@ -69,7 +69,7 @@ function Duel({ card, isFacing, isPinned }: PeopleLineProps): ReactElement | nul
             {matchup && !isBattersMoment && (
                 <Mention
                     lead={t('gameList.pitcher')}
-                    name={names.player(playerListed(card, matchup.pitcherId))}
+                    name={names.player(playerIn(card, matchup.pitcherId))}
                     tail={t('gameList.pitches', { count: matchup.pitchCount })}
                 />
             )}
@@ -99,7 +99,7 @@ function Decisions({ card, isPinned }: PeopleLineProps): ReactElement | null {
                     <Mention
                         key={decision}
                         lead={t(`gameList.decision.${decision}`)}
-                        name={names.player(playerListed(card, game.decisions?.[decision]))}
+                        name={names.player(playerIn(card, game.decisions?.[decision]))}
                     />
                 ))}
             </MentionGroup>

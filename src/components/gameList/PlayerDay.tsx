@@ -1,6 +1,6 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Label } from '@/components/common';
 import { StatText } from '@/components/live';
 import type { Game, JapanesePlayer } from '@/domain';
 import { t } from '@/locales';
@@ -27,11 +27,7 @@ export default function PlayerDay({ card, player, muted }: PlayerDayProps): Reac
     const reason = whyNoFigures(player, card.game);
     return (
         <View style={styles.lines}>
-            {reason && (
-                <Label size={12} muted>
-                    {t(`gameList.day.${reason}`)}
-                </Label>
-            )}
+            {reason && <Footnote>{t(`gameList.day.${reason}`)}</Footnote>}
             <StatText
                 line="outing"
                 figures={{ values: pitching ?? {} }}

@@ -51,7 +51,4 @@ export const isSameCard = (a: CardData, b: CardData): boolean =>
 export const teamListed = ({ game, teams }: Pick<CardData, 'game' | 'teams'>, side: Side): Team | undefined =>
     teams.find(({ id }) => id === teamIdOf(game, side));
 
-export const playerListed = ({ players }: CardData, playerId: string | null | undefined): Player | undefined =>
-    players.find(({ id }) => id === playerId);
-
 export const openGame = ({ id }: Game): void => router.navigate(`/game/${id}`);

@@ -1,8 +1,8 @@
 import { recordText } from '@/components/standings';
-import { gamesIn, isTopTeamGame, outcomeFor, standingOf, teamIdOf, withOutcome } from '@/domain';
+import { gamesIn, isTopTeamGame, outcomeFor, playerIn, standingOf, teamIdOf, withOutcome } from '@/domain';
 import type { Game, Side, Tally } from '@/domain';
 import { dates, names, t } from '@/locales';
-import { playerListed, type CardData } from './cardData';
+import { type CardData } from './cardData';
 
 /** What sets a game apart from the day's others: "Japan Series · Game 3". Empty for most. */
 export function gameLabelText({ game, date }: CardData): string {
@@ -45,7 +45,7 @@ export function homeRunsOf(card: CardData): HomeRun[] {
         const season = history?.homeRunHitters.find((each) => each.gameId === game.id && each.playerId === playerId);
         const today = game.homeRuns.slice(0, index + 1).filter((each) => each.playerId === playerId).length;
         const ofSeason = season && { number: season.before + today, mark: season.partial ? '*' : '' };
-        return { playerId, side, name: names.player(playerListed(card, playerId)), ofSeason };
+        return { playerId, side, name: names.player(playerIn(card, playerId)), ofSeason };
     });
 }
 

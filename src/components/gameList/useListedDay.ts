@@ -1,18 +1,18 @@
 import { useCallback, useMemo, useState } from 'react';
 import { addDays, type DayDocument } from '@/domain';
-import { useDay, useLiveDocument, type LiveDocument } from '@/hooks';
-import { standingsResource, summaryResource } from '@/state';
+import { useLiveDocument, type LiveDocument } from '@/hooks';
+import { dayResource, standingsResource, summaryResource } from '@/state';
 import type { ListedDay } from './cardData';
 import type { ListRoute } from './useListRoute';
 
 /** Yesterday's list stays until today's has loaded, as at midnight or when the app opens offline. */
 function useDayOrEve({ date, isToday }: ListRoute, isCovered: boolean): LiveDocument<DayDocument> {
-    const day = useDay(date, isCovered);
+    const day = useLiveDocument(dayResource(date), isCovered);
     const [lastShown, setLastShown] = useState<{ date: string; isToday: boolean }>();
     if (day.document && (lastShown?.date !== date || lastShown.isToday !== isToday)) setLastShown({ date, isToday });
 
     const eveDate = lastShown?.isToday && lastShown.date < date ? lastShown.date : day.error && addDays(date, -1);
-    const eve = useDay(isToday && !day.document ? eveDate : null, isCovered);
+    const eve = useLiveDocument(isToday && !day.document && eveDate ? dayResource(eveDate) : null, isCovered);
     return eve.document ? eve : day;
 }
 
@@ -26,14 +26,8 @@ interface Listed {
 export function useListedDay(route: ListRoute, teamId: string | undefined, isCovered: boolean): Listed {
     const day = useDayOrEve(route, isCovered);
     const date = day.document?.date ?? route.date;
-    const history = useLiveDocument(
-        useMemo(() => standingsResource(date), [date]),
-        isCovered
-    );
-    const summary = useLiveDocument(
-        useMemo(() => (teamId ? summaryResource(teamId, date) : null), [teamId, date]),
-        isCovered
-    );
+    const history = useLiveDocument(standingsResource(date), isCovered);
+    const summary = useLiveDocument(teamId ? summaryResource(teamId, date) : null, isCovered);
     const [refreshDay, refreshHistory, refreshSummary] = [day.refresh, history.refresh, summary.refresh];
     return {
         day,

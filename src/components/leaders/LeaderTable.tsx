@@ -1,8 +1,9 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, Placeholder } from '@/components/common';
 import { PlayerRow } from '@/components/players';
-import { Footnote, Section, termsOf } from '@/components/statLines';
+import { Section, termsOf } from '@/components/statLines';
 import {
     figureOf,
     formatValue,

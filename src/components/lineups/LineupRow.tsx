@@ -1,4 +1,5 @@
-import { memo, type ReactElement } from 'react';
+import Footnote from '../common/Footnote';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label, Tag } from '@/components/common';
 import { PlayerName } from '@/components/players';
@@ -22,7 +23,7 @@ interface LineupRowProps {
     standing?: Standing;
 }
 
-function LineupRow({ entry, player, figure, regularFigure, list, standing }: LineupRowProps): ReactElement {
+export default function LineupRow({ entry, player, figure, regularFigure, list, standing }: LineupRowProps): ReactElement {
     const { colors, palette } = useAppTheme();
     const { fontScale } = useWindowDimensions();
     const isAtBat = standing === 'atBat';
@@ -52,7 +53,7 @@ function LineupRow({ entry, player, figure, regularFigure, list, standing }: Lin
             </Label>
             <View style={styles.name}>
                 <PlayerName player={player} role={isPitcher ? 'pitching' : 'batting'} size={isReplaced ? 13 : 15} standalone />
-                {player?.number && <Label size={12} muted>{`#${player.number}`}</Label>}
+                {player?.number && <Footnote>{`#${player.number}`}</Footnote>}
                 {standing && (
                     <Tag tone={isAtBat ? 'warning' : 'neutral'}>
                         {t(`lineups.standing.${standing}`, { position: positionsText(entry.positions.slice(-1)) })}
@@ -88,5 +89,3 @@ const styles = StyleSheet.create({
     slot: { width: 28, height: 28, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
     name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });
-
-export default memo(LineupRow);

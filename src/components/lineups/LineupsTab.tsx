@@ -1,7 +1,8 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, Notice, Placeholder } from '@/components/common';
-import { Footnote, ProvisionalNote, StatsPage } from '@/components/statLines';
+import { ProvisionalNote, StatsPage } from '@/components/statLines';
 import { isUpcoming, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
@@ -28,9 +29,7 @@ export default function LineupsTab({ scored }: { scored: ScoredGame }): ReactEle
                         {` ${t(`players.bats.${side}`)}`}
                     </Label>
                 ))}
-                <Label size={12} muted>
-                    {t('lineups.armKey')}
-                </Label>
+                <Footnote>{t('lineups.armKey')}</Footnote>
             </View>
             {lacksOrder && <Notice tone="neutral">{t('lineups.noOrder')}</Notice>}
             <TeamLists scored={scored} kind="order" />

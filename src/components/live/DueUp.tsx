@@ -1,6 +1,7 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Eyebrow, Label, Panel } from '@/components/common';
+import { Eyebrow, Panel } from '@/components/common';
 import { gameLineOf, PlayerName } from '@/components/players';
 import { playerIn, type Half, type ScoredGame } from '@/domain';
 import { t } from '@/locales';
@@ -29,9 +30,7 @@ export default function DueUp({ scored, half }: DueUpProps): ReactElement {
                 {dueUp.map((playerId) => (
                     <View key={playerId} style={styles.batter}>
                         <PlayerName player={playerIn(scored, playerId)} standalone />
-                        <Label size={12} muted>
-                            {dayOf(playerId)}
-                        </Label>
+                        <Footnote>{dayOf(playerId)}</Footnote>
                     </View>
                 ))}
             </View>

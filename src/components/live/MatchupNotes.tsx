@@ -1,3 +1,4 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
@@ -34,9 +35,7 @@ export default function MatchupNotes({ scored, shownAtBat: { plateAppearance, st
     );
     const renderPlayer = (title: string, playerId: string, role: StatRole): ReactElement => (
         <View style={styles.player}>
-            <Label size={12} muted>
-                {title}
-            </Label>
+            <Footnote>{title}</Footnote>
             <PlayerName player={playerIn(scored, playerId)} role={role} size={12} standalone />
         </View>
     );

@@ -1,3 +1,4 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
@@ -31,11 +32,7 @@ export default function PlayStory({ play, narrator, showsInning }: PlayStoryProp
                 {score && <ScoreTag score={score} teams={narrator.teams} />}
             </View>
             <Label weight={score ? 'semibold' : 'regular'}>{narrator.sentence(entry)}</Label>
-            {details !== '' && (
-                <Label size={12} muted>
-                    {details}
-                </Label>
-            )}
+            {details !== '' && <Footnote>{details}</Footnote>}
         </View>
     );
 }

@@ -1,18 +1,18 @@
+import { useLiveDocument } from '@/hooks';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { NotLoaded, Placeholder } from '@/components/common';
 import { MenuPage } from '@/components/menu';
 import { ballotOf, SIDES } from '@/domain';
-import { useGame } from '@/hooks';
 import { t } from '@/locales';
-import { COUNTED_LIVE, useMvpPollQuery } from '@/state';
+import { COUNTED_LIVE, gameResource, useMvpPollQuery } from '@/state';
 import Ballot from './Ballot';
 import Results from './Results';
 import VoteButton from './VoteButton';
 
 export default function MvpScreen(): ReactElement {
     const { id } = useLocalSearchParams<{ id: string }>();
-    const game = useGame(id);
+    const game = useLiveDocument(gameResource(id));
     const query = useMvpPollQuery(id, COUNTED_LIVE);
     // The selection on the ballot. Setting it after a vote brings the ballot back.
     const [choice, setChoice] = useState<string | null>(null);

@@ -1,6 +1,7 @@
+import MarkerFace from './MarkerFace';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, G } from 'react-native-svg';
 import { Label } from '@/components/common';
 import type { Hand } from '@/domain';
 import { t } from '@/locales';
@@ -8,7 +9,6 @@ import { radius, space, useAppTheme } from '@/styles';
 import ChartBackdrop from './ChartBackdrop';
 import { CANVAS, placeMarkers, regionOf } from './chartGeometry';
 import type { MarkedPitch } from './pitchSteps';
-import PlottedPitch from './PlottedPitch';
 
 /** Wide enough for a thumb on the narrowest phone. */
 const REACH = 32;
@@ -90,17 +90,9 @@ export default function LocationChart({
                         />
                     )}
                     {selectedLast.map(({ pitch: { id, seq, shape, tone }, x, y }) => (
-                        <PlottedPitch
-                            key={id}
-                            id={id}
-                            seq={seq}
-                            shape={shape}
-                            tone={tone}
-                            isTight={plotted.length >= CROWD && id !== selected?.id}
-                            x={x}
-                            y={y}
-                            onSelect={onSelect}
-                        />
+                        <G key={id} testID="pitch-marker" transform={`translate(${x} ${y})`} onPress={() => onSelect(id)}>
+                            <MarkerFace {...{ seq, shape, tone }} isTight={plotted.length >= CROWD && id !== selected?.id} />
+                        </G>
                     ))}
                 </Svg>
             </View>

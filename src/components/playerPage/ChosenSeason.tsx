@@ -1,8 +1,9 @@
+import Footnote from '../common/Footnote';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SeasonFigures, StreakTag } from '@/components/players';
-import { Footnote, PageLink, Section } from '@/components/statLines';
+import { PageLink, Section } from '@/components/statLines';
 import { isNotableStreak, rankedLeagueOf, streakOf, type PlayerPage, type SeasonRow, type StatRole } from '@/domain';
 import { dates, t } from '@/locales';
 import { space } from '@/styles';

@@ -1,9 +1,10 @@
+import Footnote from '../common/Footnote';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { Label } from '@/components/common';
 import { useTopTens } from '@/components/players';
-import { Footnote, Section } from '@/components/statLines';
+import { Section } from '@/components/statLines';
 import { formatValue, valueOf, type PlayerGame, type PlayerPage, type SeasonRow } from '@/domain';
 import { dates, t } from '@/locales';
 import { useAppTheme } from '@/styles';

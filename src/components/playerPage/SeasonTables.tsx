@@ -1,6 +1,7 @@
+import Footnote from '../common/Footnote';
 import { Fragment, useState, type ReactElement } from 'react';
 import { Label, TeamBadge } from '@/components/common';
-import { cellsOf, Footnote, ProvisionalNote, Section, StatTable, Subheading, Toggle, type StatRow } from '@/components/statLines';
+import { cellsOf, ProvisionalNote, Section, StatTable, Subheading, Toggle, type StatRow } from '@/components/statLines';
 import { groupBy, type PlayerPage, type SeasonRow, type StatRole } from '@/domain';
 import { names, t } from '@/locales';
 import { useAppTheme } from '@/styles';
@@ -57,11 +58,7 @@ export default function SeasonTables({ page, role, onChoose }: SeasonTablesProps
                             {who}
                         </Label>
                     )}
-                    {(row.partial ?? row.statedOn) && (
-                        <Label size={12} muted>
-                            {PARTIAL_MARK}
-                        </Label>
-                    )}
+                    {(row.partial ?? row.statedOn) && <Footnote>{PARTIAL_MARK}</Footnote>}
                 </RowLink>
             ),
             cells: cellsOf(COLUMNS[role], row),

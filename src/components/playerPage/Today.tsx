@@ -1,10 +1,11 @@
+import { gameResource } from '@/state';
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Label, StatusTag, Tappable } from '@/components/common';
 import { ThisGame } from '@/components/players';
 import { playerIn, teamOn, scoreOf, type PlayerPage, type ScoredGame, type StatRole } from '@/domain';
-import { useFreshFigures, useGame, useStatLines } from '@/hooks';
+import { useFreshFigures, useLiveDocument, useStatLines } from '@/hooks';
 import { names, t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import ChosenSeason from './ChosenSeason';
@@ -44,7 +45,7 @@ function WithGame({ page, role, scored }: TodayProps & { scored: ScoredGame }): 
 }
 
 export default function Today({ page, role, gameId }: TodayProps & { gameId: string }): ReactElement {
-    const { document: scored } = useGame(gameId, !useIsFocused());
+    const { document: scored } = useLiveDocument(gameResource(gameId), !useIsFocused());
     useFreshFigures(gameId);
     return scored && playerIn(scored, page.player.id) ? (
         <WithGame {...{ page, role, scored }} />

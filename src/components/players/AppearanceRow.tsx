@@ -1,3 +1,4 @@
+import Footnote from '../common/Footnote';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label, Tappable } from '@/components/common';
@@ -30,14 +31,10 @@ export default function AppearanceRow({ scored, plateAppearance }: AppearanceRow
                 </Label>
                 <View style={styles.words}>
                     <Label weight="semibold">{result ? describeOutcome(plateAppearance) : t('players.cell.at_bat.name')}</Label>
-                    <Label size={12} muted>
+                    <Footnote>
                         {t('players.versus', { name: pitcher })} · {t('players.pitchCount', { count })}
-                    </Label>
-                    {offTheBat !== '' && (
-                        <Label size={12} muted>
-                            {offTheBat}
-                        </Label>
-                    )}
+                    </Footnote>
+                    {offTheBat !== '' && <Footnote>{offTheBat}</Footnote>}
                 </View>
                 {result && <OutcomeCell plateAppearance={plateAppearance} />}
                 <Icon name={isOpen ? 'chevronUp' : 'chevronDown'} size={18} />

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Columns, LastFive } from '@/components/statLines';
 import { playerIn } from '@/domain';
 import { useStatLines } from '@/hooks';
@@ -7,7 +7,7 @@ import SeasonLine from './SeasonLine';
 import ThisGame from './ThisGame';
 import ZoneGrid from './ZoneGrid';
 
-function BattingPage({ scored, playerId }: PlayerProps): ReactElement {
+export default function BattingPage({ scored, playerId }: PlayerProps): ReactElement {
     const batter = { scored, playerId, role: 'batting' } as const;
     const zones = useStatLines(scored, 'zone');
     return (
@@ -32,5 +32,3 @@ function BattingPage({ scored, playerId }: PlayerProps): ReactElement {
         />
     );
 }
-
-export default memo(BattingPage);

@@ -1,6 +1,6 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Footnote } from '@/components/statLines';
 import { figureIn, type FigureName, type StatLine, type StatRole } from '@/domain';
 import { t } from '@/locales';
 import { space } from '@/styles';

@@ -1,9 +1,9 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Label } from '@/components/common';
 import { CANVAS, ChartBackdrop, chartPoint, shapeOf, toneOf, type MarkerTone } from '@/components/pitches';
-import { Footnote } from '@/components/statLines';
 import type { Hand, ThrownPitch } from '@/domain';
 import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';

@@ -1,6 +1,7 @@
+import Footnote from '../common/Footnote';
 import { useState, type ReactElement } from 'react';
 import { FilterPills } from '@/components/common';
-import { Footnote, Section } from '@/components/statLines';
+import { Section } from '@/components/statLines';
 import { pitchMixOf, type PitchType, type ThrownPitch } from '@/domain';
 import { t } from '@/locales';
 import LocationMaps from './LocationMaps';

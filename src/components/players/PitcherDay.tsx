@@ -1,6 +1,7 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FigureTiles, Footnote, ProvisionalNote } from '@/components/statLines';
+import { FigureTiles, ProvisionalNote } from '@/components/statLines';
 import { figureOf, pitchMixOf, type Figures, type ThrownPitch } from '@/domain';
 import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';

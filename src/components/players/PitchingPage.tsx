@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Columns, LastFive } from '@/components/statLines';
 import { outingOf } from '@/domain';
 import InningBars from './InningBars';
@@ -7,7 +7,7 @@ import type { PlayerProps } from './roleProps';
 import SeasonLine from './SeasonLine';
 import ThisGame from './ThisGame';
 
-function PitchingPage({ scored, playerId }: PlayerProps): ReactElement {
+export default function PitchingPage({ scored, playerId }: PlayerProps): ReactElement {
     const outing = outingOf(scored, playerId);
     const pitcher = { scored, playerId, role: 'pitching' } as const;
     return (
@@ -28,5 +28,3 @@ function PitchingPage({ scored, playerId }: PlayerProps): ReactElement {
         />
     );
 }
-
-export default memo(PitchingPage);

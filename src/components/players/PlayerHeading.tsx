@@ -1,3 +1,4 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
@@ -25,9 +26,7 @@ export default function PlayerHeading({ scored, player }: { scored: ScoredGame; 
                     )}
                 </Label>
                 <View style={styles.facts}>
-                    <Label size={12} muted>
-                        {[team && names.team(team), ...positions].filter(Boolean).join(' · ')}
-                    </Label>
+                    <Footnote>{[team && names.team(team), ...positions].filter(Boolean).join(' · ')}</Footnote>
                     {throws && (
                         <Label size={12} weight="semibold" color={battingSide[throws]}>
                             {t(`players.throws.${throws}`)}

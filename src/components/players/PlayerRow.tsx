@@ -1,3 +1,4 @@
+import Footnote from '../common/Footnote';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -36,11 +37,9 @@ export default function PlayerRow({ player, team, reading, facts = [], opens, le
             <View style={styles.who}>
                 <Label size={15} weight="semibold">
                     {names.fullPlayer(player)}
-                    {reading && <Label size={12} muted>{`  ${reading}`}</Label>}
+                    {reading && <Footnote>{`  ${reading}`}</Footnote>}
                 </Label>
-                <Label size={12} muted>
-                    {[team && names.team(team), ...facts].filter(Boolean).join(' · ')}
-                </Label>
+                <Footnote>{[team && names.team(team), ...facts].filter(Boolean).join(' · ')}</Footnote>
             </View>
             {right}
         </Tappable>

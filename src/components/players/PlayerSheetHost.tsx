@@ -12,14 +12,12 @@ interface PlayerSheetHostProps {
 export default function PlayerSheetHost({ scored, children }: PlayerSheetHostProps): ReactElement {
     const [opened, setOpened] = useState<{ playerId: string; role?: StatRole }>();
     const openPlayer = useCallback<OpenPlayer>((playerId, role) => setOpened({ playerId, role }), []);
-    const handleClose = useCallback(() => setOpened(undefined), []);
+    const close = (): void => setOpened(undefined);
     const player = playerIn(scored, opened?.playerId);
     return (
         <OpenPlayerContext value={openPlayer}>
             {children}
-            {player && (
-                <PlayerSheet key={player.id} scored={scored} player={player} firstRole={opened?.role} onClose={handleClose} />
-            )}
+            {player && <PlayerSheet key={player.id} scored={scored} player={player} firstRole={opened?.role} onClose={close} />}
         </OpenPlayerContext>
     );
 }

@@ -1,5 +1,6 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement, ReactNode } from 'react';
-import { FigureTiles, Footnote, HistoryNote, ProvisionalNote, Section, type ShownLine } from '@/components/statLines';
+import { FigureTiles, HistoryNote, ProvisionalNote, Section, type ShownLine } from '@/components/statLines';
 import { ranksOf, type StatLine, type StatRole, type Team } from '@/domain';
 import type { StatLines } from '@/hooks';
 import { t } from '@/locales';

@@ -1,5 +1,5 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
-import { Footnote } from '@/components/statLines';
 import { playerIn } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { OUTLINES, type MarkerShape } from '@/components/pitches';
 
@@ -13,7 +13,7 @@ interface SmallMarkerProps {
 }
 
 /** A pitch with no number, for a drawing of a whole outing. */
-function SmallMarker({ shape, x, y, scale, fill, stroke }: SmallMarkerProps): ReactElement {
+export default function SmallMarker({ shape, x, y, scale, fill, stroke }: SmallMarkerProps): ReactElement {
     return (
         <Path
             d={OUTLINES[shape]}
@@ -25,5 +25,3 @@ function SmallMarker({ shape, x, y, scale, fill, stroke }: SmallMarkerProps): Re
         />
     );
 }
-
-export default memo(SmallMarker);

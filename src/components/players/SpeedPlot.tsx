@@ -1,8 +1,8 @@
+import Footnote from '../common/Footnote';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
 import { shapeOf, SVG_FONT } from '@/components/pitches';
-import { Footnote } from '@/components/statLines';
 import type { ThrownPitch } from '@/domain';
 import { t } from '@/locales';
 import { useAppTheme } from '@/styles';

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
 import type { MarkerShape } from '@/components/pitches';
 import SmallMarker from './SmallMarker';
@@ -9,12 +9,10 @@ export interface SwatchProps {
     stroke?: string;
 }
 
-function Swatch({ shape = 'square', ...colors }: SwatchProps): ReactElement {
+export default function Swatch({ shape = 'square', ...colors }: SwatchProps): ReactElement {
     return (
         <Svg width={14} height={14} aria-hidden>
             <SmallMarker shape={shape} x={7} y={7} scale={0.4} {...colors} />
         </Svg>
     );
 }
-
-export default memo(Swatch);

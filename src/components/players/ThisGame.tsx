@@ -1,6 +1,7 @@
+import Footnote from '../common/Footnote';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { DecisionTag, FigureTiles, Footnote, ProvisionalNote, Section, Subheading } from '@/components/statLines';
+import { DecisionTag, FigureTiles, ProvisionalNote, Section, Subheading } from '@/components/statLines';
 import { battingSide, isCalledOff, isUpcoming, outingOf, teamOn } from '@/domain';
 import { names, t } from '@/locales';
 import AppearanceRow from './AppearanceRow';

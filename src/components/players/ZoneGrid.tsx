@@ -1,7 +1,8 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label } from '@/components/common';
-import { Footnote, HistoryNote, Section } from '@/components/statLines';
+import { HistoryNote, Section } from '@/components/statLines';
 import { figureOf, isMeaningful, sumFigures, type Player, type StatLine, type StatRole } from '@/domain';
 import type { StatLines } from '@/hooks';
 import { t } from '@/locales';

@@ -1,15 +1,15 @@
+import { recordResource } from '@/state';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { NotLoaded, Screen, TopBar } from '@/components/common';
 import { DelayControl } from '@/components/game';
-import { useDelay, useFreshFigures } from '@/hooks';
+import { useDelay, useFreshFigures, useLiveDocument } from '@/hooks';
 import { t } from '@/locales';
 import ReplayPlayer from './ReplayPlayer';
-import { useGameRecord } from './useGameRecord';
 
 export default function ReplayView(): ReactElement {
     const { id } = useLocalSearchParams<{ id: string }>();
-    const source = useGameRecord(id);
+    const source = useLiveDocument(recordResource(id));
     useFreshFigures(id);
     const { document, error, refresh } = source;
     return (

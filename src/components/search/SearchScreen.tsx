@@ -1,3 +1,4 @@
+import Footnote from '../common/Footnote';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -6,7 +7,6 @@ import { TextInput } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, NotLoaded, Placeholder, Screen, TopBar } from '@/components/common';
 import { PlayerRow, readingOf } from '@/components/players';
-import { Footnote } from '@/components/statLines';
 import { LONGEST_SEARCH, type PlayerSearch } from '@/domain';
 import { t } from '@/locales';
 import { useSearchPlayersQuery } from '@/state';

@@ -1,5 +1,6 @@
+import Footnote from '../common/Footnote';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Eyebrow, Icon, Label, NotLoaded, Panel, Placeholder, Screen, StaleNotice, Tappable, TopBar } from '@/components/common';
@@ -60,9 +61,8 @@ export default function StandingsScreen(): ReactElement {
     const today = useToday();
     const date = isDate(params.date) ? params.date : today;
     const isCovered = !useIsFocused();
-    const resources = useMemo(() => ({ table: standingsResource(date), trend: trendResource(date) }), [date]);
-    const standings = useLiveDocument(resources.table, isCovered);
-    const trend = useLiveDocument(resources.trend, isCovered).document;
+    const standings = useLiveDocument(standingsResource(date), isCovered);
+    const trend = useLiveDocument(trendResource(date), isCovered).document;
     const favoriteId = useAppSelector(({ preferences }) => preferences.favoriteTeamId);
     const insets = useSafeAreaInsets();
     const pageWidth = useWindowDimensions().width - insets.left - insets.right - 2 * PADDING;
@@ -79,11 +79,11 @@ export default function StandingsScreen(): ReactElement {
                     <Label size={13} weight="bold">
                         {t('standings.ofSeason', { season: history.season })}
                     </Label>
-                    <Label size={12} muted>
+                    <Footnote>
                         {isFinal
                             ? t('standings.final')
                             : t('standings.asOf', { day: dates.shortDay(date, String(history.season)) })}
-                    </Label>
+                    </Footnote>
                 </View>
                 <View style={styles.leagues}>
                     {leagues.map((league) => (

@@ -1,9 +1,9 @@
+import Footnote from '../common/Footnote';
 import type { ReactElement, ReactNode } from 'react';
 import { figureIn, sumFigures, type ScoredGame, type StatLine, type StatRole } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
 import { cellsOf } from './cells';
-import Footnote from './Footnote';
 import GameHeading from './GameHeading';
 import HistoryNote from './HistoryNote';
 import ProvisionalNote from './ProvisionalNote';

@@ -1,6 +1,5 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { Label } from '@/components/common';
 import type { Term } from '@/locales/term';
 import { space, useAppTheme } from '@/styles';
@@ -16,35 +15,6 @@ export interface StatRow {
     detail?: ReactNode;
     look?: 'marked' | 'total';
 }
-
-interface FiguresProps {
-    cells: string[];
-    terms: Term[];
-    widths: number[];
-    /** The column that a fan reads first, or every column. */
-    bold: number | 'all';
-}
-
-const Figures = memo(
-    function Figures({ cells, terms, widths, bold }: FiguresProps): ReactNode {
-        return cells.map((text, column) => (
-            <Label
-                key={column}
-                role="cell"
-                aria-label={`${terms[column]?.name} ${text}`}
-                align="right"
-                muted={text === '0' && bold !== 'all'}
-                weight={bold === 'all' || (bold === column && text !== '0') ? 'bold' : 'regular'}
-                style={[styles.figure, { width: widths[column] }]}
-            >
-                {text}
-            </Label>
-        ));
-    },
-    // A pitch changes one or two rows of a table, but brings new arrays for all of them.
-    (a, b) =>
-        a.bold === b.bold && shallowEqual(a.cells, b.cells) && shallowEqual(a.widths, b.widths) && shallowEqual(a.terms, b.terms)
-);
 
 interface TableRowProps {
     row: StatRow;
@@ -71,7 +41,19 @@ export default function TableRow({ row, terms, layout, width, keyColumn, pinned 
                         row.heading
                     )}
                 </Animated.View>
-                <Figures cells={row.cells} terms={terms} widths={layout.columnWidths} bold={isTotal ? 'all' : keyColumn} />
+                {row.cells.map((text, column) => (
+                    <Label
+                        key={column}
+                        role="cell"
+                        aria-label={`${terms[column]?.name} ${text}`}
+                        align="right"
+                        muted={text === '0' && !isTotal}
+                        weight={isTotal || (column === keyColumn && text !== '0') ? 'bold' : 'regular'}
+                        style={[styles.figure, { width: layout.columnWidths[column] }]}
+                    >
+                        {text}
+                    </Label>
+                ))}
             </View>
             {Boolean(row.detail) && (
                 <Animated.View role="cell" style={[styles.detail, { width }, pinned]}>

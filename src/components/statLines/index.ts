@@ -3,7 +3,6 @@ export { default as Columns } from './Columns';
 export { default as DecisionTag } from './DecisionTag';
 export { default as Fact } from './Fact';
 export { default as FigureTiles } from './FigureTiles';
-export { default as Footnote } from './Footnote';
 export { default as GameHeading } from './GameHeading';
 export { default as HistoryNote } from './HistoryNote';
 export { default as LastFive } from './LastFive';

@@ -1,3 +1,4 @@
+import { onWeb } from '@/styles';
 import { useMemo, useState } from 'react';
 import { Animated, Platform, type NativeScrollEvent, type NativeSyntheticEvent, type ViewStyle } from 'react-native';
 
@@ -10,13 +11,11 @@ interface PinnedColumn {
     currentOffset: () => number;
 }
 
-const IS_WEB = Platform.OS === 'web';
-const onWeb = (css: Record<string, string | number>): ViewStyle => (IS_WEB ? css : {});
 const STICKY = onWeb({ position: 'sticky', left: 0 });
 
 // A browser ignores `snapToOffsets`.
 export const WEB_SNAP_POINT = onWeb({ scrollSnapAlign: 'start' });
-export const webSnapping = (pinnedWidth: number): ViewStyle =>
+export const webSnapping = (pinnedWidth: number): ViewStyle | undefined =>
     onWeb({ scrollSnapType: 'x mandatory', scrollPaddingLeft: pinnedWidth });
 
 /** Holds part of each row still while the row scrolls sideways. A row stays one view, so its parts align at any text size. */
@@ -27,7 +26,7 @@ export function usePinnedColumn(): PinnedColumn {
         const latest = { x: 0 };
         const listener = ({ nativeEvent }: ScrollEvent): void => void Object.assign(latest, nativeEvent.contentOffset);
         const onScroll = Animated.event([{ nativeEvent: { contentOffset: { x: offset } } }], {
-            useNativeDriver: !IS_WEB,
+            useNativeDriver: Platform.OS !== 'web',
             listener,
         });
         // Taps are matched to where React last drew a view. After a scroll from code, as by "More", iOS does not ask for a redraw.
@@ -37,5 +36,5 @@ export function usePinnedColumn(): PinnedColumn {
         };
         return { scrollHandlers: { onScroll, onMomentumScrollEnd }, currentOffset: () => latest.x };
     }, [offset]);
-    return { ...scrolling, pinned: IS_WEB ? STICKY : { transform: [{ translateX: offset }] } };
+    return { ...scrolling, pinned: STICKY ?? { transform: [{ translateX: offset }] } };
 }

@@ -24,7 +24,7 @@ export interface Watched<Document> {
 interface WatchOptions<Document> {
     url: string;
     transport: Transport;
-    paceOf: (document: Document) => Pace;
+    paceOf?: (document: Document) => Pace;
     onChange: (watched: Watched<Document>) => void;
 }
 
@@ -80,7 +80,7 @@ export class DocumentWatcher<Document extends Revisioned> {
     }
 
     private tick(): void {
-        const pace = this.held && this.misses === 0 ? this.options.paceOf(this.held) : 'live';
+        const pace = this.held && this.misses === 0 ? (this.options.paceOf?.(this.held) ?? 'open') : 'live';
         const isCheckDue = ++this.idleTicks >= TICKS_PER_CHECK && pace === 'open' && !this.announced;
         if (pace === 'live' || isCheckDue || this.isBehind()) this.refreshSoon();
     }

@@ -55,7 +55,6 @@ export class LocalPush implements PushService {
         const watcher = new DocumentWatcher<AlertList>({
             url,
             transport: backendTransport,
-            paceOf: () => 'open',
             onChange: ({ document }) => document && this.take(document),
         });
         this.watch = { url, watcher };

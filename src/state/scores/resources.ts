@@ -4,10 +4,15 @@ import {
     isUpcoming,
     outcomeFor,
     type DayDocument,
+    type DayHistory,
     type FinalsVersion,
     type GameDocument,
+    type Genre,
     type HeadedRecord,
+    type NearestDays,
     type Revisioned,
+    type StandingsTrend,
+    type TeamSummary,
 } from '@/domain';
 import type { Pace } from '@/services';
 import type { CacheTag } from '../api';
@@ -15,7 +20,8 @@ import type { CacheTag } from '../api';
 /** A document that the backend keeps live. */
 export interface Resource<Document> {
     path: string;
-    paceOf: (document: Document) => Pace;
+    /** Left out, it is `open`. */
+    paceOf?: (document: Document) => Pace;
     /** The queries with this tag are read again whenever the document's key changes. */
     invalidates?: { tag: CacheTag; keyOf: (document: Document) => string };
 }
@@ -26,7 +32,6 @@ const resultsOf = ({ epoch, games }: DayDocument): string =>
 
 export const dayResource = (date: string): Resource<DayDocument> => ({
     path: `/games?date=${date}`,
-    paceOf: () => 'open',
     invalidates: { tag: 'Results', keyOf: resultsOf },
 });
 
@@ -43,13 +48,19 @@ export const gameResource = (id: string): Resource<GameDocument> => ({
 
 export const finalsResource = (gameId?: string): Resource<FinalsVersion> => ({
     path: gameId ? `/finals/version?game=${encodeURIComponent(gameId)}` : '/finals/version',
-    paceOf: () => 'open',
     invalidates: { tag: gameId ? { type: 'Game', id: gameId } : 'Results', keyOf: ({ version }) => version },
 });
 
-export type RecordDocument = Revisioned & { record: HeadedRecord };
+export const recordResource = (id: string): Resource<Revisioned & { record: HeadedRecord }> => ({ path: `${gamePath(id)}/record` });
 
-export const recordResource = (id: string): Resource<RecordDocument> => ({
-    path: `${gamePath(id)}/record`,
-    paceOf: () => 'open',
+export const standingsResource = (date: string): Resource<DayHistory> => ({ path: `/standings?date=${date}` });
+
+export const trendResource = (date: string): Resource<StandingsTrend> => ({ path: `/standings/trend?date=${date}` });
+
+export const summaryResource = (teamId: string, date: string): Resource<TeamSummary> => ({
+    path: `/teams/${teamId}/summary?date=${date}`,
+});
+
+export const nearestDaysResource = (genre: Genre, date: string): Resource<NearestDays> => ({
+    path: `/days/nearest?date=${date}&genre=${genre}`,
 });

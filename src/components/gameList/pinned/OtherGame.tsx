@@ -1,3 +1,4 @@
+import Footnote from '../../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label, OutcomeMark, Tag, Tappable } from '@/components/common';
@@ -46,9 +47,7 @@ export default function OtherGame({ club, game, teams, date, isNext }: OtherGame
             onPress={() => openGame(game)}
             style={[styles.row, { borderTopColor: colors.outlineVariant }]}
         >
-            <Label size={12} muted>
-                {lead}
-            </Label>
+            <Footnote>{lead}</Footnote>
             <View style={styles.gist}>
                 {outcome && <OutcomeMark outcome={outcome} />}
                 <Mention name={gist} />

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Eyebrow, Label } from '@/components/common';
 import { PlayerName } from '@/components/players';
-import type { Side } from '@/domain';
+import { playerIn, type Side } from '@/domain';
 import { t } from '@/locales';
 import { space } from '@/styles';
-import { playerListed, type CardData } from '../cardData';
+import { type CardData } from '../cardData';
 import CardLine from '../CardLine';
 
 const SLOT_WIDTH = 104;
@@ -28,7 +28,7 @@ export default function StartingNine({ card, side }: StartingNineProps): ReactEl
                         {`${index + 1} ${t(`players.position.${position}`)}`}
                     </Label>
                     <View style={styles.name}>
-                        <PlayerName player={playerListed(card, playerId)} size={13} />
+                        <PlayerName player={playerIn(card, playerId)} size={13} />
                     </View>
                 </View>
             ))}

@@ -1,3 +1,4 @@
+import Footnote from '../../common/Footnote';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Label, Panel } from '@/components/common';
@@ -51,11 +52,7 @@ function ChancePanel({ opening, plays, picked, narrator, onPick, ...game }: Chan
                         <Label size={17} weight="bold">
                             {likeliest}
                         </Label>
-                        {next && (
-                            <Label size={12} muted>
-                                {next}
-                            </Label>
-                        )}
+                        {next && <Footnote>{next}</Footnote>}
                     </View>
                     <View style={styles.graph}>
                         <ChanceGraph {...game} {...{ teams, opening, plays, onPick }} current={play} height={MIN_TARGET} />

@@ -1,8 +1,9 @@
+import Footnote from '../../common/Footnote';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, Tappable, TeamBadge } from '@/components/common';
-import { Footnote, Section } from '@/components/statLines';
+import { Section } from '@/components/statLines';
 import { leaderOf, teamOn, type Preview, type ScoredGame, type Side } from '@/domain';
 import { dates, names, t } from '@/locales';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';

@@ -1,3 +1,4 @@
+import Footnote from '../../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
@@ -53,9 +54,7 @@ export default function StarterForm({ scored, side, playerId }: StarterFormProps
             {outings.map(({ key, date, opponent: faced, values }) => (
                 <View key={key} accessible style={row}>
                     <View style={styles.when}>
-                        <Label size={12} muted>
-                            {[date && dates.shortDay(date), faced && names.team(faced)].filter(Boolean).join(' ')}
-                        </Label>
+                        <Footnote>{[date && dates.shortDay(date), faced && names.team(faced)].filter(Boolean).join(' ')}</Footnote>
                         <DecisionTag counts={values} />
                     </View>
                     <StatText line="outing" figures={{ values }} />
