@@ -1,3 +1,4 @@
 export * from './browserHints';
 export * from './contrast';
+export * from './shapes';
 export * from './theme';

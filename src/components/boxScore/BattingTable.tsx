@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { appearancesOf } from '@/components/players';
@@ -6,6 +5,7 @@ import { cellsOf, ProvisionalNote, SeasonRateNote, StatTable, type StatRow } fro
 import { figureIn, isUpcoming, playerIn, sumFigures, teamOn, type Figures, type ScoredGame, type Side } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { names, t } from '@/locales';
+import Footnote from '../common/Footnote';
 import BatterHeading from './BatterHeading';
 import { batterLinesOf, knownColumns, type BatterLine } from './boxLines';
 import ResultCells from './ResultCells';

@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { PlayerName } from '@/components/players';
@@ -16,6 +15,7 @@ import {
 } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { names, t } from '@/locales';
+import Footnote from '../common/Footnote';
 import { knownColumns, unknownDecisions } from './boxLines';
 import { useRegularColumn } from './useRegularColumn';
 

@@ -1,9 +1,9 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { Label, LineScore, Panel, TeamBadge } from '@/components/common';
 import { cellsOf, Section, StatTable, type StatRow } from '@/components/statLines';
 import { SIDES, teamOn, type Counts, type ScoredGame, type Side } from '@/domain';
 import { names, t } from '@/locales';
+import Footnote from '../common/Footnote';
 import { knownColumns } from './boxLines';
 
 /** The line score, or only its totals where the source gives no innings. */

@@ -8,7 +8,7 @@ import { CLUBS, findClub, type Team } from '@/domain';
 import { useSavedCopy, useToday } from '@/hooks';
 import { language, names, t } from '@/locales';
 import { KEPT_FRESH, useAppSelector, useTeamCalendarQuery } from '@/state';
-import { MIN_TARGET, space } from '@/styles';
+import { centredUpTo, space, TAP_ROW } from '@/styles';
 import ClubPicker from './ClubPicker';
 import MonthGrid from './MonthGrid';
 import MonthPicker from './MonthPicker';
@@ -62,8 +62,8 @@ export default function CalendarScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    page: { flexGrow: 1, width: '100%', maxWidth: 720, alignSelf: 'center', gap: space.xs, padding: space.xs },
+    page: { ...centredUpTo(720), flexGrow: 1, gap: space.xs, padding: space.xs },
     monthBar: { flexDirection: 'row', alignItems: 'center' },
-    month: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs, minHeight: MIN_TARGET },
+    month: { ...TAP_ROW, flex: 1, justifyContent: 'center', gap: space.xs },
     title: { flexShrink: 1 },
 });

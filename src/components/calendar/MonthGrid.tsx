@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, OutcomeMark } from '@/components/common';
@@ -6,6 +5,7 @@ import type { TeamCalendar } from '@/domain';
 import { useToday } from '@/hooks';
 import { dates, t } from '@/locales';
 import { space } from '@/styles';
+import Footnote from '../common/Footnote';
 import DayCell from './DayCell';
 import { dayEntries } from './dayEntries';
 import { weeksOf } from './months';

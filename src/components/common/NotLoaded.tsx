@@ -1,8 +1,8 @@
+import type { SerializedError } from '@reduxjs/toolkit';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useIsOnline } from '@/hooks';
 import { t } from '@/locales';
-import { router } from 'expo-router';
-import type { SerializedError } from '@reduxjs/toolkit';
-import type { ReactElement } from 'react';
 import type { ApiProblem } from '@/state';
 import Placeholder from './Placeholder';
 

@@ -1,9 +1,9 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement, ReactNode } from 'react';
 import { FigureTiles, HistoryNote, Section } from '@/components/statLines';
 import type { ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
+import Footnote from '../common/Footnote';
 
 interface BatterExtrasProps {
     scored: ScoredGame;

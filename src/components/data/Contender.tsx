@@ -4,7 +4,7 @@ import { Eyebrow, Icon, Label, Tappable, TeamBadge } from '@/components/common';
 import { PlayerName, SeasonBrief } from '@/components/players';
 import { otherSide, playerIn, teamOn, type ScoredGame, type StatRole } from '@/domain';
 import { t } from '@/locales';
-import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
+import { radius, space, TAP_ROW, useAppTheme } from '@/styles';
 import type { Matchup } from './matchups';
 
 interface ContenderProps {
@@ -52,13 +52,6 @@ const styles = StyleSheet.create({
     contender: { flexGrow: 1, flexShrink: 1, borderWidth: 1, borderRadius: radius.row, paddingTop: space.tight },
     who: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.tight },
     season: { flexGrow: 1, paddingHorizontal: space.tight, paddingTop: space.xs, paddingBottom: space.md },
-    change: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        minHeight: MIN_TARGET,
-        borderTopWidth: 1,
-        paddingLeft: space.tight,
-        paddingRight: space.sm,
-    },
+    change: { ...TAP_ROW, borderTopWidth: 1, paddingLeft: space.tight, paddingRight: space.sm },
     changeText: { flex: 1, textAlign: 'right' },
 });

@@ -1,9 +1,9 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { Fact, Section } from '@/components/statLines';
 import type { LogEntry, ScoredGame } from '@/domain';
 import { usePlayText } from '@/hooks';
 import { t } from '@/locales';
+import Footnote from '../common/Footnote';
 
 function isNoteworthy(entry: LogEntry): boolean {
     if (entry.kind === 'status') return entry.status === 'suspended' || entry.note !== undefined;

@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OutcomeCell, appearancesOf } from '@/components/players';
@@ -7,6 +6,7 @@ import { isComplete, isMeaningful, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
 import { space } from '@/styles';
+import Footnote from '../common/Footnote';
 
 interface HeadToHeadProps {
     scored: ScoredGame;

@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, Tappable } from '@/components/common';
@@ -6,6 +5,7 @@ import { Section } from '@/components/statLines';
 import { STAT_ROLES, type Participant, type ScoredGame, type StatRole } from '@/domain';
 import { t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import Contender from './Contender';
 import { withPick, type Matchup, type Picks } from './matchups';
 import PlayerPicker from './PlayerPicker';

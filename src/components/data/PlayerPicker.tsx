@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label, Sheet, Tappable } from '@/components/common';
@@ -6,7 +5,8 @@ import { positionsOf } from '@/components/players';
 import { Columns, Section } from '@/components/statLines';
 import { playerIn, teamOn, type Participant, type ScoredGame, type Side, type StatRole, otherSide } from '@/domain';
 import { names, positionsText, t } from '@/locales';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { space, TAP_ROW, useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import { candidatesFor, type Matchup } from './matchups';
 
 interface PlayerPickerProps {
@@ -88,13 +88,7 @@ export default function PlayerPicker({ scored, role, matchup, onPick, onClose }:
 }
 
 const styles = StyleSheet.create({
-    choice: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.md,
-        minHeight: MIN_TARGET,
-        borderTopWidth: StyleSheet.hairlineWidth,
-    },
+    choice: { ...TAP_ROW, gap: space.md, borderTopWidth: StyleSheet.hairlineWidth },
     order: { minWidth: 10 },
     name: { flex: 1 },
 });

@@ -1,10 +1,10 @@
-import Footnote from '../common/Footnote';
 import { useState, type ReactElement } from 'react';
 import { PlayerName } from '@/components/players';
 import { HistoryNote, Section, situationsOf, SplitTable, Subheading, Toggle, type Split } from '@/components/statLines';
 import { isMeaningful, playerIn, splitOpponentOf, sumFigures, type ScoredGame, type StatRole } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { names, t } from '@/locales';
+import Footnote from '../common/Footnote';
 import { opponentOf, splitsInForce, type Matchup } from './matchups';
 
 const OPPONENTS_AT_FIRST = 1;

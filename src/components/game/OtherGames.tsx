@@ -1,12 +1,12 @@
-import { useLiveDocument } from '@/hooks';
-import { dayResource } from '@/state';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Label, Tappable } from '@/components/common';
 import { isUnderWay, scoreOf, teamIdOf, type Game } from '@/domain';
+import { useLiveDocument } from '@/hooks';
 import { names, t } from '@/locales';
-import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
+import { dayResource } from '@/state';
+import { radius, space, TAP_ROW, useAppTheme } from '@/styles';
 import { progressText } from './progressText';
 
 /** A day of regional tournaments has hundreds; the list is the place for those. */
@@ -73,10 +73,8 @@ export default function OtherGames({ game }: { game: Game }): ReactElement | nul
 const styles = StyleSheet.create({
     games: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.sm },
     game: {
+        ...TAP_ROW,
         width: '49%',
-        minHeight: MIN_TARGET,
-        flexDirection: 'row',
-        alignItems: 'center',
         gap: space.sm,
         borderWidth: 1,
         borderRadius: radius.row,

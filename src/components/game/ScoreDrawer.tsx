@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { LineScore } from '@/components/common';
 import type { Half, ScoredGame } from '@/domain';
-import { radius, space, useAppTheme } from '@/styles';
+import { centredUpTo, radius, space, useAppTheme } from '@/styles';
 import OtherGames from './OtherGames';
 import { useHardwareBack } from './useHardwareBack';
 
@@ -38,11 +38,9 @@ export default function ScoreDrawer({ scored: { game, teams }, onPressHalf, onCl
 
 const styles = StyleSheet.create({
     drawer: {
+        ...centredUpTo(620),
         flexGrow: 0,
-        width: '100%',
-        maxWidth: 620,
         maxHeight: '88%',
-        alignSelf: 'center',
         borderBottomLeftRadius: radius.sheet,
         borderBottomRightRadius: radius.sheet,
     },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Bases, CountLamps, Icon, Label, Tappable } from '@/components/common';
 import { battingSide, outcomeFor, scoreOf, teamOn, type ScoredGame, type Side } from '@/domain';
 import { names, t } from '@/locales';
-import { radius, space, useAppTheme } from '@/styles';
+import { centredUpTo, radius, space, useAppTheme } from '@/styles';
 import { progressText } from './progressText';
 import ScoreboardTeam, { LARGEST_TEXT } from './ScoreboardTeam';
 
@@ -77,10 +77,8 @@ export default function Scoreboard({ scored, drawer }: ScoreboardProps): ReactEl
 
 const styles = StyleSheet.create({
     board: {
-        width: '100%',
-        maxWidth: 520,
+        ...centredUpTo(520),
         minHeight: 60,
-        alignSelf: 'center',
         flexDirection: 'row',
         alignItems: 'center',
         paddingHorizontal: space.md,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Label } from '@/components/common';
-import { space, useAppTheme } from '@/styles';
+import { space, SPREAD_ROW, useAppTheme } from '@/styles';
 
 interface CardLineProps {
     children: ReactNode;
@@ -44,15 +44,7 @@ export function MentionGroup({ children }: { children: ReactNode }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-    line: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        columnGap: space.md,
-        rowGap: 2,
-        marginTop: space.xs,
-    },
+    line: { ...SPREAD_ROW, rowGap: 2, marginTop: space.xs },
     ruled: { marginTop: space.md, paddingTop: space.md, borderTopWidth: 1 },
     mention: { flexShrink: 1 },
     group: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: 2 },

@@ -4,7 +4,7 @@ import { Eyebrow, Label, OutcomeMark, Panel, Tappable, TeamBadge } from '@/compo
 import { progressText } from '@/components/game';
 import { isUpcoming, otherSide, outcomeFor, playerIn, scoreOf, type JapanesePlayer } from '@/domain';
 import { names, t } from '@/locales';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { space, TAP_ROW, useAppTheme } from '@/styles';
 import { isSameCard, openGame, teamListed, type CardData } from './cardData';
 import { CARD_PADDING } from './cardLayout';
 import CardLine, { Mention } from './CardLine';
@@ -94,14 +94,7 @@ export default function JapanesePlayers({ cards }: { cards: CardData[] }): React
 const styles = StyleSheet.create({
     panel: { paddingHorizontal: CARD_PADDING, paddingVertical: 0 },
     title: { paddingVertical: space.md },
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.md,
-        minHeight: MIN_TARGET,
-        paddingVertical: space.sm,
-        borderTopWidth: 1,
-    },
+    row: { ...TAP_ROW, gap: space.md, paddingVertical: space.sm, borderTopWidth: 1 },
     day: { flex: 1, gap: 1 },
     later: { justifyContent: 'flex-start', columnGap: space.lg, rowGap: space.xs, marginTop: 0, paddingBottom: space.tight },
     head: { marginTop: 0 },

@@ -1,7 +1,7 @@
-import { playerIn } from '@/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Label, Panel, Tappable } from '@/components/common';
+import { playerIn } from '@/domain';
 import { names } from '@/locales';
 import { space } from '@/styles';
 import { isSameCard, openGame, type CardData } from './cardData';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Label, Tappable } from '@/components/common';
 import { t } from '@/locales';
 import { pinChosen, pinHintDismissed, useAppDispatch } from '@/state';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { MIN_TARGET, space, TAP_ROW, useAppTheme } from '@/styles';
 
 interface PinHintProps {
     /** Hiding moves the cards up under the finger. */
@@ -41,7 +41,7 @@ export default function PinHint({ onDismiss }: PinHintProps): ReactElement {
 
 const styles = StyleSheet.create({
     line: { flexDirection: 'row', marginTop: -space.sm, marginBottom: -space.xs },
-    offer: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: MIN_TARGET, paddingLeft: space.lg },
+    offer: { ...TAP_ROW, flex: 1, gap: space.xs, paddingLeft: space.lg },
     text: { flexShrink: 1 },
     dismiss: { width: MIN_TARGET, alignItems: 'center', justifyContent: 'center' },
 });

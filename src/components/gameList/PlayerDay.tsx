@@ -1,9 +1,9 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StatText } from '@/components/live';
 import type { Game, JapanesePlayer } from '@/domain';
 import { t } from '@/locales';
+import Footnote from '../common/Footnote';
 import type { CardData } from './cardData';
 import { DECISIONS, homeRunsOf } from './cardText';
 

@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, Placeholder } from '@/components/common';
@@ -17,6 +16,7 @@ import {
     type LeaderStat,
 } from '@/domain';
 import { dates, t } from '@/locales';
+import Footnote from '../common/Footnote';
 
 /** The figures that go under a name, for each title. */
 const BEHIND: Partial<Record<LeaderStat, ('g' | 'ab' | 'h' | 'hr' | 'rbi' | 'avg' | 'obp' | 'slg' | 'ip' | 'l' | 'soPer9')[]>> = {

@@ -1,11 +1,11 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label, Tag } from '@/components/common';
 import { PlayerName } from '@/components/players';
 import { NO_FIGURE, type LineupEntry, type Player } from '@/domain';
 import { positionsText, t } from '@/locales';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { space, TAP_ROW, useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import type { LineupList, Standing } from './lineupGroups';
 
 /** Fixed, so that the names line up: one who has played several positions has them on two lines. */
@@ -79,13 +79,7 @@ export default function LineupRow({ entry, player, figure, regularFigure, list, 
 }
 
 const styles = StyleSheet.create({
-    row: {
-        minHeight: MIN_TARGET,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.md,
-        borderTopWidth: StyleSheet.hairlineWidth,
-    },
+    row: { ...TAP_ROW, gap: space.md, borderTopWidth: StyleSheet.hairlineWidth },
     slot: { width: 28, height: 28, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
     name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });

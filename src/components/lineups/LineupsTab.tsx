@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, Notice, Placeholder } from '@/components/common';
@@ -7,6 +6,7 @@ import { isUpcoming, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import TeamLists from './TeamLists';
 
 const BATTING_SIDES = ['R', 'L', 'S'] as const;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Label, Tappable, type IconName } from '@/components/common';
-import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
+import { radius, space, TAP_ROW, useAppTheme } from '@/styles';
 
 interface ActionButtonProps {
     icon: IconName;
@@ -23,10 +23,8 @@ export default function ActionButton({ icon, label, onPress }: ActionButtonProps
 
 const styles = StyleSheet.create({
     button: {
+        ...TAP_ROW,
         flexGrow: 1,
-        minHeight: MIN_TARGET,
-        flexDirection: 'row',
-        alignItems: 'center',
         justifyContent: 'center',
         gap: space.sm,
         paddingHorizontal: space.xl,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Label, Tappable } from '@/components/common';
 import type { MissedPlays, Team } from '@/domain';
 import { t } from '@/locales';
-import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
+import { radius, space, TAP_ROW, useAppTheme } from '@/styles';
 import { catchUpText } from './catchUpText';
 
 /** Each is a label of its own, since Japanese would otherwise break in the middle of a name. */
@@ -41,13 +41,6 @@ export default function CatchUpLine({ missed, teams, onOpen, onClose }: CatchUpL
 
 const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.row },
-    open: {
-        flex: 1,
-        minHeight: MIN_TARGET,
-        flexDirection: 'row',
-        alignItems: 'center',
-        paddingLeft: space.tight,
-        paddingVertical: 2,
-    },
+    open: { ...TAP_ROW, flex: 1, paddingLeft: space.tight, paddingVertical: 2 },
     words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Panel } from '@/components/common';
@@ -6,6 +5,7 @@ import { gameLineOf, PlayerName } from '@/components/players';
 import { playerIn, type Half, type ScoredGame } from '@/domain';
 import { t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 
 interface DueUpProps {
     scored: ScoredGame;

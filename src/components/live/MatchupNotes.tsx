@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
@@ -6,7 +5,8 @@ import { PlayerName } from '@/components/players';
 import { figureOf, isMeaningful, playerIn, runnerSituation, type StatLine, type StatRole } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
-import { space, useAppTheme } from '@/styles';
+import { space, SPREAD_ROW, useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import type { ShownAtBatProps } from './shownAtBat';
 
 /** What a broadcaster would add: who comes next, their past meetings, and his record in this spot. */
@@ -56,15 +56,6 @@ export default function MatchupNotes({ scored, shownAtBat: { plateAppearance, st
 }
 
 const styles = StyleSheet.create({
-    notes: {
-        minHeight: 25,
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        columnGap: space.md,
-        borderTopWidth: 1,
-        paddingTop: space.xs,
-    },
+    notes: { ...SPREAD_ROW, minHeight: 25, borderTopWidth: 1, paddingTop: space.xs },
     player: { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexShrink: 1 },
 });

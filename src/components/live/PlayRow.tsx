@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { Tappable } from '@/components/common';
 import { isHit, type Play } from '@/domain';
 import { t } from '@/locales';
-import { MIN_TARGET, SELF_CONTAINED, space, useAppTheme } from '@/styles';
+import { SELF_CONTAINED, space, TAP_ROW, useAppTheme } from '@/styles';
 import PlayStory from './PlayStory';
 import type { Narrator } from './useNarrator';
 
@@ -41,9 +41,7 @@ function PlayRow({ play, narrator, onPick, testID, isPicked, showsInning, marker
 
 const styles = StyleSheet.create({
     row: {
-        minHeight: MIN_TARGET,
-        flexDirection: 'row',
-        alignItems: 'center',
+        ...TAP_ROW,
         gap: space.md,
         paddingHorizontal: space.tight,
         paddingVertical: space.md,

@@ -1,10 +1,10 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import type { Play } from '@/domain';
 import { t } from '@/locales';
 import { space } from '@/styles';
+import Footnote from '../common/Footnote';
 import ScoreTag from './ScoreTag';
 import type { Narrator } from './useNarrator';
 

@@ -6,7 +6,7 @@ import { toneOf } from '@/components/pitches';
 import { BASE_NAMES, FIELD_POSITIONS, type Player, type Weather } from '@/domain';
 import { usePlayText } from '@/hooks';
 import { names, t, weatherText } from '@/locales';
-import { space, useAppTheme } from '@/styles';
+import { centredUpTo, space, useAppTheme } from '@/styles';
 import Ballpark from './Ballpark';
 import { ballSpot, BASE_SPOTS, FIELD, FIELDER_SPOTS, flightPath, RUNNER_SPOTS } from './fieldGeometry';
 import FieldName from './FieldName';
@@ -103,7 +103,7 @@ function PositionMap({ fielders, runners, lastBall, players, weather }: Position
 const styles = StyleSheet.create({
     panel: { paddingHorizontal: space.tight, paddingVertical: space.xs },
     // Yoga applies an aspect ratio before a largest width, so the two are on different views.
-    frame: { width: '100%', maxWidth: 480, alignSelf: 'center' },
+    frame: centredUpTo(480),
     field: { width: '100%', aspectRatio: FIELD.width / FIELD.height },
     caption: { paddingBottom: 2 },
 });

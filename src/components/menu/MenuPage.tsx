@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, TopBar } from '@/components/common';
-import { space } from '@/styles';
+import { centredUpTo, space } from '@/styles';
 
 interface MenuPageProps {
     title: string;
@@ -30,5 +30,5 @@ export default function MenuPage({ title, parent = '/menu', footer, children }: 
 }
 
 const styles = StyleSheet.create({
-    content: { width: '100%', maxWidth: 640, alignSelf: 'center', padding: space.xl, gap: space.xl },
+    content: { ...centredUpTo(640), padding: space.xl, gap: space.xl },
 });

@@ -1,9 +1,9 @@
-import { useLiveDocument } from '@/hooks';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { NotLoaded, Placeholder } from '@/components/common';
 import { MenuPage } from '@/components/menu';
 import { ballotOf, SIDES } from '@/domain';
+import { useLiveDocument } from '@/hooks';
 import { t } from '@/locales';
 import { COUNTED_LIVE, gameResource, useMvpPollQuery } from '@/state';
 import Ballot from './Ballot';

@@ -1,4 +1,3 @@
-import MarkerFace from './MarkerFace';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
@@ -8,6 +7,7 @@ import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
 import ChartBackdrop from './ChartBackdrop';
 import { CANVAS, placeMarkers, regionOf } from './chartGeometry';
+import MarkerFace from './MarkerFace';
 import type { MarkedPitch } from './pitchSteps';
 
 /** Wide enough for a thumb on the narrowest phone. */

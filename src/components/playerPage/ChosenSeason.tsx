@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { PageLink, Section } from '@/components/statLines';
 import { isNotableStreak, rankedLeagueOf, streakOf, type PlayerPage, type SeasonRow, type StatRole } from '@/domain';
 import { dates, t } from '@/locales';
 import { space } from '@/styles';
+import Footnote from '../common/Footnote';
 import { chosenRows } from './pageFigures';
 
 interface ChosenSeasonProps {

@@ -1,10 +1,10 @@
-import Footnote from '../common/Footnote';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { cellsOf, GameHeading, ProvisionalNote, Section, StatTable, Toggle, type StatRow } from '@/components/statLines';
 import { formatValue, NO_FIGURE, type PlayerGame, type PlayerPage, type StatRole } from '@/domain';
 import { t } from '@/locales';
 import { useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import RowLink from './RowLink';
 
 const GAMES_AT_FIRST = 5;

@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
@@ -8,6 +7,7 @@ import { Section } from '@/components/statLines';
 import { formatValue, valueOf, type PlayerGame, type PlayerPage, type SeasonRow } from '@/domain';
 import { dates, t } from '@/locales';
 import { useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import { rateGeometry } from './rateGeometry';
 
 const PLOT = { left: 36, right: 8, top: 8, height: 104, below: 22 };

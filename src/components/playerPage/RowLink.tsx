@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Tappable } from '@/components/common';
-import { MIN_TARGET, space } from '@/styles';
+import { space, TAP_ROW } from '@/styles';
 
 /** A table row's heading as a link. Its target takes in the row's padding. */
 export default function RowLink(props: ComponentProps<typeof Tappable>): ReactElement {
@@ -9,5 +9,5 @@ export default function RowLink(props: ComponentProps<typeof Tappable>): ReactEl
 }
 
 const styles = StyleSheet.create({
-    link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: MIN_TARGET, marginVertical: -space.md },
+    link: { ...TAP_ROW, flex: 1, gap: space.xs, marginVertical: -space.md },
 });

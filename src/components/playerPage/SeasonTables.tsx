@@ -1,10 +1,10 @@
-import Footnote from '../common/Footnote';
 import { Fragment, useState, type ReactElement } from 'react';
 import { Label, TeamBadge } from '@/components/common';
 import { cellsOf, ProvisionalNote, Section, StatTable, Subheading, Toggle, type StatRow } from '@/components/statLines';
 import { groupBy, type PlayerPage, type SeasonRow, type StatRole } from '@/domain';
 import { names, t } from '@/locales';
 import { useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import RowLink from './RowLink';
 
 const COLUMNS = {

@@ -1,4 +1,3 @@
-import { gameResource } from '@/state';
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,7 +6,8 @@ import { ThisGame } from '@/components/players';
 import { playerIn, teamOn, scoreOf, type PlayerPage, type ScoredGame, type StatRole } from '@/domain';
 import { useFreshFigures, useLiveDocument, useStatLines } from '@/hooks';
 import { names, t } from '@/locales';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { gameResource } from '@/state';
+import { space, TAP_ROW, useAppTheme } from '@/styles';
 import ChosenSeason from './ChosenSeason';
 import { withToday } from './pageFigures';
 
@@ -55,6 +55,6 @@ export default function Today({ page, role, gameId }: TodayProps & { gameId: str
 }
 
 const styles = StyleSheet.create({
-    game: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: MIN_TARGET, marginVertical: -space.md },
+    game: { ...TAP_ROW, gap: space.md, marginVertical: -space.md },
     teams: { flex: 1 },
 });

@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label, Tappable } from '@/components/common';
@@ -6,7 +5,8 @@ import { PitchSequence } from '@/components/pitches';
 import { playerIn, type PlateAppearance, type ScoredGame } from '@/domain';
 import { usePlayText } from '@/hooks';
 import { battedBallText, names, t } from '@/locales';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { space, TAP_ROW, useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import OutcomeCell from './OutcomeCell';
 
 interface AppearanceRowProps {
@@ -50,7 +50,7 @@ export default function AppearanceRow({ scored, plateAppearance }: AppearanceRow
 
 const styles = StyleSheet.create({
     appearance: { borderTopWidth: StyleSheet.hairlineWidth },
-    summary: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: MIN_TARGET, paddingVertical: space.md },
+    summary: { ...TAP_ROW, gap: space.md, paddingVertical: space.md },
     inning: { minWidth: 28 },
     words: { flex: 1 },
     pitches: { paddingBottom: space.md },

@@ -1,9 +1,9 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { figureIn, type FigureName, type StatLine, type StatRole } from '@/domain';
 import { t } from '@/locales';
 import { space } from '@/styles';
+import Footnote from '../common/Footnote';
 
 interface BriefProps {
     role: StatRole;

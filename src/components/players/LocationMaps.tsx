@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
@@ -7,6 +6,7 @@ import { CANVAS, ChartBackdrop, chartPoint, shapeOf, toneOf, type MarkerTone } f
 import type { Hand, ThrownPitch } from '@/domain';
 import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import SmallMarker from './SmallMarker';
 import ToneLegend from './ToneLegend';
 

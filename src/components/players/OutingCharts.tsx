@@ -1,9 +1,9 @@
-import Footnote from '../common/Footnote';
 import { useState, type ReactElement } from 'react';
 import { FilterPills } from '@/components/common';
 import { Section } from '@/components/statLines';
 import { pitchMixOf, type PitchType, type ThrownPitch } from '@/domain';
 import { t } from '@/locales';
+import Footnote from '../common/Footnote';
 import LocationMaps from './LocationMaps';
 import SpeedPlot from './SpeedPlot';
 

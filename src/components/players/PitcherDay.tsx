@@ -1,10 +1,10 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FigureTiles, ProvisionalNote } from '@/components/statLines';
 import { figureOf, pitchMixOf, type Figures, type ThrownPitch } from '@/domain';
 import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import PitchMix from './PitchMix';
 
 interface PitcherDayProps {

@@ -1,10 +1,10 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
 import type { Player, ScoredGame } from '@/domain';
 import { names, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import { positionsOf } from './playerFacts';
 
 /** The heading never scrolls away, so a larger name would take the page's room. */

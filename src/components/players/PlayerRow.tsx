@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import type { Player, StatRole, Team } from '@/domain';
 import { names } from '@/locales';
 import { useAppSelector } from '@/state';
 import { space, useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 
 interface PlayerRowProps {
     player: Player;

@@ -1,10 +1,10 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement, ReactNode } from 'react';
 import { FigureTiles, HistoryNote, ProvisionalNote, Section, type ShownLine } from '@/components/statLines';
 import { ranksOf, type StatLine, type StatRole, type Team } from '@/domain';
 import type { StatLines } from '@/hooks';
 import { t } from '@/locales';
 import type { Setting } from '../../domain/history/competitions';
+import Footnote from '../common/Footnote';
 import { useTopTens } from './useTopTens';
 
 const TILES = {

@@ -1,8 +1,8 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { playerIn } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
+import Footnote from '../common/Footnote';
 import RegularSeasonBrief from './RegularSeasonBrief';
 import type { RoleProps } from './roleProps';
 import SeasonFigures from './SeasonFigures';

@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
@@ -6,6 +5,7 @@ import { shapeOf, SVG_FONT } from '@/components/pitches';
 import type { ThrownPitch } from '@/domain';
 import { t } from '@/locales';
 import { useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import SmallMarker from './SmallMarker';
 import { PLOT, speedPlotOf } from './speedPlotGeometry';
 

@@ -1,9 +1,9 @@
-import Footnote from '../common/Footnote';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DecisionTag, FigureTiles, ProvisionalNote, Section, Subheading } from '@/components/statLines';
 import { battingSide, isCalledOff, isUpcoming, outingOf, teamOn } from '@/domain';
 import { names, t } from '@/locales';
+import Footnote from '../common/Footnote';
 import AppearanceRow from './AppearanceRow';
 import Milestones from './Milestones';
 import PitcherDay from './PitcherDay';

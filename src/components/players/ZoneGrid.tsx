@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label } from '@/components/common';
@@ -7,6 +6,7 @@ import { figureOf, isMeaningful, sumFigures, type Player, type StatLine, type St
 import type { StatLines } from '@/hooks';
 import { t } from '@/locales';
 import { radius, space, useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import Legend from './Legend';
 import { FEWEST_AT_BATS, heatOf } from './zoneHeat';
 

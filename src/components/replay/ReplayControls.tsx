@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Label, Tappable } from '@/components/common';
 import { t } from '@/locales';
-import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
+import { centredUpTo, MIN_TARGET, radius, space, useAppTheme } from '@/styles';
 import { nextBatter, previousBatter, type ReplayStep } from './replaySteps';
 import Scrubber from './Scrubber';
 
@@ -62,7 +62,7 @@ export default function ReplayControls({ steps, index, onSeek }: ReplayControlsP
 
 const styles = StyleSheet.create({
     dock: { borderTopWidth: 1, paddingHorizontal: space.tight },
-    row: { width: '100%', maxWidth: 720, alignSelf: 'center', flexDirection: 'row', gap: space.sm },
+    row: { ...centredUpTo(720), flexDirection: 'row', gap: space.sm },
     progress: { minWidth: 96, alignSelf: 'center' },
     button: {
         flex: 1,

@@ -1,10 +1,10 @@
-import { recordResource } from '@/state';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { NotLoaded, Screen, TopBar } from '@/components/common';
 import { DelayControl } from '@/components/game';
 import { useDelay, useFreshFigures, useLiveDocument } from '@/hooks';
 import { t } from '@/locales';
+import { recordResource } from '@/state';
 import ReplayPlayer from './ReplayPlayer';
 
 export default function ReplayView(): ReactElement {

@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -10,7 +9,8 @@ import { PlayerRow, readingOf } from '@/components/players';
 import { LONGEST_SEARCH, type PlayerSearch } from '@/domain';
 import { t } from '@/locales';
 import { useSearchPlayersQuery } from '@/state';
-import { radius, space } from '@/styles';
+import { centredUpTo, radius, space } from '@/styles';
+import Footnote from '../common/Footnote';
 
 function Found({ players, teams, lastSeasons, hasMore }: PlayerSearch): ReactElement {
     if (players.length === 0) return <Placeholder icon="search" title={t('search.none')} detail={t('search.hint')} />;
@@ -83,7 +83,7 @@ export default function SearchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    column: { width: '100%', maxWidth: 640, alignSelf: 'center', paddingHorizontal: space.xl },
+    column: { ...centredUpTo(640), paddingHorizontal: space.xl },
     field: { paddingVertical: space.lg },
     outline: { borderRadius: radius.card },
 });

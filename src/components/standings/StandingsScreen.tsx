@@ -1,4 +1,3 @@
-import Footnote from '../common/Footnote';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,7 +7,8 @@ import { climaxPlaces, CLUB_LEAGUES, findClub, isDate, type DayHistory, type Lea
 import { useIsTablet, useLiveDocument, useToday } from '@/hooks';
 import { dates, t } from '@/locales';
 import { standingsResource, trendResource, useAppSelector } from '@/state';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { space, TAP_ROW, useAppTheme } from '@/styles';
+import Footnote from '../common/Footnote';
 import RaceGraph from './RaceGraph';
 import StandingsTable from './StandingsTable';
 
@@ -125,13 +125,6 @@ const styles = StyleSheet.create({
     leagues: { flexDirection: 'row', flexWrap: 'wrap', gap: PADDING },
     panel: { padding: PADDING, paddingBottom: 0, gap: space.xs },
     inset: { paddingHorizontal: space.xs },
-    leaders: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        minHeight: MIN_TARGET,
-        paddingHorizontal: space.xs,
-        borderTopWidth: 1,
-    },
+    leaders: { ...TAP_ROW, justifyContent: 'space-between', paddingHorizontal: space.xs, borderTopWidth: 1 },
     graphTitle: { marginTop: space.lg },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
 import { climaxPlaces, findClub, formatAverage, NO_FIGURE, type DayHistory, type League, type Standing } from '@/domain';
 import { names, t } from '@/locales';
-import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
+import { radius, space, TAP_ROW, useAppTheme } from '@/styles';
 import { streakText } from './raceText';
 
 const COLUMNS = [
@@ -112,13 +112,7 @@ export default function StandingsTable({ league, history, chosenId, width }: Sta
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        minHeight: MIN_TARGET,
-        paddingHorizontal: space.xs,
-        borderRadius: radius.row,
-    },
+    row: { ...TAP_ROW, paddingHorizontal: space.xs, borderRadius: radius.row },
     head: { minHeight: 24 },
     belowLine: { borderTopWidth: 1.5, marginTop: 2, paddingTop: 2 },
     team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -1,8 +1,8 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import type { StatLine } from '@/domain';
 import type { StatLines } from '@/hooks';
 import { t } from '@/locales';
+import Footnote from '../common/Footnote';
 
 interface HistoryNoteProps {
     status: StatLines['status'];

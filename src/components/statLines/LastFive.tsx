@@ -1,8 +1,8 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement, ReactNode } from 'react';
 import { figureIn, sumFigures, type ScoredGame, type StatLine, type StatRole } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { t } from '@/locales';
+import Footnote from '../common/Footnote';
 import { cellsOf } from './cells';
 import GameHeading from './GameHeading';
 import HistoryNote from './HistoryNote';

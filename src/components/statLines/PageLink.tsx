@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Label, Tappable } from '@/components/common';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { space, TAP_ROW, useAppTheme } from '@/styles';
 
 interface PageLinkProps {
     onPress: () => void;
@@ -23,13 +23,6 @@ export default function PageLink({ children, ...link }: PageLinkProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-    link: {
-        flexShrink: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        minHeight: MIN_TARGET,
-        marginLeft: 'auto',
-        paddingLeft: space.md,
-    },
+    link: { ...TAP_ROW, flexShrink: 1, marginLeft: 'auto', paddingLeft: space.md },
     text: { flexShrink: 1 },
 });

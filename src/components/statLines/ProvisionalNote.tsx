@@ -1,7 +1,7 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import type { Figures } from '@/domain';
 import { t } from '@/locales';
+import Footnote from '../common/Footnote';
 
 /** Explains the mark, where any of these lines can show it. */
 export default function ProvisionalNote({ lines }: { lines: (Figures | undefined)[] }): ReactElement | null {

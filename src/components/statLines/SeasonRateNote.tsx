@@ -1,8 +1,8 @@
-import Footnote from '../common/Footnote';
 import type { ReactElement } from 'react';
 import { isUpcoming, type Game, type StatRole } from '@/domain';
 import type { StatLines } from '@/hooks';
 import { t } from '@/locales';
+import Footnote from '../common/Footnote';
 
 interface SeasonRateNoteProps {
     game: Game;

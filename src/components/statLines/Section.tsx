@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Panel } from '@/components/common';
-import { space } from '@/styles';
+import { space, SPREAD_ROW } from '@/styles';
 
 interface SectionProps {
     title: string;
@@ -28,12 +28,5 @@ export default function Section({ title, aside, children, testID }: SectionProps
 const styles = StyleSheet.create({
     panel: { gap: space.md },
     // Above a table's headings, whose targets reach up this far.
-    head: {
-        zIndex: 1,
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        columnGap: space.md,
-    },
+    head: { ...SPREAD_ROW, zIndex: 1 },
 });

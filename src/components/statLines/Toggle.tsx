@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Label, Tappable } from '@/components/common';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { space, TAP_ROW, useAppTheme } from '@/styles';
 
 interface ToggleProps {
     isOpen: boolean;
@@ -23,11 +23,5 @@ export default function Toggle({ isOpen, onChange, children }: ToggleProps): Rea
 }
 
 const styles = StyleSheet.create({
-    toggle: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'center',
-        minHeight: MIN_TARGET,
-        marginVertical: -space.md,
-    },
+    toggle: { ...TAP_ROW, justifyContent: 'center', marginVertical: -space.md },
 });

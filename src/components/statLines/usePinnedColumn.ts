@@ -1,6 +1,6 @@
-import { onWeb } from '@/styles';
 import { useMemo, useState } from 'react';
 import { Animated, Platform, type NativeScrollEvent, type NativeSyntheticEvent, type ViewStyle } from 'react-native';
+import { onWeb } from '@/styles';
 
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 export type PinnedStyle = Animated.WithAnimatedValue<ViewStyle>;

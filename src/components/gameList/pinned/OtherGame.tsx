@@ -1,10 +1,10 @@
-import Footnote from '../../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label, OutcomeMark, Tag, Tappable } from '@/components/common';
 import { otherSide, outcomeFor, scoreOf, sideOfTeam, type Game, type Team } from '@/domain';
 import { dates, names, t } from '@/locales';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { space, TAP_ROW, useAppTheme } from '@/styles';
+import Footnote from '../../common/Footnote';
 import { openGame, teamListed } from '../cardData';
 import { Mention } from '../CardLine';
 
@@ -62,14 +62,7 @@ export default function OtherGame({ club, game, teams, date, isNext }: OtherGame
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.md,
-        minHeight: MIN_TARGET,
-        paddingVertical: space.sm,
-        borderTopWidth: 1,
-    },
+    row: { ...TAP_ROW, gap: space.md, paddingVertical: space.sm, borderTopWidth: 1 },
     gist: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs, rowGap: 2 },
     tail: { flexShrink: 1 },
     exhibition: { paddingVertical: 0 },

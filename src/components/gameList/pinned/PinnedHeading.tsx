@@ -5,7 +5,7 @@ import type { RaceNews } from '@/components/standings';
 import { useToast } from '@/hooks';
 import { t } from '@/locales';
 import { pinChosen, useAppDispatch } from '@/state';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { MIN_TARGET, space, TAP_ROW, useAppTheme } from '@/styles';
 
 interface PinnedHeadingProps {
     /** "Tigers 1st" */
@@ -61,16 +61,7 @@ export default function PinnedHeading({ title, headline, onOpenStandings, onHide
 
 const styles = StyleSheet.create({
     heading: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
-    race: {
-        flexShrink: 1,
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        alignContent: 'center',
-        gap: space.xs,
-        minHeight: MIN_TARGET,
-        paddingVertical: space.sm,
-    },
+    race: { ...TAP_ROW, flexShrink: 1, flexWrap: 'wrap', alignContent: 'center', gap: space.xs, paddingVertical: space.sm },
     title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 3 },
     shrinking: { flexShrink: 1 },
     hide: { minWidth: MIN_TARGET, height: MIN_TARGET, alignItems: 'flex-end', justifyContent: 'center' },

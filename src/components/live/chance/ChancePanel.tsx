@@ -1,10 +1,10 @@
-import Footnote from '../../common/Footnote';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Label, Panel } from '@/components/common';
 import type { Play, WinChance } from '@/domain';
 import { t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import Footnote from '../../common/Footnote';
 import PlayStory from '../PlayStory';
 import type { Narrator } from '../useNarrator';
 import ChanceGraph from './ChanceGraph';

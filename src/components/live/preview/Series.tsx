@@ -1,4 +1,3 @@
-import Footnote from '../../common/Footnote';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { Section } from '@/components/statLines';
 import { leaderOf, teamOn, type Preview, type ScoredGame, type Side } from '@/domain';
 import { dates, names, t } from '@/locales';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
+import Footnote from '../../common/Footnote';
 
 /** How the two clubs have fared against each other, with their latest games, the oldest first. */
 export default function Series({ scored, series }: { scored: ScoredGame; series: Preview['series'] }): ReactElement | null {

@@ -1,4 +1,3 @@
-import Footnote from '../../common/Footnote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
@@ -7,7 +6,8 @@ import { DecisionTag, Section } from '@/components/statLines';
 import { followsRegularSeason, otherSide, playerIn, teamOn, type ScoredGame, type Side } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { dates, names, t } from '@/locales';
-import { space, useAppTheme } from '@/styles';
+import { space, SPREAD_ROW, useAppTheme } from '@/styles';
+import Footnote from '../../common/Footnote';
 import PlayerLine from '../PlayerLine';
 import SeasonText from '../SeasonText';
 import StatText from '../StatText';
@@ -65,14 +65,6 @@ export default function StarterForm({ scored, side, playerId }: StarterFormProps
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        columnGap: space.md,
-        borderTopWidth: StyleSheet.hairlineWidth,
-        paddingTop: space.md,
-    },
+    row: { ...SPREAD_ROW, borderTopWidth: StyleSheet.hairlineWidth, paddingTop: space.md },
     when: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -5,7 +5,7 @@ import { isLineup, type ScoredEntry } from '@/domain/scoring';
 import { t } from '@/locales';
 import { say } from '@/locales/scorerText';
 import { isShutOut, unsentOf } from '@/state/scoring';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { space, TAP_ROW, useAppTheme } from '@/styles';
 import { entryText } from '../entryText';
 import { Chip, KEY_GAP } from '../parts';
 import { useBook } from '../play/useBook';
@@ -69,6 +69,6 @@ export default function LogPage(): ReactElement {
 
 const styles = StyleSheet.create({
     halves: { gap: KEY_GAP },
-    entry: { minHeight: MIN_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md, borderBottomWidth: 1 },
+    entry: { ...TAP_ROW, gap: space.md, borderBottomWidth: 1 },
     text: { flex: 1 },
 });

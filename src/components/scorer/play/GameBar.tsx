@@ -6,7 +6,7 @@ import { IconButton, Label, Tappable } from '@/components/common';
 import { isRunsOnly } from '@/domain/scoring';
 import { t } from '@/locales';
 import { say } from '@/locales/scorerText';
-import { MIN_TARGET, space, useAppTheme } from '@/styles';
+import { MIN_TARGET, space, TAP_ROW, useAppTheme } from '@/styles';
 import { bareEntryText } from '../entryText';
 import SendingTag from './SendingTag';
 import { useBook } from './useBook';
@@ -58,11 +58,5 @@ export default function GameBar(): ReactElement {
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
     middle: { flex: 1 },
-    target: {
-        minHeight: MIN_TARGET,
-        minWidth: MIN_TARGET,
-        flexDirection: 'row',
-        alignItems: 'center',
-        paddingHorizontal: space.md,
-    },
+    target: { ...TAP_ROW, minWidth: MIN_TARGET, paddingHorizontal: space.md },
 });

@@ -5,7 +5,7 @@ import { Screen } from '@/components/common';
 import { Scoreboard } from '@/components/game';
 import { useAwake } from '@/hooks';
 import { isShutOut, type OutboxState } from '@/state/scoring';
-import { space } from '@/styles';
+import { centredUpTo, space } from '@/styles';
 import PageSheet from '../pages/PageSheet';
 import SendingPage from '../pages/SendingPage';
 import { KEY_GAP } from '../parts';
@@ -48,5 +48,5 @@ export default function GameFrame({ sheet, children }: GameFrameProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-    board: { flex: 1, width: '100%', maxWidth: 640, alignSelf: 'center', padding: space.sm, gap: KEY_GAP },
+    board: { ...centredUpTo(640), flex: 1, padding: space.sm, gap: KEY_GAP },
 });
