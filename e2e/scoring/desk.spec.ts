@@ -98,3 +98,14 @@ test('a game entered by runs alone ends by the mercy rule, with its line score',
         game: { status: 'final', isCalled: true, awayScore: 1, homeScore: 11, lineScore: { away: { innings: [1, 0, 0, 0, 0] } } },
     });
 });
+
+test('a game that the operator removed says so, and can be deleted from the phone', async ({ page, server }) => {
+    const book = scorebook();
+    await server.feed(book.record());
+    const phone = await takeOver(page, server, 'Sato', book);
+    await server.request(`/feed/games/${book.id}`, { method: 'DELETE', headers: { authorization: `Bearer ${server.feedKey}` } });
+    await phone.tap('Ball', 'Refused · 1 unsent');
+    await phone.choose('Delete it from this phone');
+    await expect(page.getByRole('button', { name: 'New game' })).toBeVisible();
+    await expect(page.getByText('Tigers at Giants').filter({ visible: true })).toHaveCount(0);
+});

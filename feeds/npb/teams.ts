@@ -1,5 +1,4 @@
-import { CLUBS, findClub, type League, type Team } from '@/domain';
-import { farmDistrictOf } from '../farm';
+import { CLUBS, farmDistrictOf, findClub, type League, type Team } from '@/domain';
 import { npbId } from './people';
 
 type SelectRow = [number: number, league: League, name: string, nameJa: string, letter: string, color: string];

@@ -9,6 +9,7 @@ export * from './clubs';
 export * from './counts';
 export * from './derivedVersion';
 export * from './engine';
+export * from './farm';
 export * from './feedback';
 export * from './fielders';
 export * from './figures';

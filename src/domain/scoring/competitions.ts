@@ -1,4 +1,6 @@
-import { japanMidnight } from '../japanTime';
+import { CLUBS } from '../clubs';
+import { farmDistrictOf } from '../farm';
+import { japanMidnight, MINUTE_MS } from '../japanTime';
 import { RULE_SETS } from '../ruleSets';
 import type { Team } from '../schemas/basics.schema';
 import type { Header, RuleSet } from '../schemas/feed.schema';
@@ -30,6 +32,20 @@ export const COMPETITIONS: Record<Competition, Preset> = {
 };
 
 export const COMPETITION_NAMES = Object.keys(COMPETITIONS) as Competition[];
+
+const FARM_TEAMS = CLUBS.map((club): Team => ({
+    ...club,
+    id: `farm-${club.id}`,
+    league: farmDistrictOf(club.shortNameJa ?? ''),
+    clubId: club.id,
+}));
+
+/** The teams that he can pick for a competition: those that the phone knows, then NPB's other clubs or their farm teams. */
+export function teamsFor(competition: Competition, saved: Team[]): Team[] {
+    const isSaved = ({ id, clubId }: Team): boolean => saved.some((team) => (clubId ? team.clubId === clubId : team.id === id));
+    const unsaved = [...CLUBS, ...FARM_TEAMS].filter((team) => !isSaved(team));
+    return [...saved, ...unsaved].filter(({ league }) => COMPETITIONS[competition].leagues.includes(league));
+}
 
 const TEAM_COLORS = ['#1d4ed8', '#b91c1c', '#15803d', '#7c3aed', '#c2410c', '#0f766e', '#334e68', '#9d174d'];
 
@@ -79,7 +95,7 @@ export function withInnings(rules: RuleSet, innings: number): RuleSet {
 export function startTimeOf(date: string, typed: string): string | null | undefined {
     if (!folded(typed)) return null;
     const [, hours, minutes] = /^([01]?\d|2[0-3])[:.]?([0-5]\d)$/.exec(folded(typed)) ?? [];
-    return hours && new Date(japanMidnight(date) + (Number(hours) * 60 + Number(minutes)) * 60_000).toISOString();
+    return hours && new Date(japanMidnight(date) + (Number(hours) * 60 + Number(minutes)) * MINUTE_MS).toISOString();
 }
 
 export function newHeader(competition: Competition, date: string, away: Team, home: Team): Header {

@@ -212,7 +212,8 @@ export default {
     due: {
         tieBreak: 'Tie-break',
         place: 'Place the runners',
-        otherRunners: 'Other runners',
+        noRunners: 'Play on without them',
+        runner: '{{base}} · tap to change',
         position: 'Where does {{player}} play?',
         replace: 'Replace him',
         resume: 'Resume play',
@@ -307,6 +308,7 @@ export default {
         allSent: 'All sent',
         unsent: '{{count}} unsent',
         notStored: 'Not saved',
+        refused: 'Refused',
         shutOut: 'Shut out',
         allSentDetail: 'Fans have every play.',
         waiting: 'Unsent plays are kept on this phone, and go out by themselves when there is a signal. Score on.',

@@ -167,7 +167,8 @@ export default {
     due: {
         tieBreak: 'タイブレーク',
         place: '走者を置く',
-        otherRunners: '走者を変える',
+        noRunners: '走者を置かずに続ける',
+        runner: '{{base}}・タップで変更',
         position: '{{player}}の守備位置は？',
         replace: '交代する',
         resume: '試合再開',
@@ -262,6 +263,7 @@ export default {
         allSent: '送信済み',
         unsent: '未送信 {{count}}',
         notStored: '保存失敗',
+        refused: '送信拒否',
         shutOut: '送信停止',
         allSentDetail: 'すべてのプレーが届いています。',
         waiting: '未送信のプレーはこの端末に保存され、電波が戻ると自動で送られます。そのまま入力を続けてください。',

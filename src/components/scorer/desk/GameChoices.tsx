@@ -27,7 +27,7 @@ function renderGame(game: Game, teams: Team[], right: ReactNode): ReactElement |
 /** The games on this phone, those that the operator has given him, and a way to make another. */
 export default function GameChoices(): ReactElement {
     const { sheets, listing, code } = useDesk();
-    const { error } = useFreshDeskQuery({ code });
+    const { error } = useFreshDeskQuery({ code }, { refetchOnMountOrArgChange: true });
     const [isChangingCode, setIsChangingCode] = useState(false);
     const listed = listing?.games.filter(({ id }) => !sheets.some(({ record }) => record.id === id)) ?? [];
 

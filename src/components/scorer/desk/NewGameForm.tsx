@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { addDays, CLUBS, HAND_SCORED_PREFIX, RULE_SETS, SIDES, type Side } from '@/domain';
+import { addDays, HAND_SCORED_PREFIX, RULE_SETS, SIDES, type Side } from '@/domain';
 import {
     COMPETITION_NAMES,
-    COMPETITIONS,
     newHeader,
     newTeam,
     randomId,
     withInnings,
     startTimeOf,
     teamNamed,
+    teamsFor,
     tidyText,
 } from '@/domain/scoring';
 import { useToday } from '@/hooks';
@@ -30,9 +30,7 @@ export default function NewGameForm(): ReactElement {
     const edit = (change: Partial<typeof form>): void => setForm((old) => ({ ...old, ...change }));
 
     const saved = savedTeamsOf(state).map(({ team }) => team);
-    const known = [...saved, ...CLUBS.filter((club) => !saved.some(({ id }) => id === club.id))].filter(({ league }) =>
-        COMPETITIONS[competition].leagues.includes(league)
-    );
+    const known = teamsFor(competition, saved);
     const rules = withInnings(RULE_SETS[competition], form.innings);
     const date = addDays(today, form.daysAhead);
     const startTime = startTimeOf(date, form.time);
@@ -48,7 +46,7 @@ export default function NewGameForm(): ReactElement {
         edit({ isBusy: true });
         const teamOf = (side: Side) => teamNamed(known, form[side]) ?? newTeam(tidyText(form[side]), competition);
         const header = { ...newHeader(competition, date, teamOf('away'), teamOf('home')), rules, startTime: startTime ?? null };
-        const clubs = SIDES.map((side) => header[side]).filter((team) => CLUBS.includes(team));
+        const clubs = SIDES.map((side) => header[side]).filter((team) => known.includes(team) && !saved.includes(team));
         await Promise.all(clubs.map(({ id }) => desk.learnTeam(id)));
         const id = HAND_SCORED_PREFIX + randomId(10);
         desk.begin({ id, header: withPlace(header, place) });

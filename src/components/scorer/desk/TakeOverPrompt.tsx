@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Notice, Placeholder } from '@/components/common';
 import type { HeadedRecord } from '@/domain';
@@ -12,6 +13,7 @@ import { problemText, versusText } from '../wording';
 export default function TakeOverPrompt({ gameId }: { gameId: string }): ReactElement {
     const { currentData, error, refetch } = useOfferedGameQuery(gameId);
     const [takeOver, attempt] = useTakeOverMutation();
+    if (error && 'status' in error && error.status === 404) return <Redirect href="/score" />;
 
     const renderPrompt = (record: HeadedRecord): ReactElement => {
         const isBegun = isRunsOnly(record) || Boolean(record.events?.length);

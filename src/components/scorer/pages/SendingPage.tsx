@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Label, Notice } from '@/components/common';
 import { say } from '@/locales/scorerText';
@@ -43,10 +42,6 @@ function WaysOn(): ReactElement {
 export default function SendingPage(): ReactElement {
     const { sheet } = useBook();
     const { refusal, record } = sheet;
-    const handleForget = (): void => {
-        router.dismissTo('/score');
-        desk.forget(record.id);
-    };
     return (
         <>
             {!sheet.isStored && <Notice tone="danger">{say('sending.notStoredDetail')}</Notice>}
@@ -61,7 +56,9 @@ export default function SendingPage(): ReactElement {
             ) : (
                 <KeyList>
                     {!isAllSent(sheet) && <Key tone="quiet" label={say('sending.now')} onPress={() => desk.sendAll()} />}
-                    {refusal === 'game_removed' && <Key tone="danger" label={say('sending.forget')} onPress={handleForget} />}
+                    {refusal === 'game_removed' && (
+                        <Key tone="danger" label={say('sending.forget')} onPress={() => desk.forget(record.id)} />
+                    )}
                 </KeyList>
             )}
         </>

@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
-import { Label } from '@/components/common';
-import { battingSide, otherSide, type EventBody, type EventOf } from '@/domain';
-import { takingPosition, type OpenPosition } from '@/domain/scoring';
+import { useState, type ReactElement } from 'react';
+import { battingSide, offense, otherSide, type Base, type EventBody, type EventOf } from '@/domain';
+import { checkpointOf, situationOf, takingPosition, type OpenPosition } from '@/domain/scoring';
 import { t } from '@/locales';
 import { say } from '@/locales/scorerText';
 import { FielderKeys, Heading, Key, KeyGrid, KeyRow } from '../parts';
@@ -9,22 +8,28 @@ import { nameIn } from '../wording';
 import { useBook } from './useBook';
 import { usePages } from './usePages';
 
-export function TieBreakPrompt({ placed }: { placed: EventBody<EventOf<'placed_runner'>>[] }): ReactElement {
+/** A tap on a runner puts the batter before him in his place. */
+export function TieBreakPrompt({ proposed }: { proposed: EventBody<EventOf<'placed_runner'>>[] }): ReactElement {
     const { state, enter } = useBook();
-    const openPage = usePages();
+    const [chosen, setChosen] = useState<Partial<Record<Base, string>>>({});
+    const placed = proposed.map((runner) => ({ ...runner, playerId: chosen[runner.base] ?? runner.playerId }));
+    const order = offense(state).order.map(({ playerId }) => playerId);
     return (
-        <>
-            <Heading>{say('due.tieBreak')}</Heading>
-            {placed.map(({ base, playerId }) => (
-                <Label key={base} size={16} align="center">
-                    {`${say(`base.${base}`)} · ${nameIn(state, playerId)}`}
-                </Label>
-            ))}
-            <KeyGrid columns={1}>
-                <Key label={say('due.otherRunners')} onPress={() => openPage({ name: 'situation' })} />
-                <Key size={16} tone="main" label={say('due.place')} onPress={() => enter(placed)} />
-            </KeyGrid>
-        </>
+        <KeyGrid title={say('due.tieBreak')} columns={1}>
+            {[
+                ...placed.map(({ base, playerId }) => (
+                    <Key
+                        key={base}
+                        tone="warning"
+                        caption={say('due.runner', { base: say(`base.${base}`) })}
+                        label={nameIn(state, playerId)}
+                        onPress={() => setChosen({ ...chosen, [base]: order.at(order.indexOf(playerId) - 1) })}
+                    />
+                )),
+                <Key key="none" label={say('due.noRunners')} onPress={() => enter([checkpointOf(situationOf(state))])} />,
+                <Key key="place" size={16} tone="main" label={say('due.place')} onPress={() => enter(placed)} />,
+            ]}
+        </KeyGrid>
     );
 }
 

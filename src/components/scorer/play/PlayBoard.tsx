@@ -43,7 +43,7 @@ export default function PlayBoard(): ReactElement {
             return <PositionPrompt open={open} onLater={() => setPutOff([...putOff, open.playerId])} />;
         }
         const placed = proposeTieBreak(state);
-        return placed.length > 0 ? <TieBreakPrompt placed={placed} /> : <PitchPad pad={pad} />;
+        return placed.length > 0 ? <TieBreakPrompt proposed={placed} /> : <PitchPad pad={pad} />;
     };
     const renderBottom = (): ReactElement => {
         if (step.name === 'pitch') return target ? <EditKeys pad={pad} target={target} /> : <LastEntry />;

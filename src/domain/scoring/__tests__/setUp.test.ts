@@ -17,6 +17,7 @@ import {
     savedTeamOf,
     startTimeOf,
     teamNamed,
+    teamsFor,
     tidyText,
     withBatter,
     withInnings,
@@ -76,6 +77,13 @@ describe('a new game', () => {
         expect(teamNamed([header.away], ' ＮＯＲＴＨ ')).toBe(header.away);
         const times = ['13:30', '１３３０', '', '25:00'].map((typed) => startTimeOf('2027-07-10', typed));
         expect(times).toEqual(['2027-07-10T04:30:00.000Z', '2027-07-10T04:30:00.000Z', null, undefined]);
+    });
+
+    it("offers each club's farm team once, under the id that the phone already knows it by", () => {
+        const [giants, ...others] = teamsFor('npbFarm', []);
+        const imported = { ...giants, id: 'npb-9001' };
+        expect(giants).toMatchObject({ clubId: 'npb-1', league: 'farm_central' });
+        expect(teamsFor('npbFarm', [imported])).toEqual([imported, ...others]);
     });
 
     it('moves the tie-break with the last inning', () => {

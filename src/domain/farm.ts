@@ -1,4 +1,4 @@
-import type { League } from '@/domain';
+import type { League } from './vocabulary';
 
 const FIRST_SEASON_OF_THREE_DISTRICTS = 2026;
 
