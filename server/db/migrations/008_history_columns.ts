@@ -19,8 +19,8 @@ const INDEXES: [table: string, purpose: string, columns: string[]][] = [
     ['history_lines', 'player', ['player_id', 'competition', 'role', 'game_order']],
     ['history_lines', 'team', ['competition', 'role', 'team_id']],
     ['history_appearances', 'game', ['game_id']],
-    ['history_appearances', 'batter', ['batter_id', 'competition']],
-    ['history_appearances', 'pitcher', ['pitcher_id', 'competition']],
+    ['history_appearances', 'batter', ['batter_id', 'competition', 'pitch_hand', 'runners']],
+    ['history_appearances', 'pitcher', ['pitcher_id', 'competition', 'bat_side', 'runners']],
     ['history_pitch_types', 'game', ['game_id']],
     ['history_pitch_types', 'pitcher', ['pitcher_id', 'competition']],
 ];
