@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Label, Tag } from '@/components/common';
 import { MenuRow, MenuSection } from '@/components/menu';
-import { battingSide, FIELD_POSITIONS, otherSide, SIDES, type Position, type Side } from '@/domain';
+import { battingSide, FIELD_POSITIONS, otherSide, type Position, type Side } from '@/domain';
 import { openPositions, takingPosition } from '@/domain/scoring';
 import { t } from '@/locales';
 import { say } from '@/locales/scorerText';
