@@ -22,31 +22,24 @@ const environmentSchema = z.object({
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent').default('info'),
 });
 
-export interface Settings {
-    port: number;
-    host: string;
-    dataDir: string;
-    databaseUrl?: string;
-    feedKey?: string;
+const settingsSchema = environmentSchema.transform((given) => ({
+    port: given.PORT,
+    host: given.HOST,
+    dataDir: given.DATA_DIR,
+    databaseUrl: given.DATABASE_URL,
+    feedKey: given.FEED_KEY,
     /** How many proxies stand between a fan and this server. */
-    trustProxy: number;
-    logLevel: string;
-}
+    trustProxy: given.TRUST_PROXY,
+    logLevel: given.LOG_LEVEL,
+}));
+
+export type Settings = z.output<typeof settingsSchema>;
 
 /** An empty setting counts as unset. A wrong one is named, but not shown: it may be a secret. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
-    const result = environmentSchema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+    const result = settingsSchema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
     if (!result.success) throw new Error(result.error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join(' '));
-    const { data } = result;
-    return {
-        port: data.PORT,
-        host: data.HOST,
-        dataDir: data.DATA_DIR,
-        databaseUrl: data.DATABASE_URL,
-        feedKey: data.FEED_KEY,
-        trustProxy: data.TRUST_PROXY,
-        logLevel: data.LOG_LEVEL,
-    };
+    return result.data;
 }
 
 /** Where this machine reaches a server that listens on that host and port. */

@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import type { Game, GameRecord, ScoredGame } from '@/domain';
 import { competitionOf } from '@/domain/history';
 import { insertRows, type Db, type Tables } from '../db';
@@ -40,21 +39,11 @@ function gameRow({ draft, storedGame, listed }: Revision, { sequence, now }: Bat
     };
 }
 
-export const dayRowsOf = (game: Game | null | undefined): Tables['game_days'][] =>
-    game ? listedDaysOf(game).map(({ date, isOvernight }) => ({ date, game_id: game.id, is_overnight: Number(isOvernight) })) : [];
+export const dayRowsOf = (game: Game): Tables['game_days'][] =>
+    listedDaysOf(game).map(({ date, isOvernight }) => ({ date, game_id: game.id, is_overnight: Number(isOvernight) }));
 
 export const playerRowsOf = (fed: GameRecord): Tables['game_players'][] =>
     playerIdsOf(fed).map((id) => ({ player_id: id, game_id: fed.id }));
-
-function newDayRows({ listed }: Revision): Tables['game_days'][] {
-    const rows = dayRowsOf(listed?.scored.game);
-    return isEqual(rows, dayRowsOf(listed?.previousGame)) ? [] : rows;
-}
-
-function newPlayerRows({ draft }: Revision): Tables['game_players'][] {
-    const known = new Set(playerIdsOf(draft.stored.fed));
-    return playerRowsOf(draft.fed).filter((row) => !known.has(row.player_id));
-}
 
 /** Writes where games now stand, and adds the days and players that they are found by. */
 export async function storeGameRows(
@@ -76,8 +65,8 @@ export async function storeRevisions(batch: Batch, revisions: Revision[]): Promi
     const written = revisions.map((revision) => ({ ...revision.draft, row: gameRow(revision, batch) }));
     await storeGameRows(batch.db, {
         games: written.map(({ row }) => row),
-        days: revisions.flatMap(newDayRows),
-        players: revisions.flatMap(newPlayerRows),
+        days: revisions.flatMap(({ listed }) => (listed ? dayRowsOf(listed.scored.game) : [])),
+        players: written.flatMap(({ fed }) => playerRowsOf(fed)),
     });
     const changes = written.map(({ row, change, derivedDecisions }) => ({
         game_id: row.id,

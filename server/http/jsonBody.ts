@@ -16,8 +16,6 @@ export class JsonBody {
     readonly plain: Buffer;
     private readonly etag: string;
     private gzipped?: Buffer;
-    /** zlib's usual level unless set. */
-    gzipLevel?: number;
 
     /** The tag is weak, since the plain and the compressed reply share it. By default it comes from the content. */
     constructor(value: unknown, etag?: string) {
@@ -41,7 +39,7 @@ export class JsonBody {
         }
         let bytes = this.plain;
         if (bytes.length >= GZIP_FROM_BYTES && ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '')) {
-            bytes = this.gzipped ??= gzipSync(bytes, { level: this.gzipLevel });
+            bytes = this.gzipped ??= gzipSync(bytes);
             headers['content-encoding'] = 'gzip';
         }
         headers['content-type'] = 'application/json; charset=utf-8';

@@ -30,14 +30,10 @@ export class DocumentCache {
 
     constructor(private readonly clock: Clock) {}
 
-    /** The edition, if it is at hand and up to date. */
-    peek({ key }: DocumentSource): Edition | undefined {
-        const edition = this.editions.get(key);
-        return edition && this.clock() < edition.expiresAt ? edition : undefined;
-    }
-
     async current(source: DocumentSource): Promise<Edition> {
-        return this.peek(source) ?? (this.readings.get(source.key) ?? this.beginReading(source)).edition;
+        const held = this.editions.get(source.key);
+        if (held && this.clock() < held.expiresAt) return held;
+        return (this.readings.get(source.key) ?? this.beginReading(source)).edition;
     }
 
     topics(): Set<Topic> {

@@ -32,7 +32,7 @@ export function serveDocuments(find: FindDocument, cache: DocumentCache, logger:
         try {
             const source = request.method === 'GET' || request.method === 'HEAD' ? find(request.url ?? '') : null;
             if (!source) return next();
-            (cache.peek(source) ?? (await cache.current(source))).body.send(request, response, API_HEADERS);
+            (await cache.current(source)).body.send(request, response, API_HEADERS);
         } catch (error) {
             sendError(response, toApiError(error, logger), API_HEADERS);
         }

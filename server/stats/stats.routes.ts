@@ -9,9 +9,6 @@ import { historyOf } from './stats.service';
 import { FINALS_TABLES } from './stats.tables';
 import { createViews } from './view';
 
-// The usual level takes an eighth of the time of a season's splits.
-const QUICK_GZIP_LEVEL = 1;
-
 const scopeQuerySchema = z.object({ scope: z.enum(STAT_SCOPES).default('game'), delay: delaySchema });
 
 /** Players' figures across games. */
@@ -27,9 +24,7 @@ export function historyFeature(context: ServerContext): Feature {
             const view = await viewAt(delay);
             const body = await view.remember([part, id, state.revision, scope], async () => {
                 const before = await historyOf(view, state, scope);
-                const reply = new JsonBody(part === 'history' ? before : statLinesOf(scope, before, state.scored));
-                reply.gzipLevel = QUICK_GZIP_LEVEL;
-                return reply;
+                return new JsonBody(part === 'history' ? before : statLinesOf(scope, before, state.scored));
             });
             body.send(request, response);
         });

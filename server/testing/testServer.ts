@@ -77,7 +77,7 @@ export async function startTestServer(options: ServerOptions = {}): Promise<Test
     const adminUrl = options.dataDir || options.databaseUrl ? undefined : process.env.TEST_DATABASE_URL;
     const database = adminUrl ? await createDatabase(adminUrl) : undefined;
     const clock = { now: Date.parse('2027-07-10T10:00:00Z') };
-    const defaults = { databaseUrl: database?.url, feedKey: TEST_FEED_KEY, logLevel: 'error', clock: () => clock.now };
+    const defaults = { databaseUrl: database?.url, feedKey: TEST_FEED_KEY, logLevel: 'error' as const, clock: () => clock.now };
     const server = await startServer({ ...defaults, ...options });
     let closing: Promise<void> | undefined;
     const close = (): Promise<void> => (closing ??= server.close().then(database?.drop));
