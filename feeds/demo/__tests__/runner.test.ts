@@ -1,4 +1,4 @@
-import { addDays, GENRES } from '@/domain';
+import { HOUR_MS, MINUTE_MS, addDays, GENRES } from '@/domain';
 import type { AlertList, DayDocument, GameDocument, Video } from '@/domain';
 import { scorebook } from '@/domain/testing';
 import { runDemo } from '..';
@@ -8,7 +8,6 @@ import { backfill } from '../runner/backfill';
 import { Broadcast } from '../runner/broadcast';
 import { Schedule } from '../schedule';
 import { OPENING_GAME_ID } from '../schedule/clubs';
-import { HOUR_MS, MINUTE_MS } from '../schedule/fixture';
 
 const TODAY = '2027-01-01';
 const NOW = Date.parse('2027-01-01T00:02+09:00');

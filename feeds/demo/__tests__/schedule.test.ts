@@ -1,9 +1,9 @@
-import { addDays, GENRES, groupBy, japanDate, japanMidnight, scoreGame, SIDES } from '@/domain';
+import { HOUR_MS, MINUTE_MS, addDays, GENRES, groupBy, japanDate, japanMidnight, scoreGame, SIDES } from '@/domain';
 import type { HeadedRecord } from '@/domain';
 import { gameRecordSchema } from '@/domain/schemas';
 import { simulateSeason } from '..';
 import { Schedule } from '../schedule';
-import { HOUR_MS, MINUTE_MS, seasonOf, venueOf } from '../schedule/fixture';
+import { seasonOf, venueOf } from '../schedule/fixture';
 import type { Fixture } from '../schedule/fixture';
 import { farmFixtures } from '../schedule/leagues';
 import { Timeline } from '../timeline';

@@ -1,7 +1,7 @@
 import { FIELD_POSITIONS, type Position } from '../vocabulary';
 import { battingLine } from './lines';
 import { isFieldPosition } from './lineups';
-import { defense, offense, runnersOn, type GameState, type Stint, type TeamState } from './state';
+import { defense, newStint, offense, runnersOn, type GameState, type Stint, type TeamState } from './state';
 
 export const positionOf = (stint: Stint | undefined): Position | undefined => stint?.positions.at(-1);
 
@@ -20,8 +20,7 @@ export function displacedFielder(team: TeamState): Stint | undefined {
 /** Gives a player's stint: his current one, one that ended in this same break, or else a new one. */
 export function joinGame(state: GameState, team: TeamState, playerId: string): Stint {
     const present = team.stints.find((stint) => stint.playerId === playerId && (stint.leftAt ?? state.plays) === state.plays);
-    const stint = placeInOrder(team, playerId) ??
-        present ?? { playerId, slot: null, positions: [], isStarter: false, leftAt: null };
+    const stint = placeInOrder(team, playerId) ?? present ?? newStint(playerId);
     if (!team.stints.includes(stint)) team.stints.push(stint);
     stint.leftAt = null;
     return stint;

@@ -4,7 +4,7 @@ import type { LineupEntry, ScoredGame } from '../schemas/document.schema';
 import type { Box } from '../schemas/feed.schema';
 import { SIDES, type Counts, type Position, type Side, type StatRole } from '../vocabulary';
 import { pitchersOf } from './lines';
-import type { GameState, Stint } from './state';
+import { newStint, type GameState, type Stint } from './state';
 import type { Verdict } from './verdict';
 
 export type OfficialLine = Box['lines'][number] & { side: Side };
@@ -63,13 +63,7 @@ export function playerLines(state: GameState, verdict: Verdict, official: Offici
 
 function stintOf({ playerId, slot, position, laterPositions = [], pitching, isStarter }: OfficialLine): Stint {
     const known: Position | undefined = position ?? (pitching && 'P');
-    return {
-        playerId,
-        slot: slot ?? null,
-        positions: known ? [known, ...laterPositions] : [],
-        isStarter: isStarter ?? false,
-        leftAt: null,
-    };
+    return newStint(playerId, slot, known ? [known, ...laterPositions] : [], isStarter);
 }
 
 export function lineupOf(state: GameState, official: OfficialLine[]): LineupEntry[] {
@@ -77,30 +71,18 @@ export function lineupOf(state: GameState, official: OfficialLine[]): LineupEntr
         const team = state.teams[side];
         const isLogged = (playerId: string): boolean => team.stints.some((stint) => stint.playerId === playerId);
         const stints = [...team.stints, ...official.filter((line) => line.side === side && !isLogged(line.playerId)).map(stintOf)];
-        const common = { gameId: state.gameId, side };
-
-        const appeared = stints
-            .sort((a, b) => (a.slot ?? 10) - (b.slot ?? 10))
-            .map(({ playerId, slot, positions, isStarter, leftAt }): LineupEntry => {
-                const isBattery = positions.includes('P') || positions.includes('C');
-                const [position, standing] = [positions.at(-1) ?? '', leftAt === null ? 'playing' : 'replaced'] as const;
-                return { ...common, playerId, order: slot, position, positions, isBattery, isStarter, state: standing };
-            });
+        const entryOf = ({ playerId, slot: order, positions, isStarter, leftAt }: Stint): LineupEntry => {
+            const isBattery = positions.includes('P') || positions.includes('C');
+            const [position, standing] = [positions.at(-1) ?? '', leftAt === null ? 'playing' : 'replaced'] as const;
+            return { gameId: state.gameId, side, playerId, order, position, positions, isBattery, isStarter, state: standing };
+        };
         const unused = team.bench
-            .filter((playerId) => !stints.some((stint) => stint.playerId === playerId))
-            .map((playerId): LineupEntry => {
-                const position = state.players.get(playerId)?.position ?? '';
-                return {
-                    ...common,
-                    playerId,
-                    order: null,
-                    position,
-                    positions: [],
-                    isBattery: false,
-                    isStarter: false,
-                    state: 'bench',
-                };
-            });
-        return [...appeared, ...unused];
+            .filter((id) => !stints.some(({ playerId }) => playerId === id))
+            .map((id): LineupEntry => ({
+                ...entryOf(newStint(id)),
+                position: state.players.get(id)?.position ?? '',
+                state: 'bench',
+            }));
+        return [...stints.sort((a, b) => (a.slot ?? 10) - (b.slot ?? 10)).map(entryOf), ...unused];
     });
 }

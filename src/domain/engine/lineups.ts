@@ -2,18 +2,12 @@ import type { EventOf } from '../schemas/event.schema';
 import { FIELD_POSITIONS, type FieldPosition, type Position } from '../vocabulary';
 import { demand, demandPlayer, repeatedIn } from './checks';
 import { battingLine, pitchingLine } from './lines';
-import { hasLineups, type GameState, type Stint } from './state';
+import { hasLineups, newStint, type GameState, type Stint } from './state';
 
 export const isFieldPosition = (position: Position | undefined): position is FieldPosition =>
     FIELD_POSITIONS.includes(position as FieldPosition);
 
-const starter = (playerId: string, slot: number | null, position: Position): Stint => ({
-    playerId,
-    slot,
-    positions: [position],
-    isStarter: true,
-    leftAt: null,
-});
+const starter = (playerId: string, slot: number | null, position: Position): Stint => newStint(playerId, slot, [position], true);
 
 /** Until play begins, a second lineup takes the place of the first. */
 export function applyLineup(state: GameState, { side, batters, pitcherId, bench = [] }: EventOf<'lineup'>): void {

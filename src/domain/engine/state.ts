@@ -116,6 +116,10 @@ export interface GameState {
     log: LogEntry[];
 }
 
+export function newStint(playerId: string, slot: number | null = null, positions: Position[] = [], isStarter = false): Stint {
+    return { playerId, slot, positions, isStarter, leftAt: null };
+}
+
 export const emptyBases = (): Bases => ({ 1: null, 2: null, 3: null });
 
 const newTeam = (teamId: string, players: Player[]): TeamState => ({
