@@ -6,7 +6,7 @@ import { useIsTablet } from '@/hooks';
 import { useAppSelector } from '@/state';
 import { PLAIN_STACK, space } from '@/styles';
 import { cardDataOf, teamsOf, type ListedDay } from './cardData';
-import { canFace, CARD_PADDING, type CardLayout } from './cardLayout';
+import { canFace, CARD_PADDING } from './cardLayout';
 import EmptyDay from './EmptyDay';
 import Footnotes from './Footnotes';
 import JapanesePlayers from './JapanesePlayers';
@@ -30,25 +30,9 @@ interface GenrePageProps {
     club?: Team;
     onRefresh: () => Promise<unknown>;
     onShowDate: (date: string) => void;
-    /** True just after a tap has moved the cards, so that a second tap is ignored. */
+    /** Called when a tap has moved the cards, so that a second tap can be ignored. */
     onCardsMoved: () => void;
 }
-
-const idOf = (game: Game): string => game.id;
-
-interface CellProps extends Pick<ListedDay, 'day' | 'history'>, CardLayout {
-    game: Game;
-    columns: number;
-}
-
-// The list asks for every mounted cell again at each step of a scroll.
-const Cell = memo(function Cell({ game, day, history, columns, ...layout }: CellProps): ReactElement {
-    return (
-        <View style={[styles.cell, { width: `${100 / columns}%` }]}>
-            <ListedGame card={cardDataOf(game, day, history)} {...layout} />
-        </View>
-    );
-});
 
 function GenrePage({ genre, latest, club, onRefresh, onShowDate, onCardsMoved }: GenrePageProps): ReactElement {
     const { width: screenWidth, height, fontScale } = useWindowDimensions();
@@ -72,7 +56,9 @@ function GenrePage({ genre, latest, club, onRefresh, onShowDate, onCardsMoved }:
         .map((game) => cardDataOf(game, day, history));
 
     const renderGame = ({ item }: { item: Game }): ReactElement => (
-        <Cell game={item} day={day} history={history} columns={columns} width={width} isFacing={isFacing} />
+        <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+            <ListedGame card={cardDataOf(item, day, history)} width={width} isFacing={isFacing} />
+        </View>
     );
     const handleRefresh = (): void => {
         setIsRefreshing(true);
@@ -89,7 +75,6 @@ function GenrePage({ genre, latest, club, onRefresh, onShowDate, onCardsMoved }:
                 key={columns}
                 data={listed}
                 numColumns={columns}
-                keyExtractor={idOf}
                 renderItem={renderGame}
                 initialNumToRender={Math.max(1, Math.ceil((height - BARS_HEIGHT - (pinned ? PINNED_HEIGHT : 0)) / CARD_HEIGHT))}
                 maxToRenderPerBatch={2}

@@ -6,10 +6,9 @@ import { PageLink } from '@/components/statLines';
 import { competitionOf, type Player, type ScoredGame, type StatRole } from '@/domain';
 import { names, t } from '@/locales';
 import { space } from '@/styles';
-import BattingPage from './BattingPage';
-import PitchingPage from './PitchingPage';
 import { rolesOf } from './playerFacts';
 import PlayerHeading from './PlayerHeading';
+import SheetFigures from './SheetFigures';
 
 interface PlayerSheetProps {
     scored: ScoredGame;
@@ -24,7 +23,6 @@ export default function PlayerSheet({ scored, player, firstRole, onClose }: Play
     const [picked, setPicked] = useState(firstRole);
     const roles = rolesOf(scored, player.id);
     const role = roles.find((each) => each === picked) ?? roles[0] ?? 'batting';
-    const Page = role === 'pitching' ? PitchingPage : BattingPage;
     // The sheet closes by itself once its screen is covered.
     const handleOpenPage = (): void =>
         router.push({ pathname: '/player/[id]', params: { id: player.id, competition: competitionOf(scored.game), role } });
@@ -43,7 +41,7 @@ export default function PlayerSheet({ scored, player, firstRole, onClose }: Play
                     {t('players.openPage')}
                 </PageLink>
             </View>
-            <Page key={role} scored={scored} playerId={player.id} />
+            <SheetFigures key={role} scored={scored} playerId={player.id} role={role} />
         </Sheet>
     );
 }

@@ -1,10 +1,7 @@
 import type { ScoredGame, StatRole } from '@/domain';
 
-export interface PlayerProps {
+export interface RoleProps {
     scored: ScoredGame;
     playerId: string;
-}
-
-export interface RoleProps extends PlayerProps {
     role: StatRole;
 }

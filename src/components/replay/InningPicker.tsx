@@ -3,17 +3,12 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Label, Tappable } from '@/components/common';
 import { t } from '@/locales';
 import { MIN_TARGET, radius, space, useAppTheme } from '@/styles';
-import { halfStarts, type ReplayStep } from './replaySteps';
+import { halfStarts } from './replaySteps';
+import type { SeekProps } from './Scrubber';
 
 const CHIP_WIDTH = 62;
 
-interface InningPickerProps {
-    steps: ReplayStep[];
-    index: number;
-    onSeek: (index: number) => void;
-}
-
-export default function InningPicker({ steps, index, onSeek }: InningPickerProps): ReactElement {
+export default function InningPicker({ steps, index, onSeek }: SeekProps): ReactElement {
     const { colors } = useAppTheme();
     const { width, fontScale } = useWindowDimensions();
     const strip = useRef<ScrollView>(null);

@@ -4,16 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Label, Tappable } from '@/components/common';
 import { t } from '@/locales';
 import { centredUpTo, MIN_TARGET, radius, space, useAppTheme } from '@/styles';
-import { nextBatter, previousBatter, type ReplayStep } from './replaySteps';
-import Scrubber from './Scrubber';
+import { nextBatter, previousBatter } from './replaySteps';
+import Scrubber, { type SeekProps } from './Scrubber';
 
-interface ReplayControlsProps {
-    steps: ReplayStep[];
-    index: number;
-    onSeek: (index: number) => void;
-}
-
-export default function ReplayControls({ steps, index, onSeek }: ReplayControlsProps): ReactElement {
+export default function ReplayControls({ steps, index, onSeek }: SeekProps): ReactElement {
     const { colors } = useAppTheme();
     const { bottom } = useSafeAreaInsets();
     const progress = t('game.replay.progress', { pitch: steps[index]?.pitches, pitches: steps.at(-1)?.pitches });

@@ -7,16 +7,15 @@ import type { ReplayStep } from './replaySteps';
 const THUMB = 20;
 const MOVES: Record<string, number> = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1, End: Infinity, Home: -Infinity };
 
-interface ScrubberProps {
+export interface SeekProps {
     steps: ReplayStep[];
     index: number;
-    valueText: string;
     /** May be given an index past either end. */
     onSeek: (index: number) => void;
 }
 
 /** A track over the whole game, with a mark at each run. */
-export default function Scrubber({ steps, index, valueText, onSeek }: ScrubberProps): ReactElement {
+export default function Scrubber({ steps, index, valueText, onSeek }: SeekProps & { valueText: string }): ReactElement {
     const { colors, palette } = useAppTheme();
     const track = useRef({ left: 0, width: 0 });
     const last = steps.length - 1;
