@@ -19,7 +19,7 @@ export interface FeedClient {
 export interface WriterOptions {
     /** The name under which it holds its games against other writers. */
     writer?: string;
-    /** Takes a game that another writer holds, unless it has had that game itself: two writers must not take turns for ever. */
+    /** Takes a game that another writer holds, but never takes one back, so that two writers cannot fight over it for ever. */
     takeOver?: boolean;
 }
 

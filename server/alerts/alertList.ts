@@ -3,7 +3,7 @@ import { ALERT_LIFE_MS, topicOf, type AlertList, type Delay } from '@/domain';
 import type { ServerContext, Timed } from '../context';
 import { unknownGames } from '../games/requireGames';
 
-/** More than the alerts of any ten minutes. */
+/** Larger than the number of alerts that a list can hold. */
 const REVISIONS_PER_ALERT = 1_000_000;
 
 interface RecentAlerts {

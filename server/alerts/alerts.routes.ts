@@ -21,7 +21,7 @@ const querySchema = z.object({
 
 function alertOf({ id, key, text, teamId: club, gameId }: Notice): Alert {
     const teamId = (isTeamItem(key) && club) || null;
-    // No game's id is empty, so no game's alert begins like this.
+    // A game's alerts begin with its id, so the empty first part keeps a notice's id apart from them.
     return { id: ['', key, teamId, id].join(':'), key, teamId, gameId: gameId ?? null, text };
 }
 

@@ -4,7 +4,7 @@ const KB = 1024;
 const MB = 1024 * KB;
 
 const { userLimits } = process.report.getReport() as { userLimits?: { open_files: { soft: number | 'unlimited' } } };
-// Each connection takes a file descriptor. A twentieth is left for the database, the web app's files and saying no.
+// Each connection takes a file descriptor. A twentieth is left for the database, the web app's files and refusals.
 const DESCRIPTORS = Math.floor(0.95 * (Number(userLimits?.open_files.soft) || 1_000_000));
 const SOCKETS = Math.min(15_000, Math.floor(0.8 * DESCRIPTORS));
 

@@ -47,7 +47,7 @@ export class Confinement {
             'in',
             this.db.selectFrom('game_players').select('game_id').where('player_id', '=', sent.id)
         );
-        // A club's player may turn out for its farm team.
+        // A club's player may also play for its farm team.
         return { ...(await this.allowedEntry(sent, playerIn, games)), teamId: sent.teamId };
     }
 

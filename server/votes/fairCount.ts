@@ -11,7 +11,7 @@ export interface Tally {
 
 const sum = (tallies: Tally[]): number => tallies.reduce((total, { votes }) => total + votes, 0);
 
-/** The most that one address may count for: a fifth of the votes that are counted, which in turn depend on it. */
+/** The most that one address may count for: a fifth of the votes that are counted, which themselves depend on it. */
 function ceilingFor(total: number, crowds: number[]): number {
     let ceiling = total;
     for (;;) {

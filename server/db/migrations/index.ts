@@ -42,7 +42,7 @@ async function appliedMigrations(db: Db): Promise<string[]> {
     return rows.map(({ name }) => name);
 }
 
-/** Applies what is missing, all or nothing. Servers that start together take turns. With nothing missing it writes nothing. */
+/** Applies what is missing, all or nothing. Servers that start together queue. With nothing missing it writes nothing. */
 export async function migrate(db: Db): Promise<void> {
     const applied = await appliedMigrations(db);
     refuseUnknownMigrations(applied);

@@ -8,7 +8,7 @@ import { useReminders } from './useReminders';
 
 const MOST_SHOWN = 3;
 
-/** Runs alerts for the whole app, and draws them where the system does not. In a burst, the later ones wait their turn. */
+/** Runs alerts for the whole app, and draws them where the system does not. In a burst, the later ones wait. */
 export default function AlertHost(): ReactElement | null {
     const openGameId = /^\/game\/([^/]+)/.exec(usePathname())?.[1];
     const [messages, setMessages] = useState<PushMessage[]>([]);

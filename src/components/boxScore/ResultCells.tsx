@@ -10,7 +10,7 @@ interface ResultCellsProps {
     appearances: PlateAppearance[];
 }
 
-/** A batter's results in turn. A tap opens his sheet, where each is spelled out. */
+/** A batter's results in order. A tap opens his sheet, where each is spelled out. */
 export default function ResultCells({ playerId, appearances }: ResultCellsProps): ReactElement {
     const openPlayer = useOpenPlayer();
     return (

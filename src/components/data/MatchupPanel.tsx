@@ -6,7 +6,7 @@ import { STAT_ROLES, type Participant, type ScoredGame, type StatRole } from '@/
 import { t } from '@/locales';
 import { MIN_TARGET, space, useAppTheme } from '@/styles';
 import Footnote from '../common/Footnote';
-import Contender from './Contender';
+import MatchupPlayer from './MatchupPlayer';
 import { withPick, type Matchup, type Picks } from './matchups';
 import PlayerPicker from './PlayerPicker';
 
@@ -36,7 +36,7 @@ export default function MatchupPanel({ scored, matchup, picks, onChange }: Match
         <Section title={t(matchup.isNow ? 'data.matchup.now' : 'data.matchup.other')} aside={follow} testID="data-matchup">
             <View style={styles.pair}>
                 {STAT_ROLES.map((role) => (
-                    <Contender key={role} scored={scored} matchup={matchup} role={role} onChange={() => setPicking(role)} />
+                    <MatchupPlayer key={role} scored={scored} matchup={matchup} role={role} onChange={() => setPicking(role)} />
                 ))}
             </View>
             {phase !== 'regular' && phase !== 'interleague' && (

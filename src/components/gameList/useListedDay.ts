@@ -6,14 +6,14 @@ import type { ListedDay } from './cardData';
 import type { ListRoute } from './useListRoute';
 
 /** Yesterday's list stays until today's has loaded, as at midnight or when the app opens offline. */
-function useDayOrEve({ date, isToday }: ListRoute, isCovered: boolean): LiveDocument<DayDocument> {
+function useDayOrYesterday({ date, isToday }: ListRoute, isCovered: boolean): LiveDocument<DayDocument> {
     const day = useLiveDocument(dayResource(date), isCovered);
     const [lastShown, setLastShown] = useState<{ date: string; isToday: boolean }>();
     if (day.document && (lastShown?.date !== date || lastShown.isToday !== isToday)) setLastShown({ date, isToday });
 
-    const eveDate = lastShown?.isToday && lastShown.date < date ? lastShown.date : day.error && addDays(date, -1);
-    const eve = useLiveDocument(isToday && !day.document && eveDate ? dayResource(eveDate) : null, isCovered);
-    return eve.document ? eve : day;
+    const earlierDate = lastShown?.isToday && lastShown.date < date ? lastShown.date : day.error && addDays(date, -1);
+    const earlier = useLiveDocument(isToday && !day.document && earlierDate ? dayResource(earlierDate) : null, isCovered);
+    return earlier.document ? earlier : day;
 }
 
 interface Listed {
@@ -24,7 +24,7 @@ interface Listed {
 
 /** The day's games, with the standings and the pinned club's summary as of that day. */
 export function useListedDay(route: ListRoute, teamId: string | undefined, isCovered: boolean): Listed {
-    const day = useDayOrEve(route, isCovered);
+    const day = useDayOrYesterday(route, isCovered);
     const date = day.document?.date ?? route.date;
     const history = useLiveDocument(standingsResource(date), isCovered);
     const summary = useLiveDocument(teamId ? summaryResource(teamId, date) : null, isCovered);

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '@/components/common';
-import { PitchSequence } from '@/components/pitches';
+import { AtBatPitches } from '@/components/pitches';
 import { ToneLegend } from '@/components/players';
 import { mixInCount, outingOf } from '@/domain';
 import { space, useAppTheme } from '@/styles';
@@ -22,7 +22,7 @@ export default function PitchPanel({ scored, shownAtBat, children }: PropsWithCh
     return (
         <Panel style={styles.panel}>
             {children}
-            <PitchSequence scored={scored} plateAppearance={plateAppearance} aside={aside} />
+            <AtBatPitches scored={scored} plateAppearance={plateAppearance} aside={aside} />
         </Panel>
     );
 }

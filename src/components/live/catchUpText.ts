@@ -1,7 +1,7 @@
 import { battingSide, groupBy, SIDES, type MissedPlays, type Side, type Team } from '@/domain';
 import { names, t } from '@/locales';
 
-/** Away for fewer plays, with no run among them, he has missed nothing that the screen does not show. */
+/** A fan who missed fewer plays than this, and no run, gets no catch-up line. */
 const FEWEST_QUIET_PLAYS = 3;
 /** After this long, the catch-up line is no longer needed. */
 const SHOWN_FOR_PLAYS = 6;

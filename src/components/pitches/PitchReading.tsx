@@ -7,7 +7,7 @@ import { space } from '@/styles';
 
 interface PitchReadingProps {
     pitch: Pitch;
-    /** Where the list is not beside it. */
+    /** Set where the pitch list, which gives the result, is not beside it. */
     result?: string;
 }
 

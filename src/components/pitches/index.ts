@@ -1,4 +1,4 @@
-export { default as PitchSequence } from './PitchSequence';
+export { default as AtBatPitches } from './AtBatPitches';
 export { default as ChartBackdrop } from './ChartBackdrop';
 export { CANVAS, chartPoint } from './chartGeometry';
 export { default as MarkerFace, OUTLINES, SVG_FONT } from './MarkerFace';

@@ -9,7 +9,8 @@ export interface PitchLook {
     tone: MarkerTone;
 }
 
-const FAMILIES: Record<PitchType, Exclude<MarkerShape, 'left' | 'right'> | 'gloveSide' | 'armSide'> = {
+/** A pitch that breaks sideways points by the pitcher's hand. */
+const SHAPES: Record<PitchType, Exclude<MarkerShape, 'left' | 'right'> | 'gloveSide' | 'armSide'> = {
     fastball: 'circle',
     slider: 'gloveSide',
     cutter: 'gloveSide',
@@ -43,10 +44,10 @@ const TONES: Record<Exclude<PitchResult, 'in_play'>, MarkerTone> = {
 
 /** Seen from the mound, a right-hander's glove side is the left. With his hand unknown, the marker has no direction. */
 export function shapeOf(pitchType: PitchType | null, hand: Hand | null): MarkerShape {
-    const family = pitchType ? FAMILIES[pitchType] : 'square';
-    if (family !== 'gloveSide' && family !== 'armSide') return family;
+    const shape = pitchType ? SHAPES[pitchType] : 'square';
+    if (shape !== 'gloveSide' && shape !== 'armSide') return shape;
     if (!hand) return 'square';
-    return (family === 'gloveSide') === (hand === 'R') ? 'left' : 'right';
+    return (shape === 'gloveSide') === (hand === 'R') ? 'left' : 'right';
 }
 
 export function toneOf({ result }: Pick<Pitch, 'result'>, outcome: Outcome): MarkerTone {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Label, Tappable } from '@/components/common';
-import { PitchSequence } from '@/components/pitches';
+import { AtBatPitches } from '@/components/pitches';
 import { playerIn, type PlateAppearance, type ScoredGame } from '@/domain';
 import { usePlayText } from '@/hooks';
 import { battedBallText, names, t } from '@/locales';
@@ -41,7 +41,7 @@ export default function AppearanceRow({ scored, plateAppearance }: AppearanceRow
             </Tappable>
             {isOpen && (
                 <View style={styles.pitches}>
-                    <PitchSequence scored={scored} plateAppearance={plateAppearance} />
+                    <AtBatPitches scored={scored} plateAppearance={plateAppearance} />
                 </View>
             )}
         </View>

@@ -34,8 +34,8 @@ function headlineOf({ magic, pennant, climaxSeries }: Standing): RaceNews['headl
 }
 
 /**
- * The club to measure against. It is the one across the Climax Series line once the pennant is gone, and in the run-in for a club
- * below that line. Else it is the leader, whose own is second.
+ * The club that the gap is measured to: the leader, or second place for the leader itself. It is the nearest club across the
+ * Climax Series line instead once the pennant is lost, or late in the season for a club below that line.
  */
 function rivalOf(standing: Standing, table: Standing[], places: number): Standing | undefined {
     const index = table.indexOf(standing);

@@ -10,7 +10,7 @@ export interface Contender extends ClubSeason {
     left: Record<string, number>;
 }
 
-export type Verdict = 'wins' | 'losses';
+export type WinsOrLosses = 'wins' | 'losses';
 
 export function contenderOf(season: ClubSeason, meetings: Meetings): Contender {
     const leftAgainst = ({ id, league }: Team): number =>
@@ -21,7 +21,7 @@ export function contenderOf(season: ClubSeason, meetings: Meetings): Contender {
 
 export const gamesLeftOf = ({ left }: Contender): number => sumOf(Object.values(left));
 
-/** A game between two of the table's clubs is half of one for each. */
+/** The games left in a league. One between two of its clubs is in both clubs' lists, so it counts half in each. */
 export function gamesLeftIn(table: Contender[]): number {
     const shareOf = (opponentId: string): number => (table.some(({ club }) => club.id === opponentId) ? 0.5 : 1);
     return table.flatMap(({ left }) => Object.entries(left)).reduce((sum, [id, games]) => sum + games * shareOf(id), 0);
@@ -38,8 +38,8 @@ export function finish(contender: Contender, rest: (opponentId: string, games: n
     return { ...contender, against: Object.fromEntries(against) };
 }
 
-export const finishWithAll = (contender: Contender, verdict: Verdict): ClubSeason =>
-    finish(contender, (_, games) => ({ [verdict]: games }));
+export const finishWithAll = (contender: Contender, outcome: WinsOrLosses): ClubSeason =>
+    finish(contender, (_, games) => ({ [outcome]: games }));
 
 export function* waysToPlay(games: number): Generator<Tally> {
     for (let ties = 0; ties <= games; ties++)

@@ -9,11 +9,11 @@ import {
     waysToMeet,
     waysToPlay,
     type Contender,
-    type Verdict,
+    type WinsOrLosses,
 } from './contender';
 import { placeOf, standsAbove } from './tieBreaks';
 
-// They have at most 243 endings.
+// With this few games left, every way that they can end is tried: at most 243.
 const GAMES_PLAYED_OUT = 5;
 // Larger groups would take far longer to try, and could only bring the news forward in a freak season.
 const LARGEST_GROUP = 3;
@@ -24,15 +24,15 @@ function groupsOf<Item>(items: Item[], size: number): Item[][] {
 }
 
 /**
- * Whether all of a group can end up where `isThere` wants them, with `verdict` in each game outside the group. They cannot all
+ * Whether all of a group can end up where `isThere` wants them, with `outcome` in each game outside the group. They cannot all
  * win, or all lose, against each other, so those games are tried in every way.
  */
-function canAllFinish(group: Contender[], verdict: Verdict, isThere: (season: ClubSeason) => boolean): boolean {
-    if (!group.every((contender) => isThere(finishWithAll(contender, verdict)))) return false;
+function canAllFinish(group: Contender[], outcome: WinsOrLosses, isThere: (season: ClubSeason) => boolean): boolean {
+    if (!group.every((contender) => isThere(finishWithAll(contender, outcome)))) return false;
     const pairs = groupsOf(group, 2) as [Contender, Contender][];
     const [one, other] = pairs.find(([{ left }, { club }]) => left[club.id]) ?? [];
     if (!one || !other) return true;
-    for (const after of waysToMeet(group, one, other.club.id)) if (canAllFinish(after, verdict, isThere)) return true;
+    for (const after of waysToMeet(group, one, other.club.id)) if (canAllFinish(after, outcome, isThere)) return true;
     return false;
 }
 

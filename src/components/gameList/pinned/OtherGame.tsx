@@ -38,7 +38,7 @@ export default function OtherGame({ club, game, teams, date, isNext }: OtherGame
     const gist = isNext ? start : outcome ? t('gameList.pinned.result', score) : t('common.status.final');
     const place = { team: opponent && names.team(opponent), park: names.wording(game.park) };
     const tail = t(`gameList.pinned.${place.park ? 'atPark' : 'meeting'}.${side}`, place);
-    // Or its result would pass for one that counts.
+    // An exhibition is labelled, so that its result is not taken for one that counts.
     const exhibition = game.phase === 'exhibition' ? names.wording(game.tournament) : '';
     return (
         <Tappable

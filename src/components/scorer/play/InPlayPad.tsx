@@ -15,7 +15,7 @@ const RESULTS = [
 ] as const;
 const LONGEST_RELAY = 12;
 
-/** The fielder, or several in turn as in 6-4-3, and then the result. A second tap on the latest fielder takes him off. */
+/** The fielder, or several in order as in 6-4-3, and then the result. A second tap on the latest fielder takes him off. */
 export default function InPlayPad({ pad: { go, pitchOf } }: { pad: Pad }): ReactElement {
     const { state, enter } = useBook();
     const [fielders, setFielders] = useState<FieldPosition[]>([]);

@@ -7,7 +7,7 @@ import { t } from '@/locales';
 import { radius, space, TAP_ROW, useAppTheme } from '@/styles';
 import type { Matchup } from './matchups';
 
-interface ContenderProps {
+interface MatchupPlayerProps {
     scored: ScoredGame;
     matchup: Matchup;
     role: StatRole;
@@ -15,7 +15,7 @@ interface ContenderProps {
 }
 
 /** One half of the matchup: who he is, his season in brief, and the way to someone else. */
-export default function Contender({ scored, matchup, role, onChange }: ContenderProps): ReactElement {
+export default function MatchupPlayer({ scored, matchup, role, onChange }: MatchupPlayerProps): ReactElement {
     const { colors, palette } = useAppTheme();
     const { fontScale } = useWindowDimensions();
     const player = playerIn(scored, matchup[role]);

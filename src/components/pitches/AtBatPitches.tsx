@@ -22,7 +22,7 @@ const WIDEST_CHART = 300;
 /** The most that the chart's width may be of each. The second keeps the zone in view on a phone that is held sideways. */
 const CHART_SHARE = { ofWidth: 0.54, ofWindowHeight: 0.35 };
 
-interface PitchSequenceProps {
+interface AtBatPitchesProps {
     scored: ScoredGame;
     plateAppearance: PlateAppearance;
     /** Fills the room that a short list leaves beside the chart. */
@@ -30,7 +30,7 @@ interface PitchSequenceProps {
 }
 
 /** A plate appearance's chart with its list. A long one's older pitches run on below in two columns, so that all stay in view. */
-export default function PitchSequence({ scored, plateAppearance, aside }: PitchSequenceProps): ReactElement {
+export default function AtBatPitches({ scored, plateAppearance, aside }: AtBatPitchesProps): ReactElement {
     const isStacked = useHasLargeText();
     const window = useWindowDimensions();
     const [width, setWidth] = useState(window.width - MARGINS);
@@ -60,8 +60,8 @@ export default function PitchSequence({ scored, plateAppearance, aside }: PitchS
     const reading = selected && <PitchReading pitch={selected} result={isNarrow ? resultText(selected, ending) : undefined} />;
 
     return (
-        <View style={styles.sequence} onLayout={({ nativeEvent }) => setWidth(Math.round(nativeEvent.layout.width) || width)}>
-            <View style={[styles.sequence, !isStacked && styles.sideBySide]}>
+        <View style={styles.parts} onLayout={({ nativeEvent }) => setWidth(Math.round(nativeEvent.layout.width) || width)}>
+            <View style={[styles.parts, !isStacked && styles.sideBySide]}>
                 <View style={isStacked ? styles.chartAbove : { width: chartWidth }}>
                     <LocationChart
                         pitches={pitches}
@@ -93,7 +93,7 @@ export default function PitchSequence({ scored, plateAppearance, aside }: PitchS
 }
 
 const styles = StyleSheet.create({
-    sequence: { gap: space.xs },
+    parts: { gap: space.xs },
     sideBySide: { flexDirection: 'row' },
     chartAbove: { width: '100%', maxWidth: WIDEST_CHART, alignSelf: 'center' },
     side: { justifyContent: 'space-between' },
