@@ -1,4 +1,4 @@
-import { hasHeader, japanDate, mergeUpdate, scoreGame } from '@/domain';
+import { japanDate, recordsOf, scoreGame } from '@/domain';
 import type { GameEvent, GameRecord, GameUpdate, HeadedRecord } from '@/domain';
 
 const UNTIMED_PACE_MS = 20_000;
@@ -17,9 +17,7 @@ const hasPlays = (record: GameRecord): boolean => record.events?.some(({ kind })
 
 /** The game with that id or number, or else the file's last with plays, with all its updates merged. */
 export function chooseGame(updates: GameUpdate[], wanted?: string): HeadedRecord {
-    const records = new Map<string, GameRecord>();
-    for (const update of updates) records.set(update.id, mergeUpdate(records.get(update.id) ?? { id: update.id }, update));
-    const played = [...records.values()].filter(hasHeader).filter(hasPlays);
+    const played = recordsOf(updates).filter(hasPlays);
     const chosen = wanted === undefined ? played.at(-1) : played.find(({ id }) => id === wanted || id.endsWith(`-${wanted}`));
     if (chosen) return chosen;
     if (played.length === 0) throw new Error('The file holds no game with plays to replay.');

@@ -100,7 +100,7 @@ export async function createApp(options: AppOptions): Promise<App> {
         cache.invalidate(topics);
         hub.update(topics);
     };
-    changeFeed.subscribe(refresh);
+    changeFeed.onChange = refresh;
 
     // After the clock is set back, every cached document has to be read again.
     const followClockBack = (): Promise<void> => pullBackArrivals(context, batches, features).then(() => refresh(cache.topics()));

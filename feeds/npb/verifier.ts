@@ -1,11 +1,10 @@
 import {
-    hasHeader,
-    mergeUpdate,
+    recordsOf,
     scoreGame,
     SIDES,
+    STAT_ROLES,
     type CountName,
     type Counts,
-    type GameRecord,
     type GameUpdate,
     type HeadedRecord,
     type StatRole,
@@ -27,12 +26,9 @@ export function createVerifier(): Verifier {
             updates.push(readFile(file).games);
         },
         finish() {
-            const records = new Map<string, GameRecord>();
             // The newest last, so that files give the same result in any order, as they do on the server.
-            for (const update of updates.flat().sort((a, b) => (a.version ?? 0) - (b.version ?? 0))) {
-                records.set(update.id, mergeUpdate(records.get(update.id) ?? { id: update.id }, update));
-            }
-            const played = [...records.values()].filter(hasHeader).filter(({ events }) => events);
+            const records = recordsOf(updates.flat().sort((a, b) => (a.version ?? 0) - (b.version ?? 0)));
+            const played = records.filter(({ events }) => events);
             const compared = played.map(compare).filter((totals) => totals.length > 0);
             const totals = compared.flat();
             return {
@@ -61,7 +57,7 @@ function compare({ report, box, ...plays }: HeadedRecord): Difference[] {
         report?.score ? { gameId, subject: `${side} score`, engine: scored.game[`${side}Score`], official: report.score[side] } : []
     );
     const lines = (box?.lines ?? []).flatMap((line) =>
-        (['batting', 'pitching'] as const).flatMap((role) => {
+        STAT_ROLES.flatMap((role) => {
             const name = box?.players.find(({ id }) => id === line.playerId)?.name;
             const own: Counts | undefined = scored[role].find(({ playerId }) => playerId === line.playerId)?.values;
             return COMPARED[role].flatMap((count) => {

@@ -74,10 +74,6 @@ export async function gamesTouchedBy(db: Db, entries: RosterEntry[]): Promise<st
 
 /** Moves whenever any entry does. */
 export async function rosterVersion(db: Db): Promise<number | null> {
-    return (
-        await db
-            .selectFrom('roster')
-            .select(({ fn }) => fn.max('sequence').as('latest'))
-            .executeTakeFirstOrThrow()
-    ).latest;
+    const latest = db.selectFrom('roster').select(({ fn }) => fn.max('sequence').as('sequence'));
+    return (await latest.executeTakeFirstOrThrow()).sequence;
 }

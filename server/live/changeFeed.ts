@@ -4,13 +4,13 @@ import type { Db } from '../db';
 
 const RETRY_MS = 500;
 
-/** Finds what has changed since it last looked, whichever server wrote it, and tells its listeners. */
+/** Finds what has changed since it last looked, whichever server wrote it, and reports it. */
 export class ChangeFeed {
+    onChange?: (topics: ReadonlySet<Topic>) => void;
     /** The latest batch seen that changed a game. */
     private sequence = 0;
     private counters: NonNullable<Feature['counters']> = [];
     private counts = new Map<Topic, number>();
-    private readonly listeners: ((topics: ReadonlySet<Topic>) => void)[] = [];
     private running: Promise<void> = Promise.resolve();
     private waiting: Promise<void> | null = null;
     private retry?: NodeJS.Timeout;
@@ -24,10 +24,6 @@ export class ChangeFeed {
     async start(features: Feature[]): Promise<void> {
         this.counters = features.flatMap(({ counters = [] }) => counters);
         this.sequence = (await this.db.selectFrom('feed_head').select('sequence').executeTakeFirstOrThrow()).sequence;
-    }
-
-    subscribe(listener: (topics: ReadonlySet<Topic>) => void): void {
-        this.listeners.push(listener);
     }
 
     /** Resolves after a look that began after this call. It never rejects: a failed look is made again. */
@@ -65,6 +61,6 @@ export class ChangeFeed {
             if (date) topics.add(`day:${date}`);
             this.sequence = Math.max(this.sequence, sequence);
         }
-        if (topics.size > 0) for (const listener of this.listeners) listener(topics);
+        if (topics.size > 0) this.onChange?.(topics);
     }
 }

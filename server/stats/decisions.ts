@@ -1,7 +1,7 @@
 import type { Decisions } from '@/domain';
 import { decisionsFromTotals, type FinishedGame } from '@/domain/history';
 import type { DerivedDecisions } from '../context';
-import { keyChunks, insertRows, selectIn, type Db } from '../db';
+import { insertRows, keyChunks, selectIn, type Db, type Tables } from '../db';
 import { FOR_EVER } from './stats.tables';
 
 async function finishedGames(db: Db, competition: string): Promise<FinishedGame[]> {
@@ -24,17 +24,12 @@ async function finishedGames(db: Db, competition: string): Promise<FinishedGame[
 
 /** Works out whole competitions afresh, which makes the order of arrival irrelevant, and gives the decisions that differ. */
 export async function deriveDecisions(db: Db, competitions: string[]): Promise<DerivedDecisions[]> {
-    const derived = new Map<string, { competition: string; decisions: Decisions }>();
+    const rows: Tables['history_decisions'][] = [];
     for (const competition of competitions) {
         for (const [gameId, decisions] of decisionsFromTotals(await finishedGames(db, competition))) {
-            if (decisions) derived.set(gameId, { competition, decisions });
+            if (decisions) rows.push({ game_id: gameId, competition, decisions: JSON.stringify(decisions) });
         }
     }
-    const rows = [...derived].map(([game_id, { competition, decisions }]) => ({
-        game_id,
-        competition,
-        decisions: JSON.stringify(decisions),
-    }));
     const stored = await selectIn(competitions, (names) =>
         db.selectFrom('history_decisions').selectAll().where('competition', 'in', names).execute()
     );
@@ -46,6 +41,7 @@ export async function deriveDecisions(db: Db, competitions: string[]): Promise<D
     for (const ids of keyChunks(goneIds)) await db.deleteFrom('history_decisions').where('game_id', 'in', ids).execute();
     await insertRows(db, 'history_decisions', added);
 
-    const changedIds = new Set([...goneIds, ...added.map(({ game_id }) => game_id)]);
-    return [...changedIds].map((gameId) => ({ gameId, decisions: derived.get(gameId)?.decisions ?? null }));
+    const decisionsById = new Map(added.map((row): [string, Decisions] => [row.game_id, JSON.parse(row.decisions)]));
+    const changedIds = new Set([...goneIds, ...decisionsById.keys()]);
+    return [...changedIds].map((gameId) => ({ gameId, decisions: decisionsById.get(gameId) ?? null }));
 }

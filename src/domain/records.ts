@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { groupBy, uniqueById } from './lists';
 import type { Player } from './schemas/basics.schema';
 import type { EventBody, GameEvent } from './schemas/event.schema';
 import type { Box, GameRecord, GameUpdate, Header, RosterEntry } from './schemas/feed.schema';
@@ -36,9 +37,8 @@ function hasPlayedOn({ report, events: before = [] }: GameRecord, after: GameEve
 /** Lines that are added replace those of the same players, and the rest stay. */
 function mergeBoxes(stored: Box | undefined, added: Box): Box {
     const lines = new Map([...(stored?.lines ?? []), ...added.lines].map((line) => [`${line.playerId} ${line.side}`, line]));
-    const players = new Map([...(stored?.players ?? []), ...added.players].map((player) => [player.id, player]));
     return {
-        players: [...players.values()],
+        players: uniqueById([...(stored?.players ?? []), ...added.players]),
         lines: [...lines.values()].sort((a, b) => (a.pitchingOrder ?? 0) - (b.pitchingOrder ?? 0)),
     };
 }
@@ -60,6 +60,10 @@ export function mergeUpdate(record: GameRecord, update: GameUpdate): GameRecord 
     }
     return merged;
 }
+
+/** Each game's updates merged in the order given, without the games that have no header. */
+export const recordsOf = (updates: GameUpdate[]): HeadedRecord[] =>
+    [...groupBy(updates, ({ id }) => id)].map(([id, its]) => its.reduce<GameRecord>(mergeUpdate, { id })).filter(hasHeader);
 
 /** The least update that turns one record into the other, or null if they are the same. */
 export function changeBetween(before: GameRecord, after: GameRecord): GameUpdate | null {

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { topicsOf } from '@/domain';
-import { useDelay } from '@/hooks';
 import { t } from '@/locales';
 import { LocalPush, notifier, type PushMessage, type PushTarget } from '@/services';
 import { pushTokenChanged, useAppDispatch, useAppSelector } from '@/state';
@@ -20,11 +19,9 @@ export function openAlert({ gameId }: PushTarget): void {
 export function usePush(showBanner: (message: PushMessage) => void, openGameId: string | undefined): void {
     const [push] = useState(() => new LocalPush());
     const dispatch = useAppDispatch();
-    const delay = useDelay();
-    const notif = useAppSelector((state) => state.preferences.notif);
-    const favoriteTeamId = useAppSelector((state) => state.preferences.favoriteTeamId);
-    const isInForeground = useAppSelector((state) => state.device.isInForeground);
-    const isActive = useAppSelector(({ device }) => device.isOnline) && isInForeground;
+    const { delay, notif, favoriteTeamId } = useAppSelector((state) => state.preferences);
+    const { isOnline, isInForeground } = useAppSelector((state) => state.device);
+    const isActive = isOnline && isInForeground;
     const hasTopics = topicsOf(notif, favoriteTeamId).length > 0;
 
     useEffect(() => {

@@ -1,3 +1,4 @@
+import { uniqueById } from '../lists';
 import type { HeadedRecord } from '../records';
 import type { Player, Team } from '../schemas/basics.schema';
 import type { EventOf } from '../schemas/event.schema';
@@ -99,8 +100,7 @@ export function withBatter(card: LineupCard, index: number, player: Player): Lin
 
 /** Adds players to the game, or replaces them by id. */
 export function withPlayers(record: HeadedRecord, players: Player[]): HeadedRecord {
-    const byId = new Map([...(record.players ?? []), ...players].map((player) => [player.id, player]));
-    return { ...record, players: [...byId.values()] };
+    return { ...record, players: uniqueById([...(record.players ?? []), ...players]) };
 }
 
 function withLineup(record: HeadedRecord, side: Side, card: LineupCard, now: string): HeadedRecord {
