@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import { PlayerName } from '@/components/players';
@@ -13,7 +13,7 @@ interface BatterHeadingProps {
     positions: Position[];
 }
 
-export default function BatterHeading({ player, order, isSubstitute, positions }: BatterHeadingProps): ReactElement {
+function BatterHeading({ player, order, isSubstitute, positions }: BatterHeadingProps): ReactElement {
     const played = positionsText(positions);
     return (
         <>
@@ -40,3 +40,5 @@ const styles = StyleSheet.create({
     who: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
     positions: { minWidth: 16 },
 });
+
+export default memo(BatterHeading);

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Tappable } from '@/components/common';
 import { OutcomeCell, useOpenPlayer } from '@/components/players';
 import type { PlateAppearance } from '@/domain';
@@ -11,7 +12,7 @@ interface ResultCellsProps {
 }
 
 /** A batter's results in order. A tap opens his sheet, where each is spelled out. */
-export default function ResultCells({ playerId, appearances }: ResultCellsProps): ReactElement {
+function ResultCells({ playerId, appearances }: ResultCellsProps): ReactElement {
     const openPlayer = useOpenPlayer();
     return (
         <Tappable onPress={() => openPlayer?.(playerId, 'batting')} style={styles.cells}>
@@ -33,3 +34,5 @@ const styles = StyleSheet.create({
         marginVertical: -13,
     },
 });
+
+export default memo(ResultCells, (a, b) => a.playerId === b.playerId && shallowEqual(a.appearances, b.appearances));

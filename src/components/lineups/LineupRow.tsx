@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label, Tag } from '@/components/common';
 import { PlayerName } from '@/components/players';
@@ -23,7 +23,7 @@ interface LineupRowProps {
     standing?: Standing;
 }
 
-export default function LineupRow({ entry, player, figure, regularFigure, list, standing }: LineupRowProps): ReactElement {
+function LineupRow({ entry, player, figure, regularFigure, list, standing }: LineupRowProps): ReactElement {
     const { colors, palette } = useAppTheme();
     const { fontScale } = useWindowDimensions();
     const isAtBat = standing === 'atBat';
@@ -83,3 +83,5 @@ const styles = StyleSheet.create({
     slot: { width: 28, height: 28, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
     name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });
+
+export default memo(LineupRow);
