@@ -1,5 +1,6 @@
 export { default as Bases } from './Bases';
 export { default as CountLamps } from './CountLamps';
+export { default as Deferred } from './Deferred';
 export { default as Eyebrow } from './Eyebrow';
 export { default as FilterPills } from './FilterPills';
 export { default as Footnote } from './Footnote';

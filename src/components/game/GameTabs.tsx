@@ -32,10 +32,10 @@ function Page({ tab, scored, jump, absence, isShown }: PageProps & { isShown: bo
     const [drawn, setDrawn] = useState(scored);
     if (isShown && drawn !== scored) setDrawn(scored);
     const Content = PAGES[tab];
-    // A page that comes back into sight slides in at once, and is then updated by a deferred render.
-    return useDeferredValue(
-        useMemo(() => <Content scored={drawn} jump={jump} absence={absence} />, [Content, drawn, jump, absence])
-    );
+    const page = useMemo(() => <Content scored={drawn} jump={jump} absence={absence} />, [Content, drawn, jump, absence]);
+    const deferred = useDeferredValue(page);
+    // The Live tab shows a pitch at once. The others' long tables are updated by a render that a touch can interrupt.
+    return tab === 'live' ? page : deferred;
 }
 
 interface GameTabsProps extends PageProps {

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Deferred } from '@/components/common';
 import { PLAIN_STACK, space, TABLET_SHORT_SIDE } from '@/styles';
 import type { LogScroll } from './useLogScroll';
 
@@ -62,10 +63,12 @@ export default function LivePage({
             >
                 <View {...above} style={[styles.stack, (layout !== 'upright' || Boolean(last)) && styles.above, above.style]}>
                     {layout === 'single' && first}
-                    {layout !== 'upright' && middle}
-                    {last}
+                    <Deferred>
+                        {layout !== 'upright' && middle}
+                        {last}
+                    </Deferred>
                 </View>
-                {children}
+                <Deferred>{children}</Deferred>
             </ScrollView>
         </View>
     );

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SourceCredit } from '@/components/common';
 import { missedDuring, playsOf, type Absence, type Half, type Play, type ScoredGame } from '@/domain';
@@ -36,7 +36,7 @@ export interface PitchByPitchProps {
     onSeek?: (entryId: string) => void;
 }
 
-export default function PitchByPitch({ scored, jump, absence, onSeek }: PitchByPitchProps): ReactElement {
+export default function PitchByPitch({ scored, jump: wantedJump, absence, onSeek }: PitchByPitchProps): ReactElement {
     const { game, players, teams, log, plateAppearances, lineup, openingWinChance } = scored;
     const { status, inning, half, scheduledInnings, winChance } = game;
     const layout = useLiveLayout();
@@ -51,6 +51,8 @@ export default function PitchByPitch({ scored, jump, absence, onSeek }: PitchByP
     const [pickedId, setPickedId] = useState<string>();
     const [filter, setFilter] = useState<LogFilter>('all');
     const [toldAbsence, setToldAbsence] = useState<Absence>();
+    // A jump waits for the log, which is deferred too.
+    const jump = useDeferredValue(wantedJump ?? null, null);
     const [lastJump, setLastJump] = useState(jump);
     if (jump !== lastJump) {
         setLastJump(jump);
@@ -147,7 +149,6 @@ export default function PitchByPitch({ scored, jump, absence, onSeek }: PitchByP
                     {...story}
                     log={log}
                     missed={missed?.lastSeen && missed}
-                    isWantedNow={jump !== undefined}
                     filter={filter}
                     onFilter={setFilter}
                     pickedId={picked?.entry.id}

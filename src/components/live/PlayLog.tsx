@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, FilterPills, Label } from '@/components/common';
 import type { LogEntry, MissedPlays, Play } from '@/domain';
@@ -16,8 +16,6 @@ interface PlayLogProps {
     plays: Play[];
     narrator: Narrator;
     missed?: MissedPlays;
-    /** Something is about to scroll to one of its lines. */
-    isWantedNow: boolean;
     filter: LogFilter;
     onFilter: (filter: LogFilter) => void;
     pickedId?: string;
@@ -25,11 +23,9 @@ interface PlayLogProps {
     landmarks: Landmarks;
 }
 
-function PlayLog({ log, plays, missed, isWantedNow, filter, onFilter, ...rows }: PlayLogProps): ReactElement {
+function PlayLog({ log, plays, missed, filter, onFilter, ...rows }: PlayLogProps): ReactElement {
     const { colors } = useAppTheme();
-    // As the screen opens, the pitch is drawn first and the long log after it.
-    const isDrawn = useDeferredValue(true, false) || isWantedNow;
-    const sections = isDrawn ? logSections(log, filter, missed?.plays) : [];
+    const sections = logSections(log, filter, missed?.plays);
     const playsById = new Map(plays.map((play) => [play.entry.id, play]));
     const filters = FILTERS.filter((each) => each !== 'missed' || missed);
     const card = { backgroundColor: colors.surface };
@@ -51,7 +47,7 @@ function PlayLog({ log, plays, missed, isWantedNow, filter, onFilter, ...rows }:
                 <HalfInning key={key} {...section} {...rows} playsById={playsById} lastSeenId={missed?.lastSeen?.entry.id} />
             ))}
             <View style={[styles.foot, card]}>
-                {isDrawn && sections.length === 0 && (
+                {sections.length === 0 && (
                     <Label size={13} muted align="center">
                         {t(`live.log.empty.${filter}`)}
                     </Label>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Path, Text } from 'react-native-svg';
 import { useAppTheme } from '@/styles';
@@ -24,7 +24,7 @@ export interface MarkerFaceProps extends PitchLook {
 }
 
 /** A marker's shape and number, for use inside a drawing. */
-export default function MarkerFace({ shape, tone, seq, isTight }: MarkerFaceProps): ReactElement {
+function MarkerFace({ shape, tone, seq, isTight }: MarkerFaceProps): ReactElement {
     const { fill, text, border } = useAppTheme().palette.pitch[tone];
     const fontSize = seq < 10 ? 14 : 12;
     return (
@@ -43,3 +43,5 @@ export default function MarkerFace({ shape, tone, seq, isTight }: MarkerFaceProp
         </>
     );
 }
+
+export default memo(MarkerFace);

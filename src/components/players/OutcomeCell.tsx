@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common';
 import { isHit, type PlateAppearance } from '@/domain';
@@ -17,7 +17,7 @@ function toneOf({ result }: PlateAppearance): Tone {
 }
 
 /** A plate appearance's result. Hits are blue, a home run solid, and runs batted in an amber figure at the end. */
-export default function OutcomeCell({ plateAppearance, showsInning }: OutcomeCellProps): ReactElement {
+function OutcomeCell({ plateAppearance, showsInning }: OutcomeCellProps): ReactElement {
     const { palette } = useAppTheme();
     const { inning, rbi } = plateAppearance;
     const tint = palette[toneOf(plateAppearance)];
@@ -46,6 +46,8 @@ export default function OutcomeCell({ plateAppearance, showsInning }: OutcomeCel
         </View>
     );
 }
+
+export default memo(OutcomeCell);
 
 const styles = StyleSheet.create({
     cell: { flexDirection: 'row', borderRadius: radius.tag, overflow: 'hidden' },

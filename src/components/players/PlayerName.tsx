@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Label, Tappable } from '@/components/common';
 import type { Player, StatRole } from '@/domain';
@@ -18,13 +18,7 @@ interface PlayerNameProps {
 
 const OVERLAP = 12;
 
-export default function PlayerName({
-    player,
-    role = 'batting',
-    size = 14,
-    standalone,
-    numberOfLines,
-}: PlayerNameProps): ReactElement {
+function PlayerName({ player, role = 'batting', size = 14, standalone, numberOfLines }: PlayerNameProps): ReactElement {
     const { battingSide } = useAppTheme().palette;
     const name = names.player(player);
     const openPlayer = useOpenPlayer();
@@ -62,6 +56,8 @@ export default function PlayerName({
         </Tappable>
     );
 }
+
+export default memo(PlayerName);
 
 const styles = StyleSheet.create({
     target: {

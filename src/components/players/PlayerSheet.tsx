@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FilterPills, Sheet } from '@/components/common';
 import { PageLink } from '@/components/statLines';
@@ -18,7 +18,7 @@ interface PlayerSheetProps {
     onClose: () => void;
 }
 
-export default function PlayerSheet({ scored, player, firstRole, onClose }: PlayerSheetProps): ReactElement {
+function PlayerSheet({ scored, player, firstRole, onClose }: PlayerSheetProps): ReactElement {
     const name = names.fullPlayer(player);
     const [picked, setPicked] = useState(firstRole);
     const roles = rolesOf(scored, player.id);
@@ -45,6 +45,8 @@ export default function PlayerSheet({ scored, player, firstRole, onClose }: Play
         </Sheet>
     );
 }
+
+export default memo(PlayerSheet);
 
 const styles = StyleSheet.create({
     top: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { t } from '@/locales';
 import { useAppTheme } from '@/styles';
 import Legend from './Legend';
@@ -6,7 +6,7 @@ import Legend from './Legend';
 const TONES = ['ball', 'strike', 'foul', 'out', 'reached'] as const;
 
 /** What the colours of pitch markers mean. */
-export default function ToneLegend(): ReactElement {
+function ToneLegend(): ReactElement {
     const { pitch } = useAppTheme().palette;
     return (
         <Legend
@@ -19,3 +19,5 @@ export default function ToneLegend(): ReactElement {
         />
     );
 }
+
+export default memo(ToneLegend);
