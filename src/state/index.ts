@@ -18,8 +18,16 @@ export { gamePreview, previewPath } from './previews/previewsApi';
 export * from './scores/resources';
 export type { WatchedDocument } from './scores/scoresSlice';
 export * from './scores/watching';
-export * from './standings/calendarApi';
-export * from './stats/playersApi';
+export { useTeamCalendarQuery } from './standings/calendarApi';
+export {
+    leadersPath,
+    playerPath,
+    useLeadersQuery,
+    usePlayerPageQuery,
+    useSearchPlayersQuery,
+    useTopTensQuery,
+    type LeadersQuery,
+} from './stats/playersApi';
 export { historyPath, linesBefore } from './stats/statsApi';
 export * from './store';
 export { useVideosQuery } from './videos/videosApi';

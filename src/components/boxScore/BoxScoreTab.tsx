@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Notice } from '@/components/common';
+import { Deferred, Notice } from '@/components/common';
 import { Columns, StatsPage } from '@/components/statLines';
 import { isCalledOff, isUpcoming, type Game, type ScoredGame } from '@/domain';
 import { useIsTablet } from '@/hooks';
@@ -30,9 +30,11 @@ export default function BoxScoreTab({ scored }: { scored: ScoredGame }): ReactEl
             {reason && <Notice tone="neutral">{t(`boxScore.${reason}`)}</Notice>}
             {reason === 'upcoming' && <Starters scored={scored} />}
             {(!reason || game.startingNine) && <Batting scored={scored} />}
-            {!isTablet && mound}
-            {!reason && <Columns left={left} right={right} />}
-            {isTablet && mound ? <Columns left={mound} right={facts} /> : facts}
+            <Deferred>
+                {!isTablet && mound}
+                {!reason && <Columns left={left} right={right} />}
+                {isTablet && mound ? <Columns left={mound} right={facts} /> : facts}
+            </Deferred>
         </StatsPage>
     );
 }

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AlertHost } from '@/components/alerts';
+import { Deferred } from '@/components/common';
 import { useReducedMotion } from '@/hooks';
 import { useAppSelector } from '@/state';
 import { useAppTheme } from '@/styles';
@@ -38,7 +39,9 @@ export default function Screens(): ReactElement | null {
                     contentStyle: { backgroundColor: colors.background },
                 }}
             />
-            <AlertHost />
+            <Deferred>
+                <AlertHost />
+            </Deferred>
         </>
     );
 }

@@ -31,7 +31,7 @@ export default function DateBar({ route: { date, isToday, genre, showDate } }: D
         <View style={[styles.bar, { backgroundColor: colors.surface }]}>
             <View style={side}>
                 {genre === 'pro' && (
-                    <Tappable onPress={() => openStandings(date)} style={styles.standings}>
+                    <Tappable testID="open-standings" onPress={() => openStandings(date)} style={styles.standings}>
                         <Label size={13} weight="semibold" color={palette.accent} maxFontSizeMultiplier={LARGEST_TEXT}>
                             {t('standings.title')}
                         </Label>

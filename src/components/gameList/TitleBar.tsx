@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Label, Tag } from '@/components/common';
@@ -10,7 +10,7 @@ interface TitleBarProps {
     isDemo: boolean;
 }
 
-export default function TitleBar({ isDemo }: TitleBarProps): ReactElement {
+function TitleBar({ isDemo }: TitleBarProps): ReactElement {
     const { fill, text } = useAppTheme().palette.appBar;
     const { top } = useSafeAreaInsets();
     return (
@@ -30,6 +30,8 @@ export default function TitleBar({ isDemo }: TitleBarProps): ReactElement {
         </View>
     );
 }
+
+export default memo(TitleBar);
 
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xs, paddingLeft: space.xl },

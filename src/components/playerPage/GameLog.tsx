@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { cellsOf, GameHeading, ProvisionalNote, Section, StatTable, Toggle, type StatRow } from '@/components/statLines';
 import { formatValue, NO_FIGURE, type PlayerGame, type PlayerPage, type StatRole } from '@/domain';
 import { t } from '@/locales';
@@ -8,6 +8,7 @@ import Footnote from '../common/Footnote';
 import RowLink from './RowLink';
 
 const GAMES_AT_FIRST = 5;
+const GAMES_IN_SIGHT = 20;
 /** On either side of his rate after the game, and its result. */
 const COLUMNS = {
     batting: { before: ['ab', 'h', 'hr', 'rbi'], after: ['bb', 'so', 'r', 'sb'] },
@@ -27,7 +28,9 @@ interface GameLogProps {
 export default function GameLog({ page, role, games }: GameLogProps): ReactElement {
     const { accent } = useAppTheme().palette;
     const [showsAll, setShowsAll] = useState(false);
-    const shown = games.slice(showsAll ? 0 : -GAMES_AT_FIRST).reverse();
+    // A whole season is slow to draw, so a screenful of it comes first.
+    const gamesWhenOpen = useDeferredValue(showsAll) ? games.length : GAMES_IN_SIGHT;
+    const shown = games.slice(showsAll ? -gamesWhenOpen : -GAMES_AT_FIRST).reverse();
     const rate = role === 'batting' ? 'avg' : 'era';
     const { before, after } = COLUMNS[role];
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Notice, SourceCredit } from '@/components/common';
+import { Deferred, Notice, SourceCredit } from '@/components/common';
 import { PitchMix, ZoneGrid } from '@/components/players';
 import { Columns, HistoryNote, PillStrip, RolePills, Section } from '@/components/statLines';
 import { settingOf, type PlayerPage, type StatRole } from '@/domain';
@@ -52,7 +52,7 @@ export default function PlayerFigures({ page, roles, role, isStale, header }: Pl
         </>
     );
     const right = (
-        <>
+        <Deferred>
             <SeasonTables page={page} role={role} onChoose={handleChoose} />
             {total && <SeasonSplits page={page} season={total} games={games} lines={splits} />}
             {role === 'pitching' && page.pitchMix.length > 0 && (
@@ -64,7 +64,7 @@ export default function PlayerFigures({ page, roles, role, isStale, header }: Pl
             {zones.length > 0 && (
                 <ZoneGrid role={role} status="ready" lines={zones} bats={role === 'batting' ? page.player.bats : null} />
             )}
-        </>
+        </Deferred>
     );
     return (
         <ScrollView ref={scroller} testID="player-page" tabIndex={0} contentContainerStyle={{ paddingBottom: bottom + space.xl }}>

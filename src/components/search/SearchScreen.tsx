@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +12,7 @@ import { useSearchPlayersQuery } from '@/state';
 import { centredUpTo, radius, space } from '@/styles';
 import Footnote from '../common/Footnote';
 
-function Found({ players, teams, lastSeasons, hasMore }: PlayerSearch): ReactElement {
+const Found = memo(function Found({ players, teams, lastSeasons, hasMore }: PlayerSearch): ReactElement {
     if (players.length === 0) return <Placeholder icon="search" title={t('search.none')} detail={t('search.hint')} />;
     return (
         <>
@@ -33,7 +33,7 @@ function Found({ players, teams, lastSeasons, hasMore }: PlayerSearch): ReactEle
             {hasMore && <Footnote>{t('search.more')}</Footnote>}
         </>
     );
-}
+});
 
 export default function SearchScreen(): ReactElement {
     const { bottom } = useSafeAreaInsets();

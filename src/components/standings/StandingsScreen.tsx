@@ -1,5 +1,5 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Eyebrow, Icon, Label, NotLoaded, Panel, Placeholder, Screen, StaleNotice, Tappable, TopBar } from '@/components/common';
@@ -22,7 +22,7 @@ interface LeaguePanelProps {
     width: number;
 }
 
-function LeaguePanel({ league, history, trend, favoriteId, width }: LeaguePanelProps): ReactElement {
+const LeaguePanel = memo(function LeaguePanel({ league, history, trend, favoriteId, width }: LeaguePanelProps): ReactElement {
     const { colors, palette } = useAppTheme();
     const { fontScale } = useWindowDimensions();
     const rows = history.standings.filter((row) => row.league === league);
@@ -53,7 +53,7 @@ function LeaguePanel({ league, history, trend, favoriteId, width }: LeaguePanelP
             </Tappable>
         </Panel>
     );
-}
+});
 
 /** Both leagues as of `?date=`, or of today, with the favorite's first. */
 export default function StandingsScreen(): ReactElement {
