@@ -1,4 +1,3 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import type { LiveMessage } from '@/domain';
@@ -8,7 +7,6 @@ import { diffDocuments } from './diff';
 import type { DocumentCache, Edition } from './documentCache';
 import { encode, type Watcher } from './watcher';
 
-const SENDS_AT_A_TIME = 500;
 const RETRY_MS = 1000;
 // Past this, a reload is less to download, since that is compressed.
 const LARGEST_PATCH_BYTES = 32 * 1024;
@@ -34,7 +32,6 @@ export class Channel {
     private revision: number;
     private isUpdating = false;
     private isBehind = false;
-    private sending: Promise<void> = Promise.resolve();
 
     /** `url` goes into each message for the shared socket. It is undefined for sockets on the document's own URL. */
     constructor(
@@ -49,16 +46,14 @@ export class Channel {
 
     join(watcher: Watcher): void {
         this.watchers.add(watcher);
+        this.sendPosition(watcher);
+    }
+
+    sendPosition(watcher: Watcher): void {
         watcher.send(this.position());
     }
 
-    /** Waits for a patch that is going out, or the fan would hear of its revision first, and reload. */
-    heartbeat(watcher: Watcher): void {
-        const position = this.position();
-        void this.sending.then(() => watcher.send(position));
-    }
-
-    /** Changes that come while a patch is going out are sent together in the next. */
+    /** Changes that come while the document is being read are sent together in the next patch. */
     async update(): Promise<void> {
         this.isBehind = true;
         if (this.isUpdating) return;
@@ -67,7 +62,7 @@ export class Channel {
             while (this.isBehind && this.watchers.size > 0) {
                 this.isBehind = false;
                 this.dueAt = Infinity;
-                await this.publish(await this.parts.cache.current(this.source));
+                this.publish(await this.parts.cache.current(this.source));
             }
         } catch (error) {
             this.handleFailure(error);
@@ -85,24 +80,15 @@ export class Channel {
         setTimeout(() => void this.update(), RETRY_MS).unref();
     }
 
-    private async publish({ revision, body, expiresAt }: Edition): Promise<void> {
+    private publish({ revision, body, expiresAt }: Edition): void {
         this.dueAt = expiresAt;
         if (revision === this.revision) return;
         const [from, before] = [this.revision, this.parts.published.get(this)];
         this.revision = revision;
         this.parts.published.set(this, body.plain);
         const patch = before && this.encode({ from, revision, patch: diffDocuments(contentOf(before), contentOf(body.plain)) });
-        this.sending = this.broadcast(patch && patch.length <= LARGEST_PATCH_BYTES ? patch : this.position());
-        await this.sending;
-    }
-
-    private async broadcast(message: Buffer): Promise<void> {
-        // A copy, since whoever joins from here on is told of this revision on joining.
-        for (const [index, watcher] of [...this.watchers].entries()) {
-            // Polls are answered in between.
-            if (index > 0 && index % SENDS_AT_A_TIME === 0) await yieldToEventLoop();
-            watcher.send(message);
-        }
+        const message = patch && patch.length <= LARGEST_PATCH_BYTES ? patch : this.position();
+        for (const watcher of this.watchers) watcher.send(message);
     }
 
     /** The message that says where the document stands. */

@@ -6,14 +6,22 @@ import type { Edition } from './documentCache';
 import type { Watcher } from './watcher';
 
 const PUBLISHED_BYTES = 64 * 1024 * 1024;
+const HEAD_START_MS = 200;
 
-const isOfGame = ({ source }: Channel): number => Number(source.topic.startsWith('game:'));
+const carriesPitches = ({ source }: Channel): boolean => /^(game|day):/.test(source.topic);
 
-/** One at a time, and other work in between: however many documents one client watches, the next pitch does not wait for them. */
+const byUrgency = (a: Channel, b: Channel): number =>
+    Number(carriesPitches(b)) - Number(carriesPitches(a)) || b.watchers.size - a.watchers.size;
+
+/**
+ * A pitch goes out to its crowds before any waiting request is answered. All else takes turns with other work, so however many
+ * documents one client watches, the next pitch does not wait for them.
+ */
 async function updateInOrder(channels: Channel[]): Promise<void> {
-    for (const channel of channels.sort((a, b) => isOfGame(b) - isOfGame(a) || b.watchers.size - a.watchers.size)) {
+    const startedAt = performance.now();
+    for (const channel of channels.sort(byUrgency)) {
+        if (!carriesPitches(channel) || performance.now() - startedAt > HEAD_START_MS) await yieldToEventLoop();
         await channel.update();
-        await yieldToEventLoop();
     }
 }
 

@@ -103,7 +103,7 @@ export class Hub {
 
     private serveOneDocument(watcher: Watcher, { source, edition }: Found): void {
         const { channel, leave } = this.channels.join(watcher, source, edition);
-        watcher.every(this.parts.context.limits.heartbeatMs, () => channel.heartbeat(watcher));
+        watcher.every(this.parts.context.limits.heartbeatMs, () => channel.sendPosition(watcher));
         watcher.socket.on('close', leave);
     }
 

@@ -3,19 +3,19 @@ import { z } from 'zod';
 import type { FinalsVersion, Game } from '@/domain';
 import { gameInSeason, gameOrderOf, gameOrdersOfDay } from '@/domain/history';
 import { idSchema } from '@/domain/schemas';
-import type { Feature, ServerContext, Timed } from '../context';
+import type { Feature, ScoredRevision, ServerContext, Timed } from '../context';
 import { delaySchema, parseInput } from '../http';
 import { createViews, type View } from '../stats/view';
 import { newsRevision } from './seasonNews';
 
 const querySchema = z.object({ game: idSchema.optional(), delay: delaySchema });
 
-/** Those of earlier days, and the two teams' own up to this game. The evening's other finals leave its figures as they are. */
+/** Those of earlier days, and the two teams' own before this game. The evening's other finals leave its figures as they are. */
 function finalsBehind({ finals }: View, game: Game): View['finals'] {
     const teamIds = [game.awayTeamId, game.homeTeamId];
     return finals
         .where('competition', 'like', `${game.genre}:%`)
-        .where('game_order', '<=', gameOrderOf(game))
+        .where('game_order', '<', gameOrderOf(game))
         .where(({ or, eb }) =>
             or([
                 eb('game_order', '<', gameOrdersOfDay(game.date).first),
@@ -25,11 +25,16 @@ function finalsBehind({ finals }: View, game: Game): View['finals'] {
         );
 }
 
-function versionOf(view: View, game?: Game): Promise<{ version: string }> {
-    return view.remember(game ? [gameOrderOf(game), game.genre, game.awayTeamId, game.homeTeamId] : [], async () => {
-        const rows = await (game ? finalsBehind(view, game) : view.finals).select('digest').orderBy('digest').execute();
-        return { version: hash('sha1', JSON.stringify(rows), 'base64url') };
-    });
+const digestOf = (value: unknown): string => hash('sha1', JSON.stringify(value), 'base64url');
+
+async function versionOf(view: View, stored?: ScoredRevision): Promise<string> {
+    const game = stored && gameInSeason(stored);
+    const finals = await view.remember(game ? [gameOrderOf(game), game.genre, game.awayTeamId, game.homeTeamId] : [], async () => ({
+        digest: digestOf(await (game ? finalsBehind(view, game) : view.finals).select('digest').orderBy('digest').execute()),
+    }));
+    // The season lines and running totals that its own feed states count too.
+    const { before, box } = stored?.record ?? {};
+    return digestOf([finals, before, box, box && game?.decisions]);
 }
 
 /** A small live document that tells a client when figures across games are worth asking for again. */
@@ -38,8 +43,8 @@ export function finalsVersionFeature(context: ServerContext): Feature {
 
     async function read({ game: id, delay }: z.infer<typeof querySchema>): Promise<Timed<FinalsVersion>> {
         const { value: revision, expiresAt } = await newsRevision(context, delay);
-        const game = id === undefined ? undefined : gameInSeason((await context.games.state(id, delay)).value);
-        return { value: { epoch: context.epoch, revision, ...(await versionOf(await viewAt(delay), game)) }, expiresAt };
+        const stored = id === undefined ? undefined : (await context.games.state(id, delay)).value;
+        return { value: { epoch: context.epoch, revision, version: await versionOf(await viewAt(delay), stored) }, expiresAt };
     }
 
     return {

@@ -1,5 +1,5 @@
 import type { FinalsVersion } from '@/domain';
-import { BAYSTARS, DRAGONS, onDay, scoreOnly, serverPerTest, won } from '../../stats/__tests__/games';
+import { BAYSTARS, boxOnly, DRAGONS, onDay, scoreOnly, serverPerTest, won } from '../../stats/__tests__/games';
 
 const server = serverPerTest();
 const OTHERS = { away: BAYSTARS, home: DRAGONS };
@@ -11,7 +11,7 @@ async function changes(query: string, act: () => unknown) {
     return before !== (await version(query));
 }
 
-it("changes for a game with the finals that its figures rest on, and not with a play or the evening's other finals", async () => {
+it("changes for a game with what its figures rest on, and not with its plays or the evening's other finals", async () => {
     const { feed } = server.current;
     const tonight = onDay('07-10').pitches('B');
     await feed(won('07-09'), tonight.record());
@@ -21,7 +21,8 @@ it("changes for a game with the finals that its figures rest on, and not with a 
     expect(await after(scoreOnly('07-10', 1, 0, { id: 'elsewhere', ...OTHERS }))).toBe(false);
     expect(await after(onDay('07-09').homeRuns(2).finish().record())).toBe(true);
     expect(await after(scoreOnly('07-08', 1, 0, OTHERS))).toBe(true);
-    expect(await after(tonight.finish().record())).toBe(true);
+    expect(await after(tonight.finish().record())).toBe(false);
+    expect(await after({ id: tonight.id, box: boxOnly('07-10', { sp: [1, 0, 0] }, { sp: [0, 1, 0] }).box })).toBe(true);
 });
 
 it('changes for a delayed fan as each of two finals comes due, and his figures with it', async () => {

@@ -80,7 +80,7 @@ export class DocumentWatcher<Document extends Revisioned> {
     }
 
     private tick(): void {
-        const pace = this.held && this.misses === 0 ? (this.options.paceOf?.(this.held) ?? 'open') : 'live';
+        const pace = this.held && !this.isInDoubt() ? (this.options.paceOf?.(this.held) ?? 'open') : 'live';
         const isCheckDue = ++this.idleTicks >= TICKS_PER_CHECK && pace === 'open' && !this.announced;
         if (pace === 'live' || isCheckDue || this.isBehind()) this.refreshSoon();
     }
@@ -122,13 +122,15 @@ export class DocumentWatcher<Document extends Revisioned> {
         return patched ? this.accept({ ...patched, revision: message.revision }) : this.refreshSoon();
     }
 
-    /** A request finds out whether the socket alone is down, the whole connection, or the document is gone. */
+    /** The next tick asks, unless the socket is back by then. If every fan asked at once, a restarted server would be swamped. */
     private handleDrop(cause: DropCause): void {
         if (!this.announced) return;
         this.announced = undefined;
         const isJustPolled = Date.now() - (this.watched.updatedAt ?? 0) <= TICK_MS;
         if (cause === 'silent' && this.watched.document && !isJustPolled) this.publish({ isStale: true });
-        this.refreshSoon();
+        this.idleTicks = TICKS_PER_CHECK;
+        // The document may be gone.
+        if (cause === 'refused') this.refreshSoon();
     }
 
     private hasReached({ epoch, revision }: Revisioned): boolean {
@@ -139,7 +141,16 @@ export class DocumentWatcher<Document extends Revisioned> {
         return this.announced !== undefined && !this.hasReached(this.announced);
     }
 
+    private isInDoubt(): boolean {
+        return this.watched.error !== null || this.watched.isStale;
+    }
+
     private accept(document: Document): void {
+        // With no news there is nothing to redraw. The time goes out with the next change.
+        if (document === this.held && !this.isInDoubt()) {
+            this.watched = { ...this.watched, updatedAt: Date.now() };
+            return;
+        }
         this.held = document;
         this.misses = 0;
         this.publish({ document, updatedAt: Date.now(), isStale: false, error: null });

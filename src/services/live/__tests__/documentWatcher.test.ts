@@ -112,10 +112,25 @@ it('is stale after one request that hangs while the socket is down', async () =>
     expect(shown().isStale).toBe(true);
 });
 
-it('takes a pulse as word that it is up to date', async () => {
-    const { socket, shown } = await watching('open');
+it('asks for nothing when its socket is back before the next tick, and at that tick when it is not', async () => {
+    const { socket, load } = await watching('open');
+    socket().onMessage({ epoch: 'a', revision: 1 });
+    socket().onDrop('closed');
     socket().onMessage({ epoch: 'a', revision: 1 });
     await pass(10_000);
+    expect(load).toHaveBeenCalledTimes(1);
+    socket().onDrop('closed');
+    await pass(10_000);
+    expect(load).toHaveBeenCalledTimes(2);
+});
+
+it('takes a pulse as word that it is up to date, with no redraw', async () => {
+    const { socket, shown, watcher } = await watching('open');
+    socket().onMessage({ epoch: 'a', revision: 1 });
+    const before = shown();
+    await pass(10_000);
     socket().onPulse();
+    expect(shown()).toBe(before);
+    watcher.start();
     expect(shown().updatedAt).toBe(Date.now());
 });
