@@ -11,21 +11,42 @@ import type { Output } from './terminal';
 // Enough to outlast a 503 or a quick restart of the server.
 const RETRIES = { tries: 4, waitMs: 1000 };
 
-/** Says what came of one file. Throws when the server takes nothing, or the command is stopped. */
-export async function importFile(client: FeedClient, found: FoundFile, output: Output, stop: AbortSignal): Promise<FileOutcome> {
-    let contents: FileContents | undefined;
+type Reading = { contents: FileContents | null } | { error: unknown };
+
+async function read(found: FoundFile, stop: AbortSignal): Promise<Reading> {
     try {
         const opened = await openFile(found, stop);
-        contents = opened?.source.read(opened.file);
+        return { contents: opened && opened.source.read(opened.file) };
     } catch (error) {
-        stop.throwIfAborted();
-        output.warn(describeFailure(found.path, error));
+        return { error };
+    }
+}
+
+async function send(client: FeedClient, path: string, reading: Reading, output: Output): Promise<FileOutcome> {
+    if ('error' in reading) {
+        output.warn(describeFailure(path, reading.error));
         return 'failed';
     }
-    stop.throwIfAborted();
-    if (contents) return retry(() => sendFile(client, found.path, contents, output), { ...RETRIES, signal: stop });
-    output.say(describeSkipped(found.path));
+    if (reading.contents) return sendFile(client, path, reading.contents, output);
+    output.say(describeSkipped(path));
     return 'skipped';
+}
+
+/** Holds two files at most: the next is read while the server stores this one. Throws when the server takes nothing. */
+export async function* importEach(
+    client: FeedClient,
+    files: FoundFile[],
+    output: Output,
+    stop: AbortSignal
+): AsyncGenerator<[FoundFile, FileOutcome]> {
+    let ahead: Promise<Reading> | undefined;
+    for (const [index, found] of files.entries()) {
+        const reading = await (ahead ?? read(found, stop));
+        stop.throwIfAborted();
+        const next = files[index + 1];
+        ahead = next && read(next, stop);
+        yield [found, await retry(() => send(client, found.path, reading, output), { ...RETRIES, signal: stop })];
+    }
 }
 
 /** Any order gives the same result, but a roster that comes late has the server score all its players' games again. */
@@ -41,8 +62,8 @@ export async function importFiles(client: FeedClient, paths: string[], stop: Abo
     const progress = startProgress(files.length, 'files');
     const tally = { imported: 0, skipped: 0, failed: 0 };
     try {
-        for (const found of files) {
-            tally[await importFile(client, found, progress, stop)] += 1;
+        for await (const [, outcome] of importEach(client, files, progress, stop)) {
+            tally[outcome] += 1;
             progress.advance();
         }
     } finally {

@@ -3,7 +3,7 @@ import { isAddress } from '../feeds/address';
 import type { FeedClient } from '../feeds/feedClient';
 import { repeat } from '../feeds/retry';
 import { findFiles } from './files';
-import { importFile } from './importFiles';
+import { importEach } from './importFiles';
 import { checkServer } from './sendFile';
 import { terminal } from './terminal';
 import { AddressWatch } from './watchAddress';
@@ -27,10 +27,7 @@ function watchFolders(client: FeedClient, paths: string[], signal: AbortSignal):
 
         const files = await findFiles(paths);
         const changed = files.filter(({ path, stamp }) => stamps.get(path) !== stamp);
-        for (const found of changed) {
-            await importFile(client, found, terminal, signal);
-            stamps.set(found.path, found.stamp);
-        }
+        for await (const [{ path, stamp }] of importEach(client, changed, terminal, signal)) stamps.set(path, stamp);
         stamps = new Map(files.map(({ path, stamp }) => [path, stamp]));
     }
 
