@@ -137,3 +137,10 @@ for (const [kind, body] of [
         await expect(page.getByRole('radio').first()).toBeVisible({ timeout: 10_000 });
     });
 }
+
+test('once signed in, the app sends its token with every call', async ({ page, server }) => {
+    await chooseAfterSigningIn(page, server);
+    const calls = Promise.all([/\/games\/test-1$/, /\/games\/test-1\/mvp/].map((url) => page.waitForRequest(url)));
+    await page.reload();
+    for (const call of await calls) expect(call.headers().authorization).toMatch(/^Bearer ./);
+});

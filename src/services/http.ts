@@ -21,6 +21,10 @@ function parseRefusal(body: string): unknown {
     }
 }
 
+export function setBearerToken(token: string | null): void {
+    client.defaults.headers.common.Authorization = token && `Bearer ${token}`;
+}
+
 /** Never rejects. A reply with no body, such as a 304, has `null` for its data. */
 export function callBackend<Data>(request: AxiosRequestConfig): Promise<Reply<Data>> {
     return client.request<Data>(request).then(

@@ -13,10 +13,9 @@ interface ApiRequest extends AxiosRequestConfig {
  * so screens read a query's `currentData`: its `data` would keep the reply from before.
  */
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiProblem> = async ({ expects, ...request }, { type, signal, getState }) => {
-    const { preferences, account } = getState() as { preferences: Settings; account: { token: string | null } };
-    const params = type === 'query' ? { delay: preferences.delay, ...request.params } : request.params;
-    const headers = { Authorization: account.token && `Bearer ${account.token}`, ...request.headers };
-    const reply = await callBackend<Record<string, unknown> | null>({ ...request, signal, params, headers });
+    const { delay } = (getState() as { preferences: Settings }).preferences;
+    const params = type === 'query' ? { delay, ...request.params } : request.params;
+    const reply = await callBackend<Record<string, unknown> | null>({ ...request, signal, params });
     return expects && !reply.error && !expects(reply.data ?? {}) ? { error: { kind: 'unreachable' } } : reply;
 };
 

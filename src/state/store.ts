@@ -10,7 +10,7 @@ import {
 import { useDispatch, useSelector } from 'react-redux';
 import { writeSettings } from '@/db';
 import { backendTransport, type Transport } from '@/services';
-import { accountSlice, tokenChanged } from './account/accountSlice';
+import { accountSlice } from './account/accountSlice';
 import { api } from './api';
 import { deviceChanged, deviceSlice } from './device/deviceSlice';
 import { preferencesSlice, restorePreferences } from './preferences/preferencesSlice';
@@ -47,7 +47,7 @@ export function createAppStore(transport: Transport = backendTransport): AppStor
         effect: (_, { dispatch }) => void dispatch(api.util.resetApiState()),
     });
     listeners.startListening({
-        actionCreator: tokenChanged,
+        actionCreator: accountSlice.actions.tokenChanged,
         effect: (_, { dispatch }) => void dispatch(api.util.invalidateTags(['User'])),
     });
     listeners.startListening({

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { readToken, writeToken } from '@/db';
+import { setBearerToken } from '@/services';
 import { deviceChanged } from '../device/deviceSlice';
 import type { AppThunk } from '../store';
 
@@ -13,15 +14,20 @@ export const accountSlice = createSlice({
     },
 });
 
-export const { tokenChanged } = accountSlice.actions;
+const adoptToken =
+    (token: string | null): AppThunk<void> =>
+    (dispatch) => {
+        setBearerToken(token);
+        dispatch(accountSlice.actions.tokenChanged(token));
+    };
 
 export const keepToken =
     (token: string | null): AppThunk<Promise<void>> =>
     async (dispatch) => {
         if (!(await writeToken(token))) dispatch(deviceChanged({ isStorageFailing: true }));
-        dispatch(tokenChanged(token));
+        dispatch(adoptToken(token));
     };
 
-export const restoreAccount = (): AppThunk<Promise<void>> => async (dispatch) => void dispatch(tokenChanged(await readToken()));
+export const restoreAccount = (): AppThunk<Promise<void>> => async (dispatch) => dispatch(adoptToken(await readToken()));
 
 export const signOut = (): AppThunk<Promise<void>> => keepToken(null);
