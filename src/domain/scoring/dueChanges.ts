@@ -29,8 +29,8 @@ export function openPositions(state: GameState): OpenPosition[] {
         const latest = positions.at(-1);
         const held = FIELD_POSITIONS.find((position) => fielders[position] === playerId);
         const isPinch = latest === 'PH' || latest === 'PR';
-        // A pinch hitter or runner for the designated hitter simply succeeds him.
-        const isDesignated = latest === 'DH' || (isPinch && !held && pitcherSlot === null);
+        // A pinch hitter or runner for the designated hitter simply succeeds him. The role ends once the pitcher bats.
+        const isDesignated = pitcherSlot === null && (latest === 'DH' || (isPinch && !held));
         if (isDesignated || (held && !isPinch)) return [];
         return { playerId, slot: index + 1, usual: held ?? (isPinch && index + 1 === pitcherSlot ? 'P' : vacant) };
     });

@@ -33,9 +33,15 @@ function pushedFrom(field: Field, base: number): RunnerMove[] {
         .map((from) => moveUp(from));
 }
 
-/** The trailing runners are out. Those forced move up, unless the ball was caught or the side is retired. */
+/** The runner whom a throw to this fielder is meant for. */
+const THROWN_AT: Partial<Record<FieldPosition, Base>> = { C: 3, '3B': 2 };
+
+/** The runners thrown at are out, or else the trailing ones. Those forced move up, unless the ball was caught or the side is retired. */
 function cutDown(field: Field, runnersOut: number, outsMade: number, ball: BattedBall): RunnerMove[] {
-    const retired = occupiedBases(field).slice(-runnersOut);
+    const targets = ball.path === 'ground' ? (ball.fielders ?? []).slice(1).map((position) => THROWN_AT[position]) : [];
+    const retired = occupiedBases(field)
+        .sort((a, b) => Number(targets.includes(a)) - Number(targets.includes(b)))
+        .slice(-runnersOut);
     const goesOn = field.outs + outsMade < 3 && ball.path === 'ground';
     const others = goesOn ? pushedFrom(field, 1).filter(({ from }) => !retired.includes(from as Base)) : [];
     return [...others, ...retired.map((from): RunnerMove => ({ from, to: 'out' }))];
@@ -117,20 +123,46 @@ export function resultOfPitch({ balls, strikes }: GameState, pitch: PitchResult,
     return strikes === 2 && pitch !== 'in_play' && (pitch !== 'foul' || isBunt) ? 'strikeout' : null;
 }
 
-const CAUGHT_FLIES: PlayResult[] = ['fly_out', 'line_out', 'foul_out', 'sacrifice_fly'];
+const outsIn = ({ moves = [] }: PlayBody): RunnerMove[] => moves.filter(({ to }) => to === 'out');
+const scores = ({ moves = [] }: PlayBody): boolean => moves.some(({ to }) => to === 4);
 
-/** Sends one man to another end. A run on a caught fly makes it a sacrifice (rule 9.08(d)), and no run makes it none. */
+// prettier-ignore
+const FIELDED: PlayResult[] = [
+    'ground_out', 'force_out', 'fielders_choice', 'fly_out', 'line_out', 'foul_out', 'sacrifice_fly', 'double_play', 'triple_play',
+];
+
+/** What a fielded ball is called, now that its moves have changed. A run on a catch makes it a sacrifice (rule 9.08(d)). */
+function resultAfter(field: Field, was: ResultBody, play: ResultBody): PlayResult {
+    const { result, ball } = play;
+    const outs = outsIn(play);
+    const isCaught = ball?.path === 'fly' || ball?.path === 'line';
+    // While the run stands, so does his own word on the sacrifice.
+    if (isCaught && scores(play) && field.outs < 2 && (result === 'sacrifice_fly' || !scores(was))) return 'sacrifice_fly';
+    if (outs.length > 1) return outs.length === 2 ? 'double_play' : 'triple_play';
+    // The engine takes a double play whose last out was lost to an error.
+    if (result === 'double_play' && play.errors?.length) return result;
+    if (isCaught) return result === 'foul_out' ? result : ball.path === 'line' ? 'line_out' : 'fly_out';
+    const [out] = outs;
+    if (out?.from === 0) return 'ground_out';
+    if (occupiedBases(field).length === 0) return result;
+    return pushedFrom(field, 1).some(({ from }) => from === out?.from) ? 'force_out' : 'fielders_choice';
+}
+
+/** Sends one man to another end, and renames a fielded ball to fit: a ground out with a second out is a double play. */
 export function withMove(field: Field, given: PlayBody, move: RunnerMove): PlayBody {
-    const others = (given.moves ?? []).filter(({ from }) => from !== move.from);
+    const batter: RunnerMove[] = given.kind === 'result' ? [{ from: 0, to: RESULT_RULES[given.result].batterTo }] : [];
+    const byBase = new Map([...batter, ...(given.moves ?? []), move].map((each) => [each.from, each]));
+    const moves = [...byBase.values()].filter(({ from, to }) => from !== to).sort((a, b) => b.from - a.from);
+    if (given.kind === 'running') return { ...given, moves };
+
     // His count of runs batted in was for the old moves.
-    const play = 'rbi' in given ? { ...given, rbi: undefined } : given;
-    const moves = (move.from === move.to ? others : [...others, move]).sort((a, b) => b.from - a.from);
-    const scores = (list: RunnerMove[] = []): boolean => list.some(({ to }) => to === 4);
-    if (play.kind !== 'result' || !CAUGHT_FLIES.includes(play.result) || scores(moves) === scores(play.moves)) {
-        return { ...play, moves };
+    const { rbi: _, ...play } = { ...given, moves };
+    if (!FIELDED.includes(play.result)) return play;
+    // A third out takes back the advances that were only proposed. He can still send home a man who beat a tag.
+    if (move.to === 'out' && field.outs + outsIn(play).length === 3 && play.ball?.path === 'ground') {
+        play.moves = moves.filter(({ from, to }) => from === 0 || to === 'out');
     }
-    const plain = play.result === 'sacrifice_fly' ? 'fly_out' : play.result;
-    return { ...play, moves, result: scores(moves) && field.outs < 2 ? 'sacrifice_fly' : plain };
+    return { ...play, result: resultAfter(field, given, play) };
 }
 
 /** Whether the runners' moves are in doubt, so that the scorer should see them before the play is saved. */

@@ -70,7 +70,9 @@ export default function ChangesPage(given: { side?: Side; slot?: number }): Reac
             <PlayerPicker
                 team={state.header[side]}
                 bench={bench}
-                playing={playing.filter(({ id }) => id === pitcherId && pitcherSlot === null)}
+                playing={playing.filter(({ id }) =>
+                    id === pitcherId ? pitcherSlot === null : !order.some(({ playerId }) => playerId === id)
+                )}
                 slot={slot}
                 onPick={(player) => enter([takingPosition(side, player.id, position, slot)], [player])}
             />

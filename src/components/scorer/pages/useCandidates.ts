@@ -8,7 +8,9 @@ export function useCandidates(side: Side, wantsPitcher: boolean): { bench: Playe
     const { stints } = state.teams[side];
     const isLikely = ({ position }: Player): number => Number((position === 'P') === wantsPitcher);
     const bench = useSquads(state.header)[side].players.filter(({ id }) => !stints.some(({ playerId }) => playerId === id));
-    const playingIds = new Set(stints.filter(({ leftAt }) => leftAt === null).map(({ playerId }) => playerId));
+    // Until the next play, a relieved pitcher who did not bat can still move to the field.
+    const current = stints.filter(({ leftAt, slot }) => leftAt === null || (leftAt === state.plays && slot === null));
+    const playingIds = new Set(current.map(({ playerId }) => playerId));
     return {
         bench: bench.sort((a, b) => isLikely(b) - isLikely(a) || Number(a.number) - Number(b.number)),
         playing: [...playingIds].flatMap((playerId) => state.players.get(playerId) ?? []),

@@ -1,4 +1,4 @@
-import { RULE_SETS, type PlayResult } from '@/domain';
+import { RULE_SETS, type FieldPosition, type PlayResult, type RunnerMove } from '@/domain';
 import { scorebook, type Scorebook } from '@/domain/testing';
 import {
     entriesOf,
@@ -59,6 +59,39 @@ describe('the usual moves', () => {
         expect(withMove(state, scored, { from: 3, to: 3 })).toMatchObject({ result: 'fly_out' });
     });
 
+    it.each([
+        ['double_play', '123', 'P C 1B', '2-3 1-2 3-out B-out'],
+        ['double_play', '12', 'P 3B 1B', '1-2 2-out B-out'],
+        ['double_play', '12', '3B 2B 1B', '2-3 1-out B-out'],
+        ['force_out', '123', 'SS C', '2-3 1-2 3-out B-1'],
+    ])('on a %s with runners on %s follow the throws %s', (result: PlayResult, bases, fielders, moves) => {
+        expect(movesOf(proposeResult(situation(bases).state, result, fielders.split(' ') as FieldPosition[]))).toBe(moves);
+    });
+
+    it.each<[PlayResult, string, number, string, PlayResult, object]>([
+        ['ground_out', '123', 0, '1-out', 'double_play', { runs: 1, rbi: 0 }],
+        ['ground_out', '123', 1, '1-out', 'double_play', { runs: 0, rbi: 0 }],
+        ['ground_out', '123', 0, '1-out 0-1', 'force_out', { runs: 1, rbi: 1 }],
+        ['ground_out', '12', 0, '1-out 2-out', 'triple_play', { runs: 0, rbi: 0 }],
+        ['ground_out', '3', 0, '0-1 3-out', 'fielders_choice', { runs: 0, rbi: 0 }],
+        ['double_play', '123', 0, '1-2', 'ground_out', { runs: 1, rbi: 1 }],
+        ['line_out', '2', 0, '2-out', 'double_play', { runs: 0, rbi: 0 }],
+        ['line_out', '2', 0, '2-out 2-2', 'line_out', { runs: 0, rbi: 0 }],
+        ['fly_out', '23', 0, '2-out 3-4', 'sacrifice_fly', { runs: 1, rbi: 1 }],
+        ['sacrifice_fly', '3', 0, '3-out', 'double_play', { runs: 0, rbi: 0 }],
+    ])('rename a %s with runners on %s and %d out, changed by %s, as a %s', (tapped, bases, outs, changes, result, figures) => {
+        const book = situation(bases, outs);
+        const play = changes.split(' ').reduce<PlayBody>(
+            (sofar, change) => {
+                const [from, to] = change.split('-').map((end) => (end === 'out' ? end : Number(end)));
+                return withMove(book.state, sofar, { from, to } as RunnerMove);
+            },
+            proposeResult(book.state, tapped)
+        );
+        const { state, entries } = readLog(book.add({ kind: 'pitch', result: 'in_play' }).add(play).record());
+        expect({ rbi: 0, ...entries.at(-1).told.at(-1), runs: state.runs.length }).toMatchObject({ result, ...figures });
+    });
+
     it('are shown for checking only where they are in doubt', () => {
         const isShown = ({ state }: Scorebook, result: PlayResult) => needsRunnerCheck(state, proposeResult(state, result));
         expect(isShown(situation('2'), 'single')).toBe(true);
@@ -94,6 +127,11 @@ describe('at a change of sides', () => {
             { base: 2, playerId: book.player('away', 'b8') },
         ]);
         expect(proposeTieBreak(book.add(placed[0]).state)).toEqual([]);
+    });
+
+    it('the designated hitter is asked for his position when a fielder goes to the mound', () => {
+        const book = scorebook().outs(1).substitute('home', 'pitcher', 'b1');
+        expect(openPositions(book.state)).toMatchObject([{ slot: 9, usual: 'CF' }]);
     });
 
     it('a pinch hitter is asked for his position, unless he hit for the designated hitter', () => {
