@@ -62,7 +62,8 @@ export class NativeViews {
                 name.test(view.props.accessibilityLabel ?? textOf(withDescendants(view)))
         );
         if (!button) return false;
-        const touch = { identifier: 0, target: button.tag, pageX: 0, pageY: 0, timestamp: 1 };
+        // Each button has a spot of its own, or two presses would be a double tap.
+        const touch = { identifier: 0, target: button.tag, pageX: 44 * button.tag, pageY: 0, timestamp: 1 };
         this.dispatch(button.fiber, 'topTouchStart', { ...touch, touches: [touch], changedTouches: [touch] });
         this.dispatch(button.fiber, 'topTouchEnd', { ...touch, touches: [], changedTouches: [touch] });
         return true;

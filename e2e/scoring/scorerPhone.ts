@@ -5,6 +5,7 @@ const PITCH_KEYS = { B: 'Ball', C: 'Called', S: 'Swinging', F: 'Foul' };
 /** Works the scorer's screen as a thumb would, and counts the taps. */
 export class ScorerPhone {
     taps = 0;
+    private readonly earlier: { x: number; y: number; time: number }[] = [];
 
     constructor(readonly page: Page) {}
 
@@ -18,8 +19,15 @@ export class ScorerPhone {
 
     async press(target: Locator): Promise<void> {
         this.taps += 1;
+        const key = target.filter({ visible: true }).last();
+        const { x, y, width, height } = await key.boundingBox();
+        const spot = { x: x + width / 2, y: y + height / 2 };
+        // Any sooner on the same spot, and it would be a double tap.
+        const before = this.earlier.findLast((each) => Math.hypot(spot.x - each.x, spot.y - each.y) < 20);
+        if (before) await this.page.waitForTimeout(Math.max(0, before.time + 300 - Date.now()));
         // The keys never move, so there is no need to wait two frames for each to come to rest.
-        await target.filter({ visible: true }).last().click({ force: true });
+        await key.click({ force: true });
+        this.earlier.push({ ...spot, time: Date.now() });
     }
 
     /** Each key is named by the words on it. */

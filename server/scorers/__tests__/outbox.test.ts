@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import fc from 'fast-check';
 import type { Scoresheet } from '@/db/scoring';
 import { withJudgments, type HeadedRecord } from '@/domain';
-import { entriesOf, proposeResult, readLog, recordBefore, writeEntry } from '@/domain/scoring';
+import { entriesOf, proposeResult, readLog, recordBefore, withName, withPlayers, writeEntry } from '@/domain/scoring';
 import { scorebook } from '@/domain/testing';
 import { isAllSent, isShutOut, Outbox, unsentOf } from '@/state/scoring/outbox';
 import { startTestServer, type TestServer } from '../../testing';
@@ -49,6 +49,11 @@ class Phone {
     async undo(): Promise<void> {
         const { record } = this.outbox.state;
         await this.write(recordBefore(record, entriesOf(record.events).slice(2).at(-1)?.id));
+    }
+
+    async nameLeadOff(name: string): Promise<void> {
+        const { record } = this.outbox.state;
+        await this.write(withPlayers(record, [withName(record.players[0], name, '', 1)]));
     }
 
     async eventsOnServer() {
@@ -118,6 +123,16 @@ it('says when the phone cannot store a play, and still sends it', async () => {
     await phone.homeRun();
     expect(phone.outbox.state.isStored).toBe(false);
     expect(await phone.eventsOnServer()).toHaveLength(4);
+});
+
+it("replaces a stand-in's name in search, in both languages, when the real one is added later", async () => {
+    const phone = new Phone();
+    await phone.nameLeadOff('');
+    await phone.homeRun();
+    await phone.nameLeadOff('髙橋 一郎');
+    expect(await server.get(`/players?q=${encodeURIComponent('高橋一郎')}`)).toMatchObject({
+        players: [{ name: '髙橋 一郎', nameJa: '髙橋 一郎', shortNameJa: '髙橋' }],
+    });
 });
 
 it('keeps a play that a revoked code could not send', async () => {

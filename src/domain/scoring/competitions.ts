@@ -63,10 +63,12 @@ export function withTeamName(
     };
 }
 
-export function newTeam(name: string, competition: Competition): Team {
-    const color = [...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % TEAM_COLORS.length;
+/** Its colour comes from its name, and is never its first opponent's. */
+export function newTeam(name: string, competition: Competition, opponent?: Team): Team {
+    const colors = TEAM_COLORS.filter((each) => each !== opponent?.colorHex);
+    const color = [...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % colors.length;
     const league = COMPETITIONS[competition].leagues[0];
-    return withTeamName({ id: `team-${randomId(10)}`, league, colorHex: TEAM_COLORS[color] as string }, name);
+    return withTeamName({ id: `team-${randomId(10)}`, league, colorHex: colors[color] as string }, name);
 }
 
 const namesOf = ({ name, shortName, nameJa, shortNameJa }: Team): string[] =>
@@ -104,6 +106,9 @@ export function newHeader(competition: Competition, date: string, away: Team, ho
     const setting = { genre, isFarm, phase: isInterleague ? 'interleague' : phase, season: Number(date.slice(0, 4)) } as const;
     return { ...setting, date, startTime: null, away, home, rules: RULE_SETS[competition] };
 }
+
+/** A Japanese keyboard gives full-width digits. */
+export const tidyNumber = (typed: string): string => tidyText(typed).replace(/[０-９]/g, (digit) => digit.normalize('NFKC'));
 
 /** Typed or pasted text as the feed takes it: on one line, with no control character. */
 export const tidyText = (typed: string): string => typed.replace(/[\p{Cc}\s]+/gu, ' ').trim();

@@ -3,6 +3,7 @@ export * from './competitions';
 export * from './dueChanges';
 export * from './entries';
 export * from './knockOn';
+export * from './knownAs';
 export * from './lineupCards';
 export * from './ownJudgments';
 export * from './pitchersOfRecord';

@@ -31,8 +31,11 @@ function namesOf(name: string, number: string, slot: number | undefined): Names 
 }
 
 /** With no name he goes by his number, and with neither by his place in the order. */
-export function withName({ nameJa: _, shortNameJa: __, ...player }: Player, name: string, number: string, slot?: number): Player {
-    return { ...player, ...namesOf(name, number, slot), number: number || null };
+export function withName(player: Player, name: string, number: string, slot?: number): Player {
+    const names = namesOf(name, number, slot);
+    // The server remembers a Japanese name that is merely left out.
+    const japanese = player.nameJa && { nameJa: names.name, shortNameJa: names.shortName };
+    return { ...player, ...japanese, ...names, number: number || null };
 }
 
 export function newPlayer(team: Team, name: string, number: string, slot?: number): Player {

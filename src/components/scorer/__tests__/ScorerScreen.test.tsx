@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderInApp } from '@/components/__tests__/renderInApp';
 import { RULE_SETS, scoreGame } from '@/domain';
+import { reportOf } from '@/domain/scoring';
 import { scorebook, type Scorebook } from '@/domain/testing';
 import { desk } from '@/state/scoring';
 import ScorerScreen from '../ScorerScreen';
@@ -13,13 +14,15 @@ jest.mock('@/services/http', () => ({
 jest.useFakeTimers();
 
 const saved = () => scoreGame(desk.getState().sheets[0].record);
-const press = (key) => act(async () => fireEvent.press(key));
+let timeStamp = 0;
+const press = (key, afterMs = 1000) =>
+    act(async () => fireEvent.press(key, { timeStamp: (timeStamp += afterMs), nativeEvent: { pageX: 0, pageY: 0 } }));
 
 async function tap(...keys: (string | RegExp)[]) {
     for (const key of keys) await press(screen.getAllByText(key).at(-1));
 }
 
-async function open(book: Scorebook) {
+async function open(book: Pick<Scorebook, 'record'>) {
     await desk.open();
     desk.choose({ code: 'code' });
     desk.begin(book.record());
@@ -35,6 +38,31 @@ it("enters a pitch's type, speed and place with its result", async () => {
     expect(saved().pitches).toMatchObject([{ pitchType: 'forkball', speedKmh: 138, zoneX: 0.6, zoneY: 0.3, strikes: 1 }]);
     await tap('Undo');
     expect(saved().pitches).toEqual([]);
+});
+
+it('takes a double tap as one, except on the digits of a speed', async () => {
+    await open(scorebook());
+    for (const [first, second] of [['km/h'], ['1', '1'], ['8'], ['Ball', 'Ball'], ['In play', 'Fly out']]) {
+        await tap(first);
+        if (second) await press(screen.getAllByText(second).at(-1), 120);
+    }
+    expect(saved().pitches).toMatchObject([{ result: 'ball', speedKmh: 118 }]);
+});
+
+it('keeps a game of runs alone suspended while an earlier half is mended', async () => {
+    const { id, header } = scorebook().record();
+    await open({ record: () => ({ id, header, report: { ...reportOf([7, 0], 'suspended'), note: { en: 'Rain' } } }) });
+    await press(within(screen.getByTestId('pad')).getAllByText('7')[0]);
+    await tap('+1');
+    expect(saved().game).toMatchObject({ status: 'suspended', stoppageNote: 'Rain', awayScore: 8 });
+});
+
+it('lets a pitcher swap with a fielder, and bat for the designated hitter', async () => {
+    const book = scorebook().outs(1).substitute('home', 'pitcher', 'b1');
+    const playerId = book.player('home', 'p1');
+    await open(book);
+    await tap('Replace him', new RegExp(`^#?\\d+ .*${book.state.players.get(playerId).shortName}`));
+    expect(saved().lineup).toContainEqual(expect.objectContaining({ playerId, order: 9, position: 'CF', state: 'playing' }));
 });
 
 it('names the player in a refusal, and lets him overrule an earned run', async () => {

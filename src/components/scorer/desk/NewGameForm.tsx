@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { addDays, HAND_SCORED_PREFIX, RULE_SETS, SIDES, type Side } from '@/domain';
+import { addDays, HAND_SCORED_PREFIX, RULE_SETS, SIDES, type Side, type Team } from '@/domain';
 import {
     COMPETITION_NAMES,
     newHeader,
@@ -44,8 +44,10 @@ export default function NewGameForm(): ReactElement {
     const handleNext = async (): Promise<void> => {
         if (Object.values(faults).some(Boolean)) return edit({ isTried: true });
         edit({ isBusy: true });
-        const teamOf = (side: Side) => teamNamed(known, form[side]) ?? newTeam(tidyText(form[side]), competition);
-        const header = { ...newHeader(competition, date, teamOf('away'), teamOf('home')), rules, startTime: startTime ?? null };
+        const teamOf = (side: Side, opponent?: Team): Team =>
+            teamNamed(known, form[side]) ?? newTeam(tidyText(form[side]), competition, opponent);
+        const away = teamOf('away', teamNamed(known, form.home));
+        const header = { ...newHeader(competition, date, away, teamOf('home', away)), rules, startTime: startTime ?? null };
         const clubs = SIDES.map((side) => header[side]).filter((team) => known.includes(team) && !saved.includes(team));
         await Promise.all(clubs.map(({ id }) => desk.learnTeam(id)));
         const id = HAND_SCORED_PREFIX + randomId(10);

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Player } from '@/domain';
-import { hasName, tidyText, withName } from '@/domain/scoring';
+import { hasName, tidyNumber, tidyText, withName } from '@/domain/scoring';
 import { names } from '@/locales';
 import { say } from '@/locales/scorerText';
 import { Input } from '../parts';
@@ -22,7 +22,7 @@ export default function NameInputs({ line, player, placeholder = say('player.nam
     const [typed, setTyped] = useState({ number: first.number ?? '', name: firstName });
     const handleType = (change: Partial<typeof typed>): void => {
         const next = { ...typed, ...change };
-        const [name, number] = [tidyText(next.name), tidyText(next.number)];
+        const [name, number] = [tidyText(next.name), tidyNumber(next.number)];
         // A name left as it was keeps its form in the other language.
         const keepsName = name === firstName && (name || !number);
         const named = keepsName ? { ...first, number: number || null } : withName(first, name, number);

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow } from '@/components/common';
 import type { Player, Team } from '@/domain';
-import { newPlayer, tidyText } from '@/domain/scoring';
+import { knownAs, newPlayer, tidyNumber, tidyText } from '@/domain/scoring';
 import { say } from '@/locales/scorerText';
 import { Chip, Input, KEY_GAP, Wrap } from '../parts';
 import { numberedName } from '../wording';
@@ -20,7 +20,10 @@ interface PlayerPickerProps {
 export default function PlayerPicker({ team, slot, onPick, ...groups }: PlayerPickerProps): ReactElement {
     const [number, setNumber] = useState('');
     const [name, setName] = useState('');
-    const handleAdd = (): void => onPick(newPlayer(team, tidyText(name), tidyText(number), slot));
+    const handleAdd = (): void => {
+        const typed = newPlayer(team, tidyText(name), tidyNumber(number), slot);
+        onPick(knownAs(groups.bench, typed) ?? typed);
+    };
     return (
         <>
             <Eyebrow>{say('player.newOne')}</Eyebrow>

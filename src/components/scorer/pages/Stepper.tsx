@@ -19,6 +19,7 @@ export default function Stepper({ name, value, range: [least, most], onChange }:
                 {name}
             </Label>
             <Chip
+                repeats
                 size={18}
                 label="−"
                 aria-label={say('situation.less', { name })}
@@ -29,6 +30,7 @@ export default function Stepper({ name, value, range: [least, most], onChange }:
                 {value}
             </Label>
             <Chip
+                repeats
                 size={18}
                 label="+"
                 aria-label={say('situation.more', { name })}

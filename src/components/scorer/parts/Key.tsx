@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Label, Tappable } from '@/components/common';
 import { MIN_TARGET, radius, useAppTheme, type AppTheme, type Tint } from '@/styles';
+import { claimTap } from './doubleTap';
 
 export type KeyTone = 'plain' | 'main' | 'quiet' | 'ball' | 'strike' | 'foul' | 'hit' | 'danger' | 'warning';
 
@@ -13,6 +14,8 @@ interface KeyProps extends Omit<ComponentProps<typeof Tappable>, 'children'> {
     size?: number;
     /** Makes it a switch, unless it has another role. */
     isOn?: boolean;
+    /** Takes both halves of a double tap, as a digit must. */
+    repeats?: boolean;
 }
 
 const LARGEST_TEXT = 1.2;
@@ -27,13 +30,15 @@ function tintOf({ colors, palette }: AppTheme, tone: KeyTone): Tint {
 }
 
 /** One key of the scorer's pad. */
-export default function Key({ label, caption, tone = 'plain', size = 14, isOn, style, ...tappable }: KeyProps): ReactElement {
+export default function Key(props: KeyProps): ReactElement {
+    const { label, caption, tone = 'plain', size = 14, isOn, repeats, onPress, style, ...tappable } = props;
     const { fill, text, border } = tintOf(useAppTheme(), isOn ? 'main' : tone);
     const words = { color: text, align: 'center', maxFontSizeMultiplier: LARGEST_TEXT } as const;
     return (
         <Tappable
             {...(isOn !== undefined && { role: 'switch', 'aria-checked': isOn })}
             style={[styles.key, { backgroundColor: fill, borderColor: border }, style]}
+            onPress={(event) => (claimTap(event) || repeats) && onPress?.(event)}
             {...tappable}
         >
             {caption && (

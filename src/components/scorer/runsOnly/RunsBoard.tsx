@@ -29,7 +29,10 @@ export default function RunsBoard(): ReactElement {
     };
     const setRuns = (runs: number): void => {
         const next = halves.map((old, at) => (at === index ? Math.min(runs, MOST_RUNS) : old));
-        write(isFinal ? finalReportOf(header, next, report.endedAt ?? new Date().toISOString()) : reportOf(next));
+        // Mending an earlier half leaves a stopped game stopped, with its reason.
+        if (earlier === null) write(reportOf(next));
+        else if (isFinal) write({ ...report, ...finalReportOf(header, next, report.endedAt ?? new Date().toISOString()) });
+        else write({ ...report, ...reportOf(next, report.status) });
     };
     const handleUndo = (): void => {
         setEarlier(null);

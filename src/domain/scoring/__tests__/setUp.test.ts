@@ -7,6 +7,7 @@ import {
     finalReportOf,
     halvesOf,
     isLastHalf,
+    knownAs,
     mergeSavedTeams,
     newHeader,
     newPlayer,
@@ -18,6 +19,7 @@ import {
     startTimeOf,
     teamNamed,
     teamsFor,
+    tidyNumber,
     tidyText,
     withBatter,
     withInnings,
@@ -43,6 +45,18 @@ describe('a new game', () => {
             expect(readLog(withSidesSwapped(game)).state.status).toBe('lineup_set');
         };
         fc.assert(fc.property(fc.constantFrom(...COMPETITION_NAMES), typed, holds), { seed: 15 });
+    });
+
+    it('gives two new teams different colours', () => {
+        const north = newTeam('North', 'highSchool');
+        expect(newTeam('South', 'highSchool', north).colorHex).not.toBe(north.colorHex);
+    });
+
+    it('knows a remembered player whose name is typed again, but not his namesake', () => {
+        const typed = (name: string, number = '') => newPlayer(newGame().header.away, name, tidyNumber(number));
+        const squad = [typed('佐藤 蓮', '10'), typed('', '11'), typed('')];
+        const tries = [typed('佐藤蓮'), typed('佐藤 蓮', '１０'), typed('', '11'), typed('佐藤 蓮', '18'), typed('')];
+        expect(tries.map((each) => squad.indexOf(knownAs(squad, each)))).toEqual([0, 0, 1, -1, -1]);
     });
 
     it('has one man at each position, however they are moved about', () => {
