@@ -40,13 +40,13 @@ it("enters a pitch's type, speed and place with its result", async () => {
     expect(saved().pitches).toEqual([]);
 });
 
-it('takes a double tap as one, except on the digits of a speed', async () => {
+it('takes two quick taps on one key, but none on a key that has just come under the finger', async () => {
     await open(scorebook());
     for (const [first, second] of [['km/h'], ['1', '1'], ['8'], ['Ball', 'Ball'], ['In play', 'Fly out']]) {
         await tap(first);
         if (second) await press(screen.getAllByText(second).at(-1), 120);
     }
-    expect(saved().pitches).toMatchObject([{ result: 'ball', speedKmh: 118 }]);
+    expect(saved().pitches).toMatchObject([{ result: 'ball', speedKmh: 118 }, { result: 'ball' }]);
 });
 
 it('keeps a game of runs alone suspended while an earlier half is mended', async () => {

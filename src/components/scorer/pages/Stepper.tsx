@@ -19,7 +19,6 @@ export default function Stepper({ name, value, range: [least, most], onChange }:
                 {name}
             </Label>
             <Chip
-                repeats
                 size={18}
                 label="−"
                 aria-label={say('situation.less', { name })}
@@ -30,7 +29,6 @@ export default function Stepper({ name, value, range: [least, most], onChange }:
                 {value}
             </Label>
             <Chip
-                repeats
                 size={18}
                 label="+"
                 aria-label={say('situation.more', { name })}

@@ -14,8 +14,6 @@ interface KeyProps extends Omit<ComponentProps<typeof Tappable>, 'children'> {
     size?: number;
     /** Makes it a switch, unless it has another role. */
     isOn?: boolean;
-    /** Takes both halves of a double tap, as a digit must. */
-    repeats?: boolean;
 }
 
 const LARGEST_TEXT = 1.2;
@@ -31,14 +29,14 @@ function tintOf({ colors, palette }: AppTheme, tone: KeyTone): Tint {
 
 /** One key of the scorer's pad. */
 export default function Key(props: KeyProps): ReactElement {
-    const { label, caption, tone = 'plain', size = 14, isOn, repeats, onPress, style, ...tappable } = props;
+    const { label, caption, tone = 'plain', size = 14, isOn, onPress, style, ...tappable } = props;
     const { fill, text, border } = tintOf(useAppTheme(), isOn ? 'main' : tone);
     const words = { color: text, align: 'center', maxFontSizeMultiplier: LARGEST_TEXT } as const;
     return (
         <Tappable
             {...(isOn !== undefined && { role: 'switch', 'aria-checked': isOn })}
             style={[styles.key, { backgroundColor: fill, borderColor: border }, style]}
-            onPress={(event) => (claimTap(event) || repeats) && onPress?.(event)}
+            onPress={(event) => claimTap(label, event) && onPress?.(event)}
             {...tappable}
         >
             {caption && (

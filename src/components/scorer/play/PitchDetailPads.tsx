@@ -32,7 +32,7 @@ export function SpeedPad({ pad: { describe } }: { pad: Pad }): ReactElement {
         else setTyped(speed > 0 ? String(speed) : '');
     };
     const renderDigit = (digit: string): ReactElement => (
-        <Key key={digit} repeats size={20} label={digit} onPress={() => handleDigit(digit)} />
+        <Key key={digit} size={20} label={digit} onPress={() => handleDigit(digit)} />
     );
     return (
         <KeyGrid title={t('pitches.speed', { speed: typed || '–' })} columns={3}>
