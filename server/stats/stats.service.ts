@@ -1,4 +1,4 @@
-import { findClub, followsRegularSeason, type StatLine, type StatScope } from '@/domain';
+import { findClub, followsRegularSeason, groupBy, sumCounts, type StatLine, type StatScope } from '@/domain';
 import {
     BREAKDOWNS,
     competitionOf,
@@ -17,6 +17,7 @@ import {
     seriesGameOf,
     STAT_ROLES,
     streakLines,
+    withDecisions,
     type Breakdown,
     type Participant,
     type Past,
@@ -79,6 +80,20 @@ async function sumsFor(
     return sums;
 }
 
+/** Decisions that come from running totals are in no row, so a part of a pitcher's season sums them from his games. */
+async function withRecords(view: View, lines: View['lines'], sums: Past['lines']): Promise<Past['lines']> {
+    const lacking = sums.filter(({ role, values }) => role === 'pitching' && values.w === undefined);
+    if (lacking.length === 0) return sums;
+    const rows = await lines.where('role', '=', 'pitching').selectAll().execute();
+    const outings = groupBy(await outingsOf(view, rows), ({ row }) => `${row.player_id} ${row.team_id} ${row.phase}`);
+    return sums.map((sum) => {
+        if (!lacking.includes(sum)) return sum;
+        const his = outings.get(`${sum.playerId} ${sum.teamId} ${sum.phase}`) ?? [];
+        const counted = his.filter(({ row }) => sum.opponentId === undefined || sum.opponentId === row.opponent_id);
+        return { ...sum, values: sumCounts(counted.map(withDecisions)) };
+    });
+}
+
 /** Whether any of these seasons, each a list of competitions, has no final at all. */
 async function lacksAny({ finals }: History, seasons: string[][]): Promise<boolean> {
     const samples = await Promise.all(
@@ -130,9 +145,12 @@ export async function historyOf(
     const lines = earlier.lines.where('player_id', 'in', playerIds);
     // These are most of the work, and a pitch changes neither.
     const summed = scope === 'last5' || scope === 'streak' ? 'season' : scope;
-    const sums = await view.remember(['sums', summed, span, seasons, playerIds], () =>
-        sumsFor(BREAKDOWNS[summed], earlier, playerIds)
-    );
+    const sums = await view.remember(['sums', summed, span, seasons, playerIds], async () => {
+        const stored = await sumsFor(BREAKDOWNS[summed], earlier, playerIds);
+        return summed === 'split' || summed === 'special'
+            ? { ...stored, lines: await withRecords(view, lines, stored.lines) }
+            : stored;
+    });
     const teamIds = [...new Set([game.awayTeamId, game.homeTeamId, ...sums.lines.map(({ teamId }) => teamId)])];
     const { finals, lacksSeason } = await view.remember(['finals', span, seasons, teamIds], async () => ({
         finals: await finalsIn(playedBy(earlier.finals, teamIds)),

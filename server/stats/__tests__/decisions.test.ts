@@ -33,6 +33,20 @@ describe('decisions from running totals', () => {
         expect((await server.line('06-01', 'last5', 'npb-5-p3', 'pitching:04-01'))?.values).toMatchObject({ w: 0, sv: 1 });
     });
 
+    it("give a pitcher's record against each opponent, and in interleague play", async () => {
+        const against = { home: SWALLOWS, phase: 'interleague' } as const;
+        await server.current.feed(
+            APRIL,
+            JUNE,
+            boxOnly('06-08', { p1: [3, 0, 0] }, { p1: [0, 1, 0] }, against),
+            boxOnly('06-15', { p1: [3, 0, 0], p2: [1, 0, 0] }, { p1: [0, 2, 0] }, against)
+        );
+        const recordOf = async (scope, key) => (await server.line('06-15', scope, 'npb-5-p1', `pitching:${key}`))?.values;
+        expect(await recordOf('split', 'opponent:npb-1')).toMatchObject({ g: 2, w: 2, l: 0 });
+        expect(await recordOf('split', 'opponent:npb-2')).toMatchObject({ g: 2, w: 1, l: 0 });
+        expect(await recordOf('special', 'interleague')).toMatchObject({ g: 2, w: 1, l: 0 });
+    });
+
     it('name nobody where the rise could belong to a missing game, but keep the official totals', async () => {
         await server.current.feed(MAY);
         expect(await decisionsIn('05-01')).toEqual([null, null, null]);
