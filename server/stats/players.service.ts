@@ -40,7 +40,11 @@ function sightingsOf({ record, scored: { game, teams }, arrivedAt }: GameChange,
 function merge(known: Sighting, fresh: Sighting): Sighting {
     const lead = fresh.season - known.season || fresh.is_club_game - known.is_club_game || fresh.game_order - known.game_order;
     const [later, earlier] = lead >= 0 ? [fresh, known] : [known, fresh];
-    return { ...later, arrived_at: Math.min(known.arrived_at, fresh.arrived_at), player: fillPlayer(later.player, earlier.player) };
+    // Some sources run surname and given name together, which would leave a list with both spellings.
+    const { name, nameJa = later.player.nameJa } = earlier.player;
+    const parted = name.replace(' ', '') === later.player.name && name !== later.player.name && { name, nameJa };
+    const player = { ...fillPlayer(later.player, earlier.player), ...parted };
+    return { ...later, arrived_at: Math.min(known.arrived_at, fresh.arrived_at), player };
 }
 
 /** Pitches and plays name nobody new. The final catches whatever came along with them. */

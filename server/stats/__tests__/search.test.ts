@@ -54,6 +54,12 @@ describe('search', () => {
         expect([await idsFor('99'), await idsFor('Fujii 1')]).toEqual([[], ['npb-5-b1']]);
     });
 
+    it('keeps the space in a name that a later source runs together', async () => {
+        await server.current.feed(withNames({ name: '筒井 浩二' }));
+        await server.current.feed(withNames({ name: '筒井浩二', number: '99' }));
+        expect((await search('筒井')).players).toMatchObject([{ name: '筒井 浩二', number: '99' }]);
+    });
+
     it('finds the players of a game not yet final, and forgets them when it is removed', async () => {
         await server.current.feed(onDay('07-10').record());
         expect(await idsFor('Fujii')).toEqual(['npb-5-b1']);
