@@ -21,6 +21,7 @@ export { streakOf } from './history/streaks';
 export { splitOpponentOf, statLinesOf } from './history/statLines';
 export * from './japanTime';
 export * from './leaders';
+export * from './lineupOrder';
 export * from './listOrder';
 export * from './lists';
 export * from './liveMessages';

@@ -1,8 +1,10 @@
 export { basesText } from './basesText';
+export { battersDayText } from './battersDayText';
 export { dates } from './dates';
 export { i18n, language, t, wantedLanguage } from './i18n';
 export { inningsText } from './inningsText';
 export { names } from './names';
 export { positionsText } from './positionsText';
 export { scoreText } from './scoreText';
+export { statusText } from './statusText';
 export { battedBallText, pitchTrackingTexts, weatherText } from './trackingText';

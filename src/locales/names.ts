@@ -17,7 +17,9 @@ export const names = {
     team: (team: Team): string => ifJapanese(team.shortNameJa) ?? team.shortName,
     fullTeam: (team: Team): string => ifJapanese(team.nameJa) ?? team.name,
     /** The one character that Japanese prints beside a score, for those clubs that have one. */
-    mark: (team: Team): string | undefined => ifJapanese(CLUB_MARKS[team.id]),
+    mark: (team: Team): string | undefined => ifJapanese(CLUB_MARKS[team.clubId ?? team.id]),
+    /** That character, or else the badge's letters. */
+    initial: (team: Team): string => names.mark(team) ?? team.letter,
     /** The scoreboard name. An unknown player is a dash. */
     player: (player: Player | undefined): string => ifJapanese(player?.shortNameJa) ?? player?.shortName ?? UNKNOWN,
     fullPlayer: (player: Player | undefined): string => ifJapanese(player?.nameJa) ?? player?.name ?? UNKNOWN,

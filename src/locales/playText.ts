@@ -19,7 +19,11 @@ function describeSubstitution({ t, nameOf }: Voice, { role, playerId, replacedId
         : t('plays.substitution.move', words);
 }
 
-const withDetail = (t: TFunction, topic: string, detail: string): string => (detail ? t('plays.about', { topic, detail }) : topic);
+/** A detail that names its topic, such as 治療のため中断, stands alone. */
+function withDetail(t: TFunction, topic: string, detail: string): string {
+    if (!detail) return topic;
+    return detail.includes(topic) ? detail : t('plays.about', { topic, detail });
+}
 
 function describeNote({ t, nameOf, wording }: Voice, { topic, text, playerId, overturned }: EntryOf<'note'>): string {
     if (text && (topic === 'ceremony' || topic === 'milestone' || topic === 'other')) return wording(text);

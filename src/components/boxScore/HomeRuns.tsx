@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { PlayerName } from '@/components/players';
 import { Fact } from '@/components/statLines';
-import { playerIn, teamOn, type ScoredGame } from '@/domain';
+import { groupBy, playerIn, teamOn, type ScoredGame } from '@/domain';
 import { useStatLines } from '@/hooks';
 import { names, t } from '@/locales';
 import { numberHomeRuns, type HomeRun } from './boxLines';
@@ -15,7 +15,7 @@ export default function HomeRuns({ scored }: { scored: ScoredGame }): ReactEleme
         const line = season.lineOf(playerId, 'batting');
         return line?.partial ? undefined : line?.values.hr;
     });
-    const renderHomeRun = ({ playerId, side, inning, runs, pitcherId, seasonNumber }: HomeRun, index: number): ReactElement => {
+    const renderHomeRun = ({ playerId, inning, runs, pitcherId, seasonNumber }: HomeRun, index: number): ReactElement => {
         const kind = runs && HOME_RUN_KINDS[runs - 1];
         const detail = [
             inning !== null && t('players.inning', { inning }),
@@ -25,13 +25,24 @@ export default function HomeRuns({ scored }: { scored: ScoredGame }): ReactEleme
             .filter(Boolean)
             .join(t('boxScore.listSeparator'));
         return (
-            <TeamLine key={index} team={teamOn(scored, side)}>
+            <Fragment key={index}>
+                {index > 0 && t('boxScore.listSeparator')}
                 <PlayerName player={playerIn(scored, playerId)} size={13} />
-                {seasonNumber !== null && ` ${t('boxScore.homeRun.number', { number: seasonNumber })}`}
+                {seasonNumber !== null && `\u00a0${t('boxScore.homeRun.number', { number: seasonNumber })}`}
                 {detail && t('boxScore.homeRun.detail', { detail })}
-            </TeamLine>
+            </Fragment>
         );
     };
 
-    return <Fact name={t('boxScore.facts.homeRuns')}>{homeRuns.length > 0 && homeRuns.map(renderHomeRun)}</Fact>;
+    // With no innings their order is unknown, so each team's share a line.
+    const groups = groupBy(homeRuns, (homeRun) => (homeRun.inning === null ? homeRun.side : homeRun));
+    const lines = [...groups.values()].map(
+        (group, index) =>
+            group[0] && (
+                <TeamLine key={index} team={teamOn(scored, group[0].side)}>
+                    {group.map(renderHomeRun)}
+                </TeamLine>
+            )
+    );
+    return <Fact name={t('boxScore.facts.homeRuns')}>{lines.length > 0 && lines}</Fact>;
 }

@@ -1,4 +1,5 @@
 import {
+    byPosition,
     outcomeFor,
     type CountName,
     type Counts,
@@ -20,7 +21,7 @@ export interface BatterLine {
 
 export type HomeRun = Game['homeRuns'][number] & { seasonNumber: number | null };
 
-/** The order with each substitute under his slot, then anyone else who has a figure: those who batted most first. */
+/** The order with each substitute under his slot, then anyone else who has a figure: the starters first, by position. */
 export function batterLinesOf({ lineup, batting }: ScoredGame, side: Side): BatterLine[] {
     const ours = lineup.filter((entry) => entry.side === side);
     const figuresOf = (playerId: string): Figures | undefined =>
@@ -38,11 +39,12 @@ export function batterLinesOf({ lineup, batting }: ScoredGame, side: Side): Batt
         .filter(({ playerId }, index, lines) => lines.findIndex((line) => line.playerId === playerId) === index);
 
     const positionsOf = (playerId: string): Position[] => ours.find((entry) => entry.playerId === playerId)?.positions ?? [];
+    const listed = byPosition(ours).map(({ playerId }) => playerId);
     const hasFigure = ({ g: _g, ...counts }: Counts): boolean => Object.values(counts).some(Boolean);
     const others = batting
         .filter((line) => line.side === side && !inOrder.some(({ playerId }) => playerId === line.playerId))
         .filter(({ playerId, values }) => hasFigure(values) || !positionsOf(playerId).includes('P'))
-        .sort((a, b) => (b.values.pa ?? b.values.ab ?? 0) - (a.values.pa ?? a.values.ab ?? 0))
+        .sort((a, b) => listed.indexOf(a.playerId) - listed.indexOf(b.playerId))
         .map((figures) => ({
             playerId: figures.playerId,
             order: null,

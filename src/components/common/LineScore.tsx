@@ -14,7 +14,7 @@ const COLUMN_WIDTH = 18;
 const TOTAL_WIDTH = 23;
 const ROOMY_TOTAL_WIDTH = 36;
 
-const markOf = (team: Team | undefined): string | undefined => team && (names.mark(team) ?? team.letter);
+const markOf = (team: Team | undefined): string | undefined => team && names.initial(team);
 
 interface LineScoreProps {
     game: Game;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Game, GameStatus } from '@/domain';
-import { t } from '@/locales';
+import { statusText } from '@/locales';
 import type { Tone } from '@/styles';
 import Tag from './Tag';
 
@@ -15,9 +15,9 @@ const TONES: Record<GameStatus, Tone> = {
 };
 
 interface StatusTagProps {
-    game: Pick<Game, 'status' | 'isCalled'>;
+    game: Pick<Game, 'status' | 'isCalled'> & Partial<Pick<Game, 'genre'>>;
 }
 
 export default function StatusTag({ game }: StatusTagProps): ReactElement {
-    return <Tag tone={TONES[game.status]}>{t(`common.status.${game.isCalled ? 'called' : game.status}`)}</Tag>;
+    return <Tag tone={TONES[game.status]}>{statusText(game)}</Tag>;
 }

@@ -9,13 +9,14 @@ import Label from './Label';
 
 interface TopBarProps {
     title: string;
+    titleSize?: number;
     right?: ReactNode;
     /** Where the arrow leads on a screen that was opened from a link. */
     parent?: Href;
 }
 
 /** The flat bar of every screen but the list. It keeps clear of the status bar. */
-export default function TopBar({ title, right, parent = '/' }: TopBarProps): ReactElement {
+export default function TopBar({ title, titleSize = 17, right, parent = '/' }: TopBarProps): ReactElement {
     const { colors } = useAppTheme();
     const { top } = useSafeAreaInsets();
     const handleBack = (): void => (router.canGoBack() ? router.back() : router.replace(parent));
@@ -34,7 +35,7 @@ export default function TopBar({ title, right, parent = '/' }: TopBarProps): Rea
                 </View>
                 <Label
                     role="heading"
-                    size={17}
+                    size={titleSize}
                     weight="semibold"
                     numberOfLines={1}
                     maxFontSizeMultiplier={1.4}

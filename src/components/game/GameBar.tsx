@@ -3,10 +3,13 @@ import { useWindowDimensions } from 'react-native';
 import { StatusTag, TopBar } from '@/components/common';
 import type { GameStatus } from '@/domain';
 import { useDelay } from '@/hooks';
+import { textWidth } from '@/styles';
 import DelayControl from './DelayControl';
 
 /** On a narrower phone, or with larger text, the title needs the whole bar. */
 const ROOM_FOR_TAG = 360;
+/** Two long names get smaller type: more than this many square characters, or as wide. */
+const LONG_TITLE = { characters: 12, size: 14 };
 
 interface GameBarProps {
     title: string;
@@ -23,7 +26,8 @@ function GameBar({ title, status }: GameBarProps): ReactElement {
             <DelayControl />
         </>
     );
-    return <TopBar title={title} right={controls} />;
+    const titleSize = textWidth(title, 1) > LONG_TITLE.characters ? LONG_TITLE.size : undefined;
+    return <TopBar title={title} titleSize={titleSize} right={controls} />;
 }
 
 export default memo(GameBar);

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Label } from '@/components/common';
 import { battingSide, figureOf, isUpcoming, otherSide, playerIn, SIDES, type Side } from '@/domain';
-import { names, t } from '@/locales';
+import { battersDayText, names, t } from '@/locales';
 import { useAppTheme } from '@/styles';
 import { type CardData } from './cardData';
 import CardLine, { Mention, MentionGroup } from './CardLine';
-import { batterText, DECISIONS, homeRunNumber, homeRunsOf } from './cardText';
+import { DECISIONS, homeRunNumber, homeRunsOf } from './cardText';
 import NamedMoment from './NamedMoment';
 
 interface PeopleLineProps {
@@ -78,7 +78,7 @@ function Duel({ card, isFacing, isPinned }: PeopleLineProps): ReactElement | nul
                     lead={t('gameList.batter')}
                     name={names.player(batter)}
                     color={batter?.bats ? palette.battingSide[batter.bats] : undefined}
-                    tail={batterText(matchup)}
+                    tail={battersDayText({ pa: matchup.batterAppearances, ab: matchup.batterAtBats, h: matchup.batterHits })}
                 />
             )}
             {moment && <NamedMoment card={card} moment={moment} />}

@@ -3,15 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TeamBadge } from '@/components/common';
 import { SIDES, type Side } from '@/domain';
 import { names } from '@/locales';
-import { space, useAppTheme } from '@/styles';
+import { space, textWidth, useAppTheme } from '@/styles';
 import { teamListed, type CardData } from './cardData';
-import { nameSize, textWidth } from './cardLayout';
+import { nameSize } from './cardLayout';
 import { teamRecordText } from './cardText';
 import GameProgress from './GameProgress';
 import { RECORD_SIZE, Runs, TeamName } from './TeamParts';
 
 const SIZES = {
-    listed: { badge: 26, runs: 20, runsWidth: 24, progress: 84 },
+    listed: { badge: 26, runs: 20, runsWidth: 24, progress: 88 },
     pinned: { badge: 28, runs: 26, runsWidth: 30, progress: 104 },
 };
 // Any club's name fits in this, so that all their cards put the record in the same place.

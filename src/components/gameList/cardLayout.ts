@@ -1,5 +1,6 @@
 import type { Team } from '@/domain';
 import { names } from '@/locales';
+import { textWidth } from '@/styles';
 
 /** How a page's cards set out their teams. Widths are in points of unscaled text. */
 export interface CardLayout {
@@ -19,13 +20,6 @@ const SMALLEST_FACING_NAME = 12;
 const WIDEST_RECORD = 70;
 // Widths are rounded to whole pixels, so a name that only just fits may not.
 const SLACK = 2;
-// From U+2E80 on, characters are square. Latin letters and figures average well under this.
-const SQUARE = /[\u2e80-\uffff]/;
-const NARROW_SHARE = 0.58;
-
-/** An estimate, so that a card is laid out in one pass and never measured. */
-export const textWidth = (text: string, size: number): number =>
-    [...text].reduce((width, character) => width + size * (SQUARE.test(character) ? 1 : NARROW_SHARE), 0);
 
 /** The size at which a name stays on one line. */
 export const nameSize = (name: string, room: number): number =>

@@ -1,6 +1,6 @@
 import { recordText } from '@/components/standings';
 import { gamesIn, isTopTeamGame, outcomeFor, playerIn, standingOf, teamIdOf, withOutcome } from '@/domain';
-import type { Game, Side, Tally } from '@/domain';
+import type { Side, Tally } from '@/domain';
 import { dates, names, t } from '@/locales';
 import { type CardData } from './cardData';
 
@@ -52,9 +52,3 @@ export function homeRunsOf(card: CardData): HomeRun[] {
 export const homeRunNumber = ({ ofSeason }: HomeRun): string | undefined => ofSeason && t('gameList.homeRunNumber', ofSeason);
 
 export const DECISIONS = ['win', 'loss', 'save'] as const;
-
-/** Nothing for a batter who has only walked or sacrificed: "0-for-0" tells a fan less than his name alone. */
-export function batterText({ batterAppearances, batterAtBats, batterHits }: NonNullable<Game['matchup']>): string | undefined {
-    if (batterAppearances === 0) return t('live.firstTimeUp');
-    return batterAtBats > 0 ? t('live.hitsInAtBats', { h: batterHits, ab: batterAtBats }) : undefined;
-}

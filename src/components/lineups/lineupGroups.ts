@@ -1,4 +1,4 @@
-import { battingSide, POSITIONS, type LineupEntry, type ScoredGame, type Side } from '@/domain';
+import { battingSide, byPosition, type LineupEntry, type ScoredGame, type Side } from '@/domain';
 import { batteryOf } from './battery';
 
 export interface LineupGroups {
@@ -27,14 +27,12 @@ export function lineupGroups(scored: ScoredGame, side: Side): LineupGroups {
             .filter(({ positions }) => positions.includes(position))
             .map((entry) => ({ ...entry, position }))
             .sort((a, b) => ids.indexOf(a.playerId) - ids.indexOf(b.playerId));
-    const placeOf = ({ positions: [first] }: LineupEntry): number => (first ? POSITIONS.indexOf(first) : POSITIONS.length);
-    const byPosition = [...batters].sort((a, b) => placeOf(a) - placeOf(b));
     return {
         order: hasOrder
             ? [...batters].reverse().sort((a, b) => (a.order ?? Infinity) - (b.order ?? Infinity))
-            : byPosition.filter(({ isStarter }) => isStarter),
+            : byPosition(batters).filter(({ isStarter }) => isStarter),
         hasOrder,
-        substitutes: hasOrder ? [] : byPosition.filter(({ isStarter }) => !isStarter),
+        substitutes: hasOrder ? [] : byPosition(batters).filter(({ isStarter }) => !isStarter),
         battery: [...inOrder('P', pitcherIds), ...inOrder('C', catcherIds)],
         bench: hasOrder ? [...reserves].sort((a, b) => Number(a.state !== 'bench') - Number(b.state !== 'bench')) : [],
     };

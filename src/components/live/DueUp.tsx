@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Panel } from '@/components/common';
 import { gameLineOf, PlayerName } from '@/components/players';
 import { playerIn, type Half, type ScoredGame } from '@/domain';
-import { t } from '@/locales';
+import { battersDayText, t } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 import Footnote from '../common/Footnote';
 
@@ -16,11 +16,6 @@ interface DueUpProps {
 export default function DueUp({ scored, half }: DueUpProps): ReactElement {
     const { palette } = useAppTheme();
     const { game, dueUp } = scored;
-    const dayOf = (playerId: string): string => {
-        const { pa, ab, h } = gameLineOf(scored, playerId, 'batting') ?? {};
-        if (ab) return t('live.hitsInAtBats', { h, ab });
-        return pa ? t('live.noAtBat') : t('live.firstTimeUp');
-    };
     return (
         <Panel testID="due-up" style={[styles.panel, { borderColor: palette.emphasis }]}>
             <Eyebrow role="heading" aria-level={2}>
@@ -30,7 +25,7 @@ export default function DueUp({ scored, half }: DueUpProps): ReactElement {
                 {dueUp.map((playerId) => (
                     <View key={playerId} style={styles.batter}>
                         <PlayerName player={playerIn(scored, playerId)} standalone />
-                        <Footnote>{dayOf(playerId)}</Footnote>
+                        <Footnote>{battersDayText(gameLineOf(scored, playerId, 'batting'))}</Footnote>
                     </View>
                 ))}
             </View>

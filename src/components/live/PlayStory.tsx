@@ -32,7 +32,13 @@ export default function PlayStory({ play, narrator, showsInning }: PlayStoryProp
                 {score && <ScoreTag score={score} teams={narrator.teams} />}
             </View>
             <Label weight={score ? 'semibold' : 'regular'}>{narrator.sentence(entry)}</Label>
-            {details !== '' && <Footnote>{details}</Footnote>}
+            {details.length > 0 && (
+                <View style={styles.details}>
+                    {details.map((detail) => (
+                        <Footnote key={detail}>{detail}</Footnote>
+                    ))}
+                </View>
+            )}
         </View>
     );
 }
@@ -40,5 +46,7 @@ export default function PlayStory({ play, narrator, showsInning }: PlayStoryProp
 const styles = StyleSheet.create({
     story: { flex: 1, gap: 1 },
     first: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+    // As one text, Japanese would break in the middle of a name.
+    details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.tight },
     grow: { flex: 1 },
 });

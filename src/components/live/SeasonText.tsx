@@ -20,7 +20,7 @@ interface SeasonTextProps {
 /** A line needs an at-bat or an out. If the season is only partly on record, a rate needs more, and a bare count is left out. */
 function saysAnything(figures: StatLine, line: SeasonTextProps['line']): boolean {
     const { values, partial, era } = figures;
-    if (line === 'record' || line === 'saves') return !partial;
+    if (line === 'record' || line === 'saves') return !partial || era !== undefined;
     if (line === 'batting') return partial ? isMeaningful(figures) : Boolean(values.ab);
     return values.outs !== 0 && (!partial || era !== undefined || partial.games >= FEWEST_OUTINGS);
 }
@@ -34,8 +34,8 @@ export default function SeasonText({ scored, playerId, line, scope = 'season' }:
     const phase = game.phase === 'allstar' ? 'allstar' : 'postseason';
     const title = followsRegularSeason(game) ? t(`live.span.${scope === 'regular' ? scope : phase}`) : undefined;
     const shown = (title && BRIEF[line]) || line;
-    // The source's own ERA covers the games that are not on record.
-    const isWhole = shown === 'briefPitching' && figures.era !== undefined;
+    // The source's own ERA, and the running totals that come with it, cover the games that are not on record.
+    const isWhole = ['briefPitching', 'record', 'saves'].includes(shown) && figures.era !== undefined;
     const note = figures.partial && !isWhole ? t('live.partial', { games: figures.partial.games }) : undefined;
     return <StatText line={shown} figures={figures} title={title} note={note} muted />;
 }

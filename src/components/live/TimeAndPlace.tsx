@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Eyebrow, Icon, Label, Panel } from '@/components/common';
 import { isUpcoming, type Game, type Weather } from '@/domain';
-import { dates, names, t, weatherText } from '@/locales';
+import { dates, names, statusText, t, weatherText } from '@/locales';
 import { space, useAppTheme } from '@/styles';
 import { dayAndParkText, eventText } from './whenAndWhere';
 
@@ -20,9 +20,9 @@ export default function TimeAndPlace({ game, weather }: { game: Game; weather?: 
                 <>
                     <Icon name="calendar" size={40} color={colors.outline} />
                     <Label size={16} weight="semibold" align="center">
-                        {t(`live.calledOff.${status}`)}
+                        {t(`live.calledOff.${status}`, { status: statusText(game) })}
                     </Label>
-                    {reason !== '' && reason !== t(`common.status.${status}`) && <Label align="center">{reason}</Label>}
+                    {reason !== '' && reason !== statusText(game) && <Label align="center">{reason}</Label>}
                 </>
             )}
             {isUpcoming(game) && (

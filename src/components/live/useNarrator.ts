@@ -15,7 +15,7 @@ export interface Narrator {
     setting: (play: Play) => string;
     sentence: (entry: LogEntry) => string;
     /** The batted ball's tracking, who made the outs, and what it did to the chance to win. */
-    details: (play: Play) => string;
+    details: (play: Play) => string[];
 }
 
 export function useNarrator({ players, teams }: ScoredGame): Narrator {
@@ -45,8 +45,10 @@ export function useNarrator({ players, teams }: ScoredGame): Narrator {
             const { side, gain } = gainOf(play);
             const team = teams[SIDES.indexOf(side)];
             const swing =
-                team && gain >= NOTABLE_GAIN && t('live.chance.gain', { team: names.team(team), points: Math.round(100 * gain) });
-            return [battedBallText(ball), fielders.join(' → '), swing].filter(Boolean).join(' · ');
+                team && gain >= NOTABLE_GAIN
+                    ? t('live.chance.gain', { team: names.team(team), points: Math.round(100 * gain) })
+                    : '';
+            return [battedBallText(ball), fielders.join(' → '), swing].filter(Boolean);
         };
 
         // The line above it has already named the batter.

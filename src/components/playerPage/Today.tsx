@@ -23,7 +23,8 @@ function WithGame({ page, role, scored }: TodayProps & { scored: ScoredGame }): 
     const playerId = page.player.id;
     const line = useStatLines(scored, 'season').lineOf(playerId, role);
     const live = withToday(page, role, scored, line);
-    const teams = names.sides.map((side) => [names.team(teamOn(scored, side)), scoreOf(game, side)].join(' ').trim());
+    const score = names.sides.map((side) => scoreOf(game, side)).join('–');
+    const teams = names.sides.map((side) => names.team(teamOn(scored, side)));
     return (
         <>
             <ChosenSeason page={page} role={role} live={live} />
@@ -35,7 +36,7 @@ function WithGame({ page, role, scored }: TodayProps & { scored: ScoredGame }): 
                 >
                     <StatusTag game={game} />
                     <Label size={13} weight="semibold" color={accent} style={styles.teams}>
-                        {teams.join(' – ')}
+                        {teams.join(` ${score} `)}
                     </Label>
                     <Icon name="chevronRight" size={16} color={accent} />
                 </Tappable>

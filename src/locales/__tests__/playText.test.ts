@@ -79,6 +79,11 @@ it.each<[string, string, Scorebook]>([
     ['Fujii is caught stealing.', '藤井は盗塁失敗', onFirst().run('caught_stealing', '1-x')],
     ['Pitching change: Koga replaces Kitano', '投手交代：北野 → 古賀', onFirst().substitute('home', 'pitcher', 'p2')],
     ['Rain delay', '降雨のため中断', onFirst().status('suspended', { note: { en: 'Rain delay', ja: '降雨のため中断' } })],
+    [
+        'Stoppage (Injury delay)',
+        '治療のため中断',
+        onFirst().add({ kind: 'note', topic: 'stoppage', text: { en: 'Injury delay', ja: '治療のため中断' } }),
+    ],
 ])('tells "%s" in both languages', (english, japanese, book) => {
     expect([told(book, 'en').at(-1), told(book, 'ja').at(-1)]).toEqual([english, japanese]);
 });

@@ -18,7 +18,7 @@ export default {
     },
     partialRate: "Some rest only on the games on record; a player's sheet says how many.",
     otherErrors: "The total under E is the team's, with errors by pitchers and by fielders whom the source doesn't name.",
-    noOrder: 'The source gives no batting order and no plays for this game.',
+    noOrder: 'The source gives no batting order and no plays for this game. Players are listed by position.',
     noPlays: 'The source gives no plays for this game.',
     noLines: 'Nothing is reported for this team yet.',
     noEarnedRuns: "A dash under ER: the source hasn't said whether a run was earned.",

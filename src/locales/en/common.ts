@@ -32,6 +32,7 @@ export default {
         final: 'Final',
         postponed: 'Postponed',
         cancelled: 'Cancelled',
+        neverPlayed: 'Cancelled',
         called: 'Final (called)',
     },
     inning: { top: 'Top {{inning, ordinal}}', bottom: 'Bottom {{inning, ordinal}}' },

@@ -59,6 +59,7 @@ export default {
         regular: 'Regular season',
         batting: '{{avg}} · {{hr}} HR',
         pitching: 'ERA {{era}} · {{record}}',
+        era: 'ERA {{era}}',
         partial: '({{games}} G on record)',
     },
     rbi: '{{rbi}} RBI',

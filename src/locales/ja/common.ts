@@ -28,6 +28,7 @@ export default {
         final: '試合終了',
         postponed: '中止',
         cancelled: 'ノーゲーム',
+        neverPlayed: '中止',
         called: 'コールド',
     },
     inning: { top: '{{inning}}回表', bottom: '{{inning}}回裏' },

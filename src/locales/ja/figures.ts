@@ -5,7 +5,7 @@ const terms = {
     g: term('試合', '試合数'),
     pa: term('打席', '打席数', '打席を完了した回数。'),
     ab: term('打数', '打数', '打席数から四死球・犠打・犠飛・妨害による出塁を除いた数。'),
-    h: term('安打', '安打数'),
+    h: term('安打', '安打', '単打・二塁打・三塁打・本塁打の合計。'),
     doubles: term('二塁打', '二塁打数'),
     triples: term('三塁打', '三塁打数'),
     hr: term('本', '本塁打'),
@@ -73,7 +73,7 @@ export default {
     partial_other: '記録のある{{count}}試合の集計です（全出場試合とは限りません）。',
     loading: '過去の成績を取得中…',
     failed: 'ただいま過去の成績を取得できません。',
-    none: 'まだ記録がありません。',
+    none: '成績のデータがありません。',
     tooFew: '記録のある打数が少ないため、表示していません。',
     officialEra: '防御率は、全登板を含む配信元の公式値です。',
     provisional: {
@@ -85,8 +85,8 @@ export default {
     awayMark: '@',
     awayAt: '{{team}}戦、ビジター',
     phase: {
-        regular: 'レギュラーシーズン',
-        interleague: 'レギュラーシーズン',
+        regular: '公式戦',
+        interleague: '公式戦',
         postseason: 'ポストシーズン',
         allstar: 'オールスター',
         exhibition: 'オープン戦',

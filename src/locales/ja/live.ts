@@ -105,7 +105,7 @@ export default {
     scoreOnly: 'この試合はスコアのみの速報です。',
     wasToStart: '{{time}}開始予定',
     noStarters: '予告先発はまだ発表されていません。',
-    calledOff: { postponed: 'この試合は中止になりました。', cancelled: 'この試合はノーゲームとなり、記録は残りません。' },
+    calledOff: { postponed: 'この試合は中止になりました。', cancelled: 'この試合は{{status}}になりました。' },
     map: {
         title: '守備位置図。',
         runner: '{{base}}走者は{{name}}。',

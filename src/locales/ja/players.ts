@@ -60,6 +60,7 @@ export default {
         regular: '公式戦',
         batting: '{{avg}} · {{hr}}本',
         pitching: '防御率 {{era}} · {{record}}',
+        era: '防御率 {{era}}',
         partial: '（記録{{games}}試合）',
     },
     rbi: '{{rbi}}打点',

@@ -19,19 +19,21 @@ describe('batting lines', () => {
         expect(lines).toHaveLength(10);
     });
 
-    it('invents no order for official lines that have none', () => {
+    it('invents no order for official lines that have none, and lists the starters first, by position', () => {
         const book = scorebook({ lineups: false });
         const lines = [
-            { playerId: book.player('away', 's1'), batting: { pa: 1, ab: 1, h: 0 } },
-            { playerId: book.player('away', 'b4'), batting: { pa: 4, ab: 4, h: 2 } },
-        ];
+            { playerId: book.player('away', 's1'), position: 'C', isStarter: false, batting: { pa: 1, ab: 1, h: 0 } },
+            { playerId: book.player('away', 'b4'), position: 'CF', isStarter: true, batting: { pa: 4, ab: 4, h: 2 } },
+            { playerId: book.player('away', 'b8'), position: '2B', isStarter: true, batting: { pa: 3, ab: 3, h: 0 } },
+        ] as const;
         const scored = scoreGame({
             ...book.record(),
             report: { status: 'final', score: { away: 1, home: 0 } },
-            box: { players: book.players, lines },
+            box: { players: book.players, lines: [...lines] },
         });
 
         expect(batterLinesOf(scored, 'away').map(({ playerId, order }) => [roleOf(playerId), order])).toEqual([
+            ['b8', null],
             ['b4', null],
             ['s1', null],
         ]);

@@ -97,6 +97,21 @@ describe('the pinned card', () => {
         expect(card).not.toHaveTextContent(/143–0|Pennant/);
     });
 
+    it("keeps last season's place marked as such beside the replay of an old game", () => {
+        const replay = scorebook({ season: 2024 }).pitches('B').scored();
+        const card = pinned(
+            [{ ...replay, game: { ...replay.game, isReplay: true } }],
+            historyAfter(25, { season: 2026 }),
+            NO_SUMMARY
+        );
+        expect(card).toHaveTextContent(/1st in 2026/);
+        expect(card).not.toHaveTextContent(/Pennant/);
+    });
+
+    it('says that a batter who has only walked has no at-bat', () => {
+        expect(pinned([scorebook().play('walk').homeRuns(8).pitches('B').scored()])).toHaveTextContent(/Fujii.*No at-bat yet/);
+    });
+
     it("gives a doubleheader's second game as the next, and then the first as the latest result", () => {
         const first = scorebook({ id: 'first', startTime: '2027-07-10T04:00:00Z' }).homeRuns(1);
         const second = scorebook({ id: 'second', startTime: '2027-07-10T09:00:00Z' }).scored();

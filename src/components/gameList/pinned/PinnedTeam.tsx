@@ -29,7 +29,7 @@ interface PinnedTeamProps {
 /** Whether the standings are those of a season that is over: in the winter, or on the way to opening day's first result. */
 function isPastSeason({ day, history, summary }: ListedDay, game: Game | undefined): boolean {
     const season = history?.season ?? Infinity;
-    if (game) return game.season > season;
+    if (game && !game.isReplay) return game.season > season;
     return Number(day.date.slice(0, 4)) > season && summary?.next?.season !== season;
 }
 

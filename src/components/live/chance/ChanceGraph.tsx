@@ -59,7 +59,7 @@ export default function ChanceGraph({
             <View aria-hidden style={[styles.sides, { height }]}>
                 {teams.map((team) => (
                     <Label key={team.id} size={11} weight="bold" muted allowFontScaling={false}>
-                        {names.mark(team) ?? team.letter}
+                        {names.initial(team)}
                     </Label>
                 ))}
             </View>

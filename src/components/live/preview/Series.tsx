@@ -38,7 +38,7 @@ export default function Series({ scored, series }: { scored: ScoredGame; series:
                 </Label>
                 <Label size={13} weight="bold">{`${score[left]}–${score[right]}`}</Label>
                 <Label size={11} weight="semibold" muted numberOfLines={1}>
-                    {winner ? t('preview.wonBy', { team: teamOn(scored, winner).letter }) : t('common.outcome.tie')}
+                    {winner ? t('preview.wonBy', { team: names.initial(teamOn(scored, winner)) }) : t('common.outcome.tie')}
                 </Label>
             </Tappable>
         );

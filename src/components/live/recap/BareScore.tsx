@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label, TeamBadge } from '@/components/common';
-import { outcomeFor, scoreOf, teamOn, type ScoredGame } from '@/domain';
+import { outcomeFor, scoreOf, SIDES, teamOn, type ScoredGame } from '@/domain';
 import { names } from '@/locales';
 import { space } from '@/styles';
 
-/** Stands in for the line score where the source gives no innings. */
+/** Stands in for the line score where the source gives no innings, and like it has the visitor on top. */
 export default function BareScore({ scored }: { scored: ScoredGame }): ReactElement[] {
-    return names.sides.map((side) => {
+    return SIDES.map((side) => {
         const team = teamOn(scored, side);
         const hasLost = outcomeFor(scored.game, side) === 'loss';
         return (
