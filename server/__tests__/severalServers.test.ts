@@ -46,7 +46,7 @@ const foul = (n: number): GameEvent => ({ id: `f${n}`, order: 10 + n, kind: 'pit
     it('pass a notice to the fans on the other', async () => {
         const list = await follow<AlertList>(west.url, '/alerts');
         await fireAlert(east, 'general_news');
-        await eventually('the notice', () => list.document.alerts.length > 0);
+        await eventually('the notice', () => list.document.alerts.some(({ key }) => key === 'general_news'));
         expect(list.document).toEqual(await east.get('/alerts'));
     });
 
