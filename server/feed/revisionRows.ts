@@ -7,8 +7,8 @@ import { playerIdsOf } from '../games/roster.service';
 import type { Batch } from './batches';
 import type { Revision } from './revisions';
 
-type GameRow = Tables['games'];
-type ListedColumns = Pick<GameRow, 'date' | 'season' | 'genre' | 'competition' | 'away_id' | 'home_id' | 'status' | 'listing'>;
+type RevisedRow = Tables['games'];
+type ListedColumns = Pick<RevisedRow, 'date' | 'season' | 'genre' | 'competition' | 'away_id' | 'home_id' | 'status' | 'listing'>;
 
 /** The derived part of a game's row. */
 export function listedColumns(scored: ScoredGame | undefined): ListedColumns {
@@ -25,7 +25,7 @@ export function listedColumns(scored: ScoredGame | undefined): ListedColumns {
     };
 }
 
-function gameRow({ draft, storedGame, listed }: Revision, { sequence, now }: Batch): GameRow {
+function revisedRow({ draft, storedGame, listed }: Revision, { sequence, now }: Batch): RevisedRow {
     return {
         id: storedGame.id,
         revision: storedGame.revision,
@@ -48,9 +48,9 @@ export const playerRowsOf = (fed: GameRecord): Tables['game_players'][] =>
 /** Writes where games now stand, and adds the days and players that they are found by. */
 export async function storeGameRows(
     db: Db,
-    { games, days, players }: { games: GameRow[]; days: Tables['game_days'][]; players: Tables['game_players'][] }
+    { games, days, players }: { games: RevisedRow[]; days: Tables['game_days'][]; players: Tables['game_players'][] }
 ): Promise<void> {
-    const columns = Object.keys(games[0] ?? {}).filter((column) => column !== 'id') as (keyof GameRow)[];
+    const columns = Object.keys(games[0] ?? {}).filter((column) => column !== 'id') as (keyof RevisedRow)[];
     await insertRows(db, 'games', games, (conflict) =>
         conflict.column('id').doUpdateSet(({ ref }) => Object.fromEntries(columns.map((name) => [name, ref(`excluded.${name}`)])))
     );
@@ -62,7 +62,7 @@ export async function storeGameRows(
 
 /** Writes each revision, with the change that took its game there. */
 export async function storeRevisions(batch: Batch, revisions: Revision[]): Promise<void> {
-    const written = revisions.map((revision) => ({ ...revision.draft, row: gameRow(revision, batch) }));
+    const written = revisions.map((revision) => ({ ...revision.draft, row: revisedRow(revision, batch) }));
     await storeGameRows(batch.db, {
         games: written.map(({ row }) => row),
         days: revisions.flatMap(({ listed }) => (listed ? dayRowsOf(listed.scored.game) : [])),

@@ -27,17 +27,17 @@ import {
 } from '@/domain/history';
 import type { GameChange } from '../context';
 import type { Tables } from '../db';
-import type { CountColumns, FINALS_TABLES, GameRow } from './stats.tables';
+import type { CountColumns, FINALS_TABLES, HistoryRow } from './stats.tables';
 
 const LINE_COUNTS = [...new Set([...BATTING_COUNTS, ...PITCHING_COUNTS])];
 const WINNERS = { win: 'home', loss: 'away', tie: 'tie' } as const;
 
 type FinalsTable = (typeof FINALS_TABLES)[number];
-type OwnColumns<Table extends FinalsTable> = Omit<Tables[Table], keyof GameRow>;
+type OwnColumns<Table extends FinalsTable> = Omit<Tables[Table], keyof HistoryRow>;
 
 /** One final as the tables hold it: the columns that all its rows share, and each table's rows without them. */
 export interface FinalRows {
-    shared: Pick<GameRow, 'game_id' | 'competition' | 'game_order'>;
+    shared: Pick<HistoryRow, 'game_id' | 'competition' | 'game_order'>;
     digest: string;
     tables: { [Table in FinalsTable]: OwnColumns<Table>[] };
 }

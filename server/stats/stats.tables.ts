@@ -8,7 +8,7 @@ export const FOR_EVER = Number.MAX_SAFE_INTEGER;
 export type CountColumns<Name extends string = CountName> = Record<Name, number | null>;
 
 /** A row is never changed: a correction closes it and adds another, so that a reader with a delay still finds the old one. */
-export interface GameRow {
+export interface HistoryRow {
     game_id: string;
     valid_from: number;
     valid_to: number;
@@ -18,7 +18,7 @@ export interface GameRow {
 }
 
 /** The finals that count toward later figures. */
-export interface HistoryGamesTable extends GameRow {
+export interface HistoryGamesTable extends HistoryRow {
     season: number;
     phase: Phase;
     away_id: string;
@@ -39,7 +39,7 @@ export interface HistoryGamesTable extends GameRow {
 }
 
 /** A player's line in one role, for one team, in one of those games. */
-export interface HistoryLinesTable extends GameRow, CountColumns {
+export interface HistoryLinesTable extends HistoryRow, CountColumns {
     player_id: string;
     role: StatRole;
     team_id: string;
@@ -60,7 +60,7 @@ export interface HistoryLinesTable extends GameRow, CountColumns {
 }
 
 /** A finished plate appearance, under the two players who are charged with it. */
-export interface HistoryAppearancesTable extends GameRow, CountColumns<AppearanceCount> {
+export interface HistoryAppearancesTable extends HistoryRow, CountColumns<AppearanceCount> {
     batter_id: string;
     pitcher_id: string;
     bat_side: Hand | null;
@@ -71,7 +71,7 @@ export interface HistoryAppearancesTable extends GameRow, CountColumns<Appearanc
 }
 
 /** A pitcher's pitches of one type in one game. */
-export interface HistoryPitchTypesTable extends GameRow {
+export interface HistoryPitchTypesTable extends HistoryRow {
     pitcher_id: string;
     pitch_type: PitchType | null;
     thrown: number;
