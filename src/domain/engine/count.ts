@@ -14,6 +14,16 @@ const STRIKE_KINDS: Partial<Record<PitchResult, PlateAppearance['strikeThree']>>
     foul: 'bunt',
 };
 
+type Count = Pick<GameState, 'balls' | 'strikes'>;
+
+const isBall = (result: PitchResult): boolean => result === 'ball' || result === 'hbp';
+
+export function countAfter({ balls, strikes }: Count, result: PitchResult, isBunt = false): Count {
+    if (isBall(result)) return { balls: balls + 1, strikes };
+    const isHarmlessFoul = result === 'foul' && strikes === 2 && !isBunt;
+    return { balls, strikes: result === 'in_play' || isHarmlessFoul ? strikes : strikes + 1 };
+}
+
 function facePitcher(state: GameState, event: EventOf<'pitch' | 'call'>): OpenAppearance {
     demandPlayable(state);
     const wayOut = state.appearance?.isDecided ? '' : `. ${MISCOUNT} the \`balls\` and \`strikes\` that he had`;
@@ -32,17 +42,14 @@ export function applyPitch(state: GameState, event: EventOf<'pitch'>): void {
     record.batSide = event.batSide ?? record.batSide ?? batSideAgainst(state, record.batterId, record.pitchHand);
     if (state.pitches.length === 0) state.firstPitchAt = event.at ?? null;
 
-    const isBall = result === 'ball' || result === 'hbp';
-    const isHarmlessFoul = result === 'foul' && state.strikes === 2 && !event.bunt;
-    if (isBall) state.balls += 1;
-    else if (result !== 'in_play' && !isHarmlessFoul) state.strikes += 1;
+    Object.assign(state, countAfter(state, result, event.bunt));
     if (state.strikes === 3) appearance.strikeThree = STRIKE_KINDS[result];
     appearance.isDecided = result === 'in_play' || result === 'hbp';
     appearance.pitchCount += 1;
 
     const line = pitchingLine(defense(state));
     credit(line, 'pitches');
-    if (!isBall) credit(line, 'strikes');
+    if (!isBall(result)) credit(line, 'strikes');
 
     // In this order a game's document compresses about 1 kB smaller.
     state.pitches.push({

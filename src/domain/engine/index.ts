@@ -1,3 +1,4 @@
+export { countAfter } from './count';
 export { runsIn } from './advances';
 export { awaitsResult } from './appearances';
 export { ImpossiblePlay, type RefusalCode } from './checks';

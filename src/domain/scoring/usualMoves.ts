@@ -1,4 +1,4 @@
-import type { GameState } from '../engine';
+import { countAfter, type GameState } from '../engine';
 import { RESULT_RULES } from '../results';
 import type { BattedBall, EventBody, EventOf, RunnerMove } from '../schemas/event.schema';
 import { OUTFIELD, type Base, type FieldPosition, type PitchResult, type PlayResult, type RunningPlay } from '../vocabulary';
@@ -117,10 +117,11 @@ export function proposeRunning(field: Field, play: RunningPlay, base: Base): Run
 }
 
 /** The result that a pitch brings with it: ball four, strike three or a hit batter. */
-export function resultOfPitch({ balls, strikes }: GameState, pitch: PitchResult, isBunt = false): PlayResult | null {
+export function resultOfPitch(state: GameState, pitch: PitchResult, isBunt = false): PlayResult | null {
     if (pitch === 'hbp') return 'hit_by_pitch';
-    if (pitch === 'ball') return balls === 3 ? 'walk' : null;
-    return strikes === 2 && pitch !== 'in_play' && (pitch !== 'foul' || isBunt) ? 'strikeout' : null;
+    const { balls, strikes } = countAfter(state, pitch, isBunt);
+    if (balls === 4) return 'walk';
+    return strikes === 3 ? 'strikeout' : null;
 }
 
 const outsIn = ({ moves = [] }: PlayBody): RunnerMove[] => moves.filter(({ to }) => to === 'out');
